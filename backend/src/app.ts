@@ -1,0 +1,38 @@
+import { ROUTES } from '@rel/domain/api/contract';
+import { API_PREFIX } from '@rel/domain/api/paths';
+import { notFound } from '@rel/domain/failure';
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express, type Router } from 'express';
+import helmet from 'helmet';
+import type { Context } from './context';
+import { answerFailures } from './middleware/failures';
+import { HANDLERS } from './routes';
+import { mountRoutes } from './routes/handlers';
+import { pagesRouter } from './routes/pages';
+import { referenceRouter } from './routes/reference';
+
+export function buildApp(ctx: Context, extraRoutes: Router[]): Express {
+  const { TRUST_PROXY, CORS_ORIGINS, MAPBOX_TOKEN } = ctx.settings;
+  const own = ["'self'", new URL(ctx.publicUrl).origin];
+  const directives = {
+    imgSrc: [...own, 'data:', 'blob:', ...(MAPBOX_TOKEN ? ['https://api.mapbox.com'] : [])],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    fontSrc: ["'self'", 'data:'],
+    frameSrc: own,
+    mediaSrc: own,
+    // It would break plain HTTP on a LAN.
+    upgradeInsecureRequests: null,
+  };
+  const app = express()
+    .set('trust proxy', TRUST_PROXY ?? false)
+    .set('etag', false);
+  app.use(helmet({ contentSecurityPolicy: { directives } }), compression());
+  if (CORS_ORIGINS) app.use(cors({ origin: CORS_ORIGINS }));
+  app.use(API_PREFIX, mountRoutes(ctx, ROUTES, HANDLERS), ...extraRoutes);
+  app.get('/health', (_request, response) => void response.json({ success: true, data: { status: 'ok' } }));
+  app.use('/api/docs', referenceRouter());
+  app.use(pagesRouter());
+  app.use((_request, _response, next) => next(notFound('Route')));
+  return app.use(answerFailures(ctx.log));
+}

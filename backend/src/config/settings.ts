@@ -1,0 +1,55 @@
+import path from 'node:path';
+import { phone } from '@rel/domain/schemas/fields';
+import { z } from 'zod';
+
+const secret = z.string().min(32, 'Use 32 characters or more');
+const httpUrl = z.url({ protocol: /^https?$/, error: 'Use an http or https URL' });
+const baseUrl = httpUrl.transform((url) => url.replace(/\/+$/, ''));
+const list = z.string().transform((value) => value.split(',').map((part) => part.trim()));
+
+const settingsSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z
+    .string()
+    .default('data')
+    .transform((folder) => path.resolve(folder)),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Use a postgres:// URL' }).optional(),
+  TOKEN_SECRET: secret,
+  DATA_KEY: secret,
+  SMS_URL: httpUrl.optional(),
+  ADMIN_PHONE: phone.optional(),
+  PUBLIC_URL: baseUrl.optional(),
+  OFFER_SECONDS: z.coerce.number().int().min(1).max(600).default(60),
+  ROUTING_URL: baseUrl.optional(),
+  PUSH_URL: httpUrl.optional(),
+  PUSH_SECRET: secret.optional(),
+  CALL_NUMBERS: list
+    .pipe(z.array(z.string().regex(/^\+?\d{3,15}$/, 'Use numbers such as +918045670001')))
+    .optional(),
+  CALL_SECRET: z.string().optional(),
+  MAPBOX_TOKEN: z.string().startsWith('pk.', 'Use a public token, which starts with pk.').optional(),
+  CORS_ORIGINS: list.optional(),
+  TRUST_PROXY: list.optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'http']).default('info'),
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** A reason not to start that the operator can mend, so it is printed without a stack. */
+export class StartRefused extends Error {}
+
+export function readSettings<Name extends keyof Settings = never>(
+  environment: Environment,
+  alsoRequired: Name[] = [],
+): Settings & Required<Pick<Settings, Name>> {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const parsed = settingsSchema.safeParse(given);
+  const problems = [
+    ...(parsed.error?.issues ?? []).map((issue) => `${String(issue.path[0])}: ${issue.message}`),
+    ...alsoRequired.filter((name) => !given[name]).map((name) => `${name}: This is required`),
+  ];
+  if (parsed.data && !problems.length) return parsed.data as Settings & Required<Pick<Settings, Name>>;
+  throw new StartRefused(`Check these settings, in the environment or in .env:\n  ${problems.join('\n  ')}`);
+}

@@ -1,0 +1,28 @@
+import type { Log } from './config/log';
+import type { Settings } from './config/settings';
+import type { Vault } from './config/vault';
+import type { FileStore } from './gateways/files';
+import type { PushSender } from './gateways/push';
+import type { RoutingGateway } from './gateways/routing';
+import type { SmsGateway } from './gateways/sms';
+import type { Db } from './models/tables';
+import type { Hub } from './realtime/hub';
+
+export interface Gateways {
+  sms: SmsGateway;
+  push: PushSender;
+  routing: RoutingGateway;
+}
+
+/** What a service needs from the running process. */
+export interface Context extends Gateways {
+  db: Db;
+  settings: Settings;
+  /** The base of links in SMS and replies. */
+  publicUrl: string;
+  demo: boolean;
+  vault: Vault;
+  files: FileStore;
+  hub: Hub;
+  log: Log;
+}

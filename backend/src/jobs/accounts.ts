@@ -1,0 +1,30 @@
+import { MINUTE, SECOND } from '@rel/domain/ist';
+import { pruneOutbox } from '../models/outbox';
+import { forgetOldCodes } from '../services/codes';
+import { sendDueDeliveries } from '../services/deliveries';
+import { endIdleSessions } from '../services/sessions';
+import type { Job } from './loop';
+
+/** A loop for each channel, so that a slow SMS server holds up no offer's push. */
+function deliveries(channel: 'sms' | 'push'): Job {
+  return {
+    name: channel,
+    everyMs: 2 * SECOND,
+    wakeOn: ['delivery.queued'],
+    run: async (ctx) => ((await sendDueDeliveries(ctx, channel)) ? 0 : undefined),
+  };
+}
+
+export const accountJobs: Job[] = [
+  deliveries('sms'),
+  deliveries('push'),
+  {
+    name: 'housekeeping',
+    everyMs: MINUTE,
+    async run(ctx): Promise<void> {
+      await pruneOutbox(ctx.db);
+      await forgetOldCodes(ctx);
+      await endIdleSessions(ctx);
+    },
+  },
+];

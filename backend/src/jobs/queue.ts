@@ -1,0 +1,3 @@
+import type { Job } from './loop';
+
+export const queueJobs: Job[] = [];

@@ -1,0 +1,59 @@
+import type { Identity } from '@rel/domain/api/accounts';
+import type { Access } from '@rel/domain/api/spec';
+import { forbidden, unauthorized } from '@rel/domain/failure';
+import type { Request } from 'express';
+import { sameSecret } from '../config/vault';
+import type { Context } from '../context';
+import { describeAgent } from '../services/agents';
+import { identifyBuyer } from '../services/buyerLinks';
+import { checkLink } from '../services/signedLinks';
+import { identify } from '../services/tokens';
+
+type SignedIn = Awaited<ReturnType<typeof identify>>;
+type AgentCaller = SignedIn & { agent_id: string };
+export type StaffCaller = SignedIn & { staff: NonNullable<Identity['staff']> };
+
+function bearer(request: Request): string {
+  const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw unauthorized();
+  return token;
+}
+
+async function agent(ctx: Context, request: Request): Promise<AgentCaller> {
+  const caller = await identify(ctx, bearer(request));
+  if (!caller.agent_id) throw forbidden(caller.staff ? 'This is for agents' : 'Finish onboarding first');
+  return caller as AgentCaller;
+}
+
+async function staff(ctx: Context, request: Request): Promise<StaffCaller> {
+  const caller = await identify(ctx, bearer(request));
+  if (!caller.staff) throw forbidden('This is for operations staff');
+  return caller as StaffCaller;
+}
+
+/** Each guard returns the caller, or throws. */
+export const GUARDS = {
+  public: (): null => null,
+  signed_in: (ctx, request): Promise<SignedIn> => identify(ctx, bearer(request)),
+  agent,
+  async agency_admin(ctx, request): Promise<AgentCaller & { agency_id: string }> {
+    const caller = await agent(ctx, request);
+    const { agency_admin, agency_id } = await describeAgent(ctx, caller.agent_id);
+    if (!agency_admin || !agency_id) throw forbidden("This is for an agency's admin");
+    return { ...caller, agency_id };
+  },
+  staff,
+  async admin(ctx, request): Promise<StaffCaller> {
+    const caller = await staff(ctx, request);
+    if (!caller.staff.admin) throw forbidden('This is for admins');
+    return caller;
+  },
+  buyer: (ctx, request): Promise<{ lead_id: string }> => identifyBuyer(ctx, bearer(request)),
+  switch({ settings }, request): void {
+    if (!settings.CALL_SECRET || !sameSecret(bearer(request), settings.CALL_SECRET))
+      throw unauthorized('Wrong secret');
+  },
+  signed_link: (ctx, request): Promise<void> => checkLink(ctx, request.path, request.query),
+} satisfies Record<Access, (ctx: Context, request: Request) => unknown>;
+
+export type Caller<Rule extends Access> = Awaited<ReturnType<(typeof GUARDS)[Rule]>>;

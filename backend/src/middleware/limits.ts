@@ -1,0 +1,23 @@
+import { TooManyRequests } from '@rel/domain/failure';
+import { HOUR, SECOND } from '@rel/domain/ist';
+import type { RequestHandler } from 'express';
+import { type AugmentedRequest, rateLimit } from 'express-rate-limit';
+
+export function limitPerAddress(hourlyLimit: number): RequestHandler {
+  return rateLimit({
+    windowMs: HOUR,
+    limit: hourlyLimit,
+    legacyHeaders: false,
+    // Forwarding headers are ignored on purpose unless TRUST_PROXY is set.
+    validate: false,
+    handler(request, _response, next): void {
+      const resetAt = (request as AugmentedRequest).rateLimit?.resetTime?.getTime() ?? Date.now() + HOUR;
+      next(
+        new TooManyRequests(
+          'Too many requests from this address. Try again later',
+          Math.ceil((resetAt - Date.now()) / SECOND),
+        ),
+      );
+    },
+  });
+}

@@ -1,0 +1,26 @@
+import { type Insertable, type Selectable, sql } from 'kysely';
+import type { Db, Tables, Trx } from './tables';
+
+export type AgentRow = Selectable<Tables['agents']>;
+
+export function insertAgent(db: Db, agent: Insertable<Tables['agents']>): Promise<{ id: string }> {
+  return db.insertInto('agents').values(agent).returning('id').executeTakeFirstOrThrow();
+}
+
+export function findAgent(db: Db, id: string): Promise<(AgentRow & { agency_admin: boolean }) | undefined> {
+  const agencyAdmin = sql<boolean>`exists (select from agencies where id = agents.agency_id and admin_agent_id = agents.id)`;
+  return db
+    .selectFrom('agents')
+    .selectAll()
+    .select(agencyAdmin.as('agency_admin'))
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+export function findAgentByPhone(db: Db, phone: string): Promise<AgentRow | undefined> {
+  return db.selectFrom('agents').selectAll().where('phone', '=', phone).executeTakeFirst();
+}
+
+export function lockAgent(trx: Trx, id: string): Promise<AgentRow | undefined> {
+  return trx.selectFrom('agents').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+}

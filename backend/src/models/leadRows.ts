@@ -1,0 +1,70 @@
+import type { Buyer, Lead, ProjectBrief } from '@rel/domain/schemas/lead';
+import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import type { Db, Tables, Trx } from './tables';
+
+export type LeadRow = Selectable<Tables['leads']>;
+export type NewLead = Insertable<Tables['leads']>;
+export type StageChange = Updateable<Tables['leads']> & Pick<LeadRow, 'stage'>;
+
+/** For a query that joins `projects`. */
+export const PROJECT_BRIEF = sql<ProjectBrief>`json_build_object(
+  'id', projects.id, 'name', projects.name, 'developer', projects.developer, 'locality', projects.locality,
+  'lat', projects.lat, 'lng', projects.lng, 'score', projects.score, 'verified', projects.verified, 'photo', projects.photos[1])`;
+
+const BUYER = sql<Buyer>`json_build_object(
+  'id', buyers.id, 'first_name', buyers.first_name, 'masked_ref', buyers.masked_ref,
+  'budget_max', buyers.budget_max, 'config_wanted', buyers.config_wanted, 'source', buyers.source)`;
+
+/** Leads as the API shows them, to be narrowed or given more columns. */
+export function selectLeads(db: Db): SelectQueryBuilder<Tables, 'leads' | 'buyers' | 'projects', Lead> {
+  return db
+    .selectFrom('leads')
+    .innerJoin('buyers', 'buyers.id', 'leads.buyer_id')
+    .innerJoin('projects', 'projects.id', 'leads.project_id')
+    .select([
+      'leads.id',
+      'leads.buyer_id',
+      'leads.project_id',
+      'leads.agent_id',
+      'leads.visit_slot_start',
+      'leads.visit_slot_end',
+      'leads.est_earning',
+      'leads.stage',
+      'leads.lost_reason',
+      'leads.created_at',
+      BUYER.as('buyer'),
+      PROJECT_BRIEF.as('project'),
+    ]);
+}
+
+export function findLead(db: Db, id: string): Promise<Lead | undefined> {
+  return selectLeads(db).where('leads.id', '=', id).executeTakeFirst();
+}
+
+/** With `agentId`, finds the lead only if it is theirs. */
+export function lockLead(trx: Trx, id: string, agentId?: string): Promise<LeadRow | undefined> {
+  const query = trx.selectFrom('leads').selectAll().where('id', '=', id).forNoKeyUpdate();
+  return (agentId ? query.where('agent_id', '=', agentId) : query).executeTakeFirst();
+}
+
+async function recordStage(trx: Trx, lead: LeadRow): Promise<LeadRow> {
+  await trx
+    .insertInto('stage_changes')
+    .values({ lead_id: lead.id, agent_id: lead.agent_id, stage: lead.stage })
+    .execute();
+  return lead;
+}
+
+export async function insertLead(trx: Trx, lead: NewLead): Promise<LeadRow> {
+  return recordStage(
+    trx,
+    await trx.insertInto('leads').values(lead).returningAll().executeTakeFirstOrThrow(),
+  );
+}
+
+export async function writeStage(trx: Trx, id: string, change: StageChange): Promise<LeadRow> {
+  return recordStage(
+    trx,
+    await trx.updateTable('leads').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow(),
+  );
+}

@@ -1,0 +1,96 @@
+import type { Server } from 'node:http';
+import { SOCKET_PATH, SOCKET_REFUSED } from '@rel/domain/api/paths';
+import { Failure } from '@rel/domain/failure';
+import { type RawData, type WebSocket, WebSocketServer } from 'ws';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { STAFF } from '../models/outbox';
+import { identify, sessionIdOf } from '../services/tokens';
+
+const MAX_FRAME_BYTES = 4096;
+const AUTH_WITHIN_MS = 5000;
+const MOST_UNAUTHENTICATED = 2000;
+const REAP_EVERY_MS = 30_000;
+const [GOING_AWAY, BAD_FRAME, TRY_LATER] = [1001, 1008, 1013];
+
+const frameSchema = z.union([
+  z.object({ type: z.literal('ping') }),
+  z.object({ type: z.literal('auth'), token: z.string() }),
+]);
+
+function readFrame(raw: RawData): z.output<typeof frameSchema> | undefined {
+  try {
+    return frameSchema.parse(JSON.parse(String(raw)));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Serves the socket on `server`, and returns the way to stop. */
+export function serveSockets(ctx: Context, server: Server): () => void {
+  const sockets = new WebSocketServer({ server, path: SOCKET_PATH, maxPayload: MAX_FRAME_BYTES });
+  const unauthenticated = new Set<WebSocket>();
+  const silent = new Set<WebSocket>();
+  const sessionOf = new WeakMap<WebSocket, string>();
+
+  async function admit(socket: WebSocket, token: string): Promise<void> {
+    try {
+      // Noted before the check, so that a sign-out during it still closes this socket.
+      sessionOf.set(socket, sessionIdOf(ctx, token));
+      const caller = await identify(ctx, token);
+      if (socket.readyState !== socket.OPEN) return;
+      unauthenticated.delete(socket);
+      const audience = caller.staff ? STAFF : caller.agent_id;
+      if (!audience) return socket.close(BAD_FRAME, 'Finish onboarding first');
+      ctx.hub.join(audience, socket);
+      socket.send('{"type":"ready"}');
+    } catch (error) {
+      if (error instanceof Failure) socket.close(SOCKET_REFUSED, error.message);
+      else socket.close(TRY_LATER);
+    }
+  }
+
+  sockets.on('connection', (socket) => {
+    socket.on('error', () => socket.terminate());
+    if (unauthenticated.size >= MOST_UNAUTHENTICATED) return socket.terminate();
+    unauthenticated.add(socket);
+    const deadline = setTimeout(() => unauthenticated.has(socket) && socket.terminate(), AUTH_WITHIN_MS);
+    socket.on('close', () => {
+      clearTimeout(deadline);
+      unauthenticated.delete(socket);
+    });
+    socket.on('pong', () => silent.delete(socket));
+    socket.on('message', (raw) => {
+      const frame = readFrame(raw);
+      if (frame?.type === 'auth' && !sessionOf.has(socket)) void admit(socket, frame.token);
+      else if (frame?.type === 'ping' && sessionOf.has(socket)) socket.send('{"type":"pong"}');
+      else socket.close(BAD_FRAME, 'Send one auth frame, then only pings');
+    });
+  });
+  // The HTTP server's own listener reports a failure to listen.
+  sockets.on('error', () => undefined);
+
+  const stopWatching = ctx.hub.on('session.ended', (sessionId) => {
+    for (const socket of sockets.clients)
+      if (sessionOf.get(socket) === sessionId) socket.close(SOCKET_REFUSED, 'Signed out');
+  });
+
+  const reaper = setInterval(() => {
+    for (const socket of silent) socket.terminate();
+    silent.clear();
+    for (const socket of sockets.clients) {
+      silent.add(socket);
+      socket.ping();
+    }
+  }, REAP_EVERY_MS).unref();
+
+  return () => {
+    clearInterval(reaper);
+    stopWatching();
+    for (const socket of sockets.clients) {
+      socket.close(GOING_AWAY);
+      socket.terminate();
+    }
+    sockets.close();
+  };
+}

@@ -1,0 +1,79 @@
+import fs from 'node:fs/promises';
+import type { PathParams, Reply, RouteKey, Routes } from '@rel/domain/api/contract';
+import { PATH_PARAMETER, splitRoute } from '@rel/domain/api/paths';
+import type { RouteSpec } from '@rel/domain/api/spec';
+import { type Request, type RequestHandler, type Response, Router } from 'express';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import { type Caller, GUARDS, type StaffCaller } from '../middleware/access';
+import { paramsSchema, readBody, readUpload, type Upload, validate } from '../middleware/input';
+import { limitPerAddress } from '../middleware/limits';
+import { logStaffAction } from '../services/installation';
+
+type Parsed<Key extends RouteKey, Part extends string> =
+  Routes[Key] extends Record<Part, infer Schema> ? z.output<Schema> : undefined;
+
+interface Call<Key extends RouteKey> {
+  ctx: Context;
+  caller: Caller<Routes[Key]['access']>;
+  params: PathParams<Key>;
+  query: Parsed<Key, 'query'>;
+  body: Parsed<Key, 'body'>;
+  file: Routes[Key] extends { uploadMb: number } ? Upload : undefined;
+  request: Request;
+  /** Only a `raw` route writes to it. */
+  response: Response;
+}
+
+type Result<Key extends RouteKey> = Reply<Key> extends null ? void : Reply<Key>;
+
+/** One handler for each route of a table: the compiler refuses a missing one. */
+export type Handlers<Table> = {
+  [Key in keyof Table & RouteKey]: (call: Call<Key>) => Result<Key> | Promise<Result<Key>>;
+};
+
+type AnyHandler = (call: Record<keyof Call<RouteKey>, unknown>) => unknown;
+
+function serve(ctx: Context, key: string, spec: RouteSpec, handler: AnyHandler): RequestHandler {
+  const { method, path } = splitRoute(key);
+  const paramsShape = paramsSchema(path);
+  const logged = ['staff', 'admin'].includes(spec.access) && (method !== 'GET' || spec.logged);
+  return async (request, response) => {
+    response.locals.route = key;
+    response.setHeader('Cache-Control', 'no-store');
+    // The caller is checked first, so that strangers cannot make the service read bodies or files.
+    const caller = await GUARDS[spec.access](ctx, request);
+    const params = validate(paramsShape, request.params);
+    const query = spec.query && validate(spec.query, request.query);
+    const body = spec.body && validate(spec.body, await readBody(request, response));
+    const file = spec.uploadMb ? await readUpload(request, response, spec.uploadMb) : undefined;
+    try {
+      const data = (await handler({ ctx, caller, params, query, body, file, request, response })) ?? null;
+      if (logged) await logStaffAction(ctx, (caller as StaffCaller).staff.id, spec.summary, request.path);
+      if (spec.reply !== 'raw') response.status(spec.status ?? 200).json({ success: true, data });
+    } finally {
+      if (file) await fs.rm(file.path, { force: true });
+    }
+  };
+}
+
+export function mountRoutes<Table extends Record<string, RouteSpec>>(
+  ctx: Context,
+  table: Table,
+  handlers: Handlers<Table>,
+): Router {
+  const router = Router();
+  // Fixed paths first, so that /projects/map is not read as /projects/{id}.
+  const entries = Object.entries(table).sort(([a], [b]) => a.split('{').length - b.split('{').length);
+  for (const [key, spec] of entries) {
+    const { method, path } = splitRoute(key);
+    const limits = spec.hourlyLimit ? [limitPerAddress(spec.hourlyLimit)] : [];
+    const handler = handlers[key as keyof Handlers<Table>] as AnyHandler;
+    router[method.toLowerCase() as 'get'](
+      path.replace(PATH_PARAMETER, ':$1'),
+      ...limits,
+      serve(ctx, key, spec, handler),
+    );
+  }
+  return router;
+}

@@ -1,0 +1,55 @@
+import { conflict, notFound } from '@rel/domain/failure';
+import type { Lead } from '@rel/domain/schemas/lead';
+import type { Context } from '../context';
+import { deleteBuyerLinks } from '../models/buyerLinks';
+import {
+  findLead,
+  insertLead,
+  type LeadRow,
+  type NewLead,
+  type StageChange,
+  writeStage,
+} from '../models/leadRows';
+import { publish, stale } from '../models/outbox';
+import type { Db, Trx } from '../models/tables';
+import { violates } from '../models/transaction';
+import { sendBuyerLink } from './buyerLinks';
+
+async function announce(ctx: Context, trx: Trx, lead: LeadRow, formerOwner: string | null): Promise<void> {
+  const owners = [...new Set([formerOwner, lead.agent_id])].filter((owner) => owner !== null);
+  await publish(
+    trx,
+    owners.map((owner) => stale(owner, 'GET /leads/{id}')),
+  );
+  if (lead.agent_id && lead.agent_id !== formerOwner) await sendBuyerLink(ctx, trx, lead);
+}
+
+/** The one way to create a lead. */
+export async function openLead(ctx: Context, trx: Trx, draft: NewLead): Promise<LeadRow> {
+  const lead = await insertLead(trx, draft).catch((error: unknown) => {
+    if (!violates(error, 'one_open_lead_per_phone_and_project')) throw error;
+    throw conflict('LEAD_EXISTS', 'This buyer already has an open lead for this project');
+  });
+  await announce(ctx, trx, lead, null);
+  return lead;
+}
+
+/** The one way to change the stage or owner of a lead, which the caller has locked and checked. */
+export async function moveLead(
+  ctx: Context,
+  trx: Trx,
+  before: LeadRow,
+  change: StageChange,
+): Promise<LeadRow> {
+  const lead = await writeStage(trx, before.id, change);
+  const leftItsOwner = before.agent_id && (lead.stage === 'lost' || lead.agent_id !== before.agent_id);
+  if (leftItsOwner) await deleteBuyerLinks(trx, lead.id);
+  await announce(ctx, trx, lead, before.agent_id);
+  return lead;
+}
+
+export async function describeLead(db: Db, id: string): Promise<Lead> {
+  const lead = await findLead(db, id);
+  if (!lead) throw notFound('Lead');
+  return lead;
+}

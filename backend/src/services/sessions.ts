@@ -1,0 +1,101 @@
+import type { Tokens } from '@rel/domain/api/accounts';
+import type { Reply } from '@rel/domain/api/contract';
+import { forbidden, unauthorized } from '@rel/domain/failure';
+import { DAY, later, SECOND } from '@rel/domain/ist';
+import type { Context } from '../context';
+import { findAgentByPhone } from '../models/agents';
+import { readClock } from '../models/clock';
+import { publish, signal } from '../models/outbox';
+import {
+  deleteSessions,
+  findSignedIn,
+  hasSession,
+  insertSession,
+  lockSession,
+  movePushToken,
+  rotateSession,
+  sessionsIdleSince,
+} from '../models/sessions';
+import type { Trx } from '../models/tables';
+import { takeTurn, transact } from '../models/transaction';
+import { redeemCode } from './codes';
+import { removeFromQueue } from './queueExits';
+import { issueTokens, readRefreshToken } from './tokens';
+
+const LOST_REPLY_GRACE = 30 * SECOND;
+const IDLE_LIFE = 180 * DAY;
+
+export async function signIn(ctx: Context, phone: string, code: string): Promise<Reply<'POST /auth/verify'>> {
+  await redeemCode(ctx, phone, code);
+  return transact(ctx.db, async (trx) => {
+    const session = await insertSession(trx, phone);
+    const caller = await findSignedIn(trx, session.id);
+    if (!caller) throw forbidden('This account is suspended. Contact operations');
+    return {
+      ...issueTokens(ctx, session),
+      agent_exists: caller.agent_id !== null,
+      agent_id: caller.agent_id,
+      staff: caller.staff,
+    };
+  });
+}
+
+/** Ends tokens and sockets at once: one sign-in by its id, or all of a phone's. */
+export async function endSessions(
+  trx: Trx,
+  column: 'id' | 'phone',
+  value: string,
+): Promise<string | undefined> {
+  const ended = await deleteSessions(trx, column, value);
+  await publish(
+    trx,
+    ended.map(({ id }) => signal('session.ended', id)),
+  );
+  return ended[0]?.phone;
+}
+
+async function endDeviceSession(ctx: Context, trx: Trx, sessionId: string): Promise<void> {
+  const phone = await endSessions(trx, 'id', sessionId);
+  if (!phone) return;
+  // Two devices signing out together must not each see the other as still there.
+  await takeTurn(trx, `phone ${phone}`);
+  const agent = await findAgentByPhone(trx, phone);
+  if (agent && !(await hasSession(trx, phone))) await removeFromQueue(ctx, trx, agent.id);
+}
+
+export function signOut(ctx: Context, sessionId: string): Promise<void> {
+  return transact(ctx.db, (trx) => endDeviceSession(ctx, trx, sessionId));
+}
+
+export async function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
+  const { id, generation } = readRefreshToken(ctx, refreshToken);
+  const current = await transact(ctx.db, async (trx) => {
+    const session = await lockSession(trx, id);
+    if (!session) return null;
+    if (generation === session.generation) return rotateSession(trx, id);
+    const replyWasLost =
+      generation === session.generation - 1 &&
+      (await readClock(trx)) <= later(session.rotated_at, LOST_REPLY_GRACE);
+    if (replyWasLost) return session;
+    await endDeviceSession(ctx, trx, id);
+    return null;
+  });
+  if (!current) throw unauthorized();
+  return issueTokens(ctx, current);
+}
+
+export async function endIdleSessions(ctx: Context): Promise<void> {
+  const idle = await sessionsIdleSince(ctx.db, later(await readClock(ctx.db), -IDLE_LIFE));
+  for (const { id } of idle) await signOut(ctx, id);
+}
+
+export function registerDevice(
+  ctx: Context,
+  sessionId: string,
+  device: { token: string; platform: string },
+): Promise<void> {
+  return transact(ctx.db, async (trx) => {
+    await takeTurn(trx, `device ${device.token}`);
+    await movePushToken(trx, sessionId, device.token, device.platform);
+  });
+}

@@ -1,0 +1,3 @@
+import type { RouteTable } from './spec';
+
+export const bookingRoutes = {} satisfies RouteTable;

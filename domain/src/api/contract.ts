@@ -1,0 +1,61 @@
+import type { z } from 'zod';
+import { accountRoutes } from './accounts';
+import type { demoRoutes } from './demo';
+import { noticeEvents, noticeRoutes } from './notices';
+import { queueEvents, queueRoutes } from './queue';
+import { projectRoutes } from './projects';
+import { leadEvents, leadRoutes } from './leads';
+import { presalesRoutes } from './presales';
+import { registrationRoutes } from './registrations';
+import { staffRoutes } from './staff';
+import { bookingRoutes } from './bookings';
+import { profileRoutes } from './profile';
+import { agencyRoutes } from './agencies';
+import { trainingRoutes } from './training';
+import { leaderboardRoutes } from './leaderboard';
+
+export const ROUTES = {
+  ...accountRoutes,
+  ...noticeRoutes,
+  ...queueRoutes,
+  ...projectRoutes,
+  ...leadRoutes,
+  ...presalesRoutes,
+  ...registrationRoutes,
+  ...staffRoutes,
+  ...bookingRoutes,
+  ...profileRoutes,
+  ...agencyRoutes,
+  ...trainingRoutes,
+  ...leaderboardRoutes,
+};
+
+export const EVENTS = { ...noticeEvents, ...queueEvents, ...leadEvents };
+
+export type Routes = typeof ROUTES & typeof demoRoutes;
+export type RouteKey = keyof Routes;
+export type EventType = keyof typeof EVENTS;
+export type EventData<Type extends EventType> = z.output<(typeof EVENTS)[Type]>;
+
+type ParameterNames<Path> = Path extends `${string}{${infer Name}}${infer Rest}`
+  ? Name | ParameterNames<Rest>
+  : never;
+
+export type PathParams<Key extends RouteKey> = Record<ParameterNames<Key>, string>;
+
+export type Reply<Key extends RouteKey> = Routes[Key]['reply'] extends z.ZodType
+  ? z.output<Routes[Key]['reply']>
+  : never;
+
+/** A part that the caller may leave out when none of its fields is required. */
+type Part<Name extends string, Fields> = object extends Fields
+  ? Partial<Record<Name, Fields>>
+  : Record<Name, Fields>;
+
+/** What a client passes to call a route. */
+export type CallInput<Key extends RouteKey> = ([ParameterNames<Key>] extends [never]
+  ? object
+  : { params: PathParams<Key> }) &
+  (Routes[Key] extends { query: infer Query } ? Part<'query', z.input<Query>> : object) &
+  (Routes[Key] extends { body: infer Body } ? Part<'body', z.input<Body>> : object) &
+  (Routes[Key] extends { uploadMb: number } ? { file: Blob } : object);

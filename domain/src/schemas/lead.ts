@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { LEAD_STAGES } from '../stages';
+import { id, instant, point } from './fields';
+
+/** What a lead, offer or booking shows of its project. */
+export const projectBriefSchema = point.extend({
+  id,
+  name: z.string(),
+  developer: z.string(),
+  locality: z.string(),
+  score: z.int(),
+  verified: z.boolean(),
+  photo: z.string().nullable().describe('A path on this server'),
+});
+export type ProjectBrief = z.output<typeof projectBriefSchema>;
+
+/** A buyer as an agent may see them: never with a phone number. */
+export const buyerSchema = z.object({
+  id,
+  first_name: z.string(),
+  masked_ref: z.string(),
+  budget_max: z.int().nullable(),
+  config_wanted: z.string().nullable(),
+  source: z.enum(['platform', 'agent_own']),
+});
+export type Buyer = z.output<typeof buyerSchema>;
+
+export const leadSchema = z.object({
+  id,
+  buyer_id: id,
+  project_id: id,
+  agent_id: id.nullable(),
+  visit_slot_start: instant,
+  visit_slot_end: instant,
+  est_earning: z.int(),
+  stage: z.enum(LEAD_STAGES),
+  lost_reason: z.string().nullable(),
+  created_at: instant,
+  buyer: buyerSchema,
+  project: projectBriefSchema,
+});
+export type Lead = z.output<typeof leadSchema>;

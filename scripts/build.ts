@@ -1,0 +1,92 @@
+import { spawn } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import path from 'node:path';
+import { build as bundle } from 'esbuild';
+
+const SHARED_SOURCES = ['domain/src', 'package-lock.json', 'scripts/build.ts'];
+const NOT_SOURCE = /(^|[\\/])(__tests__|testing)[\\/]/;
+
+interface Part {
+  sources: string[];
+  make(output: string): Promise<unknown>;
+}
+
+async function npx(cwd: string, command: string): Promise<void> {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' };
+  const child = spawn(`npx ${command}`, { cwd, env, shell: true });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  const [exitCode] = await once(child, 'close');
+  if (exitCode !== 0) throw new Error(`${command} failed:\n${output}`);
+}
+
+const PARTS: Record<string, Part> = {
+  server: {
+    sources: ['backend/src'],
+    make: (outdir) =>
+      bundle({
+        entryPoints: ['backend/src/cli.ts'],
+        outdir,
+        bundle: true,
+        splitting: true,
+        format: 'esm',
+        platform: 'node',
+        packages: 'external',
+        alias: { '@rel/domain': './domain/src' },
+        loader: { '.webm': 'file', '.mp4': 'file' },
+      }),
+  },
+  console: {
+    sources: ['console/src', 'console/index.html', 'console/buyer.html', 'console/vite.config.ts'],
+    make: (output) => npx('console', `vite build --outDir ../${output}`),
+  },
+  app: {
+    sources: [
+      'src',
+      'assets',
+      'public',
+      'App.tsx',
+      'app.config.ts',
+      'babel.config.js',
+      'metro.config.js',
+    ].map((source) => `frontend/${source}`),
+    make: (output) =>
+      npx('frontend', `expo export --platform web --output-dir .expo/web`).then(() =>
+        fs.renameSync('frontend/.expo/web', output),
+      ),
+  },
+};
+
+function fingerprint(sources: string[]): string {
+  const hash = createHash('sha1');
+  for (const source of sources.filter(fs.existsSync)) {
+    const entries = fs.statSync(source).isDirectory()
+      ? fs.readdirSync(source, { recursive: true, encoding: 'utf8' }).sort()
+      : [''];
+    for (const file of entries.map((entry) => path.join(source, entry))) {
+      if (!NOT_SOURCE.test(file) && fs.statSync(file).isFile())
+        hash.update(file).update(fs.readFileSync(file));
+    }
+  }
+  return hash.digest('hex');
+}
+
+async function buildIfStale(name: string, { sources, make }: Part): Promise<void> {
+  const [output, stamp] = [`dist/${name}`, `dist/${name}.stamp`];
+  const wanted = fingerprint([...SHARED_SOURCES, ...sources]);
+  if (fs.existsSync(output) && fs.existsSync(stamp) && fs.readFileSync(stamp, 'utf8') === wanted) return;
+  console.log(`Building the ${name}…`);
+  for (const outdated of [stamp, output]) fs.rmSync(outdated, { recursive: true, force: true });
+  await make(output);
+  fs.writeFileSync(stamp, wanted);
+}
+
+const chosen = process.argv.slice(2);
+fs.mkdirSync('dist', { recursive: true });
+await Promise.all(
+  Object.entries(PARTS)
+    .filter(([name]) => !chosen.length || chosen.includes(name))
+    .map(([name, part]) => buildIfStale(name, part)),
+);
