@@ -3,6 +3,7 @@ import { code, id, instant, optionalText, phone, point, text } from './fields';
 
 export const oneTimeCode = code(/^\d{6}$/, 'Enter the six digits from the SMS');
 export const phoneEntry = z.object({ phone });
+export const codeEntry = z.object({ code: oneTimeCode });
 
 export const onboardingSchema = z.object({
   name: text(100),

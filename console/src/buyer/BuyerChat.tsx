@@ -1,0 +1,3 @@
+export function BuyerChat(): null {
+  return null;
+}

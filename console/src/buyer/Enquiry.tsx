@@ -1,0 +1,3 @@
+export function Enquiry(): null {
+  return null;
+}

@@ -1,0 +1,52 @@
+import { TextField, type TextFieldProps } from '@mui/material';
+import type { ReactElement } from 'react';
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+
+type FieldProps<Typed extends FieldValues, Valid> = Omit<TextFieldProps, 'name' | 'variant'> & {
+  control: Control<Typed, unknown, Valid>;
+  name: Path<Typed>;
+  label: string;
+  /** Makes it a drop-down: values, or values with their labels. */
+  options?: readonly (string | { value: string; label: string })[];
+};
+
+/** A form's field with its error beside it. Its value is always text. */
+export function Field<Typed extends FieldValues, Valid>({
+  control,
+  name,
+  options,
+  helperText,
+  ...props
+}: FieldProps<Typed, Valid>): ReactElement {
+  const {
+    field: { ref, value, ...field },
+    fieldState,
+  } = useController({ control, name });
+  const showsOwnText = Boolean(options) || /date|time|month/.test(props.type ?? '');
+  return (
+    <TextField
+      size="small"
+      fullWidth
+      {...props}
+      {...field}
+      value={value ?? ''}
+      inputRef={ref}
+      error={fieldState.invalid}
+      helperText={fieldState.error?.message ?? helperText}
+      select={Boolean(options)}
+      slotProps={{ select: { native: true }, inputLabel: showsOwnText ? { shrink: true } : {} }}
+    >
+      {options &&
+        [
+          { value: '', label: '' },
+          ...options.map((option) =>
+            typeof option === 'string' ? { value: option, label: option } : option,
+          ),
+        ].map((option) => (
+          <option key={option.value} value={option.value}>
+            {option.label}
+          </option>
+        ))}
+    </TextField>
+  );
+}

@@ -1,0 +1,32 @@
+import { Button, Stack } from '@mui/material';
+import type { Submission } from '@rel/domain/client/forms';
+import type { FormEvent, ReactElement, ReactNode } from 'react';
+import { Problem } from './Loaded';
+
+interface FormProps {
+  submission: Submission;
+  submitLabel: string;
+  onCancel?: () => void;
+  children: ReactNode;
+}
+
+export function Form({ submission, submitLabel, onCancel, children }: FormProps): ReactElement {
+  function handle(event: FormEvent): void {
+    event.preventDefault();
+    // React passes a dialog's events on to a form that the dialog was opened from.
+    event.stopPropagation();
+    submission.submit();
+  }
+  return (
+    <Stack component="form" noValidate onSubmit={handle} sx={{ gap: 2, pt: 1 }}>
+      {children}
+      <Problem failure={submission.failure} />
+      <Stack direction="row" sx={{ gap: 1, justifyContent: 'flex-end' }}>
+        {onCancel && <Button onClick={onCancel}>Cancel</Button>}
+        <Button type="submit" variant="contained" loading={submission.busy}>
+          {submitLabel}
+        </Button>
+      </Stack>
+    </Stack>
+  );
+}

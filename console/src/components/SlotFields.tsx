@@ -1,0 +1,34 @@
+import { Stack } from '@mui/material';
+import { istInstant } from '@rel/domain/ist';
+import { day } from '@rel/domain/schemas/fields';
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+import { Field } from './Field';
+
+const clock = z.iso.time({ precision: -1, error: 'Choose a time' });
+
+/** A visit slot as staff type it, in IST whatever the browser's zone. */
+export const slotForm = z
+  .object({ day, from: clock, to: clock })
+  .refine(({ from, to }) => to > from, { path: ['to'], error: 'The visit must end after it starts' })
+  .transform((slot) => ({
+    visit_slot_start: istInstant(slot.day, slot.from),
+    visit_slot_end: istInstant(slot.day, slot.to),
+  }));
+
+export const SLOT_DEFAULTS = { day: '', from: '11:00', to: '12:00' };
+
+export function SlotFields({
+  control,
+}: {
+  control: Control<z.input<typeof slotForm>, unknown, z.output<typeof slotForm>>;
+}): ReactElement {
+  return (
+    <Stack direction={{ xs: 'column', sm: 'row' }} sx={{ gap: 2 }}>
+      <Field control={control} name="day" label="Day" type="date" />
+      <Field control={control} name="from" label="From (IST)" type="time" />
+      <Field control={control} name="to" label="To (IST)" type="time" />
+    </Stack>
+  );
+}

@@ -1,0 +1,3 @@
+import type { ConsolePage } from '../../shell/pages';
+
+export const agencyPages: ConsolePage[] = [];

@@ -1,0 +1,109 @@
+import {
+  AppBar,
+  Box,
+  Button,
+  List,
+  ListItemButton,
+  ListItemIcon,
+  ListItemText,
+  SvgIcon,
+  Toolbar,
+  Typography,
+} from '@mui/material';
+import { type ReactElement, useEffect } from 'react';
+import { BrowserRouter, NavLink, Route, Routes } from 'react-router';
+import { Page } from '../components/Page';
+import { useAction, useReply } from '../hooks/useApi';
+import { usePalette } from '../hooks/usePalette';
+import { link } from '../services/api';
+import { storeTokens } from '../services/session';
+import { say } from '../services/snacks';
+import { queryCache } from './mount';
+import { PAGES } from './pages';
+
+function Menu({ admin }: { admin: boolean }): ReactElement {
+  const { primaryTint, primaryText } = usePalette();
+  return (
+    <List
+      component="nav"
+      dense
+      sx={{
+        display: { xs: 'flex', md: 'block' },
+        overflowX: 'auto',
+        width: { md: 208 },
+        flexShrink: 0,
+        p: 1,
+      }}
+    >
+      {PAGES.map(
+        ({ path, menu }) =>
+          menu &&
+          (admin || !menu.adminOnly) && (
+            <ListItemButton
+              key={path}
+              component={NavLink}
+              to={path}
+              end={path === '/'}
+              sx={{
+                flexShrink: 0,
+                borderRadius: 1,
+                '&.active': { bgcolor: primaryTint, color: primaryText },
+              }}
+            >
+              <ListItemIcon sx={{ minWidth: 36, color: 'inherit' }}>
+                <SvgIcon fontSize="small">
+                  <path d={menu.icon} />
+                </SvgIcon>
+              </ListItemIcon>
+              <ListItemText primary={menu.label} />
+            </ListItemButton>
+          ),
+      )}
+    </List>
+  );
+}
+
+export function Workspace(): ReactElement {
+  const { header, onHeader } = usePalette();
+  const staff = useReply('GET /auth/session').data?.staff;
+  const signOut = useAction('POST /auth/sign-out');
+  useEffect(() => {
+    link.open();
+    return () => {
+      link.close();
+      queryCache.clear();
+    };
+  }, []);
+  return (
+    <BrowserRouter basename="/ops">
+      <AppBar position="sticky" elevation={0} sx={{ bgcolor: header, color: onHeader }}>
+        <Toolbar variant="dense" sx={{ gap: 2 }}>
+          <Typography sx={{ flex: 1, fontWeight: 700 }}>Real Estate Lead · Operations</Typography>
+          <Typography variant="body2">{staff?.name}</Typography>
+          <Button
+            color="inherit"
+            onClick={() =>
+              signOut.mutate(
+                {},
+                { onSuccess: () => storeTokens(null), onError: ({ message }) => say(message) },
+              )
+            }
+          >
+            Sign out
+          </Button>
+        </Toolbar>
+      </AppBar>
+      <Box sx={{ display: { md: 'flex' } }}>
+        <Menu admin={staff?.admin ?? false} />
+        <Box component="main" sx={{ flex: 1, minWidth: 0, p: { xs: 2, md: 3 } }}>
+          <Routes>
+            {PAGES.map(({ path, component }) => (
+              <Route key={path} path={path} Component={component} />
+            ))}
+            <Route path="*" element={<Page title="Page not found">Choose a page from the menu.</Page>} />
+          </Routes>
+        </Box>
+      </Box>
+    </BrowserRouter>
+  );
+}

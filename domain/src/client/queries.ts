@@ -1,0 +1,147 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryClient,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { CallInput, Reply, RouteKey } from '../api/contract';
+import type { Failure } from '../failure';
+import { millis, MINUTE } from '../ist';
+import type { Page } from '../schemas/fields';
+import type { AnyInput, Api, UntypedApi } from './http';
+import type { FrameListener, FrameType, LiveLink } from './socket';
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Keeps the reply on the phone, to be read offline and after a restart. */
+  offline?: boolean;
+  /** Shows the last input's reply while this one's loads. */
+  keepPrevious?: boolean;
+  staleTime?: number;
+}
+
+type ReadArguments<Key extends RouteKey> =
+  object extends CallInput<Key>
+    ? [input?: CallInput<Key>, options?: ReadOptions]
+    : [input: CallInput<Key>, options?: ReadOptions];
+
+type ListKey = {
+  [Key in RouteKey]: [Reply<Key>] extends [never] ? never : Reply<Key> extends Page<unknown> ? Key : never;
+}[RouteKey];
+
+/** The pages loaded so far. `items` joins them, and `first` has the first page's other fields. */
+export type Pages<Item, First = Page<Item>> = UseInfiniteQueryResult<InfiniteData<First>, Failure> & {
+  items: Item[];
+  first: First | undefined;
+};
+
+type ItemOf<Data> = Data extends Page<infer Item> ? Item : never;
+
+interface QueryHooks {
+  useReply<Key extends RouteKey>(key: Key, ...rest: ReadArguments<Key>): UseQueryResult<Reply<Key>, Failure>;
+  usePages<Key extends ListKey>(key: Key, ...rest: ReadArguments<Key>): Pages<ItemOf<Reply<Key>>, Reply<Key>>;
+  /** A write, after which the routes in `refreshes` are fetched again. It is never queued or retried. */
+  useAction<Key extends RouteKey>(
+    key: Key,
+    refreshes?: RouteKey[],
+  ): UseMutationResult<Reply<Key>, Failure, CallInput<Key>>;
+  useLiveEvent<Type extends FrameType>(type: Type, listener: FrameListener<Type>): void;
+  /** The server's time, for wording dates and ages. It redraws the caller every `everyMs`. */
+  useNow(everyMs?: number): number;
+}
+
+/** The cache key of a `useReply` query. A route's key alone matches all its queries. */
+export function replyKey<Key extends RouteKey>(key: Key, input?: CallInput<Key>): QueryKey {
+  return [key, input ?? {}];
+}
+
+export const QUERY_DEFAULTS = {
+  staleTime: 30_000,
+  retry: (failures: number, error: Error): boolean => failures < 1 && (error as Failure).passing,
+};
+
+export async function refreshRoutes(cache: QueryClient, routes: string[]): Promise<void> {
+  await Promise.all(routes.map((route) => cache.invalidateQueries({ queryKey: [route] })));
+}
+
+/** Refetches what the server says has changed, and everything after a connect, since events were missed. */
+export function keepFresh(link: LiveLink, cache: QueryClient): void {
+  link.on('ready', () => void cache.invalidateQueries());
+  link.on('data.stale', ({ routes }) => void refreshRoutes(cache, routes));
+}
+
+function queryOptions({ offline, keepPrevious, ...options }: ReadOptions): object {
+  return { ...options, meta: { offline }, ...(keepPrevious && { placeholderData: keepPreviousData }) };
+}
+
+/** The hooks through which the app and the console call the API. */
+export function createQueryHooks(api: Api, link: LiveLink): QueryHooks {
+  const call = api as UntypedApi;
+
+  function useReply<Data>(
+    key: string,
+    input: AnyInput = {},
+    options: ReadOptions = {},
+  ): UseQueryResult<Data, Failure> {
+    return useQuery({
+      queryKey: [key, input],
+      queryFn: ({ signal }) => call<Data>(key, input, { signal }),
+      ...queryOptions(options),
+    });
+  }
+
+  function usePages(key: string, input: AnyInput = {}, options: ReadOptions = {}): Pages<unknown> {
+    const query = useInfiniteQuery<Page<unknown>, Failure>({
+      queryKey: [key, input, 'pages'],
+      queryFn: ({ pageParam, signal }) =>
+        call(key, { ...input, query: { ...input.query, cursor: pageParam } }, { signal }),
+      initialPageParam: null,
+      getNextPageParam: (page) => page.next_cursor,
+      ...queryOptions(options),
+    });
+    const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+    return { ...query, items, first: query.data?.pages[0] };
+  }
+
+  function useAction(key: string, refreshes: string[] = []): UseMutationResult<unknown, Failure, AnyInput> {
+    const cache = useQueryClient();
+    return useMutation({
+      mutationFn: (input) => call(key, input),
+      networkMode: 'always',
+      // Also after a failure: the write may have landed, or been refused because the screen was out of date.
+      onSettled: () => void refreshRoutes(cache, refreshes),
+    });
+  }
+
+  function useLiveEvent<Type extends FrameType>(type: Type, listener: FrameListener<Type>): void {
+    const latest = useRef(listener);
+    useEffect(() => {
+      latest.current = listener;
+    });
+    useEffect(() => link.on(type, (data) => latest.current(data)), [type]);
+  }
+
+  function useNow(everyMs = MINUTE): number {
+    const { data, dataUpdatedAt } = useReply<Reply<'GET /auth/session'>>(
+      'GET /auth/session',
+      {},
+      { offline: true, staleTime: Infinity },
+    );
+    const [, setTicks] = useState(0);
+    useEffect(() => {
+      const timer = setInterval(() => setTicks((ticks) => ticks + 1), everyMs);
+      return () => clearInterval(timer);
+    }, [everyMs]);
+    return Date.now() + (data ? millis(data.server_time) - dataUpdatedAt : 0);
+  }
+
+  return { useReply, usePages, useAction, useLiveEvent, useNow } as QueryHooks;
+}

@@ -1,0 +1,67 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { startTestService } from '../backend/src/testing/harness';
+import { DESK, PHONE, signedInStorage } from './browser';
+
+export { expect };
+
+export const test = base.extend({
+  /** What `startTestService` is given; set it with `test.use`. */
+  assembly: [{}, { option: true }],
+
+  service: async ({ assembly }, use) => {
+    const service = await startTestService(assembly);
+    await use(service);
+    await service.stop();
+  },
+
+  /** Opens a page in a browser of its own. An uncaught error or a request to an outside host fails the test. */
+  open: async ({ browser, service }, use) => {
+    const [contexts, faults] = [[], []];
+    await use(async (user, { path, before, ...options }) => {
+      const storageState = user ? await signedInStorage(service, user) : undefined;
+      const context = await browser.newContext({ baseURL: service.url, storageState, ...options });
+      contexts.push(context);
+      context.on('weberror', (fault) => faults.push(fault.error().stack));
+      context.on('request', (request) => {
+        const { protocol, hostname } = new URL(request.url());
+        if (protocol.startsWith('http') && hostname !== '127.0.0.1' && !service.ctx.settings.MAPBOX_TOKEN)
+          faults.push(request.url());
+      });
+      const page = await context.newPage();
+      await before?.(page);
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+
+  /** The app on a phone near Whitefield, signed in as `agent` unless that is null. `before` gets the page before it loads. */
+  openApp: ({ open }, use) => use((agent, options) => open(agent, { ...PHONE, path: '/', ...options })),
+
+  /** The console, signed in as the admin. */
+  openConsole: ({ open, service }, use) =>
+    use((path = '', options) => open(service.admin, { ...DESK, path: `/ops${path}`, ...options })),
+});
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** Set SHOTS to a folder to keep a picture of each screen that passes through here. */
+export async function expectAccessible(page, name) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    // Colours fade from one scheme to the other, so contrast is only right once they settle.
+    await expect
+      .poll(async () => {
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        return violations.flatMap(({ id, nodes }) =>
+          nodes.map(
+            ({ html, failureSummary }) => `${colorScheme} ${id}: ${html.slice(0, 200)} ${failureSummary}`,
+          ),
+        );
+      })
+      .toEqual([]);
+    if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${name}-${colorScheme}.png` });
+  }
+}

@@ -1,0 +1,33 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { PaperIcon } from './src/components/common/Icon';
+import { Snacks } from './src/components/common/Snacks';
+import { usePalette } from './src/hooks/usePalette';
+import { Root } from './src/navigation/Root';
+import { watchConnection } from './src/services/connection';
+import { restoreSession } from './src/services/session';
+import { paperTheme } from './src/styles/theme';
+
+const PAPER_SETTINGS = { icon: PaperIcon };
+
+export default function App(): ReactElement {
+  const palette = usePalette();
+  useEffect(restoreSession, []);
+  useEffect(watchConnection, []);
+  return (
+    <SafeAreaProvider>
+      <PaperProvider theme={paperTheme(palette)} settings={PAPER_SETTINGS}>
+        <View style={[styles.app, { backgroundColor: palette.ground }]}>
+          <StatusBar style="light" />
+          <Root />
+          <Snacks />
+        </View>
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

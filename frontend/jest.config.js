@@ -1,0 +1,15 @@
+const phone = (platform) => {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@flyerhq|@shopify/flash-list|standard-navigation))',
+    ],
+  };
+};
+
+module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 60_000 };

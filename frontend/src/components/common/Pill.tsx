@@ -1,0 +1,47 @@
+import { type Status, toneColors } from '@rel/domain/palette';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
+import { RADIUS, SPACE } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Line } from './Line';
+import { Words } from './Words';
+
+export function Pill({
+  label,
+  tone,
+  icon,
+  spoken,
+}: Status & { icon?: IconName; spoken?: string }): ReactElement {
+  const { text, tint } = toneColors(usePalette(), tone);
+  const description = spoken ? ({ accessible: true, role: 'img', 'aria-label': spoken } as const) : {};
+  return (
+    <Line style={[styles.pill, { backgroundColor: tint }]} {...description}>
+      {icon && <Icon name={icon} size={14} color={text} />}
+      <Words variant="labelMedium" tone={tone} bold style={styles.label}>
+        {label}
+      </Words>
+    </Line>
+  );
+}
+
+export function ScorePill({ score }: { score: number }): ReactElement {
+  const tone = score >= 80 ? 'success' : score >= 60 ? 'warning' : 'error';
+  return <Pill label={String(score)} tone={tone} icon="star" spoken={`Score ${score} of 100`} />;
+}
+
+export function VerifiedPill(): ReactElement {
+  return <Pill label="RERA verified" tone="primary" icon="check-decagram" />;
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: SPACE.xs,
+    borderRadius: RADIUS.chip,
+    paddingHorizontal: 10,
+    paddingVertical: SPACE.xs,
+  },
+  label: { flexShrink: 1 },
+});

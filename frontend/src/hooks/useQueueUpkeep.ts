@@ -1,0 +1,2 @@
+/** Mounted once while an agent is signed in. */
+export function useQueueUpkeep(): void {}

@@ -1,0 +1,60 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Portal } from 'react-native-paper';
+import { OfflinePill } from '../components/common/OfflinePill';
+import { useLeadSync } from '../hooks/useLeadSync';
+import { usePalette } from '../hooks/usePalette';
+import { useQueueUpkeep } from '../hooks/useQueueUpkeep';
+import { OfferHost } from '../screens/offer/OfferHost';
+import { link } from '../services/api';
+import { navigator } from '../services/navigator';
+import { persistenceFor, queryCache } from '../services/queryCache';
+import { navigationTheme } from '../styles/theme';
+import { LINKING } from './linking';
+import { SCREENS } from './screens';
+import { Tabs } from './Tabs';
+
+const PRELOAD_AFTER_MS = 1500;
+
+function Workspace(): ReactElement {
+  useQueueUpkeep();
+  useLeadSync();
+  useEffect(() => {
+    link.open();
+    // Once Home is up, so that the web build can still open any screen after losing its network.
+    const preloading = setTimeout(
+      () => Object.values(SCREENS).forEach(({ component }) => component.preload?.()),
+      PRELOAD_AFTER_MS,
+    );
+    return () => {
+      clearTimeout(preloading);
+      link.close();
+    };
+  }, []);
+  return (
+    <NavigationContainer ref={navigator} linking={LINKING} theme={navigationTheme(usePalette())}>
+      <OfflinePill>
+        <Portal.Host>
+          <Tabs />
+        </Portal.Host>
+      </OfflinePill>
+      <OfferHost />
+    </NavigationContainer>
+  );
+}
+
+function Restored(): ReactElement | null {
+  return useIsRestoring() ? null : <Workspace />;
+}
+
+/** Everything that a signed-in agent sees, over their own cache. */
+export function AgentApp({ agentId }: { agentId: string }): ReactElement {
+  const [persistence] = useState(() => persistenceFor(agentId));
+  return (
+    <PersistQueryClientProvider client={queryCache} persistOptions={persistence}>
+      <Restored />
+    </PersistQueryClientProvider>
+  );
+}

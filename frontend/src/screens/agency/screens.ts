@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/params';
+
+export type AgencyParams = { Agency: undefined };
+
+export const agencyScreens: Screens<AgencyParams> = { Agency: { title: 'Agency', component: () => null } };

@@ -1,0 +1,7 @@
+import type { Screens } from '../../navigation/params';
+
+export type LeaderboardParams = { Leaderboard: undefined };
+
+export const leaderboardScreens: Screens<LeaderboardParams> = {
+  Leaderboard: { title: 'Leaderboard', component: () => null },
+};

@@ -1,0 +1,7 @@
+import type { Screens } from '../../navigation/params';
+
+export type ProfileParams = { Profile: undefined };
+
+export const profileScreens: Screens<ProfileParams> = {
+  Profile: { title: 'Profile', component: () => null },
+};

@@ -1,0 +1,75 @@
+import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import { DARK, LIGHT, type Palette } from '@rel/domain/palette';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
+export const RADIUS = { field: 8, card: 12, chip: 16, sheet: 28 } as const;
+export const TOUCH = 48;
+/** Forms and details stop growing here on a tablet. */
+export const READING_WIDTH = 720;
+
+export function columnsAt(width: number): number {
+  return width >= 1024 ? 3 : width >= 768 ? 2 : 1;
+}
+
+function themePaper(base: MD3Theme, palette: Palette): MD3Theme {
+  const { card } = palette;
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: palette.primary,
+      onPrimary: palette.onPrimary,
+      primaryContainer: palette.primaryTint,
+      onPrimaryContainer: palette.primaryText,
+      secondary: palette.primaryText,
+      secondaryContainer: palette.primaryTint,
+      onSecondaryContainer: palette.primaryText,
+      error: palette.errorText,
+      onError: palette.onError,
+      errorContainer: palette.errorTint,
+      onErrorContainer: palette.errorText,
+      background: palette.ground,
+      onBackground: palette.text,
+      surface: card,
+      onSurface: palette.text,
+      surfaceVariant: palette.variant,
+      onSurfaceVariant: palette.quietText,
+      outline: palette.fieldOutline,
+      outlineVariant: palette.outline,
+      inverseSurface: palette.text,
+      inverseOnSurface: palette.ground,
+      inversePrimary: (palette === DARK ? LIGHT : DARK).primaryText,
+      backdrop: palette.scrim,
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
+    },
+  };
+}
+
+const PAPER = { light: themePaper(MD3LightTheme, LIGHT), dark: themePaper(MD3DarkTheme, DARK) };
+
+export function paperTheme(palette: Palette): MD3Theme {
+  return palette === DARK ? PAPER.dark : PAPER.light;
+}
+
+export function navigationTheme(palette: Palette): Theme {
+  const {
+    primaryText: primary,
+    ground: background,
+    card,
+    text,
+    outline: border,
+    error: notification,
+  } = palette;
+  return {
+    ...(palette === DARK ? DarkTheme : DefaultTheme),
+    colors: { primary, background, card, text, border, notification },
+  };
+}
