@@ -23,7 +23,7 @@ export function Welcome({
       <SafeAreaView edges={['top']} style={{ backgroundColor: header }}>
         <View style={styles.banner}>
           <Icon name="home-clock" size={40} color={color} />
-          <Words variant="headlineSmall" role="heading" bold style={{ color }}>
+          <Words variant="headlineSmall" role="heading" aria-level={1} bold style={{ color }}>
             {title}
           </Words>
           <Words style={{ color }}>{subtitle}</Words>
