@@ -1,4 +1,41 @@
 import type { projectRoutes } from '@rel/domain/api/projects';
+import {
+  browseProjects,
+  forgetSavedProject,
+  listFacets,
+  mapProjects,
+  saveProject,
+  showProjectToAgent,
+} from '../services/projects/browsing';
+import { showProjectToStaff } from '../services/projects/changes';
+import { createProject, editProject, listProjectsForStaff } from '../services/projects/editing';
+import { unverifyProject, verifyProject } from '../services/projects/verification';
 import type { Handlers } from './handlers';
 
-export const projectHandlers: Handlers<typeof projectRoutes> = {};
+export const projectHandlers: Handlers<typeof projectRoutes> = {
+  'GET /projects': ({ ctx, caller, query }) => browseProjects(ctx, caller.agent_id, query),
+  'GET /projects/map': ({ ctx, caller, query }) => mapProjects(ctx, caller.agent_id, query),
+  'GET /projects/facets': ({ ctx, caller }) => listFacets(ctx, caller.agent_id),
+  'GET /projects/{id}': ({ ctx, caller, params }) => showProjectToAgent(ctx, caller.agent_id, params.id),
+  'PUT /projects/{id}/saved': ({ ctx, caller, params }) => saveProject(ctx, caller.agent_id, params.id),
+  'DELETE /projects/{id}/saved': ({ ctx, caller, params }) =>
+    forgetSavedProject(ctx, caller.agent_id, params.id),
+  'GET /project-files/{name}': ({ ctx, params, response }) => {
+    response.sendFile(params.name, {
+      root: ctx.files.path('projects'),
+      headers: {
+        'Cache-Control': 'public, max-age=31536000, immutable',
+        'Cross-Origin-Resource-Policy': 'cross-origin',
+      },
+    });
+  },
+  'GET /ops/projects': ({ ctx, query }) => listProjectsForStaff(ctx, query),
+  'POST /ops/projects': ({ ctx, body }) => createProject(ctx, body),
+  'GET /ops/projects/{id}': ({ ctx, params }) => showProjectToStaff(ctx, params.id),
+  'PATCH /ops/projects/{id}': ({ ctx, caller, params, body }) =>
+    editProject(ctx, params.id, caller.staff.id, body),
+  'POST /ops/projects/{id}/verify': ({ ctx, caller, params, body }) =>
+    verifyProject(ctx, params.id, { ...body, staff_id: caller.staff.id }),
+  'POST /ops/projects/{id}/unverify': ({ ctx, caller, params, body }) =>
+    unverifyProject(ctx, params.id, { ...body, staff_id: caller.staff.id }),
+};

@@ -1,3 +1,131 @@
+import { z } from 'zod';
+import { MAX_RUPEES } from '../money';
+import { PROJECT_SORTS } from '../projects';
+import {
+  configurationType,
+  day,
+  nothing,
+  optionalText,
+  pageOf,
+  pageQuery,
+  point,
+  text,
+} from '../schemas/fields';
+import {
+  agentProjectSchema,
+  listedProjectSchema,
+  newProjectSchema,
+  projectChangeSchema,
+  staffProjectSchema,
+  staffRowSchema,
+} from '../schemas/project';
 import type { RouteTable } from './spec';
 
-export const projectRoutes = {} satisfies RouteTable;
+const numeric = z.coerce.number<number>('Use a number');
+const latitude = numeric.pipe(point.shape.lat).optional();
+const longitude = numeric.pipe(point.shape.lng).optional();
+const priceLimit = numeric.int('Use whole rupees').min(0).max(MAX_RUPEES).optional();
+const flag = z.stringbool('Use true or false').optional();
+
+function repeatable(item: z.ZodType<string, string>): z.ZodOptional<z.ZodType<string[], string | string[]>> {
+  return z
+    .union([z.string(), z.array(z.string())])
+    .transform((given) => [given].flat())
+    .pipe(z.array(item).max(100))
+    .optional();
+}
+
+const browseQuery = z.object({
+  q: optionalText(100).optional().describe('Words of the name, developer or locality'),
+  locality: repeatable(text(80)),
+  config: repeatable(configurationType),
+  price_min: priceLimit,
+  price_max: priceLimit,
+  score_min: numeric.int().min(0).max(100).optional(),
+  possession_by: day.optional().describe('Possession on or before this day'),
+  saved: flag.describe("Only the agent's saved projects"),
+  sort: z.enum(PROJECT_SORTS).default('score').describe('`distance` needs `lat` and `lng`'),
+  lat: latitude,
+  lng: longitude,
+  south: latitude,
+  north: latitude,
+  west: longitude,
+  east: longitude,
+});
+export type BrowseQuery = z.output<typeof browseQuery>;
+
+const staffQuery = pageQuery.extend({
+  q: optionalText(100).optional().describe('Words of the name, developer, locality or RERA number'),
+  state: z.enum(['all', 'verified', 'unverified', 'flagged']).default('all'),
+});
+export type StaffProjectQuery = z.output<typeof staffQuery>;
+
+const facet = z.array(z.object({ name: z.string(), count: z.int() }));
+
+export const projectRoutes = {
+  'GET /projects': {
+    summary: "The verified projects of the agent's city",
+    access: 'agent',
+    query: browseQuery.extend(pageQuery.shape),
+    reply: pageOf(listedProjectSchema).extend({ total: z.int() }),
+  },
+  'GET /projects/map': {
+    summary: 'The first 200 of the same results, for pins',
+    access: 'agent',
+    query: browseQuery,
+    reply: z.object({ items: z.array(listedProjectSchema), total: z.int() }),
+  },
+  'GET /projects/facets': {
+    summary: 'The localities and configurations on offer, each with its number of projects',
+    access: 'agent',
+    reply: z.object({ localities: facet, configurations: facet, total: z.int() }),
+  },
+  'GET /projects/{id}': {
+    summary: "A verified project, or the project of one of the agent's leads",
+    access: 'agent',
+    reply: agentProjectSchema,
+  },
+  'PUT /projects/{id}/saved': { summary: 'Save a project', access: 'agent', reply: nothing },
+  'DELETE /projects/{id}/saved': { summary: 'Forget a saved project', access: 'agent', reply: nothing },
+  'GET /project-files/{name}': {
+    summary: 'A photo, floor plan or brochure. Its address never shows anything else',
+    access: 'public',
+    reply: 'raw',
+  },
+  'GET /ops/projects': {
+    summary: 'All projects, by name',
+    access: 'staff',
+    query: staffQuery,
+    reply: pageOf(staffRowSchema),
+  },
+  'POST /ops/projects': {
+    summary: 'Create a project',
+    access: 'staff',
+    body: newProjectSchema,
+    reply: staffProjectSchema,
+    status: 201,
+  },
+  'GET /ops/projects/{id}': {
+    summary: 'A project, with its verifications',
+    access: 'staff',
+    reply: staffProjectSchema,
+  },
+  'PATCH /ops/projects/{id}': {
+    summary: 'Edit or rate a project',
+    access: 'staff',
+    body: projectChangeSchema,
+    reply: staffProjectSchema,
+  },
+  'POST /ops/projects/{id}/verify': {
+    summary: 'Verify a project',
+    access: 'staff',
+    body: z.object({ checked_with_regulator: z.boolean().optional() }),
+    reply: staffProjectSchema,
+  },
+  'POST /ops/projects/{id}/unverify': {
+    summary: "Take back a project's verification",
+    access: 'staff',
+    body: z.object({ reason: text(300) }),
+    reply: staffProjectSchema,
+  },
+} satisfies RouteTable;

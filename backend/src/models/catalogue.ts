@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import { PROJECT_COLUMNS, type ProjectCore } from './projects';
+import type { Db } from './tables';
+
+export type IndexedRow = Omit<ProjectCore, 'regulator_id' | 'photos'> & { city: string };
+
+/**
+ * The projects written since an earlier snapshot, or all of them, and the snapshot to pass next time.
+ * It is taken first, so a write that commits between the two statements is read twice and never missed.
+ */
+export async function readChangedProjects(
+  db: Db,
+  since: string | null,
+): Promise<{ snapshot: string; rows: IndexedRow[] }> {
+  const { snapshot } = await db
+    .selectNoFrom(sql<string>`pg_current_snapshot()::text`.as('snapshot'))
+    .executeTakeFirstOrThrow();
+  const all = db
+    .selectFrom('projects')
+    .select(['id', 'city', 'name', 'developer', 'locality', 'verified', 'score', 'lat', 'lng'])
+    .select(['configurations', 'possession', 'commission_bp']);
+  if (!since) return { snapshot, rows: await all.where('verified', '=', true).execute() };
+  const changed = sql<boolean>`txid >= pg_snapshot_xmin(${since}::text::pg_snapshot)
+    and txid < pg_snapshot_xmax(pg_current_snapshot())
+    and not pg_visible_in_snapshot(txid, ${since}::text::pg_snapshot)`;
+  return { snapshot, rows: await all.where(changed).execute() };
+}
+
+export function findBrowsingAgent(db: Db, agentId: string): Promise<{ city: string; saved: string[] }> {
+  return db
+    .selectFrom('agents')
+    .select([
+      'city',
+      sql<string[]>`array(select project_id::text from saved_projects where agent_id = agents.id)`.as(
+        'saved',
+      ),
+    ])
+    .where('id', '=', agentId)
+    .executeTakeFirstOrThrow();
+}
+
+export function listVerifiedProjects(db: Db, ids: string[]): Promise<ProjectCore[]> {
+  return db
+    .selectFrom('projects')
+    .select(PROJECT_COLUMNS)
+    .where(sql<boolean>`id = any(${ids}::uuid[]) and verified`)
+    .execute();
+}
+
+export async function isOpenToAgent(db: Db, projectId: string, agentId: string): Promise<boolean> {
+  const found = await db
+    .selectFrom('projects')
+    .select('id')
+    .where('id', '=', projectId)
+    .where(
+      sql<boolean>`(verified or exists (select from leads where project_id = projects.id and agent_id = ${agentId}))`,
+    )
+    .executeTakeFirst();
+  return Boolean(found);
+}
+
+export async function insertSavedProject(db: Db, agent_id: string, project_id: string): Promise<void> {
+  await db
+    .insertInto('saved_projects')
+    .values({ agent_id, project_id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteSavedProject(db: Db, agentId: string, projectId: string): Promise<void> {
+  await db
+    .deleteFrom('saved_projects')
+    .where('agent_id', '=', agentId)
+    .where('project_id', '=', projectId)
+    .execute();
+}

@@ -1,0 +1,81 @@
+import type { StaffProjectQuery } from '@rel/domain/api/projects';
+import type { Page } from '@rel/domain/schemas/fields';
+import type { StaffProject } from '@rel/domain/schemas/project';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import { NOW } from './clock';
+import { fetchPage } from './paging';
+import type { Db, Tables, Trx } from './tables';
+
+export const PROJECT_COLUMNS = [
+  'id',
+  'name',
+  'developer',
+  'regulator_id',
+  'verified',
+  'score',
+  'locality',
+  'lat',
+  'lng',
+  'configurations',
+  'possession',
+  'commission_bp',
+  'photos',
+] as const;
+
+export type ProjectRow = Selectable<Tables['projects']>;
+export type ProjectCore = Pick<ProjectRow, (typeof PROJECT_COLUMNS)[number]>;
+export type ProjectUpdate = Updateable<Tables['projects']>;
+export type VerificationNote = Pick<Tables['verifications'], 'verified' | 'staff_id' | 'reason'>;
+
+const FLAGGED = sql<boolean>`(verified and exists (select from register_import)
+  and not exists (select from register_entries where regulator_id = projects.regulator_id))`;
+
+export function findProjectRow(db: Db, id: string): Promise<ProjectRow | undefined> {
+  return db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function pageProjects(
+  db: Db,
+  { q = '', state, ...page }: StaffProjectQuery,
+): Promise<Page<ProjectCore & { flagged: boolean }>> {
+  const states = { all: sql`true`, verified: sql`verified`, unverified: sql`not verified`, flagged: FLAGGED };
+  const patterns = q.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const query = db
+    .selectFrom('projects')
+    .select([...PROJECT_COLUMNS, FLAGGED.as('flagged')])
+    .where(sql<boolean>`${states[state]}`)
+    .where(
+      sql<boolean>`concat_ws(' ', name, developer, locality, regulator_id) ilike all (${patterns}::text[])`,
+    );
+  return fetchPage(query, { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
+}
+
+export async function insertProject(db: Db, project: Insertable<Tables['projects']>): Promise<string> {
+  return (await db.insertInto('projects').values(project).returning('id').executeTakeFirstOrThrow()).id;
+}
+
+export async function updateProject(trx: Trx, id: string, change: ProjectUpdate): Promise<void> {
+  await trx.updateTable('projects').set(change).where('id', '=', id).execute();
+}
+
+export async function writeVerification(trx: Trx, project_id: string, note: VerificationNote): Promise<void> {
+  await trx
+    .updateTable('projects')
+    .set({ verified: note.verified, verified_at: note.verified ? NOW : null })
+    .where('id', '=', project_id)
+    .execute();
+  await trx
+    .insertInto('verifications')
+    .values({ project_id, ...note })
+    .execute();
+}
+
+export function listVerifications(db: Db, projectId: string): Promise<StaffProject['verifications']> {
+  return db
+    .selectFrom('verifications')
+    .innerJoin('staff', 'staff.id', 'staff_id')
+    .select(['verified', 'staff.name as staff_name', 'reason', 'verifications.created_at'])
+    .where('project_id', '=', projectId)
+    .orderBy('verifications.id', 'desc')
+    .execute();
+}

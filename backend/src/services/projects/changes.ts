@@ -1,0 +1,49 @@
+import { regulatorIdKind } from '@rel/domain/regulator';
+import type { FullProject, StaffProject } from '@rel/domain/schemas/project';
+import type { Context } from '../../context';
+import { publish, STAFF, stale } from '../../models/outbox';
+import { listVerifications, type ProjectRow } from '../../models/projects';
+import type { Db, Trx } from '../../models/tables';
+import { takeTurn, transact } from '../../models/transaction';
+import { requireProjectRow, toFullProject } from './views';
+
+export function verifyObstacle({ regulator_id, register }: FullProject): string | null {
+  const kind = regulatorIdKind(regulator_id);
+  if (kind === 'agent') return "This is an agent's number, not a project's registration";
+  if (kind !== 'registration') return 'This is the number of an application, not of a registration';
+  if (!register || register.entry?.approved) return null;
+  return register.entry
+    ? `The register lists this number as “${register.entry.status}”, not as approved`
+    : 'This number is not in the register. Check it, or import a newer register';
+}
+
+export async function showProjectToStaff({ db }: { db: Db }, id: string): Promise<StaffProject> {
+  const project = await toFullProject(db, await requireProjectRow(db, id));
+  return {
+    ...project,
+    flagged: project.verified && project.register?.entry === null,
+    verify_obstacle: verifyObstacle(project),
+    verifications: await listVerifications(db, id),
+  };
+}
+
+/** Writes to projects and the register take turns, so that no edit, verification or import acts on a stale reading. */
+export function changeCatalogue<Result>(ctx: Context, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+  return transact(ctx.db, async (trx) => {
+    await takeTurn(trx, 'catalogue');
+    const result = await work(trx);
+    await publish(trx, [stale(STAFF, 'GET /ops/projects', 'GET /ops/projects/{id}')]);
+    return result;
+  });
+}
+
+export function changeProject(
+  ctx: Context,
+  id: string,
+  work: (trx: Trx, row: ProjectRow) => Promise<void>,
+): Promise<StaffProject> {
+  return changeCatalogue(ctx, async (trx) => {
+    await work(trx, await requireProjectRow(trx, id));
+    return showProjectToStaff({ db: trx }, id);
+  });
+}

@@ -1,0 +1,94 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Reply } from '@rel/domain/api/contract';
+import type { StaffProjectQuery } from '@rel/domain/api/projects';
+import { conflict, invalid } from '@rel/domain/failure';
+import { toBasisPoints } from '@rel/domain/money';
+import { weightedScore } from '@rel/domain/projects';
+import type { NewProject, ProjectChange, StaffProject } from '@rel/domain/schemas/project';
+import type { Context } from '../../context';
+import { readClock } from '../../models/clock';
+import { listOpenCities } from '../../models/installation';
+import { insertProject, pageProjects, updateProject } from '../../models/projects';
+import type { Trx } from '../../models/tables';
+import { violates } from '../../models/transaction';
+import { changeCatalogue, changeProject, showProjectToStaff } from './changes';
+import { placer } from './places';
+import { clearVerification } from './verification';
+import { toProject } from './views';
+
+export async function listProjectsForStaff(
+  { db }: Context,
+  query: StaffProjectQuery,
+): Promise<Reply<'GET /ops/projects'>> {
+  const { items, next_cursor } = await pageProjects(db, query);
+  return { items: items.map((row) => ({ ...toProject(row), flagged: row.flagged })), next_cursor };
+}
+
+function refuseTakenNumber(error: unknown): never {
+  if (!violates(error, 'projects_regulator_id_key')) throw error;
+  const message = 'Another project has this RERA number';
+  throw conflict('REGULATOR_ID_TAKEN', message, [{ field: 'regulator_id', message }]);
+}
+
+function toRating({
+  score,
+  score_factors,
+}: ProjectChange): { score: number; score_factors: string | null } | null {
+  if (!score_factors) return score === undefined ? null : { score, score_factors: null };
+  const mean = weightedScore(score_factors);
+  if (score !== undefined && score !== mean)
+    throw invalid('score', `These factors give ${mean}. Send either the score or its factors`);
+  return { score: mean, score_factors: JSON.stringify(score_factors) };
+}
+
+async function place(
+  trx: Trx,
+  project: Pick<NewProject, 'lat' | 'lng' | 'locality'>,
+): Promise<{ city: string; locality: string }> {
+  const placement = placer(await listOpenCities(trx))(project);
+  if ('problem' in placement) throw invalid(placement.problem.field, placement.problem.message);
+  return placement;
+}
+
+export function createProject(ctx: Context, project: NewProject): Promise<StaffProject> {
+  const { commission_pct, configurations, ...fields } = project;
+  const rating = toRating(project);
+  if (!rating) throw invalid('score', 'Give a score, or its five factors');
+  return changeCatalogue(ctx, async (trx) => {
+    const id = await insertProject(trx, {
+      ...fields,
+      ...rating,
+      ...(await place(trx, project)),
+      commission_bp: toBasisPoints(commission_pct),
+      configurations: JSON.stringify(configurations),
+    }).catch(refuseTakenNumber);
+    return showProjectToStaff({ db: trx }, id);
+  });
+}
+
+export function editProject(
+  ctx: Context,
+  id: string,
+  staff_id: string,
+  change: ProjectChange,
+): Promise<StaffProject> {
+  const { commission_pct, configurations, score, score_factors, ...fields } = change;
+  return changeProject(ctx, id, async (trx, row) => {
+    const now = await readClock(trx);
+    // Sending back the score that the factors gave must not drop them.
+    const rating = !score_factors && score === row.score ? null : toRating(change);
+    const repriced = configurations && !isDeepStrictEqual(configurations, row.configurations);
+    await updateProject(trx, id, {
+      ...fields,
+      ...(await place(trx, { ...row, ...fields })),
+      ...(rating && { ...rating, rated_at: now }),
+      ...(repriced && { configurations: JSON.stringify(configurations), priced_at: now }),
+      ...(commission_pct && { commission_bp: toBasisPoints(commission_pct) }),
+    }).catch(refuseTakenNumber);
+    if (row.verified && (fields.regulator_id ?? row.regulator_id) !== row.regulator_id)
+      await clearVerification(ctx, trx, id, {
+        staff_id,
+        reason: `The RERA number changed from ${row.regulator_id}`,
+      });
+  });
+}

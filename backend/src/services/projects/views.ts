@@ -1,0 +1,45 @@
+import { notFound } from '@rel/domain/failure';
+import { estimateEarning } from '@rel/domain/money';
+import { pricePerSqft } from '@rel/domain/projects';
+import type { FullProject, Project } from '@rel/domain/schemas/project';
+import { findProjectRow, type ProjectCore, type ProjectRow } from '../../models/projects';
+import { lookUpInRegister } from '../../models/register';
+import type { Db } from '../../models/tables';
+
+export function withFigures(
+  row: Pick<ProjectCore, 'configurations' | 'commission_bp'>,
+): Project['configurations'] {
+  return row.configurations.map((unit) => ({
+    type: unit.type,
+    carpet_sqft: unit.carpet_sqft,
+    price_min: unit.price_min,
+    price_max: unit.price_max,
+    sold_out: unit.sold_out,
+    est_earning: estimateEarning(unit, row.commission_bp),
+    price_per_sqft: pricePerSqft(unit),
+  }));
+}
+
+export function toProject(row: ProjectCore): Project {
+  const { id, name, developer, regulator_id, verified, score, locality, lat, lng, possession, photos } = row;
+  return {
+    ...{ id, name, developer, regulator_id, verified, score, locality, lat, lng, possession, photos },
+    configurations: withFigures(row),
+    commission_pct: row.commission_bp / 100,
+  };
+}
+
+export async function requireProjectRow(db: Db, id: string): Promise<ProjectRow> {
+  const row = await findProjectRow(db, id);
+  if (!row) throw notFound('Project');
+  return row;
+}
+
+export async function toFullProject(db: Db, row: ProjectRow): Promise<FullProject> {
+  const { floor_plans, brochure, score_factors, rated_at, priced_at, verified_at } = row;
+  return {
+    ...toProject(row),
+    ...{ floor_plans, brochure, score_factors, rated_at, priced_at, verified_at },
+    register: await lookUpInRegister(db, row.regulator_id),
+  };
+}

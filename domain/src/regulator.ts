@@ -1,0 +1,19 @@
+const FORMS = {
+  registration: /^(TOR\/)?PRM\/KA\/RERA\/\d{4}\/\d{3}\/PR\/\d{6}\/\d{6}$/,
+  agent: /^[A-Z\d/]+\/AG\/[A-Z\d/]+$/,
+  application: /^((TOR\/)?ACK|PR\/KN)\/[A-Z\d/]+$/,
+};
+type NumberKind = keyof typeof FORMS;
+
+export const EXAMPLE_REGULATOR_ID = 'PRM/KA/RERA/1251/446/PR/190826/008878';
+
+/** What a number in its stored form stands for. Only a registration can be verified. */
+export function regulatorIdKind(number: string): NumberKind | undefined {
+  return (Object.keys(FORMS) as NumberKind[]).find((kind) => FORMS[kind].test(number));
+}
+
+/** The stored form of a Karnataka RERA number, typed in any case and with stray spaces. Null if it is none. */
+export function toRegulatorId(typed: string): string | null {
+  const number = typed.replace(/[\s\u200b]/g, '').toUpperCase();
+  return regulatorIdKind(number) ? number : null;
+}
