@@ -1,18 +1,23 @@
 import { ROUTES } from '@rel/domain/api/contract';
 import { API_PREFIX } from '@rel/domain/api/paths';
 import { notFound } from '@rel/domain/failure';
+import { MINUTE } from '@rel/domain/ist';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context';
+import type { Loop } from './jobs/loop';
 import { answerFailures } from './middleware/failures';
+import { limitPerAddress } from './middleware/limits';
+import { observeRequests } from './middleware/observe';
 import { HANDLERS } from './routes';
 import { mountRoutes } from './routes/handlers';
+import { operatorRouter } from './routes/operator';
 import { pagesRouter } from './routes/pages';
 import { referenceRouter } from './routes/reference';
 
-export function buildApp(ctx: Context, extraRoutes: Router[]): Express {
+export function buildApp(ctx: Context, loops: Loop[], extraRoutes: Router[]): Express {
   const { TRUST_PROXY, CORS_ORIGINS, MAPBOX_TOKEN } = ctx.settings;
   const own = ["'self'", new URL(ctx.publicUrl).origin];
   const directives = {
@@ -27,10 +32,15 @@ export function buildApp(ctx: Context, extraRoutes: Router[]): Express {
   const app = express()
     .set('trust proxy', TRUST_PROXY ?? false)
     .set('etag', false);
-  app.use(helmet({ contentSecurityPolicy: { directives } }), compression());
+  app.use(observeRequests(ctx), helmet({ contentSecurityPolicy: { directives } }), compression());
   if (CORS_ORIGINS) app.use(cors({ origin: CORS_ORIGINS }));
-  app.use(API_PREFIX, mountRoutes(ctx, ROUTES, HANDLERS), ...extraRoutes);
-  app.get('/health', (_request, response) => void response.json({ success: true, data: { status: 'ok' } }));
+  app.use(
+    API_PREFIX,
+    limitPerAddress(ctx.settings.REQUESTS_PER_MINUTE, MINUTE),
+    mountRoutes(ctx, ROUTES, HANDLERS),
+    ...extraRoutes,
+  );
+  app.use(operatorRouter(ctx, loops));
   app.use('/api/docs', referenceRouter());
   app.use(pagesRouter());
   app.use((_request, _response, next) => next(notFound('Route')));

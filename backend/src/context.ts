@@ -1,4 +1,5 @@
 import type { Log } from './config/log';
+import type { Metrics } from './config/metrics';
 import type { Settings } from './config/settings';
 import type { Vault } from './config/vault';
 import type { FileStore } from './gateways/files';
@@ -25,4 +26,5 @@ export interface Context extends Gateways {
   files: FileStore;
   hub: Hub;
   log: Log;
+  metrics: Metrics;
 }

@@ -4,11 +4,13 @@ import type { AddressInfo } from 'node:net';
 import type { Router } from 'express';
 import { buildApp } from './app';
 import { createLog, type Log } from './config/log';
+import { createMetrics } from './config/metrics';
 import { type Settings, StartRefused } from './config/settings';
 import { createVault } from './config/vault';
 import type { Context, Gateways } from './context';
 import type { Engine } from './database/engine';
 import { openEngine } from './database/open';
+import { DatabaseAway } from './database/postgres';
 import { fileStore } from './gateways/files';
 import { pushSender } from './gateways/push';
 import { routingGateway } from './gateways/routing';
@@ -75,6 +77,7 @@ export async function startService(assembly: Assembly): Promise<Service> {
       files: fileStore(settings.DATA_DIR),
       hub: new Hub(),
       log,
+      metrics: createMetrics(),
       push: pushSender(settings, log),
       routing: routingGateway(settings, log),
       ...gateways,
@@ -92,10 +95,12 @@ export async function startService(assembly: Assembly): Promise<Service> {
     const url = await listen(server, settings);
     ctx.publicUrl ||= url;
     teardown.push(() => drain(server), serveSockets(ctx, server));
-    server.on('request', buildApp(ctx, extraRoutes));
+    server.on('request', buildApp(ctx, loops, extraRoutes));
     return { ctx, url, stop };
   } catch (error) {
     await stop();
-    throw error;
+    throw error instanceof DatabaseAway
+      ? new StartRefused(`Cannot reach the database at DATABASE_URL: ${error.message}`)
+      : error;
   }
 }

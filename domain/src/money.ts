@@ -62,6 +62,8 @@ export function parseRupees(typed: string): number | null {
   const match = TYPED_AMOUNT.exec(typed.toLowerCase().replace(/\s/g, ''));
   if (!match) return null;
   const [, whole = '', fraction = '', lakh, crore] = match;
+  // "70.000" is seventy thousand to some people and seventy to others.
+  if (!lakh && !crore && fraction.length > 2) return null;
   const unit = crore ? CRORE : lakh ? LAKH : 1;
   const scaled = BigInt(whole.replace(/,/g, '') + fraction) * BigInt(unit);
   const scale = BigInt(`1${'0'.repeat(fraction.length)}`);

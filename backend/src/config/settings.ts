@@ -31,6 +31,8 @@ const settingsSchema = z.object({
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'Use a public token, which starts with pk.').optional(),
   CORS_ORIGINS: list.optional(),
   TRUST_PROXY: list.optional(),
+  METRICS_TOKEN: secret.optional(),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(30_000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'http']).default('info'),
 });
 

@@ -7,6 +7,8 @@ const POOL_SIZE = 12;
 const CONNECT_TIMEOUT_MS = 5000;
 const RELISTEN_MS = 500;
 const MOST_PREPARED = 600;
+// The timeout keeps a frozen process from holding the queue's lock for ever.
+const SESSION_OPTIONS = '-c timezone=UTC -c jit=off -c idle_in_transaction_session_timeout=30s';
 
 /** No connection could be had, whatever the driver's reason. */
 export class DatabaseAway extends Error {}
@@ -46,7 +48,7 @@ export function openPostgres(connectionString: string, log: Log): Engine {
     ...connection,
     max: POOL_SIZE,
     idleTimeoutMillis: 0,
-    options: '-c timezone=UTC -c jit=off',
+    options: SESSION_OPTIONS,
   });
   const warn = (error: unknown): void => void log.warn('database connection lost', describeError(error));
   // Without a listener, a connection that breaks between two queries would end the process.

@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { Signal } from '../models/outbox';
 
 const RETRY_MS = 500;
+const STUCK_AFTER_MS = 30_000;
 
 /** Background work. Every process runs every job, so a job must be safe to run twice at once. */
 export interface Job {
@@ -18,7 +19,7 @@ export interface Job {
 export interface Loop {
   name: string;
   wake(): void;
-  /** False while its last run has failed. */
+  /** False while its last run has failed, or a run is stuck. */
   healthy(): boolean;
   stop(): Promise<void>;
 }
@@ -28,6 +29,7 @@ export function startLoop(ctx: Context, job: Job): Loop {
   let stopped = false;
   let woken = false;
   let failing = false;
+  let dueBy = Infinity;
   let endSleep = (): void => undefined;
 
   function wake(): void {
@@ -60,6 +62,7 @@ export function startLoop(ctx: Context, job: Job): Loop {
   async function runUntilStopped(): Promise<void> {
     while (!stopped) {
       woken = false;
+      dueBy = performance.now() + STUCK_AFTER_MS + job.everyMs;
       const pause = await runOnce();
       if (!woken && pause > 0) await sleep(pause);
     }
@@ -70,7 +73,7 @@ export function startLoop(ctx: Context, job: Job): Loop {
   return {
     name: job.name,
     wake,
-    healthy: () => !failing,
+    healthy: () => !failing && performance.now() < dueBy,
     stop(): Promise<void> {
       stopped = true;
       for (const unsubscribe of unsubscribes) unsubscribe();

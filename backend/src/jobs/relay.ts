@@ -13,7 +13,10 @@ export async function startRelay(ctx: Context, engine: Engine): Promise<Loop> {
     async run(): Promise<void> {
       const news = await readOutbox(ctx.db, snapshot);
       snapshot = news.snapshot;
-      for (const entry of news.entries) ctx.hub.deliver(entry);
+      for (const entry of news.entries) {
+        ctx.hub.deliver(entry);
+        if (entry.type === 'offer.new') ctx.metrics.offerLatency.observe(entry.age_seconds);
+      }
     },
   });
   await engine.listen(relay.wake);

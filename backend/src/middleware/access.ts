@@ -13,6 +13,10 @@ type SignedIn = Awaited<ReturnType<typeof identify>>;
 type AgentCaller = SignedIn & { agent_id: string };
 export type StaffCaller = SignedIn & { staff: NonNullable<Identity['staff']> };
 
+export function requireSecret(request: Request, secret: string | undefined): void {
+  if (!secret || !sameSecret(bearer(request), secret)) throw unauthorized('Wrong secret');
+}
+
 function bearer(request: Request): string {
   const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw unauthorized();
@@ -49,10 +53,7 @@ export const GUARDS = {
     return caller;
   },
   buyer: (ctx, request): Promise<{ lead_id: string }> => identifyBuyer(ctx, bearer(request)),
-  switch({ settings }, request): void {
-    if (!settings.CALL_SECRET || !sameSecret(bearer(request), settings.CALL_SECRET))
-      throw unauthorized('Wrong secret');
-  },
+  switch: (ctx, request): void => requireSecret(request, ctx.settings.CALL_SECRET),
   signed_link: (ctx, request): Promise<void> => checkLink(ctx, request.path, request.query),
 } satisfies Record<Access, (ctx: Context, request: Request) => unknown>;
 

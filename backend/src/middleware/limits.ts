@@ -1,17 +1,17 @@
 import { TooManyRequests } from '@rel/domain/failure';
-import { HOUR, SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/ist';
 import type { RequestHandler } from 'express';
 import { type AugmentedRequest, rateLimit } from 'express-rate-limit';
 
-export function limitPerAddress(hourlyLimit: number): RequestHandler {
+export function limitPerAddress(limit: number, windowMs: number): RequestHandler {
   return rateLimit({
-    windowMs: HOUR,
-    limit: hourlyLimit,
+    windowMs,
+    limit,
     legacyHeaders: false,
     // Forwarding headers are ignored on purpose unless TRUST_PROXY is set.
     validate: false,
     handler(request, _response, next): void {
-      const resetAt = (request as AugmentedRequest).rateLimit?.resetTime?.getTime() ?? Date.now() + HOUR;
+      const resetAt = (request as AugmentedRequest).rateLimit?.resetTime?.getTime() ?? Date.now() + windowMs;
       next(
         new TooManyRequests(
           'Too many requests from this address. Try again later',

@@ -120,7 +120,7 @@ create table outbox (
   audience text not null,
   type text not null,
   data json not null,
-  created_at timestamptz not null default clock_timestamp()
+  created_at timestamptz not null default now()
 );
 create index on outbox (txid);
 create function hint_outbox() returns trigger language plpgsql as $$

@@ -32,14 +32,22 @@ function toMigration(script: string): Migration {
   };
 }
 
-export async function migrate(db: Db): Promise<void> {
+export const NEWEST_MIGRATION = Object.keys(SCRIPTS).at(-1) as string;
+
+export const NEWER_DATA = 'This data was written by a newer release. Upgrade before opening it.';
+
+export function isKnownMigration(name: string): boolean {
+  return Object.hasOwn(SCRIPTS, name);
+}
+
+export async function migrate(db: Db, upTo = NEWEST_MIGRATION): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(SCRIPTS).map(([name, script]) => [name, toMigration(script)]),
   );
   const provider = { getMigrations: () => Promise.resolve(migrations) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await new Migrator({ db, provider }).migrateTo(upTo);
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
-    throw new StartRefused('This data was written by a newer release. Upgrade before opening it.');
+    throw new StartRefused(NEWER_DATA);
   }
   if (error) throw error;
 }

@@ -22,6 +22,8 @@ export interface OutboxEntry {
   data: unknown;
 }
 
+type AgedEntry = OutboxEntry & { age_seconds: number };
+
 export function event<Type extends EventType>(
   audience: string,
   type: Type,
@@ -56,10 +58,11 @@ export async function publish(db: Db, entries: OutboxEntry[]): Promise<void> {
 export async function readOutbox(
   db: Db,
   since: string | null,
-): Promise<{ snapshot: string; entries: OutboxEntry[] }> {
+): Promise<{ snapshot: string; entries: AgedEntry[] }> {
   const earlier = sql`${since}::text::pg_snapshot`;
-  const entries = sql<OutboxEntry[]>`(
-    select coalesce(json_agg(json_build_object('audience', audience, 'type', type, 'data', data) order by id), '[]')
+  const entries = sql<AgedEntry[]>`(
+    select coalesce(json_agg(json_build_object('audience', audience, 'type', type, 'data', data,
+      'age_seconds', extract(epoch from clock_timestamp() - created_at)) order by id), '[]')
     from outbox
     where txid >= pg_snapshot_xmin(${earlier}) and txid < pg_snapshot_xmax(pg_current_snapshot())
       and not pg_visible_in_snapshot(txid, ${earlier}))`;

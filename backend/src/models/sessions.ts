@@ -36,7 +36,7 @@ export async function findSignedIn(db: Db, sessionId: string): Promise<SignedIn 
 }
 
 export function lockSession(trx: Trx, id: string): Promise<Session | undefined> {
-  return trx.selectFrom('sessions').select(SESSION).where('id', '=', id).forUpdate().executeTakeFirst();
+  return trx.selectFrom('sessions').select(SESSION).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
 }
 
 export function rotateSession(trx: Trx, id: string): Promise<Session> {
@@ -80,11 +80,12 @@ export async function movePushToken(
     .execute();
 }
 
+/** Skips a device that is signing out, rather than wait for it while holding the queue. */
 export async function findDevices(db: Db, agentIds: string[]): Promise<Device[]> {
   const { rows } = await sql<Device>`
     select sessions.id as session_id, agents.id as agent_id, push_token as token, push_platform as platform
     from agents join sessions using (phone)
     where agents.id = any(${agentIds}::uuid[]) and push_token is not null
-    for key share of sessions`.execute(db);
+    for key share of sessions skip locked`.execute(db);
   return rows;
 }

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import type { PathParams, Reply, RouteKey, Routes } from '@rel/domain/api/contract';
 import { PATH_PARAMETER, splitRoute } from '@rel/domain/api/paths';
 import type { RouteSpec } from '@rel/domain/api/spec';
+import { HOUR } from '@rel/domain/ist';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type { z } from 'zod';
 import type { Context } from '../context';
@@ -67,7 +68,7 @@ export function mountRoutes<Table extends Record<string, RouteSpec>>(
   const entries = Object.entries(table).sort(([a], [b]) => a.split('{').length - b.split('{').length);
   for (const [key, spec] of entries) {
     const { method, path } = splitRoute(key);
-    const limits = spec.hourlyLimit ? [limitPerAddress(spec.hourlyLimit)] : [];
+    const limits = spec.hourlyLimit ? [limitPerAddress(spec.hourlyLimit, HOUR)] : [];
     const handler = handlers[key as keyof Handlers<Table>] as AnyHandler;
     router[method.toLowerCase() as 'get'](
       path.replace(PATH_PARAMETER, ':$1'),

@@ -1,0 +1,127 @@
+import fs from 'node:fs';
+import { open, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import * as tar from 'tar';
+import { z } from 'zod';
+import { createLog } from '../config/log';
+import { type Environment, readSettings, type Settings, StartRefused } from '../config/settings';
+import { createVault } from '../config/vault';
+import {
+  dataTables,
+  dumpRows,
+  loadRows,
+  reloadTables,
+  schemaVersion,
+  storedKeyDigest,
+} from '../database/dump';
+import { openEngine } from '../database/open';
+import { fileStore } from '../gateways/files';
+import { isKnownMigration, migrate, NEWER_DATA } from '../migrations';
+import type { Db } from '../models/tables';
+import { checkDataKey } from '../services/installation';
+
+const FORMAT = 1;
+const MANIFEST = 'manifest.json';
+const manifestSchema = z.object({ format: z.int(), schema: z.string() });
+
+const rowsFile = (folder: string, table: string): string => path.join(folder, 'tables', `${table}.jsonl`);
+
+/** The scratch folder is in DATA_DIR, which is private and has room for the files. */
+async function withDatabase(
+  environment: Environment,
+  work: (db: Db, settings: Settings, scratch: string) => Promise<void>,
+): Promise<void> {
+  const settings = readSettings(environment);
+  const engine = await openEngine(settings, createLog('warn'));
+  fs.mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  const scratch = fs.mkdtempSync(path.join(settings.DATA_DIR, 'archive-'));
+  try {
+    await work(engine.db, settings, scratch);
+  } finally {
+    fs.rmSync(scratch, { recursive: true });
+    await engine.close();
+  }
+}
+
+export function backup(environment: Environment, archive: string): Promise<void> {
+  if (fs.existsSync(archive)) throw new StartRefused(`${archive} exists already. Choose another name.`);
+  if (!fs.existsSync(path.dirname(archive)))
+    throw new StartRefused(`The folder ${path.dirname(archive)} does not exist.`);
+  return withDatabase(environment, async (db, settings, scratch) => {
+    if (!(await storedKeyDigest(db)))
+      throw new StartRefused('There is nothing to back up. Check DATA_DIR and DATABASE_URL.');
+    fs.writeFileSync(
+      path.join(scratch, MANIFEST),
+      JSON.stringify({ format: FORMAT, schema: await schemaVersion(db) }),
+    );
+    fs.mkdirSync(path.join(scratch, 'tables'));
+    // One snapshot, so that a running service on PostgreSQL need not stop.
+    await db
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .execute(async (trx) => {
+        for (const table of await dataTables(trx))
+          await writeFile(rowsFile(scratch, table), dumpRows(trx, table));
+      });
+    const { root } = fileStore(settings.DATA_DIR);
+    if (fs.existsSync(root)) fs.symlinkSync(root, path.join(scratch, 'files'), 'junction');
+    const unfinished = `${archive}.part`;
+    const packed = tar.create(
+      {
+        cwd: scratch,
+        gzip: true,
+        portable: true,
+        follow: true,
+        strict: true,
+        filter: (name) => !name.endsWith('.part'),
+      },
+      fs.readdirSync(scratch),
+    );
+    await writeFile(unfinished, packed, { mode: 0o600, flush: true });
+    fs.renameSync(unfinished, archive);
+    console.log(
+      `Wrote ${archive}. It opens only with this DATA_KEY, so keep the key safe, and apart from it.`,
+    );
+  });
+}
+
+async function unpack(archive: string, scratch: string): Promise<z.output<typeof manifestSchema>> {
+  try {
+    await tar.extract({ file: archive, cwd: scratch, strict: true, preserveOwner: false });
+    return manifestSchema.parse(JSON.parse(fs.readFileSync(path.join(scratch, MANIFEST), 'utf8')));
+  } catch (error) {
+    throw new StartRefused(`${archive} is not a whole backup: ${(error as Error).message}`);
+  }
+}
+
+/** Not `readLines`, which also breaks at separators that JSON allows inside a text. */
+async function* linesOf(file: string): AsyncGenerator<string> {
+  let rest = '';
+  for await (const chunk of (await open(file)).createReadStream({ encoding: 'utf8' })) {
+    const lines = (rest + chunk).split('\n');
+    rest = lines.pop() ?? '';
+    yield* lines;
+  }
+}
+
+export function restore(environment: Environment, archive: string): Promise<void> {
+  return withDatabase(environment, async (db, settings, scratch) => {
+    if (await storedKeyDigest(db))
+      throw new StartRefused('This database is in use. Restore into a new DATA_DIR or a new database.');
+    const { format, schema } = await unpack(archive, scratch);
+    if (format > FORMAT || !isKnownMigration(schema)) throw new StartRefused(NEWER_DATA);
+    // The rows fit the schema that they were written with; later migrations then run over them.
+    await migrate(db, schema);
+    await db.transaction().execute(async (trx) => {
+      const tables = await dataTables(trx);
+      await reloadTables(trx, tables, async () => {
+        for (const table of tables) await loadRows(trx, table, linesOf(rowsFile(scratch, table)));
+      });
+      await checkDataKey({ db: trx, vault: createVault(settings) });
+      const files = path.join(scratch, 'files');
+      if (fs.existsSync(files)) fs.cpSync(files, fileStore(settings.DATA_DIR).root, { recursive: true });
+    });
+    await migrate(db);
+    console.log(`Restored ${archive}.`);
+  });
+}

@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+import type { Db, Trx } from '../models/tables';
+
+const BATCH_ROWS = 2000;
+// The outbox holds transaction ids that mean nothing to another database.
+const NOT_DATA = ['clock', 'outbox', 'kysely_migration', 'kysely_migration_lock'];
+
+export async function dataTables(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    select tablename::text as name from pg_tables where schemaname = current_schema() order by 1`.execute(db);
+  return rows.map(({ name }) => name).filter((name) => !NOT_DATA.includes(name));
+}
+
+/** A table's rows as lines of JSON. They stay text throughout, so no number or time is rounded. */
+export async function* dumpRows(trx: Trx, table: string): AsyncGenerator<string> {
+  await sql`declare dump cursor for select to_jsonb(source)::text as line from ${sql.table(table)} source`.execute(
+    trx,
+  );
+  for (;;) {
+    const { rows } = await sql<{ line: string }>`fetch ${sql.lit(BATCH_ROWS)} from dump`.execute(trx);
+    if (!rows.length) break;
+    yield rows.map(({ line }) => `${line}\n`).join('');
+  }
+  await sql`close dump`.execute(trx);
+}
+
+export async function loadRows(trx: Trx, table: string, lines: AsyncIterable<string>): Promise<void> {
+  const { rows: columns } = await sql<{ name: string; sequence: string | null }>`
+    select attname::text as name, pg_get_serial_sequence(${table}, attname) as sequence
+    from pg_attribute where attrelid = ${table}::text::regclass and attnum > 0 and not attisdropped and attgenerated = ''`.execute(
+    trx,
+  );
+  const [target, names] = [sql.table(table), sql.join(columns.map(({ name }) => sql.id(name)))];
+  const batch: string[] = [];
+  const flush = (): Promise<unknown> =>
+    sql`insert into ${target} (${names}) overriding system value
+      select ${names} from jsonb_populate_recordset(null::${target}, ${`[${batch.splice(0).join()}]`}::text::jsonb)`.execute(
+      trx,
+    );
+  for await (const line of lines) if (batch.push(line) === BATCH_ROWS) await flush();
+  await flush();
+  for (const { name, sequence } of columns) {
+    if (sequence) await sql`select setval(${sequence}, max(${sql.id(name)})) from ${target}`.execute(trx);
+  }
+}
+
+/** Empties `tables` and runs `load` with no triggers or foreign keys, since rows come in any order. The keys are checked at the end. */
+export async function reloadTables(trx: Trx, tables: string[], load: () => Promise<void>): Promise<void> {
+  const { rows: keys } = await sql<{ owner: string; name: string; definition: string }>`
+    select conrelid::regclass::text as owner, conname::text as name, pg_get_constraintdef(oid) as definition
+    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`.execute(trx);
+  const setTriggers = async (state: 'enable' | 'disable'): Promise<void> => {
+    for (const table of tables)
+      await sql`alter table ${sql.table(table)} ${sql.raw(state)} trigger user`.execute(trx);
+  };
+  for (const { owner, name } of keys)
+    await sql`alter table ${sql.raw(owner)} drop constraint ${sql.id(name)}`.execute(trx);
+  await setTriggers('disable');
+  await sql`truncate ${sql.join(tables.map(sql.table))}`.execute(trx);
+  await load();
+  await setTriggers('enable');
+  for (const { owner, name, definition } of keys) {
+    await sql`alter table ${sql.raw(owner)} add constraint ${sql.id(name)} ${sql.raw(definition)}`.execute(
+      trx,
+    );
+  }
+  await sql`analyze`.execute(trx);
+}
+
+/** The newest migration that the database has run, if any. */
+export async function schemaVersion(db: Db): Promise<string | undefined> {
+  if (!(await dataTables(db)).length) return undefined;
+  return (await sql<{ name: string }>`select max(name) as name from kysely_migration`.execute(db)).rows[0]
+    ?.name;
+}
+
+export async function storedKeyDigest(db: Db): Promise<string | undefined> {
+  if (!(await dataTables(db)).includes('key_check')) return undefined;
+  return (await db.selectFrom('key_check').select('digest').executeTakeFirst())?.digest;
+}
