@@ -8,13 +8,7 @@ export const STAFF = 'staff';
 export const SERVICE = 'service';
 
 export type Signal =
-  | 'clock.moved'
-  | 'delivery.queued'
-  | 'dispatch.wanted'
-  | 'offer.made'
-  | 'projects.changed'
-  | 'queue.moved'
-  | 'session.ended';
+  'clock.moved' | 'delivery.queued' | 'dispatch.wanted' | 'offer.made' | 'queue.moved' | 'session.ended';
 
 export interface OutboxEntry {
   audience: string;

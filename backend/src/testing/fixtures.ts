@@ -1,5 +1,4 @@
 import { DAY, HOUR, later } from '@rel/domain/ist';
-import { publish, signal } from '../models/outbox';
 import { transact } from '../models/transaction';
 import { openLead } from '../services/leadChanges';
 
@@ -29,7 +28,7 @@ export async function addAgent(service, { phone = freshPhone(), ...form } = {}) 
 
 /** A verified project in Whitefield whose 2 BHK earns ₹1,19,000. `columns` replace the row's own. */
 export async function addProject(service, { configurations = null, ...columns } = {}) {
-  const project = await service.db
+  return service.db
     .insertInto('projects')
     .values({
       city: 'Bengaluru',
@@ -52,8 +51,6 @@ export async function addProject(service, { configurations = null, ...columns } 
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await publish(service.db, [signal('projects.changed', project.id)]);
-  return project;
 }
 
 /** A qualified platform buyer who wants a 2 BHK. */
