@@ -79,3 +79,42 @@ export function listVerifications(db: Db, projectId: string): Promise<StaffProje
     .orderBy('verifications.id', 'desc')
     .execute();
 }
+
+export type SheetProject = Omit<ProjectCore, 'id' | 'verified' | 'photos'> & { city: string };
+
+export function findByRegulatorIds(db: Db, numbers: string[]): Promise<ProjectCore[]> {
+  return db
+    .selectFrom('projects')
+    .select(PROJECT_COLUMNS)
+    .where(sql<boolean>`regulator_id = any(${numbers}::text[])`)
+    .execute();
+}
+
+/** A project keeps its factors while its score stays the same, and the date of its prices while they do. */
+export async function upsertProjects(trx: Trx, projects: SheetProject[]): Promise<void> {
+  const columns = sql`regulator_id, city, name, developer, locality, lat, lng, possession, commission_bp, score, configurations`;
+  await sql`insert into projects as kept (${columns}, created_at, rated_at, priced_at)
+    select ${columns}, now, now, now
+    from json_populate_recordset(null::projects, ${JSON.stringify(projects)}::json), app_now() as now
+    on conflict (regulator_id) do update set
+      city = excluded.city, name = excluded.name, developer = excluded.developer, locality = excluded.locality,
+      lat = excluded.lat, lng = excluded.lng, possession = excluded.possession, commission_bp = excluded.commission_bp,
+      score = excluded.score, configurations = excluded.configurations,
+      score_factors = case when kept.score = excluded.score then kept.score_factors end,
+      rated_at = case when kept.score = excluded.score then kept.rated_at else excluded.rated_at end,
+      priced_at = case when kept.configurations = excluded.configurations then kept.priced_at else excluded.priced_at end`.execute(
+    trx,
+  );
+}
+
+export async function isFileInUse(db: Db, path: string): Promise<boolean> {
+  const found = await db
+    .selectFrom('projects')
+    .select('id')
+    .where(
+      sql<boolean>`${path} = any(photos) or brochure = ${path} or floor_plans @> ${JSON.stringify([{ path }])}::jsonb`,
+    )
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(found);
+}

@@ -9,6 +9,10 @@ import {
 } from '../services/projects/browsing';
 import { showProjectToStaff } from '../services/projects/changes';
 import { createProject, editProject, listProjectsForStaff } from '../services/projects/editing';
+import { PROJECT_FOLDER } from '../services/projects/files';
+import { addPicture, orderPhotos, removeProjectFile, setBrochure } from '../services/projects/gallery';
+import { describeRegister, importRegister } from '../services/projects/registerImport';
+import { importSheet } from '../services/projects/sheetImport';
 import { unverifyProject, verifyProject } from '../services/projects/verification';
 import type { Handlers } from './handlers';
 
@@ -22,7 +26,7 @@ export const projectHandlers: Handlers<typeof projectRoutes> = {
     forgetSavedProject(ctx, caller.agent_id, params.id),
   'GET /project-files/{name}': ({ ctx, params, response }) => {
     response.sendFile(params.name, {
-      root: ctx.files.path('projects'),
+      root: ctx.files.path(PROJECT_FOLDER),
       headers: {
         'Cache-Control': 'public, max-age=31536000, immutable',
         'Cross-Origin-Resource-Policy': 'cross-origin',
@@ -38,4 +42,14 @@ export const projectHandlers: Handlers<typeof projectRoutes> = {
     verifyProject(ctx, params.id, { ...body, staff_id: caller.staff.id }),
   'POST /ops/projects/{id}/unverify': ({ ctx, caller, params, body }) =>
     unverifyProject(ctx, params.id, { ...body, staff_id: caller.staff.id }),
+  'POST /ops/projects/{id}/pictures': ({ ctx, params, query, file }) =>
+    addPicture(ctx, params.id, file.path, query.floor_plan),
+  'PUT /ops/projects/{id}/photo-order': ({ ctx, params, body }) => orderPhotos(ctx, params.id, body.photos),
+  'PUT /ops/projects/{id}/brochure': ({ ctx, params, file }) => setBrochure(ctx, params.id, file.path),
+  'DELETE /ops/projects/{id}/files/{name}': ({ ctx, params }) =>
+    removeProjectFile(ctx, params.id, params.name),
+  'POST /ops/projects/import': ({ ctx, query, file }) => importSheet(ctx, file.path, query),
+  'GET /ops/register': ({ ctx }) => describeRegister(ctx),
+  'POST /ops/register/import': ({ ctx, caller, query, file }) =>
+    importRegister(ctx, file.path, { ...query, staff_id: caller.staff.id }),
 };

@@ -4,6 +4,7 @@ import { PROJECT_SORTS } from '../projects';
 import {
   configurationType,
   day,
+  instant,
   nothing,
   optionalText,
   pageOf,
@@ -16,6 +17,8 @@ import {
   listedProjectSchema,
   newProjectSchema,
   projectChangeSchema,
+  registerOutcomeSchema,
+  sheetOutcomeSchema,
   staffProjectSchema,
   staffRowSchema,
 } from '../schemas/project';
@@ -59,6 +62,9 @@ const staffQuery = pageQuery.extend({
   state: z.enum(['all', 'verified', 'unverified', 'flagged']).default('all'),
 });
 export type StaffProjectQuery = z.output<typeof staffQuery>;
+
+// Strict, because a misspelt preview must not become an import.
+const importQuery = z.strictObject({ dry_run: flag.describe('Only report what would happen') });
 
 const facet = z.array(z.object({ name: z.string(), count: z.int() }));
 
@@ -127,5 +133,52 @@ export const projectRoutes = {
     access: 'staff',
     body: z.object({ reason: text(300) }),
     reply: staffProjectSchema,
+  },
+  'POST /ops/projects/{id}/pictures': {
+    summary: 'Add a photo or a floor plan',
+    access: 'staff',
+    query: z.object({
+      floor_plan: configurationType.optional().describe('The configuration that it is a plan of'),
+    }),
+    uploadMb: 20,
+    reply: staffProjectSchema,
+  },
+  'PUT /ops/projects/{id}/photo-order': {
+    summary: "Order a project's photos",
+    access: 'staff',
+    body: z.object({ photos: z.array(text(200)).describe('All of them, the cover first') }),
+    reply: staffProjectSchema,
+  },
+  'PUT /ops/projects/{id}/brochure': {
+    summary: 'Set the brochure',
+    access: 'staff',
+    uploadMb: 20,
+    reply: staffProjectSchema,
+  },
+  'DELETE /ops/projects/{id}/files/{name}': {
+    summary: 'Remove a photo, floor plan or brochure',
+    access: 'staff',
+    reply: staffProjectSchema,
+  },
+  'POST /ops/projects/import': {
+    summary: 'Import a project sheet',
+    access: 'staff',
+    query: importQuery,
+    uploadMb: 20,
+    reply: sheetOutcomeSchema,
+  },
+  'GET /ops/register': {
+    summary: "The last import of the regulator's register, if any",
+    access: 'staff',
+    reply: z.object({
+      latest: z.object({ imported_at: instant, rows: z.int(), registered: z.int() }).nullable(),
+    }),
+  },
+  'POST /ops/register/import': {
+    summary: "Import the regulator's register",
+    access: 'staff',
+    query: importQuery,
+    uploadMb: 20,
+    reply: registerOutcomeSchema,
   },
 } satisfies RouteTable;

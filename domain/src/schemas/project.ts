@@ -5,9 +5,11 @@ import { EXAMPLE_REGULATOR_ID, toRegulatorId } from '../regulator';
 import { amount, configurationType, day, id, instant, point, text, typed } from './fields';
 
 const MOST_CONFIGURATIONS = 20;
-const HIGHEST_COMMISSION_PCT = 20;
+export const HIGHEST_COMMISSION_PCT = 20;
 const MARK = 'Use a whole number from 0 to 100';
 const AREA = 'Use whole square feet, from 100 to 1,00,000';
+const LATITUDE = 'Use a latitude in degrees, such as 12.9698';
+const LONGITUDE = 'Use a longitude in degrees, such as 77.75';
 export const MINIMUM_ABOVE_MAXIMUM = 'The minimum price is above the maximum';
 
 const mark = z.int(MARK).min(0, MARK).max(100, MARK);
@@ -52,7 +54,8 @@ export const projectFields = {
   developer: text(200),
   regulator_id: typed(toRegulatorId, `Use a Karnataka RERA number, such as ${EXAMPLE_REGULATOR_ID}`),
   locality: text(80),
-  ...point.shape,
+  lat: z.number().min(-90, LATITUDE).max(90, LATITUDE),
+  lng: z.number().min(-180, LONGITUDE).max(180, LONGITUDE),
   configurations,
   possession: day,
   commission_pct: z
@@ -158,3 +161,31 @@ export const staffProjectSchema = fullProjectSchema.extend({
     .describe('Newest first'),
 });
 export type StaffProject = z.output<typeof staffProjectSchema>;
+
+const sheetProblem = z.object({
+  row: z.int().describe('As the spreadsheet numbers it'),
+  column: z.string(),
+  message: z.string(),
+});
+export type SheetProblem = z.output<typeof sheetProblem>;
+
+export const sheetOutcomeSchema = z.object({
+  created: z.int(),
+  updated: z.int(),
+  unchanged: z.int(),
+  changes: z
+    .array(z.object({ row: z.int(), name: z.string(), created: z.boolean(), columns: z.array(z.string()) }))
+    .describe('The first 200 projects that are new or differ, with the columns that differ'),
+  errors: z.array(sheetProblem).describe('The first 1,000. With any, nothing is saved'),
+  error_count: z.int(),
+});
+export type SheetOutcome = z.output<typeof sheetOutcomeSchema>;
+
+export const registerOutcomeSchema = z.object({
+  rows: z.int(),
+  registered: z.int().describe('Approved, and a registration rather than an application'),
+  skipped_rows: z.array(z.int()).describe('The first 100 rows that hold no RERA number'),
+  unverified: z.int().describe('Projects that lose their verification'),
+  flagged: z.int().describe('Verified projects that this register lacks'),
+});
+export type RegisterOutcome = z.output<typeof registerOutcomeSchema>;

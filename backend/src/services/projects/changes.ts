@@ -32,7 +32,7 @@ export function changeCatalogue<Result>(ctx: Context, work: (trx: Trx) => Promis
   return transact(ctx.db, async (trx) => {
     await takeTurn(trx, 'catalogue');
     const result = await work(trx);
-    await publish(trx, [stale(STAFF, 'GET /ops/projects', 'GET /ops/projects/{id}')]);
+    await publish(trx, [stale(STAFF, 'GET /ops/projects', 'GET /ops/projects/{id}', 'GET /ops/register')]);
     return result;
   });
 }

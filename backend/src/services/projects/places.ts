@@ -1,4 +1,3 @@
-import type { FieldProblem } from '@rel/domain/failure';
 import { distanceKm, type Point } from '@rel/domain/geo';
 import { localityKey } from '@rel/domain/projects';
 import type { City } from '../../models/installation';
@@ -6,7 +5,7 @@ import type { City } from '../../models/installation';
 const CITY_RADIUS_KM = 80;
 
 type Placed = Point & { locality: string };
-type Placement = { city: string; locality: string } | { problem: FieldProblem };
+type Placement = { city: string; locality: string } | { problem: { field: keyof Point; message: string } };
 
 /** Gives the city that a project lies in and its locality as that city spells it, or why it lies in none. */
 export function placer(cities: City[]): (project: Placed) => Placement {

@@ -1,14 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
 import { millis } from '@rel/domain/ist';
 import { localityKey } from '@rel/domain/projects';
 import type { Project } from '@rel/domain/schemas/project';
 import { Mutex } from 'async-mutex';
 import { type IndexedRow, readChangedProjects } from '../../models/catalogue';
 import type { Db } from '../../models/tables';
+import { forEachInTurn } from '../batches';
 import { withFigures } from './views';
 import { toWords, Vocabulary } from './vocabulary';
-
-const ROWS_BETWEEN_PAUSES = 500;
 
 export type Unit = Project['configurations'][number];
 
@@ -67,11 +65,7 @@ class SearchIndex {
   read<Result>(db: Db, reader: () => Result): Promise<Result> {
     return this.turn.runExclusive(async () => {
       const { snapshot, rows } = await readChangedProjects(db, this.snapshot);
-      for (const [position, row] of rows.entries()) {
-        this.city(row.city).apply(row);
-        // Offers and sockets share this thread, and a first load or an import brings many rows.
-        if ((position + 1) % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
-      }
+      await forEachInTurn(rows, (row) => this.city(row.city).apply(row));
       this.snapshot = snapshot;
       return reader();
     });

@@ -1,0 +1,105 @@
+import fs from 'node:fs/promises';
+import { isDeepStrictEqual } from 'node:util';
+import { conflict, Failure, invalid, notFound } from '@rel/domain/failure';
+import type { StaffProject } from '@rel/domain/schemas/project';
+import sharp from 'sharp';
+import type { Context } from '../../context';
+import { isFileInUse, type ProjectRow, type ProjectUpdate, updateProject } from '../../models/projects';
+import { changeProject } from './changes';
+import { removeFile, type Renditions, storeBrochure, storePicture, toRenditions } from './files';
+
+const MOST_PICTURES = 30;
+const MOST_MEGAPIXELS = 64;
+const PICTURE_FORMATS = ['jpeg', 'png', 'webp'];
+
+const pathsOf = ({
+  photos,
+  floor_plans,
+  brochure,
+}: Pick<ProjectRow, 'photos' | 'floor_plans' | 'brochure'>): string[] => [
+  ...photos,
+  ...floor_plans.map(({ path }) => path),
+  ...(brochure ? [brochure] : []),
+];
+
+/** Applies a change, then deletes what no project shows any more, `added` too if the change was refused. */
+async function changeFiles(
+  ctx: Context,
+  id: string,
+  added: string[],
+  change: (row: ProjectRow) => ProjectUpdate,
+): Promise<StaffProject> {
+  let doubtful = added;
+  try {
+    let before: string[] = [];
+    const project = await changeProject(ctx, id, (trx, row) => {
+      before = pathsOf(row);
+      return updateProject(trx, id, change(row));
+    });
+    doubtful = before.filter((path) => !pathsOf(project).includes(path));
+    return project;
+  } finally {
+    for (const path of doubtful) if (!(await isFileInUse(ctx.db, path))) await removeFile(ctx, path);
+  }
+}
+
+async function readPicture(upload: string): Promise<Renditions> {
+  const unreadable = (): never => {
+    throw invalid('file', 'This is not a whole JPEG, PNG or WebP picture');
+  };
+  const content = await fs.readFile(upload);
+  if (!content.length) unreadable();
+  const picture = sharp(content, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
+  const { format, width, height } = await picture.metadata().catch(unreadable);
+  if (!PICTURE_FORMATS.includes(format)) unreadable();
+  if (width * height > MOST_MEGAPIXELS * 1e6)
+    throw new Failure(413, 'TOO_LARGE', `The picture has more than ${MOST_MEGAPIXELS} megapixels`);
+  return toRenditions(picture).catch(unreadable);
+}
+
+export async function addPicture(
+  ctx: Context,
+  id: string,
+  upload: string,
+  planOf?: string,
+): Promise<StaffProject> {
+  const path = await storePicture(ctx, await readPicture(upload));
+  return changeFiles(ctx, id, [path], ({ photos, floor_plans, configurations }) => {
+    if (photos.length + floor_plans.length >= MOST_PICTURES)
+      throw conflict(
+        'TOO_MANY_PICTURES',
+        `A project has at most ${MOST_PICTURES} pictures. Remove one first`,
+      );
+    if (!planOf) return { photos: [...photos, path] };
+    if (!configurations.some(({ type }) => type === planOf))
+      throw invalid('floor_plan', `This project has no ${planOf}`);
+    return { floor_plans: JSON.stringify([...floor_plans, { path, type: planOf }]) };
+  });
+}
+
+export function orderPhotos(ctx: Context, id: string, photos: string[]): Promise<StaffProject> {
+  return changeFiles(ctx, id, [], (row) => {
+    if (!isDeepStrictEqual(photos.toSorted(), row.photos.toSorted()))
+      throw conflict('PHOTOS_CHANGED', "These are not the project's photos as they are now. Try again");
+    return { photos };
+  });
+}
+
+export async function setBrochure(ctx: Context, id: string, upload: string): Promise<StaffProject> {
+  const pdf = await fs.readFile(upload);
+  if (pdf.toString('latin1', 0, 5) !== '%PDF-') throw invalid('file', 'A brochure must be a PDF');
+  const brochure = await storeBrochure(ctx, pdf);
+  return changeFiles(ctx, id, [brochure], () => ({ brochure }));
+}
+
+export function removeProjectFile(ctx: Context, id: string, name: string): Promise<StaffProject> {
+  return changeFiles(ctx, id, [], (row) => {
+    const gone = pathsOf(row).find((path) => path.endsWith(`/${name}`));
+    if (!gone) throw notFound('File');
+    return {
+      photos: row.photos.filter((path) => path !== gone),
+      floor_plans: JSON.stringify(row.floor_plans.filter(({ path }) => path !== gone)),
+      brochure: row.brochure === gone ? null : row.brochure,
+    };
+  });
+}

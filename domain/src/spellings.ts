@@ -1,0 +1,76 @@
+/** Numbers, days and coordinates as people type them. Each reader gives null for what it cannot be sure of. */
+import { addDays, addMonths } from './ist';
+
+const MONTHS = 'january february march april may june july august september october november december'.split(
+  ' ',
+);
+
+/** No grouping puts one or two digits after a lone comma, so "2,25" can only mean 2.25. */
+export function withDecimalPoint(typed: string): string {
+  return typed.replace(/^([^\d,]*\d+),(\d{1,2}[^\d,.]*)$/, '$1.$2');
+}
+
+/** "1,250", "1250.00" or "2,25", followed by `unit` or not. */
+export function readNumber(typed: string, unit: RegExp): number | null {
+  const digits = withDecimalPoint(typed.replace(/\s/g, '').replace(unit, ''));
+  return /^((\d+|\d{1,3}(,\d{2,3})*,\d{3})(\.\d+)?|\.\d+)$/.test(digits)
+    ? Number(digits.replace(/,/g, ''))
+    : null;
+}
+
+function monthNumber(month: string): number {
+  if (/^\d+$/.test(month)) return Number(month);
+  return month.length < 3 ? 0 : MONTHS.findIndex((name) => name.startsWith(month)) + 1;
+}
+
+const BREAK = "[-/.,' ]+";
+const DAY_FORMS = [
+  `(?<year>\\d{4})${BREAK}(?<month>\\d\\d?|[a-z]+)(?:${BREAK}(?<day>\\d\\d?))?`,
+  `(?:(?<day>\\d\\d?)${BREAK})?(?<month>\\d\\d?|[a-z]+)${BREAK}(?<year>\\d{4})`,
+  `(?<day>\\d\\d?)${BREAK}(?<month>\\d\\d?|[a-z]+)${BREAK}(?<year>\\d\\d)`,
+  `(?<month>[a-z]+)${BREAK}(?<day>\\d\\d?)${BREAK}(?<year>\\d{4})`,
+  // How Excel writes a month. With a space, "Dec 28" could be a day.
+  `(?<month>[a-z]+)(?:-| ?')(?<year>\\d\\d)`,
+].map((form) => new RegExp(`^${form}$`));
+
+/** The day comes before the month, as in India, and a month alone means its last day. */
+export function readDay(typed: string): string | null {
+  const date = typed
+    .trim()
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/’/g, "'")
+    .replace(/[ t]\d\d?:\d\d[\d:.]*( ?[ap]m|z|[+-][\d:]+)?$/, '')
+    .replace(/(\d)(st|nd|rd|th)\b/, '$1');
+  const { year, month = '', day } = DAY_FORMS.map((form) => form.exec(date)?.groups).find(Boolean) ?? {};
+  const number = monthNumber(month);
+  if (!year || number < 1 || number > 12) return null;
+  const fullYear = year.padStart(4, '20');
+  if (fullYear > '9998') return null;
+  const yearAndMonth = `${fullYear}-${String(number).padStart(2, '0')}`;
+  const lastDay = addDays(`${addMonths(yearAndMonth, 1)}-01`, -1);
+  if (day === undefined) return lastDay;
+  const chosen = `${yearAndMonth}-${day.padStart(2, '0')}`;
+  return Number(day) > 0 && chosen <= lastDay ? chosen : null;
+}
+
+const ANGLE_MARKS = /degrees?|deg|minutes?|min|seconds?|sec|[°º˚o'’‘′"”“″]/g;
+const ANGLE = /^(-?)(\d{1,3}(?:\.\d+)?)$|^(-?)(\d{1,3}) (?:(\d\d?\.\d+)|(\d\d?)(?: (\d\d?(?:\.\d+)?))?)$/;
+
+/** Decimal degrees, or degrees, minutes and seconds. `hemispheres` names the positive side, then the negative. */
+export function readAngle(typed: string, hemispheres: 'ns' | 'ew'): number | null {
+  const lower = typed
+    .trim()
+    .toLowerCase()
+    .replace(/^(-?\d+),(\d+)$/, '$1.$2')
+    .replace(ANGLE_MARKS, ' ')
+    .trim();
+  const side = new RegExp(`^[${hemispheres}]|[${hemispheres}]$`);
+  const match = ANGLE.exec(lower.replace(side, '').trim().replace(/\s+/g, ' '));
+  if (!match) return null;
+  const sign = match[1] || match[3] || side.exec(lower)?.[0] === hemispheres[1] ? -1 : 1;
+  if (match[2]) return sign * Number(match[2]);
+  const [minutes, seconds] = [Number(match[5] ?? match[6]), Number(match[7] ?? 0)];
+  if (minutes >= 60 || seconds >= 60) return null;
+  return sign * Number((Number(match[4]) + minutes / 60 + seconds / 3600).toFixed(7));
+}
