@@ -1,0 +1,19 @@
+import type { Point } from '@rel/domain/geo';
+import { Linking, Platform } from 'react-native';
+import { say } from '../stores/snacks';
+
+/** Opens in any phone's maps app or browser, so it suits a message. */
+export function placeLink({ lat, lng }: Point): string {
+  return `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
+}
+
+/** Hands the coordinates, and nothing else, to the phone's maps app. */
+export async function openDirections({ lat, lng }: Point): Promise<void> {
+  const spot = `${lat},${lng}`;
+  const url = Platform.select({
+    ios: `https://maps.apple.com/?daddr=${spot}&dirflg=d`,
+    android: `geo:${spot}?q=${spot}`,
+    default: `https://www.google.com/maps/dir/?api=1&destination=${spot}`,
+  });
+  await Linking.openURL(url).catch(() => say(`No maps app opened. The site is at ${lat}, ${lng}`));
+}
