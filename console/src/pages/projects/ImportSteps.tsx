@@ -1,0 +1,62 @@
+import { Button, LinearProgress, Stack } from '@mui/material';
+import type { Reply } from '@rel/domain/api/contract';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FileButton } from '../../components/ActionButton';
+import { Problem } from '../../components/Loaded';
+import { Section } from '../../components/Page';
+import { useAction } from '../../hooks/useApi';
+import { PROJECT_READS } from './standing';
+
+type ImportRoute = 'POST /ops/projects/import' | 'POST /ops/register/import';
+
+interface ImportStepsProps<Route extends ImportRoute> {
+  route: Route;
+  /** Whether a previewed file has anything to save. */
+  ready(outcome: Reply<Route>): boolean;
+  children(outcome: Reply<Route>, saved: boolean): ReactNode;
+}
+
+/** Choosing a file previews it. Nothing is saved until Import is pressed. */
+export function ImportSteps<Route extends ImportRoute>({
+  route,
+  ready,
+  children,
+}: ImportStepsProps<Route>): ReactElement {
+  const send = useAction<ImportRoute>(route, PROJECT_READS);
+  const [file, setFile] = useState<File>();
+  const outcome = send.data as Reply<Route> | undefined;
+  const saved = send.isSuccess && !send.variables.query?.dry_run;
+
+  async function preview(chosen: File): Promise<void> {
+    // A copy, so that what is imported is what was previewed, even if the file is edited meanwhile.
+    const copy = new File([await chosen.arrayBuffer()], chosen.name);
+    setFile(copy);
+    send.mutate({ query: { dry_run: 'true' }, file: copy });
+  }
+
+  const importButton = outcome && !saved && ready(outcome) && file && (
+    <Button variant="contained" size="small" onClick={() => send.mutate({ file })}>
+      Import
+    </Button>
+  );
+  return (
+    <>
+      <Stack direction="row">
+        <FileButton
+          label="Choose a file"
+          variant={importButton ? 'outlined' : 'contained'}
+          accept=".csv,.tsv,.txt,.xlsx"
+          disabled={send.isPending}
+          run={preview}
+        />
+      </Stack>
+      {file && (
+        <Section title={saved ? file.name : `Preview of ${file.name}`} actions={importButton}>
+          {send.isPending && <LinearProgress aria-label="Reading the file" />}
+          <Problem failure={send.error} />
+          {outcome && children(outcome, saved)}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { Box } from '@mui/material';
+import { dateInWords } from '@rel/domain/ist';
+import { groupDigits, rupees, rupeesRange } from '@rel/domain/money';
+import type { StaffProject } from '@rel/domain/schemas/project';
+import type { ReactElement } from 'react';
+import { useParams } from 'react-router';
+import { Facts, Pill } from '../../components/Facts';
+import { Grid } from '../../components/Grid';
+import { Loaded } from '../../components/Loaded';
+import { Page, Section } from '../../components/Page';
+import { useReply } from '../../hooks/useApi';
+import { PicturesSection } from './PicturesSection';
+import { EditProjectButton } from './ProjectForm';
+import { RatingSection } from './RatingSection';
+import { standingOf } from './standing';
+import { VerificationSection } from './VerificationSection';
+
+function Details({ project }: { project: StaffProject }): ReactElement {
+  return (
+    <Page title={project.name} actions={<Pill {...standingOf(project)} />}>
+      <Box sx={{ display: 'grid', gap: 2, gridTemplateColumns: { lg: '1fr 1fr' } }}>
+        <Section title="Details" actions={<EditProjectButton project={project} />}>
+          <Facts
+            facts={{
+              Developer: project.developer,
+              'RERA number': project.regulator_id,
+              Locality: project.locality,
+              Coordinates: `${project.lat}, ${project.lng}`,
+              Possession: dateInWords(project.possession),
+              Commission: `${project.commission_pct} %`,
+              'Prices of': dateInWords(project.priced_at),
+            }}
+          />
+        </Section>
+        <RatingSection project={project} />
+      </Box>
+      <Grid
+        label="Configurations"
+        rows={project.configurations}
+        empty=""
+        columns={{
+          Configuration: (unit) => unit.type,
+          Carpet: (unit) => `${groupDigits(unit.carpet_sqft)} sq ft`,
+          Price: (unit) => rupeesRange(unit.price_min, unit.price_max),
+          'Per sq ft': (unit) => rupees(unit.price_per_sqft),
+          "Agent's earning": (unit) => rupees(unit.est_earning),
+          Availability: (unit) => (unit.sold_out ? <Pill label="Sold out" tone="error" /> : 'On sale'),
+        }}
+      />
+      <VerificationSection project={project} />
+      <PicturesSection project={project} />
+    </Page>
+  );
+}
+
+export function ProjectPage(): ReactElement {
+  const { id = '' } = useParams();
+  const query = useReply('GET /ops/projects/{id}', { params: { id } });
+  return <Loaded query={query}>{(project) => <Details project={project} />}</Loaded>;
+}

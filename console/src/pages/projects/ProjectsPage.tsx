@@ -1,0 +1,89 @@
+import { Button, Link, Stack, ToggleButton, ToggleButtonGroup, Typography } from '@mui/material';
+import type { StaffProjectQuery } from '@rel/domain/api/projects';
+import { monthInWords } from '@rel/domain/ist';
+import { type ReactElement, useState } from 'react';
+import { Link as RouterLink } from 'react-router';
+import { Pill } from '../../components/Facts';
+import { PagedGrid } from '../../components/Grid';
+import { Page } from '../../components/Page';
+import { SearchBox } from '../../components/SearchBox';
+import { usePages } from '../../hooks/useApi';
+import { NewProjectButton } from './ProjectForm';
+import { standingOf } from './standing';
+
+type State = StaffProjectQuery['state'];
+
+const STATES: Record<State, string> = {
+  all: 'All',
+  verified: 'Verified',
+  unverified: 'Not verified',
+  flagged: 'Not in register',
+};
+
+export function ProjectsPage(): ReactElement {
+  const [q, setQ] = useState('');
+  const [state, setState] = useState<State>('all');
+  const pages = usePages('GET /ops/projects', { query: { q, state } }, { keepPrevious: true });
+  return (
+    <Page
+      title="Projects"
+      actions={
+        <>
+          <Button component={RouterLink} to="/projects/register" variant="outlined" size="small">
+            Regulator's register
+          </Button>
+          <Button component={RouterLink} to="/projects/import" variant="outlined" size="small">
+            Import a sheet
+          </Button>
+          <NewProjectButton />
+        </>
+      }
+    >
+      <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
+        <SearchBox label="Name, developer, locality or RERA number" onSearch={setQ} />
+        <ToggleButtonGroup
+          exclusive
+          size="small"
+          aria-label="Show"
+          value={state}
+          onChange={(_, chosen: State | null) => setState(chosen ?? state)}
+        >
+          {Object.entries(STATES).map(([value, label]) => (
+            <ToggleButton
+              key={value}
+              value={value}
+              sx={{ px: 2, textTransform: 'none', color: 'text.secondary' }}
+            >
+              {label}
+            </ToggleButton>
+          ))}
+        </ToggleButtonGroup>
+      </Stack>
+      <PagedGrid
+        label="Projects"
+        pages={pages}
+        empty={
+          q || state !== 'all' ? 'No project matches.' : 'No projects yet. Create one, or import a sheet.'
+        }
+        columns={{
+          Project: ({ id, name, developer }) => (
+            <>
+              <Link component={RouterLink} to={`/projects/${id}`}>
+                {name}
+              </Link>
+              <Typography variant="body2" color="textSecondary">
+                {developer}
+              </Typography>
+            </>
+          ),
+          Locality: (project) => project.locality,
+          Configurations: (project) => project.configurations.map(({ type }) => type).join(', '),
+          Possession: (project) => monthInWords(project.possession),
+          Commission: (project) => `${project.commission_pct} %`,
+          Score: (project) => project.score,
+          Status: (project) => <Pill {...standingOf(project)} />,
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import { Typography } from '@mui/material';
+import { dateInWords } from '@rel/domain/ist';
+import { SCORE_FACTORS, type ScoreFactors, weightedScore } from '@rel/domain/projects';
+import type { StaffProject } from '@rel/domain/schemas/project';
+import { typedProjectFields } from '@rel/domain/schemas/typedProject';
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { Facts } from '../../components/Facts';
+import { Field } from '../../components/Field';
+import { FormButton } from '../../components/FormButton';
+import { Section } from '../../components/Page';
+import { useAction } from '../../hooks/useApi';
+import { PROJECT_READS } from './standing';
+
+type Factor = keyof ScoreFactors;
+
+const ratingForm = z.record(z.enum(SCORE_FACTORS.map(({ key }) => key)), typedProjectFields.score);
+
+function FactorFields({
+  control,
+}: {
+  control: Control<Record<Factor, string>, unknown, ScoreFactors>;
+}): ReactElement {
+  const factors = ratingForm.safeParse(useWatch({ control })).data;
+  return (
+    <>
+      {SCORE_FACTORS.map(({ key, label, weight }) => (
+        <Field key={key} control={control} name={key} label={`${label} (${weight} %)`} />
+      ))}
+      <Typography aria-live="polite">
+        {factors ? `These give a score of ${weightedScore(factors)}.` : 'Rate each from 0 to 100.'}
+      </Typography>
+    </>
+  );
+}
+
+export function RatingSection({ project }: { project: StaffProject }): ReactElement {
+  const { id, score, score_factors: factors, rated_at } = project;
+  const edit = useAction('PATCH /ops/projects/{id}', PROJECT_READS);
+  const rate = (
+    <FormButton
+      label="Rate"
+      title="Rate the five factors"
+      submitLabel="Save"
+      done="Rating saved"
+      schema={ratingForm}
+      defaults={Object.fromEntries(SCORE_FACTORS.map(({ key }) => [key, String(factors?.[key] ?? '')]))}
+      send={(score_factors) => edit.mutateAsync({ params: { id }, body: { score_factors } })}
+    >
+      {(control) => <FactorFields control={control} />}
+    </FormButton>
+  );
+  return (
+    <Section title="Score" actions={rate}>
+      <Facts
+        facts={{
+          Score: <strong>{score} of 100</strong>,
+          ...Object.fromEntries(SCORE_FACTORS.map(({ key, label }) => [label, factors?.[key]])),
+          Factors: factors ? null : 'Not rated, so agents see no breakdown',
+          'Rated on': dateInWords(rated_at),
+        }}
+      />
+    </Section>
+  );
+}

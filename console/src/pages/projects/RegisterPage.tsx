@@ -1,0 +1,55 @@
+import { Alert, Typography } from '@mui/material';
+import { dateInWords } from '@rel/domain/ist';
+import { groupDigits } from '@rel/domain/money';
+import type { RegisterOutcome } from '@rel/domain/schemas/project';
+import type { ReactElement } from 'react';
+import { Facts } from '../../components/Facts';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { useReply } from '../../hooks/useApi';
+import { ImportSteps } from './ImportSteps';
+
+function Effects({ saved, ...outcome }: RegisterOutcome & { saved: boolean }): ReactElement {
+  const caution = outcome.unverified ? 'warning' : 'info';
+  return (
+    <>
+      <Alert severity={saved ? 'success' : caution}>
+        {saved ? 'The register is imported.' : 'Not saved yet. Importing replaces the whole register.'}
+      </Alert>
+      <Facts
+        facts={{
+          Rows: groupDigits(outcome.rows),
+          Registered: groupDigits(outcome.registered),
+          'Our projects that lose their verification': outcome.unverified,
+          'Our verified projects that it lacks': outcome.flagged,
+          'Rows left out, with no RERA number': outcome.skipped_rows.join(', ') || null,
+        }}
+      />
+    </>
+  );
+}
+
+export function RegisterPage(): ReactElement {
+  const query = useReply('GET /ops/register');
+  return (
+    <Page title="Regulator's register">
+      <Loaded query={query}>
+        {({ latest }) => (
+          <Typography>
+            {latest
+              ? `Imported on ${dateInWords(latest.imported_at)}, with ${groupDigits(latest.registered)} registered.`
+              : 'No register has been imported, so staff check each number with the regulator.'}
+          </Typography>
+        )}
+      </Loaded>
+      <Typography color="textSecondary" sx={{ maxWidth: 760 }}>
+        Karnataka RERA's whole list of projects, as CSV or xlsx, with the columns rera_reg_no, project_name,
+        promoter_name and status. Once it is imported, only a number that it lists as approved can be
+        verified, and a project that it lists otherwise loses its verification.
+      </Typography>
+      <ImportSteps route="POST /ops/register/import" ready={() => true}>
+        {(outcome, saved) => <Effects {...outcome} saved={saved} />}
+      </ImportSteps>
+    </Page>
+  );
+}

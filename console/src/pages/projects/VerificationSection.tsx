@@ -1,0 +1,127 @@
+import { Alert, DialogContentText, Typography } from '@mui/material';
+import { projectRoutes } from '@rel/domain/api/projects';
+import { dateInWords, timeInWords } from '@rel/domain/ist';
+import type { StaffProject } from '@rel/domain/schemas/project';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { Pill } from '../../components/Facts';
+import { Field } from '../../components/Field';
+import { FormButton } from '../../components/FormButton';
+import { Grid } from '../../components/Grid';
+import { Section } from '../../components/Page';
+import { useAction } from '../../hooks/useApi';
+import { PROJECT_READS, standingOf } from './standing';
+
+interface OfProject {
+  project: StaffProject;
+}
+
+function RegisterComparison({ project }: OfProject): ReactElement {
+  const { register } = project;
+  if (!register)
+    return <Typography color="textSecondary">The regulator's register has not been imported.</Typography>;
+  const { entry } = register;
+  if (!entry)
+    return (
+      <Typography color="textSecondary">
+        The register imported on {dateInWords(register.imported_at)} does not list this number.
+      </Typography>
+    );
+  const status = <Pill label={entry.status} tone={entry.approved ? 'success' : 'error'} />;
+  return (
+    <Grid
+      label="Our record beside the register"
+      empty=""
+      rows={[
+        { detail: 'Name', ours: project.name, theirs: entry.name },
+        { detail: 'Promoter', ours: project.developer, theirs: entry.promoter },
+        { detail: 'Status', ours: <Pill {...standingOf(project)} />, theirs: status },
+      ]}
+      columns={{
+        Detail: (row) => row.detail,
+        Ours: (row) => row.ours,
+        [`Register of ${dateInWords(register.imported_at)}`]: (row) => row.theirs,
+      }}
+    />
+  );
+}
+
+function VerifyButton({ project }: OfProject): ReactElement {
+  const verify = useAction('POST /ops/projects/{id}/verify', PROJECT_READS);
+  const byHand = !project.register;
+  return (
+    <FormButton
+      label="Verify"
+      title={`Verify ${project.name}`}
+      submitLabel={byHand ? 'I checked it with the regulator' : 'This is the same project'}
+      done="Verified. Agents can see it now"
+      button={{ variant: 'contained', disabled: Boolean(project.verify_obstacle) }}
+      schema={z.object({})}
+      defaults={{}}
+      send={() =>
+        verify.mutateAsync({ params: { id: project.id }, body: { checked_with_regulator: byHand } })
+      }
+    >
+      {() => (
+        <>
+          <RegisterComparison project={project} />
+          <DialogContentText>
+            {byHand &&
+              `Check with Karnataka RERA that ${project.regulator_id} is this project's and is approved. `}
+            Agents will see the project, and it can have leads.
+          </DialogContentText>
+        </>
+      )}
+    </FormButton>
+  );
+}
+
+function TakeBackButton({ project: { id } }: OfProject): ReactElement {
+  const unverify = useAction('POST /ops/projects/{id}/unverify', PROJECT_READS);
+  return (
+    <FormButton
+      label="Take back"
+      title="Take back the verification"
+      done="Verification taken back"
+      schema={projectRoutes['POST /ops/projects/{id}/unverify'].body}
+      defaults={{ reason: '' }}
+      send={(body) => unverify.mutateAsync({ params: { id }, body })}
+    >
+      {(control) => (
+        <>
+          <DialogContentText>
+            Agents stop seeing the project, except through a lead that they hold. Leads still being offered
+            pause.
+          </DialogContentText>
+          <Field control={control} name="reason" label="Reason" autoFocus />
+        </>
+      )}
+    </FormButton>
+  );
+}
+
+export function VerificationSection({ project }: OfProject): ReactElement {
+  const { verified, verify_obstacle, verifications } = project;
+  return (
+    <Section
+      title="Verification"
+      actions={verified ? <TakeBackButton project={project} /> : <VerifyButton project={project} />}
+    >
+      {verify_obstacle && <Alert severity="warning">{verify_obstacle}</Alert>}
+      <RegisterComparison project={project} />
+      {verifications.length > 0 && (
+        <Grid
+          label="History of verification"
+          rows={verifications}
+          empty=""
+          columns={{
+            When: ({ created_at }) => `${dateInWords(created_at)}, ${timeInWords(created_at)}`,
+            What: (change) => (change.verified ? 'Verified' : 'Taken back'),
+            Who: (change) => change.staff_name,
+            Why: (change) => change.reason,
+          }}
+        />
+      )}
+    </Section>
+  );
+}
