@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'in.realestatelead.agent', supportsTablet: true },
   android: {
     package: 'in.realestatelead.agent',
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // The offline cache holds leads, which must not follow a backup to another phone.
     allowBackup: false,
     blockedPermissions: [
@@ -37,6 +38,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-notifications',
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY }],
   ],
 };
 

@@ -2,11 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { OfflinePill } from '../components/common/OfflinePill';
 import { onDemand } from '../components/common/onDemand';
+import { SignIn } from '../screens/auth/SignIn';
 import { queryCache } from '../services/queryCache';
 import { useSession } from '../stores/session';
 import { AgentApp } from './AgentApp';
 
-const SignIn = onDemand(() => import('../screens/auth/SignIn'));
 const Onboarding = onDemand(() => import('../screens/auth/Onboarding'));
 
 export function Root(): ReactElement | null {

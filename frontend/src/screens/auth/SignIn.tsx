@@ -3,7 +3,7 @@ import { CodeStep } from './CodeStep';
 import { PhoneStep } from './PhoneStep';
 import { Welcome } from './Welcome';
 
-export default function SignIn(): ReactElement {
+export function SignIn(): ReactElement {
   const [step, setStep] = useState({ phone: '', codeSent: false });
   return (
     <Welcome
@@ -13,7 +13,7 @@ export default function SignIn(): ReactElement {
       {step.codeSent ? (
         <CodeStep phone={step.phone} onChangeNumber={() => setStep({ ...step, codeSent: false })} />
       ) : (
-        <PhoneStep phone={step.phone} onSent={(phone) => setStep({ phone, codeSent: true })} />
+        <PhoneStep initial={step.phone} onSent={(phone) => setStep({ phone, codeSent: true })} />
       )}
     </Welcome>
   );
