@@ -86,7 +86,7 @@ test('only a refused refresh returns to Sign-in', async ({ service, openApp }) =
 test('the offline pill comes and goes with the network', async ({ service, openApp }) => {
   const page = await openApp(await addAgent(service), { path: '/more' });
   const pill = page.getByRole('status').filter({ hasText: "You're offline" });
-  await expect(homeTab(page)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
   await page.context().setOffline(true);
   await expect(pill).toBeVisible();
   await expectAccessible(page, 'offline');

@@ -3,7 +3,10 @@ import { Platform } from 'react-native';
 import type { TabParams } from './params';
 import { SCREEN_NAMES, TABS } from './screens';
 
-const kebab = (name: string): string => name.replace(/(?<=.)([A-Z])/g, '-$1').toLowerCase();
+const kebab = (name: string): string => name.replace(/(.)([A-Z])/g, '$1-$2').toLowerCase();
+
+// Home's tab has no prefix, so a screen named like another tab would take that tab's address.
+const INNER_SCREENS = SCREEN_NAMES.filter((screen) => !TABS.some(({ first }) => first === screen));
 
 /** Gives each screen a web address, such as /leads/lead-detail?id=…, so that Back and reload work. */
 export const LINKING: LinkingOptions<TabParams> = {
@@ -12,9 +15,10 @@ export const LINKING: LinkingOptions<TabParams> = {
   config: {
     screens: Object.fromEntries(
       TABS.map(({ name, first, path }) => {
-        const screens = Object.fromEntries(
-          SCREEN_NAMES.map((screen) => [screen, screen === first ? '' : kebab(screen)]),
-        );
+        const screens = Object.fromEntries([
+          [first, ''],
+          ...INNER_SCREENS.map((screen) => [screen, kebab(screen)]),
+        ]);
         return [name, { path, initialRouteName: first, screens }];
       }),
     ),
