@@ -1,11 +1,50 @@
+import type { OffReason } from '@rel/domain/queue';
 import type { Context } from '../context';
+import { lockAgent } from '../models/agents';
+import { setDispatchState, unpausedLeadsOfProject } from '../models/dispatches';
+import { findPendingOffer } from '../models/offers';
+import { publish } from '../models/outbox';
+import { leaveQueue } from '../models/places';
 import type { Trx } from '../models/tables';
+import { lockQueue } from './dispatcher';
+import { QUEUE_MOVED, withdrawOffer } from './offers';
 
-/** For an agent who is suspended, deleted or signed out everywhere. Their pending offer is withdrawn. */
-export async function removeFromQueue(_ctx: Context, trx: Trx, agentId: string): Promise<void> {
-  await trx
-    .updateTable('agents')
-    .set({ taking_leads: false, queue_joined_at: null })
-    .where('id', '=', agentId)
-    .execute();
+/**
+ * For an agent who is suspended, deleted or signed out everywhere. Their pending offer is withdrawn
+ * and goes on to the next agent. Until the transaction ends, they can accept nothing.
+ */
+export async function removeFromQueue(
+  _ctx: Context,
+  trx: Trx,
+  agentId: string,
+  reason: OffReason = 'signed_out',
+): Promise<void> {
+  await lockAgent(trx, agentId);
+  const offer = await findPendingOffer(trx, 'agent_id', agentId);
+  if (offer) {
+    await withdrawOffer(trx, offer);
+    await setDispatchState(trx, [offer.lead_id], 'ready');
+  }
+  await leaveQueue(trx, agentId, reason);
+  await publish(trx, QUEUE_MOVED);
+}
+
+/** Returns the offer's id. The caller holds the queue's lock, so no new offer follows. An answer under way comes first. */
+export async function withdrawOfferOfLead(trx: Trx, leadId: string): Promise<string | undefined> {
+  const seen = await findPendingOffer(trx, 'lead_id', leadId);
+  if (!seen) return undefined;
+  await lockAgent(trx, seen.agent_id);
+  const offer = await findPendingOffer(trx, 'lead_id', leadId);
+  if (offer) await withdrawOffer(trx, offer);
+  return offer?.id;
+}
+
+/** For a project whose verification is taken back. Its leads stay paused until operations offers them again. */
+export async function pauseLeadsOfProject(_ctx: Context, trx: Trx, projectId: string): Promise<void> {
+  await lockQueue(trx);
+  const leadIds = await unpausedLeadsOfProject(trx, projectId);
+  if (!leadIds.length) return;
+  for (const leadId of leadIds) await withdrawOfferOfLead(trx, leadId);
+  await setDispatchState(trx, leadIds, 'unverified');
+  await publish(trx, QUEUE_MOVED);
 }

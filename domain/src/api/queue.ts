@@ -1,5 +1,140 @@
+import { z } from 'zod';
+import { DECLINE_REASONS } from '../queue';
+import { id, instant, nothing, optionalText, pageOf, pageQuery, point, text } from '../schemas/fields';
+import { leadSchema } from '../schemas/lead';
+import {
+  boardSchema,
+  leadTrailSchema,
+  offerSchema,
+  queuePlaceSchema,
+  queueStatusSchema,
+  rosterAgentSchema,
+  turnSchema,
+} from '../schemas/offer';
 import type { EventTable, RouteTable } from './spec';
 
-export const queueRoutes = {} satisfies RouteTable;
+const reasonEntry = z.object({ reason: text(500) });
+const newSlot = z.object({ visit_slot_start: instant, visit_slot_end: instant });
 
-export const queueEvents = {} satisfies EventTable;
+export const queueRoutes = {
+  'PUT /me/location': {
+    summary: 'Replace the last location; 409 while not taking leads',
+    access: 'agent',
+    body: point,
+    reply: point.extend({ at: instant }),
+  },
+  'PUT /me/taking-leads': {
+    summary: 'Join or leave the queue',
+    access: 'agent',
+    body: z.object({
+      taking_leads: z.boolean(),
+      location: point.optional().describe('Needed to switch on'),
+      reason: z.literal('location_revoked').optional().describe('When the app switches off by itself'),
+    }),
+    reply: queueStatusSchema,
+  },
+  'GET /me/queue': { summary: 'The place in the queue', access: 'agent', reply: queueStatusSchema },
+  'GET /me/turns': {
+    summary: 'Offers and the visits that passed the agent by, newest first',
+    access: 'agent',
+    query: pageQuery,
+    reply: pageOf(turnSchema),
+  },
+  'GET /offers': {
+    summary: 'Pending offers, or all of them, newest first',
+    access: 'agent',
+    query: pageQuery.extend({ state: z.enum(['pending', 'all']).default('pending') }),
+    reply: pageOf(offerSchema),
+  },
+  'GET /offers/{id}': { summary: 'One offer, with how it ended', access: 'agent', reply: offerSchema },
+  'POST /offers/{id}/accept': {
+    summary: 'Lock the lead; 409 with OFFER_EXPIRED, OFFER_WITHDRAWN, OFFER_DECLINED or LEAD_RELEASED',
+    access: 'agent',
+    reply: leadSchema,
+  },
+  'POST /offers/{id}/decline': {
+    summary: 'Decline, or add a reason afterwards; 409 with OFFER_EXPIRED, OFFER_WITHDRAWN or OFFER_ACCEPTED',
+    access: 'agent',
+    body: z.object({ reason: z.enum(DECLINE_REASONS).optional() }),
+    reply: offerSchema,
+  },
+  'POST /offers/{id}/shown': {
+    summary: 'Report that the offer sheet is on screen',
+    access: 'agent',
+    reply: nothing,
+  },
+
+  'GET /ops/board': {
+    summary: 'The queue, the pending offers and the waiting leads',
+    access: 'staff',
+    reply: boardSchema,
+  },
+  'GET /ops/leads/{id}': {
+    summary: 'A lead with its offers and skips',
+    access: 'staff',
+    reply: leadTrailSchema,
+  },
+  'POST /ops/leads/{id}/withdraw': {
+    summary: 'Withdraw a lead from the queue',
+    access: 'staff',
+    reply: leadTrailSchema,
+  },
+  'POST /ops/leads/{id}/offer-again': {
+    summary: 'Offer a paused lead again',
+    access: 'staff',
+    reply: leadTrailSchema,
+  },
+  'POST /ops/leads/{id}/new-round': {
+    summary: 'Start a new round of offers',
+    access: 'staff',
+    reply: leadTrailSchema,
+  },
+  'POST /ops/leads/{id}/new-slot': {
+    summary: 'Give an unassigned lead a new slot',
+    access: 'staff',
+    body: newSlot,
+    reply: leadTrailSchema,
+  },
+  'POST /ops/leads/{id}/release': {
+    summary: 'Release a lead back to the queue',
+    access: 'staff',
+    body: newSlot,
+    reply: leadTrailSchema,
+  },
+  'POST /ops/leads/{id}/close': {
+    summary: 'Close a lead as lost',
+    access: 'staff',
+    body: reasonEntry,
+    reply: leadTrailSchema,
+  },
+  'GET /ops/agents': {
+    summary: 'Agents by name',
+    access: 'staff',
+    query: pageQuery.extend({
+      q: optionalText(100).optional().describe('Part of a name or phone number'),
+      show: z.enum(['all', 'taking_leads', 'suspended']).default('all'),
+    }),
+    reply: pageOf(rosterAgentSchema),
+  },
+  'POST /ops/agents/{id}/suspend': {
+    summary: 'Suspend an agent',
+    access: 'staff',
+    body: reasonEntry,
+    reply: rosterAgentSchema,
+  },
+  'POST /ops/agents/{id}/restore': {
+    summary: 'Restore a suspended agent',
+    access: 'staff',
+    reply: rosterAgentSchema,
+  },
+} satisfies RouteTable;
+
+export const queueEvents = {
+  'offer.new': offerSchema,
+  'offer.withdrawn': z.object({ id }),
+  'offer.expired': z.object({ id }),
+  'offer.answered': z
+    .object({ id, lead_id: id, state: z.enum(['accepted', 'declined']) })
+    .describe("Goes to all of the agent's devices, the answering one too"),
+  'queue.changed': queuePlaceSchema.describe('Coalesced. Ignore one whose server_time is older than yours'),
+} satisfies EventTable;

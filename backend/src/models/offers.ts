@@ -1,0 +1,189 @@
+import type { Point } from '@rel/domain/geo';
+import { AGENT_SHARE_PCT } from '@rel/domain/money';
+import type { Slot } from '@rel/domain/queue';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Offer } from '@rel/domain/schemas/offer';
+import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import { NOW } from './clock';
+import { IS_FIXED_VISIT } from './dispatches';
+import { PROJECT_BRIEF } from './leadRows';
+import { fetchPage } from './paging';
+import type { Db, Tables, Trx } from './tables';
+
+export type OfferRow = Selectable<Tables['offers']>;
+export type OfferDraft = Pick<OfferRow, 'lead_id' | 'agent_id' | 'drive_minutes' | 'drive_approx'>;
+export type BareOffer = Omit<Offer, 'other_visits' | 'late_risk'>;
+export type Visit = Slot & Point & { agent_id: string; project_id: string; project_name: string };
+export type OverdueOffer = Pick<OfferRow, 'id' | 'lead_id' | 'agent_id' | 'expires_at'> & {
+  misses: number;
+  taking_leads: boolean;
+  now: string;
+};
+
+export const OFFER_RECORD = [
+  'offers.id',
+  'offers.lead_id',
+  'offers.agent_id',
+  'offers.sent_at',
+  'offers.expires_at',
+  'offers.drive_minutes',
+  'offers.drive_approx',
+  'offers.state',
+  'offers.shown_at',
+  'offers.ended_at',
+  'offers.decline_reason',
+  'offers.missed',
+] as const;
+
+/** Written out, since a parameter would keep a prepared statement off the partial indexes. */
+export const IS_PENDING = sql<boolean>`offers.state = 'pending'`;
+
+const EARNING_BASIS = sql<Offer['earning_basis']>`json_build_object(
+  'price_min', earning_basis -> 'price_min', 'price_max', earning_basis -> 'price_max',
+  'commission_pct', (earning_basis -> 'commission_bp')::float8 / 100, 'agent_share_pct', ${sql.lit(AGENT_SHARE_PCT)})`;
+
+function selectOffers(
+  db: Db,
+): SelectQueryBuilder<Tables, 'offers' | 'leads' | 'buyers' | 'projects', BareOffer> {
+  return db
+    .selectFrom('offers')
+    .innerJoin('leads', 'leads.id', 'offers.lead_id')
+    .innerJoin('buyers', 'buyers.id', 'leads.buyer_id')
+    .innerJoin('projects', 'projects.id', 'leads.project_id')
+    .select(OFFER_RECORD)
+    .select(['visit_slot_start', 'visit_slot_end', 'est_earning', 'config_wanted', 'budget_max'])
+    .select([PROJECT_BRIEF.as('project'), EARNING_BASIS.as('earning_basis'), NOW.as('server_time')]);
+}
+
+export function findOffers(db: Db, ids: string[]): Promise<BareOffer[]> {
+  return selectOffers(db)
+    .where(sql<boolean>`offers.id = any(${ids}::uuid[])`)
+    .execute();
+}
+
+export function pageOffers(
+  db: Db,
+  agentId: string,
+  query: PageQuery & { state: 'pending' | 'all' },
+): Promise<Page<BareOffer>> {
+  const all = selectOffers(db).where('offers.agent_id', '=', agentId);
+  const chosen = query.state === 'all' ? all : all.where(IS_PENDING).where('expires_at', '>=', NOW);
+  return fetchPage(chosen, { keys: ['offers.seq'], direction: 'desc' }, query);
+}
+
+/** The agents' locked visits that are not over yet, earliest first. */
+export function listComingVisits(db: Db, agentIds: string[]): Promise<Visit[]> {
+  return db
+    .selectFrom('leads')
+    .innerJoin('projects', 'projects.id', 'leads.project_id')
+    .select(['agent_id', 'project_id', 'projects.name as project_name', 'lat', 'lng'])
+    .select(['visit_slot_start', 'visit_slot_end'])
+    .where(sql<boolean>`agent_id = any(${agentIds}::uuid[])`)
+    .where(IS_FIXED_VISIT)
+    .where('visit_slot_end', '>', NOW)
+    .orderBy('visit_slot_start')
+    .$narrowType<{ agent_id: string }>()
+    .execute();
+}
+
+export async function insertOffers(trx: Trx, drafts: OfferDraft[], seconds: number): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    insert into offers (lead_id, agent_id, drive_minutes, drive_approx, sent_at, expires_at)
+    select draft.*, now, now + ${seconds}::int * interval '1 second'
+    from app_now() as now, json_to_recordset(${JSON.stringify(drafts)}::json)
+      as draft (lead_id uuid, agent_id uuid, drive_minutes int, drive_approx boolean)
+    returning id`.execute(trx);
+  return rows.map(({ id }) => id);
+}
+
+/** With the clock, so call it after the locks that a decision on its deadline needs. */
+export function findOwnOffer(
+  db: Db,
+  agentId: string,
+  id: string,
+): Promise<(OfferRow & { now: string }) | undefined> {
+  return db
+    .selectFrom('offers')
+    .selectAll()
+    .select(NOW.as('now'))
+    .where('id', '=', id)
+    .where('agent_id', '=', agentId)
+    .executeTakeFirst();
+}
+
+export function findPendingOffer(
+  db: Db,
+  column: 'agent_id' | 'lead_id',
+  value: string,
+): Promise<(OfferRow & { now: string }) | undefined> {
+  return db
+    .selectFrom('offers')
+    .selectAll()
+    .select(NOW.as('now'))
+    .where(column, '=', value)
+    .where(IS_PENDING)
+    .executeTakeFirst();
+}
+
+export async function updateOffer(trx: Trx, id: string, change: Updateable<Tables['offers']>): Promise<void> {
+  await trx.updateTable('offers').set(change).where('id', '=', id).execute();
+}
+
+/** Milliseconds until the earliest deadline, below zero once it has passed. */
+export async function timeToNextDeadline(db: Db): Promise<number | null> {
+  const { ms } = await db
+    .selectFrom('offers')
+    .select(sql<number | null>`round(date_part('epoch', min(expires_at) - ${NOW}) * 1000)`.as('ms'))
+    .where(IS_PENDING)
+    .executeTakeFirstOrThrow();
+  return ms;
+}
+
+/** Never waits: an agent who is answering just now is left for the next sweep. */
+export async function lockOverdueOffers(trx: Trx): Promise<OverdueOffer[]> {
+  const { rows } = await sql<OverdueOffer>`
+    select offers.id, lead_id, agent_id, expires_at, misses, taking_leads, ${NOW} as now
+    from offers join agents on agents.id = agent_id
+    where ${IS_PENDING} and expires_at < ${NOW}
+    order by expires_at, offers.seq
+    for no key update skip locked`.execute(trx);
+  return rows;
+}
+
+export async function markExpired(trx: Trx, ids: string[], missedIds: string[]): Promise<void> {
+  await trx
+    .updateTable('offers')
+    .set({ state: 'expired', ended_at: NOW, missed: sql`id = any(${missedIds}::uuid[])` })
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .execute();
+}
+
+/** False when the offer is not this agent's. */
+export async function markShown(db: Db, agentId: string, id: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('offers')
+    .set({ shown_at: sql`coalesce(shown_at, ${NOW})` })
+    .where('id', '=', id)
+    .where('agent_id', '=', agentId)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+/** Lets in again the agents who never gave an answer. */
+export async function liftBars(trx: Trx, leadId: string): Promise<void> {
+  await trx
+    .updateTable('offers')
+    .set({ bars_agent: false })
+    .where('lead_id', '=', leadId)
+    .where('state', 'in', ['expired', 'withdrawn'])
+    .execute();
+}
+
+export async function markReleased(trx: Trx, leadId: string): Promise<void> {
+  await trx
+    .updateTable('offers')
+    .set({ released: true })
+    .where('lead_id', '=', leadId)
+    .where('state', '=', 'accepted')
+    .execute();
+}

@@ -1,0 +1,110 @@
+import type { Point } from '@rel/domain/geo';
+import type { OffReason } from '@rel/domain/queue';
+import type { QueuePlace } from '@rel/domain/schemas/offer';
+import { sql } from 'kysely';
+import type { AgentRow } from './agents';
+import { NOW } from './clock';
+import { ANY_LEAD_WAITING } from './dispatches';
+import type { Db, Trx } from './tables';
+
+export type PlaceRow = QueuePlace &
+  Pick<AgentRow, 'city' | 'last_lat' | 'last_lng' | 'last_located_at' | 'off_reason' | 'off_at'>;
+
+export type ListedPlace = QueuePlace & Pick<AgentRow, 'id' | 'queue_joined_at'>;
+
+/** For a query on `agents`. Strictly behind the last agent, even within one millisecond or if the clock steps back. */
+const BACK_OF_QUEUE = sql<string>`greatest(${NOW}, (
+  select max(queue_joined_at) from agents others where others.taking_leads and others.city = agents.city) + interval '1 millisecond')`;
+
+export async function joinQueue(trx: Trx, agentId: string, location: Point | undefined): Promise<void> {
+  await trx
+    .updateTable('agents')
+    .set({
+      taking_leads: true,
+      queue_joined_at: sql`case when taking_leads then queue_joined_at else ${BACK_OF_QUEUE} end`,
+      misses: 0,
+      off_reason: null,
+      off_at: null,
+      ...(location && { last_lat: location.lat, last_lng: location.lng, last_located_at: NOW }),
+    })
+    .where('id', '=', agentId)
+    .execute();
+}
+
+export async function leaveQueue(trx: Trx, agentId: string, reason: OffReason): Promise<void> {
+  await trx
+    .updateTable('agents')
+    .set({
+      taking_leads: false,
+      queue_joined_at: null,
+      last_lat: null,
+      last_lng: null,
+      last_located_at: null,
+      off_reason: reason,
+      off_at: NOW,
+    })
+    .where('id', '=', agentId)
+    .where('taking_leads', '=', true)
+    .execute();
+}
+
+/** Sends agents to the back in the order given, each with a new count of misses. */
+export async function sendToBack(trx: Trx, agents: { id: string; misses: number }[]): Promise<void> {
+  const ids = sql`${agents.map(({ id }) => id)}::uuid[]`;
+  const index = sql`array_position(${ids}, id)`;
+  await sql`
+    update agents set misses = (${agents.map(({ misses }) => misses)}::int[])[${index}],
+      queue_joined_at = case when taking_leads then ${BACK_OF_QUEUE} + (${index} - 1) * interval '1 millisecond' end
+    where id = any(${ids})`.execute(trx);
+}
+
+/** Undefined while the agent is not taking leads. */
+export function writeLocation(
+  db: Db,
+  agentId: string,
+  { lat, lng }: Point,
+): Promise<{ at: string; any_lead_waiting: boolean } | undefined> {
+  return db
+    .updateTable('agents')
+    .set({ last_lat: lat, last_lng: lng, last_located_at: NOW })
+    .where('id', '=', agentId)
+    .where('taking_leads', '=', true)
+    .returning([sql<string>`last_located_at`.as('at'), ANY_LEAD_WAITING.as('any_lead_waiting')])
+    .executeTakeFirst();
+}
+
+export async function readPlace(db: Db, agentId: string): Promise<PlaceRow> {
+  const { rows } = await sql<PlaceRow>`
+    select taking_leads, misses, city, last_lat, last_lng, last_located_at, off_reason, off_at, size,
+      case when taking_leads then position end as position, ${NOW} as server_time
+    from agents me, lateral (
+      select count(*) as size, count(*) filter (where (queue_joined_at, id) <= (me.queue_joined_at, me.id)) as position
+      from agents where taking_leads and city = me.city) queue
+    where me.id = ${agentId}`.execute(db);
+  return rows[0] as PlaceRow;
+}
+
+/** The places of many agents, from one pass over the queue. */
+export async function listPlaces(db: Db, agentIds: string[]): Promise<ListedPlace[]> {
+  const { rows } = await sql<ListedPlace>`
+    with queue as materialized (
+      select id, city, row_number() over (partition by city order by queue_joined_at, id) as position
+      from agents where taking_leads),
+    sizes as materialized (select city, count(*) as size from queue group by city)
+    select agents.id, taking_leads, queue_joined_at, misses, position, coalesce(size, 0) as size, ${NOW} as server_time
+    from unnest(${agentIds}::uuid[]) as listed (id) join agents using (id)
+      left join queue using (id) left join sizes on sizes.city = agents.city`.execute(db);
+  return rows;
+}
+
+export function nearestVerifiedProject(db: Db, city: string, from: Point): Promise<Point | undefined> {
+  const eastward = Math.cos((from.lat * Math.PI) / 180);
+  return db
+    .selectFrom('projects')
+    .select(['lat', 'lng'])
+    .where('verified', '=', true)
+    .where('city', '=', city)
+    .orderBy(sql`point(lng * ${eastward}, lat) <-> point(${from.lng * eastward}, ${from.lat})`)
+    .limit(1)
+    .executeTakeFirst();
+}

@@ -1,0 +1,82 @@
+import { conflict, invalid, unauthorized } from '@rel/domain/failure';
+import { approxDriveMinutes, type Point } from '@rel/domain/geo';
+import { MAX_DRIVE_MINUTES } from '@rel/domain/queue';
+import type { QueueStatus } from '@rel/domain/schemas/offer';
+import type { Context } from '../context';
+import { lockAgent } from '../models/agents';
+import { findPendingOffer } from '../models/offers';
+import { publish, signal } from '../models/outbox';
+import { joinQueue, leaveQueue, nearestVerifiedProject, readPlace, writeLocation } from '../models/places';
+import { hasSession } from '../models/sessions';
+import type { Trx } from '../models/tables';
+import { transact } from '../models/transaction';
+import { DriveTimes } from './driveTimes';
+import { passOn, QUEUE_MOVED, standingChanged, stateNow } from './offers';
+
+interface SwitchRequest {
+  taking_leads: boolean;
+  location?: Point;
+  reason?: 'location_revoked';
+}
+
+/** The router is asked only where the straight line says no, since roads can be faster than 25 km/h. */
+async function hasProjectInReach(ctx: Context, city: string, from: Point): Promise<boolean> {
+  const to = await nearestVerifiedProject(ctx.db, city, from);
+  if (!to) return false;
+  if (approxDriveMinutes(from, to) <= MAX_DRIVE_MINUTES) return true;
+  const times = new DriveTimes(ctx.routing);
+  if (!times.lookUp({ from, to })) await times.learn([{ from, to }]);
+  return (times.lookUp({ from, to })?.drive_minutes ?? Infinity) <= MAX_DRIVE_MINUTES;
+}
+
+export async function describeQueueStatus(ctx: Context, agentId: string): Promise<QueueStatus> {
+  const {
+    city,
+    last_lat: lat,
+    last_lng: lng,
+    last_located_at: at,
+    ...place
+  } = await readPlace(ctx.db, agentId);
+  const last_location = lat !== null && lng !== null && at ? { lat, lng, at } : null;
+  const project_in_reach = last_location && (await hasProjectInReach(ctx, city, last_location));
+  return { ...place, last_location, project_in_reach };
+}
+
+async function switchOn(trx: Trx, agentId: string, { location }: SwitchRequest): Promise<void> {
+  const agent = await lockAgent(trx, agentId);
+  // A suspension or sign-out may have overtaken this request.
+  if (agent?.status !== 'active' || !agent.phone || !(await hasSession(trx, agent.phone)))
+    throw unauthorized();
+  if (!location && !agent.taking_leads) throw invalid('location', 'Share your location to take leads');
+  await joinQueue(trx, agentId, location);
+}
+
+async function switchOff(trx: Trx, agentId: string, { reason }: SwitchRequest): Promise<void> {
+  await lockAgent(trx, agentId);
+  const offer = await findPendingOffer(trx, 'agent_id', agentId);
+  if (offer && stateNow(offer) === 'pending') await passOn(trx, offer, 'switched_off');
+  await leaveQueue(trx, agentId, reason ?? 'by_agent');
+}
+
+export async function setTakingLeads(
+  ctx: Context,
+  agentId: string,
+  request: SwitchRequest,
+): Promise<QueueStatus> {
+  await transact(ctx.db, async (trx) => {
+    await (request.taking_leads ? switchOn : switchOff)(trx, agentId, request);
+    await publish(trx, [standingChanged(agentId), ...QUEUE_MOVED]);
+  });
+  return describeQueueStatus(ctx, agentId);
+}
+
+export async function reportLocation(
+  ctx: Context,
+  agentId: string,
+  point: Point,
+): Promise<Point & { at: string }> {
+  const written = await writeLocation(ctx.db, agentId, point);
+  if (!written) throw conflict('NOT_TAKING_LEADS', 'A location is kept only while you are taking leads');
+  if (written.any_lead_waiting) await publish(ctx.db, [signal('dispatch.wanted')]);
+  return { ...point, at: written.at };
+}

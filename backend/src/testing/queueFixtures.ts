@@ -1,0 +1,74 @@
+import { SECOND } from '@rel/domain/ist';
+import { sql } from 'kysely';
+import { dispatchLeads } from '../services/dispatcher';
+import { expireOffers } from '../services/expiry';
+import { addAgent, addVisit, WHITEFIELD } from './fixtures';
+
+/** A point this many straight-line kilometres north of Whitefield. At 25 km/h, 25 km is the hour. */
+export function kmAway(km) {
+  return { lat: WHITEFIELD.lat + (km / 6371) * (180 / Math.PI), lng: WHITEFIELD.lng };
+}
+
+export function switchOn(agent, location = WHITEFIELD) {
+  return agent.api('PUT /me/taking-leads', { body: { taking_leads: true, location } });
+}
+
+export function switchOff(agent) {
+  return agent.api('PUT /me/taking-leads', { body: { taking_leads: false } });
+}
+
+/** A new agent at the back of the queue. */
+export async function addQueuedAgent(service, location = WHITEFIELD, form = {}) {
+  const agent = await addAgent(service, form);
+  await switchOn(agent, location);
+  return agent;
+}
+
+/** Does all the work that the queue's jobs have due, so that a test can also see what did not happen. */
+export async function settle({ ctx }) {
+  while ((await expireOffers(ctx)) === 0);
+  await dispatchLeads(ctx);
+}
+
+/** Short ways to drive the queue in a test. Each returns once the queue has settled. */
+export function queueDriver(service) {
+  const trail = async (lead) => {
+    await settle(service);
+    return service.admin.api('GET /ops/leads/{id}', { params: { id: lead.id } });
+  };
+  const settled = async (call) => {
+    const reply = await call;
+    await settle(service);
+    return reply;
+  };
+  const offerOf = async (agent) => {
+    await settle(service);
+    return (await agent.api('GET /offers')).items[0];
+  };
+  const answer =
+    (verb) =>
+    async (agent, body = {}) => {
+      const { id } = await offerOf(agent);
+      return settled(agent.api(`POST /offers/{id}/${verb}`, { params: { id }, body }));
+    };
+  return {
+    trail,
+    offerOf,
+    accept: answer('accept'),
+    decline: answer('decline'),
+    visit: (options = {}) => settled(addVisit(service, options)),
+    holder: async (lead) =>
+      (await trail(lead)).offers.find(({ state }) => state === 'pending')?.agent_id ?? null,
+    status: (agent) => agent.api('GET /me/queue'),
+    wait: (seconds) => settled(service.clock.advance(seconds * SECOND)),
+    ops: (action, lead, body = {}) =>
+      settled(service.admin.api(`POST /ops/leads/{id}/${action}`, { params: { id: lead.id }, body })),
+    /** Empties the queue and its leads, and stops the clock, so that tests can share a service. */
+    async reset() {
+      await service.clock.freeze();
+      await sql`update offers set state = 'withdrawn' where state = 'pending'`.execute(service.db);
+      await sql`update leads set stage = 'lost' where stage = 'offered'`.execute(service.db);
+      await sql`update agents set taking_leads = false, queue_joined_at = null`.execute(service.db);
+    },
+  };
+}
