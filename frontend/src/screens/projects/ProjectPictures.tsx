@@ -1,0 +1,94 @@
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Empty } from '../../components/common/Empty';
+import { Loaded } from '../../components/common/Loaded';
+import { Pill } from '../../components/common/Pill';
+import { useProject } from '../../hooks/useProject';
+import type { ScreenProps } from '../../navigation/params';
+import { Gallery, type Picture, PictureFace, picturesOf } from './detail/Gallery';
+
+const ENLARGED = 2.5;
+
+/** A tap enlarges the picture, which then pans; another tap fits it again. */
+function Enlargeable({
+  picture,
+  width,
+  height,
+}: {
+  picture: Picture;
+  width: number;
+  height: number;
+}): ReactElement {
+  const [enlarged, setEnlarged] = useState(false);
+  const [across, down] = [useRef<ScrollView>(null), useRef<ScrollView>(null)];
+  const scale = enlarged ? ENLARGED : 1;
+  const size = { width: width * scale, height: Math.max(height, Math.min(width, height) * scale) };
+  return (
+    <>
+      <ScrollView
+        ref={down}
+        nestedScrollEnabled
+        scrollEnabled={enlarged}
+        onContentSizeChange={() => down.current?.scrollTo({ y: (size.height - height) / 2, animated: false })}
+      >
+        <ScrollView
+          ref={across}
+          horizontal
+          nestedScrollEnabled
+          scrollEnabled={enlarged}
+          onContentSizeChange={() =>
+            across.current?.scrollTo({ x: (size.width - width) / 2, animated: false })
+          }
+        >
+          <Pressable
+            role="button"
+            aria-label={`${enlarged ? 'Shrink' : 'Enlarge'} ${picture.caption}`}
+            onPress={() => setEnlarged(!enlarged)}
+          >
+            <PictureFace picture={picture} whole size={size} />
+          </Pressable>
+        </ScrollView>
+      </ScrollView>
+      <View style={styles.hint}>
+        <Pill
+          tone="neutral"
+          icon={enlarged ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+          label={enlarged ? 'Tap to fit' : 'Tap to enlarge'}
+        />
+      </View>
+    </>
+  );
+}
+
+export default function ProjectPictures({
+  route: { params },
+  navigation,
+}: ScreenProps<'ProjectPictures'>): ReactElement {
+  const query = useProject(params.id);
+  const name = query.data?.name;
+  useLayoutEffect(() => void (name && navigation.setOptions({ title: name })), [navigation, name]);
+  return (
+    <Loaded query={query}>
+      {(project) => {
+        const pictures = picturesOf(project);
+        if (!pictures.length) return <Empty icon="image-off-outline" title="No pictures yet" />;
+        return (
+          <Gallery
+            pictures={pictures}
+            first={Math.max(
+              0,
+              pictures.findIndex(({ path }) => path === params.at),
+            )}
+            style={styles.fill}
+            renderPicture={(picture, size) => <Enlargeable picture={picture} {...size} />}
+          />
+        );
+      }}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hint: { position: 'absolute', top: 12, alignSelf: 'center', pointerEvents: 'none' },
+});

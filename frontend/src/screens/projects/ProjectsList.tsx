@@ -1,0 +1,81 @@
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/common/Icon';
+import { Words } from '../../components/common/Words';
+import { usePalette } from '../../hooks/usePalette';
+import type { ScreenProps } from '../../navigation/params';
+import { SPACE } from '../../styles/theme';
+import type { FacetKey } from './filters/criteria';
+import { FilterBar } from './filters/FilterBar';
+import { FilterSheet } from './filters/FilterSheet';
+import { ResultsList } from './list/ResultsList';
+import { ResultsMap } from './list/ResultsMap';
+import { SortSheet } from './list/SortSheet';
+import { useFacets, useResults } from './list/useResults';
+import { CompareTray } from './parts/CompareTray';
+import { Tap } from './parts/Tap';
+
+export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>): ReactElement {
+  const { onHeader } = usePalette();
+  const results = useResults();
+  // Ahead of the filter sheet, so that it opens whole, and offline too.
+  useFacets();
+  const [onMap, setOnMap] = useState(false);
+  const [sheet, setSheet] = useState<FacetKey[] | 'sort'>();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <Tap onPress={() => setOnMap(!onMap)} style={styles.switch}>
+          <Icon name={onMap ? 'view-agenda-outline' : 'map-outline'} size={20} color={onHeader} />
+          <Words variant="labelLarge" bold style={{ color: onHeader }}>
+            {onMap ? 'List' : 'Map'}
+          </Words>
+        </Tap>
+      ),
+    });
+  }, [navigation, onMap, onHeader]);
+
+  function open(which: typeof sheet): void {
+    Keyboard.dismiss();
+    setSheet(which);
+  }
+  const close = (): void => setSheet(undefined);
+
+  return (
+    <View style={styles.fill}>
+      <FilterBar results={results} onOpen={open} />
+      {/* Hidden and not removed, so that it keeps its place. */}
+      <View style={onMap ? styles.hidden : styles.fill}>
+        <ResultsList results={results} onSort={() => open('sort')} />
+      </View>
+      {onMap && <ResultsMap results={results} />}
+      <CompareTray />
+      {sheet === 'sort' && (
+        <SortSheet
+          order={results.order}
+          onClose={close}
+          onChoose={(order) => {
+            results.setOrder(order);
+            close();
+          }}
+        />
+      )}
+      {Array.isArray(sheet) && (
+        <FilterSheet
+          facets={sheet}
+          criteria={results.criteria}
+          onChange={results.narrow}
+          total={results.total}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  switch: { paddingHorizontal: SPACE.md, gap: 6 },
+});

@@ -1,0 +1,96 @@
+import { millis, monthInWords } from '@rel/domain/ist';
+import { rupees } from '@rel/domain/money';
+import { SCORE_FACTORS } from '@rel/domain/projects';
+import type { KnownProject, KnownUnit } from '../../hooks/useProject';
+import { earningInWords, isSoldOut, pricesInWords, spanOf, squareFeet } from './wording';
+
+/** `merit` is higher for the better value, and absent where nothing can be ranked. */
+interface Value {
+  text: string;
+  merit?: number;
+}
+
+export interface ComparedRow {
+  label: string;
+  cells: { text: string; best: boolean }[];
+}
+
+const NOTHING: Value = { text: '—' };
+const SOLD_OUT: Value = { text: 'Sold out' };
+
+function row(label: string, values: Value[]): ComparedRow {
+  const merits = values.flatMap(({ merit }) => merit ?? []);
+  const top = Math.max(...merits);
+  const contested = merits.some((merit) => merit < top);
+  return { label, cells: values.map(({ text, merit }) => ({ text, best: contested && merit === top })) };
+}
+
+function unitRows(projects: KnownProject[], type: string): ComparedRow[] {
+  const units = projects.map(({ configurations }) => configurations.find((unit) => unit.type === type));
+  const each = (value: (unit: KnownUnit) => Value, ifSoldOut = NOTHING): Value[] =>
+    units.map((unit) => (!unit ? NOTHING : unit.sold_out ? ifSoldOut : value(unit)));
+  return [
+    row(
+      'Price',
+      each((unit) => ({ text: pricesInWords(unit), merit: -unit.price_min }), SOLD_OUT),
+    ),
+    row(
+      'Carpet area',
+      each(({ carpet_sqft }) => ({ text: squareFeet(carpet_sqft), merit: carpet_sqft })),
+    ),
+    row(
+      'Price per sq ft',
+      each(({ price_per_sqft }) => ({ text: rupees(price_per_sqft), merit: -price_per_sqft })),
+    ),
+    row(
+      'You earn',
+      each(({ est_earning }) => ({ text: rupees(est_earning), merit: est_earning })),
+    ),
+  ];
+}
+
+/** The comparison's sections, with the best value of each row marked unless all are equal. */
+export function compare(projects: KnownProject[]): { title: string; rows: ComparedRow[] }[] {
+  const across = (label: string, value: (project: KnownProject) => Value): ComparedRow =>
+    row(label, projects.map(value));
+  const onSale =
+    (value: (span: ReturnType<typeof spanOf>) => Value) =>
+    (project: KnownProject): Value =>
+      isSoldOut(project) ? SOLD_OUT : value(spanOf(project));
+  const types = [
+    ...new Set(projects.flatMap(({ configurations }) => configurations.map(({ type }) => type))),
+  ];
+  const factors = SCORE_FACTORS.map(({ key, label }) =>
+    across(label, ({ score_factors: marks }) =>
+      marks ? { text: String(marks[key]), merit: marks[key] } : NOTHING,
+    ),
+  );
+  return [
+    {
+      title: 'At a glance',
+      rows: [
+        across('Score', ({ score }) => ({ text: String(score), merit: score })),
+        across(
+          'Price',
+          onSale((span) => ({ text: pricesInWords(span), merit: -span.price_min })),
+        ),
+        across(
+          'You earn',
+          onSale((span) => ({ text: earningInWords(span), merit: span.earning_max })),
+        ),
+        across('Commission', ({ commission_pct }) => ({ text: `${commission_pct}%`, merit: commission_pct })),
+        across('Possession', ({ possession }) => ({
+          text: monthInWords(possession),
+          merit: -millis(possession.slice(0, 7)),
+        })),
+        across('Locality', ({ locality }) => ({ text: locality })),
+        across('Developer', ({ developer }) => ({ text: developer })),
+        across('RERA', ({ verified }) => ({ text: verified ? 'Verified' : 'Not verified' })),
+      ],
+    },
+    ...types.sort().map((type) => ({ title: type, rows: unitRows(projects, type) })),
+    ...(projects.some(({ score_factors }) => score_factors)
+      ? [{ title: 'Score factors', rows: factors }]
+      : []),
+  ];
+}

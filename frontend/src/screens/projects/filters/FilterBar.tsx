@@ -1,0 +1,88 @@
+import { istDay } from '@rel/domain/ist';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Choice } from '../../../components/common/Choice';
+import { Icon } from '../../../components/common/Icon';
+import { Line } from '../../../components/common/Line';
+import { SearchField } from '../../../components/common/SearchField';
+import { Words } from '../../../components/common/Words';
+import { useNow } from '../../../hooks/useApi';
+import { usePalette } from '../../../hooks/usePalette';
+import { RADIUS, SPACE } from '../../../styles/theme';
+import type { Results } from '../list/useResults';
+import { Tap } from '../parts/Tap';
+import { FACET_KEYS, type FacetKey, FACETS, isOn } from './criteria';
+import { MyAreasChoice } from './LocalityFilter';
+
+interface FilterBarProps {
+  results: Results;
+  onOpen(facets: FacetKey[]): void;
+}
+
+export function FilterBar({ results, onOpen }: FilterBarProps): ReactElement {
+  const { search, setSearch, criteria, narrow, onlySaved, setOnlySaved } = results;
+  const palette = usePalette();
+  const today = istDay(useNow());
+  const on = FACET_KEYS.filter((key) => isOn(key, criteria));
+  const chip = (key: FacetKey): ReactElement => (
+    <Choice
+      key={key}
+      role="button"
+      label={FACETS[key].summary(criteria, today) ?? FACETS[key].name}
+      chosen={on.includes(key)}
+      onPress={() => onOpen([key])}
+    />
+  );
+  return (
+    <View style={[styles.bar, { borderColor: palette.outline }]}>
+      <Line style={styles.gutter}>
+        <View style={styles.search}>
+          <SearchField label="Project, developer or locality" value={search} onChange={setSearch} />
+        </View>
+        <Tap
+          aria-label={on.length ? `Filters, ${on.length} on` : 'Filters'}
+          onPress={() => onOpen(FACET_KEYS)}
+          style={[styles.all, { backgroundColor: palette.card, borderColor: palette.outline }]}
+        >
+          <Icon name="tune-variant" color={palette.primaryText} />
+          {on.length > 0 && (
+            <View style={[styles.badge, { backgroundColor: palette.primary }]}>
+              <Words variant="labelSmall" bold allowFontScaling={false} style={{ color: palette.onPrimary }}>
+                {on.length}
+              </Words>
+            </View>
+          )}
+        </Tap>
+      </Line>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <Line style={styles.gutter}>
+          <Choice
+            label="Saved"
+            icon={onlySaved ? 'heart' : 'heart-outline'}
+            chosen={onlySaved}
+            onPress={() => setOnlySaved(!onlySaved)}
+          />
+          <MyAreasChoice criteria={criteria} onChange={narrow} />
+          {FACET_KEYS.map(chip)}
+        </Line>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: 12, paddingBottom: 2, gap: 2, borderBottomWidth: StyleSheet.hairlineWidth },
+  gutter: { paddingHorizontal: SPACE.md },
+  search: { flex: 1 },
+  all: { alignSelf: 'stretch', borderWidth: 1, borderRadius: RADIUS.card },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,89 @@
+import type { CallInput } from '@rel/domain/api/contract';
+import type { Point } from '@rel/domain/geo';
+import { monthInWords } from '@rel/domain/ist';
+import { rupeesRange, rupeesShort } from '@rel/domain/money';
+import { localityKey, type ProjectSort } from '@rel/domain/projects';
+import { typesInWords } from '../wording';
+
+export interface Criteria {
+  locality?: string[];
+  config?: string[];
+  price_min?: number;
+  price_max?: number;
+  score_min?: number;
+  possession_by?: string;
+}
+
+export type Budget = Pick<Criteria, 'price_min' | 'price_max'>;
+
+/** `from` is held in memory only, and only while the list is sorted by distance. */
+export interface Order {
+  sort: ProjectSort;
+  from?: Point;
+}
+
+export type ResultsQuery = NonNullable<CallInput<'GET /projects/map'>['query']>;
+
+export interface CriteriaProps {
+  criteria: Criteria;
+  onChange(changes: Criteria): void;
+}
+
+export function budgetInWords({ price_min, price_max }: Budget): string | undefined {
+  if (price_max === undefined) return price_min === undefined ? undefined : `From ${rupeesShort(price_min)}`;
+  return price_min === undefined ? `Up to ${rupeesShort(price_max)}` : rupeesRange(price_min, price_max);
+}
+
+export function possessionInWords(by: string, today: string): string {
+  return by <= today ? 'Now' : `By ${monthInWords(by)}`;
+}
+
+interface Facet {
+  name: string;
+  blank: Criteria;
+  /** What its chip says, if it is on. */
+  summary(criteria: Criteria, today: string): string | undefined;
+}
+
+export const FACETS = {
+  locality: {
+    name: 'Locality',
+    blank: { locality: undefined },
+    summary: ({ locality: [first, ...rest] = [] }) => (rest.length ? `${first} +${rest.length}` : first),
+  },
+  config: {
+    name: 'Configuration',
+    blank: { config: undefined },
+    summary: ({ config }) => config && typesInWords(config),
+  },
+  price: { name: 'Price', blank: { price_min: undefined, price_max: undefined }, summary: budgetInWords },
+  score: {
+    name: 'Score',
+    blank: { score_min: undefined },
+    summary: ({ score_min }) => (score_min ? `Score ${score_min}+` : undefined),
+  },
+  possession: {
+    name: 'Possession',
+    blank: { possession_by: undefined },
+    summary: ({ possession_by }, today) =>
+      possession_by &&
+      possessionInWords(possession_by, today).replace(/^./, (first) => `Possession ${first.toLowerCase()}`),
+  },
+} satisfies Record<string, Facet>;
+
+export type FacetKey = keyof typeof FACETS;
+export const FACET_KEYS = Object.keys(FACETS) as FacetKey[];
+
+export function isOn(key: FacetKey, criteria: Criteria): boolean {
+  return Object.keys(FACETS[key].blank).some((field) => criteria[field as keyof Criteria] !== undefined);
+}
+
+/** Sorted, and absent when empty, so that the same choice always meets the same kept reply. */
+export function asChoice(values: string[]): string[] | undefined {
+  return values.length ? [...values].sort() : undefined;
+}
+
+export function sameLocalities(chosen: string[] = [], areas: string[]): boolean {
+  const keys = (names: string[]): string => [...new Set(names.map(localityKey))].sort().join();
+  return chosen.length > 0 && keys(chosen) === keys(areas);
+}

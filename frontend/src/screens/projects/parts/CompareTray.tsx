@@ -1,0 +1,52 @@
+import { smallPicture } from '@rel/domain/projects';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Action } from '../../../components/common/Action';
+import { Icon } from '../../../components/common/Icon';
+import { Line } from '../../../components/common/Line';
+import { Photo } from '../../../components/common/Photo';
+import { Words } from '../../../components/common/Words';
+import { useGoTo } from '../../../hooks/useGoTo';
+import { usePalette } from '../../../hooks/usePalette';
+import { RADIUS, READING_WIDTH, SPACE, TOUCH } from '../../../styles/theme';
+import { dropFromShortlist, useShortlist } from '../shortlist';
+import { Tap } from './Tap';
+
+/** The projects picked for comparing, under the list for as long as there are any. */
+export function CompareTray(): ReactElement | null {
+  const { card, outline, text } = usePalette();
+  const { picked } = useShortlist();
+  const goTo = useGoTo();
+  if (!picked.length) return null;
+  return (
+    <View style={[styles.tray, { backgroundColor: card, borderColor: outline }]}>
+      <Line role="group" aria-label="Projects to compare" spread wrap style={styles.content}>
+        <Line>
+          {picked.map(({ id, name, photos: [cover] }) => (
+            <Tap key={id} aria-label={`Remove ${name}`} onPress={() => dropFromShortlist(id)}>
+              <Photo path={cover && smallPicture(cover)} style={styles.thumbnail} />
+              <View style={[styles.cross, { backgroundColor: text }]}>
+                <Icon name="close" size={14} color={card} />
+              </View>
+            </Tap>
+          ))}
+        </Line>
+        {picked.length > 1 ? (
+          <Action
+            label="Compare"
+            onPress={() => goTo.navigate('CompareProjects', { ids: picked.map(({ id }) => id).join() })}
+          />
+        ) : (
+          <Words tone="neutral">Pick another to compare</Words>
+        )}
+      </Line>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { borderTopWidth: 1, alignItems: 'center' },
+  content: { width: '100%', maxWidth: READING_WIDTH, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  thumbnail: { width: TOUCH, height: TOUCH, borderRadius: RADIUS.field },
+  cross: { position: 'absolute', top: -4, right: -4, padding: 2, borderRadius: RADIUS.card },
+});

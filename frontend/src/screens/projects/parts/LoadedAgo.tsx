@@ -1,0 +1,24 @@
+import { ageInWords } from '@rel/domain/ist';
+import type { ReactElement } from 'react';
+import { Callout } from '../../../components/common/Callout';
+import { useNow } from '../../../hooks/useApi';
+import type { ProjectQuery } from '../../../hooks/useProject';
+import { useConnection } from '../../../stores/connection';
+
+type Aging = Pick<ProjectQuery, 'dataUpdatedAt' | 'error' | 'refetch'>;
+
+/** Says how old a reply is, whenever it cannot be renewed. */
+export function LoadedAgo({
+  query: { dataUpdatedAt, error, refetch },
+}: {
+  query: Aging;
+}): ReactElement | null {
+  const online = useConnection((connection) => connection.online);
+  // Only for its redraw each minute: the reply's time is by the phone's own clock.
+  useNow();
+  if (!dataUpdatedAt || (online && !error)) return null;
+  const age = `Last updated ${ageInWords(dataUpdatedAt, Date.now())}`;
+  if (!online) return <Callout tone="warning" icon="history" text={age} />;
+  const action = { label: 'Retry', onPress: () => void refetch() };
+  return <Callout tone="warning" icon="history" text={`${age}. ${error?.message}`} action={action} />;
+}

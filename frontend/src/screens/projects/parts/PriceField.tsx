@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OneOf } from '../../../components/common/Choice';
+import { Line } from '../../../components/common/Line';
+import { TextBox } from '../../../components/common/TextBox';
+import { TOUCH } from '../../../styles/theme';
+import { PRICE_UNITS, type TypedPrice } from './typedPrice';
+
+interface PriceFieldProps {
+  label: string;
+  value: TypedPrice;
+  error?: string;
+  onChange(value: TypedPrice): void;
+}
+
+/** A number on the keypad, with its unit beside it. */
+export function PriceField({ label, value, error, onChange }: PriceFieldProps): ReactElement {
+  return (
+    <Line wrap style={styles.line}>
+      <View style={styles.number}>
+        <TextBox
+          label={label}
+          inputMode="decimal"
+          maxLength={20}
+          value={value.text}
+          error={error}
+          onChangeText={(text) => onChange({ ...value, text })}
+          style={styles.input}
+        />
+      </View>
+      <OneOf
+        label={`Unit of ${label.toLowerCase()}`}
+        options={PRICE_UNITS}
+        value={value.unit}
+        onChange={(unit) => onChange({ ...value, unit })}
+      />
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  number: { flexGrow: 1, flexBasis: 110, minWidth: 0 },
+  input: { height: TOUCH },
+});

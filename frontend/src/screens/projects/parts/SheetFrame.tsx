@@ -1,0 +1,50 @@
+import { type ReactElement, useEffect } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { DRAG_STARTS_AT, dragCloses, type SheetFrameProps, SLIDE } from './sheetDrag';
+
+const TIMING = { duration: SLIDE.ms };
+
+/** Slides in, follows a drag on its handle, and closes on Android's Back. */
+export function SheetFrame({ title, handle, children, style, onClose }: SheetFrameProps): ReactElement {
+  const drop = useSharedValue(SLIDE.from);
+  useEffect(() => drop.set(withTiming(0, TIMING)), [drop]);
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+
+  const drag = Gesture.Pan()
+    .withTestId('sheet drag')
+    .activeOffsetY(DRAG_STARTS_AT)
+    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (dragCloses(translationY, velocityY)) scheduleOnRN(onClose);
+      else drop.set(withTiming(0, TIMING));
+    });
+  const moved = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[style, moved]}
+    >
+      <GestureHandlerRootView style={styles.root}>
+        <GestureDetector gesture={drag}>
+          <View collapsable={false}>{handle}</View>
+        </GestureDetector>
+      </GestureHandlerRootView>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flexGrow: 0 } });

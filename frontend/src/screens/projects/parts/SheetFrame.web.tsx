@@ -1,0 +1,65 @@
+import { type PointerEvent, type ReactElement, useEffect, useRef, useState } from 'react';
+import { Animated } from 'react-native';
+import { DRAG_STARTS_AT, dragCloses, type SheetFrameProps, SLIDE } from './sheetDrag';
+
+const CONTENTS = { display: 'contents' };
+const HANDLE = { touchAction: 'none', cursor: 'grab', outline: 'none' };
+
+function slideUp(drop: Animated.Value): void {
+  const duration = matchMedia('(prefers-reduced-motion: reduce)').matches ? 0 : SLIDE.ms;
+  Animated.timing(drop, { toValue: 0, duration, useNativeDriver: false }).start();
+}
+
+/** The browser's pointer events do the dragging, which keeps Reanimated out of the web build. */
+export function SheetFrame({ title, handle, children, style, onClose }: SheetFrameProps): ReactElement {
+  const [drop] = useState(() => new Animated.Value(SLIDE.from));
+  const grip = useRef<HTMLDivElement>(null);
+  const start = useRef<{ y: number; at: number }>(null);
+
+  useEffect(() => {
+    const opener = document.activeElement as HTMLElement | null;
+    grip.current?.focus({ preventScroll: true });
+    slideUp(drop);
+    return () => opener?.focus({ preventScroll: true });
+  }, [drop]);
+
+  function follow({ clientY, currentTarget, pointerId, buttons }: PointerEvent): void {
+    if (!start.current || !buttons) return;
+    const distance = clientY - start.current.y;
+    if (distance > DRAG_STARTS_AT) currentTarget.setPointerCapture(pointerId);
+    drop.setValue(Math.max(0, distance));
+  }
+
+  function release({ clientY, timeStamp }: PointerEvent): void {
+    if (!start.current) return;
+    const distance = clientY - start.current.y;
+    const speed = (1000 * distance) / (timeStamp - start.current.at);
+    start.current = null;
+    if (dragCloses(distance, speed)) onClose();
+    else slideUp(drop);
+  }
+
+  return (
+    <div style={CONTENTS} onKeyDownCapture={({ key }) => key === 'Escape' && onClose()}>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[style, { transform: [{ translateY: drop }] }]}
+      >
+        <div
+          ref={grip}
+          tabIndex={-1}
+          style={HANDLE}
+          onPointerDown={({ clientY, timeStamp }) => (start.current = { y: clientY, at: timeStamp })}
+          onPointerMove={follow}
+          onPointerUp={release}
+          onPointerCancel={() => slideUp(drop)}
+        >
+          {handle}
+        </div>
+        {children}
+      </Animated.View>
+    </div>
+  );
+}

@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+import type { KnownProject } from '../../hooks/useProject';
+import { useSession } from '../../stores/session';
+import { say } from '../../stores/snacks';
+
+export const MOST_COMPARED = 3;
+
+export type Shortlisted = Pick<KnownProject, 'id' | 'name' | 'photos'>;
+
+/** The projects picked for comparing. */
+export const useShortlist = create<{ picked: Shortlisted[] }>(() => ({ picked: [] }));
+
+export function clearShortlist(): void {
+  useShortlist.setState({ picked: [] });
+}
+
+useSession.subscribe(clearShortlist);
+
+export function useIsShortlisted(id: string): boolean {
+  return useShortlist(({ picked }) => picked.some((project) => project.id === id));
+}
+
+export function dropFromShortlist(id: string): void {
+  useShortlist.setState(({ picked }) => ({ picked: picked.filter((project) => project.id !== id) }));
+}
+
+export function toggleShortlisted({ id, name, photos }: Shortlisted): void {
+  const { picked } = useShortlist.getState();
+  if (picked.some((project) => project.id === id)) dropFromShortlist(id);
+  else if (picked.length < MOST_COMPARED)
+    useShortlist.setState({ picked: [...picked, { id, name, photos }] });
+  else say(`Compare up to ${MOST_COMPARED} projects. Remove one first`);
+}

@@ -1,0 +1,77 @@
+import { monthInWords } from '@rel/domain/ist';
+import { groupDigits, rupees, rupeesRange } from '@rel/domain/money';
+import type { ListedProject } from '@rel/domain/schemas/project';
+import type { KnownProject, KnownUnit } from '../../hooks/useProject';
+import { placeLink } from '../../services/directions';
+import { serverUrl } from '../../services/origin';
+
+export type Span = ListedProject['matching'];
+
+export function projectCount(count: number): string {
+  return `${groupDigits(count)} ${count === 1 ? 'project' : 'projects'}`;
+}
+
+export function squareFeet(area: number): string {
+  return `${groupDigits(area)} sq ft`;
+}
+
+/** "2, 3 BHK, Villa": "BHK" is said once for each run of flats. */
+export function typesInWords(types: string[]): string {
+  return types.join(', ').replace(/ BHK(?=, [\d.]+ BHK)/g, '');
+}
+
+export function isSoldOut({ configurations }: Pick<KnownProject, 'configurations'>): boolean {
+  return configurations.every((unit) => unit.sold_out);
+}
+
+/** The configurations on sale, or all of them once none is. */
+export function unitsOnSale(project: KnownProject): KnownUnit[] {
+  return project.configurations.filter((unit) => !unit.sold_out || isSoldOut(project));
+}
+
+export function spanOf(project: KnownProject): Span {
+  const units = unitsOnSale(project);
+  const prices = units.flatMap((unit) => [unit.price_min, unit.price_max]);
+  const earnings = units.map((unit) => unit.est_earning);
+  return {
+    types: units.map((unit) => unit.type),
+    price_min: Math.min(...prices),
+    price_max: Math.max(...prices),
+    earning_min: Math.min(...earnings),
+    earning_max: Math.max(...earnings),
+  };
+}
+
+export function pricesInWords({ price_min, price_max }: Pick<Span, 'price_min' | 'price_max'>): string {
+  return rupeesRange(price_min, price_max);
+}
+
+/** One figure is exact; only a range is shortened. */
+export function earningInWords({ earning_min, earning_max }: Span): string {
+  return earning_min === earning_max ? rupees(earning_max) : rupeesRange(earning_min, earning_max);
+}
+
+export function againstMedian(rate: number, median: number): string {
+  const percent = Math.round((Math.abs(rate - median) / median) * 100);
+  return percent ? `${percent}% ${rate < median ? 'below' : 'above'}` : 'In line with';
+}
+
+/** What a buyer is sent. It must never hold the commission or an earning. */
+export function buyerSummary(project: KnownProject): string {
+  const units = project.configurations.map(
+    (unit) =>
+      `• ${unit.type}, ${squareFeet(unit.carpet_sqft)}: ${unit.sold_out ? 'sold out' : pricesInWords(unit)}`,
+  );
+  return [
+    [project.name, `${project.locality}, by ${project.developer}`],
+    units,
+    [
+      `Possession: ${monthInWords(project.possession)}`,
+      project.verified && `RERA number: ${project.regulator_id}`,
+      `Location: ${placeLink(project)}`,
+      project.brochure && `Brochure: ${serverUrl(project.brochure)}`,
+    ],
+  ]
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .join('\n\n');
+}
