@@ -1,0 +1,67 @@
+import { Stack, ToggleButton, ToggleButtonGroup } from '@mui/material';
+import { dateInWords } from '@rel/domain/ist';
+import type { Status } from '@rel/domain/palette';
+import type { RosterAgent } from '@rel/domain/schemas/offer';
+import { type ReactElement, useState } from 'react';
+import { Pill } from '../../components/Facts';
+import { PagedGrid } from '../../components/Grid';
+import { Page } from '../../components/Page';
+import { SearchBox } from '../../components/SearchBox';
+import { useNow, usePages } from '../../hooks/useApi';
+import { LocationAge, StandingButton, TwoLines } from './AgentCells';
+
+const VIEWS = {
+  all: { label: 'All', empty: 'No agent has joined yet.' },
+  taking_leads: { label: 'Taking leads', empty: 'Nobody is taking leads.' },
+  suspended: { label: 'Suspended', empty: 'Nobody is suspended.' },
+};
+type View = keyof typeof VIEWS;
+
+function standingOf({ status, taking_leads }: RosterAgent): Status {
+  if (status === 'suspended') return { label: 'Suspended', tone: 'error' };
+  return taking_leads ? { label: 'Taking leads', tone: 'success' } : { label: 'Off', tone: 'neutral' };
+}
+
+export function Agents(): ReactElement {
+  const [q, setSearch] = useState('');
+  const [show, setShow] = useState<View>('all');
+  const pages = usePages('GET /ops/agents', { query: { q, show } }, { keepPrevious: true });
+  const now = useNow();
+  return (
+    <Page title="Agents">
+      <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
+        <SearchBox label="Search by name or phone" onSearch={setSearch} />
+        <ToggleButtonGroup
+          exclusive
+          size="small"
+          aria-label="Show"
+          value={show}
+          onChange={(_, view: View | null) => setShow(view ?? show)}
+        >
+          {Object.entries(VIEWS).map(([view, { label }]) => (
+            <ToggleButton key={view} value={view} sx={{ px: 2, textTransform: 'none' }}>
+              {label}
+            </ToggleButton>
+          ))}
+        </ToggleButtonGroup>
+      </Stack>
+      <PagedGrid
+        label="Agents"
+        pages={pages}
+        empty={q ? 'No agent matches that search.' : VIEWS[show].empty}
+        columns={{
+          Agent: ({ name, phone }) => <TwoLines first={name} second={phone} />,
+          Standing: (agent) => (
+            <TwoLines first={<Pill {...standingOf(agent)} />} second={agent.suspended_reason} />
+          ),
+          Location: ({ taking_leads, located_at }) => (
+            <LocationAge at={taking_leads ? located_at : null} now={now} />
+          ),
+          'Open leads': ({ open_leads }) => open_leads,
+          Joined: ({ created_at }) => dateInWords(created_at),
+          Actions: (agent) => <StandingButton agent={agent} />,
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { Typography } from '@mui/material';
+import { text } from '@rel/domain/schemas/fields';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { Field } from '../../components/Field';
+import { FormButton } from '../../components/FormButton';
+
+const reasonForm = z.object({ reason: text(500) });
+
+interface ReasonButtonProps {
+  label: string;
+  title: string;
+  /** What will follow, said before it is done. */
+  consequence: string;
+  done: string;
+  send(body: { reason: string }): Promise<unknown>;
+}
+
+/** A step that costs someone their work, so it needs a reason. */
+export function ReasonButton({ consequence, ...props }: ReasonButtonProps): ReactElement {
+  return (
+    <FormButton
+      {...props}
+      button={{ color: 'error', variant: 'text' }}
+      schema={reasonForm}
+      defaults={{ reason: '' }}
+    >
+      {(control) => (
+        <>
+          <Typography variant="body2">{consequence}</Typography>
+          <Field control={control} name="reason" label="Reason" multiline autoFocus />
+        </>
+      )}
+    </FormButton>
+  );
+}
