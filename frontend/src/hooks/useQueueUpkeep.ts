@@ -1,2 +1,93 @@
-/** Mounted once while an agent is signed in. */
-export function useQueueUpkeep(): void {}
+import { refreshRoutes } from '@rel/domain/client/queries';
+import { millis, MINUTE, SECOND } from '@rel/domain/ist';
+import type { QueueStatus } from '@rel/domain/schemas/offer';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { forgetDevice, keepSource, readDevice } from '../services/device';
+import { updateLocation } from '../services/locationUpdates';
+import { locator } from '../services/locator';
+import { queryCache } from '../services/queryCache';
+import { mergePlace, setTakingLeads } from '../services/queuePlace';
+import { useConnection } from '../stores/connection';
+import { useDevice } from '../stores/device';
+import { useSession } from '../stores/session';
+import { say } from '../stores/snacks';
+import { useLiveEvent } from './useApi';
+import { useQueueStatus } from './useQueueStatus';
+
+const OVERDUE_AFTER = MINUTE + 15 * SECOND;
+
+/** Follows the permissions. Returns how often the app has come back to the front. */
+function useDeviceWatch(): number {
+  const [returns, setReturns] = useState(0);
+  useEffect(() => {
+    const { agentId } = useSession.getState();
+    void readDevice();
+    const unwatch = locator.watchAccess(() => void readDevice());
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void readDevice().then(() => setReturns((count) => count + 1));
+    });
+    return () => {
+      unwatch();
+      foreground.remove();
+      // Android also unmounts the app when it is swiped away, and the agent is then still in the queue.
+      if (useSession.getState().agentId === agentId) return;
+      forgetDevice();
+      void locator.stopPocketUpdates();
+    };
+  }, []);
+  return returns;
+}
+
+function useLocationUpdates(status: QueueStatus | undefined, returns: number): void {
+  const { location, standIn } = useDevice();
+  const taking = status?.taking_leads;
+  const fromPhone = location === 'granted' && !standIn;
+  const known = taking !== undefined && location !== null;
+  const overdue =
+    status?.last_location && millis(status.server_time) - millis(status.last_location.at) > OVERDUE_AFTER;
+
+  useEffect(() => {
+    if (!taking) return;
+    const timer = setInterval(() => void updateLocation(), MINUTE);
+    return () => clearInterval(timer);
+  }, [taking]);
+
+  useEffect(() => {
+    if (taking && overdue) void updateLocation();
+  }, [taking, overdue, fromPhone]);
+
+  useEffect(() => {
+    if (!known) return;
+    if (!taking || fromPhone) void keepSource({ sharing: taking });
+    // Android refuses to start the service from the background, so each return tries again.
+    if (taking && fromPhone) locator.startPocketUpdates().catch(() => undefined);
+    else void locator.stopPocketUpdates();
+  }, [known, taking, fromPhone, returns]);
+}
+
+/** Only a phone that was sharing switches off: another device that never had the permission must not. */
+function useRevocation(taking: boolean, returns: number): void {
+  const revoked = useDevice(({ sharing, standIn, location }) => sharing && !standIn && location !== 'granted');
+  const live = useConnection((connection) => connection.live);
+  useEffect(() => {
+    if (!taking || !revoked) return;
+    setTakingLeads({ taking_leads: false, reason: 'location_revoked' }).then(
+      () => say('Taking leads is off: location permission was removed'),
+      () => undefined,
+    );
+  }, [taking, revoked, live, returns]);
+}
+
+/** Mounted once while an agent is signed in: keeps their place, location and inbox up to date. */
+export function useQueueUpkeep(): void {
+  const status = useQueueStatus().data;
+  const returns = useDeviceWatch();
+  useLocationUpdates(status, returns);
+  useRevocation(status?.taking_leads === true, returns);
+  useLiveEvent('queue.changed', mergePlace);
+  useLiveEvent('notice.new', ({ kind, title }) => {
+    void refreshRoutes(queryCache, ['GET /me/notices']);
+    if (kind === 'queue') say(title);
+  });
+}

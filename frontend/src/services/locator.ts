@@ -3,7 +3,6 @@ import { MINUTE, SECOND } from '@rel/domain/ist';
 import { LIGHT } from '@rel/domain/palette';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { Linking } from 'react-native';
 import { within } from '../utils/within';
 
 /** `blocked` means that the system no longer asks, so only its settings can allow it. */
@@ -20,8 +19,6 @@ export interface Locator {
   onPocketPosition(listener: (position: Point) => Promise<void>): void;
   startPocketUpdates(): Promise<void>;
   stopPocketUpdates(): Promise<void>;
-  /** Missing in a browser, whose settings a page can't open. */
-  openSettings?(): void;
 }
 
 const TASK = 'taking-leads-location';
@@ -80,6 +77,4 @@ export const locator: Locator = {
   async stopPocketUpdates() {
     if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
   },
-
-  openSettings: () => void Linking.openSettings(),
 };

@@ -108,7 +108,10 @@ function Queue({ board, now }: PartProps): ReactElement {
             <Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap' }}>
               <Pill label={has_offer ? 'Has an offer' : 'Free'} tone={has_offer ? 'primary' : 'neutral'} />
               {misses > 0 && (
-                <Pill label={`${misses} missed`} tone={misses + 1 < MISSES_TO_SWITCH_OFF ? 'warning' : 'error'} />
+                <Pill
+                  label={`${misses} missed`}
+                  tone={misses + 1 < MISSES_TO_SWITCH_OFF ? 'warning' : 'error'}
+                />
               )}
             </Stack>
           ),

@@ -50,7 +50,11 @@ export function QueueTrail({ leadId }: { leadId: string }): ReactElement {
                 When: ({ at }) => momentInWords(at, now),
                 Agent: ({ agent_name }) => agent_name,
                 Outcome: ({ status, offer }) =>
-                  offer?.state === 'pending' ? <TimeLeft offer={offer} reply={trail} /> : <Pill {...status} />,
+                  offer?.state === 'pending' ? (
+                    <TimeLeft offer={offer} reply={trail} />
+                  ) : (
+                    <Pill {...status} />
+                  ),
                 'What happened': ({ story }) => story,
               }}
             />

@@ -44,17 +44,13 @@ function skipStory(skip: Skip): string {
 /** Offers and skips in the order in which they happened. A skip comes before the offer that it led to. */
 export function trailSteps({ offers, skips }: LeadTrail): TrailStep[] {
   return [
-    ...skips.map(
-      (skip): TrailStep => ({ ...skip, status: SKIPPED, story: skipStory(skip) }),
-    ),
-    ...offers.map(
-      (offer): TrailStep => ({
-        ...offer,
-        at: offer.sent_at,
-        status: OFFER_STATUS[offer.state],
-        story: `${offerStory(offer)} · ${driveInWords(offer)}`,
-        offer,
-      }),
-    ),
+    ...skips.map((skip): TrailStep => ({ ...skip, status: SKIPPED, story: skipStory(skip) })),
+    ...offers.map((offer): TrailStep => ({
+      ...offer,
+      at: offer.sent_at,
+      status: OFFER_STATUS[offer.state],
+      story: `${offerStory(offer)} · ${driveInWords(offer)}`,
+      offer,
+    })),
   ].sort((a, b) => millis(a.at) - millis(b.at));
 }

@@ -1,8 +1,11 @@
+import { onDemand } from '../../components/common/onDemand';
 import type { Screens } from '../../navigation/params';
+import { Home } from './Home';
 
-export type HomeParams = { Home: undefined; Inbox: undefined };
+export type HomeParams = { Home: undefined; YourTurns: undefined; Inbox: undefined };
 
 export const homeScreens: Screens<HomeParams> = {
-  Home: { title: 'Home', component: () => null },
-  Inbox: { title: 'Inbox', component: () => null },
+  Home: { title: 'Home', component: Home },
+  YourTurns: { title: 'Your turns', component: onDemand(() => import('./YourTurns')) },
+  Inbox: { title: 'Inbox', component: onDemand(() => import('./Inbox')) },
 };

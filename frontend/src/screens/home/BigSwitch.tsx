@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/common/Icon';
+import { Words } from '../../components/common/Words';
+import { usePalette } from '../../hooks/usePalette';
+import { SPACE } from '../../styles/theme';
+
+const THUMB = 32;
+
+interface BigSwitchProps {
+  label: string;
+  caption: string;
+  on: boolean;
+  busy: boolean;
+  onPress(): void;
+}
+
+/** The whole row is the switch. The stock one flips before the server has agreed, and can't show a wait. */
+export function BigSwitch({ label, caption, on, busy, onPress }: BigSwitchProps): ReactElement {
+  const palette = usePalette();
+  const [track, edge, thumb] = on
+    ? [palette.primary, palette.primary, palette.onPrimary]
+    : [palette.variant, palette.fieldOutline, palette.fieldOutline];
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={on}
+      aria-busy={busy}
+      accessibilityHint={caption}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={styles.words}>
+        <Words variant="titleLarge" bold>
+          {label}
+        </Words>
+        <Words tone={on ? 'primary' : 'neutral'}>{caption}</Words>
+      </View>
+      <View aria-hidden style={[styles.track, on && styles.on, { backgroundColor: track, borderColor: edge }]}>
+        <View style={[styles.thumb, { backgroundColor: thumb }]}>
+          {busy ? (
+            <ActivityIndicator color={track} />
+          ) : (
+            <Icon name={on ? 'check-bold' : 'power'} size={20} color={track} />
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
+  pressed: { opacity: 0.7 },
+  words: { flex: 1 },
+  track: { width: 2 * THUMB + SPACE.sm, padding: 2, borderWidth: 2, borderRadius: THUMB },
+  on: { alignItems: 'flex-end' },
+  thumb: { width: THUMB, height: THUMB, borderRadius: THUMB, alignItems: 'center', justifyContent: 'center' },
+});

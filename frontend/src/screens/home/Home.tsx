@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { Bones } from '../../components/common/Bones';
+import { Loaded } from '../../components/common/Loaded';
+import { onDemand } from '../../components/common/onDemand';
+import { Page } from '../../components/common/Page';
+import { useInstallation } from '../../hooks/useInstallation';
+import { useQueueStatus } from '../../hooks/useQueueStatus';
+import type { ScreenProps } from '../../navigation/params';
+import { InboxBell } from './InboxBell';
+import { QueueCard } from './QueueCard';
+import { Risks } from './Risks';
+
+const DemoCard = onDemand(() => import('./demo/DemoCard'));
+
+export function Home({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const queue = useQueueStatus();
+  const demo = useInstallation()?.demo;
+  const cache = useQueryClient();
+  useLayoutEffect(() => navigation.setOptions({ headerRight: () => <InboxBell /> }), [navigation]);
+  return (
+    <Page onRefresh={() => cache.refetchQueries({ type: 'active' })}>
+      <Loaded query={queue} skeleton={<Bones count={1} />}>
+        {(status) => (
+          <>
+            <QueueCard status={status} />
+            <Risks status={status} />
+            {demo && <DemoCard status={status} />}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,101 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Notice } from '@rel/domain/api/notices';
+import { momentInWords } from '@rel/domain/ist';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardList } from '../../components/common/CardList';
+import { Icon, type IconName } from '../../components/common/Icon';
+import { Line } from '../../components/common/Line';
+import { Panel } from '../../components/common/Panel';
+import { Pill } from '../../components/common/Pill';
+import { Words } from '../../components/common/Words';
+import { useAction, useNow } from '../../hooks/useApi';
+import { useGoTo } from '../../hooks/useGoTo';
+import { useNotices } from '../../hooks/useNotices';
+import { usePalette } from '../../hooks/usePalette';
+import { useConnection } from '../../stores/connection';
+import { SPACE } from '../../styles/theme';
+
+const ICONS: Record<Notice['kind'], IconName> = {
+  queue: 'timer-alert-outline',
+  lead: 'account-outline',
+  account: 'shield-account-outline',
+  chat: 'message-text-outline',
+  follow_up: 'calendar-clock-outline',
+  registration: 'account-plus-outline',
+  booking: 'file-document-outline',
+};
+
+function useOpener({ kind, lead_id }: Notice): (() => void) | undefined {
+  const navigation = useGoTo();
+  if (kind === 'queue') return () => navigation.navigate('YourTurns');
+  if (kind === 'booking') return () => navigation.navigate('BookingsTab');
+  return lead_id ? () => navigation.navigate('LeadDetail', { id: lead_id }) : undefined;
+}
+
+function NoticeCard({ notice, fresh, now }: { notice: Notice; fresh: boolean; now: number }): ReactElement {
+  const { primaryText, primaryTint, quietText, variant } = usePalette();
+  const open = useOpener(notice);
+  return (
+    <Panel onPress={open}>
+      <Line style={styles.notice}>
+        <View style={[styles.disc, { backgroundColor: fresh ? primaryTint : variant }]}>
+          <Icon name={ICONS[notice.kind]} color={fresh ? primaryText : quietText} />
+        </View>
+        <View style={styles.words}>
+          <Words variant="titleMedium" bold={fresh}>
+            {notice.title}
+          </Words>
+          <Words tone="neutral">{notice.body}</Words>
+          <Line spread wrap>
+            <Words variant="bodySmall" tone="neutral">
+              {momentInWords(notice.created_at, now)}
+            </Words>
+            {fresh && <Pill label="New" tone="primary" />}
+          </Line>
+        </View>
+        {open && <Icon name="chevron-right" size={20} />}
+      </Line>
+    </Panel>
+  );
+}
+
+/** Seeing the inbox reads it, but what was new stays marked until the agent leaves. */
+export default function Inbox(): ReactElement {
+  const notices = useNotices();
+  const now = useNow();
+  const { mutate: markRead } = useAction('POST /me/notices/{id}/read', ['GET /me/notices']);
+  const [freshIds] = useState(() => new Set<string>());
+  const focused = useIsFocused();
+  const online = useConnection((connection) => connection.online);
+  const unreadUpTo = notices.first?.unread ? notices.items[0]?.id : undefined;
+
+  useEffect(() => {
+    for (const { id, read } of notices.items) if (!read) freshIds.add(id);
+  }, [notices.items, freshIds]);
+
+  useEffect(() => {
+    if (focused && online && unreadUpTo) markRead({ params: { id: unreadUpTo } });
+  }, [focused, online, unreadUpTo, markRead]);
+
+  return (
+    <CardList
+      pages={notices}
+      oneColumn
+      renderCard={(notice) => (
+        <NoticeCard notice={notice} fresh={!notice.read || freshIds.has(notice.id)} now={now} />
+      )}
+      empty={{
+        icon: 'bell-outline',
+        title: 'Nothing in your inbox',
+        hint: 'News about your queue, leads, bookings and payouts is kept here.',
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { alignItems: 'flex-start', gap: 12 },
+  disc: { padding: SPACE.sm, borderRadius: SPACE.lg },
+  words: { flex: 1, gap: SPACE.xs },
+});

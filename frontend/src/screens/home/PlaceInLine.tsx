@@ -1,0 +1,63 @@
+import { ordinal } from '@rel/domain/turns';
+import { countOf } from '@rel/domain/words';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Line } from '../../components/common/Line';
+import { Words } from '../../components/common/Words';
+import { usePalette } from '../../hooks/usePalette';
+import { SPACE } from '../../styles/theme';
+
+/** A longer queue is drawn to scale. */
+const MOST_MARKS = 24;
+
+interface PlaceProps {
+  position: number;
+  size: number;
+}
+
+/** The queue as a row of marks, with its front at the left. */
+function Marks({ position, size }: PlaceProps): ReactElement {
+  const { primary, fieldOutline, outline } = usePalette();
+  const count = Math.min(size, MOST_MARKS);
+  const mine = Math.ceil(((position - 1) * (count - 1)) / (size - 1));
+  return (
+    <Line aria-hidden style={styles.marks}>
+      {Array.from({ length: count }, (_, index) => (
+        <View
+          key={index}
+          style={[
+            styles.mark,
+            { backgroundColor: index < mine ? fieldOutline : outline },
+            index === mine && [styles.mine, { backgroundColor: primary }],
+          ]}
+        />
+      ))}
+    </Line>
+  );
+}
+
+export function PlaceInLine({ position, size, current }: PlaceProps & { current: boolean }): ReactElement {
+  const ahead =
+    position === 1
+      ? 'You are first in line for the next visit near you.'
+      : `${countOf(position - 1, 'agent')} ahead of you. Any who are too far or busy are passed over.`;
+  return (
+    <View style={styles.place}>
+      <Words role="status" variant="titleLarge" tone="neutral">
+        <Words variant="displayMedium" tone={current ? 'primary' : 'neutral'} bold>
+          {ordinal(position)}
+        </Words>{' '}
+        of {size}
+      </Words>
+      {size > 1 && <Marks position={position} size={size} />}
+      <Words tone="neutral">{current ? ahead : 'Your place when the app was last connected.'}</Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { gap: SPACE.sm },
+  marks: { gap: SPACE.xs },
+  mark: { flex: 1, height: 6, borderRadius: SPACE.sm },
+  mine: { height: 14, minWidth: 14 },
+});

@@ -1,0 +1,87 @@
+import { ageInWords, momentInWords } from '@rel/domain/ist';
+import type { Tone } from '@rel/domain/palette';
+import { MAX_DRIVE_MINUTES, MISSES_TO_SWITCH_OFF, type OffReason } from '@rel/domain/queue';
+import type { QueueStatus } from '@rel/domain/schemas/offer';
+import { isOldLocation } from '@rel/domain/turns';
+import type { IconName } from '../../components/common/Icon';
+import { CAN_OPEN_SETTINGS, type Remedy } from '../../hooks/useRemedies';
+import type { Device } from '../../stores/device';
+
+export interface RiskLine {
+  tone: Tone;
+  icon: IconName;
+  text: string;
+  remedy?: Remedy;
+}
+
+interface Situation {
+  status: QueueStatus;
+  notifications: Device['notifications'];
+  linkLost: boolean;
+  now: number;
+}
+
+const OFF_CAUSES: Record<Exclude<OffReason, 'by_agent'>, string> = {
+  misses: `you missed ${MISSES_TO_SWITCH_OFF} offers in a row. Switch on when you are ready`,
+  location_revoked: 'location permission was removed. Switch on to allow it again',
+  signed_out: 'you signed out',
+  suspended: 'your account was suspended. It has been restored',
+};
+
+function switchedOff({ status: { off_reason, off_at }, now }: Situation): RiskLine | null {
+  if (!off_reason || !off_at || off_reason === 'by_agent') return null;
+  const text = `Switched off because ${OFF_CAUSES[off_reason]}. (${momentInWords(off_at, now)})`;
+  return { tone: 'warning', icon: 'power-plug-off-outline', text };
+}
+
+function connection({ linkLost }: Situation): RiskLine | null {
+  if (!linkLost) return null;
+  const text = "Connection lost. You are still in the queue, so an offer sent now could run out unseen.";
+  return { tone: 'error', icon: 'lan-disconnect', text, remedy: 'Reconnect' };
+}
+
+function misses({ status }: Situation): RiskLine | null {
+  if (!status.misses) return null;
+  const left = MISSES_TO_SWITCH_OFF - status.misses;
+  return left === 1
+    ? { tone: 'error', icon: 'timer-alert-outline', text: `${status.misses} missed in a row; one more switches you off.` }
+    : {
+        tone: 'warning',
+        icon: 'timer-alert-outline',
+        text: `${status.misses} missed; ${left} more in a row switch you off. Answering an offer clears the count.`,
+      };
+}
+
+function notificationsOff({ status, notifications }: Situation): RiskLine | null {
+  const unasked = notifications === 'undetermined' && status.taking_leads;
+  if (!unasked && notifications !== 'denied') return null;
+  const line = {
+    tone: 'warning',
+    icon: 'bell-off-outline',
+    text: 'Notifications are off, so you will miss offers while you are not in the app.',
+  } as const;
+  if (unasked) return { ...line, remedy: 'Allow notifications' };
+  return CAN_OPEN_SETTINGS
+    ? { ...line, remedy: 'Open Settings' }
+    : { ...line, text: `${line.text} Allow them in this site's settings.` };
+}
+
+function oldLocation({ status: { last_location }, linkLost, now }: Situation): RiskLine | null {
+  if (linkLost || !last_location || !isOldLocation(last_location.at, now)) return null;
+  const text = `Your location is old, so offers go by where you were ${ageInWords(last_location.at, now)}.`;
+  return { tone: 'warning', icon: 'map-marker-alert-outline', text, remedy: 'Update now' };
+}
+
+function outOfReach({ status }: Situation): RiskLine | null {
+  if (status.project_in_reach !== false) return null;
+  const text = `No verified project is within ${MAX_DRIVE_MINUTES} minutes of you, so visits will pass you by. You keep your place.`;
+  return { tone: 'warning', icon: 'map-marker-distance', text, remedy: 'See projects' };
+}
+
+/** What holds offers back or puts them at risk, the gravest first. */
+export function riskLines(situation: Situation): RiskLine[] {
+  const checks = situation.status.taking_leads
+    ? [connection, misses, outOfReach, notificationsOff, oldLocation]
+    : [switchedOff, notificationsOff];
+  return checks.flatMap((check) => check(situation) ?? []);
+}
