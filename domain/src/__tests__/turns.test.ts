@@ -1,0 +1,28 @@
+import { MINUTE } from '../ist';
+import { driveInWords, isOldLocation, ordinal, turnInWords } from '../turns';
+
+test('places are written as English ordinals', () => {
+  expect([1, 2, 3, 4, 10, 11, 12, 13, 21, 22, 23, 101, 111, 112, 1013].map(ordinal).join(' ')).toBe(
+    '1st 2nd 3rd 4th 10th 11th 12th 13th 21st 22nd 23rd 101st 111th 112th 1013th',
+  );
+});
+
+test('a location is old from five minutes on', () => {
+  expect([5 * MINUTE - 1, 5 * MINUTE].map((age) => isOldLocation(0, age))).toEqual([false, true]);
+});
+
+test('a straight-line drive is marked as approximate', () => {
+  expect(driveInWords({ drive_minutes: 74, drive_approx: false })).toBe('74 min away');
+  expect(driveInWords({ drive_minutes: 74, drive_approx: true })).toBe('approx. 74 min away');
+});
+
+test.each([
+  [{ outcome: 'skipped', skip_reason: 'too_far', drive_minutes: 74 }, 'You were 74 min away. You kept your place.'],
+  [{ outcome: 'skipped', skip_reason: 'clash' }, 'You had a visit then. You kept your place.'],
+  [{ outcome: 'skipped', skip_reason: 'busy' }, 'You were answering another offer. You kept your place.'],
+  [{ outcome: 'expired', missed: true }, 'Not answered in time, so it counted as a miss.'],
+  [{ outcome: 'expired', missed: false }, 'It ran out while our service was down, so it was not a miss.'],
+  [{ outcome: 'accepted', lead_id: null }, 'You accepted it. Operations has since released it.'],
+])('a turn like %j is explained', (turn, words) => {
+  expect(turnInWords(turn as never)).toBe(words);
+});

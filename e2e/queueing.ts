@@ -1,0 +1,30 @@
+import { SECOND } from '@rel/domain/ist';
+import { addAgent, WHITEFIELD } from '../backend/src/testing/fixtures';
+import { eventually } from '../backend/src/testing/harness';
+
+/** 74 minutes from Whitefield in a straight line. */
+export const FAR_AWAY = { lat: WHITEFIELD.lat + 0.275, lng: WHITEFIELD.lng };
+
+export const takingLeads = (page) => page.getByRole('switch', { name: 'Taking leads' });
+
+export async function queuedAgent(service, name, location = WHITEFIELD) {
+  const agent = await addAgent(service, { name });
+  await agent.api('PUT /me/taking-leads', { body: { taking_leads: true, location } });
+  return agent;
+}
+
+export function pendingOffer(agent) {
+  return eventually(async () => (await agent.api('GET /offers')).items[0]);
+}
+
+/** Moves the clock just past the deadline: much further, and the offer would not count as a miss. */
+export async function letRunOut(service, agent) {
+  const { id, expires_at } = await pendingOffer(agent);
+  await service.clock.freeze(new Date(Date.parse(expires_at) + SECOND).toISOString());
+  const { state, ended_at } = await eventually(async () => {
+    const offer = await agent.api('GET /offers/{id}', { params: { id } });
+    return offer.state !== 'pending' && offer;
+  });
+  await service.clock.set(ended_at);
+  return state;
+}
