@@ -86,8 +86,5 @@ export function useQueueUpkeep(): void {
   useLocationUpdates(status, returns);
   useRevocation(status?.taking_leads === true, returns);
   useLiveEvent('queue.changed', mergePlace);
-  useLiveEvent('notice.new', ({ kind, title }) => {
-    void refreshRoutes(queryCache, ['GET /me/notices']);
-    if (kind === 'queue') say(title);
-  });
+  useLiveEvent('notice.new', () => void refreshRoutes(queryCache, ['GET /me/notices']));
 }

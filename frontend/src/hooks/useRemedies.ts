@@ -3,7 +3,7 @@ import { link } from '../services/api';
 import { readDevice } from '../services/device';
 import { currentPosition } from '../services/location';
 import { sendPosition } from '../services/locationUpdates';
-import { pushGateway } from '../services/push';
+import { pushGateway } from '../services/push/gateway';
 import { say } from '../stores/snacks';
 import { useGoTo } from './useGoTo';
 

@@ -2,7 +2,7 @@ import { SECOND } from '@rel/domain/ist';
 import { useEffect, useRef, useState } from 'react';
 import { readDevice } from '../services/device';
 import { locator } from '../services/locator';
-import { pushGateway } from '../services/push';
+import { pushGateway } from '../services/push/gateway';
 import { setTakingLeads } from '../services/queuePlace';
 import { useDevice } from '../stores/device';
 import { within } from '../utils/within';

@@ -2,7 +2,7 @@ import { type Device, useDevice } from '../stores/device';
 import { useSession } from '../stores/session';
 import { accountStorage } from './accountStorage';
 import { locator } from './locator';
-import { pushGateway } from './push';
+import { pushGateway } from './push/gateway';
 
 const STORAGE_NAME = 'location-source';
 

@@ -2,7 +2,7 @@ import type { Failure } from '@rel/domain/failure';
 import { distanceKm, type Point } from '@rel/domain/geo';
 import { SECOND } from '@rel/domain/ist';
 import { useDevice } from '../stores/device';
-import { api } from './api';
+import { api, link } from './api';
 import { readDevice } from './device';
 import { locator } from './locator';
 import { changeQueueStatus, refreshQueueStatus } from './queuePlace';
@@ -48,4 +48,8 @@ export async function updateLocation(): Promise<void> {
   await sendIfDue(useDevice.getState().standIn ?? real);
 }
 
-locator.onPocketPosition(async (position) => sendIfDue(useDevice.getState().standIn ?? position));
+locator.onPocketPosition(async (position) => {
+  // Android stops timers in the background, and with them the socket's heartbeat.
+  if (!sentLately()) link.check();
+  await sendIfDue(useDevice.getState().standIn ?? position);
+});

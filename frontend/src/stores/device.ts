@@ -1,13 +1,14 @@
 import type { Point } from '@rel/domain/geo';
 import { create } from 'zustand';
 import type { LocationAccess } from '../services/locator';
+import type { PushPermission } from '../services/push/contract';
 
 export type Place = Point & { name: string };
 
 /** What this phone lets the queue do. The permissions are null until they have been read. */
 export interface Device {
   location: LocationAccess | null;
-  notifications: 'granted' | 'denied' | 'undetermined' | null;
+  notifications: PushPermission | null;
   /** It has been sending its position, so losing the permission here switches the agent off. */
   sharing: boolean;
   /** A place that is used instead of the real position. Only the demo sets one. */

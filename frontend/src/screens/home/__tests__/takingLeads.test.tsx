@@ -8,7 +8,7 @@ import { useQueueStatus } from '../../../hooks/useQueueStatus';
 import { useQueueUpkeep } from '../../../hooks/useQueueUpkeep';
 import { keepSource } from '../../../services/device';
 import { currentPosition } from '../../../services/location';
-import { pushGateway } from '../../../services/push';
+import { pushGateway } from '../../../services/push/gateway';
 import { mergePlace, refreshQueueStatus } from '../../../services/queuePlace';
 import { beginSession, forgetSession } from '../../../services/session';
 import { useConnection } from '../../../stores/connection';
@@ -27,7 +27,7 @@ jest.mock('expo-location', () => ({
   stopLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
 }));
-jest.mock('../../../services/push', () => ({
+jest.mock('../../../services/push/gateway', () => ({
   pushGateway: { permissionState: jest.fn(), requestPermission: jest.fn() },
 }));
 
