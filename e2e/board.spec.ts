@@ -19,7 +19,11 @@ test('the board follows a lead live, and each action moves it on', async ({ serv
   await queuedAgent(service, 'Sample Farid', FAR_AWAY);
   const asha = await queuedAgent(service, 'Sample Asha');
   const bala = await queuedAgent(service, 'Sample Bala');
-  await expect(rows(page, 'Agents in the queue')).toHaveText([/^1Sample Farid/, /^2Sample Asha/, /^3Sample Bala/]);
+  await expect(rows(page, 'Agents in the queue')).toHaveText([
+    /^1Sample Farid/,
+    /^2Sample Asha/,
+    /^3Sample Bala/,
+  ]);
 
   const lead = await addVisit(service, { project, slot: await slotIn(service, HOUR) });
   const [offers, waiting] = [rows(page, 'Offers counting down'), rows(page, 'Waiting leads')];
@@ -34,7 +38,9 @@ test('the board follows a lead live, and each action moves it on', async ({ serv
 
   await button(waiting, 'New round').click();
   await expect(offers).toContainText('Sample Bala');
-  await addVisit(service, { project: await addProject(service, { name: 'Sample Ridge', lat: 12.6, lng: 77.4 }) });
+  await addVisit(service, {
+    project: await addProject(service, { name: 'Sample Ridge', lat: 12.6, lng: 77.4 }),
+  });
   await expect(waiting).toContainText('Sample Ridge');
   await expectAccessible(page, 'board');
   await button(offers, 'Withdraw').click();

@@ -34,7 +34,10 @@ test('check 2: without location the switch stays off, and a permission prompt ap
   await expect(banner).toBeHidden();
 });
 
-test('the switch explains before it asks, and turns off when location is revoked', async ({ service, openApp }) => {
+test('the switch explains before it asks, and turns off when location is revoked', async ({
+  service,
+  openApp,
+}) => {
   const agent = await addAgent(service);
   const page = await openApp(agent, { permissions: undefined });
   await expect(takingLeads(page)).toBeVisible();
@@ -60,7 +63,10 @@ test('the switch explains before it asks, and turns off when location is revoked
   expect(await agent.api('GET /me/queue')).toMatchObject({ off_reason: 'location_revoked' });
 });
 
-test('check 6: a third miss switches Taking leads off, and a notice arrives', async ({ service, openApp }) => {
+test('check 6: a third miss switches Taking leads off, and a notice arrives', async ({
+  service,
+  openApp,
+}) => {
   const project = await addProject(service);
   const agent = await queuedAgent(service, 'Sample Asha');
   const page = await openApp(agent);
@@ -128,8 +134,12 @@ test('idle, Home sends only its location; it warns of distance, age and a lost c
   await page.waitForLoadState('networkidle');
 
   const calls = [];
-  page.on('request', (request) => request.url().includes('/api/') && calls.push(request.url().split('/v1')[1]));
-  const aMinutePasses = () => Promise.all([page.waitForResponse('**/me/location'), page.clock.fastForward(MINUTE)]);
+  page.on(
+    'request',
+    (request) => request.url().includes('/api/') && calls.push(request.url().split('/v1')[1]),
+  );
+  const aMinutePasses = () =>
+    Promise.all([page.waitForResponse('**/me/location'), page.clock.fastForward(MINUTE)]);
   await aMinutePasses();
   await aMinutePasses();
   expect(calls).toEqual(['/me/location', '/me/location']);
@@ -142,7 +152,9 @@ test('idle, Home sends only its location; it warns of distance, age and a lost c
   await page.context().setGeolocation(null);
   await service.clock.advance(7 * MINUTE);
   await page.clock.fastForward(7 * MINUTE);
-  await expect(page.getByText(/Your location is old, so offers go by where you were \d+ min ago/)).toBeVisible();
+  await expect(
+    page.getByText(/Your location is old, so offers go by where you were \d+ min ago/),
+  ).toBeVisible();
   await expectAccessible(page, 'home-risks');
   await moveTo(page, WHITEFIELD);
   await button(page, 'Update now').click();
@@ -176,7 +188,11 @@ test('Your turns tells how each offer ended and why a visit passed by, and names
   await visitAt('Sample Heights', { slot });
   await answer('accept');
   await visitAt('Sample Towers', { slot });
-  await visitAt('Sample Ridge', { ...FAR_AWAY, locality: 'Devanahalli', slot: await slotIn(service, 300 * MINUTE) });
+  await visitAt('Sample Ridge', {
+    ...FAR_AWAY,
+    locality: 'Devanahalli',
+    slot: await slotIn(service, 300 * MINUTE),
+  });
 
   await expect(page.getByText('You were approx. 74 min away. You kept your place.')).toBeVisible();
   await expect(page.getByText('You had a visit then')).toBeVisible();

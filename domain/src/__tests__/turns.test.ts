@@ -17,7 +17,10 @@ test('a straight-line drive is marked as approximate', () => {
 });
 
 test.each([
-  [{ outcome: 'skipped', skip_reason: 'too_far', drive_minutes: 74 }, 'You were 74 min away. You kept your place.'],
+  [
+    { outcome: 'skipped', skip_reason: 'too_far', drive_minutes: 74 },
+    'You were 74 min away. You kept your place.',
+  ],
   [{ outcome: 'skipped', skip_reason: 'clash' }, 'You had a visit then. You kept your place.'],
   [{ outcome: 'skipped', skip_reason: 'busy' }, 'You were answering another offer. You kept your place.'],
   [{ outcome: 'expired', missed: true }, 'Not answered in time, so it counted as a miss.'],

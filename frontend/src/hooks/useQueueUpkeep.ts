@@ -68,7 +68,9 @@ function useLocationUpdates(status: QueueStatus | undefined, returns: number): v
 
 /** Only a phone that was sharing switches off: another device that never had the permission must not. */
 function useRevocation(taking: boolean, returns: number): void {
-  const revoked = useDevice(({ sharing, standIn, location }) => sharing && !standIn && location !== 'granted');
+  const revoked = useDevice(
+    ({ sharing, standIn, location }) => sharing && !standIn && location !== 'granted',
+  );
   const live = useConnection((connection) => connection.live);
   useEffect(() => {
     if (!taking || !revoked) return;

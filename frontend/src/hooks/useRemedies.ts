@@ -10,14 +10,14 @@ import { useGoTo } from './useGoTo';
 /** A page can't open a browser's settings. */
 export const CAN_OPEN_SETTINGS = Platform.OS !== 'web';
 
-export type Remedy =
-  'Reconnect' | 'Update now' | 'Allow notifications' | 'Open Settings' | 'See projects';
+export type Remedy = 'Reconnect' | 'Update now' | 'Allow notifications' | 'Open Settings' | 'See projects';
 
 async function updateNow(): Promise<void> {
   const position = await currentPosition();
   const { location } = await readDevice();
   if (position) await sendPosition(position);
-  else say(location === 'granted' ? "Couldn't find your location" : 'Allow location for this app in Settings');
+  else
+    say(location === 'granted' ? "Couldn't find your location" : 'Allow location for this app in Settings');
 }
 
 /** What the buttons beside Home's warnings do. */

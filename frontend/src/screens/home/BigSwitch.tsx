@@ -37,7 +37,10 @@ export function BigSwitch({ label, caption, on, busy, onPress }: BigSwitchProps)
         </Words>
         <Words tone={on ? 'primary' : 'neutral'}>{caption}</Words>
       </View>
-      <View aria-hidden style={[styles.track, on && styles.on, { backgroundColor: track, borderColor: edge }]}>
+      <View
+        aria-hidden
+        style={[styles.track, on && styles.on, { backgroundColor: track, borderColor: edge }]}
+      >
         <View style={[styles.thumb, { backgroundColor: thumb }]}>
           {busy ? (
             <ActivityIndicator color={track} />

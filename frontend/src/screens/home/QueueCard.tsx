@@ -42,7 +42,11 @@ function TurnsLink(): ReactElement {
       role="button"
       aria-label="Your turns"
       onPress={() => navigation.navigate('YourTurns')}
-      style={({ pressed }) => [styles.link, { borderColor: outline }, pressed && { backgroundColor: variant }]}
+      style={({ pressed }) => [
+        styles.link,
+        { borderColor: outline },
+        pressed && { backgroundColor: variant },
+      ]}
     >
       <Icon name="history" size={20} color={primaryText} />
       <Words variant="labelLarge" tone="primary" style={styles.fill}>
@@ -73,7 +77,9 @@ export function QueueCard({ status }: { status: QueueStatus }): ReactElement {
         <View style={on && { backgroundColor: primaryTint }}>
           <BigSwitch
             label="Taking leads"
-            caption={control.busy ? WAITS[control.busy] : on ? 'On. You are in the queue' : 'Off. You get no offers'}
+            caption={
+              control.busy ? WAITS[control.busy] : on ? 'On. You are in the queue' : 'Off. You get no offers'
+            }
             on={on}
             busy={control.busy !== null}
             onPress={toggle}
@@ -82,7 +88,9 @@ export function QueueCard({ status }: { status: QueueStatus }): ReactElement {
         {position === null ? (
           <Words tone="neutral" style={styles.invitation}>
             Switch on to be offered site visits near you, in turn.{' '}
-            {size ? `${countOf(size, 'agent is', 'agents are')} in the queue.` : 'You would be first in line.'}
+            {size
+              ? `${countOf(size, 'agent is', 'agents are')} in the queue.`
+              : 'You would be first in line.'}
           </Words>
         ) : (
           <View style={styles.place}>

@@ -17,17 +17,25 @@ import { useNow, usePages } from '../../hooks/useApi';
 import { useGoTo } from '../../hooks/useGoTo';
 
 const RULES = {
-  'First come, first offered': 'Switching on puts you at the back of the queue. Each visit goes to the first agent who can take it.',
+  'First come, first offered':
+    'Switching on puts you at the back of the queue. Each visit goes to the first agent who can take it.',
   'Skipped, you keep your place': `A visit passes you by if you are over ${MAX_DRIVE_MINUTES} minutes away, have a visit elsewhere at that time, or are answering another offer.`,
-  'After an offer, you go to the back': 'That holds whether you accept it, decline it or let it run out, so that everyone gets a turn.',
-  [`${MISSES_TO_SWITCH_OFF} misses in a row switch you off`]: 'Only an offer that runs out is a miss. Declining is not.',
+  'After an offer, you go to the back':
+    'That holds whether you accept it, decline it or let it run out, so that everyone gets a turn.',
+  [`${MISSES_TO_SWITCH_OFF} misses in a row switch you off`]:
+    'Only an offer that runs out is a miss. Declining is not.',
 };
 
 function QueueRules(): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Action mode="contained-tonal" icon="scale-balance" label="How the queue works" onPress={() => setOpen(true)} />
+      <Action
+        mode="contained-tonal"
+        icon="scale-balance"
+        label="How the queue works"
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Prompt title="How the queue works" closeLabel="Got it" onClose={() => setOpen(false)}>
           {Object.entries(RULES).map(([rule, detail]) => (

@@ -36,7 +36,7 @@ function switchedOff({ status: { off_reason, off_at }, now }: Situation): RiskLi
 
 function connection({ linkLost }: Situation): RiskLine | null {
   if (!linkLost) return null;
-  const text = "Connection lost. You are still in the queue, so an offer sent now could run out unseen.";
+  const text = 'Connection lost. You are still in the queue, so an offer sent now could run out unseen.';
   return { tone: 'error', icon: 'lan-disconnect', text, remedy: 'Reconnect' };
 }
 
@@ -44,7 +44,11 @@ function misses({ status }: Situation): RiskLine | null {
   if (!status.misses) return null;
   const left = MISSES_TO_SWITCH_OFF - status.misses;
   return left === 1
-    ? { tone: 'error', icon: 'timer-alert-outline', text: `${status.misses} missed in a row; one more switches you off.` }
+    ? {
+        tone: 'error',
+        icon: 'timer-alert-outline',
+        text: `${status.misses} missed in a row; one more switches you off.`,
+      }
     : {
         tone: 'warning',
         icon: 'timer-alert-outline',
