@@ -1,3 +1,5 @@
+import type { Invoice } from './api/bookings';
+import { rupees } from './money';
 import type { Status } from './palette';
 
 export const BOOKING_STAGES = [
@@ -50,9 +52,9 @@ interface Progress {
 }
 
 /** The one invoice of a booking that is not rejected, if there is one. */
-export function standingInvoice<Invoice extends { state: InvoiceState }>(booking: {
-  invoices: Invoice[];
-}): Invoice | undefined {
+export function standingInvoice<One extends { state: InvoiceState }>(booking: {
+  invoices: One[];
+}): One | undefined {
   return booking.invoices.find(({ state }) => state !== 'rejected');
 }
 
@@ -86,4 +88,22 @@ export function invoiceObstacle(
   if (booking.stage === 'cancelled') return 'This booking was cancelled';
   if (booking.stage === 'booked') return 'You can raise an invoice once the agreement is signed';
   return standingInvoice(booking) ? 'This booking already has an invoice' : null;
+}
+
+/** From the amount down to what reached the bank, in lines that add up. */
+export function invoiceFigures({
+  amount,
+  total,
+  tax_withheld,
+  net,
+  paid_ref,
+}: Invoice): Record<string, string> {
+  return {
+    Amount: rupees(amount),
+    ...(total > amount && { GST: `+ ${rupees(total - amount)}` }),
+    ...(net === null
+      ? total > amount && { Total: rupees(total) }
+      : { 'Tax withheld': `− ${rupees(tax_withheld ?? 0)}`, 'Net paid': rupees(net) }),
+    ...(paid_ref && { Reference: paid_ref }),
+  };
 }

@@ -49,4 +49,7 @@ create index on invoices (state) where state in ('submitted', 'approved');
 create unique index one_agency_per_name on agencies (lower(name));
 create index on agents (agency_id) where agency_id is not null;
 create index on agents (created_at, id) where agency_id is null and agency_name is not null;
+
+-- Deleting an account looks through every lead that the agent ever held.
+create index on stage_changes (agent_id) where stage = 'locked';
 `;

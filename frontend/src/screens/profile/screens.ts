@@ -1,7 +1,8 @@
+import { onDemand } from '../../components/common/onDemand';
 import type { Screens } from '../../navigation/params';
 
 export type ProfileParams = { Profile: undefined };
 
 export const profileScreens: Screens<ProfileParams> = {
-  Profile: { title: 'Profile', component: () => null },
+  Profile: { title: 'Profile', component: onDemand(() => import('./Profile')) },
 };

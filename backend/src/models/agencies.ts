@@ -1,0 +1,71 @@
+import type { Agency, AgencyDraft, AgencyRequest, MemberLead } from '@rel/domain/api/agencies';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { selectLeads } from './leadRows';
+import { fetchPage } from './paging';
+import type { Db, Tables, Trx } from './tables';
+
+function selectAgencies(db: Db): SelectQueryBuilder<Tables, 'agencies', Agency> {
+  return db
+    .selectFrom('agencies')
+    .select(({ selectFrom }) => [
+      'id',
+      'name',
+      'admin_agent_id',
+      jsonArrayFrom(
+        selectFrom('agents')
+          .select(['agents.id', 'agents.name'])
+          .whereRef('agency_id', '=', 'agencies.id')
+          .orderBy('agents.name'),
+      ).as('members'),
+    ]);
+}
+
+export function findAgency(db: Db, id: string): Promise<Agency | undefined> {
+  return selectAgencies(db).where('id', '=', id).executeTakeFirst();
+}
+
+export function pageAgencies(db: Db, page: PageQuery): Promise<Page<Agency>> {
+  return fetchPage(selectAgencies(db), { keys: [sql`lower(name)`], direction: 'asc' }, page);
+}
+
+export function pageAgencyRequests(db: Db, page: PageQuery): Promise<Page<AgencyRequest>> {
+  const requests = db
+    .selectFrom('agents')
+    .select(['id', 'name', 'phone', 'agency_name'])
+    .where('agency_id', 'is', null)
+    .where('agency_name', 'is not', null)
+    .$narrowType<{ phone: NotNull; agency_name: NotNull }>();
+  return fetchPage(requests, { keys: ['created_at', 'id'], direction: 'asc' }, page);
+}
+
+export function pageMemberLeads(db: Db, agencyId: string, page: PageQuery): Promise<Page<MemberLead>> {
+  const leads = selectLeads(db)
+    .innerJoin('agents', 'agents.id', 'leads.agent_id')
+    .select('agents.name as agent_name')
+    .where('agents.agency_id', '=', agencyId);
+  return fetchPage(leads, { keys: ['leads.created_at', 'leads.id'], direction: 'desc' }, page);
+}
+
+export function insertAgency(trx: Trx, draft: AgencyDraft): Promise<{ id: string; name: string }> {
+  return trx.insertInto('agencies').values(draft).returning(['id', 'name']).executeTakeFirstOrThrow();
+}
+
+/** Members carry their agency's name too. */
+export async function updateAgency(
+  trx: Trx,
+  { id, name, admin_agent_id }: Omit<Agency, 'members'>,
+): Promise<void> {
+  await trx.updateTable('agencies').set({ name, admin_agent_id }).where('id', '=', id).execute();
+  await trx
+    .updateTable('agents')
+    .set({ agency_name: name })
+    .where('agency_id', '=', id)
+    .where('agency_name', '<>', name)
+    .execute();
+}
+
+export async function deleteAgency(trx: Trx, id: string): Promise<void> {
+  await trx.deleteFrom('agencies').where('id', '=', id).execute();
+}

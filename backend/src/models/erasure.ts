@@ -1,0 +1,106 @@
+import { HELD_STAGES } from '@rel/domain/stages';
+import type { Lead } from '@rel/domain/schemas/lead';
+import { type RawBuilder, sql } from 'kysely';
+import { selectLeads } from './leadRows';
+import type { Tables, Trx } from './tables';
+
+const DELETED_NAME = 'Deleted agent';
+
+/** Tables whose rows mean nothing without their agent. */
+const OWN_TABLES = ['notices', 'saved_projects'] as const;
+
+interface FreeText {
+  table: keyof Tables;
+  column: string;
+  rows: RawBuilder<unknown>;
+}
+
+/** Where people type freely, and so may have typed the agent's details. */
+function freeText(agentId: string, leadIds: string[]): FreeText[] {
+  const theirs = sql`agent_id = ${agentId}`;
+  const ofTheirLeads = sql`lead_id = any(${leadIds}::uuid[])`;
+  const ofLaterOwners = sql`${ofTheirLeads} and agent_id in (select agent_id from stage_changes where ${ofTheirLeads})`;
+  return [
+    { table: 'leads', column: 'lost_reason', rows: sql`id = any(${leadIds}::uuid[])` },
+    { table: 'notices', column: 'body', rows: ofLaterOwners },
+    { table: 'bookings', column: 'cancel_reason', rows: theirs },
+    { table: 'invoices', column: 'reject_reason', rows: theirs },
+    { table: 'invoices', column: 'paid_ref', rows: theirs },
+  ];
+}
+
+export function listHeldLeads(trx: Trx, agentId: string): Promise<Lead[]> {
+  return selectLeads(trx)
+    .where('leads.agent_id', '=', agentId)
+    .where(sql<boolean>`leads.stage = any(${[...HELD_STAGES]})`)
+    .orderBy('leads.created_at')
+    .execute();
+}
+
+export async function listLeadsEverHeld(trx: Trx, agentId: string): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from leads where agent_id = ${agentId}
+    union select lead_id from stage_changes where agent_id = ${agentId} and stage = 'locked'`.execute(trx);
+  return rows.map(({ id }) => id);
+}
+
+export async function rewriteFreeText(
+  trx: Trx,
+  agentId: string,
+  leadIds: string[],
+  rewrite: (text: string) => string,
+): Promise<void> {
+  for (const { table, column, rows } of freeText(agentId, leadIds)) {
+    const [from, field] = [sql.table(table), sql.ref(column)];
+    const found = await sql<{ id: string; text: string }>`
+      select id, ${field} as text from ${from} where ${rows} and ${field} is not null`.execute(trx);
+    for (const { id, text } of found.rows) {
+      const rewritten = rewrite(text);
+      if (rewritten !== text)
+        await sql`update ${from} set ${field} = ${rewritten} where id = ${id}`.execute(trx);
+    }
+  }
+}
+
+/** Returns the keys of the files, for the caller to remove once this commits. */
+export async function detachDocuments(trx: Trx, agentId: string): Promise<string[]> {
+  const bookings = await trx
+    .selectFrom('bookings')
+    .select('document_key')
+    .where('agent_id', '=', agentId)
+    .execute();
+  await trx.updateTable('bookings').set({ document_key: null }).where('agent_id', '=', agentId).execute();
+  return bookings.flatMap(({ document_key }) => document_key ?? []);
+}
+
+export async function eraseAgent(
+  trx: Trx,
+  agentId: string,
+  leadIds: string[],
+  phoneDigest: string,
+): Promise<void> {
+  for (const table of OWN_TABLES) await trx.deleteFrom(table).where('agent_id', '=', agentId).execute();
+  await trx.deleteFrom('sign_in_codes').where('phone_digest', '=', phoneDigest).execute();
+  await sql`delete from outbox where audience = ${agentId}
+    or (type in ('message.new', 'notice.new') and data ->> 'lead_id' = any(${leadIds}::text[]))`.execute(trx);
+  await trx.updateTable('invoices').set({ payee_sealed: null }).where('agent_id', '=', agentId).execute();
+  await trx
+    .updateTable('agents')
+    .set({
+      status: 'deleted',
+      phone: null,
+      name: DELETED_NAME,
+      agency_id: null,
+      agency_name: null,
+      pan_sealed: '',
+      bank_ifsc: '',
+      bank_account_sealed: '',
+      areas: [],
+      muted_kinds: [],
+      last_lat: null,
+      last_lng: null,
+      last_located_at: null,
+    })
+    .where('id', '=', agentId)
+    .execute();
+}

@@ -1,0 +1,55 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { API_PREFIX } from '@rel/domain/api/paths';
+import { notFound } from '@rel/domain/failure';
+import { LIGHT } from '@rel/domain/palette';
+import type { Response } from 'express';
+
+const LIBRARY_FILES = ['pdf.min.mjs', 'pdf.worker.min.mjs'];
+
+/** Android's webview shows no PDFs, so this page draws the PDF at its own address with pdf.js. */
+export const VIEWER_PAGE = `<!doctype html>
+<html lang="en">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>Invoice</title>
+<style>
+  body { margin: 0 auto; padding: 8px; max-width: 900px; background: ${LIGHT.outline}; color: ${LIGHT.text}; font: 16px system-ui }
+  canvas { display: block; width: 100%; margin-bottom: 8px }
+  p { margin: 48px 16px; text-align: center }
+</style>
+<main><p role="status">Loading the invoice…</p></main>
+<script type="module" src="${API_PREFIX}/pdf-viewer/viewer.mjs"></script>
+</html>`;
+
+const VIEWER_SCRIPT = `
+const SCALE = 2.5; // Sharp when pinched to zoom.
+const status = document.querySelector('[role=status]');
+try {
+  const { getDocument, GlobalWorkerOptions } = await import('./pdf.min.mjs');
+  GlobalWorkerOptions.workerSrc = new URL('./pdf.worker.min.mjs', import.meta.url).href;
+  const url = new URL(location.href);
+  url.searchParams.delete('view');
+  const pdf = await getDocument({ url: url.href, isEvalSupported: false }).promise;
+  for (let number = 1; number <= pdf.numPages; number++) {
+    const page = await pdf.getPage(number);
+    const viewport = page.getViewport({ scale: SCALE });
+    const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
+    await page.render({ canvas, viewport }).promise;
+    canvas.setAttribute('role', 'img');
+    canvas.setAttribute('aria-label', (await page.getTextContent()).items.map(({ str }) => str).join(' '));
+    status.before(canvas);
+  }
+  status.remove();
+} catch {
+  status.textContent = "The invoice couldn't be shown here. Go back and open it again, or use Download PDF.";
+}`;
+
+export function sendViewerScript(response: Response, name: string): void {
+  if (name !== 'viewer.mjs' && !LIBRARY_FILES.includes(name)) throw notFound('File');
+  response.set('Cache-Control', 'no-cache');
+  if (name === 'viewer.mjs') return void response.type('js').send(VIEWER_SCRIPT);
+  // The legacy build runs in the older webviews of cheap phones.
+  const library = createRequire(import.meta.url).resolve('pdfjs-dist/legacy/build/pdf.min.mjs');
+  response.sendFile(name, { root: path.dirname(library) });
+}

@@ -1,0 +1,82 @@
+import type { Invoice, Payee, Payout } from '@rel/domain/api/bookings';
+import { type InvoiceState, UNPAID_STATES } from '@rel/domain/bookingStages';
+import { conflict, invalid, notFound } from '@rel/domain/failure';
+import { rupees } from '@rel/domain/money';
+import type { Context } from '../context';
+import type { BookingChange } from '../models/bookings';
+import { readClock } from '../models/clock';
+import { findInvoice, type InvoiceChange, type InvoiceRow, updateInvoice } from '../models/invoices';
+import { transact } from '../models/transaction';
+import { advanceBooking, holdBooking } from './bookings';
+import { openPayee, presentInvoice } from './bookingViews';
+
+interface Decision {
+  invoice: InvoiceChange & { state: InvoiceState };
+  booking: BookingChange;
+  title: string;
+  body: string;
+}
+
+function decide(
+  ctx: Context,
+  id: string,
+  from: InvoiceState[],
+  decision: (invoice: InvoiceRow, now: string) => Decision,
+): Promise<Invoice> {
+  return transact(ctx.db, async (trx) => {
+    const unlocked = await findInvoice(trx, id);
+    const held = unlocked && (await holdBooking(trx, unlocked.booking_id));
+    const current = held?.invoices.find((one) => one.id === id);
+    if (!held || !current) throw notFound('Invoice');
+    if (!from.includes(current.state))
+      throw conflict(
+        'WRONG_STATE',
+        `This invoice is ${current.state}, and this step needs it to be ${from.join(' or ')}`,
+      );
+    const now = await readClock(trx);
+    const { invoice, booking, ...news } = decision(current, now);
+    const changed = await updateInvoice(trx, id, invoice);
+    await advanceBooking(ctx, trx, held, booking, news);
+    return presentInvoice(ctx, changed, now);
+  });
+}
+
+export function approveInvoice(ctx: Context, id: string): Promise<Invoice> {
+  return decide(ctx, id, ['submitted'], ({ number }, now) => ({
+    invoice: { state: 'approved', approved_at: now },
+    booking: { stage: 'invoice_approved' },
+    title: 'Invoice approved',
+    body: `invoice ${number} is approved for payout.`,
+  }));
+}
+
+export function rejectInvoice(ctx: Context, id: string, reason: string): Promise<Invoice> {
+  return decide(ctx, id, UNPAID_STATES, ({ number }) => ({
+    invoice: { state: 'rejected', reject_reason: reason },
+    booking: {},
+    title: 'Invoice rejected',
+    body: `raise a new invoice in place of ${number}. ${reason}`,
+  }));
+}
+
+export function payInvoice(ctx: Context, id: string, payout: Payout): Promise<Invoice> {
+  return decide(ctx, id, ['approved'], ({ number, amount, total }, now) => {
+    if (payout.tax_withheld > amount)
+      throw invalid('tax_withheld', `The tax withheld cannot be more than the amount, ${rupees(amount)}`);
+    return {
+      invoice: { state: 'paid', paid_at: now, ...payout },
+      booking: { stage: 'paid' },
+      title: 'Invoice paid',
+      body: `${rupees(total - payout.tax_withheld)} was paid on invoice ${number}, reference ${payout.paid_ref}.`,
+    };
+  });
+}
+
+export async function revealPayee(ctx: Context, id: string): Promise<Payee> {
+  const invoice = await findInvoice(ctx.db, id);
+  if (!invoice) throw notFound('Invoice');
+  const payee = invoice.state === 'approved' && openPayee(ctx, invoice);
+  if (!payee)
+    throw conflict('WRONG_STATE', 'Bank details are shown only while an invoice is approved and unpaid');
+  return payee;
+}

@@ -1,0 +1,57 @@
+import { gstinCheckCharacter } from '@rel/domain/gst';
+import { transact } from '../models/transaction';
+import { openBooking } from '../services/bookings';
+import { moveLead } from '../services/leadChanges';
+import { addLockedLead, ONBOARDING } from './fixtures';
+
+export function gstinOf(pan = ONBOARDING.pan, stateCode = '29') {
+  const body = `${stateCode}${pan}1Z`;
+  return body + gstinCheckCharacter(body);
+}
+
+export const PLATFORM = {
+  legal_name: 'Sample Platform Private Limited',
+  address: '1 Sample Road, Bengaluru 560001',
+  gstin: gstinOf('AAACS1234K'),
+  regulator_agent_id: 'PRM/KA/RERA/1251/309/AG/010125/000001',
+};
+
+export function fillInSettings(service) {
+  return service.db.insertInto('platform_settings').values(PLATFORM).execute();
+}
+
+/** At the sample project's 2 %, the default unit value earns ₹70,000. */
+export async function addBooking(service, agent, { unit_value = 5_000_000, ...leadOptions } = {}) {
+  const lead = await addLockedLead(service, agent, leadOptions);
+  return transact(service.db, async (trx) =>
+    openBooking(service.ctx, trx, await moveLead(service.ctx, trx, lead, { stage: 'booked' }), unit_value),
+  );
+}
+
+export async function addSignedBooking(service, agent, options = {}) {
+  const { id } = await addBooking(service, agent, options);
+  return service.admin.api('POST /ops/bookings/{id}/agreement', { params: { id } });
+}
+
+export function raise(agent, booking, body = {}) {
+  return agent.api('POST /bookings/{id}/invoices', {
+    params: { id: booking.id },
+    body: { amount: 70_000, ...body },
+  });
+}
+
+/** Operations' three decisions on an invoice. */
+export function deciding(service, { id }) {
+  const post = (step, body) => service.admin.api(`POST /ops/invoices/{id}/${step}`, { params: { id }, body });
+  return {
+    approve: () => post('approve', {}),
+    reject: (reason = 'The transfer bounced') => post('reject', { reason }),
+    pay: (body = {}) => post('pay', { paid_ref: 'UTR0001', tax_withheld: 1400, ...body }),
+  };
+}
+
+export async function addPaidInvoice(service, agent, booking, body = {}) {
+  const staff = deciding(service, await raise(agent, booking, body));
+  await staff.approve();
+  return staff.pay();
+}

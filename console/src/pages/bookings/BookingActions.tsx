@@ -1,0 +1,68 @@
+import { Typography } from '@mui/material';
+import type { OpsBooking } from '@rel/domain/api/bookings';
+import { FINAL_STAGES } from '@rel/domain/bookingStages';
+import { groupDigits, rupees } from '@rel/domain/money';
+import { typedAmount } from '@rel/domain/schemas/fields';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { FileButton } from '../../components/ActionButton';
+import { Field } from '../../components/Field';
+import { FormButton } from '../../components/FormButton';
+import { useAction } from '../../hooks/useApi';
+import { ReasonButton } from './ReasonButton';
+import { BOOKING_ROUTES } from './refreshes';
+
+export function BookingActions({ booking }: { booking: OpsBooking }): ReactElement {
+  const params = { id: booking.id };
+  const correct = useAction('PATCH /ops/bookings/{id}', BOOKING_ROUTES);
+  const sign = useAction('POST /ops/bookings/{id}/agreement', BOOKING_ROUTES);
+  const attach = useAction('PUT /ops/bookings/{id}/document', BOOKING_ROUTES);
+  const cancel = useAction('POST /ops/bookings/{id}/cancel', BOOKING_ROUTES);
+  return (
+    <>
+      {booking.stage === 'booked' && (
+        <>
+          <FormButton
+            label="Record agreement"
+            done="Agreement recorded"
+            button={{ variant: 'contained' }}
+            schema={z.object({})}
+            defaults={{}}
+            send={() => sign.mutateAsync({ params })}
+          >
+            {() => (
+              <Typography>
+                Check that the signed agreement says {rupees(booking.unit_value)}. After this the unit value
+                cannot change, and the agent can invoice {rupees(booking.commission)}.
+              </Typography>
+            )}
+          </FormButton>
+          <FormButton
+            label="Correct unit value"
+            submitLabel="Save"
+            done="Unit value corrected"
+            schema={z.object({ unit_value: typedAmount })}
+            defaults={{ unit_value: groupDigits(booking.unit_value) }}
+            send={(body) => correct.mutateAsync({ params, body })}
+          >
+            {(control) => <Field control={control} name="unit_value" label="Unit value (₹)" autoFocus />}
+          </FormButton>
+        </>
+      )}
+      <FileButton
+        label={booking.document_url ? 'Replace document' : 'Attach document'}
+        done="Document attached"
+        accept=".pdf,.jpg,.jpeg,.png"
+        run={(file) => attach.mutateAsync({ params, file })}
+      />
+      {!FINAL_STAGES.includes(booking.stage) && (
+        <ReasonButton
+          label="Cancel booking"
+          done="Booking cancelled"
+          consequence="This cannot be undone. An open invoice is rejected, and the agent loses the commission and the points."
+          send={(body) => cancel.mutateAsync({ params, body })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { Link } from '@mui/material';
+import type { OpsBooking } from '@rel/domain/api/bookings';
+import { bookingStatus, bookingTimeline } from '@rel/domain/bookingStages';
+import { dateInWords } from '@rel/domain/ist';
+import { AGENT_SHARE_PCT, rupees } from '@rel/domain/money';
+import type { ReactElement } from 'react';
+import { Link as RouterLink, useParams } from 'react-router';
+import { Facts, Pill } from '../../components/Facts';
+import { Loaded } from '../../components/Loaded';
+import { Page, Section } from '../../components/Page';
+import { useReply } from '../../hooks/useApi';
+import { BookingActions } from './BookingActions';
+import { InvoiceSection } from './InvoiceSection';
+
+function Details({ booking }: { booking: OpsBooking }): ReactElement {
+  const { buyer, project, document_url } = booking;
+  const steps = bookingTimeline(booking).map(({ label, at }) => [label, at && dateInWords(at)]);
+  return (
+    <Page title={`${buyer.first_name} at ${project.name}`}>
+      <Section title="Booking" actions={<BookingActions booking={booking} />}>
+        <Facts
+          facts={{
+            Status: <Pill {...bookingStatus(booking)} />,
+            'Cancelled because': booking.cancel_reason,
+            Agent: booking.agent.name,
+            Lead: (
+              <Link component={RouterLink} to={`/leads/${booking.lead_id}`}>
+                {buyer.masked_ref}
+              </Link>
+            ),
+            'Unit value': rupees(booking.unit_value),
+            Commission: `${rupees(booking.commission)} (${booking.commission_pct}% × the agent's ${AGENT_SHARE_PCT}%)`,
+            ...Object.fromEntries(steps),
+            Document: document_url && (
+              <Link href={document_url} target="_blank" rel="noreferrer">
+                Open the agreement
+              </Link>
+            ),
+          }}
+        />
+      </Section>
+      {booking.invoices.map((invoice) => (
+        <InvoiceSection key={invoice.id} invoice={invoice} />
+      ))}
+    </Page>
+  );
+}
+
+export function BookingPage(): ReactElement {
+  const { id = '' } = useParams();
+  const query = useReply('GET /ops/bookings/{id}', { params: { id } });
+  return <Loaded query={query}>{(booking) => <Details booking={booking} />}</Loaded>;
+}

@@ -1,0 +1,20 @@
+import type { Totals } from '@rel/domain/api/bookings';
+import { rupees } from '@rel/domain/money';
+import type { ReactElement } from 'react';
+import { FigureCard } from './common/FigureCard';
+import { Line } from './common/Line';
+
+export function PayoutTotals({ due, paid }: Totals): ReactElement {
+  return (
+    <Line wrap>
+      <FigureCard icon="clock-outline" label="Due" value={rupees(due)} subtitle="Before tax" />
+      <FigureCard
+        icon="check-circle-outline"
+        label="Paid"
+        value={rupees(paid)}
+        subtitle="Before tax"
+        tone="success"
+      />
+    </Line>
+  );
+}

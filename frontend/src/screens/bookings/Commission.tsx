@@ -1,0 +1,18 @@
+import type { Booking } from '@rel/domain/api/bookings';
+import { AGENT_SHARE_PCT, rupees } from '@rel/domain/money';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Words } from '../../components/common/Words';
+
+export function Commission({ booking }: { booking: Booking }): ReactElement {
+  return (
+    <View>
+      <Words variant="headlineSmall" bold tone={booking.stage === 'cancelled' ? 'neutral' : 'success'}>
+        {rupees(booking.commission)}
+      </Words>
+      <Words variant="bodySmall" tone="neutral">
+        {rupees(booking.unit_value)} × {booking.commission_pct}% commission × your {AGENT_SHARE_PCT}% share
+      </Words>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Booking } from '@rel/domain/api/bookings';
+import { bookingTimeline } from '@rel/domain/bookingStages';
+import { dateInWords } from '@rel/domain/ist';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/common/Icon';
+import { Line } from '../../components/common/Line';
+import { Words } from '../../components/common/Words';
+import { usePalette } from '../../hooks/usePalette';
+import { SPACE } from '../../styles/theme';
+
+export function Timeline({ booking }: { booking: Booking }): ReactElement {
+  const { successText, fieldOutline } = usePalette();
+  return (
+    <View role="list" style={styles.steps}>
+      {bookingTimeline(booking).map(({ label, at }) => (
+        <Line
+          key={label}
+          role="listitem"
+          accessible
+          aria-label={`${label}: ${at ? dateInWords(at) : 'not yet'}`}
+        >
+          <Icon
+            name={at ? 'check-circle' : 'circle-outline'}
+            size={20}
+            color={at ? successText : fieldOutline}
+          />
+          <Words tone={at ? undefined : 'neutral'} style={styles.label}>
+            {label}
+          </Words>
+          {at && (
+            <Words variant="bodySmall" tone="neutral">
+              {dateInWords(at)}
+            </Words>
+          )}
+        </Line>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ steps: { gap: SPACE.sm, paddingVertical: SPACE.xs }, label: { flex: 1 } });

@@ -1,0 +1,41 @@
+import type { Agent } from '@rel/domain/schemas/agent';
+import { type ReactElement, useState } from 'react';
+import { Callout, FailureCard } from '../../components/common/Callout';
+import { Prompt } from '../../components/common/Prompt';
+import { Words } from '../../components/common/Words';
+import { useDeletion } from '../../hooks/useProfile';
+
+export function DeleteAccount({ me, onClose }: { me: Agent; onClose(): void }): ReactElement {
+  const { request, busy, failure } = useDeletion(me.id);
+  const [forfeiting, setForfeiting] = useState(false);
+  const forfeit = failure?.code === 'FORFEIT_NEEDED' || (busy && forfeiting);
+  const blocked = failure?.code === 'DELETION_BLOCKED';
+
+  function confirm(): void {
+    setForfeiting(forfeit);
+    request(forfeit);
+  }
+
+  const label = forfeit ? 'Give it up and delete' : 'Delete my account';
+  return (
+    <Prompt
+      title="Delete your account?"
+      closeLabel="Keep my account"
+      onClose={onClose}
+      confirm={blocked ? undefined : { label, onPress: confirm, busy, needsNetwork: true }}
+    >
+      <Words>
+        Your name, phone number, PAN, bank details and locations are erased, and this cannot be undone.
+        Invoices are kept for tax records without your details, so download any that you need first.
+      </Words>
+      {forfeit && failure ? (
+        <Callout tone="warning" icon="alert-outline" text={failure.message} />
+      ) : (
+        <FailureCard failure={failure} />
+      )}
+      {failure?.details.map(({ message }, index) => (
+        <Words key={index}>• {message}</Words>
+      ))}
+    </Prompt>
+  );
+}
