@@ -21,6 +21,7 @@ export class LiveLink {
   private wanted = false;
   private failures = 0;
   private refusedToken: string | undefined;
+  private awaitedSince: number | null = null;
   ready = false;
 
   constructor(
@@ -48,8 +49,10 @@ export class LiveLink {
   check(): void {
     if (!this.wanted) return;
     this.failures = 0;
-    if (this.ready) this.ping();
-    else this.connect();
+    if (!this.ready) this.connect();
+    else if (this.awaitedSince === null) this.ping();
+    // Android stops timers in the background, so the one that waits for the answer may never have fired.
+    else if (Date.now() - this.awaitedSince >= ANSWER_WITHIN_MS) this.connect();
   }
 
   private emit(type: string, data?: unknown): void {
@@ -63,6 +66,7 @@ export class LiveLink {
 
   private connect(): void {
     this.drop();
+    if (!this.wanted) return;
     const socket = new WebSocket(this.origin.replace(/^http/, 'ws') + SOCKET_PATH);
     this.socket = socket;
     this.after(QUIET_BEFORE_PING_MS, () => this.retry());
@@ -76,8 +80,12 @@ export class LiveLink {
     socket.onmessage = ({ data }): void =>
       this.receive(JSON.parse(String(data)) as { type: string; data?: unknown });
     socket.onclose = ({ code }): void => {
-      if (code === SOCKET_REFUSED) this.refusedToken = token;
-      this.retry();
+      if (code !== SOCKET_REFUSED) return this.retry();
+      // A token that merely aged is renewed at once; one refusal after another backs off.
+      const again = this.refusedToken !== undefined;
+      this.refusedToken = token;
+      if (again) this.retry();
+      else this.connect();
     };
   }
 
@@ -85,12 +93,15 @@ export class LiveLink {
     if (type === 'ready') {
       this.ready = true;
       this.failures = 0;
+      this.refusedToken = undefined;
     }
+    this.awaitedSince = null;
     this.after(QUIET_BEFORE_PING_MS, () => this.ping());
     this.emit(type, data);
   }
 
   private ping(): void {
+    this.awaitedSince = Date.now();
     this.socket?.send('{"type":"ping"}');
     this.after(ANSWER_WITHIN_MS, () => this.retry());
   }

@@ -1,0 +1,124 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Line } from '../../components/common/Line';
+import { Words } from '../../components/common/Words';
+import { useForeground } from '../../hooks/useForeground';
+import { usePalette } from '../../hooks/usePalette';
+import { OFFLINE_MESSAGE, useConnection } from '../../stores/connection';
+import type { Answer, OpenOffer } from '../../stores/offerSheet';
+import { RADIUS, SPACE } from '../../styles/theme';
+
+/** Longer than it takes to see a change and stop a thumb, shorter than it takes to read the offer. */
+const DEAF_FOR_MS = 700;
+
+/** False for a moment after the sheet comes into view. */
+function useListening(): boolean {
+  const foreground = useForeground();
+  const [listening, setListening] = useState(false);
+  useEffect(() => {
+    if (!foreground) return;
+    const timer = setTimeout(() => setListening(true), DEAF_FOR_MS);
+    return () => {
+      clearTimeout(timer);
+      setListening(false);
+    };
+  }, [foreground]);
+  return listening;
+}
+
+interface AnswerButtonProps {
+  label: string;
+  color: string;
+  look: ViewStyle;
+  busy: boolean;
+  disabled: boolean;
+  onPress(): void;
+}
+
+/** Paper's button cuts its label short at large text sizes, and greys out for the moment of deafness. */
+function AnswerButton({ label, color, look, busy, disabled, onPress }: AnswerButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, look, pressed && styles.pressed]}
+    >
+      {busy && <ActivityIndicator aria-label="Sending" color={color} style={StyleSheet.absoluteFill} />}
+      <Words variant="titleMedium" bold style={[styles.label, { color }, busy && styles.unseen]}>
+        {label}
+      </Words>
+    </Pressable>
+  );
+}
+
+export function AnswerBar({
+  open: { answer, resending, practice, previous },
+  onAnswer,
+}: {
+  open: OpenOffer;
+  onAnswer(answer: Answer): void;
+}): ReactElement {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const listening = useListening();
+  const offline = useConnection(({ online }) => !online && !practice && !answer);
+  const locked = !listening || answer !== null;
+  const note = offline ? OFFLINE_MESSAGE : resending && 'Poor connection. Sending your accept again…';
+  const [accept, onAccept] = offline
+    ? [palette.outline, palette.quietText]
+    : [palette.success, palette.onSuccess];
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(bottom + SPACE.sm, SPACE.md) }]}>
+      {previous && !note && (
+        <Words variant="bodySmall" tone="neutral" style={styles.note}>
+          Your last offer: {previous}
+        </Words>
+      )}
+      {note && (
+        <Words role="status" aria-live="polite" tone={offline ? 'error' : 'warning'} bold style={styles.note}>
+          {note}
+        </Words>
+      )}
+      <Line wrap style={styles.buttons}>
+        <AnswerButton
+          label="Decline"
+          color={palette.text}
+          look={{ flexGrow: 1, borderWidth: 1, borderColor: palette.fieldOutline }}
+          busy={answer === 'decline'}
+          disabled={locked}
+          onPress={() => onAnswer('decline')}
+        />
+        <AnswerButton
+          label="Accept"
+          color={onAccept}
+          look={{ flexGrow: 7, backgroundColor: accept }}
+          busy={answer === 'accept'}
+          disabled={locked || offline}
+          onPress={() => onAnswer('accept')}
+        />
+      </Line>
+      {/* Takes a press that begins too early, so that lifting it later presses nothing. */}
+      {!listening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.sm },
+  note: { textAlign: 'center' },
+  buttons: { gap: 12, alignItems: 'stretch' },
+  button: {
+    minHeight: 60,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  label: { fontSize: 18, letterSpacing: 0 },
+  pressed: { opacity: 0.75 },
+  unseen: { opacity: 0 },
+});

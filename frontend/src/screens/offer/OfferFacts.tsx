@@ -1,0 +1,124 @@
+import { slotInWords, timeInWords } from '@rel/domain/ist';
+import { rupees, rupeesShort } from '@rel/domain/money';
+import { earningInWords, lateRiskInWords } from '@rel/domain/offerWords';
+import type { Offer } from '@rel/domain/schemas/offer';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../components/common/Icon';
+import { Line } from '../../components/common/Line';
+import { ScorePill, VerifiedPill } from '../../components/common/Pill';
+import { Words } from '../../components/common/Words';
+import { usePalette } from '../../hooks/usePalette';
+import { RADIUS, SPACE } from '../../styles/theme';
+import { RING_SIZE } from './Countdown';
+
+const ROOMY_FROM = 700;
+
+function Figure({ value, label }: { value: string; label: string }): ReactElement {
+  return (
+    <View accessible style={styles.figure}>
+      <Words variant="titleLarge" bold>
+        {value}
+      </Words>
+      <Words variant="bodySmall" tone="neutral">
+        {label}
+      </Words>
+    </View>
+  );
+}
+
+function Slot({ offer }: { offer: Offer }): ReactElement {
+  const { primaryText, warningText, warningTint } = usePalette();
+  const { late_risk, other_visits } = offer;
+  return (
+    <Line style={[styles.slot, late_risk && [styles.tight, { backgroundColor: warningTint }]]}>
+      <Icon
+        name={late_risk ? 'clock-alert-outline' : 'calendar-clock-outline'}
+        color={late_risk ? warningText : primaryText}
+      />
+      <View style={styles.slotWords}>
+        <Words variant="titleMedium" bold>
+          {slotInWords(offer, offer.server_time)}
+        </Words>
+        {late_risk && (
+          <Words tone="warning" bold>
+            {lateRiskInWords(late_risk)}
+          </Words>
+        )}
+        {other_visits.map((visit, index) => (
+          <Words key={index} tone="neutral">
+            Also {timeInWords(visit.visit_slot_start)} – {timeInWords(visit.visit_slot_end)} at{' '}
+            {visit.project_name}
+          </Words>
+        ))}
+        {!other_visits.length && <Words tone="neutral">Your only visit that day</Words>}
+      </View>
+    </Line>
+  );
+}
+
+/** In the order that an agent decides by: how much, where, how far and for whom, when. */
+export const OfferFacts = memo(function OfferFacts({ offer }: { offer: Offer }): ReactElement {
+  const { outline } = usePalette();
+  const roomy = useWindowDimensions().height >= ROOMY_FROM;
+  const { project, budget_max, config_wanted } = offer;
+  return (
+    <View style={[styles.facts, roomy && styles.roomy]}>
+      <View accessible>
+        <Words variant="labelLarge" tone="neutral" style={styles.besideRing}>
+          You could earn
+        </Words>
+        <Words
+          variant={roomy ? 'displayLarge' : 'displaySmall'}
+          tone="success"
+          bold
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+          style={styles.earning}
+        >
+          {rupees(offer.est_earning)}
+        </Words>
+        <Words variant="bodySmall" tone="neutral">
+          {earningInWords(offer)}
+        </Words>
+      </View>
+      <View style={styles.project}>
+        <Words variant={roomy ? 'headlineSmall' : 'titleMedium'} bold>
+          {project.name}
+        </Words>
+        <Line wrap>
+          <Words variant={roomy ? 'bodyLarge' : 'bodyMedium'} tone="neutral" style={styles.locality}>
+            {project.locality}
+          </Words>
+          <ScorePill score={project.score} />
+          {project.verified && <VerifiedPill />}
+        </Line>
+      </View>
+      <Line wrap style={[styles.figures, roomy && styles.roomyFigures, { borderColor: outline }]}>
+        <Figure
+          value={`${offer.drive_minutes} min`}
+          label={offer.drive_approx ? 'Drive, approx.' : 'Drive'}
+        />
+        {config_wanted !== null && <Figure value={config_wanted} label="Buyer wants" />}
+        {budget_max !== null && <Figure value={rupeesShort(budget_max)} label="Budget" />}
+      </Line>
+      <Slot offer={offer} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  facts: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.sm },
+  roomy: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.md, gap: SPACE.md },
+  besideRing: { marginRight: RING_SIZE },
+  earning: { letterSpacing: -1 },
+  project: { gap: SPACE.xs },
+  locality: { flexShrink: 1 },
+  figures: { borderTopWidth: 1, borderBottomWidth: 1, paddingVertical: 6, columnGap: SPACE.md },
+  roomyFigures: { paddingVertical: 12 },
+  figure: { flexGrow: 1 },
+  slot: { alignItems: 'flex-start', gap: 12 },
+  tight: { padding: SPACE.sm, borderRadius: RADIUS.card },
+  slotWords: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+/** Covers the whole app and leaves it mounted. Android's back button and Escape do nothing here. */
+export function TopLayer({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  useEffect(() => {
+    // A browser's keyboard goes when the dialog takes the focus, and comes back with it.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+  // Takes the first focus, so that a key on its way to a field does not land on a button.
+  const content = (
+    <View tabIndex={-1} style={styles.content}>
+      {children}
+    </View>
+  );
+  // iOS presents no modal while another is up, such as the share sheet.
+  if (Platform.OS === 'ios')
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>;
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => undefined}
+    >
+      {content}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1, outlineWidth: 0 } });

@@ -1,0 +1,69 @@
+import { offerPush } from '@rel/domain/offerWords';
+import { collapseKey, OFFER_PUSH } from '@rel/domain/pushes';
+import type { Offer } from '@rel/domain/schemas/offer';
+import { useConnection } from '../../stores/connection';
+import { useOfferSheet } from '../../stores/offerSheet';
+import { link } from '../api';
+import { inForeground, onForegroundChange } from '../foreground';
+import { clearNotifications, raiseNotification } from '../push/tray';
+import { pushGateway } from '../push/gateway';
+import type { OfferFlow } from './OfferFlow';
+
+const DEADLINE_WATCH_MS = 250;
+
+const clearOffers = (): void => clearNotifications((key) => key.startsWith(`${OFFER_PUSH}:`));
+
+/** An offer is a notification for as long as it is open and the app is out of sight. */
+function mirrorInTray(): () => void {
+  let raised: Offer | null = null;
+  function update(): void {
+    const { open } = useOfferSheet.getState();
+    const wanted = open && !open.practice && !inForeground() ? open.offer : null;
+    if (wanted?.id === raised?.id) return;
+    if (raised) clearOffer(raised.id);
+    if (wanted) raiseNotification(offerPush(wanted));
+    raised = wanted;
+  }
+  const stops = [useOfferSheet.subscribe(update), onForegroundChange(update), clearOffers];
+  return () => stops.forEach((stop) => stop());
+}
+
+function clearOffer(id: string): void {
+  clearNotifications((key) => key === collapseKey({ type: OFFER_PUSH, data: { id } }));
+}
+
+/** Feeds the flow from the socket, pushes and fetches. Returns the way to stop. */
+export function deliverOffers(flow: OfferFlow): () => void {
+  const catchUp = (): void => void flow.catchUp();
+  const ended: OfferFlow['end'] = (id, ...how) => {
+    // The relay's notification can be there for an offer that this app never opened.
+    clearOffer(id);
+    flow.end(id, ...how);
+  };
+  function cameToFront(): void {
+    if (!inForeground()) return;
+    clearOffers();
+    flow.welcomeBack();
+    catchUp();
+  }
+  const watch = setInterval(() => void flow.watchDeadline(), DEADLINE_WATCH_MS);
+  const stops = [
+    () => clearInterval(watch),
+    mirrorInTray(),
+    link.on('offer.new', (offer) => flow.receive(offer)),
+    link.on('offer.expired', ({ id }) => ended(id, 'expired')),
+    link.on('offer.withdrawn', ({ id }) => ended(id, 'withdrawn')),
+    link.on('offer.answered', ({ id, state, lead_id }) => ended(id, state, lead_id)),
+    link.on('ready', catchUp),
+    // A network that kills the socket may still carry a request.
+    link.on('lost', catchUp),
+    useConnection.subscribe(({ online }, before) => online && !before.online && catchUp()),
+    onForegroundChange(cameToFront),
+    pushGateway.onMessage(({ type, data, tapped }) => {
+      if (type === OFFER_PUSH && data.id) void flow.follow(data.id, tapped);
+    }),
+    () => flow.stop(),
+  ];
+  cameToFront();
+  return () => stops.forEach((stop) => stop());
+}

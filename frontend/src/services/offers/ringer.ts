@@ -1,0 +1,34 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform, Vibration } from 'react-native';
+
+// Android reads pause and buzz in turn. iOS reads pauses only, around a buzz of fixed length.
+const BUZZES = Platform.OS === 'ios' ? [0, 800, 2200] : [0, 500, 300, 500, 1700];
+
+/** Each alert goes on until the function that it returns is called. */
+export interface Ringer {
+  chime(): () => void;
+  buzz(): () => void;
+  /** False where the notification makes the sound once the app is out of sight. */
+  ringsInBackground: boolean;
+}
+
+export const ringer: Ringer = {
+  ringsInBackground: false,
+
+  chime() {
+    // An agent who is taking leads wants to hear it, over music and with the ringer off.
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+    const player = createAudioPlayer(require('../../../assets/offer_chime.mp3'));
+    player.loop = true;
+    player.play();
+    return () => {
+      player.pause();
+      player.release();
+    };
+  },
+
+  buzz() {
+    Vibration.vibrate(BUZZES, true);
+    return () => Vibration.cancel();
+  },
+};
