@@ -7,7 +7,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'in.realestatelead.agent', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'in.realestatelead.agent',
+    supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: 'in.realestatelead.agent',
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
@@ -37,7 +41,7 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
       },
     ],
-    'expo-notifications',
+    ['expo-notifications', { sounds: ['./assets/offer_alert.wav'], defaultChannel: 'updates' }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY }],
   ],
 };

@@ -55,7 +55,7 @@ export async function readBody(request: Request, response: Response): Promise<un
 export async function readUpload(request: Request, response: Response, limitMb: number): Promise<Upload> {
   const overLimit = tooLarge(`The file is larger than ${limitMb} MB`);
   if (Number(request.headers['content-length']) > (limitMb + 1) * MEGABYTE) throw overLimit;
-  const limits = { fileSize: limitMb * MEGABYTE + 1, files: 1, fields: 10 };
+  const limits = { fileSize: limitMb * MEGABYTE, files: 1, fields: 10 };
   const receive = multer({ dest: os.tmpdir(), limits }).single('file');
   const problem = await new Promise<unknown>((resolve) => void receive(request, response, resolve));
   if (problem instanceof multer.MulterError && problem.code === 'LIMIT_FILE_SIZE') throw overLimit;
