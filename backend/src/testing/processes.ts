@@ -19,7 +19,12 @@ export function launch(program, args, options) {
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
-  launched.push({ output: () => output, ended, kill: (signal = 'SIGTERM') => (child.kill(signal), ended) });
+  launched.push({
+    pid: child.pid,
+    output: () => output,
+    ended,
+    kill: (signal = 'SIGTERM') => (child.kill(signal), ended),
+  });
   return launched.at(-1);
 }
 

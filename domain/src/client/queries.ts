@@ -68,13 +68,25 @@ export const QUERY_DEFAULTS = {
   retry: (failures: number, error: Error): boolean => failures < 1 && (error as Failure).passing,
 };
 
+/** A fetch under way may have missed the change, yet cancelling it would starve a slow link: it ends, and another follows. */
+async function refresh(cache: QueryClient, queryKey: QueryKey): Promise<void> {
+  const underWay = cache.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
+  await Promise.all([
+    cache.invalidateQueries({ queryKey }, { cancelRefetch: false }),
+    ...underWay.map(async (query) => {
+      await Promise.allSettled([query.promise]);
+      await cache.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false });
+    }),
+  ]);
+}
+
 export async function refreshRoutes(cache: QueryClient, routes: string[]): Promise<void> {
-  await Promise.all(routes.map((route) => cache.invalidateQueries({ queryKey: [route] })));
+  await Promise.all(routes.map((route) => refresh(cache, [route])));
 }
 
 /** Refetches what the server says has changed, and everything after a connect, since events were missed. */
 export function keepFresh(link: LiveLink, cache: QueryClient): void {
-  link.on('ready', () => void cache.invalidateQueries());
+  link.on('ready', () => void refresh(cache, []));
   link.on('data.stale', ({ routes }) => void refreshRoutes(cache, routes));
 }
 

@@ -12,10 +12,19 @@ interface ChoiceProps {
   onPress(): void;
   role?: 'checkbox' | 'radio' | 'button';
   icon?: IconName;
+  /** It opens a sheet, rather than toggles. */
+  opens?: boolean;
 }
 
 /** A filter chip. Paper's own is 32 high and does not tell screen readers its state. */
-export function Choice({ label, chosen, onPress, role = 'checkbox', icon }: ChoiceProps): ReactElement {
+export function Choice({
+  label,
+  chosen,
+  onPress,
+  role = 'checkbox',
+  icon,
+  opens,
+}: ChoiceProps): ReactElement {
   const palette = usePalette();
   const color = chosen ? palette.onPrimary : palette.text;
   const look = {
@@ -35,6 +44,7 @@ export function Choice({ label, chosen, onPress, role = 'checkbox', icon }: Choi
         <Words variant="labelLarge" style={[styles.label, { color }]}>
           {label}
         </Words>
+        {opens && <Icon name="menu-down" size={18} color={color} />}
       </Line>
     </Pressable>
   );

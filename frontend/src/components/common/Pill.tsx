@@ -25,9 +25,12 @@ export function Pill({
   );
 }
 
+export function scoreTone(score: number): 'success' | 'warning' | 'error' {
+  return score >= 80 ? 'success' : score >= 60 ? 'warning' : 'error';
+}
+
 export function ScorePill({ score }: { score: number }): ReactElement {
-  const tone = score >= 80 ? 'success' : score >= 60 ? 'warning' : 'error';
-  return <Pill label={String(score)} tone={tone} icon="star" spoken={`Score ${score} of 100`} />;
+  return <Pill label={String(score)} tone={scoreTone(score)} icon="star" spoken={`Score ${score} of 100`} />;
 }
 
 export function VerifiedPill(): ReactElement {
