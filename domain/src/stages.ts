@@ -15,3 +15,17 @@ export const LEAD_STATUS: Record<LeadStage, Status> = {
   booked: { label: 'Booked', tone: 'success' },
   lost: { label: 'Lost', tone: 'neutral' },
 };
+
+/** Where an agent may move a lead from each stage. */
+export const NEXT_STAGES: Record<LeadStage, readonly LeadStage[]> = {
+  offered: [],
+  locked: ['visit_done', 'lost'],
+  visit_done: ['follow_up', 'booked', 'lost'],
+  follow_up: ['booked', 'lost'],
+  booked: [],
+  lost: [],
+};
+
+export function isHeld(stage: LeadStage): boolean {
+  return HELD_STAGES.some((held) => held === stage);
+}

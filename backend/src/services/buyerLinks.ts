@@ -1,17 +1,22 @@
 import { randomBytes } from 'node:crypto';
 import { unauthorized } from '@rel/domain/failure';
-import { DAY, dateInWords, later, timeInWords } from '@rel/domain/ist';
+import { DAY, dateInWords, later, millis, timeInWords } from '@rel/domain/ist';
 import type { Context } from '../context';
-import { findBuyerContact, findBuyerLink, insertBuyerLink } from '../models/buyerLinks';
+import { findBuyerContact, findBuyerLink, findLinkExpiries, insertBuyerLink } from '../models/buyerLinks';
 import { readClock } from '../models/clock';
 import type { LeadRow } from '../models/leadRows';
 import type { Trx } from '../models/tables';
 import { queueSms } from './deliveries';
 
 const LINK_LIFE = 30 * DAY;
+const REMIND_AFTER = DAY / 2;
 
-/** Texts the buyer their visit and a fresh link to its chat. */
-export async function sendBuyerLink(ctx: Context, trx: Trx, lead: LeadRow): Promise<void> {
+async function textLink(
+  ctx: Context,
+  trx: Trx,
+  lead: LeadRow,
+  opening: (project: string) => string,
+): Promise<void> {
   const token = randomBytes(16).toString('base64url');
   const now = await readClock(trx);
   const { phone_sealed, project_name } = await findBuyerContact(trx, lead.id);
@@ -20,10 +25,29 @@ export async function sendBuyerLink(ctx: Context, trx: Trx, lead: LeadRow): Prom
     lead_id: lead.id,
     expires_at: later(now, LINK_LIFE),
   });
-  const time = lead.source === 'platform' ? `, ${timeInWords(lead.visit_slot_start)}` : '';
   // After the #, the token reaches no server log.
-  const text = `Your visit to ${project_name}: ${dateInWords(lead.visit_slot_start)}${time}. Chat with your agent: ${ctx.publicUrl}/chat#${token}`;
+  const text = `${opening(project_name)}. Chat with your agent: ${ctx.publicUrl}/chat#${token}`;
   await queueSms(ctx, trx, { to: ctx.vault.open(phone_sealed), text }, later(now, DAY));
+}
+
+/** Texts the buyer their visit and a fresh link to its chat. */
+export function sendBuyerLink(ctx: Context, trx: Trx, lead: LeadRow): Promise<void> {
+  const { visit_slot_start: start, visit_slot_end: end } = lead;
+  const time = millis(end) - millis(start) === DAY ? '' : `, ${timeInWords(start)}`;
+  return textLink(ctx, trx, lead, (project) => `Your visit to ${project}: ${dateInWords(start)}${time}`);
+}
+
+/** When the buyer was sent their `nth` latest link to this lead. */
+export async function linkSentAt(trx: Trx, leadId: string, nth: number): Promise<string | undefined> {
+  const expiry = (await findLinkExpiries(trx, leadId, nth))[nth - 1];
+  return expiry && later(expiry, -LINK_LIFE);
+}
+
+/** A buyer has no app to ring, and their link may have expired. */
+export async function remindBuyerOfChat(ctx: Context, trx: Trx, lead: LeadRow, now: string): Promise<void> {
+  const lastSent = await linkSentAt(trx, lead.id, 1);
+  if (lastSent && later(lastSent, REMIND_AFTER) > now) return;
+  await textLink(ctx, trx, lead, (project) => `You have a new message about ${project}`);
 }
 
 export async function identifyBuyer(ctx: Context, token: string): Promise<{ lead_id: string }> {

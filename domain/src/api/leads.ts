@@ -1,8 +1,186 @@
+import { z } from 'zod';
+import { CALL_OUTCOMES, LEAD_TABS } from '../leadWork';
+import {
+  amount,
+  configurationType,
+  id,
+  instant,
+  nothing,
+  optionalText,
+  pageOf,
+  pageQuery,
+  text,
+} from '../schemas/fields';
 import { leadSchema } from '../schemas/lead';
+import {
+  callLogSchema,
+  followUpSchema,
+  leadFileSchema,
+  lostReason,
+  messageDraftSchema,
+  messageSchema,
+  noteDraftSchema,
+  noteSchema,
+  timelineEntrySchema,
+  workedLeadSchema,
+} from '../schemas/leadWork';
+import { LEAD_STAGES } from '../stages';
 import type { EventTable, RouteTable } from './spec';
 
+const search = optionalText(100).optional();
+const slotSchema = leadSchema.pick({ visit_slot_start: true, visit_slot_end: true });
+export type VisitSlot = z.output<typeof slotSchema>;
+
+const leadsQuery = pageQuery.extend({ tab: z.enum(LEAD_TABS).default('active'), q: search });
+export type LeadsQuery = z.output<typeof leadsQuery>;
+
+const staffLeadsQuery = pageQuery.extend({
+  q: search.describe("The start of a buyer's name, their reference or phone, or part of a project's name"),
+});
+export type StaffLeadsQuery = z.output<typeof staffLeadsQuery>;
+
+const stageMove = z.object({
+  stage: z.enum(LEAD_STAGES),
+  unit_value: amount.optional().describe('Required for booked'),
+  reason: lostReason.optional().describe('Required for lost'),
+});
+export type StageMove = z.output<typeof stageMove>;
+
+const needsSchema = z.object({ budget_max: amount, config_wanted: configurationType });
+export type BuyerNeeds = z.output<typeof needsSchema>;
+
+const followUpChange = followUpSchema
+  .pick({ due_at: true, done: true })
+  .partial()
+  .refine((change) => Object.keys(change).length > 0, 'Send due_at or done');
+export type FollowUpChange = z.output<typeof followUpChange>;
+
+const callReport = z.object({ outcome: z.enum(CALL_OUTCOMES), duration_s: z.int().min(0).max(86_400) });
+export type CallReport = z.output<typeof callReport>;
+
+const timeline = {
+  summary: "A lead's notes, calls, stage changes and finished follow-ups, newest first",
+  query: pageQuery,
+  reply: pageOf(timelineEntrySchema),
+};
+const thread = { summary: "A lead's chat, newest first", query: pageQuery, reply: pageOf(messageSchema) };
+const newMessage = { body: messageDraftSchema, reply: messageSchema, status: 201 } as const;
+
 export const leadRoutes = {
-  'GET /leads/{id}': { summary: 'A lead with its buyer and project', access: 'agent', reply: leadSchema },
+  'GET /leads': {
+    summary: "The agent's leads, newest first",
+    access: 'agent',
+    query: leadsQuery,
+    reply: pageOf(workedLeadSchema),
+  },
+  'GET /leads/open': {
+    summary: 'Every open lead with what a phone keeps of it for offline use',
+    access: 'agent',
+    query: pageQuery,
+    reply: pageOf(leadFileSchema),
+  },
+  'GET /leads/{id}': {
+    summary: 'A lead with its buyer and project',
+    access: 'agent',
+    reply: workedLeadSchema,
+  },
+  'POST /leads/{id}/stage': {
+    summary: 'Move a lead to a later stage',
+    access: 'agent',
+    body: stageMove,
+    reply: workedLeadSchema,
+  },
+  'PUT /leads/{id}/slot': {
+    summary: 'Move the visit, and tell the buyer by SMS',
+    access: 'agent',
+    body: slotSchema,
+    reply: workedLeadSchema,
+  },
+  'PUT /leads/{id}/needs': {
+    summary: "Fill in an own client's needs, which sets the estimate",
+    access: 'agent',
+    body: needsSchema,
+    reply: workedLeadSchema,
+  },
+  'GET /leads/{id}/timeline': { ...timeline, access: 'agent' },
+  'GET /leads/{id}/notes': {
+    summary: "A lead's notes, newest first",
+    access: 'agent',
+    query: pageQuery,
+    reply: pageOf(noteSchema),
+  },
+  'POST /leads/{id}/notes': {
+    summary: 'Add a note',
+    access: 'agent',
+    body: noteDraftSchema,
+    reply: noteSchema,
+    status: 201,
+  },
+  'GET /leads/{id}/follow-ups': {
+    summary: "A lead's pending follow-ups, earliest first",
+    access: 'agent',
+    query: pageQuery,
+    reply: pageOf(followUpSchema),
+  },
+  'POST /leads/{id}/follow-ups': {
+    summary: 'Schedule a follow-up',
+    access: 'agent',
+    body: z.object({ due_at: instant }),
+    reply: followUpSchema,
+    status: 201,
+  },
+  'PATCH /leads/{id}/follow-ups/{follow_up_id}': {
+    summary: 'Move a follow-up, or mark it done',
+    access: 'agent',
+    body: followUpChange,
+    reply: followUpSchema,
+  },
+  'GET /leads/{id}/messages': { ...thread, access: 'agent' },
+  'POST /leads/{id}/messages': { ...newMessage, summary: 'Write to the buyer', access: 'agent' },
+  'POST /leads/{id}/messages/{message_id}/read': {
+    summary: 'Mark a message and all older ones as read',
+    access: 'agent',
+    reply: nothing,
+  },
+  'POST /leads/{id}/call': {
+    summary: 'Get a virtual number that connects the agent to the buyer once',
+    access: 'agent',
+    reply: z.object({ dial_target: z.string() }),
+    status: 201,
+  },
+  'GET /leads/{id}/calls': {
+    summary: "A lead's calls, newest first",
+    access: 'agent',
+    query: pageQuery,
+    reply: pageOf(callLogSchema),
+  },
+  'GET /buyer/visit': {
+    summary: "The visit that a buyer's link leads to",
+    access: 'buyer',
+    reply: slotSchema.extend({ project_name: z.string(), locality: z.string(), server_time: instant }),
+  },
+  'GET /buyer/messages': { ...thread, access: 'buyer' },
+  'POST /buyer/messages': { ...newMessage, summary: 'Write to the agent', access: 'buyer' },
+  'POST /switch/calls': {
+    summary: 'Ask where to connect a call to a virtual number; 404 means refuse it',
+    access: 'switch',
+    body: z.object({ from: text(40), to: text(40) }),
+    reply: z.object({ id, connect_to: z.string(), caller_id: z.string() }),
+  },
+  'POST /switch/calls/{id}/end': {
+    summary: 'Report how a call ended',
+    access: 'switch',
+    body: callReport,
+    reply: nothing,
+  },
+  'GET /ops/leads': {
+    summary: 'Search all leads, newest first',
+    access: 'staff',
+    query: staffLeadsQuery,
+    reply: pageOf(leadSchema.extend({ agent_name: z.string().nullable() })),
+  },
+  'GET /ops/leads/{id}/timeline': { ...timeline, access: 'staff' },
+  'GET /ops/leads/{id}/messages': { ...thread, access: 'staff' },
 } satisfies RouteTable;
 
-export const leadEvents = {} satisfies EventTable;
+export const leadEvents = { 'message.new': messageSchema } satisfies EventTable;

@@ -1,0 +1,76 @@
+import type { BuyerNeeds, LeadsQuery } from '@rel/domain/api/leads';
+import type { LeadTab } from '@rel/domain/leadWork';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { WorkedLead } from '@rel/domain/schemas/leadWork';
+import { type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import { type LeadRow, selectLeads } from './leadRows';
+import { fetchPage } from './paging';
+import type { Db, Tables, Trx } from './tables';
+
+export const NEWEST_LEADS_FIRST = { keys: ['leads.created_at', 'leads.id'], direction: 'desc' as const };
+
+// Written out, not bound, so that a prepared statement can use the partial index.
+const HELD = sql<boolean>`leads.stage in ('locked', 'visit_done', 'follow_up')`;
+const IN_TAB = {
+  active: sql<boolean>`${HELD} and leads.source = 'platform'`,
+  own: sql<boolean>`${HELD} and leads.source = 'agent_own'`,
+  closed: sql<boolean>`leads.stage in ('booked', 'lost')`,
+} satisfies Record<LeadTab, unknown>;
+
+const WORK = [
+  sql<string | null>`(select min(due_at) from follow_ups where lead_id = leads.id and done_at is null)`.as(
+    'next_follow_up_at',
+  ),
+  sql<number>`(select count(*) from messages where lead_id = leads.id and unread)`.as('unread_messages'),
+];
+
+function leadsOf(
+  db: Db,
+  agentId: string,
+): SelectQueryBuilder<Tables, 'leads' | 'buyers' | 'projects', WorkedLead> {
+  return selectLeads(db).select(WORK).where('leads.agent_id', '=', agentId);
+}
+
+export function findWorkedLead(db: Db, agentId: string, id: string): Promise<WorkedLead | undefined> {
+  return leadsOf(db, agentId).where('leads.id', '=', id).executeTakeFirst();
+}
+
+export function pageWorkedLeads(db: Db, agentId: string, query: LeadsQuery): Promise<Page<WorkedLead>> {
+  const inTab = leadsOf(db, agentId).where(IN_TAB[query.tab]);
+  const names = sql`lower(concat_ws(' ', buyers.first_name, buyers.masked_ref, projects.name))`;
+  const matching = query.q ? inTab.where(sql<boolean>`strpos(${names}, lower(${query.q})) > 0`) : inTab;
+  return fetchPage(matching, NEWEST_LEADS_FIRST, query);
+}
+
+export function pageHeldLeads(db: Db, agentId: string, page: PageQuery): Promise<Page<WorkedLead>> {
+  return fetchPage(leadsOf(db, agentId).where(HELD), NEWEST_LEADS_FIRST, page);
+}
+
+/** With `agentId`, true only if the lead is theirs. */
+export async function leadExists(db: Db, id: string, agentId?: string): Promise<boolean> {
+  const lead = db.selectFrom('leads').select('id').where('id', '=', id);
+  return Boolean(await (agentId ? lead.where('agent_id', '=', agentId) : lead).executeTakeFirst());
+}
+
+export function amendLead(
+  trx: Trx,
+  id: string,
+  change: Omit<Updateable<Tables['leads']>, 'stage' | 'agent_id'>,
+): Promise<LeadRow> {
+  return trx.updateTable('leads').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}
+
+export async function writeNeeds(trx: Trx, buyerId: string, needs: BuyerNeeds): Promise<void> {
+  await trx.updateTable('buyers').set(needs).where('id', '=', buyerId).execute();
+}
+
+export function readProjectTerms(
+  db: Db,
+  projectId: string,
+): Promise<{ commission_bp: number; configurations: Tables['projects']['configurations']['__select__'] }> {
+  return db
+    .selectFrom('projects')
+    .select(['commission_bp', 'configurations'])
+    .where('id', '=', projectId)
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,84 @@
+import type { Reply } from '@rel/domain/api/contract';
+import type { CallReport } from '@rel/domain/api/leads';
+import { conflict, notFound } from '@rel/domain/failure';
+import { HOUR, later, MINUTE } from '@rel/domain/ist';
+import { DIAL_WITHIN_MINUTES } from '@rel/domain/leadWork';
+import { toE164 } from '@rel/domain/phone';
+import type { Context } from '../../context';
+import { findAgentByPhone, lockAgent } from '../../models/agents';
+import { findBuyerContact } from '../../models/buyerLinks';
+import {
+  claimWaitingCall,
+  failOverdueCalls,
+  lockConnectedCall,
+  replaceWaitingCall,
+  writeCallReport,
+} from '../../models/calls';
+import { readClock } from '../../models/clock';
+import { publish } from '../../models/outbox';
+import { transact } from '../../models/transaction';
+import { lockOwnLead, type OwnLead, requireReachable } from './guards';
+import { timelineChanged } from './news';
+
+const DIAL_WITHIN = DIAL_WITHIN_MINUTES * MINUTE;
+/** Longer than the switch lets a call last. */
+const REPORT_WITHIN = 3 * HOUR;
+
+/** Carriers deliver a number with +91, 91, 0 or nothing in front. */
+const nationalPart = (number: string): string => number.replace(/\D/g, '').slice(-10);
+
+export function grantCall(ctx: Context, own: OwnLead): Promise<Reply<'POST /leads/{id}/call'>> {
+  const { CALL_NUMBERS: numbers = [], CALL_SECRET } = ctx.settings;
+  return transact(ctx.db, async (trx) => {
+    await lockAgent(trx, own.agent_id);
+    requireReachable(await lockOwnLead(trx, own));
+    // By the lead, so that its buyer always sees the same number ring.
+    const dial_target = numbers[parseInt(own.id.slice(0, 8), 16) % numbers.length];
+    if (!dial_target || !CALL_SECRET)
+      throw conflict('CALLS_NOT_SET_UP', 'Calling is not set up yet. Use chat to reach the buyer');
+    await replaceWaitingCall(trx, { lead_id: own.id, agent_id: own.agent_id, dial_target });
+    await publish(trx, timelineChanged(own.agent_id));
+    return { dial_target };
+  });
+}
+
+/** The reply holds the buyer's number, so it is for the switch alone. */
+export async function connectCall(
+  { db, settings, vault }: Context,
+  dialled: { from: string; to: string },
+): Promise<Reply<'POST /switch/calls'>> {
+  const phone = toE164(dialled.from);
+  const agent = phone ? await findAgentByPhone(db, phone) : undefined;
+  const dial_target = settings.CALL_NUMBERS?.find(
+    (number) => nationalPart(number) === nationalPart(dialled.to),
+  );
+  if (agent?.status !== 'active' || !dial_target) throw notFound('Call');
+  const grantedSince = later(await readClock(db), -DIAL_WITHIN);
+  const call = await claimWaitingCall(db, { agent_id: agent.id, dial_target }, grantedSince);
+  if (!call) throw notFound('Call');
+  const { phone_sealed } = await findBuyerContact(db, call.lead_id);
+  return { id: call.id, connect_to: vault.open(phone_sealed), caller_id: dial_target };
+}
+
+/** The first report stands, so the switch may repeat it. */
+export function endCall(ctx: Context, id: string, { outcome, duration_s }: CallReport): Promise<void> {
+  return transact(ctx.db, async (trx) => {
+    const call = await lockConnectedCall(trx, id);
+    if (!call) throw notFound('Call');
+    if (call.outcome) return;
+    await writeCallReport(trx, id, { outcome, duration_s: outcome === 'answered' ? duration_s : 0 });
+    await publish(trx, timelineChanged(call.agent_id));
+  });
+}
+
+export function giveUpOnCalls(ctx: Context): Promise<void> {
+  return transact(ctx.db, async (trx) => {
+    const now = await readClock(trx);
+    const before = { dialled: later(now, -DIAL_WITHIN), reported: later(now, -REPORT_WITHIN) };
+    const failed = await failOverdueCalls(trx, before);
+    await publish(
+      trx,
+      failed.flatMap(({ agent_id }) => timelineChanged(agent_id)),
+    );
+  });
+}

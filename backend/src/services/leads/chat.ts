@@ -1,0 +1,78 @@
+import { conflict, notFound, unauthorized } from '@rel/domain/failure';
+import { hidePhones } from '@rel/domain/hiddenPhones';
+import { HOUR, later, SECOND } from '@rel/domain/ist';
+import type { Message, MessageDraft } from '@rel/domain/schemas/leadWork';
+import type { Context } from '../../context';
+import { findAgent } from '../../models/agents';
+import { findBuyerContact } from '../../models/buyerLinks';
+import { readClock } from '../../models/clock';
+import { type LeadRow, lockLead } from '../../models/leadRows';
+import { findMessage, findSendingTime, insertMessage, markMessagesRead } from '../../models/messages';
+import { event, publish, STAFF } from '../../models/outbox';
+import type { Trx } from '../../models/tables';
+import { transact } from '../../models/transaction';
+import { remindBuyerOfChat } from '../buyerLinks';
+import { lockOwnLead, type OwnLead, requireAllowance, requireReachable } from './guards';
+import { unreadChanged } from './news';
+
+const MESSAGES_PER_HOUR = 200;
+/** Long enough for an open chat to mark the message read, which spares the agent a notice. */
+const ALERT_AFTER = 5 * SECOND;
+
+interface Writer {
+  sender: Message['sender'];
+  phone: string | undefined;
+}
+
+async function post(
+  ctx: Context,
+  trx: Trx,
+  lead: LeadRow & OwnLead,
+  { id, text, sender, phone }: MessageDraft & Writer,
+): Promise<Message> {
+  const earlier = await findMessage(trx, lead.id, id);
+  if (earlier?.sender === sender) return earlier;
+  if (earlier) throw conflict('ID_TAKEN', 'Another message has this id');
+  requireReachable(lead);
+  const [now, author, unread] = [await readClock(trx), { lead_id: lead.id, sender }, sender === 'buyer'];
+  const oldestCounted = await findSendingTime(trx, author, MESSAGES_PER_HOUR);
+  requireAllowance(oldestCounted, HOUR, now, 'Too many messages in this hour. Try again later');
+  const message = await insertMessage(trx, {
+    ...author,
+    id,
+    text: hidePhones(text, phone),
+    unread,
+    alert_at: unread ? later(now, ALERT_AFTER) : null,
+  });
+  const news = [lead.agent_id, STAFF].map((audience) => event(audience, 'message.new', message));
+  await publish(trx, unread ? [...news, unreadChanged(lead.agent_id)] : news);
+  if (sender === 'agent') await remindBuyerOfChat(ctx, trx, lead, now);
+  return message;
+}
+
+export function writeToBuyer(ctx: Context, own: OwnLead, draft: MessageDraft): Promise<Message> {
+  return transact(ctx.db, async (trx) => {
+    const lead = await lockOwnLead(trx, own);
+    const phone = (await findAgent(trx, own.agent_id))?.phone ?? undefined;
+    return post(ctx, trx, { ...lead, ...own }, { ...draft, sender: 'agent', phone });
+  });
+}
+
+export function writeToAgent(ctx: Context, leadId: string, draft: MessageDraft): Promise<Message> {
+  return transact(ctx.db, async (trx) => {
+    const lead = await lockLead(trx, leadId);
+    if (!lead?.agent_id) throw unauthorized('This link no longer works');
+    const phone = ctx.vault.open((await findBuyerContact(trx, leadId)).phone_sealed);
+    return post(ctx, trx, { ...lead, agent_id: lead.agent_id }, { ...draft, sender: 'buyer', phone });
+  });
+}
+
+export function readChatThrough(ctx: Context, own: OwnLead, messageId: string): Promise<void> {
+  return transact(ctx.db, async (trx) => {
+    await lockOwnLead(trx, own);
+    const message = await findMessage(trx, own.id, messageId);
+    if (!message) throw notFound('Message');
+    await markMessagesRead(trx, message);
+    await publish(trx, [unreadChanged(own.agent_id)]);
+  });
+}

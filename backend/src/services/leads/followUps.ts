@@ -1,0 +1,49 @@
+import type { FollowUpChange } from '@rel/domain/api/leads';
+import { conflict, notFound } from '@rel/domain/failure';
+import type { FollowUp } from '@rel/domain/schemas/leadWork';
+import type { Context } from '../../context';
+import { readClock } from '../../models/clock';
+import { findFollowUp, findPendingFollowUps, insertFollowUp, writeFollowUp } from '../../models/followUps';
+import { publish } from '../../models/outbox';
+import { transact } from '../../models/transaction';
+import { lockOpenLead, type OwnLead, requireUpcoming } from './guards';
+import { leadsChanged } from './news';
+
+const MOST_PENDING = 20;
+
+export function scheduleFollowUp(ctx: Context, own: OwnLead, dueAt: string): Promise<FollowUp> {
+  return transact(ctx.db, async (trx) => {
+    await lockOpenLead(trx, own);
+    requireUpcoming('due_at', dueAt, await readClock(trx));
+    const pending = await findPendingFollowUps(trx, [own.id]);
+    const same = pending.find(({ due_at }) => due_at === dueAt);
+    if (same) return same;
+    if (pending.length >= MOST_PENDING)
+      throw conflict(
+        'TOO_MANY_FOLLOW_UPS',
+        `A lead holds ${MOST_PENDING} pending follow-ups. Finish one first`,
+      );
+    await publish(trx, leadsChanged(own.agent_id));
+    return insertFollowUp(trx, own.id, dueAt);
+  });
+}
+
+export function changeFollowUp(
+  ctx: Context,
+  own: OwnLead,
+  id: string,
+  change: FollowUpChange,
+): Promise<FollowUp> {
+  return transact(ctx.db, async (trx) => {
+    await lockOpenLead(trx, own);
+    const followUp = await findFollowUp(trx, own.id, id);
+    if (!followUp) throw notFound('Follow-up');
+    if (followUp.done) {
+      if (change.done && !change.due_at) return followUp;
+      throw conflict('FOLLOW_UP_DONE', 'This follow-up is done. Add a new one');
+    }
+    if (change.due_at) requireUpcoming('due_at', change.due_at, await readClock(trx));
+    await publish(trx, leadsChanged(own.agent_id));
+    return writeFollowUp(trx, id, change);
+  });
+}

@@ -1,0 +1,45 @@
+import { conflict, invalid, notFound, TooManyRequests } from '@rel/domain/failure';
+import { DAY, later, millis, SECOND } from '@rel/domain/ist';
+import { LEAD_CLOSED_MESSAGE } from '@rel/domain/leadWork';
+import { isHeld } from '@rel/domain/stages';
+import { type LeadRow, lockLead } from '../../models/leadRows';
+import type { Trx } from '../../models/tables';
+
+/** A lead as one agent asks for it: anyone else's is not found. */
+export interface OwnLead {
+  id: string;
+  agent_id: string;
+}
+
+export async function lockOwnLead(trx: Trx, { id, agent_id }: OwnLead): Promise<LeadRow> {
+  const lead = await lockLead(trx, id, agent_id);
+  if (!lead) throw notFound('Lead');
+  return lead;
+}
+
+export async function lockOpenLead(trx: Trx, own: OwnLead): Promise<LeadRow> {
+  const lead = await lockOwnLead(trx, own);
+  if (!isHeld(lead.stage)) throw conflict('WRONG_STAGE', LEAD_CLOSED_MESSAGE);
+  return lead;
+}
+
+/** A booked buyer can still be reached, since the agreement is yet to be signed. */
+export function requireReachable({ stage }: LeadRow): void {
+  if (stage === 'lost' || stage === 'offered') throw conflict('WRONG_STAGE', LEAD_CLOSED_MESSAGE);
+}
+
+export function requireUpcoming(field: string, at: string, now: string): void {
+  if (at <= now) throw invalid(field, 'Choose a time that has not passed');
+  if (at > later(now, 366 * DAY)) throw invalid(field, 'Choose a time within a year');
+}
+
+/** Refuses until `span` has passed since the oldest of the uses that fill an allowance. */
+export function requireAllowance(
+  oldestUse: string | undefined,
+  span: number,
+  now: string,
+  message: string,
+): void {
+  const wait = oldestUse ? millis(oldestUse) + span - millis(now) : 0;
+  if (wait > 0) throw new TooManyRequests(message, Math.ceil(wait / SECOND));
+}

@@ -1,0 +1,20 @@
+import { hidePhones } from '@rel/domain/hiddenPhones';
+import type { Note, NoteDraft } from '@rel/domain/schemas/leadWork';
+import type { Context } from '../../context';
+import { publish } from '../../models/outbox';
+import { insertNoteOnce } from '../../models/timeline';
+import { transact } from '../../models/transaction';
+import { lockOwnLead, type OwnLead } from './guards';
+import { timelineChanged } from './news';
+
+/** A closed lead takes notes too, so that one written offline is not refused for arriving late. */
+export function addNote(ctx: Context, own: OwnLead, draft: NoteDraft): Promise<Note> {
+  // Notes pass to the lead's next agent, and a buyer's number must not pass with them.
+  const text = hidePhones(draft.text);
+  return transact(ctx.db, async (trx) => {
+    await lockOwnLead(trx, own);
+    const note = await insertNoteOnce(trx, { ...draft, text, lead_id: own.id, author_id: own.agent_id });
+    await publish(trx, timelineChanged(own.agent_id));
+    return note;
+  });
+}

@@ -1,0 +1,87 @@
+import type { BuyerNeeds, StageMove, VisitSlot } from '@rel/domain/api/leads';
+import { conflict, invalid } from '@rel/domain/failure';
+import { hidePhones } from '@rel/domain/hiddenPhones';
+import { DAY, HOUR, millis } from '@rel/domain/ist';
+import { estimateEarning } from '@rel/domain/money';
+import type { WorkedLead } from '@rel/domain/schemas/leadWork';
+import { LEAD_STATUS, NEXT_STAGES } from '@rel/domain/stages';
+import type { Context } from '../../context';
+import { lockAgent } from '../../models/agents';
+import { readClock } from '../../models/clock';
+import type { LeadRow } from '../../models/leadRows';
+import { publish, signal } from '../../models/outbox';
+import type { Trx } from '../../models/tables';
+import { transact } from '../../models/transaction';
+import { amendLead, readProjectTerms, writeNeeds } from '../../models/workedLeads';
+import { openBooking } from '../bookings';
+import { linkSentAt, sendBuyerLink } from '../buyerLinks';
+import { moveLead } from '../leadChanges';
+import { lockOpenLead, type OwnLead, requireAllowance, requireUpcoming } from './guards';
+import { leadsChanged } from './news';
+import { describeOwnLead } from './reading';
+
+const LONGEST_VISIT_HOURS = 12;
+const TEXTS_PER_DAY = 6;
+
+function changeOpenLead(
+  ctx: Context,
+  own: OwnLead,
+  change: (trx: Trx, lead: LeadRow) => Promise<void>,
+): Promise<WorkedLead> {
+  return transact(ctx.db, async (trx) => {
+    await lockAgent(trx, own.agent_id);
+    await change(trx, await lockOpenLead(trx, own));
+    return describeOwnLead(trx, own);
+  });
+}
+
+export function advanceLead(ctx: Context, own: OwnLead, move: StageMove): Promise<WorkedLead> {
+  const { stage, unit_value, reason } = move;
+  return changeOpenLead(ctx, own, async (trx, lead) => {
+    if (!NEXT_STAGES[lead.stage].includes(stage)) {
+      const [from, to] = [LEAD_STATUS[lead.stage].label, LEAD_STATUS[stage].label];
+      throw conflict('WRONG_STAGE', `A lead at ${from} cannot move to ${to}`);
+    }
+    if (stage === 'lost' && !reason) throw invalid('reason', 'Say why the lead was lost');
+    const lost_reason = stage === 'lost' && reason ? hidePhones(reason) : null;
+    const moved = await moveLead(ctx, trx, lead, { stage, lost_reason });
+    if (stage === 'booked') {
+      if (!unit_value) throw invalid('unit_value', 'Enter the value of the unit');
+      await openBooking(ctx, trx, moved, unit_value);
+    }
+    if (lead.stage === 'locked') await publish(trx, [signal('dispatch.wanted')]);
+  });
+}
+
+export function moveVisit(ctx: Context, own: OwnLead, slot: VisitSlot): Promise<WorkedLead> {
+  const { visit_slot_start: start, visit_slot_end: end } = slot;
+  return changeOpenLead(ctx, own, async (trx, lead) => {
+    if (start === lead.visit_slot_start && end === lead.visit_slot_end) return;
+    const now = await readClock(trx);
+    requireUpcoming('visit_slot_start', start, now);
+    if (end <= start) throw invalid('visit_slot_end', 'The visit must end after it starts');
+    if (millis(end) - millis(start) > LONGEST_VISIT_HOURS * HOUR)
+      throw invalid('visit_slot_end', `A visit lasts at most ${LONGEST_VISIT_HOURS} hours`);
+    const tooOften = 'The buyer has had too many texts about this visit today. Move it tomorrow';
+    requireAllowance(await linkSentAt(trx, lead.id, TEXTS_PER_DAY), DAY, now, tooOften);
+    await sendBuyerLink(ctx, trx, await amendLead(trx, lead.id, slot));
+    await publish(trx, [...leadsChanged(own.agent_id), signal('dispatch.wanted')]);
+  });
+}
+
+export function fillInNeeds(ctx: Context, own: OwnLead, needs: BuyerNeeds): Promise<WorkedLead> {
+  return changeOpenLead(ctx, own, async (trx, lead) => {
+    if (lead.source !== 'agent_own')
+      throw conflict('NOT_OWN_CLIENT', "Only an own client's needs can be changed");
+    const { configurations, commission_bp } = await readProjectTerms(trx, lead.project_id);
+    const wanted = configurations.find(({ type }) => type === needs.config_wanted);
+    if (!wanted) throw invalid('config_wanted', `This project has no ${needs.config_wanted}`);
+    const { price_min, price_max } = wanted;
+    await writeNeeds(trx, lead.buyer_id, needs);
+    await amendLead(trx, lead.id, {
+      est_earning: estimateEarning(wanted, commission_bp),
+      earning_basis: JSON.stringify({ price_min, price_max, commission_bp }),
+    });
+    await publish(trx, leadsChanged(own.agent_id));
+  });
+}

@@ -1,0 +1,85 @@
+import type { Reply } from '@rel/domain/api/contract';
+import type { LeadsQuery, StaffLeadsQuery } from '@rel/domain/api/leads';
+import { notFound } from '@rel/domain/failure';
+import { toE164 } from '@rel/domain/phone';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { LeadFile, WorkedLead } from '@rel/domain/schemas/leadWork';
+import type { Context } from '../../context';
+import { pageCalls } from '../../models/calls';
+import { readClock } from '../../models/clock';
+import { findPendingFollowUps, pageFollowUps } from '../../models/followUps';
+import { pageAllLeads } from '../../models/leadSearch';
+import { pageMessages } from '../../models/messages';
+import type { Db } from '../../models/tables';
+import { findLatestEntries, pageNotes, pageTimeline } from '../../models/timeline';
+import { findWorkedLead, leadExists, pageHeldLeads, pageWorkedLeads } from '../../models/workedLeads';
+import { describeLead } from '../leadChanges';
+import type { OwnLead } from './guards';
+
+/** Without `agent_id`, the caller's right to the lead is already settled. */
+type LeadList<Item> = (
+  ctx: Context,
+  lead: { id: string; agent_id?: string },
+  page: PageQuery,
+) => Promise<Page<Item>>;
+
+function listOfLead<Item>(
+  read: (db: Db, leadId: string, page: PageQuery) => Promise<Page<Item>>,
+): LeadList<Item> {
+  return async ({ db }, { id, agent_id }, page) => {
+    if (!(await leadExists(db, id, agent_id))) throw notFound('Lead');
+    return read(db, id, page);
+  };
+}
+
+export const listTimeline = listOfLead(pageTimeline);
+export const listNotes = listOfLead(pageNotes);
+export const listFollowUps = listOfLead(pageFollowUps);
+export const listMessages = listOfLead(pageMessages);
+export const listCalls = listOfLead(pageCalls);
+
+export async function describeOwnLead(db: Db, { id, agent_id }: OwnLead): Promise<WorkedLead> {
+  const lead = await findWorkedLead(db, agent_id, id);
+  if (!lead) throw notFound('Lead');
+  return lead;
+}
+
+export function listOwnLeads(ctx: Context, agentId: string, query: LeadsQuery): Promise<Page<WorkedLead>> {
+  return pageWorkedLeads(ctx.db, agentId, query);
+}
+
+export async function listLeadFiles(
+  { db }: Context,
+  agentId: string,
+  page: PageQuery,
+): Promise<Page<LeadFile>> {
+  const { items: leads, next_cursor } = await pageHeldLeads(db, agentId, page);
+  const ids = leads.map(({ id }) => id);
+  const [followUps, entries] = await Promise.all([findPendingFollowUps(db, ids), findLatestEntries(db, ids)]);
+  const items = leads.map((lead) => ({
+    lead,
+    follow_ups: followUps.filter(({ lead_id }) => lead_id === lead.id),
+    timeline: entries.filter(({ lead_id }) => lead_id === lead.id).map(({ lead_id, ...entry }) => entry),
+  }));
+  return { items, next_cursor };
+}
+
+export function searchAllLeads(
+  ctx: Context,
+  { q, ...page }: StaffLeadsQuery,
+): Promise<Reply<'GET /ops/leads'>> {
+  if (!q) return pageAllLeads(ctx.db, null, page);
+  const phone = toE164(q);
+  return pageAllLeads(ctx.db, phone ? { phone_digest: ctx.vault.digest(phone) } : { words: q }, page);
+}
+
+export async function describeVisit({ db }: Context, leadId: string): Promise<Reply<'GET /buyer/visit'>> {
+  const { project, visit_slot_start, visit_slot_end } = await describeLead(db, leadId);
+  return {
+    project_name: project.name,
+    locality: project.locality,
+    visit_slot_start,
+    visit_slot_end,
+    server_time: await readClock(db),
+  };
+}

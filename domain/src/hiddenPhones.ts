@@ -1,0 +1,51 @@
+export const HIDDEN_PHONE = '[number hidden]';
+
+const DIGIT = /\p{Nd}/u;
+// Commas are left out, since they belong to amounts and lists.
+const DIGIT_RUN = /\+?\p{Nd}(?:[\s\p{Pd}\p{Cf}\p{M}−.()/_*]{0,5}\p{Nd})*/gu;
+const INDIAN_NUMBER = /^(?:(?:00)?91)?0?[6-9]\d{9}$|^0\d{10}$/;
+const NATIONAL_DIGITS = 10;
+const MOST_DIGITS = 15;
+/** The part of a number that stays the same however its country and trunk codes are written. */
+const TELLING_DIGITS = 8;
+
+/** Unicode keeps each script's digits together and in order, from zero. */
+function digitValue(digit: string): number {
+  const code = digit.codePointAt(0) ?? 0;
+  let zero = code;
+  while (DIGIT.test(String.fromCodePoint(zero - 1))) zero--;
+  return (code - zero) % 10;
+}
+
+function holdsPhone(run: string): boolean {
+  const groups = (run.match(/\p{Nd}+/gu) ?? []).map((group) => [...group].map(digitValue).join(''));
+  if (run.startsWith('+') && groups.join('').length >= NATIONAL_DIGITS) return true;
+  return groups.some((first, start) => {
+    let digits = '';
+    for (const group of groups.slice(start, start + MOST_DIGITS))
+      if (INDIAN_NUMBER.test((digits += group))) return true;
+    return first.length >= NATIONAL_DIGITS;
+  });
+}
+
+function hideScattered(text: string, phone: string): string {
+  const digits = [...text.matchAll(/\p{Nd}/gu)];
+  const at = digits
+    .map(([digit]) => digitValue(digit))
+    .join('')
+    .indexOf(phone.slice(-TELLING_DIGITS));
+  const [first, last] = [digits[at], digits[at + TELLING_DIGITS - 1]];
+  if (!first || !last) return text;
+  const rest = hideScattered(text.slice(last.index + last[0].length), phone);
+  return text.slice(0, first.index) + HIDDEN_PHONE + rest;
+}
+
+/**
+ * Replaces whatever reads as a phone number, in any script, and leaves prices and dates alone. The
+ * writer's own number goes whatever stands between its digits. Never pass someone else's: what got
+ * hidden would confirm a guess.
+ */
+export function hidePhones(text: string, writersPhone?: string): string {
+  const hidden = text.replace(DIGIT_RUN, (run) => (holdsPhone(run) ? HIDDEN_PHONE : run));
+  return writersPhone ? hideScattered(hidden, writersPhone) : hidden;
+}

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { CALL_OUTCOMES, NOTE_KINDS } from '../leadWork';
+import { LEAD_STAGES } from '../stages';
+import { id, instant, text } from './fields';
+import { leadSchema } from './lead';
+
+/** What a person writes in a note or a chat message. */
+export const writing = text(5000);
+export const lostReason = text(500);
+
+export const workedLeadSchema = leadSchema.extend({
+  next_follow_up_at: instant.nullable(),
+  unread_messages: z.int(),
+});
+export type WorkedLead = z.output<typeof workedLeadSchema>;
+
+export const noteDraftSchema = z.object({
+  id: id.describe('Made by the phone, so that sending it twice stores it once'),
+  kind: z.enum(NOTE_KINDS),
+  text: writing,
+});
+export type NoteDraft = z.output<typeof noteDraftSchema>;
+
+export const noteSchema = noteDraftSchema.extend({
+  text: z.string(),
+  lead_id: id,
+  author_id: id,
+  created_at: instant,
+});
+export type Note = z.output<typeof noteSchema>;
+
+export const followUpSchema = z.object({ id, lead_id: id, due_at: instant, done: z.boolean() });
+export type FollowUp = z.output<typeof followUpSchema>;
+
+export const messageDraftSchema = noteDraftSchema.omit({ kind: true });
+export type MessageDraft = z.output<typeof messageDraftSchema>;
+
+export const messageSchema = z.object({
+  id,
+  lead_id: id,
+  sender: z.enum(['agent', 'buyer']),
+  text: z.string(),
+  created_at: instant,
+});
+export type Message = z.output<typeof messageSchema>;
+
+const callResult = {
+  duration_s: z.int(),
+  outcome: z.enum(CALL_OUTCOMES).nullable().describe('Null until the switch reports it'),
+};
+export const callLogSchema = z.object({ id, lead_id: id, started_at: instant, ...callResult });
+export type CallLog = z.output<typeof callLogSchema>;
+
+export const timelineEntrySchema = z.object({
+  id: z.string(),
+  created_at: instant,
+  event: z.discriminatedUnion('type', [
+    z.object({ type: z.literal('note'), kind: z.enum(NOTE_KINDS), text: z.string() }),
+    z.object({ type: z.literal('call'), ...callResult }),
+    z.object({ type: z.literal('stage'), stage: z.enum(LEAD_STAGES) }),
+    z.object({ type: z.literal('follow_up') }),
+  ]),
+});
+export type TimelineEntry = z.output<typeof timelineEntrySchema>;
+
+export const leadFileSchema = z.object({
+  lead: workedLeadSchema,
+  follow_ups: z.array(followUpSchema),
+  timeline: z.array(timelineEntrySchema).describe('The latest entries, with long notes cut short'),
+});
+export type LeadFile = z.output<typeof leadFileSchema>;
