@@ -7,9 +7,12 @@ import type { DOMProps } from 'expo/dom';
 import { control, latLngBounds, map as createMap, type Map as Leaflet, tileLayer } from 'leaflet';
 import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { addPins, type PinLayer } from './leafletPins';
-import { type CanvasProps, CLOSEST_ZOOM, FRAME_MARGIN } from './pins';
+import { type CanvasProps, CLOSEST_ZOOM } from './pins';
 
 const WIDEST_ZOOM = 8;
+/** A chosen pin is kept this far from the bottom, where its card may stand. */
+const ROOM_FOR_CARD = 210;
+const MARGIN = { x: 48, y: 28 };
 const LONE_PIN_ZOOM = { tiles: 14, plain: 11.5 };
 
 function openMap(element: HTMLElement, movable: boolean): Leaflet {
@@ -22,7 +25,7 @@ function openMap(element: HTMLElement, movable: boolean): Leaflet {
     scrollWheelZoom: movable,
     keyboard: movable,
     boxZoom: false,
-    zoomSnap: 0.25,
+    zoomSnap: 0.1,
     minZoom: WIDEST_ZOOM,
     maxZoom: CLOSEST_ZOOM,
   });
@@ -39,10 +42,19 @@ export default function LeafletCanvas(props: CanvasProps & { dom?: DOMProps }): 
 
   const choose = useEffectEvent((id: string | null) => onChoose?.(id));
   const arrange = useEffectEvent(() => layer.current?.arrange(chosenId));
+  const reveal = useEffectEvent(() => {
+    arrange();
+    const chosen = movable && pins.find(({ id }) => id === chosenId);
+    if (chosen)
+      map?.panInside(chosen, {
+        paddingTopLeft: [MARGIN.x, MARGIN.y],
+        paddingBottomRight: [MARGIN.x, ROOM_FOR_CARD],
+      });
+  });
   const frame = useEffectEvent((shown: Leaflet) => {
     if (!pins.length) return;
     const maxZoom = LONE_PIN_ZOOM[tiles ? 'tiles' : 'plain'];
-    shown.fitBounds(latLngBounds(pins), { padding: [FRAME_MARGIN, FRAME_MARGIN], maxZoom, animate: false });
+    shown.fitBounds(latLngBounds(pins), { padding: [MARGIN.x, MARGIN.y], maxZoom, animate: false });
   });
   const moved = useEffectEvent((shown: Leaflet) => {
     const view = shown.getBounds();
@@ -82,7 +94,7 @@ export default function LeafletCanvas(props: CanvasProps & { dom?: DOMProps }): 
   // Compared as text, since every prop is a new object after crossing into a webview.
   const content = JSON.stringify([pins, landmarks]);
   useEffect(() => map && redraw(map), [map, content]);
-  useEffect(() => arrange(), [chosenId]);
+  useEffect(() => reveal(), [chosenId]);
 
   const colours = Object.fromEntries(Object.entries(palette).map(([name, value]) => [`--${name}`, value]));
   return (

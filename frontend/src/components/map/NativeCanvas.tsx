@@ -77,9 +77,10 @@ export function NativeCanvas(props: CanvasProps & { tiles: string }): ReactEleme
       initialRegion={opening}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       rotateEnabled={false}
+      moveOnMarkerPress={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      moveOnMarkerPress={false}
+
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onRegionChangeComplete={settle}
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onChoose?.(null)}
@@ -88,15 +89,24 @@ export function NativeCanvas(props: CanvasProps & { tiles: string }): ReactEleme
       {pins.map(({ id, lat, lng, label, spoken }) => {
         const chosen = id === chosenId;
         const labelled = chosen || roomy.has(id);
+        const coordinate = { latitude: lat, longitude: lng };
+        if (!onChoose)
+          return (
+            <Marker key={id} coordinate={coordinate} accessibilityLabel={spoken} pinColor={palette.primary} />
+          );
         return (
           <Marker
             key={id}
-            coordinate={{ latitude: lat, longitude: lng }}
+            coordinate={coordinate}
             anchor={CENTRE}
             zIndex={Number(labelled) + Number(chosen)}
             accessibilityLabel={spoken}
             stopPropagation
-            onPress={() => onChoose?.(id)}
+            onPress={() => {
+              onChoose(id);
+              // Clear of the card that may now stand at the bottom.
+              map.current?.animateCamera({ center: coordinate });
+            }}
           >
             <PinFace label={labelled ? label : undefined} chosen={chosen} palette={palette} />
           </Marker>

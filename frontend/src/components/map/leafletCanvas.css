@@ -57,6 +57,20 @@
   color: var(--onPrimary);
 }
 
+/* A lone place stands above its exact spot. */
+.pin-map .pin.pointing {
+  transform: translate(-50%, -100%);
+}
+
+.pin-map .pin.pointing::after {
+  position: absolute;
+  bottom: -8px;
+  left: calc(50% - 8px);
+  border: 8px solid transparent;
+  border-top: 11px solid var(--primary);
+  content: '';
+}
+
 .pin-map .landmark {
   color: var(--quietText);
   font-size: 11px;

@@ -1,8 +1,11 @@
 import type { Point } from '@rel/domain/geo';
 import { divIcon, layerGroup, type Map as Leaflet, marker, type Marker } from 'leaflet';
-import { type Landmark, type Pin, withRoomForLabel } from './pins';
+import { type Landmark, type Pin, type Spot, withRoomForLabel } from './pins';
 
 const ABOVE_DOTS = 10_000;
+const POINTING_LIFT = 20;
+/** A locality's name steps aside by this many pixels for the pins that stand in it. */
+const LANDMARK_DROPS = [0, 15, -15, 30, -30];
 
 export interface PinLayer {
   /** Decides which pins show their label at this zoom. */
@@ -26,7 +29,7 @@ function draw(id: string, label: string, point: Point, face: HTMLElement, intera
 
 function drawPin(pin: Pin, onChoose?: (id: string) => void): Drawn {
   const face = document.createElement(onChoose ? 'button' : 'div');
-  face.className = 'pin';
+  face.className = onChoose ? 'pin' : 'pin pointing';
   if (onChoose) face.setAttribute('aria-label', pin.spoken);
   const drawn = draw(pin.id, pin.label, pin, face, Boolean(onChoose));
   drawn.at.on('click', () => onChoose?.(pin.id));
@@ -47,14 +50,23 @@ export function addPins(
 ): PinLayer {
   const pins = content.pins.map((pin) => drawPin(pin, onChoose));
   const landmarks = content.landmarks.map(drawLandmark);
-  const all = [...pins, ...landmarks];
-  const layer = layerGroup(all.map(({ at }) => at)).addTo(map);
+  const layer = layerGroup([...pins, ...landmarks].map(({ at }) => at)).addTo(map);
   return {
     arrange(chosenId): void {
-      const roomy = withRoomForLabel(
-        all.map(({ id, label, at }) => ({ id, label, ...map.project(at.getLatLng()) })),
-      );
-      for (const { id, face } of landmarks) face.hidden = !roomy.has(id);
+      const spotOf = ({ id, label, at }: Drawn, drop = 0): Spot => ({
+        id,
+        label,
+        ...map.project(at.getLatLng()).add([0, drop]),
+      });
+      const roomy = withRoomForLabel([
+        ...pins.map((pin) => spotOf(pin, onChoose ? 0 : -POINTING_LIFT)),
+        ...landmarks.flatMap((landmark) => LANDMARK_DROPS.map((drop) => spotOf(landmark, drop))),
+      ]);
+      for (const landmark of landmarks) {
+        const spot = roomy.get(landmark.id);
+        landmark.face.hidden = !spot;
+        if (spot) landmark.face.style.top = `${spot.y - spotOf(landmark).y}px`;
+      }
       for (const { id, at, face } of pins) {
         const chosen = id === chosenId;
         face.classList.toggle('dot', !chosen && !roomy.has(id));

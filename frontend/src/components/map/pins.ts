@@ -37,7 +37,6 @@ export interface CanvasProps extends PinsProps {
   palette: Palette;
 }
 
-export const FRAME_MARGIN = 56;
 export const CLOSEST_ZOOM = 18;
 
 export function tileTemplate(token: string, dark: boolean): string {
@@ -52,18 +51,22 @@ export interface Spot {
   y: number;
 }
 
-const LABEL = { perCharacter: 7.5, padding: 22, height: 30 };
+const LABEL = { perCharacter: 7.5, padding: 22, height: 28 };
 
 const widthOf = ({ label }: Spot): number => label.length * LABEL.perCharacter + LABEL.padding;
 
-/** The ids of the spots, in pixels, whose labels overlap no label before them. */
-export function withRoomForLabel(spots: Spot[]): Set<string> {
+/**
+ * The spots, in pixels, whose labels overlap no label before them, by id. Spots with one id are
+ * alternatives, of which the first that fits is taken.
+ */
+export function withRoomForLabel(spots: Spot[]): Map<string, Spot> {
   const placed: Spot[] = [];
   for (const spot of spots) {
-    const overlaps = (other: Spot): boolean =>
-      Math.abs(other.y - spot.y) < LABEL.height &&
-      Math.abs(other.x - spot.x) < (widthOf(other) + widthOf(spot)) / 2;
-    if (!placed.some(overlaps)) placed.push(spot);
+    const blocks = (other: Spot): boolean =>
+      other.id === spot.id ||
+      (Math.abs(other.y - spot.y) < LABEL.height &&
+        Math.abs(other.x - spot.x) < (widthOf(other) + widthOf(spot)) / 2);
+    if (!placed.some(blocks)) placed.push(spot);
   }
-  return new Set(placed.map(({ id }) => id));
+  return new Map(placed.map((spot) => [spot.id, spot]));
 }

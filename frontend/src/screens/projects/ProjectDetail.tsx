@@ -4,6 +4,7 @@ import { Action } from '../../components/common/Action';
 import { Bones } from '../../components/common/Bones';
 import { Callout } from '../../components/common/Callout';
 import { Empty } from '../../components/common/Empty';
+import { Line } from '../../components/common/Line';
 import { Loaded } from '../../components/common/Loaded';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
@@ -19,7 +20,7 @@ import { Identity } from './detail/Identity';
 import { PriceList } from './detail/PriceList';
 import { Registration } from './detail/Registration';
 import { ScoreFactors } from './detail/ScoreFactors';
-import { CompareTray } from './parts/CompareTray';
+import { CompareAction } from './parts/CompareTray';
 import { LoadedAgo } from './parts/LoadedAgo';
 import { SaveHeart } from './parts/SaveHeart';
 import { useIsShortlisted } from './shortlist';
@@ -72,6 +73,7 @@ export default function ProjectDetail({
 
   useLayoutEffect(() => {
     navigation.setOptions({
+      ...(project && { title: project.name }),
       headerRight: () => project?.verified && <SaveHeart project={project} color={onHeader} />,
     });
   }, [navigation, project, onHeader]);
@@ -95,16 +97,17 @@ export default function ProjectDetail({
           {(loaded) => <Sections key={loaded.id} project={loaded} paused={query.isPaused} />}
         </Loaded>
       </Page>
-      {comparing && <CompareTray />}
+
       {project?.verified && (
         <View style={[styles.bar, { backgroundColor: card, borderColor: outline }]}>
-          <View style={styles.action}>
+          <Line wrap style={styles.actions}>
+            {comparing && <CompareAction mode="outlined" />}
             <Action
-              icon="account-plus-outline"
+              style={styles.register}
               label="Register a client"
               onPress={() => navigation.navigate('RegisterClient', { project_id: project.id })}
             />
-          </View>
+          </Line>
         </View>
       )}
     </>
@@ -113,5 +116,6 @@ export default function ProjectDetail({
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
-  action: { width: '100%', maxWidth: READING_WIDTH, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  register: { flexGrow: 1 },
+  actions: { width: '100%', maxWidth: READING_WIDTH, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 });

@@ -75,10 +75,7 @@ export default function ProjectPictures({
         return (
           <Gallery
             pictures={pictures}
-            first={Math.max(
-              0,
-              pictures.findIndex(({ path }) => path === params.at),
-            )}
+            first={pictures[Number(params.at)] ? Number(params.at) : 0}
             style={styles.fill}
             renderPicture={(picture, size) => <Enlargeable picture={picture} {...size} />}
           />

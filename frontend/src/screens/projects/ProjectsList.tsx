@@ -15,8 +15,11 @@ import { useFacets, useResults } from './list/useResults';
 import { CompareTray } from './parts/CompareTray';
 import { Tap } from './parts/Tap';
 
+/** `inert` takes it out of a browser's tab order. */
+const COVERED = { 'aria-hidden': true, inert: true };
+
 export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>): ReactElement {
-  const { onHeader } = usePalette();
+  const { onHeader, ground } = usePalette();
   const results = useResults();
   // Ahead of the filter sheet, so that it opens whole, and offline too.
   useFacets();
@@ -45,11 +48,18 @@ export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>
   return (
     <View style={styles.fill}>
       <FilterBar results={results} onOpen={open} />
-      {/* Hidden and not removed, so that it keeps its place. */}
-      <View style={onMap ? styles.hidden : styles.fill}>
-        <ResultsList results={results} onSort={() => open('sort')} />
+      <View style={styles.fill}>
+        {/* Covered and not removed, so that it keeps its place. */}
+        <View style={styles.fill} {...(onMap && COVERED)}>
+          {' '}
+          <ResultsList results={results} onSort={() => open('sort')} />{' '}
+        </View>
+        {onMap && (
+          <View style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}>
+            <ResultsMap results={results} />
+          </View>
+        )}
       </View>
-      {onMap && <ResultsMap results={results} />}
       <CompareTray />
       {sheet === 'sort' && (
         <SortSheet
@@ -76,6 +86,6 @@ export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+
   switch: { paddingHorizontal: SPACE.md, gap: 6 },
 });

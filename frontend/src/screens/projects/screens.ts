@@ -4,7 +4,7 @@ import type { Screens } from '../../navigation/params';
 export type ProjectParams = {
   ProjectsList: undefined;
   ProjectDetail: { id: string };
-  /** `at` is the path of the picture to open on. */
+  /** `at` is the picture to open on, counted from 0. */
   ProjectPictures: { id: string; at?: string };
   /** `ids` are two or three, joined by commas. */
   CompareProjects: { ids: string };

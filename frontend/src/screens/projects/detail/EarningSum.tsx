@@ -67,10 +67,10 @@ export function EarningSum({ project }: { project: KnownProject }): ReactElement
           </Words>
         </Line>
       </View>
-      <PriceField label="Any unit price" value={typed} error={error} onChange={setTyped} />
       <Words variant="bodySmall" tone="neutral">
         {sum.note}
       </Words>
+      <PriceField label="Any unit price" value={typed} error={error} onChange={setTyped} />
     </Panel>
   );
 }

@@ -15,13 +15,14 @@ import { Tap } from '../parts/Tap';
 export interface Picture {
   path: string;
   caption: string;
-  isPlan: boolean;
+  /** The configuration, if it is a floor plan. */
+  planOf?: string;
 }
 
 export function picturesOf({ photos, floor_plans = [] }: KnownProject): Picture[] {
   return [
-    ...photos.map((path) => ({ path, caption: 'Photo', isPlan: false })),
-    ...floor_plans.map(({ path, type }) => ({ path, caption: `${type} floor plan`, isPlan: true })),
+    ...photos.map((path) => ({ path, caption: 'Photo' })),
+    ...floor_plans.map(({ path, type }) => ({ path, caption: `${type} floor plan`, planOf: type })),
   ];
 }
 
@@ -40,7 +41,7 @@ export function PictureFace({
   whole: boolean;
   size: Size;
 }): ReactElement {
-  const fit = whole || picture.isPlan ? 'contain' : 'cover';
+  const fit = whole || picture.planOf ? 'contain' : 'cover';
   return (
     <View style={size}>
       <Photo path={smallPicture(picture.path)} fit={fit} style={StyleSheet.absoluteFill} />

@@ -28,7 +28,9 @@ export function Identity({ project }: { project: KnownProject }): ReactElement {
             <Pressable
               role="button"
               aria-label={`Open ${picture.caption}`}
-              onPress={() => goTo.navigate('ProjectPictures', { id: project.id, at: picture.path })}
+              onPress={() =>
+                goTo.navigate('ProjectPictures', { id: project.id, at: String(pictures.indexOf(picture)) })
+              }
             >
               <PictureFace picture={picture} whole={false} size={size} />
             </Pressable>

@@ -13,12 +13,13 @@ import type { KnownProject, KnownUnit } from '../../../hooks/useProject';
 import { SPACE } from '../../../styles/theme';
 import { Tap } from '../parts/Tap';
 import { againstMedian, pricesInWords, squareFeet } from '../wording';
+import { picturesOf } from './Gallery';
 
 function Unit({ project, unit }: { project: KnownProject; unit: KnownUnit }): ReactElement {
   const { outline, primaryText } = usePalette();
   const goTo = useGoTo();
   const { type, sold_out, price_per_sqft: rate, locality_median_per_sqft: median } = unit;
-  const plan = project.floor_plans?.find((one) => one.type === type);
+  const plan = picturesOf(project).findIndex(({ planOf }) => planOf === type);
   return (
     <View role="group" aria-label={type} style={[styles.unit, { borderColor: outline }]}>
       <Line spread wrap style={styles.close}>
@@ -51,10 +52,10 @@ function Unit({ project, unit }: { project: KnownProject; unit: KnownUnit }): Re
             <Pill tone="success" label={`You earn ${rupees(unit.est_earning)}`} />
           )}
         </View>
-        {plan && (
+        {plan >= 0 && (
           <Tap
             aria-label={`${type} floor plan`}
-            onPress={() => goTo.navigate('ProjectPictures', { id: project.id, at: plan.path })}
+            onPress={() => goTo.navigate('ProjectPictures', { id: project.id, at: String(plan) })}
           >
             <Icon name="floor-plan" size={18} color={primaryText} />
             <Words variant="labelLarge" tone="primary">

@@ -8,9 +8,12 @@ import { Panel } from '../../../components/common/Panel';
 import { Words } from '../../../components/common/Words';
 import { usePalette } from '../../../hooks/usePalette';
 import type { KnownProject } from '../../../hooks/useProject';
-import { RADIUS } from '../../../styles/theme';
+import { RADIUS, SPACE } from '../../../styles/theme';
 import { IconTap } from '../parts/Tap';
 import { copy } from './copy';
+
+/** Where the number may break onto a second line. */
+const BEFORE_LAST_GROUPS = /(?=PR\/)/;
 
 function RegisterSays({ project: { register, verified } }: { project: KnownProject }): ReactElement | null {
   if (register === undefined) return null;
@@ -44,9 +47,13 @@ export function Registration({ project }: { project: KnownProject }): ReactEleme
   return (
     <Panel title="RERA registration" icon="shield-check-outline">
       <Line style={[styles.number, { backgroundColor: variant }]}>
-        <Words variant="titleSmall" selectable style={styles.digits}>
-          {regulator_id}
-        </Words>
+        <Line wrap style={styles.digits}>
+          {regulator_id.split(BEFORE_LAST_GROUPS).map((part) => (
+            <Words key={part} variant="titleSmall">
+              {part}
+            </Words>
+          ))}
+        </Line>
         <IconTap
           icon="content-copy"
           label="Copy the RERA number"
@@ -63,5 +70,5 @@ export function Registration({ project }: { project: KnownProject }): ReactEleme
 
 const styles = StyleSheet.create({
   number: { borderRadius: RADIUS.field, paddingLeft: 12, gap: 0 },
-  digits: { flex: 1, minWidth: 0, fontSize: 13, letterSpacing: 0 },
+  digits: { flex: 1, gap: 0, paddingVertical: SPACE.sm },
 });

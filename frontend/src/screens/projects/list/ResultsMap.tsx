@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Bones } from '../../../components/common/Bones';
 import { Empty } from '../../../components/common/Empty';
 import { Loaded } from '../../../components/common/Loaded';
-import { Pill } from '../../../components/common/Pill';
+import { Words } from '../../../components/common/Words';
 import { PinMap } from '../../../components/map/PinMap';
 import type { Bounds, Pin } from '../../../components/map/pins';
 import { useReply } from '../../../hooks/useApi';
@@ -79,9 +79,12 @@ export function ResultsMap({ results }: { results: Results }): ReactElement {
   const caption =
     total > items.length
       ? `${items.length} of ${projectCount(total)}${stuck ? '' : ' · zoom in for more'}`
-      : `${projectCount(total)}${inViewShown ? ' here' : ''} · pins show top earning`;
+      : `${projectCount(total)}${inViewShown ? ' here' : ''} · pins show the highest earning`;
   return (
     <View style={styles.fill}>
+      <Words role="status" variant="bodySmall" tone="neutral" style={styles.caption}>
+        {caption}
+      </Words>
       <PinMap
         label="Map of the projects"
         pins={items.map(toPin)}
@@ -93,13 +96,7 @@ export function ResultsMap({ results }: { results: Results }): ReactElement {
       <View style={styles.overlay}>
         <View style={styles.stack}>
           <LoadedAgo query={pages} />
-          {chosen ? (
-            <ProjectCard project={chosen} compact />
-          ) : (
-            <View role="status" style={styles.caption}>
-              <Pill tone="primary" label={caption} />
-            </View>
-          )}
+          {chosen && <ProjectCard project={chosen} compact />}
         </View>
       </View>
     </View>
@@ -118,5 +115,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   stack: { width: '100%', maxWidth: CARD_WIDTH, padding: SPACE.sm, gap: SPACE.sm, pointerEvents: 'box-none' },
-  caption: { alignSelf: 'center', marginBottom: SPACE.lg, pointerEvents: 'none' },
+  caption: { paddingHorizontal: SPACE.md, paddingVertical: 6 },
 });

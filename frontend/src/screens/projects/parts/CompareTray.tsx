@@ -12,11 +12,26 @@ import { RADIUS, READING_WIDTH, SPACE, TOUCH } from '../../../styles/theme';
 import { dropFromShortlist, useShortlist } from '../shortlist';
 import { Tap } from './Tap';
 
+export function CompareAction({ mode }: { mode: 'contained' | 'outlined' }): ReactElement {
+  const ids = useShortlist().picked.map(({ id }) => id);
+  const goTo = useGoTo();
+  if (ids.length < 2) return <Words tone="neutral">Pick another to compare</Words>;
+  return (
+    <Action
+      mode={mode}
+      compact
+      label={`Compare ${ids.length}`}
+      style={styles.compare}
+      onPress={() => goTo.navigate('CompareProjects', { ids: ids.join() })}
+    />
+  );
+}
+
 /** The projects picked for comparing, under the list for as long as there are any. */
 export function CompareTray(): ReactElement | null {
   const { card, outline, text } = usePalette();
   const { picked } = useShortlist();
-  const goTo = useGoTo();
+
   if (!picked.length) return null;
   return (
     <View style={[styles.tray, { backgroundColor: card, borderColor: outline }]}>
@@ -31,20 +46,14 @@ export function CompareTray(): ReactElement | null {
             </Tap>
           ))}
         </Line>
-        {picked.length > 1 ? (
-          <Action
-            label="Compare"
-            onPress={() => goTo.navigate('CompareProjects', { ids: picked.map(({ id }) => id).join() })}
-          />
-        ) : (
-          <Words tone="neutral">Pick another to compare</Words>
-        )}
+        <CompareAction mode="contained" />
       </Line>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  compare: { minWidth: 112 },
   tray: { borderTopWidth: 1, alignItems: 'center' },
   content: { width: '100%', maxWidth: READING_WIDTH, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   thumbnail: { width: TOUCH, height: TOUCH, borderRadius: RADIUS.field },
