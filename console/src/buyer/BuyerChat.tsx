@@ -1,3 +1,61 @@
-export function BuyerChat(): null {
-  return null;
+import { Alert, Button, Stack, TextField, Typography } from '@mui/material';
+import { slotInWords } from '@rel/domain/ist';
+import { CHAT_DISCLOSURE } from '@rel/domain/leadWork';
+import type { ReactElement } from 'react';
+import { ChatLog } from '../components/ChatLog';
+import { Loaded } from '../components/Loaded';
+import { LonePage } from '../components/Page';
+import { useBuyerLink } from './useBuyerLink';
+
+export function BuyerChat(): ReactElement {
+  const { visit, thread, draft, ended } = useBuyerLink();
+  if (ended)
+    return (
+      <LonePage title="This link no longer works">
+        <Typography>If your visit is still on, use the link in our latest SMS.</Typography>
+      </LonePage>
+    );
+  return (
+    <LonePage title="Chat with your agent">
+      <Loaded query={visit}>
+        {(loaded) => (
+          <>
+            <Typography sx={{ overflowWrap: 'anywhere' }}>
+              Your visit to <strong>{loaded.project_name}</strong>, {loaded.locality}:{' '}
+              {slotInWords(loaded, loaded.server_time)}
+            </Typography>
+            <Alert severity="info" role="note">
+              {CHAT_DISCLOSURE}
+            </Alert>
+            <ChatLog
+              thread={thread}
+              side="buyer"
+              names={{ buyer: 'You', agent: 'Agent' }}
+              now={loaded.server_time}
+            />
+            <Stack direction="row" sx={{ gap: 1, alignItems: 'flex-start' }}>
+              <TextField
+                label="Message"
+                fullWidth
+                multiline
+                maxRows={5}
+                value={draft.text}
+                onChange={({ target }) => draft.setText(target.value)}
+                error={Boolean(draft.error)}
+                helperText={draft.error}
+              />
+              <Button
+                variant="contained"
+                loading={draft.busy}
+                onClick={draft.submit}
+                sx={{ height: 56, flexShrink: 0 }}
+              >
+                Send
+              </Button>
+            </Stack>
+          </>
+        )}
+      </Loaded>
+    </LonePage>
+  );
 }

@@ -1,2 +1,24 @@
-/** Mounted once while an agent is signed in. */
-export function useLeadSync(): void {}
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { keepSendingNotes } from '../services/noteOutbox';
+import { useSession } from '../stores/session';
+import { useLiveEvent } from './useApi';
+import { useLeadsIn, useOpenLeads } from './useLeads';
+
+/** Mounted once while an agent is signed in: sends their notes, and keeps their leads ready for offline use. */
+export function useLeadSync(): void {
+  const cache = useQueryClient();
+  const { agentId } = useSession();
+  useEffect(() => (agentId ? keepSendingNotes(agentId) : undefined), [agentId]);
+
+  const { hasNextPage, isFetching, isError, isPaused, fetchNextPage } = useOpenLeads();
+  const wantsMore = hasNextPage && !isFetching && !isError && !isPaused;
+  useEffect(() => {
+    if (wantsMore) void fetchNextPage();
+  }, [wantsMore, fetchNextPage]);
+  useLeadsIn('closed', '');
+
+  useLiveEvent('message.new', ({ lead_id }) => {
+    void cache.invalidateQueries({ queryKey: ['GET /leads/{id}/messages', { params: { id: lead_id } }] });
+  });
+}

@@ -1,0 +1,59 @@
+import { Box, Button, Stack, Typography } from '@mui/material';
+import type { Pages } from '@rel/domain/client/queries';
+import { type Instant, momentInWords } from '@rel/domain/ist';
+import type { Message } from '@rel/domain/schemas/leadWork';
+import type { ReactElement } from 'react';
+import { usePalette } from '../hooks/usePalette';
+import { Loaded } from './Loaded';
+
+interface ChatLogProps {
+  thread: Pages<Message>;
+  /** Whose messages stand on the right. */
+  side: Message['sender'];
+  names: Record<Message['sender'], string>;
+  now: Instant;
+}
+
+export function ChatLog({ thread, side, names, now }: ChatLogProps): ReactElement {
+  const { primaryTint, variant } = usePalette();
+  return (
+    <Loaded query={thread}>
+      {() => (
+        // Reversed, so that it opens at the newest message and stays there as more arrive.
+        <Box
+          role="log"
+          aria-label="Messages"
+          tabIndex={0}
+          sx={{ display: 'flex', flexDirection: 'column-reverse', maxHeight: '50vh', overflowY: 'auto' }}
+        >
+          <Stack sx={{ gap: 1 }}>
+            {!thread.items.length && <Typography color="textSecondary">No messages yet.</Typography>}
+            {thread.hasNextPage && (
+              <Button loading={thread.isFetchingNextPage} onClick={() => void thread.fetchNextPage()}>
+                Show earlier messages
+              </Button>
+            )}
+            {[...thread.items].reverse().map(({ id, sender, text, created_at }) => (
+              <Box
+                key={id}
+                sx={{
+                  alignSelf: sender === side ? 'flex-end' : 'flex-start',
+                  bgcolor: sender === side ? primaryTint : variant,
+                  maxWidth: '85%',
+                  borderRadius: 2,
+                  px: 1.5,
+                  py: 1,
+                }}
+              >
+                <Typography sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{text}</Typography>
+                <Typography variant="caption" color="textSecondary">
+                  {names[sender]} · {momentInWords(created_at, now)}
+                </Typography>
+              </Box>
+            ))}
+          </Stack>
+        </Box>
+      )}
+    </Loaded>
+  );
+}

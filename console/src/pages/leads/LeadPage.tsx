@@ -1,0 +1,86 @@
+import { Box, Link, Typography } from '@mui/material';
+import { momentInWords, slotInWords } from '@rel/domain/ist';
+import { entryTitle } from '@rel/domain/leadWork';
+import { rupees, rupeesShort } from '@rel/domain/money';
+import { LEAD_STATUS } from '@rel/domain/stages';
+import type { ReactElement } from 'react';
+import { Link as RouterLink, useParams } from 'react-router';
+import { ChatLog } from '../../components/ChatLog';
+import { Facts, Pill } from '../../components/Facts';
+import { PagedGrid } from '../../components/Grid';
+import { Loaded } from '../../components/Loaded';
+import { Page, Section } from '../../components/Page';
+import { useLiveEvent, useNow, usePages, useReply } from '../../hooks/useApi';
+import { QueueTrail } from '../board/QueueTrail';
+
+export function LeadPage(): ReactElement {
+  const { id = '' } = useParams();
+  const now = useNow();
+  const query = useReply('GET /ops/leads/{id}', { params: { id } });
+  const timeline = usePages('GET /ops/leads/{id}/timeline', { params: { id } });
+  const thread = usePages('GET /ops/leads/{id}/messages', { params: { id } });
+  useLiveEvent('message.new', ({ lead_id }) => lead_id === id && void thread.refetch());
+  return (
+    <Page title={query.data ? `${query.data.buyer.first_name} · ${query.data.project.name}` : 'Lead'}>
+      <Loaded query={query}>
+        {({ buyer, project, ...lead }) => (
+          <>
+            <Section title="Lead" actions={<Pill {...LEAD_STATUS[lead.stage]} />}>
+              <Facts
+                facts={{
+                  Buyer: `${buyer.masked_ref}, ${buyer.source === 'platform' ? 'platform buyer' : "the agent's own client"}`,
+                  Budget: buyer.budget_max && `Up to ${rupeesShort(buyer.budget_max)}`,
+                  'Looking for': buyer.config_wanted,
+                  Project: (
+                    <Link component={RouterLink} to={`/projects/${project.id}`}>
+                      {project.name}
+                    </Link>
+                  ),
+                  Visit: slotInWords(lead, now),
+                  Agent: lead.agent_name,
+                  'Estimated earning': rupees(lead.est_earning),
+                  'Lost because': lead.lost_reason,
+                }}
+              />
+            </Section>
+            <QueueTrail leadId={id} />
+            <Box
+              sx={{ display: 'grid', gap: 2, gridTemplateColumns: { lg: '1fr 1fr' }, alignItems: 'start' }}
+            >
+              <Section title="Timeline">
+                <PagedGrid
+                  label="Timeline"
+                  pages={timeline}
+                  empty="Nothing yet."
+                  columns={{
+                    When: ({ created_at }) => momentInWords(created_at, now),
+                    What: (entry) => (
+                      <>
+                        {entryTitle(entry)}
+                        {entry.event.type === 'note' && (
+                          <Typography
+                            variant="body2"
+                            color="textSecondary"
+                            sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}
+                          >
+                            {entry.event.text}
+                          </Typography>
+                        )}
+                      </>
+                    ),
+                  }}
+                />
+              </Section>
+              <Section title="Chat">
+                <Typography variant="body2" color="textSecondary">
+                  The agent and the buyer are both told that operations can read this.
+                </Typography>
+                <ChatLog thread={thread} side="agent" names={{ buyer: 'Buyer', agent: 'Agent' }} now={now} />
+              </Section>
+            </Box>
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import { Link } from '@mui/material';
+import { slotInWords } from '@rel/domain/ist';
+import { LEAD_STATUS } from '@rel/domain/stages';
+import { type ReactElement, useState } from 'react';
+import { Link as RouterLink } from 'react-router';
+import { Pill } from '../../components/Facts';
+import { PagedGrid } from '../../components/Grid';
+import { Page } from '../../components/Page';
+import { SearchBox } from '../../components/SearchBox';
+import { useNow, usePages } from '../../hooks/useApi';
+
+export function LeadsPage(): ReactElement {
+  const [q, setQ] = useState('');
+  const now = useNow();
+  const leads = usePages('GET /ops/leads', { query: { q } }, { keepPrevious: true });
+  return (
+    <Page title="Leads">
+      <SearchBox label="Buyer, reference, phone or project" onSearch={setQ} />
+      <PagedGrid
+        label="Leads"
+        pages={leads}
+        empty={q ? 'No lead matches.' : 'No leads yet. Book a visit for a qualified buyer.'}
+        columns={{
+          Buyer: ({ id, buyer }) => (
+            <Link component={RouterLink} to={`/leads/${id}`}>
+              {buyer.first_name}
+            </Link>
+          ),
+          Reference: ({ buyer }) => buyer.masked_ref,
+          Project: ({ project }) => project.name,
+          Visit: (lead) => slotInWords(lead, now),
+          Agent: ({ agent_name }) => agent_name,
+          Stage: ({ stage }) => <Pill {...LEAD_STATUS[stage]} />,
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,20 @@
+import { type Draft, useDraft } from '@rel/domain/client/drafts';
+import { type NoteKind, randomId } from '@rel/domain/leadWork';
+import type { Lead } from '@rel/domain/schemas/lead';
+import * as Crypto from 'expo-crypto';
+import { queueNote } from '../services/noteOutbox';
+import { useSession } from '../stores/session';
+import { useAction } from './useApi';
+
+const newId = (): string => randomId(Crypto);
+
+export function useNoteDraft({ id, buyer, project }: Lead, kind: NoteKind): Draft {
+  const agentId = useSession().agentId ?? '';
+  const about = `${buyer.first_name} · ${project.name}`;
+  return useDraft((draft) => queueNote(agentId, { ...draft, kind, lead_id: id, about }), newId);
+}
+
+export function useMessageDraft(id: string): Draft {
+  const { mutateAsync } = useAction('POST /leads/{id}/messages', ['GET /leads/{id}/messages']);
+  return useDraft((body) => mutateAsync({ params: { id }, body }), newId);
+}

@@ -1,0 +1,79 @@
+import type { Pages } from '@rel/domain/client/queries';
+import type { Failure } from '@rel/domain/failure';
+import type { LeadTab } from '@rel/domain/leadWork';
+import type { FollowUp, LeadFile, TimelineEntry, WorkedLead } from '@rel/domain/schemas/leadWork';
+import { usePages, useReply } from './useApi';
+
+const KEPT = { offline: true };
+const LARGEST_PAGE = { limit: 100 };
+
+/** What any change to a lead makes out of date. */
+export const LEAD_ROUTES = [
+  'GET /leads',
+  'GET /leads/open',
+  'GET /leads/{id}',
+  'GET /leads/{id}/timeline',
+  'GET /leads/{id}/follow-ups',
+] as const;
+
+export interface Held<Data> {
+  data: Data | undefined;
+  error: Failure | null;
+  isPaused: boolean;
+  refetch(): Promise<unknown>;
+}
+
+type Fetched = Held<unknown> & { dataUpdatedAt: number };
+
+/** The phone's copy of every open lead, whether or not the agent has looked at it. */
+export function useOpenLeads(): Pages<LeadFile> {
+  return usePages('GET /leads/open', { query: LARGEST_PAGE }, KEPT);
+}
+
+function isOutOfReach({ isPaused, error }: Fetched): boolean {
+  return isPaused || Boolean(error?.passing);
+}
+
+function prefersCopy(own: Fetched, copy: Fetched): boolean {
+  return own.data === undefined || (isOutOfReach(own) && own.dataUpdatedAt < copy.dataUpdatedAt);
+}
+
+/** The lead's part of the copy, while `own` has nothing, or has something older that it cannot renew. */
+function useCopyOf(id: string, own: Fetched): LeadFile | undefined {
+  const copy = useOpenLeads();
+  return prefersCopy(own, copy) ? copy.items.find(({ lead }) => lead.id === id) : undefined;
+}
+
+export function useLeadsIn(tab: LeadTab, q: string): Pages<WorkedLead, unknown> {
+  const copy = useOpenLeads();
+  const own = usePages('GET /leads', { query: { tab, q } }, { offline: !q && tab === 'closed' });
+  if (tab === 'closed' || !copy.data || !(isOutOfReach(own) || own.data === undefined)) return own;
+  const items = copy.items
+    .map(({ lead }) => lead)
+    .filter(({ buyer }) => buyer.source === (tab === 'own' ? 'agent_own' : 'platform'))
+    .filter(({ buyer, project }) =>
+      `${buyer.first_name} ${buyer.masked_ref} ${project.name}`.toLowerCase().includes(q.toLowerCase()),
+    );
+  return { ...copy, items, refetch: own.refetch };
+}
+
+export function useLead(id: string): Held<WorkedLead> {
+  const own = useReply('GET /leads/{id}', { params: { id } }, KEPT);
+  return { ...own, data: useCopyOf(id, own)?.lead ?? own.data };
+}
+
+export function useFollowUps(id: string): Held<FollowUp[]> {
+  const own = useReply('GET /leads/{id}/follow-ups', { params: { id }, query: LARGEST_PAGE }, KEPT);
+  return { ...own, data: useCopyOf(id, own)?.follow_ups ?? own.data?.items };
+}
+
+export function useTimeline(id: string): Held<TimelineEntry[]> & { showOlder?: () => void; busy: boolean } {
+  const own = usePages('GET /leads/{id}/timeline', { params: { id } }, KEPT);
+  const copy = useCopyOf(id, own);
+  return {
+    ...own,
+    data: copy?.timeline ?? (own.data && own.items),
+    showOlder: own.hasNextPage && !copy ? () => void own.fetchNextPage() : undefined,
+    busy: own.isFetchingNextPage,
+  };
+}

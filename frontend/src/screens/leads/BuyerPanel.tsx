@@ -1,0 +1,56 @@
+import { rupees, rupeesShort } from '@rel/domain/money';
+import type { WorkedLead } from '@rel/domain/schemas/leadWork';
+import { isHeld, LEAD_STATUS } from '@rel/domain/stages';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Action } from '../../components/common/Action';
+import { Fact } from '../../components/common/Fact';
+import { Line } from '../../components/common/Line';
+import { Panel } from '../../components/common/Panel';
+import { Pill } from '../../components/common/Pill';
+import { Words } from '../../components/common/Words';
+import { useGoTo } from '../../hooks/useGoTo';
+import { ContactActions } from './ContactActions';
+import { NeedsPrompt } from './NeedsPrompt';
+
+const UNKNOWN = 'Not filled in';
+
+export function BuyerPanel({ lead }: { lead: WorkedLead }): ReactElement {
+  const { buyer, stage } = lead;
+  const { navigate } = useGoTo();
+  const [editing, setEditing] = useState(false);
+  const ownClient = buyer.source === 'agent_own';
+  return (
+    <Panel>
+      <Line style={styles.top}>
+        <View style={styles.names}>
+          <Words variant="headlineSmall" role="heading" aria-level={2} bold>
+            {buyer.first_name}
+          </Words>
+          <Words tone="neutral">
+            {ownClient ? 'Own client' : 'Platform buyer'} · {buyer.masked_ref}
+          </Words>
+        </View>
+        <Pill {...LEAD_STATUS[stage]} />
+      </Line>
+      <ContactActions lead={lead} />
+      <Fact label="Budget">{buyer.budget_max ? `Up to ${rupeesShort(buyer.budget_max)}` : UNKNOWN}</Fact>
+      <Fact label="Looking for">{buyer.config_wanted ?? UNKNOWN}</Fact>
+      <Fact label="Estimated earning">{rupees(lead.est_earning)}</Fact>
+      {lead.lost_reason ? <Fact label="Lost because">{lead.lost_reason}</Fact> : null}
+      {ownClient && isHeld(stage) && (
+        <Action mode="text" label="Edit needs" onPress={() => setEditing(true)} />
+      )}
+      {stage === 'booked' && (
+        <Action
+          mode="text"
+          label="Open Bookings"
+          onPress={() => navigate('BookingsTab', { screen: 'Bookings' })}
+        />
+      )}
+      {editing && <NeedsPrompt lead={lead} onClose={() => setEditing(false)} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ top: { alignItems: 'flex-start' }, names: { flex: 1 } });

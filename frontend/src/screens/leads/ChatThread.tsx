@@ -1,0 +1,99 @@
+import { Chat, defaultTheme, type MessageType, type Theme } from '@flyerhq/react-native-chat-ui';
+import { useIsFocused } from '@react-navigation/native';
+import { millis, momentInWords } from '@rel/domain/ist';
+import { CHAT_DISCLOSURE } from '@rel/domain/leadWork';
+import type { Palette } from '@rel/domain/palette';
+import type { Message } from '@rel/domain/schemas/leadWork';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Callout } from '../../components/common/Callout';
+import { Loaded } from '../../components/common/Loaded';
+import { AboveKeyboard } from '../../components/common/Page';
+import { useAction, useNow, usePages } from '../../hooks/useApi';
+import { useForeground } from '../../hooks/useForeground';
+import { useLead } from '../../hooks/useLeads';
+import { usePalette } from '../../hooks/usePalette';
+import type { ScreenProps } from '../../navigation/params';
+import { RADIUS, SPACE } from '../../styles/theme';
+import { Composer } from './Composer';
+
+const AGENT = { id: 'agent' };
+
+function chatTheme(palette: Palette): Theme {
+  const { borders, colors, fonts } = defaultTheme;
+  const body = { fontSize: 16, lineHeight: 22 };
+  return {
+    borders: { ...borders, messageBorderRadius: RADIUS.chip },
+    colors: {
+      ...colors,
+      background: palette.ground,
+      primary: palette.primary,
+      secondary: palette.primaryTint,
+    },
+    insets: { messageInsetsHorizontal: 14, messageInsetsVertical: 10 },
+    fonts: {
+      ...fonts,
+      dateDividerTextStyle: { fontSize: 12, color: palette.quietText },
+      emptyChatPlaceholderTextStyle: { ...body, color: palette.quietText },
+      receivedMessageBodyTextStyle: { ...body, color: palette.text },
+      sentMessageBodyTextStyle: { ...body, color: palette.onPrimary },
+    },
+  };
+}
+
+function toBubble({ id, sender, text, created_at }: Message): MessageType.Text {
+  return { id, type: 'text', author: { id: sender }, text, createdAt: millis(created_at) };
+}
+
+export default function ChatThread({ navigation, route }: ScreenProps<'Chat'>): ReactElement {
+  const { id } = route.params;
+  const palette = usePalette();
+  const now = useNow();
+  const lead = useLead(id).data;
+  const thread = usePages('GET /leads/{id}/messages', { params: { id } }, { offline: true });
+  const { mutate: markRead } = useAction('POST /leads/{id}/messages/{message_id}/read');
+
+  const name = lead?.buyer.first_name;
+  useEffect(() => {
+    if (name) navigation.setOptions({ title: `Chat with ${name}` });
+  }, [navigation, name]);
+
+  const inView = [useIsFocused(), useForeground()].every(Boolean);
+  const newest = thread.items[0]?.id;
+  const unread = lead?.unread_messages;
+  useEffect(() => {
+    if (inView && unread && newest) markRead({ params: { id, message_id: newest } });
+  }, [inView, unread, newest, id, markRead]);
+
+  return (
+    <AboveKeyboard>
+      <View style={styles.disclosure}>
+        <Callout tone="neutral" icon="eye-outline" text={CHAT_DISCLOSURE} />
+      </View>
+      <View style={styles.thread}>
+        <Loaded query={thread}>
+          {() => (
+            <Chat
+              user={AGENT}
+              messages={thread.items.map(toBubble)}
+              theme={chatTheme(palette)}
+              usePreviewData={false}
+              customDateHeaderText={(at) => momentInWords(at, now)}
+              l10nOverride={{
+                emptyChatPlaceholder: 'No messages yet. The buyer reads yours through a link sent by SMS.',
+              }}
+              isLastPage={!thread.hasNextPage}
+              onEndReached={async () => void (await thread.fetchNextPage())}
+              // The library's own box empties itself before the server has the message, so ours stands below.
+              customBottomComponent={() => null}
+              onSendPress={() => undefined}
+            />
+          )}
+        </Loaded>
+      </View>
+      <Composer key={id} leadId={id} closed={lead?.stage === 'lost'} />
+    </AboveKeyboard>
+  );
+}
+
+const styles = StyleSheet.create({ disclosure: { padding: SPACE.sm }, thread: { flex: 1 } });

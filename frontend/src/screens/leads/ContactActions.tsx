@@ -1,0 +1,67 @@
+import { DIAL_WITHIN_MINUTES } from '@rel/domain/leadWork';
+import type { WorkedLead } from '@rel/domain/schemas/leadWork';
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { Action } from '../../components/common/Action';
+import { Callout, FailureCard } from '../../components/common/Callout';
+import { Line } from '../../components/common/Line';
+import { useAction } from '../../hooks/useApi';
+import { useGoTo } from '../../hooks/useGoTo';
+import { useInstallation } from '../../hooks/useInstallation';
+import { say } from '../../stores/snacks';
+import { SPACE } from '../../styles/theme';
+
+export function ContactActions({ lead }: { lead: WorkedLead }): ReactElement {
+  const { id, stage, unread_messages: unread } = lead;
+  const { navigate } = useGoTo();
+  const demo = useInstallation()?.demo;
+  const call = useAction('POST /leads/{id}/call', ['GET /leads/{id}/timeline']);
+
+  function dial({ dial_target }: { dial_target: string }): void {
+    if (!demo)
+      Linking.openURL(`tel:${dial_target}`).catch(() => say(`No dialler opened. Dial ${dial_target}`));
+  }
+
+  return (
+    <>
+      <Line style={styles.actions}>
+        {stage !== 'lost' && (
+          <View style={styles.action}>
+            <Action
+              icon="phone"
+              label="Call"
+              needsNetwork
+              busy={call.isPending}
+              onPress={() => call.mutate({ params: { id } }, { onSuccess: dial })}
+            />
+          </View>
+        )}
+        <Action
+          mode="contained-tonal"
+          icon="message-text-outline"
+          label={unread ? `Chat (${unread})` : 'Chat'}
+          style={styles.action}
+          onPress={() => navigate('Chat', { id })}
+        />
+      </Line>
+      <FailureCard failure={call.error} />
+      {call.data && (
+        <Callout
+          tone="primary"
+          icon="phone-lock"
+          text={
+            demo
+              ? 'Demo: a stand-in for the telephone switch answers this call. No phone rings.'
+              : `Dial ${call.data.dial_target} from the number that you sign in with, within ${DIAL_WITHIN_MINUTES} minutes. The buyer sees only this number.`
+          }
+          action={{ label: 'Done', onPress: call.reset }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { alignItems: 'flex-start', marginVertical: SPACE.xs },
+  action: { flex: 1 },
+});

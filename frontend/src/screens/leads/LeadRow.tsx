@@ -1,0 +1,47 @@
+import { millis, momentInWords, slotInWords } from '@rel/domain/ist';
+import type { WorkedLead } from '@rel/domain/schemas/leadWork';
+import { isHeld, LEAD_STATUS } from '@rel/domain/stages';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Line } from '../../components/common/Line';
+import { Panel } from '../../components/common/Panel';
+import { Pill } from '../../components/common/Pill';
+import { Words } from '../../components/common/Words';
+
+export function LeadRow({
+  lead,
+  now,
+  onPress,
+}: {
+  lead: WorkedLead;
+  now: number;
+  onPress(): void;
+}): ReactElement {
+  const { buyer, project, stage, next_follow_up_at: due, unread_messages: unread } = lead;
+  return (
+    <Panel onPress={onPress}>
+      <Line style={styles.top}>
+        <View style={styles.names}>
+          <Words variant="titleMedium" bold numberOfLines={2}>
+            {buyer.first_name}
+          </Words>
+          <Words tone="neutral" numberOfLines={2}>
+            {project.name} · {project.locality}
+          </Words>
+        </View>
+        {unread > 0 && <Pill label={`${unread} unread`} tone="primary" icon="message-text" />}
+      </Line>
+      {stage === 'locked' && <Words>Visit: {slotInWords(lead, now)}</Words>}
+      <Line spread wrap>
+        <Pill {...LEAD_STATUS[stage]} />
+        {isHeld(stage) && (
+          <Words variant="bodySmall" tone={due && millis(due) <= now ? 'error' : 'neutral'}>
+            {due ? `Follow up: ${momentInWords(due, now)}` : 'No follow-up set'}
+          </Words>
+        )}
+      </Line>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ top: { alignItems: 'flex-start' }, names: { flex: 1 } });

@@ -1,0 +1,81 @@
+import { useSettled } from '@rel/domain/client/forms';
+import { LEAD_TABS, type LeadTab } from '@rel/domain/leadWork';
+import { type ReactElement, useState } from 'react';
+import { Action } from '../../components/common/Action';
+import { CardList } from '../../components/common/CardList';
+import { OneOf } from '../../components/common/Choice';
+import type { EmptyProps } from '../../components/common/Empty';
+import { SearchField } from '../../components/common/SearchField';
+import { useNow } from '../../hooks/useApi';
+import { useLeadsIn } from '../../hooks/useLeads';
+import type { ScreenProps } from '../../navigation/params';
+import { useOutbox } from '../../stores/outbox';
+import { LeadRow } from './LeadRow';
+import { RefusedNote } from './RefusedNote';
+
+const TAB_NAMES: Record<LeadTab, string> = { active: 'Active', own: 'Own clients', closed: 'Closed' };
+
+export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'>): ReactElement {
+  const tab = LEAD_TABS.find((known) => known === route.params?.tab) ?? 'active';
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed.trim());
+  const leads = useLeadsIn(tab, q);
+  const refused = useOutbox().notes.filter(({ refusal }) => refusal);
+  const now = useNow();
+
+  const nothingYet: Record<LeadTab, EmptyProps> = {
+    active: {
+      icon: 'account-group-outline',
+      title: 'No leads yet — turn on Taking leads',
+      action: { label: 'Go to Home', onPress: () => navigation.navigate('HomeTab', { screen: 'Home' }) },
+    },
+    own: {
+      icon: 'account-plus-outline',
+      title: 'No open leads of your own',
+      hint: 'A client becomes a lead once their registration is accepted.',
+    },
+    closed: {
+      icon: 'archive-outline',
+      title: 'No closed leads',
+      hint: 'Booked and lost leads are kept here.',
+    },
+  };
+  const noMatch: EmptyProps = {
+    icon: 'magnify',
+    title: `No match in ${TAB_NAMES[tab]}`,
+    hint: "Try another tab, or part of the buyer's or project's name.",
+  };
+
+  return (
+    <CardList
+      pages={leads}
+      empty={q ? noMatch : nothingYet[tab]}
+      renderCard={(lead) => (
+        <LeadRow lead={lead} now={now} onPress={() => navigation.navigate('LeadDetail', { id: lead.id })} />
+      )}
+      header={
+        <>
+          <SearchField label="Search by buyer or project" value={typed} onChange={setTyped} />
+          <OneOf
+            label="Leads to show"
+            options={LEAD_TABS}
+            value={tab}
+            nameOf={(option) => TAB_NAMES[option]}
+            onChange={(chosen) => navigation.setParams({ tab: chosen })}
+          />
+          {refused.map((note) => (
+            <RefusedNote key={note.id} note={note} />
+          ))}
+          {tab === 'own' && (
+            <Action
+              mode="outlined"
+              icon="account-plus-outline"
+              label="Register own client"
+              onPress={() => navigation.navigate('RegisterClient')}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { Failure } from '@rel/domain/failure';
+import { istClock, istDay, istInstant, momentInWords, timeInWords } from '@rel/domain/ist';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { OneOf } from '../../components/common/Choice';
+import { DayPicker } from '../../components/common/DayPicker';
+import { FieldNote } from '../../components/common/Field';
+import { Prompt } from '../../components/common/Prompt';
+import { useNow } from '../../hooks/useApi';
+
+const HOURS = Array.from({ length: 12 }, (_, index) => String(9 + index).padStart(2, '0'));
+const MINUTES = ['00', '15', '30', '45'];
+
+interface MomentProps {
+  title: string;
+  initial: string;
+  hint?: string;
+  save(at: string): Promise<unknown>;
+  onClose(): void;
+}
+
+/** Asks for a day and a time, in IST whatever the phone's zone. */
+export function MomentPrompt({ title, initial, hint = '', save, onClose }: MomentProps): ReactElement {
+  const now = useNow();
+  const today = istDay(now);
+  const [day, setDay] = useState(istDay(initial) < today ? today : istDay(initial));
+  const [hour, setHour] = useState(HOURS.find((one) => istClock(initial).startsWith(one)) ?? '11');
+  const [minute, setMinute] = useState(MINUTES.find((one) => istClock(initial).endsWith(one)) ?? '00');
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string>();
+  const chosen = istInstant(day, `${hour}:${minute}`);
+
+  function confirm(): void {
+    setBusy(true);
+    save(chosen).then(onClose, ({ message }: Failure) => {
+      setBusy(false);
+      setError(message);
+    });
+  }
+
+  return (
+    <Prompt
+      title={title}
+      onClose={onClose}
+      confirm={{ label: 'Save', onPress: confirm, busy, needsNetwork: true }}
+    >
+      <View>
+        <FieldNote hint={`${momentInWords(chosen, now)}. ${hint}`} />
+        <FieldNote error={error} />
+        <DayPicker day={day} firstDay={today} onChange={setDay} />
+        <OneOf<string>
+          label="Hour"
+          options={HOURS}
+          value={hour}
+          onChange={setHour}
+          nameOf={(one) => timeInWords(istInstant(day, `${one}:00`))}
+        />
+        <OneOf<string>
+          label="Minutes"
+          options={MINUTES}
+          value={minute}
+          onChange={setMinute}
+          nameOf={(one) => `:${one}`}
+        />
+      </View>
+    </Prompt>
+  );
+}

@@ -1,0 +1,83 @@
+import type { StageMove } from '@rel/domain/api/leads';
+import { useSubmission } from '@rel/domain/client/forms';
+import { parseRupees, rupees, rupeesShort } from '@rel/domain/money';
+import { typedAmount } from '@rel/domain/schemas/fields';
+import type { Lead } from '@rel/domain/schemas/lead';
+import { lostReason } from '@rel/domain/schemas/leadWork';
+import { LEAD_STATUS, type LeadStage, NEXT_STAGES } from '@rel/domain/stages';
+import { type ReactElement, useState } from 'react';
+import { z } from 'zod';
+import { Action } from '../../components/common/Action';
+import { FailureCard } from '../../components/common/Callout';
+import { Field } from '../../components/common/Field';
+import { Panel } from '../../components/common/Panel';
+import { Prompt } from '../../components/common/Prompt';
+import { Words } from '../../components/common/Words';
+import { useAction } from '../../hooks/useApi';
+import { LEAD_ROUTES } from '../../hooks/useLeads';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { say } from '../../stores/snacks';
+
+type Details = z.ZodType<Omit<StageMove, 'stage'>, { unit_value?: string; reason?: string }>;
+
+const DETAILS: Partial<Record<LeadStage, Details>> = {
+  booked: z.object({ unit_value: typedAmount }),
+  lost: z.object({ reason: lostReason }),
+};
+
+const markAs = (stage: LeadStage): string => `Mark ${LEAD_STATUS[stage].label.toLowerCase()}`;
+
+function StagePrompt({
+  id,
+  stage,
+  onClose,
+}: {
+  id: string;
+  stage: LeadStage;
+  onClose(): void;
+}): ReactElement {
+  const move = useAction('POST /leads/{id}/stage', [...LEAD_ROUTES, 'GET /bookings']);
+  const form = useSchemaForm(DETAILS[stage] ?? z.object({}), { unit_value: '', reason: '' });
+  const { submit, busy, failure } = useSubmission(form, async (details) => {
+    await move.mutateAsync({ params: { id }, body: { ...details, stage } });
+    say(`Moved to ${LEAD_STATUS[stage].label}`);
+    onClose();
+  });
+  const value = parseRupees(form.watch('unit_value') ?? '');
+  return (
+    <Prompt
+      title={`${markAs(stage)}?`}
+      onClose={onClose}
+      confirm={{ label: 'Confirm', onPress: submit, busy, needsNetwork: true }}
+    >
+      <Words>A lead cannot go back to an earlier stage.</Words>
+      {stage === 'booked' && (
+        <Field
+          control={form.control}
+          name="unit_value"
+          label="Unit value"
+          hint={value ? `${rupees(value)} (${rupeesShort(value)})` : 'Such as 85 L or 1.25 Cr'}
+        />
+      )}
+      {stage === 'lost' && <Field control={form.control} name="reason" label="Reason" multiline />}
+      <FailureCard failure={failure} />
+    </Prompt>
+  );
+}
+
+export function StagePanel({ lead }: { lead: Lead }): ReactElement {
+  const [chosen, setChosen] = useState<LeadStage>();
+  return (
+    <Panel title="Stage" icon="flag-outline">
+      {NEXT_STAGES[lead.stage].map((stage) => (
+        <Action
+          key={stage}
+          mode={stage === 'lost' ? 'text' : 'contained-tonal'}
+          label={markAs(stage)}
+          onPress={() => setChosen(stage)}
+        />
+      ))}
+      {chosen && <StagePrompt id={lead.id} stage={chosen} onClose={() => setChosen(undefined)} />}
+    </Panel>
+  );
+}
