@@ -65,19 +65,21 @@ create index unfinished_calls on call_logs (started_at) where outcome is null;
 -- The switch knows only who is dialling, so that must name one buyer.
 create unique index one_waiting_call_per_agent on call_logs (agent_id) where outcome is null and not reached_switch;
 
--- A trigger, so that no way of closing or releasing a lead leaves a reminder or a dial target behind.
-create function end_lead_work() returns trigger language plpgsql as $$
-begin
-  delete from follow_ups where lead_id = new.id and done_at is null;
-  if new.stage <> 'booked' then
-    update call_logs set outcome = 'failed' where lead_id = new.id and outcome is null and not reached_switch;
-  end if;
-  if new.agent_id is distinct from old.agent_id then
-    update messages set unread = true, alert_at = null where lead_id = new.id and sender = 'buyer';
-  end if;
-  return null;
-end $$;
-create trigger end_lead_work after update of stage, agent_id on leads for each row
-  when (old.agent_id is not null and (new.agent_id is distinct from old.agent_id or new.stage in ('booked', 'lost')))
-  execute function end_lead_work();
+-- Triggers, so that no way of closing or releasing a lead leaves a reminder or a dial target behind.
+create function drop_follow_ups() returns trigger language plpgsql as $$
+begin delete from follow_ups where lead_id = new.id and done_at is null; return null; end $$;
+create trigger drop_follow_ups after update of stage, agent_id on leads for each row
+  when (old.agent_id <> new.agent_id or new.stage in ('offered', 'booked', 'lost')) execute function drop_follow_ups();
+
+create function fail_waiting_call() returns trigger language plpgsql as $$
+begin update call_logs set outcome = 'failed'
+  where lead_id = new.id and outcome is null and not reached_switch; return null; end $$;
+create trigger fail_waiting_call after update of stage, agent_id on leads for each row
+  when (old.agent_id <> new.agent_id or new.stage in ('offered', 'lost')) execute function fail_waiting_call();
+
+-- The next agent has read nothing.
+create function unread_again() returns trigger language plpgsql as $$
+begin update messages set unread = true, alert_at = null where lead_id = new.id and sender = 'buyer'; return null; end $$;
+create trigger unread_again after update of agent_id on leads for each row
+  when (old.agent_id is not null and new.agent_id is distinct from old.agent_id) execute function unread_again();
 `;
