@@ -55,3 +55,9 @@ export async function addPaidInvoice(service, agent, booking, body = {}) {
   await staff.approve();
   return staff.pay();
 }
+
+/** Stops the clock at `time`. A jump of months ends every sign-in, so the admin signs in again. */
+export async function travelTo(service, time) {
+  await service.clock.freeze(time);
+  service.admin = await service.signedIn(service.admin.phone);
+}
