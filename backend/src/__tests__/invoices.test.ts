@@ -104,6 +104,14 @@ test.each(['ಲಕ್ಷ್ಮೀ ಶ್ರೀನಿವಾಸ ಮೂರ್ತಿ
   },
 );
 
+test('letters that the PDF cannot draw are refused, not printed as boxes', async () => {
+  const { agent, booking } = await signedBooking({ name: 'முருகன்' });
+  expect((await refusal(raise(agent, booking))).code).toBe('NAME_UNPRINTABLE');
+  await agent.api('PATCH /me', { body: { name: 'Murugan Sample' } });
+  expect((await refusal(raise(agent, booking, { address: 'சென்னை' }))).details[0].field).toBe('address');
+  expect((await raise(agent, booking)).state).toBe('submitted');
+});
+
 test('a link to the PDF lasts ten minutes and opens that invoice only', async () => {
   const { agent, booking } = await signedBooking();
   const { id, pdf_url } = await raise(agent, booking);

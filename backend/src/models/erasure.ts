@@ -7,7 +7,7 @@ import type { Tables, Trx } from './tables';
 const DELETED_NAME = 'Deleted agent';
 
 /** Tables whose rows mean nothing without their agent. */
-const OWN_TABLES = ['notices', 'saved_projects'] as const;
+const OWN_TABLES = ['notices', 'saved_projects', 'skips'] as const;
 
 interface FreeText {
   table: keyof Tables;
@@ -52,13 +52,14 @@ export async function rewriteFreeText(
 ): Promise<void> {
   for (const { table, column, rows } of freeText(agentId, leadIds)) {
     const [from, field] = [sql.table(table), sql.ref(column)];
-    const found = await sql<{ id: string; text: string }>`
-      select id, ${field} as text from ${from} where ${rows} and ${field} is not null`.execute(trx);
-    for (const { id, text } of found.rows) {
-      const rewritten = rewrite(text);
-      if (rewritten !== text)
-        await sql`update ${from} set ${field} = ${rewritten} where id = ${id}`.execute(trx);
-    }
+    const found = await sql<{ text: string }>`
+      select distinct ${field} as text from ${from} where ${rows} and ${field} is not null`.execute(trx);
+    const changes = found.rows
+      .map(({ text }) => ({ before: text, after: rewrite(text) }))
+      .filter(({ before, after }) => before !== after);
+    await sql`update ${from} set ${field} = after
+      from json_to_recordset(${JSON.stringify(changes)}::json) as change (before text, after text)
+      where ${rows} and ${field} = before`.execute(trx);
   }
 }
 
@@ -83,6 +84,8 @@ export async function eraseAgent(
   await trx.deleteFrom('sign_in_codes').where('phone_digest', '=', phoneDigest).execute();
   await sql`delete from outbox where audience = ${agentId}
     or (type in ('message.new', 'notice.new') and data ->> 'lead_id' = any(${leadIds}::text[]))`.execute(trx);
+  // Drive times to a few projects would give away where the agent was.
+  await trx.updateTable('offers').set({ drive_minutes: 0 }).where('agent_id', '=', agentId).execute();
   await trx.updateTable('invoices').set({ payee_sealed: null }).where('agent_id', '=', agentId).execute();
   await trx
     .updateTable('agents')
@@ -97,6 +100,7 @@ export async function eraseAgent(
       bank_account_sealed: '',
       areas: [],
       muted_kinds: [],
+      suspended_reason: null,
       last_lat: null,
       last_lng: null,
       last_located_at: null,

@@ -37,6 +37,7 @@ const LABEL_WIDTH = 170;
 const FIGURE_WIDTH = 150;
 const FULL: Box = { x: MARGIN, width: WIDTH };
 const KANNADA_RUN = /(\p{Script=Kannada}[\p{Script=Kannada}\u200c\u200d]*)/u;
+const NEEDS_SHAPING = /[\p{M}\p{Script=Kannada}\p{Script=Devanagari}]/u;
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -46,6 +47,14 @@ function fontFor(run: string, bold: boolean): string {
   return KANNADA_RUN.test(run)
     ? resolve(`@expo-google-fonts/noto-sans-kannada/${weight}/NotoSansKannada_${weight}.ttf`)
     : resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`);
+}
+
+/** Reading the font's shaping tables is two thirds of the work, during which the process answers nobody. */
+function featuresFor(run: string): PDFKit.Mixins.TextOptions['features'] {
+  if (NEEDS_SHAPING.test(run)) return undefined;
+  // Only this form turns a feature off; pdfkit hands it to fontkit, though its types list just the array.
+  const off: unknown = { kern: false, mark: false, mkmk: false, liga: false, ccmp: false, locl: false };
+  return off as PDFKit.Mixins.OpenTypeFeatures[];
 }
 
 /** Writes wrapped text whose first baseline is `y`, and returns the baseline of the line after it. */
@@ -60,7 +69,9 @@ function write(pdf: Pdf, text: string, y: number, box: Box): number {
   [pdf.x, pdf.y] = [x, y];
   runs.forEach((run, index) => {
     const continued = index < runs.length - 1;
-    pdf.font(fontFor(run, bold)).text(run, { width, align, continued, baseline: 'alphabetic', lineGap: 2 });
+    pdf
+      .font(fontFor(run, bold))
+      .text(run, { width, align, continued, features: featuresFor(run), baseline: 'alphabetic', lineGap: 2 });
   });
   return pdf.y;
 }

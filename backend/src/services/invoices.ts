@@ -15,6 +15,9 @@ import { advanceBooking, holdBooking } from './bookings';
 import { presentInvoice } from './bookingViews';
 
 const MONTHS_BEFORE_APRIL = 3;
+// The PDF's fonts would draw these letters as empty boxes.
+const UNPRINTABLE = /(?![\p{Script=Latin}\p{Script=Kannada}\p{Script=Devanagari}\p{Script=Common}])\p{L}/u;
+const SCRIPTS = 'An invoice can show only English, Kannada and Devanagari letters';
 
 /**
  * "R3FA9-2627-0001": four characters of the agent's id, the financial year, and a serial. The first part
@@ -54,6 +57,9 @@ async function readPayee(ctx: Context, trx: Trx, agentId: string, request: Invoi
   };
   if (payee.gst_number && panInGstin(payee.gst_number) !== payee.pan)
     throw invalid('gst_number', 'This GST number does not contain the PAN in your profile');
+  if (UNPRINTABLE.test(payee.address ?? '')) throw invalid('address', SCRIPTS);
+  if (UNPRINTABLE.test(payee.name))
+    throw conflict('NAME_UNPRINTABLE', `${SCRIPTS}. In Profile, write your name as it is on your PAN card`);
   return payee;
 }
 
