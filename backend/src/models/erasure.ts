@@ -22,6 +22,8 @@ function freeText(agentId: string, leadIds: string[]): FreeText[] {
   const ofLaterOwners = sql`${ofTheirLeads} and agent_id in (select agent_id from stage_changes where ${ofTheirLeads})`;
   return [
     { table: 'leads', column: 'lost_reason', rows: sql`id = any(${leadIds}::uuid[])` },
+    { table: 'notes', column: 'text', rows: ofTheirLeads },
+    { table: 'messages', column: 'text', rows: ofTheirLeads },
     { table: 'notices', column: 'body', rows: ofLaterOwners },
     { table: 'bookings', column: 'cancel_reason', rows: theirs },
     { table: 'invoices', column: 'reject_reason', rows: theirs },

@@ -1,0 +1,206 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { sql } from 'kysely';
+import {
+  addBooking,
+  addPaidInvoice,
+  addSignedBooking,
+  deciding,
+  fillInSettings,
+  gstinOf,
+  raise,
+} from '../testing/bookings';
+import { addAgent, addLockedLead, addProject, addVisit, slotIn } from '../testing/fixtures';
+import { eventually, refusal, startTestService } from '../testing/harness';
+import { readPdf } from '../testing/pdfText';
+
+let service;
+beforeAll(async () => {
+  service = await startTestService();
+  await fillInSettings(service);
+});
+afterAll(() => service.stop());
+
+const at = ({ id }) => ({ params: { id } });
+const remove = (agent, forfeit) => agent.api('DELETE /me', { query: { forfeit } });
+const move = (agent, lead, body) => agent.api('POST /leads/{id}/stage', { ...at(lead), body });
+const joinQueue = (agent, location) =>
+  agent.api('PUT /me/taking-leads', { body: { taking_leads: true, location } });
+const offerTo = (agent) => eventually(async () => (await agent.api('GET /offers')).items[0]);
+
+/** Every row of every table, with what is encrypted opened, and every stored file. */
+async function dumpEverything() {
+  const { db, vault, files } = service.ctx;
+  const { rows: tables } = await sql`select tablename from pg_tables where schemaname = 'public'`.execute(db);
+  const dump = {};
+  for (const { tablename } of tables) {
+    const { rows } = await sql`select * from ${sql.table(tablename)}`.execute(db);
+    dump[tablename] = JSON.stringify(rows, (column, value) =>
+      column.endsWith('_sealed') && value ? vault.open(value) : value,
+    );
+  }
+  for (const entry of fs.readdirSync(files.root, { recursive: true, withFileTypes: true }))
+    if (entry.isFile()) dump[entry.name] = fs.readFileSync(path.join(entry.parentPath, entry.name), 'latin1');
+  return dump;
+}
+
+function whereFound(dump, details) {
+  return Object.entries(dump).flatMap(([place, text]) =>
+    details
+      .filter((detail) => text.toLowerCase().includes(detail.toLowerCase()))
+      .map((detail) => ({ place, detail })),
+  );
+}
+
+test('open leads and unpaid invoices block it, all are listed, and a refusal changes nothing', async () => {
+  const agent = await addAgent(service);
+  const leads = await Promise.all(
+    ['locked', 'visit_done', 'follow_up'].map((stage) => addLockedLead(service, agent, { stage })),
+  );
+  const [submitted, approved] = [
+    await raise(agent, await addSignedBooking(service, agent)),
+    await raise(agent, await addSignedBooking(service, agent)),
+  ];
+  await deciding(service, approved).approve();
+  await joinQueue(agent, { lat: 13.5, lng: 77.1 });
+
+  const { status, code, details } = await refusal(remove(agent, 'true'));
+  expect([status, code]).toEqual([409, 'DELETION_BLOCKED']);
+  expect(details.map(({ field }) => field)).toEqual(['leads', 'leads', 'leads', 'invoices', 'invoices']);
+  expect(JSON.stringify(details)).toContain(submitted.number);
+  expect(await agent.api('GET /me')).toMatchObject({ status: 'active', taking_leads: true });
+
+  for (const lead of leads) await move(agent, lead, { stage: 'lost', reason: 'Bought elsewhere' });
+  await deciding(service, submitted).approve();
+  for (const invoice of [submitted, approved]) await deciding(service, invoice).pay();
+  expect(await remove(agent)).toBeNull();
+});
+
+test('commission that is not invoiced is given up only on confirmation', async () => {
+  const agent = await addAgent(service);
+  const [booked, rejected] = [await addBooking(service, agent), await addSignedBooking(service, agent)];
+  await deciding(service, await raise(agent, rejected)).reject();
+  for (const forfeit of [undefined, 'false'])
+    expect(await refusal(remove(agent, forfeit))).toMatchObject({
+      code: 'FORFEIT_NEEDED',
+      message: expect.stringContaining('₹1,40,000'),
+    });
+  await remove(agent, 'true');
+  for (const booking of [booked, rejected])
+    expect((await service.admin.api('GET /ops/bookings/{id}', at(booking))).stage).toBe('cancelled');
+});
+
+test("afterwards the agent's details are in no table, file or PDF; the invoices stay; the phone joins afresh", async () => {
+  const form = {
+    name: 'Zubeda Quillon',
+    pan: 'QWZPQ7391K',
+    bank_ifsc: 'QWZB0739104',
+    bank_account: '007391046285',
+    phone: '+919739104628',
+  };
+  const [gst_number, address, newAccount] = [
+    gstinOf(form.pan),
+    '73 Xanthic Crescent, Bengaluru',
+    '008264019375',
+  ];
+  const home = { lat: 12.9713579, lng: 77.7424681 };
+  const agent = await addAgent(service, { ...form, agency_name: 'Zubeda Quillon Realty' });
+  const colleague = await addAgent(service, { agency_name: 'Sample' });
+  const agency = await service.admin.api('POST /ops/agencies', {
+    body: { name: 'Zubeda Quillon Realty', admin_agent_id: agent.id },
+  });
+  await service.admin.api('PUT /ops/agencies/{id}/members/{agent_id}', {
+    params: { id: agency.id, agent_id: colleague.id },
+  });
+  await agent.api('PUT /me/push-token', { body: { token: 'zubeda-device', platform: 'android' } });
+
+  const project = await addProject(service);
+  await joinQueue(agent, home);
+  const released = await addVisit(service, { project });
+  await agent.api('POST /offers/{id}/accept', at(await offerTo(agent)));
+  await agent.api('POST /leads/{id}/notes', {
+    ...at(released),
+    body: { id: randomUUID(), kind: 'general', text: 'Wants east facing. QUILLON' },
+  });
+  await agent.api('POST /leads/{id}/messages', {
+    ...at(released),
+    body: { id: randomUUID(), text: 'Hello, this is Zubeda Quillon' },
+  });
+  await service.admin.api('POST /ops/leads/{id}/release', { ...at(released), body: await slotIn(service) });
+  await move(agent, await addLockedLead(service, agent), {
+    stage: 'lost',
+    reason: 'Did not want to meet Zubeda',
+  });
+  await addVisit(service, { project });
+  const pending = await offerTo(agent);
+
+  const booking = await addSignedBooking(service, agent);
+  await service.admin.api('PUT /ops/bookings/{id}/document', {
+    ...at(booking),
+    file: new File([`%PDF- Witness: ${form.name}`], 'a.pdf'),
+  });
+  await deciding(service, await raise(agent, booking, { gst_number, address })).reject(
+    `${form.bank_account} at ${form.bank_ifsc} is closed; rang ${form.phone}`,
+  );
+  await service.anyone.api('POST /auth/otp', { body: { phone: form.phone } });
+  await agent.api('PATCH /me', { body: { bank_account: newAccount, code: service.lastCode(form.phone) } });
+  const paid = await addPaidInvoice(service, agent, booking, { gst_number, address });
+
+  const details = [
+    ...[
+      ...form.name.split(' '),
+      form.phone.slice(3),
+      service.ctx.vault.digest(form.phone),
+      form.pan,
+      form.bank_ifsc,
+    ],
+    ...[form.bank_account, newAccount, gst_number, 'Xanthic', String(home.lat), String(home.lng)],
+  ];
+  // The search must be able to find each of them.
+  expect(new Set(whereFound(await dumpEverything(), details).map(({ detail }) => detail))).toEqual(
+    new Set(details),
+  );
+
+  const socket = await agent.listen();
+  await remove(agent);
+  await socket.closed;
+  expect((await refusal(agent.api('GET /me'))).status).toBe(401);
+
+  const { invoices } = await service.admin.api('GET /ops/bookings/{id}', at(booking));
+  const pdfs = await Promise.all(
+    invoices.map(async ({ number, pdf_url }) => [number, (await readPdf(pdf_url)).text]),
+  );
+  expect(
+    whereFound(
+      { ...(await dumpEverything()), ...Object.fromEntries(pdfs), log: service.logLines.join() },
+      details,
+    ),
+  ).toEqual([]);
+  expect(invoices).toMatchObject([
+    { ...paid, gst_number: null, pdf_url: expect.any(String) },
+    { state: 'rejected' },
+  ]);
+  expect(pdfs[0][1]).toMatch(new RegExp(`${paid.number}.*Total ₹82,600\\.00`));
+
+  const offers = await service.db.selectFrom('offers').selectAll().where('agent_id', '=', agent.id).execute();
+  expect(offers.map(({ drive_minutes }) => drive_minutes)).toEqual([0, 0]);
+  expect(offers.find(({ id }) => id === pending.id).state).toBe('withdrawn');
+  expect(await service.db.selectFrom('notes').select('text').execute()).toEqual([
+    { text: 'Wants east facing. [removed]' },
+  ]);
+  expect(await colleague.api('GET /me')).toMatchObject({ agency_id: agency.id });
+
+  const again = await addAgent(service, { phone: form.phone });
+  expect(again.id).not.toBe(agent.id);
+  expect((await again.api('GET /bookings')).items).toEqual([]);
+});
+
+test('an agency goes with its last member', async () => {
+  const agent = await addAgent(service, { agency_name: 'Lone Sample' });
+  const { id } = await service.admin.api('POST /ops/agencies', {
+    body: { name: 'Lone Sample', admin_agent_id: agent.id },
+  });
+  await remove(agent);
+  expect((await service.admin.api('GET /ops/agencies')).items.map((agency) => agency.id)).not.toContain(id);
+});
