@@ -10,17 +10,15 @@ import {
   type StageChange,
   writeStage,
 } from '../models/leadRows';
-import { publish, stale } from '../models/outbox';
+import { publish } from '../models/outbox';
 import type { Db, Trx } from '../models/tables';
 import { violates } from '../models/transaction';
 import { sendBuyerLink } from './buyerLinks';
+import { leadsChanged } from './leads/news';
 
 async function announce(ctx: Context, trx: Trx, lead: LeadRow, formerOwner: string | null): Promise<void> {
   const owners = [...new Set([formerOwner, lead.agent_id])].filter((owner) => owner !== null);
-  await publish(
-    trx,
-    owners.map((owner) => stale(owner, 'GET /leads/{id}')),
-  );
+  await publish(trx, owners.length ? owners.flatMap(leadsChanged) : leadsChanged(null));
   if (lead.agent_id && lead.agent_id !== formerOwner) await sendBuyerLink(ctx, trx, lead);
 }
 
