@@ -54,11 +54,13 @@ export function readDay(typed: string): string | null {
   return Number(day) > 0 && chosen <= lastDay ? chosen : null;
 }
 
-const ANGLE_MARKS = /degrees?|deg|minutes?|min|seconds?|sec|[°º˚o'’‘′"”“″]/g;
+const ANGLE_MARKS = /degrees?|deg|minutes?|min|seconds?|sec|[°º˚od*'’‘′`"”“″]/g;
 const ANGLE = /^(-?)(\d{1,3}(?:\.\d+)?)$|^(-?)(\d{1,3}) (?:(\d\d?\.\d+)|(\d\d?)(?: (\d\d?(?:\.\d+)?))?)$/;
 
 /** Decimal degrees, or degrees, minutes and seconds. `hemispheres` names the positive side, then the negative. */
 export function readAngle(typed: string, hemispheres: 'ns' | 'ew'): number | null {
+  // With no marks, "12 52" may as well be 12.52 that has lost its point.
+  if (/^\s*\d+\s+\d+\s*$/.test(typed)) return null;
   const lower = typed
     .trim()
     .toLowerCase()

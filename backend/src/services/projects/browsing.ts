@@ -30,19 +30,12 @@ function originOf({ lat, lng, sort }: BrowseQuery): Point | null {
   return null;
 }
 
-function toListed(row: ProjectCore, { units }: Hit, { savedIds, origin }: Search): ListedProject {
-  const earnings = units.map((unit) => unit.est_earning);
+function toListed(row: ProjectCore, { matching }: Hit, { savedIds, origin }: Search): ListedProject {
   return {
     ...toProject(row),
     cover: row.photos[0] ? smallPicture(row.photos[0]) : null,
     saved: savedIds.has(row.id),
-    matching: {
-      types: units.map((unit) => unit.type),
-      price_min: Math.min(...units.map((unit) => unit.price_min)),
-      price_max: Math.max(...units.map((unit) => unit.price_max)),
-      earning_min: Math.min(...earnings),
-      earning_max: Math.max(...earnings),
-    },
+    matching,
     distance_km: origin && Math.round(distanceKm(origin, row) * 10) / 10,
   };
 }

@@ -14,7 +14,8 @@ const SMALL_STEPS = [
   { pixels: 520, quality: 45 },
   { pixels: 440, quality: 40 },
   { pixels: 360, quality: 35 },
-  { pixels: 260, quality: 30 },
+  { pixels: 280, quality: 30 },
+  { pixels: 200, quality: 30 },
 ];
 
 const keyOf = (path: string): string => `${PROJECT_FOLDER}/${posix.basename(path)}`;

@@ -14,6 +14,7 @@ import { forEachInTurn, inBatches } from '../batches';
 import { readTable } from '../spreadsheets/table';
 import { changeCatalogue } from './changes';
 import { clearVerification } from './verification';
+import { toWords } from './vocabulary';
 
 const MOST_SKIPPED_SHOWN = 100;
 const HEADINGS = {
@@ -33,7 +34,7 @@ async function readRegister(path: string): Promise<{ register: Register; rows: n
   await forEachInTurn(rows, ({ row, cells: { number, name, promoter, status } }) => {
     const regulator_id = toRegulatorId(number);
     if (!regulator_id) return void skipped.push(row);
-    const approved = status.toLowerCase() === 'approved';
+    const approved = toWords(status).join(' ') === 'approved';
     if (!status) problems.push({ row, column: 'status', message: 'The status is empty' });
     else if (register.get(regulator_id)?.approved === !approved)
       problems.push({

@@ -1,14 +1,16 @@
 import type { BrowseQuery } from '@rel/domain/api/projects';
 import { distanceKm, type Point } from '@rel/domain/geo';
 import { millis } from '@rel/domain/ist';
-import { localityKey, type ProjectSort } from '@rel/domain/projects';
-import type { CityIndex, Entry, Unit } from './searchIndex';
+import type { ProjectSort } from '@rel/domain/projects';
+import type { ListedProject } from '@rel/domain/schemas/project';
+import type { CityIndex } from './cityIndex';
+import type { Column } from './columns';
 import { toWords } from './vocabulary';
 
 const MOST_SEARCH_WORDS = 8;
 
 /** A place in the order: lowest rank first, then by id. */
-export interface Position {
+interface Position {
   rank: number;
   id: string;
 }
@@ -20,76 +22,143 @@ export interface Search extends BrowseQuery {
   limit: number;
 }
 
-export interface Hit extends Position {
-  entry: Entry;
-  units: Unit[];
+export type Hit = Position & Pick<ListedProject, 'matching'>;
+
+type Test = (slot: number) => boolean;
+
+function hasWord(index: CityIndex, typed: string): Test {
+  const meant = index.vocabulary.meanings(typed);
+  return (slot) => {
+    const end = index.projects.wordsEnd.at(slot);
+    for (let word = index.firstWord(slot); word < end; word++) if (meant[index.words.at(word)]) return true;
+    return false;
+  };
+}
+
+function within(column: Column, lowest = -Infinity, highest = Infinity): Test[] {
+  if (lowest === -Infinity && highest === Infinity) return [];
+  return [(slot) => column.at(slot) >= lowest && column.at(slot) <= highest];
+}
+
+/** A test for each filter that is set, and none for the others. */
+function projectTests(index: CityIndex, search: Search): Test[] {
+  const { q = '', possession_by } = search;
+  const { score, possession, locality, lat, lng } = index.projects;
+  const words = toWords(q).slice(0, MOST_SEARCH_WORDS);
+  if (q && !words.length) return [() => false];
+  const inLocality = index.localities.among(search.locality);
+  const saved = new Set([...search.savedIds].map((id) => index.slots.get(id)));
+  return [
+    ...(search.saved ? [(slot: number) => saved.has(slot)] : []),
+    ...(search.locality ? [(slot: number) => inLocality[locality.at(slot)] === true] : []),
+    ...within(score, search.score_min),
+    ...within(possession, undefined, possession_by ? millis(possession_by) : undefined),
+    ...within(lat, search.south, search.north),
+    ...within(lng, search.west, search.east),
+    ...words.map((word) => hasWord(index, word)),
+  ];
+}
+
+/** The configurations that a project's card speaks of. One object serves every project of a scan in turn. */
+class FittingUnits {
+  count = 0;
+  lowestPrice = 0;
+  highestEarning = 0;
+  private slot = -1;
+  private readonly units: number[] = [];
+  private readonly wantedType: boolean[];
+  private readonly lowest: number;
+  private readonly highest: number;
+  readonly narrowed: boolean;
+
+  constructor(
+    private readonly index: CityIndex,
+    { config, price_min = 0, price_max = Infinity }: Search,
+  ) {
+    this.wantedType = index.types.among(config);
+    this.lowest = price_min;
+    this.highest = price_max;
+    this.narrowed = Boolean(config) || price_min > 0 || price_max < Infinity;
+  }
+
+  /** A project that is sold out altogether is listed only while no price or configuration is asked for. */
+  choose(slot: number): this {
+    if (slot === this.slot) return this;
+    this.slot = slot;
+    this.gather(slot, true);
+    if (!this.count && !this.narrowed) this.gather(slot, false);
+    return this;
+  }
+
+  describe(): ListedProject['matching'] {
+    const { type, priceMax, earning } = this.index.units;
+    const units = this.units.slice(0, this.count);
+    return {
+      types: units.map((unit) => this.index.types.nameOf(type.at(unit))),
+      price_min: this.lowestPrice,
+      price_max: Math.max(...units.map((unit) => priceMax.at(unit))),
+      earning_min: Math.min(...units.map((unit) => earning.at(unit))),
+      earning_max: this.highestEarning,
+    };
+  }
+
+  private gather(slot: number, onSaleOnly: boolean): void {
+    const { type, onSale, priceMin, priceMax, earning } = this.index.units;
+    this.count = 0;
+    this.lowestPrice = Infinity;
+    this.highestEarning = 0;
+    for (let unit = this.index.firstUnit(slot); unit < this.index.projects.unitsEnd.at(slot); unit++) {
+      if ((onSaleOnly && !onSale.at(unit)) || !this.wantedType[type.at(unit)]) continue;
+      if (priceMax.at(unit) < this.lowest || priceMin.at(unit) > this.highest) continue;
+      this.units[this.count++] = unit;
+      this.lowestPrice = Math.min(this.lowestPrice, priceMin.at(unit));
+      this.highestEarning = Math.max(this.highestEarning, earning.at(unit));
+    }
+  }
+}
+
+function ranker(
+  { projects }: CityIndex,
+  { sort, origin }: Search,
+  fitting: FittingUnits,
+): (slot: number) => number {
+  const ranks: Record<ProjectSort, (slot: number) => number> = {
+    score: (slot) => -projects.score.at(slot),
+    earning: (slot) => -fitting.choose(slot).highestEarning,
+    price: (slot) => fitting.choose(slot).lowestPrice,
+    possession: (slot) => projects.possession.at(slot),
+    distance: (slot) =>
+      origin ? distanceKm(origin, { lat: projects.lat.at(slot), lng: projects.lng.at(slot) }) : 0,
+  };
+  return ranks[sort];
 }
 
 const precedes = (rank: number, id: string, other: Position): boolean =>
   rank < other.rank || (rank === other.rank && id < other.id);
 
-const RANKS: Record<ProjectSort, (entry: Entry, units: Unit[], origin: Point | null) => number> = {
-  score: (entry) => -entry.score,
-  earning: (_entry, units) => -units.reduce((most, unit) => Math.max(most, unit.est_earning), 0),
-  price: (_entry, units) => units.reduce((least, unit) => Math.min(least, unit.price_min), Infinity),
-  possession: (entry) => entry.possession,
-  distance: (entry, _units, origin) => distanceKm(origin ?? entry, entry),
-};
-
-function projectFilter(index: CityIndex, search: Search): (entry: Entry) => boolean {
-  const { score_min = 0, south = -90, north = 90, west = -180, east = 180, q = '', saved, savedIds } = search;
-  const latest = search.possession_by ? millis(search.possession_by) : Infinity;
-  const localities = search.locality && new Set(search.locality.map(localityKey));
-  const meanings = toWords(q)
-    .slice(0, MOST_SEARCH_WORDS)
-    .map((word) => index.vocabulary.meanings(word));
-  if (q && !meanings.length) return () => false;
-  return (entry) =>
-    entry.score >= score_min &&
-    entry.possession <= latest &&
-    (!localities || localities.has(entry.locality.key)) &&
-    (!saved || savedIds.has(entry.id)) &&
-    entry.lat >= south &&
-    entry.lat <= north &&
-    entry.lng >= west &&
-    entry.lng <= east &&
-    meanings.every((meant) => entry.words.some((word) => meant[word]));
-}
-
-/** The configurations that a card speaks of. One must meet the price and the type together. */
-function unitFilter({ config, price_min, price_max }: Search): (entry: Entry) => Unit[] {
-  const [lowest, highest] = [price_min ?? 0, price_max ?? Infinity];
-  const narrowed = Boolean(config) || lowest > 0 || highest < Infinity;
-  const fits = (unit: Unit): boolean =>
-    !unit.sold_out &&
-    unit.price_max >= lowest &&
-    unit.price_min <= highest &&
-    (!config || config.includes(unit.type));
-  return ({ units }) => {
-    const fitting = units.filter(fits);
-    return fitting.length || narrowed ? fitting : units;
-  };
-}
-
 /** One pass that counts every match and keeps only the first `limit` after the cursor, in order. */
 export function runSearch(index: CityIndex, search: Search): { hits: Hit[]; total: number } {
-  const { after, limit, origin } = search;
-  const [passes, unitsOf, rankOf] = [projectFilter(index, search), unitFilter(search), RANKS[search.sort]];
-  const hits: Hit[] = [];
+  const { after, limit } = search;
+  const fitting = new FittingUnits(index, search);
+  const tests = projectTests(index, search);
+  if (fitting.narrowed) tests.push((slot) => fitting.choose(slot).count > 0);
+  const rankOf = ranker(index, search, fitting);
+  const best: (Position & { slot: number })[] = [];
   let total = 0;
-  for (const entry of index.entries.values()) {
-    if (!passes(entry)) continue;
-    const units = unitsOf(entry);
-    if (!units.length) continue;
+  index.ids.forEach((id, slot) => {
+    if (!index.projects.current.at(slot)) return;
+    for (const passes of tests) if (!passes(slot)) return;
     total++;
-    const { id } = entry;
-    const rank = rankOf(entry, units, origin);
-    const last = hits[limit - 1];
-    if (last && !precedes(rank, id, last)) continue;
-    if (after && (precedes(rank, id, after) || id === after.id)) continue;
-    const place = hits.findIndex((hit) => precedes(rank, id, hit));
-    hits.splice(place < 0 ? hits.length : place, 0, { rank, id, entry, units });
-    if (hits.length > limit) hits.pop();
-  }
-  return { hits, total };
+    const rank = rankOf(slot);
+    const last = best[limit - 1];
+    if (last && !precedes(rank, id, last)) return;
+    if (after && (precedes(rank, id, after) || id === after.id)) return;
+    const place = best.findIndex((other) => precedes(rank, id, other));
+    best.splice(place < 0 ? best.length : place, 0, { rank, id, slot });
+    if (best.length > limit) best.pop();
+  });
+  return {
+    hits: best.map(({ rank, id, slot }) => ({ rank, id, matching: fitting.choose(slot).describe() })),
+    total,
+  };
 }

@@ -1,55 +1,12 @@
-import { millis } from '@rel/domain/ist';
-import { localityKey } from '@rel/domain/projects';
-import type { Project } from '@rel/domain/schemas/project';
 import { Mutex } from 'async-mutex';
-import { type IndexedRow, readChangedProjects } from '../../models/catalogue';
+import { readChangedProjects } from '../../models/catalogue';
 import type { Db } from '../../models/tables';
 import { forEachInTurn } from '../batches';
-import { withFigures } from './views';
-import { toWords, Vocabulary } from './vocabulary';
+import { CityIndex } from './cityIndex';
 
-export type Unit = Project['configurations'][number];
+const SPARE_SLOTS = 100;
 
-export interface Locality {
-  name: string;
-  key: string;
-}
-
-/** What filters and sorts need of a verified project. */
-export interface Entry {
-  id: string;
-  locality: Locality;
-  score: number;
-  possession: number;
-  lat: number;
-  lng: number;
-  units: Unit[];
-  words: number[];
-}
-
-export class CityIndex {
-  readonly entries = new Map<string, Entry>();
-  readonly localities = new Map<string, Locality>();
-  readonly vocabulary = new Vocabulary();
-
-  apply(row: IndexedRow): void {
-    this.vocabulary.release(this.entries.get(row.id)?.words ?? []);
-    if (!row.verified) return void this.entries.delete(row.id);
-    const key = localityKey(row.locality);
-    const locality = this.localities.get(key) ?? { name: row.locality, key };
-    this.localities.set(key, locality);
-    this.entries.set(row.id, {
-      id: row.id,
-      locality,
-      score: row.score,
-      possession: millis(row.possession),
-      lat: row.lat,
-      lng: row.lng,
-      units: withFigures(row),
-      words: this.vocabulary.add(toWords(`${row.name} | ${row.developer} | ${row.locality} | ${key}`)),
-    });
-  }
-}
+const isMostlyRetired = ({ ids, slots }: CityIndex): boolean => ids.length > 2 * slots.size + SPARE_SLOTS;
 
 class SearchIndex {
   private readonly cities = new Map<string, CityIndex>();
@@ -64,6 +21,10 @@ class SearchIndex {
 
   read<Result>(db: Db, reader: () => Result): Promise<Result> {
     return this.turn.runExclusive(async () => {
+      if ([...this.cities.values()].some(isMostlyRetired)) {
+        this.cities.clear();
+        this.snapshot = null;
+      }
       const { snapshot, rows } = await readChangedProjects(db, this.snapshot);
       await forEachInTurn(rows, (row) => this.city(row.city).apply(row));
       this.snapshot = snapshot;

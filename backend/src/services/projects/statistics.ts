@@ -1,6 +1,6 @@
 import type { Reply } from '@rel/domain/api/contract';
-import { localityKey } from '@rel/domain/projects';
-import type { CityIndex } from './searchIndex';
+import type { CityIndex } from './cityIndex';
+import type { Numbering } from './columns';
 
 type Facets = Reply<'GET /projects/facets'>;
 
@@ -18,42 +18,47 @@ export function localityMedians(
   index: CityIndex,
   project: { id: string; locality: string },
 ): (type: string) => number | null {
-  const locality = index.localities.get(localityKey(project.locality));
+  const { projects, units, types } = index;
+  const inLocality = index.localities.among([project.locality]);
   const kinds = new Map<string, { prices: number[]; elsewhere: boolean }>();
-  for (const entry of index.entries.values()) {
-    if (entry.locality !== locality) continue;
-    for (const { type, price_per_sqft } of entry.units) {
-      const kind = kinds.get(kindOf(type)) ?? { prices: [], elsewhere: false };
-      kind.prices.push(price_per_sqft);
-      kind.elsewhere ||= entry.id !== project.id;
-      kinds.set(kindOf(type), kind);
+  index.ids.forEach((id, slot) => {
+    if (!projects.current.at(slot) || !inLocality[projects.locality.at(slot)]) return;
+    for (let unit = index.firstUnit(slot); unit < projects.unitsEnd.at(slot); unit++) {
+      const name = kindOf(types.nameOf(units.type.at(unit)));
+      const kind = kinds.get(name) ?? { prices: [], elsewhere: false };
+      kind.prices.push(units.perSqft.at(unit));
+      kind.elsewhere ||= id !== project.id;
+      kinds.set(name, kind);
     }
-  }
+  });
   const medians = new Map(
     [...kinds].map(([name, kind]) => [name, kind.elsewhere ? median(kind.prices) : null]),
   );
   return (type) => medians.get(kindOf(type)) ?? null;
 }
 
-function tally(counts: Map<string, number>, name: string): void {
-  counts.set(name, (counts.get(name) ?? 0) + 1);
-}
-
-function inOrder(counts: Map<string, number>, order: (name: string) => string): Facets['localities'] {
-  return [...counts]
-    .map(([name, count]) => ({ name, count }))
+function toFacet({ names }: Numbering, counts: number[]): Facets['localities'] {
+  // The smallest home goes first.
+  const order = (name: string): string => name.replace(/^1 RK$/, '0');
+  return names
+    .map((name, number) => ({ name, count: counts[number] ?? 0 }))
+    .filter(({ count }) => count)
     .sort((a, b) => order(a.name).localeCompare(order(b.name), 'en'));
 }
 
-export function countFacets({ entries }: CityIndex): Facets {
-  const [localities, types] = [new Map<string, number>(), new Map<string, number>()];
-  for (const { locality, units } of entries.values()) {
-    tally(localities, locality.name);
-    for (const unit of units) if (!unit.sold_out) tally(types, unit.type);
+export function countFacets(index: CityIndex): Facets {
+  const { projects, units } = index;
+  const [byLocality, byType]: [number[], number[]] = [[], []];
+  const tally = (counts: number[], number: number, more: number): number =>
+    (counts[number] = (counts[number] ?? 0) + more);
+  for (const slot of index.slots.values()) {
+    tally(byLocality, projects.locality.at(slot), 1);
+    for (let unit = index.firstUnit(slot); unit < projects.unitsEnd.at(slot); unit++)
+      tally(byType, units.type.at(unit), units.onSale.at(unit));
   }
   return {
-    localities: inOrder(localities, (name) => name),
-    configurations: inOrder(types, (type) => type.replace('1 RK', '0')),
-    total: entries.size,
+    localities: toFacet(index.localities, byLocality),
+    configurations: toFacet(index.types, byType),
+    total: index.slots.size,
   };
 }

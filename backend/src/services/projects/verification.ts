@@ -3,6 +3,7 @@ import type { StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
 import { type VerificationNote, writeVerification } from '../../models/projects';
 import type { Trx } from '../../models/tables';
+import { pauseLeadsOfProject } from '../queueExits';
 import { changeProject, verifyObstacle } from './changes';
 import { toFullProject } from './views';
 
@@ -25,8 +26,9 @@ export function verifyProject(
   });
 }
 
-export async function clearVerification(_ctx: Context, trx: Trx, id: string, grounds: Grounds): Promise<void> {
+export async function clearVerification(ctx: Context, trx: Trx, id: string, grounds: Grounds): Promise<void> {
   await writeVerification(trx, id, { verified: false, ...grounds });
+  await pauseLeadsOfProject(ctx, trx, id);
 }
 
 export function unverifyProject(ctx: Context, id: string, grounds: Grounds): Promise<StaffProject> {

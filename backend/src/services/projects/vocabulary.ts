@@ -1,3 +1,5 @@
+import { Column, Numbering } from './columns';
+
 const SHORTEST_FORGIVEN = 4;
 /** A shorter word is often one letter from an unrelated one: "hill", "mill". */
 const SHORTEST_ALWAYS_FORGIVEN = 7;
@@ -26,34 +28,54 @@ function isOneSlipFrom(typed: string, word: string, partial: boolean): boolean {
 
 /** Numbers each distinct word, so that a search compares text once a word and not once a project. */
 export class Vocabulary {
-  private readonly numbers = new Map<string, number>();
-  private readonly words: { text: string; uses: number }[] = [];
+  private readonly words = new Numbering();
+  private readonly uses = new Column();
+  /** Every word after a space. One native search of this is far quicker than one for each word. */
+  private text = '';
+  private readonly ends = new Column();
 
-  add(texts: string[]): number[] {
-    return [...new Set(texts)].map((text) => {
-      if (!this.numbers.has(text)) this.numbers.set(text, this.words.push({ text, uses: 0 }) - 1);
-      return this.countUse(this.numbers.get(text) ?? 0, 1);
-    });
-  }
-
-  release(numbers: number[]): void {
-    for (const number of numbers) this.countUse(number, -1);
-  }
-
-  /** For each word's number, whether someone who typed this may have meant that word. */
-  meanings(typed: string): boolean[] {
-    const forgivable = typed.length >= SHORTEST_FORGIVEN && !/\d/.test(typed);
-    const asTyped = this.words.map(
-      ({ text, uses }) => uses > 0 && (forgivable ? text.includes(typed) : text.startsWith(typed)),
-    );
-    const unknown = !asTyped.includes(true);
-    if (!forgivable || !(unknown || typed.length >= SHORTEST_ALWAYS_FORGIVEN)) return asTyped;
-    return this.words.map(({ text }, number) => asTyped[number] || isOneSlipFrom(typed, text, unknown));
-  }
-
-  private countUse(number: number, change: number): number {
-    const word = this.words[number];
-    if (word) word.uses += change;
+  use(word: string): number {
+    const number = this.words.numberOf(word);
+    if (number === this.uses.length) {
+      this.text += ` ${word}`;
+      this.ends.push(this.text.length);
+      this.uses.push(0);
+    }
+    this.uses.add(number, 1);
     return number;
+  }
+
+  release(number: number): void {
+    this.uses.add(number, -1);
+  }
+
+  /** By each word's number, 1 if someone who typed this may have meant that word. */
+  meanings(typed: string): Uint8Array {
+    const meant = new Uint8Array(this.uses.length);
+    const forgivable = typed.length >= SHORTEST_FORGIVEN && !/\d/.test(typed);
+    const asTyped = this.containing(forgivable ? typed : ` ${typed}`);
+    for (const number of asTyped) meant[number] = 1;
+    if (!forgivable || (asTyped.length && typed.length < SHORTEST_ALWAYS_FORGIVEN)) return meant;
+
+    // One slip leaves the letters before the middle one, or those after it, as they should be.
+    const middle = (typed.length - 1) >> 1;
+    for (const half of [` ${typed.slice(0, middle)}`, typed.slice(middle + 1)])
+      for (const number of this.containing(half))
+        if (isOneSlipFrom(typed, this.words.nameOf(number), !asTyped.length)) meant[number] = 1;
+    return meant;
+  }
+
+  private containing(letters: string): number[] {
+    const found: number[] = [];
+    let number = 0;
+    for (
+      let at = this.text.indexOf(letters);
+      at >= 0;
+      at = this.text.indexOf(letters, this.ends.at(number))
+    ) {
+      while (this.ends.at(number) <= at) number++;
+      if (this.uses.at(number)) found.push(number);
+    }
+    return found;
   }
 }
