@@ -8,6 +8,7 @@ import { clearNotifications, raiseNotification } from '../services/push/tray';
 import { say } from '../stores/snacks';
 import { useLiveEvent } from './useApi';
 import { useInstallation } from './useInstallation';
+import { useMe } from './useMe';
 
 function openTapped({ type, data, tapped }: PushMessage): void {
   if (!tapped) return;
@@ -31,6 +32,7 @@ function keepTokenRegistered(): () => void {
 /** Registers the device with the relay, and tells the agent of notices and buyers' messages. */
 export function usePushes(): void {
   const hasRelay = useInstallation()?.push_relay;
+  const chatMuted = useMe().data?.muted_kinds.includes('chat');
 
   useEffect(() => (hasRelay ? keepTokenRegistered() : undefined), [hasRelay]);
   useEffect(() => pushGateway.onMessage(openTapped), []);
@@ -40,5 +42,11 @@ export function usePushes(): void {
     if (muted) return;
     if (inForeground()) say(title);
     else raiseNotification({ type: 'notice.new', title, body: 'Open the app to read more', data: { id } });
+  });
+
+  useLiveEvent('message.new', ({ lead_id, sender }) => {
+    if (sender !== 'buyer' || chatMuted || inForeground()) return;
+    const words = { title: 'New message from a buyer', body: 'Open the chat to reply' };
+    raiseNotification({ type: 'message.new', ...words, data: { id: lead_id } });
   });
 }

@@ -19,7 +19,7 @@ const LESSONS: Record<Answer | 'wait', string> = {
   wait: 'Practice over. A real offer would have run out and counted as a miss',
 };
 
-function sampleOffer(now: number, seconds: number): Offer {
+export function sampleOffer(now: number, seconds: number): Offer {
   const start = istInstant(addDays(istDay(now), 1), '11:00');
   const sent_at = later(now, 0);
   return {

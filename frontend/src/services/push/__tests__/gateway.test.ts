@@ -1,0 +1,83 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { answerWith } from '../../../testing/render';
+import { pushGateway } from '../gateway';
+
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ status: 'undetermined' }),
+  requestPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
+  getDevicePushTokenAsync: jest.fn(async () => ({ data: 'first' })),
+  addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
+
+const notification = (identifier, data) => ({ request: { identifier, content: { data } } });
+const push = (type) => ({ type, title: 'Title', body: 'Body', data: { id: '7' } });
+
+beforeEach(() => jest.clearAllMocks());
+
+test('an offer is urgent, with its own sound, and a notice is ordinary', async () => {
+  await pushGateway.show(push('offer.new'));
+  await pushGateway.show(push('notice.new'));
+  const [[offer], [notice]] = Notifications.scheduleNotificationAsync.mock.calls;
+  expect(offer).toMatchObject({
+    identifier: 'offer.new:7',
+    content: { sound: 'offer_alert.wav', priority: 'max', data: { type: 'offer.new', id: '7' } },
+    trigger: { channelId: 'offers' },
+  });
+  expect(notice).toMatchObject({ content: { sound: true }, trigger: { channelId: 'updates' } });
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+    'offers',
+    expect.objectContaining({ importance: Notifications.AndroidImportance.MAX, sound: 'offer_alert.wav' }),
+  );
+});
+
+test('the channels exist before the permission prompt', async () => {
+  expect(await pushGateway.permissionState()).toBe('undetermined');
+  expect(await pushGateway.requestPermission()).toBe('denied');
+  expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
+    Notifications.requestPermissionsAsync.mock.invocationCallOrder[0],
+  );
+});
+
+test('the tap that started the app is handed over once, then pushes and taps as they come', () => {
+  const offer = notification('a', { type: 'offer.new', id: '7' });
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: offer });
+  const messages = [];
+  pushGateway.onMessage((message) => messages.push(message));
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  Notifications.addNotificationReceivedListener.mock.calls[0][0](offer);
+  Notifications.addNotificationResponseReceivedListener.mock.calls[0][0]({ notification: offer });
+  expect(messages).toEqual(
+    [true, false, true].map((tapped) => ({ type: 'offer.new', data: { id: '7' }, tapped })),
+  );
+});
+
+test("clearing finds the relay's copy under any identifier, and leaves the rest", async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    notification('from-relay', { type: 'offer.new', id: '7' }),
+    notification('offer.new:8', { type: 'offer.new', id: '8' }),
+    notification('location-service', null),
+  ]);
+  await pushGateway.clear((key) => key === 'offer.new:7');
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['from-relay']]);
+});
+
+test("the device's token and its replacement are handed over, and registered with the platform", async () => {
+  const requests = answerWith({ 'PUT /me/push-token': () => null });
+  const tokens = [];
+  pushGateway.onToken((token) => tokens.push(token));
+  await pushGateway.register('first');
+  Notifications.addPushTokenListener.mock.calls[0][0]({ data: 'second' });
+  expect(tokens).toEqual(['first', 'second']);
+  expect(requests[0].body).toEqual({ token: 'first', platform: Platform.OS });
+});
