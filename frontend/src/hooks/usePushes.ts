@@ -1,5 +1,7 @@
+import { OFFER_PUSH } from '@rel/domain/pushes';
 import { useEffect } from 'react';
 import { inForeground } from '../services/foreground';
+import type { OfferFlow } from '../services/offers/OfferFlow';
 import { resend } from '../services/offers/resend';
 import { openOnTop } from '../services/openOnTop';
 import type { PushMessage } from '../services/push/contract';
@@ -10,7 +12,8 @@ import { useLiveEvent } from './useApi';
 import { useInstallation } from './useInstallation';
 import { useMe } from './useMe';
 
-function openTapped({ type, data, tapped }: PushMessage): void {
+function follow({ type, data, tapped }: PushMessage, flow: OfferFlow): void {
+  if (type === OFFER_PUSH && data.id) void flow.follow(data.id, tapped);
   if (!tapped) return;
   if (type === 'notice.new') openOnTop('Inbox', undefined);
   if (type === 'message.new' && data.id) openOnTop('Chat', { id: data.id });
@@ -29,13 +32,14 @@ function keepTokenRegistered(): () => void {
   };
 }
 
-/** Registers the device with the relay, and tells the agent of notices and buyers' messages. */
-export function usePushes(): void {
+/** Registers the device with the relay, follows its pushes, and tells the agent of notices and buyers' messages. */
+export function usePushes(flow: OfferFlow | null): void {
   const hasRelay = useInstallation()?.push_relay;
   const chatMuted = useMe().data?.muted_kinds.includes('chat');
 
   useEffect(() => (hasRelay ? keepTokenRegistered() : undefined), [hasRelay]);
-  useEffect(() => pushGateway.onMessage(openTapped), []);
+  // The app's only listener, because the tap that started it is handed over once.
+  useEffect(() => (flow ? pushGateway.onMessage((message) => follow(message, flow)) : undefined), [flow]);
   useEffect(() => () => clearNotifications(() => true), []);
 
   useLiveEvent('notice.new', ({ id, title, muted }) => {

@@ -1,3 +1,4 @@
+import { smallPicture } from '@rel/domain/projects';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,7 +32,7 @@ export function OfferCover({ title, photo, ringing, onSilence }: OfferCoverProps
           <Path d={FAR_TOWERS} fill={onHeader} opacity={0.12} />
           <Path d={NEAR_TOWERS} fill={onHeader} opacity={0.16} />
         </Svg>
-        {photo ? <Photo path={photo} style={styles.photo} /> : null}
+        {photo ? <Photo path={smallPicture(photo)} style={styles.photo} /> : null}
       </View>
       <View style={{ height: top, backgroundColor: scrim }} />
       <Line style={styles.heading}>

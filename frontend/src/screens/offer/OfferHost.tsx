@@ -9,8 +9,8 @@ import { TopLayer } from './TopLayer';
 
 /** Mounted once while an agent is signed in, above the navigator and its dialogs. */
 export function OfferHost(): ReactElement | null {
-  usePushes();
   const flow = useOfferFlow();
+  usePushes(flow);
   const { open, declinedId } = useOfferSheet();
   if (!open || !flow) return declinedId ? <DeclineReasons offerId={declinedId} /> : null;
   const { id } = open.offer;

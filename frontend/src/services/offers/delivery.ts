@@ -6,7 +6,6 @@ import { useOfferSheet } from '../../stores/offerSheet';
 import { link } from '../api';
 import { inForeground, onForegroundChange } from '../foreground';
 import { clearNotifications, raiseNotification } from '../push/tray';
-import { pushGateway } from '../push/gateway';
 import type { OfferFlow } from './OfferFlow';
 
 const DEADLINE_WATCH_MS = 250;
@@ -32,7 +31,7 @@ function clearOffer(id: string): void {
   clearNotifications((key) => key === collapseKey({ type: OFFER_PUSH, data: { id } }));
 }
 
-/** Feeds the flow from the socket, pushes and fetches. Returns the way to stop. */
+/** Feeds the flow from the socket and from fetches. Returns the way to stop. */
 export function deliverOffers(flow: OfferFlow): () => void {
   const catchUp = (): void => void flow.catchUp();
   const ended: OfferFlow['end'] = (id, ...how) => {
@@ -59,9 +58,6 @@ export function deliverOffers(flow: OfferFlow): () => void {
     link.on('lost', catchUp),
     useConnection.subscribe(({ online }, before) => online && !before.online && catchUp()),
     onForegroundChange(cameToFront),
-    pushGateway.onMessage(({ type, data, tapped }) => {
-      if (type === OFFER_PUSH && data.id) void flow.follow(data.id, tapped);
-    }),
     () => flow.stop(),
   ];
   cameToFront();
