@@ -49,6 +49,8 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 
 /** Set SHOTS to a folder to keep a picture of each screen that passes through here. */
 export async function expectAccessible(page, name) {
+  // Paper lightens a button under the pointer, and a phone has no pointer.
+  await page.mouse.move(0, 0);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     // Colours fade from one scheme to the other, so contrast is only right once they settle.

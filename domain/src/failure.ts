@@ -53,3 +53,8 @@ export class TooManyRequests extends Failure {
     super(429, 'TOO_MANY_REQUESTS', message);
   }
 }
+
+export function orNotFound<Found>(found: Found | undefined, subject: string): Found {
+  if (found === undefined) throw notFound(subject);
+  return found;
+}

@@ -11,6 +11,17 @@ export async function insertPoints(trx: Trx, row: LedgerRow): Promise<void> {
     .execute();
 }
 
-export async function deletePoints(trx: Trx, leadId: string, event: LedgerRow['event']): Promise<void> {
-  await trx.deleteFrom('points').where('lead_id', '=', leadId).where('event', '=', event).execute();
+/** Returns who had earned them, if anyone. */
+export async function deletePoints(
+  trx: Trx,
+  leadId: string,
+  event: LedgerRow['event'],
+): Promise<string | undefined> {
+  const row = await trx
+    .deleteFrom('points')
+    .where('lead_id', '=', leadId)
+    .where('event', '=', event)
+    .returning('agent_id')
+    .executeTakeFirst();
+  return row?.agent_id;
 }

@@ -1,3 +1,67 @@
+import { z } from 'zod';
+import { id, nothing, pageOf, pageQuery, text } from '../schemas/fields';
 import type { RouteTable } from './spec';
 
-export const leaderboardRoutes = {} satisfies RouteTable;
+const month = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Use a month such as 2027-01');
+
+const scoreSchema = z.object({
+  agent_id: id,
+  name: z.string(),
+  month,
+  points: z.int(),
+  closings: z.int(),
+  rank: z.int(),
+});
+export type Score = z.output<typeof scoreSchema>;
+
+export const milestoneEntry = z.object({
+  closings_needed: z.int('Use a whole number').min(1, 'Use 1 or more').max(10_000),
+  reward: text(200),
+});
+export type MilestoneEntry = z.output<typeof milestoneEntry>;
+
+const milestoneSchema = milestoneEntry.extend({ id });
+export type Milestone = z.output<typeof milestoneSchema>;
+
+export const leaderboardRoutes = {
+  'GET /leaderboard': {
+    summary: "A month's scores, by default this month's",
+    access: 'agent',
+    query: pageQuery.extend({ month: month.optional() }),
+    reply: pageOf(scoreSchema).extend({ me: scoreSchema }),
+  },
+  'GET /milestones': {
+    summary: "The milestones, and the agent's closings over all time",
+    access: 'agent',
+    query: pageQuery,
+    reply: pageOf(milestoneSchema.extend({ unlocked: z.boolean() })).extend({ closings: z.int() }),
+  },
+  'GET /ops/milestones': {
+    summary: 'The milestones',
+    access: 'staff',
+    query: pageQuery,
+    reply: pageOf(milestoneSchema),
+  },
+  'GET /ops/milestones/{id}': {
+    summary: 'A milestone, and who has unlocked it',
+    access: 'staff',
+    reply: milestoneSchema.extend({
+      unlocked_by: z.array(id),
+      names: z.array(z.string()).describe('In the order of unlocked_by'),
+    }),
+  },
+  'POST /ops/milestones': {
+    summary: 'Add a milestone',
+    access: 'staff',
+    body: milestoneEntry,
+    reply: milestoneSchema,
+    status: 201,
+  },
+  'PUT /ops/milestones/{id}': {
+    summary: 'Change a milestone',
+    access: 'staff',
+    body: milestoneEntry,
+    reply: milestoneSchema,
+  },
+  'DELETE /ops/milestones/{id}': { summary: 'Delete a milestone', access: 'staff', reply: nothing },
+} satisfies RouteTable;

@@ -1,3 +1,90 @@
+import { z } from 'zod';
+import { id, nothing, pageOf, pageQuery, text } from '../schemas/fields';
+import { TOPICS } from '../training';
 import type { RouteTable } from './spec';
 
-export const trainingRoutes = {} satisfies RouteTable;
+const question = z
+  .object({
+    q: text(300),
+    options: z.array(text(200)).min(2, 'Give at least two options').max(6, 'Give at most six options'),
+    answer: z.int().min(0),
+  })
+  .refine(({ options, answer }) => answer < options.length, {
+    path: ['answer'],
+    error: 'The answer must be one of the options',
+  });
+
+export const moduleEntry = z.object({
+  title: text(120),
+  topic: z.enum(TOPICS, 'Choose a topic'),
+  video_id: z.string().regex(/^[\da-f-]{36}\.(mp4|webm)$/, 'Upload a video'),
+  quiz: z.array(question).min(1, 'Add a question').max(30),
+});
+export type ModuleEntry = z.output<typeof moduleEntry>;
+
+const moduleSchema = moduleEntry.extend({
+  id,
+  video_url: z.string().describe('A page that plays the video, without a token, for at least a day'),
+});
+export type TrainingModule = z.output<typeof moduleSchema>;
+
+const progressSchema = z.object({ agent_id: id, module_id: id, percent: z.int(), passed: z.boolean() });
+export type TrainingProgress = z.output<typeof progressSchema>;
+
+const courseSchema = moduleSchema.extend({ progress: progressSchema.nullable() });
+export type Course = z.output<typeof courseSchema>;
+
+export const trainingRoutes = {
+  'GET /training': {
+    summary: "The modules, with the agent's progress",
+    access: 'agent',
+    query: pageQuery,
+    reply: pageOf(courseSchema),
+  },
+  'GET /training/{id}': {
+    summary: "A module, with the agent's progress",
+    access: 'agent',
+    reply: courseSchema,
+  },
+  'POST /training/{id}/progress': {
+    summary: 'Post a quiz score; the best one stands',
+    access: 'agent',
+    body: z.object({ percent: z.int().min(0).max(100) }),
+    reply: progressSchema,
+  },
+  'GET /videos/{name}': {
+    summary: 'A training video, as video_url links to it',
+    access: 'signed_link',
+    query: z.object({
+      view: z.literal('page').optional().describe('A web page that plays it, for webviews'),
+    }),
+    reply: 'raw',
+  },
+  'GET /ops/training': {
+    summary: 'The training modules',
+    access: 'staff',
+    query: pageQuery,
+    reply: pageOf(moduleSchema),
+  },
+  'POST /ops/videos': {
+    summary: 'Upload a training video',
+    access: 'staff',
+    uploadMb: 200,
+    reply: z.object({ video_id: z.string() }),
+    status: 201,
+  },
+  'POST /ops/training': {
+    summary: 'Create a training module',
+    access: 'staff',
+    body: moduleEntry,
+    reply: moduleSchema,
+    status: 201,
+  },
+  'PUT /ops/training/{id}': {
+    summary: 'Change a training module',
+    access: 'staff',
+    body: moduleEntry,
+    reply: moduleSchema,
+  },
+  'DELETE /ops/training/{id}': { summary: 'Delete a training module', access: 'staff', reply: nothing },
+} satisfies RouteTable;

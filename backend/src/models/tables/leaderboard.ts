@@ -6,6 +6,9 @@ export interface LeaderboardTables {
     event: 'visit_done' | 'booked';
     agent_id: string;
     points: number;
+    month: Generated<string>;
     earned_at: Generated<string>;
   };
+  scores: { agent_id: string; month: string; points: number; closings: number };
+  milestones: { id: Generated<string>; closings_needed: number; reward: string };
 }

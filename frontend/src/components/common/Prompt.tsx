@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { usePalette } from '../../hooks/usePalette';
@@ -14,7 +14,7 @@ interface PromptProps {
   children: ReactNode;
   onClose(): void;
   closeLabel?: string;
-  confirm?: { label: string; onPress(): void; busy?: boolean; disabled?: boolean; needsNetwork?: boolean };
+  confirm?: ComponentProps<typeof Action>;
 }
 
 /** A dialog, open while it is mounted. It stands near the top, clear of the keyboard, and a stray tap does not close it. */

@@ -1,0 +1,79 @@
+import type { Score } from '@rel/domain/api/leaderboard';
+import { sql } from 'kysely';
+import type { Db } from './tables';
+
+export type Standing = Omit<Score, 'month' | 'rank'>;
+export type Place = Pick<Standing, 'points' | 'agent_id'>;
+
+/** Active agents after `place`, best first: those who scored that month, then those who had joined but did not. */
+export async function listStandings(
+  db: Db,
+  month: string,
+  monthEnd: string,
+  place: Place,
+  limit: number,
+): Promise<Standing[]> {
+  const { rows } = await sql<Standing>`
+    (select agent_id, name, points, closings from scores join agents on agents.id = agent_id and status = 'active'
+      where month = ${month} and points > 0 and (points, agent_id) < (${place.points}, ${place.agent_id})
+      order by points desc, agent_id desc limit ${limit})
+    union all
+    (select id, name, 0, 0 from agents
+      where status = 'active' and created_at < ${monthEnd} and (${place.points > 0} or id < ${place.agent_id})
+        and not exists (select from scores where agent_id = agents.id and month = ${month} and points > 0 offset 0)
+      order by id desc limit ${limit})
+    limit ${limit}`.execute(db);
+  return rows;
+}
+
+export async function findStanding(db: Db, month: string, agentId: string): Promise<Standing> {
+  return db
+    .selectFrom('agents')
+    .leftJoin('scores', (join) => join.onRef('agent_id', '=', 'agents.id').on('month', '=', month))
+    .select([
+      'id as agent_id',
+      'name',
+      sql<number>`coalesce(points, 0)`.as('points'),
+      sql<number>`coalesce(closings, 0)`.as('closings'),
+    ])
+    .where('id', '=', agentId)
+    .executeTakeFirstOrThrow();
+}
+
+/** How many active agents hold each number of points above `floor`. */
+export async function countAbove(
+  db: Db,
+  month: string,
+  floor: number,
+): Promise<{ points: number; agents: number }[]> {
+  const { rows } = await sql<{ points: number; agents: number }>`
+    select points, count(*) as agents from scores where month = ${month} and points > ${floor} group by points
+    union all
+    select points, -count(*) from agents join scores on agent_id = id
+    where status <> 'active' and month = ${month} and points > ${floor} group by points`.execute(db);
+  return rows;
+}
+
+export async function countClosings(db: Db, agentId: string): Promise<number> {
+  const { closings } = await db
+    .selectFrom('scores')
+    .select(sql<number>`coalesce(sum(closings), 0)`.as('closings'))
+    .where('agent_id', '=', agentId)
+    .executeTakeFirstOrThrow();
+  return closings;
+}
+
+export function agentsWithClosings(db: Db, closings: number): Promise<{ id: string; name: string }[]> {
+  const reached = db
+    .selectFrom('scores')
+    .select('agent_id')
+    .groupBy('agent_id')
+    .having(db.fn.sum('closings'), '>=', closings);
+  return db
+    .selectFrom('agents')
+    .select(['id', 'name'])
+    .where('status', '<>', 'deleted')
+    .where('id', 'in', reached)
+    .orderBy('name')
+    .execute();
+}
