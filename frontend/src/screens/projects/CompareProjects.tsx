@@ -61,7 +61,7 @@ function Row({
             style={[styles.cell, styles.inset, best && { backgroundColor: successTint }]}
           >
             <Words bold={best} tone={best ? 'success' : undefined} style={styles.value}>
-              {text.replace(/ (?=L\b|Cr\b|–)/g, '\u00a0')}
+              {text}
             </Words>
           </View>
         ))}

@@ -32,7 +32,7 @@ function Sections({ project, paused }: { project: KnownProject; paused: boolean 
         <Callout
           tone="error"
           icon="alert-outline"
-          text="This project is no longer verified. You see it because one of your leads is for it, and it takes no new clients."
+          text="This project is not verified now. You see it because one of your leads is for it, and it takes no new clients."
         />
       )}
       <Identity project={project} />

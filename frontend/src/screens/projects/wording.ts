@@ -42,13 +42,18 @@ export function spanOf(project: KnownProject): Span {
   };
 }
 
+/** May break onto a second line only after its dash. */
+function unbrokenRange(min: number, max: number): string {
+  return rupeesRange(min, max).replace(/ (?!₹)/g, '\u00a0');
+}
+
 export function pricesInWords({ price_min, price_max }: Pick<Span, 'price_min' | 'price_max'>): string {
-  return rupeesRange(price_min, price_max);
+  return unbrokenRange(price_min, price_max);
 }
 
 /** One figure is exact; only a range is shortened. */
 export function earningInWords({ earning_min, earning_max }: Span): string {
-  return earning_min === earning_max ? rupees(earning_max) : rupeesRange(earning_min, earning_max);
+  return earning_min === earning_max ? rupees(earning_max) : unbrokenRange(earning_min, earning_max);
 }
 
 export function againstMedian(rate: number, median: number): string {

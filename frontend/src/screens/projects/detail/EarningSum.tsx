@@ -31,39 +31,39 @@ export function EarningSum({ project }: { project: KnownProject }): ReactElement
   const unit = project.configurations.find((one) => one.type === type) ?? unitsOnSale(project)[0];
   if (!unit) return null;
   const { amount, error } = readPrice(typed);
-  const sum =
-    amount === undefined
-      ? {
-          basis: `Midpoint of ${pricesInWords(unit)}`,
-          price: Math.round((unit.price_min + unit.price_max) / 2),
-          earning: unit.est_earning,
-          note: 'An estimate to the nearest ₹100, before tax. The booked price decides what you are paid.',
-        }
-      : {
-          basis: 'Unit price',
-          price: amount,
-          earning: computeCommission(amount, toBasisPoints(project.commission_pct)),
-          note: "To the nearest rupee and before tax, at today's commission.",
-        };
+  const estimating = amount === undefined && !error;
+  const sum = estimating
+    ? {
+        basis: `Midpoint of ${pricesInWords(unit)}`,
+        price: Math.round((unit.price_min + unit.price_max) / 2),
+        earning: unit.est_earning,
+        note: 'An estimate to the nearest ₹100, before tax. The booked price decides what you are paid.',
+      }
+    : {
+        basis: 'Unit price',
+        price: amount ?? 0,
+        earning: computeCommission(amount ?? 0, toBasisPoints(project.commission_pct)),
+        note: "To the nearest rupee and before tax, at today's commission.",
+      };
   return (
     <Panel title="Your earning" icon="calculator-variant-outline">
       <OneOf
         label="Earning on"
         options={project.configurations.map((one) => one.type)}
-        value={amount === undefined ? unit.type : null}
+        value={estimating ? unit.type : null}
         onChange={(chosen) => {
           setType(chosen);
           setTyped({ ...typed, text: '' });
         }}
       />
       <View role="group" aria-label="The sum" style={styles.sum}>
-        <Term label={sum.basis} value={rupees(sum.price)} />
+        <Term label={sum.basis} value={error ? '—' : rupees(sum.price)} />
         <Term label="Project's commission" value={`× ${project.commission_pct}%`} />
         <Term label="Your share" value={`× ${AGENT_SHARE_PCT}%`} />
         <Line spread wrap aria-live="polite" style={[styles.result, { backgroundColor: successTint }]}>
           <Words variant="titleSmall">You earn</Words>
           <Words variant="headlineSmall" bold tone="success">
-            {rupees(sum.earning)}
+            {error ? '—' : rupees(sum.earning)}
           </Words>
         </Line>
       </View>

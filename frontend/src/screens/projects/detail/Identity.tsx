@@ -76,7 +76,7 @@ export function Identity({ project }: { project: KnownProject }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  gallery: { width: '100%', aspectRatio: 1.6 },
+  gallery: { width: '100%', aspectRatio: 1.6, maxHeight: 320 },
   noPictures: { height: 120 },
   words: { padding: SPACE.md, paddingBottom: 12 },
   marks: { marginBottom: SPACE.sm },

@@ -4,13 +4,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line } from '../../../components/common/Line';
 import { Panel } from '../../../components/common/Panel';
+import { scoreTone } from '../../../components/common/Pill';
 import { Words } from '../../../components/common/Words';
 import { usePalette } from '../../../hooks/usePalette';
 import type { KnownProject } from '../../../hooks/useProject';
 import { SPACE } from '../../../styles/theme';
-
-const scoreTone = (score: number): 'success' | 'warning' | 'error' =>
-  score >= 80 ? 'success' : score >= 60 ? 'warning' : 'error';
 
 function Factor({ label, weight, mark }: { label: string; weight: number; mark: number }): ReactElement {
   const palette = usePalette();

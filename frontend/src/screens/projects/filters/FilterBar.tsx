@@ -1,6 +1,6 @@
 import { istDay } from '@rel/domain/ist';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Choice } from '../../../components/common/Choice';
 import { Icon } from '../../../components/common/Icon';
 import { Line } from '../../../components/common/Line';
@@ -22,12 +22,14 @@ interface FilterBarProps {
 export function FilterBar({ results, onOpen }: FilterBarProps): ReactElement {
   const { search, setSearch, criteria, narrow, onlySaved, setOnlySaved } = results;
   const palette = usePalette();
+  const narrowPhone = useWindowDimensions().width < 360;
   const today = istDay(useNow());
   const on = FACET_KEYS.filter((key) => isOn(key, criteria));
   const chip = (key: FacetKey): ReactElement => (
     <Choice
       key={key}
       role="button"
+      opens
       label={FACETS[key].summary(criteria, today) ?? FACETS[key].name}
       chosen={on.includes(key)}
       onPress={() => onOpen([key])}
@@ -37,7 +39,11 @@ export function FilterBar({ results, onOpen }: FilterBarProps): ReactElement {
     <View style={[styles.bar, { borderColor: palette.outline }]}>
       <Line style={styles.gutter}>
         <View style={styles.search}>
-          <SearchField label="Project, developer or locality" value={search} onChange={setSearch} />
+          <SearchField
+            label={narrowPhone ? 'Search projects' : 'Project, developer or locality'}
+            value={search}
+            onChange={setSearch}
+          />
         </View>
         <Tap
           aria-label={on.length ? `Filters, ${on.length} on` : 'Filters'}

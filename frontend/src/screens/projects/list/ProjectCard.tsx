@@ -1,7 +1,7 @@
 import { monthInWords } from '@rel/domain/ist';
 import type { ListedProject } from '@rel/domain/schemas/project';
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/common/Icon';
 import { Line } from '../../../components/common/Line';
 import { Panel } from '../../../components/common/Panel';
@@ -17,7 +17,10 @@ import { Tap } from '../parts/Tap';
 import { toggleShortlisted, useIsShortlisted } from '../shortlist';
 import { pricesInWords, typesInWords } from '../wording';
 
-export const COVER_HEIGHT = 168;
+/** Lower on a short phone, so that a whole card fits on its screen. */
+export function useCoverHeight(): number {
+  return useWindowDimensions().height < 640 ? 112 : 168;
+}
 
 interface CardProps {
   project: ListedProject;
@@ -55,7 +58,7 @@ function Particulars({ project, compact }: CardProps): ReactElement {
   return (
     <View style={compact ? styles.beside : styles.below}>
       <Line>
-        <Words variant="titleMedium" bold numberOfLines={2} style={styles.fill}>
+        <Words variant="titleMedium" bold numberOfLines={compact ? 1 : 2} style={styles.fill}>
           {name}
         </Words>
         {compact && <ScorePill score={score} />}
@@ -76,6 +79,7 @@ function Particulars({ project, compact }: CardProps): ReactElement {
 export const ProjectCard = memo(function ProjectCard({ project, compact }: CardProps): ReactElement {
   const { variant, outline } = usePalette();
   const goTo = useGoTo();
+  const height = useCoverHeight();
   return (
     <Panel style={styles.card}>
       <Pressable
@@ -87,7 +91,7 @@ export const ProjectCard = memo(function ProjectCard({ project, compact }: CardP
           pressed && { backgroundColor: variant },
         ]}
       >
-        <Photo path={project.cover} style={compact ? styles.thumbnail : styles.cover} />
+        <Photo path={project.cover} style={compact ? styles.thumbnail : { height }} />
         <Particulars project={project} compact={compact} />
         {!compact && (
           <Line spread style={styles.marks}>
@@ -109,7 +113,7 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, flexGrow: 1 },
   column: { flexGrow: 1 },
   row: { flexDirection: 'row', padding: 12, gap: 12 },
-  cover: { height: COVER_HEIGHT },
+
   thumbnail: { width: 80, borderRadius: RADIUS.field },
   marks: { position: 'absolute', top: 12, left: 12, right: 12 },
   below: { paddingHorizontal: SPACE.md, paddingVertical: 12 },

@@ -14,7 +14,7 @@ import { LoadedAgo } from '../parts/LoadedAgo';
 import { Tap } from '../parts/Tap';
 import { projectCount } from '../wording';
 import { explainEmptiness } from './emptiness';
-import { COVER_HEIGHT, ProjectCard } from './ProjectCard';
+import { ProjectCard, useCoverHeight } from './ProjectCard';
 import { SORT_WORDS } from './SortSheet';
 import type { Results } from './useResults';
 
@@ -59,6 +59,7 @@ export function ResultsList({ results, onSort }: ListProps): ReactElement {
   const [shown, setShown] = useState(wanted);
   if (shown !== wanted && !pages.isPlaceholderData) setShown(wanted);
 
+  const skeleton = <Bones photoHeight={useCoverHeight()} />;
   const empty = explainEmptiness(results);
   if (unreachable)
     return (
@@ -66,7 +67,7 @@ export function ResultsList({ results, onSort }: ListProps): ReactElement {
         <Empty {...empty} />
       </Page>
     );
-  const skeleton = <Bones photoHeight={COVER_HEIGHT} />;
+
   // The last choice's emptiness says nothing about this one.
   if (pages.isPlaceholderData && !pages.items.length) return <Page>{skeleton}</Page>;
   const header = (

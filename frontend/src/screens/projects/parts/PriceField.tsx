@@ -40,6 +40,6 @@ export function PriceField({ label, value, error, onChange }: PriceFieldProps): 
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
-  number: { flexGrow: 1, flexBasis: 110, minWidth: 0 },
+  number: { flexGrow: 1, flexBasis: 136, minWidth: 0 },
   input: { height: TOUCH },
 });

@@ -1,0 +1,140 @@
+import { replaceRegister } from '../backend/src/models/register';
+import { transact } from '../backend/src/models/transaction';
+import { addLockedLead } from '../backend/src/testing/fixtures';
+import { button, expect, expectAccessible, test } from './fixtures';
+import { addCatalogue, card, checkbox } from './projects';
+
+const detailOf = ({ id }) => `/projects/project-detail?id=${id}`;
+const group = (page, name) => page.getByRole('group', { name, exact: true });
+const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+/** Notes the addresses that the app hands to other apps, without opening them. */
+function catchHandOffs() {
+  window.handed = [];
+  window.open = (url) => void window.handed.push(url);
+}
+
+test('a project shows what can be checked, calculates any price, and shares no commission', async ({
+  service,
+  openApp,
+}) => {
+  const { agent, alder } = await addCatalogue(service);
+  const entry = {
+    regulator_id: alder.regulator_id,
+    name: 'ALDER HEIGHTS PHASE 1',
+    promoter: 'SAMPLE BUILDERS LLP',
+    status: 'APPROVED',
+    approved: true,
+  };
+  await transact(service.db, (trx) => replaceRegister(trx, [[entry]], { rows: 1, registered: 1 }));
+  const page = await openApp(agent, {
+    path: detailOf(alder),
+    permissions: ['clipboard-read', 'clipboard-write'],
+    before: (blank) => blank.addInitScript(catchHandOffs),
+  });
+  for (const fact of [
+    'Prices as of 28 Dec 2026',
+    'Rated 10 Dec 2026',
+    '3 Nov 2026',
+    '31 Dec 2028',
+    entry.name,
+    entry.promoter,
+  ])
+    await expect(page.getByText(fact)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Value for money: 55 of 100, 15% of the score' })).toBeVisible();
+  await expect(group(page, '1 BHK')).toContainText('Sold out');
+  await expect(group(page, '2 BHK')).toContainText(
+    /₹80\sL\s– ₹90\sL900 sq ft carpet₹9,444 per sq ft\d+% below Whitefield's median of ₹[\d,]+ per sq ftYou earn ₹1,19,000/,
+  );
+  await expect(group(page, 'Map of Alder Heights')).toContainText('Alder Heights');
+  await expectAccessible(page, 'project');
+
+  const sum = group(page, 'The sum');
+  await expect(sum).toHaveText(
+    "Midpoint of ₹80 L – ₹90 L₹85,00,000Project's commission× 2%Your share× 70%You earn₹1,19,000",
+  );
+  await page.getByRole('radio', { name: '3 BHK' }).click();
+  await expect(sum).toContainText('₹1,82,000');
+  await page.getByLabel('Any unit price', { exact: true }).fill('74.82');
+  await expect(sum).toContainText(/₹74,82,000.*₹1,04,748/);
+  await page.getByLabel('Any unit price', { exact: true }).fill('1.25');
+  await page.getByRole('radio', { name: 'Crore' }).click();
+  await expect(sum).toContainText('₹1,75,000');
+  await page.getByLabel('Any unit price', { exact: true }).fill('1.2.5');
+  await expect(page.getByText('Use a number')).toBeVisible();
+  await expect(sum).not.toContainText('₹1,82,000');
+
+  await button(page, 'Copy the RERA number').click();
+  await expect.poll(() => clipboard(page)).toBe(alder.regulator_id);
+  await button(page, 'Directions').click();
+  await button(page, 'Brochure').click();
+  expect(await page.evaluate(() => window.handed)).toEqual([
+    'https://www.google.com/maps/dir/?api=1&destination=12.9698,77.75',
+    service.url + alder.brochure,
+  ]);
+
+  await button(page, 'Share').click();
+  await expect(button(page, 'Send')).toBeVisible();
+  await expectAccessible(page, 'project-share');
+  await button(page, 'Copy').click();
+  await expect.poll(() => clipboard(page)).toMatch(/^Alder Heights\n[^]*2 BHK, 900 sq ft: ₹80\sL/);
+  expect(await clipboard(page)).not.toMatch(/commission|earn|%|1,19,000|1\.19/i);
+
+  await page.getByTestId('gallery').hover();
+  await page.mouse.wheel(360, 0);
+  await expect(page.getByText('Photo · 2 of 3')).toBeVisible();
+  await button(page, '3 BHK floor plan').click();
+  await expect(page.getByText('3 BHK floor plan · 3 of 3')).toBeVisible();
+  await button(page, 'Enlarge 3 BHK floor plan').click();
+  await expect(button(page, 'Shrink 3 BHK floor plan')).toBeInViewport();
+  await expectAccessible(page, 'project-pictures');
+  await page.goBack();
+  await expect(page.getByText('Photo · 2 of 3')).toBeVisible();
+
+  await button(page, 'Register a client').click();
+  await expect(page).toHaveURL(new RegExp(`register-client\\?project_id=${alder.id}`));
+});
+
+test("an unverified project opens only through the agent's own lead, with a warning", async ({
+  service,
+  openApp,
+}) => {
+  const { agent, unverified } = await addCatalogue(service);
+  const page = await openApp(agent, { path: detailOf(unverified) });
+  await expect(page.getByText("This project isn't listed")).toBeVisible();
+  await addLockedLead(service, agent, { project: unverified });
+  await page.reload();
+  await expect(page.getByText('This project is not verified')).toBeVisible();
+  await expect(button(page, 'Register a client')).toBeHidden();
+  await expectAccessible(page, 'project-unverified');
+});
+
+test('up to three projects compare side by side, with the best of each row marked', async ({
+  service,
+  openApp,
+}) => {
+  const { agent, birch } = await addCatalogue(service);
+  const page = await openApp(agent, { path: '/projects', viewport: { width: 800, height: 1000 } });
+  await card(page, 'Alder').click();
+  await checkbox(page, 'Compare').click();
+  await page.goBack();
+  await expect(group(page, 'Projects to compare')).toContainText('Pick another to compare');
+  for (const name of ['Birch Bay', 'Cedar Court', 'Dune <b>Acres</b>'])
+    await checkbox(page, `Compare ${name}`).click();
+  await expect(page.getByText('Compare up to 3 projects')).toBeVisible();
+  await button(page, 'Compare 3').click();
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(group(page, 'Score').getByRole('img')).toHaveText(['84', '91', '72']);
+  await expect(group(page, 'Score').getByLabel('Birch Bay: 91, the best')).toBeVisible();
+  await expect(group(page, 'Price per sq ft').nth(1).getByRole('img')).toHaveText(['₹9,444', '—', '₹11,500']);
+  await expectAccessible(page, 'project-compare');
+
+  await service.admin.api('POST /ops/projects/{id}/unverify', {
+    params: { id: birch.id },
+    body: { reason: 'Lapsed' },
+  });
+  await page.reload();
+  await expect(page.getByText('no longer listed')).toBeVisible();
+  await expect(group(page, 'Score').getByRole('img')).toHaveText(['84', '72']);
+});
