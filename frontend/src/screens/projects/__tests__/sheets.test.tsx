@@ -1,3 +1,4 @@
+import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -7,7 +8,6 @@ import { renderInApp } from '../../../testing/render';
 import { ShareSheet } from '../detail/ShareSheet';
 import { PROJECT } from './sampleProject';
 
-import 'react-native-gesture-handler/jestSetup';
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 let mockFocused = true;
