@@ -3,6 +3,8 @@ import type { RoutingGateway } from '../gateways/routing';
 
 /** Under a second, since a visit may wait for the pass under way before it gets its own. */
 const BUDGET_MS = 900;
+/** Bounds the rounds of asking, however fast the router is. */
+const LEAST_ROUND_MS = 50;
 const SOURCES_PER_REQUEST = 25;
 const REQUESTS_AT_ONCE = 4;
 /** No car covers this in an hour, so the router need not be asked. */
@@ -39,7 +41,7 @@ function toRequests(trips: Trip[]): { to: Point; sources: Point[] }[] {
 /** The drive times of one decision. They are kept by place, so an agent who moves is timed again. */
 export class DriveTimes {
   private readonly seconds = new Map<string, number | null>();
-  private budget: AbortSignal | undefined;
+  private budgetMs = BUDGET_MS;
   private routing: boolean;
 
   constructor(private readonly router: RoutingGateway) {
@@ -57,7 +59,8 @@ export class DriveTimes {
 
   /** Asks in the order given. Never call it inside a transaction. */
   async learn(trips: Trip[]): Promise<void> {
-    const budget = (this.budget ??= AbortSignal.timeout(BUDGET_MS));
+    const started = performance.now();
+    const budget = AbortSignal.timeout(Math.ceil(this.budgetMs));
     const requests = toRequests(trips).values();
     const work = async (): Promise<void> => {
       for (const { to, sources } of requests) {
@@ -67,6 +70,7 @@ export class DriveTimes {
       }
     };
     await Promise.all(Array.from({ length: REQUESTS_AT_ONCE }, work));
-    this.routing = !budget.aborted && this.router.status() === 'ready';
+    this.budgetMs -= Math.max(performance.now() - started, LEAST_ROUND_MS);
+    this.routing = this.budgetMs >= LEAST_ROUND_MS && this.router.status() === 'ready';
   }
 }

@@ -1,0 +1,123 @@
+/**
+ * The queue's rules in their plainest form, for the simulation to hold the service against. It shares
+ * no code with the service, and looks at every lead and agent after every step.
+ */
+export class Rulebook {
+  queue = [];
+  leads = [];
+  /** Pending ones, oldest first. */
+  offers = [];
+
+  /** `roadSeconds` gives what the router would answer now, or null. */
+  constructor(now, roadSeconds) {
+    Object.assign(this, { now, roadSeconds });
+  }
+
+  drive(from, to) {
+    const seconds = this.roadSeconds(from, to);
+    if (seconds !== null) return { minutes: Math.ceil(seconds / 60), approx: false };
+    // The simulated city lies along one meridian.
+    const km = (Math.abs(from.lat - to.lat) * Math.PI * 6371) / 180;
+    return { minutes: Math.ceil((km * 60) / 25), approx: true };
+  }
+
+  canTake(agent, lead) {
+    const hasVisitThen = this.leads.some(
+      (held) =>
+        held.owner === agent &&
+        !held.visited &&
+        held.project !== lead.project &&
+        held.start < lead.end &&
+        lead.start < held.end,
+    );
+    return (
+      !lead.offeredTo.has(agent) &&
+      !this.offers.some((offer) => offer.agent === agent) &&
+      !hasVisitThen &&
+      this.drive(agent.at, lead.project).minutes <= 60
+    );
+  }
+
+  /** Lets deadlines pass, and then offers whatever can be offered. */
+  settle() {
+    for (const offer of this.offers.filter(({ deadline }) => deadline < this.now)) {
+      this.end(offer, 'expired');
+      this.toBack(offer.agent);
+      if (this.now - offer.deadline <= 5000 && ++offer.agent.misses === 3) this.leave(offer.agent);
+    }
+    for (const lead of this.leads.toSorted((a, b) => a.start - b.start)) {
+      if (lead.owner || lead.paused || lead.start <= this.now || this.offerOf(lead)) continue;
+      const agent = this.queue.find((candidate) => this.canTake(candidate, lead));
+      if (!agent) continue;
+      lead.offeredTo.set(agent, 'pending');
+      this.offers.push({ lead, agent, deadline: this.now + 60_000, ...this.drive(agent.at, lead.project) });
+    }
+  }
+
+  offerOf(subject) {
+    return this.offers.find(({ lead, agent }) => lead === subject || agent === subject);
+  }
+
+  end(offer, state) {
+    if (!offer) return;
+    offer.lead.offeredTo.set(offer.agent, state);
+    this.offers = this.offers.filter((other) => other !== offer);
+  }
+
+  leave(agent) {
+    this.queue = this.queue.filter((other) => other !== agent);
+  }
+
+  toBack(agent) {
+    this.leave(agent);
+    this.queue.push(agent);
+  }
+
+  switchOn(agent, at) {
+    Object.assign(agent, { at, misses: 0 });
+    if (!this.queue.includes(agent)) this.queue.push(agent);
+  }
+
+  switchOff(agent) {
+    if (this.offerOf(agent)) this.answer(this.offerOf(agent), 'declined');
+    this.leave(agent);
+  }
+
+  expel(agent) {
+    this.end(this.offerOf(agent), 'withdrawn');
+    this.leave(agent);
+  }
+
+  /** Returns the refusal, if there is one. */
+  answer(offer, state) {
+    if (this.now > offer.deadline) return 'Offer expired';
+    this.end(offer, state);
+    this.toBack(offer.agent);
+    offer.agent.misses = 0;
+    if (state === 'accepted') offer.lead.owner = offer.agent;
+    return undefined;
+  }
+
+  withdraw(lead) {
+    this.end(this.offerOf(lead), 'withdrawn');
+    lead.paused = true;
+  }
+
+  newRound(lead) {
+    lead.paused = false;
+    for (const [agent, state] of lead.offeredTo)
+      if (state === 'expired' || state === 'withdrawn') lead.offeredTo.delete(agent);
+  }
+
+  newSlot(lead, slot) {
+    const offer = this.offerOf(lead);
+    this.end(offer, 'withdrawn');
+    lead.offeredTo.delete(offer?.agent);
+    Object.assign(lead, slot);
+  }
+
+  close(lead) {
+    this.end(this.offerOf(lead), 'withdrawn');
+    this.leads = this.leads.filter((other) => other !== lead);
+  }
+}
