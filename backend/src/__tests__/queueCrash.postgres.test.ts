@@ -17,7 +17,12 @@ async function addVisits(count, urlOf) {
   const ids = [];
   await inParallel(await seeder.addBuyers(count), 6, async (buyer_id, index) => {
     const start = later(Date.now(), DAY);
-    const body = { buyer_id, project_id: project.id, visit_slot_start: start, visit_slot_end: later(start, HOUR) };
+    const body = {
+      buyer_id,
+      project_id: project.id,
+      visit_slot_start: start,
+      visit_slot_end: later(start, HOUR),
+    };
     const { data } = await send(urlOf(index), adminToken, 'POST /ops/leads', body);
     if (data) ids.push(data.id);
   });
@@ -46,7 +51,11 @@ test('three processes offer in strict turn order, each to a socket that any of t
   const received = new Map();
   const sockets = await Promise.all(
     agents.map(({ id, token }, index) =>
-      listenAs(servers[index % 3].url, token, ({ type, data }) => type === 'offer.new' && received.set(id, data.id)),
+      listenAs(
+        servers[index % 3].url,
+        token,
+        ({ type, data }) => type === 'offer.new' && received.set(id, data.id),
+      ),
     ),
   );
 
@@ -63,7 +72,8 @@ test('three processes offer in strict turn order, each to a socket that any of t
 test('races, a killed process and a crashed database leave one owner, no stuck lead and every accept', async () => {
   const random = seededRandom(3);
   const anyUrl = () => random.pick(servers).url;
-  const asAgent = (agentId, route, body) => send(anyUrl(), agents.find(({ id }) => id === agentId).token, route, body);
+  const asAgent = (agentId, route, body) =>
+    send(anyUrl(), agents.find(({ id }) => id === agentId).token, route, body);
   const asStaff = (route) => send(anyUrl(), adminToken, route);
   const [acknowledged, serverErrors, handled] = [[], [], new Set()];
   let mood = 'unruly';
@@ -77,7 +87,14 @@ test('races, a killed process and a crashed database leave one owner, no stuck l
     const decline = () => asAgent(agent_id, `POST /offers/${id}/decline`);
     const withdraw = () => asStaff(`POST /ops/leads/${lead_id}/withdraw`);
     const atTheDeadline = () => eventually(() => Date.now() >= Date.parse(expires_at) - 10).then(accept);
-    const races = [[accept, accept], [accept, decline], [withdraw, accept], [decline, withdraw], [atTheDeadline], []];
+    const races = [
+      [accept, accept],
+      [accept, decline],
+      [withdraw, accept],
+      [decline, withdraw],
+      [atTheDeadline],
+      [],
+    ];
     const replies = await Promise.all((mood === 'calm' ? [accept] : random.pick(races)).map((act) => act()));
     serverErrors.push(...replies.filter(({ status }) => status === 500));
   }
@@ -122,12 +139,16 @@ test('races, a killed process and a crashed database leave one owner, no stuck l
   await Promise.all(racing);
 
   const owners = await rows(sql`select id as lead_id, agent_id from leads`);
-  const accepted = await rows(sql`select lead_id, agent_id from offers where state = 'accepted' order by lead_id`);
+  const accepted = await rows(
+    sql`select lead_id, agent_id from offers where state = 'accepted' order by lead_id`,
+  );
   expect(owners.map(({ lead_id }) => lead_id)).toEqual(expect.arrayContaining(created));
   expect(owners).toEqual(expect.arrayContaining(acknowledged));
   expect(accepted).toEqual(owners.toSorted((a, b) => (a.lead_id < b.lead_id ? -1 : 1)));
   expect(
-    await rows(sql`select lead_id from stage_changes where stage = 'locked' group by lead_id having count(*) > 1`),
+    await rows(
+      sql`select lead_id from stage_changes where stage = 'locked' group by lead_id having count(*) > 1`,
+    ),
   ).toEqual([]);
   expect(await rows(sql`select id from offers where state = 'pending'`)).toEqual([]);
   expect(await rows(sql`select distinct state from offers order by state`)).toEqual(

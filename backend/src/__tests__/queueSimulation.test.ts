@@ -20,8 +20,14 @@ test.each([
       'if new.taking_leads then new.queue_joined_at = coalesce(old.queue_joined_at, new.queue_joined_at); end if',
     ),
   ],
-  ['an offer can be accepted late', rewriting('insert', 'offers', "new.expires_at = new.expires_at + interval '1 second'")],
-  ['a lead comes back to an agent who passed it up', ['alter table offers alter bars_agent set default false']],
+  [
+    'an offer can be accepted late',
+    rewriting('insert', 'offers', "new.expires_at = new.expires_at + interval '1 second'"),
+  ],
+  [
+    'a lead comes back to an agent who passed it up',
+    ['alter table offers alter bars_agent set default false'],
+  ],
   ['a lead waits although an agent has come within reach', ['drop trigger recheck on agents']],
 ])('the simulation fails when %s', async (_broken, sabotage) => {
   await expect(simulate({ seed: 1, steps: 600, sabotage })).rejects.toThrow(/step \d+ \(\w+\) broke a rule/);

@@ -30,7 +30,7 @@ create table offers (
   missed boolean not null default false,
   bars_agent boolean not null default true,
   released boolean not null default false,
-  check (state <> 'accepted' or ended_at <= expires_at)
+  constraint no_late_accept check (state <> 'accepted' or ended_at <= expires_at)
 );
 create unique index one_pending_offer_per_lead on offers (lead_id) where state = 'pending';
 create unique index one_pending_offer_per_agent on offers (agent_id) where state = 'pending';

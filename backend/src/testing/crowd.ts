@@ -47,8 +47,14 @@ export function seederFor(env) {
           with ordinality as place (lat, lng, n)`.execute(db);
       const { rows } = await sql`
         with opened as (insert into sessions (phone) select phone from agents order by phone limit ${signedIn} returning *)
-        select opened.*, agents.id as agent_id from opened join agents using (phone) order by phone`.execute(db);
-      return rows.map((session, index) => ({ id: session.agent_id, token: tokenOf(session), at: places[index] }));
+        select opened.*, agents.id as agent_id from opened join agents using (phone) order by phone`.execute(
+        db,
+      );
+      return rows.map((session, index) => ({
+        id: session.agent_id,
+        token: tokenOf(session),
+        at: places[index],
+      }));
     },
 
     /** Returns the ids of qualified buyers who want a 2 BHK. */

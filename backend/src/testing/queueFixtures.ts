@@ -1,8 +1,11 @@
 import { SECOND } from '@rel/domain/ist';
 import { sql } from 'kysely';
-import { dispatchLeads } from '../services/dispatcher';
+import { timeToNextDeadline } from '../models/offers';
+import { transact } from '../models/transaction';
+import { dispatchLeads, lockQueue } from '../services/dispatcher';
 import { expireOffers } from '../services/expiry';
 import { addAgent, addVisit, WHITEFIELD } from './fixtures';
+import { startTestService } from './harness';
 
 /** A point this many straight-line kilometres north of Whitefield. At 25 km/h, 25 km is the hour. */
 export function kmAway(km) {
@@ -26,12 +29,22 @@ export async function addQueuedAgent(service, location = WHITEFIELD, form = {}) 
 
 /** Does all the work that the queue's jobs have due, so that a test can also see what did not happen. */
 export async function settle({ ctx }) {
-  while ((await expireOffers(ctx)) === 0);
+  // The service's own sweep may hold an overdue offer for a moment.
+  while (((await timeToNextDeadline(ctx.db)) ?? 0) < 0) await expireOffers(ctx);
   await dispatchLeads(ctx);
 }
 
+function emptyQueue({ db, clock }) {
+  return transact(db, async (trx) => {
+    await lockQueue(trx);
+    await sql`update agents set taking_leads = false, queue_joined_at = null`.execute(trx);
+    await sql`update offers set state = 'withdrawn' where state = 'pending'`.execute(trx);
+    await sql`update leads set stage = 'lost' where stage = 'offered'`.execute(trx);
+  }).then(() => clock.freeze());
+}
+
 /** Short ways to drive the queue in a test. Each returns once the queue has settled. */
-export function queueDriver(service) {
+function queueDriver(service) {
   const trail = async (lead) => {
     await settle(service);
     return service.admin.api('GET /ops/leads/{id}', { params: { id: lead.id } });
@@ -63,12 +76,23 @@ export function queueDriver(service) {
     wait: (seconds) => settled(service.clock.advance(seconds * SECOND)),
     ops: (action, lead, body = {}) =>
       settled(service.admin.api(`POST /ops/leads/{id}/${action}`, { params: { id: lead.id }, body })),
-    /** Empties the queue and its leads, and stops the clock, so that tests can share a service. */
-    async reset() {
-      await service.clock.freeze();
-      await sql`update offers set state = 'withdrawn' where state = 'pending'`.execute(service.db);
-      await sql`update leads set stage = 'lost' where stage = 'offered'`.execute(service.db);
-      await sql`update agents set taking_leads = false, queue_joined_at = null`.execute(service.db);
-    },
   };
+}
+
+/** Gives a test file one service, with an empty queue and a stopped clock at the start of each test. */
+export function withQueueService(receive, options = () => ({})) {
+  let service;
+  beforeAll(async () => {
+    service = await startTestService(await options());
+    receive(service, queueDriver(service));
+  });
+  beforeEach(() => emptyQueue(service));
+  afterAll(() => service.stop());
+}
+
+/** This many new agents in Whitefield, in queue order. */
+export async function addQueuedAgents(service, count) {
+  const agents = [];
+  while (agents.length < count) agents.push(await addQueuedAgent(service));
+  return agents;
 }

@@ -35,7 +35,11 @@ export function movesOf(world) {
   }
 
   async function answer(offer, state) {
-    const call = (state === 'accepted' ? acceptOffer : declineOffer)(world.service.ctx, offer.agent.id, offer.id);
+    const call = (state === 'accepted' ? acceptOffer : declineOffer)(
+      world.service.ctx,
+      offer.agent.id,
+      offer.id,
+    );
     const refusal = await call.then(
       () => undefined,
       ({ message }) => message,
@@ -68,18 +72,30 @@ export function movesOf(world) {
         book.switchOn(agent, location);
       },
     ],
-    switchOff: [2, active, (agent) => (book.switchOff(agent), act(setTakingLeads, agent, { taking_leads: false }))],
+    switchOff: [
+      2,
+      active,
+      (agent) => (book.switchOff(agent), act(setTakingLeads, agent, { taking_leads: false })),
+    ],
     move: [12, () => book.queue, (agent) => act(reportLocation, agent, (agent.at = world.somewhere()))],
     accept: [7, pending, (offer) => answer(offer, 'accepted')],
     decline: [8, pending, (offer) => answer(offer, 'declined')],
     answerAtDeadline: [1, pending, around(0)],
     answerTooLate: [1, pending, around(1)],
-    silence: [5, () => book.offers.slice(0, 1), ({ deadline }) => world.pass(deadline - book.now + random.pick([1, 5000, 5001]))],
+    silence: [
+      5,
+      () => book.offers.slice(0, 1),
+      ({ deadline }) => world.pass(deadline - book.now + random.pick([1, 5000, 5001])),
+    ],
     wait: [6, always, () => world.pass(Math.ceil(random() * 20 * SECOND))],
     withdraw: [2, unassigned, (lead) => (book.withdraw(lead), act(ops.withdrawLead, lead))],
     offerAgain: [3, offerable, (lead) => ((lead.paused = false), act(ops.offerAgain, lead))],
     newRound: [4, offerable, (lead) => (book.newRound(lead), act(ops.startNewRound, lead))],
-    newSlot: [2, unassigned, (lead) => (book.newSlot(lead, freshSlot()), act(ops.giveNewSlot, lead, slotFields(lead)))],
+    newSlot: [
+      2,
+      unassigned,
+      (lead) => (book.newSlot(lead, freshSlot()), act(ops.giveNewSlot, lead, slotFields(lead))),
+    ],
     release: [
       2,
       held,
@@ -94,7 +110,9 @@ export function movesOf(world) {
       (lead) => {
         lead.visited = true;
         const { ctx } = world.service;
-        return transact(ctx.db, async (trx) => moveLead(ctx, trx, await lockLead(trx, lead.id), { stage: 'visit_done' }));
+        return transact(ctx.db, async (trx) =>
+          moveLead(ctx, trx, await lockLead(trx, lead.id), { stage: 'visit_done' }),
+        );
       },
     ],
     close: [6, () => book.leads, (lead) => (book.close(lead), act(ops.closeLead, lead, 'Simulated'))],
@@ -118,6 +136,10 @@ export function movesOf(world) {
     ],
     // A waiting lead meets a changed router at its next walk, which is at most ten minutes away.
     routingFault: [1, always, () => ((world.routerUp = !world.routerUp), world.pass(10 * MINUTE))],
-    restart: [0.5, always, () => world.restart().then(() => world.pass(random.pick([0, 2, 30, 90]) * SECOND))],
+    restart: [
+      0.5,
+      always,
+      () => world.restart().then(() => world.pass(random.pick([0, 2, 30, 90]) * SECOND)),
+    ],
   };
 }

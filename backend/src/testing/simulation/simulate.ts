@@ -60,18 +60,32 @@ async function holdAgainstRules({ service, book, agents }) {
     array(select id::text from agents where taking_leads order by queue_joined_at, id) as queue,
     (select json_object_agg(id, misses) from agents) as misses,
     (select coalesce(json_object_agg(id, agent_id), '{}') from leads where stage not in ('booked', 'lost')) as owners,
-    (select coalesce(json_agg(offers order by seq), '[]') from offers where state = 'pending') as offers`.execute(service.db);
+    (select coalesce(json_agg(offers order by seq), '[]') from offers where state = 'pending') as offers`.execute(
+    service.db,
+  );
   const { offers, ...standing } = rows[0];
   assert.deepEqual(
     {
       ...standing,
-      offers: offers.map((one) => [one.lead_id, one.agent_id, millis(one.expires_at), one.drive_minutes, one.drive_approx]),
+      offers: offers.map((one) => [
+        one.lead_id,
+        one.agent_id,
+        millis(one.expires_at),
+        one.drive_minutes,
+        one.drive_approx,
+      ]),
     },
     {
       queue: book.queue.map(({ id }) => id),
       misses: Object.fromEntries(agents.map(({ id, misses }) => [id, misses])),
       owners: Object.fromEntries(book.leads.map(({ id, owner }) => [id, owner?.id ?? null])),
-      offers: book.offers.map(({ lead, agent, deadline, minutes, approx }) => [lead.id, agent.id, deadline, minutes, approx]),
+      offers: book.offers.map(({ lead, agent, deadline, minutes, approx }) => [
+        lead.id,
+        agent.id,
+        deadline,
+        minutes,
+        approx,
+      ]),
     },
   );
   book.offers.forEach((offer, index) => (offer.id = offers[index].id));
@@ -88,7 +102,7 @@ export async function simulate({ seed, steps, sabotage = [] }) {
   const made = Object.fromEntries(moves.map(([name]) => [name, 0]));
   try {
     for (const statement of sabotage) await sql.raw(statement).execute(world.service.db);
-    for (let step = 1; step <= steps; ) {
+    for (let step = 1; step <= steps;) {
       const [name, [, subjects, make]] = world.random.pick(tickets);
       const subject = world.random.pick(subjects());
       if (!subject) continue;
@@ -99,7 +113,9 @@ export async function simulate({ seed, steps, sabotage = [] }) {
         await holdAgainstRules(world);
       } catch (error) {
         const verdict = error instanceof assert.AssertionError ? 'broke a rule' : 'failed';
-        throw new Error(`Seed ${seed}, step ${step} (${name}) ${verdict}: ${error.message}`, { cause: error });
+        throw new Error(`Seed ${seed}, step ${step} (${name}) ${verdict}: ${error.message}`, {
+          cause: error,
+        });
       }
       made[name]++;
       step++;
