@@ -163,7 +163,7 @@ test('taking a verification back pauses the leads on offer, until operations off
   const [, second] = await addQueuedAgents(service, 2);
   const lead = await queue.visit();
 
-  await asStaff('POST /ops/projects/{id}/unverify', lead.project);
+  await asStaff('POST /ops/projects/{id}/unverify', lead.project, { reason: 'Registration lapsed' });
 
   expect(await queue.trail(lead)).toMatchObject({
     dispatch: { state: 'unverified' },

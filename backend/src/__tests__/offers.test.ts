@@ -32,7 +32,7 @@ async function miss(times) {
 describe('a new offer', () => {
   test('reaches the socket and the phone with what the sheet shows, and names no buyer', async () => {
     const agent = await addQueuedAgent(service, kmAway(5.1));
-    await agent.api('PUT /me/device', { body: { token: 'a-device-token', platform: 'android' } });
+    await agent.api('PUT /me/push-token', { body: { token: 'a-device-token', platform: 'android' } });
     const socket = await agent.listen();
     const buyer = await addBuyer(service, { first_name: 'Zubeida' });
 

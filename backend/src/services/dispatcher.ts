@@ -1,4 +1,5 @@
 import { later, millis, MINUTE } from '@rel/domain/ist';
+import { offerPush } from '@rel/domain/offerWords';
 import type { Context } from '../context';
 import {
   hasDispatchWork,
@@ -15,7 +16,7 @@ import { takeTurn, transact } from '../models/transaction';
 import { queuePushes } from './deliveries';
 import { DriveTimes, type Trip } from './driveTimes';
 import { planOffers, type Walk } from './matching';
-import { offerPush, withVisits } from './offerViews';
+import { withVisits } from './offerViews';
 
 const FIRST_SPARE_AGENTS = 24;
 const FIRST_LOOK_AHEAD = 5;
@@ -51,7 +52,8 @@ function outcomeOf(ctx: Context, view: QueueView, walk: Walk): LeadOutcome[] {
 async function sendOffers(ctx: Context, trx: Trx, drafts: OfferDraft[]): Promise<void> {
   const ids = await insertOffers(trx, drafts, ctx.settings.OFFER_SECONDS);
   const offers = await withVisits(trx, await findOffers(trx, ids));
-  await queuePushes(ctx, trx, offers.map(offerPush));
+  const pushes = offers.map((offer) => ({ ...offer, content: offerPush(offer) }));
+  await queuePushes(ctx, trx, pushes);
   await publish(trx, [
     ...offers.map((offer) => event(offer.agent_id, 'offer.new', offer)),
     signal('offer.made'),

@@ -1,7 +1,6 @@
 import type { Reply } from '@rel/domain/api/contract';
 import { notFound } from '@rel/domain/failure';
-import { istDay, slotInWords } from '@rel/domain/ist';
-import { rupees } from '@rel/domain/money';
+import { istDay } from '@rel/domain/ist';
 import { lateRisk } from '@rel/domain/queue';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Offer } from '@rel/domain/schemas/offer';
@@ -9,7 +8,6 @@ import type { Context } from '../context';
 import { type BareOffer, findOffers, listComingVisits, pageOffers } from '../models/offers';
 import type { Db } from '../models/tables';
 import { pageTurns } from '../models/turns';
-import type { PushRequest } from './deliveries';
 
 /** Adds to each pending offer the rest of that agent's day. */
 export async function withVisits(db: Db, offers: BareOffer[]): Promise<Offer[]> {
@@ -29,18 +27,6 @@ export async function withVisits(db: Db, offers: BareOffer[]): Promise<Offer[]> 
     }));
     return { ...offer, other_visits, late_risk: lateRisk(offer, sameDay) };
   });
-}
-
-export function offerPush(offer: Offer): PushRequest {
-  const { id, agent_id, expires_at, project } = offer;
-  const drive = `${offer.drive_approx ? 'approx. ' : ''}${offer.drive_minutes} min away`;
-  const content = {
-    type: 'offer.new',
-    title: `Site visit: earn ${rupees(offer.est_earning)}`,
-    body: [project.name, slotInWords(offer, offer.sent_at), drive].join(' · '),
-    data: { id, expires_at },
-  };
-  return { agent_id, expires_at, content };
 }
 
 export async function describeOffer(db: Db, agentId: string, id: string): Promise<Offer> {
