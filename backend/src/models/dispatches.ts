@@ -7,7 +7,7 @@ import type { Db, Tables, Trx } from './tables';
 /** Agents who hold an offer are read, and so named in a trail, only from this many places at the front. */
 const BUSY_PLACES = 20;
 /** With no lead waiting, rechecks are only cleared, and that can be done in bulk. */
-const RECHECKS_WORTH_CLEARING = 1000;
+export const RECHECKS_WORTH_CLEARING = 1000;
 
 export type DispatchRow = Selectable<Tables['dispatches']>;
 
@@ -51,6 +51,8 @@ export interface Skip {
   drive_minutes: number | null;
   drive_approx: boolean;
 }
+
+export type OfferDraft = Omit<Skip, 'reason'>;
 
 export interface LeadOutcome {
   lead_id: string;
@@ -132,22 +134,34 @@ export async function lockUnchanged(trx: Trx, agents: Candidate[]): Promise<bool
   });
 }
 
+/** Returns the ids of the new offers. */
 export async function recordPass(
   trx: Trx,
-  pass: { outcomes: LeadOutcome[]; skips: Skip[]; recheckIds: number[] },
-): Promise<void> {
-  await sql`
+  pass: { outcomes: LeadOutcome[]; skips: Skip[]; offers: OfferDraft[]; recheckIds: number[] },
+  offerSeconds: number,
+): Promise<string[]> {
+  // Counting the skips first numbers them before the offers that they led to.
+  const { rows } = await sql<{ id: string }>`
     with cleared as (delete from rechecks where id = any(${pass.recheckIds}::bigint[])),
+    settled as (
+      insert into dispatches (lead_id, state, reasons, walk_again_at)
+      select * from json_to_recordset(${JSON.stringify(pass.outcomes)}::json)
+        as outcome (lead_id uuid, state text, reasons text[], walk_again_at timestamptz)
+      on conflict (lead_id) do update
+        set state = excluded.state, reasons = excluded.reasons, walk_again_at = excluded.walk_again_at),
+    moment as materialized (select app_now() as now),
     skipped as (
       insert into skips (lead_id, agent_id, reason, drive_minutes, drive_approx, created_at)
-      select *, ${NOW} from json_to_recordset(${JSON.stringify(pass.skips)}::json)
+      select skip.*, now from moment, json_to_recordset(${JSON.stringify(pass.skips)}::json)
         as skip (lead_id uuid, agent_id uuid, reason text, drive_minutes int, drive_approx boolean)
-      on conflict do nothing)
-    insert into dispatches (lead_id, state, reasons, walk_again_at)
-    select * from json_to_recordset(${JSON.stringify(pass.outcomes)}::json)
-      as outcome (lead_id uuid, state text, reasons text[], walk_again_at timestamptz)
-    on conflict (lead_id) do update set state = excluded.state, reasons = excluded.reasons,
-      walk_again_at = excluded.walk_again_at`.execute(trx);
+      on conflict do nothing returning 1)
+    insert into offers (lead_id, agent_id, drive_minutes, drive_approx, sent_at, expires_at)
+    select draft.*, now, now + ${offerSeconds}::int * interval '1 second'
+    from moment, json_to_recordset(${JSON.stringify(pass.offers)}::json)
+      as draft (lead_id uuid, agent_id uuid, drive_minutes int, drive_approx boolean)
+    where (select count(*) from skipped) >= 0
+    returning id`.execute(trx);
+  return rows.map(({ id }) => id);
 }
 
 export function findDispatch(db: Db, leadId: string): Promise<Pick<DispatchRow, 'state'> | undefined> {

@@ -11,9 +11,9 @@ import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
 
 export type OfferRow = Selectable<Tables['offers']>;
-export type OfferDraft = Pick<OfferRow, 'lead_id' | 'agent_id' | 'drive_minutes' | 'drive_approx'>;
-export type BareOffer = Omit<Offer, 'other_visits' | 'late_risk'>;
-export type Visit = Slot & Point & { agent_id: string; project_id: string; project_name: string };
+type Visit = Slot & Point & { project_id: string; project_name: string };
+/** `visits` are the agent's locked ones that are not over yet, earliest first, while the offer is pending. */
+export type BareOffer = Omit<Offer, 'other_visits' | 'late_risk'> & { visits: Visit[] | null };
 export type OverdueOffer = Pick<OfferRow, 'id' | 'lead_id' | 'agent_id' | 'expires_at'> & {
   misses: number;
   taking_leads: boolean;
@@ -42,6 +42,15 @@ const EARNING_BASIS = sql<Offer['earning_basis']>`json_build_object(
   'price_min', earning_basis -> 'price_min', 'price_max', earning_basis -> 'price_max',
   'commission_pct', (earning_basis -> 'commission_bp')::float8 / 100, 'agent_share_pct', ${sql.lit(AGENT_SHARE_PCT)})`;
 
+const isoTime = (column: string): unknown =>
+  sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+const VISITS = sql<Visit[] | null>`(
+  select json_agg(json_build_object('project_id', project_id, 'project_name', projects.name, 'lat', lat, 'lng', lng,
+    'visit_slot_start', ${isoTime('visit_slot_start')}, 'visit_slot_end', ${isoTime('visit_slot_end')}) order by visit_slot_start)
+  from leads join projects on projects.id = project_id
+  where ${IS_PENDING} and leads.agent_id = offers.agent_id and ${IS_FIXED_VISIT} and visit_slot_end > ${NOW})`;
+
 function selectOffers(
   db: Db,
 ): SelectQueryBuilder<Tables, 'offers' | 'leads' | 'buyers' | 'projects', BareOffer> {
@@ -52,6 +61,7 @@ function selectOffers(
     .innerJoin('projects', 'projects.id', 'leads.project_id')
     .select(OFFER_RECORD)
     .select(['visit_slot_start', 'visit_slot_end', 'est_earning', 'config_wanted', 'budget_max'])
+    .select(VISITS.as('visits'))
     .select([PROJECT_BRIEF.as('project'), EARNING_BASIS.as('earning_basis'), NOW.as('server_time')]);
 }
 
@@ -69,31 +79,6 @@ export function pageOffers(
   const all = selectOffers(db).where('offers.agent_id', '=', agentId);
   const chosen = query.state === 'all' ? all : all.where(IS_PENDING).where('expires_at', '>=', NOW);
   return fetchPage(chosen, { keys: ['offers.seq'], direction: 'desc' }, query);
-}
-
-/** The agents' locked visits that are not over yet, earliest first. */
-export function listComingVisits(db: Db, agentIds: string[]): Promise<Visit[]> {
-  return db
-    .selectFrom('leads')
-    .innerJoin('projects', 'projects.id', 'leads.project_id')
-    .select(['agent_id', 'project_id', 'projects.name as project_name', 'lat', 'lng'])
-    .select(['visit_slot_start', 'visit_slot_end'])
-    .where(sql<boolean>`agent_id = any(${agentIds}::uuid[])`)
-    .where(IS_FIXED_VISIT)
-    .where('visit_slot_end', '>', NOW)
-    .orderBy('visit_slot_start')
-    .$narrowType<{ agent_id: string }>()
-    .execute();
-}
-
-export async function insertOffers(trx: Trx, drafts: OfferDraft[], seconds: number): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    insert into offers (lead_id, agent_id, drive_minutes, drive_approx, sent_at, expires_at)
-    select draft.*, now, now + ${seconds}::int * interval '1 second'
-    from app_now() as now, json_to_recordset(${JSON.stringify(drafts)}::json)
-      as draft (lead_id uuid, agent_id uuid, drive_minutes int, drive_approx boolean)
-    returning id`.execute(trx);
-  return rows.map(({ id }) => id);
 }
 
 /** With the clock, so call it after the locks that a decision on its deadline needs. */

@@ -10,7 +10,8 @@ import type { Db, Trx } from './tables';
 export type PlaceRow = QueuePlace &
   Pick<AgentRow, 'city' | 'last_lat' | 'last_lng' | 'last_located_at' | 'off_reason' | 'off_at'>;
 
-export type ListedPlace = QueuePlace & Pick<AgentRow, 'id' | 'queue_joined_at'>;
+/** `own` changes whenever the agent's own standing does, as against others moving around them. */
+export type ListedPlace = [id: string, own: string, misses: number, position: number | null, size: number];
 
 /** For a query on `agents`. Strictly behind the last agent, even within one millisecond or if the clock steps back. */
 const BACK_OF_QUEUE = sql<string>`greatest(${NOW}, (
@@ -84,17 +85,21 @@ export async function readPlace(db: Db, agentId: string): Promise<PlaceRow> {
   return rows[0] as PlaceRow;
 }
 
-/** The places of many agents, from one pass over the queue. */
-export async function listPlaces(db: Db, agentIds: string[]): Promise<ListedPlace[]> {
-  const { rows } = await sql<ListedPlace>`
+/** The places of many agents, from one pass over the queue, and as one value since rows cost more to parse. */
+export async function listPlaces(
+  db: Db,
+  agentIds: string[],
+): Promise<{ places: ListedPlace[]; now: string }> {
+  const { rows } = await sql<{ places: ListedPlace[]; now: string }>`
     with queue as materialized (
       select id, city, row_number() over (partition by city order by queue_joined_at, id) as position
       from agents where taking_leads),
     sizes as materialized (select city, count(*) as size from queue group by city)
-    select agents.id, taking_leads, queue_joined_at, misses, position, coalesce(size, 0) as size, ${NOW} as server_time
+    select ${NOW} as now, coalesce(json_agg(json_build_array(
+      agents.id, concat(queue_joined_at, ' ', misses), misses, position, coalesce(size, 0))), '[]') as places
     from unnest(${agentIds}::uuid[]) as listed (id) join agents using (id)
       left join queue using (id) left join sizes on sizes.city = agents.city`.execute(db);
-  return rows;
+  return rows[0] as (typeof rows)[number];
 }
 
 export function nearestVerifiedProject(db: Db, city: string, from: Point): Promise<Point | undefined> {

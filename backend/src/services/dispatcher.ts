@@ -6,10 +6,11 @@ import {
   type LeadOutcome,
   lockUnchanged,
   type QueueView,
+  RECHECKS_WORTH_CLEARING,
   recordPass,
   viewQueue,
 } from '../models/dispatches';
-import { findOffers, insertOffers, type OfferDraft } from '../models/offers';
+import { findOffers } from '../models/offers';
 import { event, publish, signal } from '../models/outbox';
 import type { Trx } from '../models/tables';
 import { takeTurn, transact } from '../models/transaction';
@@ -49,9 +50,18 @@ function outcomeOf(ctx: Context, view: QueueView, walk: Walk): LeadOutcome[] {
   return [{ lead_id, state: 'waiting', reasons, walk_again_at: again === null ? null : later(again, 0) }];
 }
 
-async function sendOffers(ctx: Context, trx: Trx, drafts: OfferDraft[]): Promise<void> {
-  const ids = await insertOffers(trx, drafts, ctx.settings.OFFER_SECONDS);
-  const offers = await withVisits(trx, await findOffers(trx, ids));
+async function carryOut(ctx: Context, trx: Trx, view: QueueView, walks: Walk[]): Promise<void> {
+  const pass = {
+    outcomes: walks.flatMap((walk) => outcomeOf(ctx, view, walk)),
+    skips: walks.flatMap(({ skips }) => skips),
+    offers: walks.flatMap(({ lead, taker }) =>
+      taker ? [{ lead_id: lead.id, agent_id: taker.agent.id, ...taker.drive }] : [],
+    ),
+    recheckIds: view.recheck_ids,
+  };
+  const ids = await recordPass(trx, pass, ctx.settings.OFFER_SECONDS);
+  if (!pass.outcomes.length) return;
+  const offers = ids.length ? (await findOffers(trx, ids)).map(withVisits) : [];
   const pushes = offers.map((offer) => ({ ...offer, content: offerPush(offer) }));
   await queuePushes(ctx, trx, pushes);
   await publish(trx, [
@@ -60,44 +70,39 @@ async function sendOffers(ctx: Context, trx: Trx, drafts: OfferDraft[]): Promise
   ]);
 }
 
-async function carryOut(ctx: Context, trx: Trx, view: QueueView, walks: Walk[]): Promise<void> {
-  const outcomes = walks.flatMap((walk) => outcomeOf(ctx, view, walk));
-  await recordPass(trx, {
-    outcomes,
-    skips: walks.flatMap(({ skips }) => skips),
-    recheckIds: view.recheck_ids,
-  });
-  const drafts = walks.flatMap(({ lead, taker }) =>
-    taker ? [{ lead_id: lead.id, agent_id: taker.agent.id, ...taker.drive }] : [],
-  );
-  if (drafts.length) await sendOffers(ctx, trx, drafts);
-  else if (outcomes.length) await publish(trx, [signal('offer.made')]);
+/**
+ * For the holder of the queue's lock. Offers every lead that someone can take, or else changes nothing
+ * and returns the trips that must be timed first.
+ */
+export async function makeOffers(
+  ctx: Context,
+  trx: Trx,
+  times = new DriveTimes(ctx.routing),
+  lookAhead = FIRST_LOOK_AHEAD,
+): Promise<Trip[]> {
+  for (let spare = FIRST_SPARE_AGENTS; ;) {
+    const view = await viewQueue(trx, spare);
+    if (!view.leads.length && view.recheck_ids.length <= RECHECKS_WORTH_CLEARING) return [];
+    const { walks, untimed, tooShallow } = planOffers(view, times, lookAhead);
+    const takers = walks.flatMap(({ taker }) => taker?.agent ?? []);
+    if (tooShallow) spare = view.depth * 8;
+    else if (untimed.length) return untimed;
+    else if (await lockUnchanged(trx, takers)) return carryOut(ctx, trx, view, walks).then(() => []);
+  }
 }
 
 /**
- * Offers every lead that someone can take. The router is asked between transactions, and the plan is
- * then made afresh under the lock, so no offer rests on a queue that changed in the meantime.
+ * The router is asked between transactions, and the plan is then made afresh under the lock, so no
+ * offer rests on a queue that changed in the meantime.
  */
 export async function dispatchLeads(ctx: Context): Promise<void> {
   if (!(await hasDispatchWork(ctx.db))) return;
   const times = new DriveTimes(ctx.routing);
-  let spare = FIRST_SPARE_AGENTS;
-  let lookAhead = FIRST_LOOK_AHEAD;
-
-  async function attempt(trx: Trx): Promise<Trip[]> {
-    await lockQueue(trx);
-    for (;;) {
-      const view = await viewQueue(trx, spare);
-      const { walks, untimed, tooShallow } = planOffers(view, times, lookAhead);
-      const takers = walks.flatMap(({ taker }) => taker?.agent ?? []);
-      if (tooShallow) spare = view.depth * 8;
-      else if (untimed.length) return untimed;
-      else if (await lockUnchanged(trx, takers)) return carryOut(ctx, trx, view, walks).then(() => []);
-    }
-  }
-
-  for (let untimed; (untimed = await transact(ctx.db, attempt)).length;) {
+  for (let lookAhead = FIRST_LOOK_AHEAD; ; lookAhead = Math.min(lookAhead * 3, MOST_LOOK_AHEAD)) {
+    const untimed = await transact(ctx.db, (trx) =>
+      lockQueue(trx).then(() => makeOffers(ctx, trx, times, lookAhead)),
+    );
+    if (!untimed.length) return;
     await times.learn(untimed);
-    lookAhead = Math.min(lookAhead * 3, MOST_LOOK_AHEAD);
   }
 }

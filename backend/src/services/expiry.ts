@@ -8,12 +8,13 @@ import { event, publish } from '../models/outbox';
 import { leaveQueue, sendToBack } from '../models/places';
 import type { Trx } from '../models/tables';
 import { transact } from '../models/transaction';
+import { lockQueue, makeOffers } from './dispatcher';
 import { notify } from './notices';
 import { QUEUE_MOVED, standingChanged } from './offers';
 
 /** A sweep later than this means that the service was down, and the agent could not have answered. */
 const SWEPT_IN_TIME = 5 * SECOND;
-const RETRY_LOCKED_MS = 10;
+const RETRY_LOCKED_MS = 2;
 const SKIPS_KEPT = 30 * DAY;
 
 function isMiss({ expires_at, now }: OverdueOffer): boolean {
@@ -31,6 +32,7 @@ async function switchOffForMisses(ctx: Context, trx: Trx, agent_id: string): Pro
 }
 
 async function sweep(ctx: Context, trx: Trx): Promise<boolean> {
+  await lockQueue(trx);
   const overdue = await lockOverdueOffers(trx);
   if (!overdue.length) return false;
   const missed = overdue.filter(isMiss);
@@ -55,6 +57,8 @@ async function sweep(ctx: Context, trx: Trx): Promise<boolean> {
   await publish(trx, [...news, ...QUEUE_MOVED]);
   for (const { agent_id, misses, taking_leads } of missed)
     if (taking_leads && misses + 1 >= MISSES_TO_SWITCH_OFF) await switchOffForMisses(ctx, trx, agent_id);
+  // In the same commit, unless the router is needed: then the dispatcher takes over.
+  await makeOffers(ctx, trx);
   return true;
 }
 

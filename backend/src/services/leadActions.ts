@@ -1,4 +1,4 @@
-import { conflict, invalid, notFound } from '@rel/domain/failure';
+import { conflict, notFound } from '@rel/domain/failure';
 import { dateInWords } from '@rel/domain/ist';
 import type { Slot } from '@rel/domain/queue';
 import type { LeadTrail } from '@rel/domain/schemas/offer';
@@ -17,6 +17,7 @@ import { describeLead, moveLead } from './leadChanges';
 import { notify } from './notices';
 import { QUEUE_MOVED } from './offers';
 import { withdrawOfferOfLead } from './queueExits';
+import { checkSlot } from './slots';
 
 /** A refusal rolls the withdrawal back with everything else. */
 function act(
@@ -47,11 +48,6 @@ function requireOpen(lead: LeadRow): void {
 function requireUnassigned(lead: LeadRow): void {
   requireOpen(lead);
   if (lead.agent_id) throw conflict('LEAD_TAKEN', 'An agent has accepted this lead');
-}
-
-async function checkSlot(trx: Trx, { visit_slot_start: start, visit_slot_end: end }: Slot): Promise<void> {
-  if (start <= (await readClock(trx))) throw invalid('visit_slot_start', 'Choose a time in the future');
-  if (end <= start) throw invalid('visit_slot_end', 'The visit must end after it starts');
 }
 
 async function requireOfferable(trx: Trx, lead: LeadRow): Promise<void> {
