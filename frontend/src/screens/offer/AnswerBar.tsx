@@ -55,13 +55,15 @@ function AnswerButton({ label, color, look, busy, disabled, onPress }: AnswerBut
   );
 }
 
-export function AnswerBar({
-  open: { answer, resending, practice, previous },
-  onAnswer,
-}: {
+interface AnswerBarProps {
   open: OpenOffer;
+  /** Some facts are scrolled out of sight, perhaps the warning among them. */
+  factsHidden: boolean;
   onAnswer(answer: Answer): void;
-}): ReactElement {
+}
+
+export function AnswerBar({ open, factsHidden, onAnswer }: AnswerBarProps): ReactElement {
+  const { offer, answer, resending, practice, previous } = open;
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const listening = useListening();
@@ -71,8 +73,17 @@ export function AnswerBar({
   const [accept, onAccept] = offline
     ? [palette.outline, palette.quietText]
     : [palette.success, palette.onSuccess];
+  const edges = {
+    borderColor: factsHidden ? palette.outline : palette.card,
+    paddingBottom: Math.max(bottom + SPACE.sm, SPACE.md),
+  };
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(bottom + SPACE.sm, SPACE.md) }]}>
+    <View style={[styles.bar, edges]}>
+      {factsHidden && offer.late_risk && !note && (
+        <Words variant="labelMedium" tone="warning" bold style={styles.note}>
+          Risk: {offer.late_risk.minutes_short} min late
+        </Words>
+      )}
       {previous && !note && (
         <Words variant="bodySmall" tone="neutral" style={styles.note}>
           Your last offer: {previous}
@@ -95,7 +106,7 @@ export function AnswerBar({
         <AnswerButton
           label="Accept"
           color={onAccept}
-          look={{ flexGrow: 7, backgroundColor: accept }}
+          look={{ flexGrow: 4, backgroundColor: accept }}
           busy={answer === 'accept'}
           disabled={locked || offline}
           onPress={() => onAnswer('accept')}
@@ -108,12 +119,12 @@ export function AnswerBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.sm },
+  bar: { borderTopWidth: 1, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.sm },
   note: { textAlign: 'center' },
   buttons: { gap: 12, alignItems: 'stretch' },
   button: {
     minHeight: 60,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.card,
     alignItems: 'center',
     justifyContent: 'center',

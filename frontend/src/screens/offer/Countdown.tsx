@@ -60,9 +60,8 @@ export function Countdown({ offer, deadline }: { offer: Offer; deadline: Deadlin
         </View>
         <Words
           bold
-          tone={tone === 'primary' ? undefined : tone}
           allowFontScaling={false}
-          style={styles.seconds}
+          style={[styles.seconds, tone === 'error' && { color: palette.error }]}
         >
           {seconds}
         </Words>

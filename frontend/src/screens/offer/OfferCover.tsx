@@ -1,6 +1,6 @@
 import { smallPicture } from '@rel/domain/projects';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../../components/common/Icon';
@@ -11,6 +11,8 @@ import { usePalette } from '../../hooks/usePalette';
 import { RADIUS, SPACE, TOUCH } from '../../styles/theme';
 import { RING_SIZE } from './Countdown';
 
+/** A browser zoomed to 200 % is narrower. */
+const TITLE_FITS_FROM = 280;
 const FAR_TOWERS = 'M0 200V110h34V84h44v52h30V58h50v66h40V92h46V40h20V24h8v16h22v88h34V76h46v44h26v80z';
 const NEAR_TOWERS = 'M0 200v-48h52v-32h42v44h38v-60l26-14 26 14v70h42v-38h58v22h28v-48h46v56h42v34z';
 
@@ -25,6 +27,7 @@ interface OfferCoverProps {
 export function OfferCover({ title, photo, ringing, onSilence }: OfferCoverProps): ReactElement {
   const { header, onHeader, scrim } = usePalette();
   const { top } = useSafeAreaInsets();
+  const wide = useWindowDimensions().width >= TITLE_FITS_FROM;
   return (
     <View style={[styles.cover, { backgroundColor: header }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -37,16 +40,18 @@ export function OfferCover({ title, photo, ringing, onSilence }: OfferCoverProps
       <View style={{ height: top, backgroundColor: scrim }} />
       <Line style={styles.heading}>
         <Line style={[styles.badge, { backgroundColor: scrim }]}>
-          <Words
-            role="heading"
-            aria-level={1}
-            variant="titleMedium"
-            bold
-            maxFontSizeMultiplier={1.3}
-            style={[styles.title, { color: onHeader }]}
-          >
-            {title}
-          </Words>
+          {wide && (
+            <Words
+              role="heading"
+              aria-level={1}
+              variant="titleMedium"
+              bold
+              maxFontSizeMultiplier={1.3}
+              style={[styles.title, { color: onHeader }]}
+            >
+              {title}
+            </Words>
+          )}
           <Pressable
             role="button"
             aria-label="Silence this offer"
@@ -64,10 +69,10 @@ export function OfferCover({ title, photo, ringing, onSilence }: OfferCoverProps
 
 const styles = StyleSheet.create({
   cover: { flexGrow: 1, paddingBottom: RADIUS.sheet },
-  photo: { flex: 1, backgroundColor: 'transparent' },
-  heading: { paddingVertical: 12, paddingLeft: SPACE.md, paddingRight: RING_SIZE + SPACE.lg },
-  badge: { flexShrink: 1, gap: 0, paddingLeft: SPACE.md, borderRadius: TOUCH / 2 },
-  title: { flexShrink: 1 },
+  photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
+  heading: { paddingVertical: 12, paddingLeft: SPACE.md, paddingRight: RING_SIZE + SPACE.xl },
+  badge: { flexShrink: 1, gap: 0, borderRadius: TOUCH / 2 },
+  title: { flexShrink: 1, paddingLeft: SPACE.md },
   silence: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.6 },
 });

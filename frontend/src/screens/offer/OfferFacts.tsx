@@ -13,6 +13,7 @@ import { RADIUS, SPACE } from '../../styles/theme';
 import { RING_SIZE } from './Countdown';
 
 const ROOMY_FROM = 700;
+const DIGIT_EMS = 0.6;
 
 function Figure({ value, label }: { value: string; label: string }): ReactElement {
   return (
@@ -20,14 +21,12 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
       <Words variant="titleLarge" bold>
         {value}
       </Words>
-      <Words variant="bodySmall" tone="neutral">
-        {label}
-      </Words>
+      <Words tone="neutral">{label}</Words>
     </View>
   );
 }
 
-function Slot({ offer }: { offer: Offer }): ReactElement {
+function Slot({ offer, roomy }: { offer: Offer; roomy: boolean }): ReactElement {
   const { primaryText, warningText, warningTint } = usePalette();
   const { late_risk, other_visits } = offer;
   return (
@@ -37,7 +36,7 @@ function Slot({ offer }: { offer: Offer }): ReactElement {
         color={late_risk ? warningText : primaryText}
       />
       <View style={styles.slotWords}>
-        <Words variant="titleMedium" bold>
+        <Words variant={roomy ? 'titleLarge' : 'titleMedium'} bold>
           {slotInWords(offer, offer.server_time)}
         </Words>
         {late_risk && (
@@ -60,7 +59,11 @@ function Slot({ offer }: { offer: Offer }): ReactElement {
 /** In the order that an agent decides by: how much, where, how far and for whom, when. */
 export const OfferFacts = memo(function OfferFacts({ offer }: { offer: Offer }): ReactElement {
   const { outline } = usePalette();
-  const roomy = useWindowDimensions().height >= ROOMY_FROM;
+  const { width, height } = useWindowDimensions();
+  const roomy = height >= ROOMY_FROM;
+  const earning = rupees(offer.est_earning);
+  // An amount cut short would be misread, and a browser does not shrink text to fit.
+  const fontSize = Math.min(roomy ? 57 : 40, (width - 2 * SPACE.md) / (earning.length * DIGIT_EMS));
   const { project, budget_max, config_wanted } = offer;
   return (
     <View style={[styles.facts, roomy && styles.roomy]}>
@@ -69,17 +72,16 @@ export const OfferFacts = memo(function OfferFacts({ offer }: { offer: Offer }):
           You could earn
         </Words>
         <Words
-          variant={roomy ? 'displayLarge' : 'displaySmall'}
           tone="success"
           bold
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
-          style={styles.earning}
+          style={[styles.earning, { fontSize, lineHeight: fontSize * 1.15 }]}
         >
-          {rupees(offer.est_earning)}
+          {earning}
         </Words>
-        <Words variant="bodySmall" tone="neutral">
+        <Words variant={roomy ? 'bodyMedium' : 'bodySmall'} tone="neutral" style={styles.sum}>
           {earningInWords(offer)}
         </Words>
       </View>
@@ -103,16 +105,17 @@ export const OfferFacts = memo(function OfferFacts({ offer }: { offer: Offer }):
         {config_wanted !== null && <Figure value={config_wanted} label="Buyer wants" />}
         {budget_max !== null && <Figure value={rupeesShort(budget_max)} label="Budget" />}
       </Line>
-      <Slot offer={offer} />
+      <Slot offer={offer} roomy={roomy} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   facts: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.sm },
-  roomy: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.md, gap: SPACE.md },
+  roomy: { paddingTop: SPACE.sm, paddingBottom: SPACE.md, gap: SPACE.md },
   besideRing: { marginRight: RING_SIZE },
   earning: { letterSpacing: -1 },
+  sum: { letterSpacing: 0 },
   project: { gap: SPACE.xs },
   locality: { flexShrink: 1 },
   figures: { borderTopWidth: 1, borderBottomWidth: 1, paddingVertical: 6, columnGap: SPACE.md },

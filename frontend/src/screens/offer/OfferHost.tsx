@@ -1,18 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useOfferFlow } from '../../hooks/useOfferFlow';
 import { usePushes } from '../../hooks/usePushes';
+import type { OfferFlow } from '../../services/offers/OfferFlow';
 import { endPractice } from '../../services/offers/practice';
-import { useOfferSheet } from '../../stores/offerSheet';
+import { type OpenOffer, useOfferSheet } from '../../stores/offerSheet';
 import { DeclineReasons } from './DeclineReasons';
 import { OfferSheet } from './OfferSheet';
 import { TopLayer } from './TopLayer';
 
-/** Mounted once while an agent is signed in, above the navigator and its dialogs. */
-export function OfferHost(): ReactElement | null {
-  const flow = useOfferFlow();
-  usePushes(flow);
-  const { open, declinedId } = useOfferSheet();
-  if (!open || !flow) return declinedId ? <DeclineReasons offerId={declinedId} /> : null;
+const DOUBLE_TAP_MS = 400;
+
+function OpenSheet({ open, flow }: { open: OpenOffer; flow: OfferFlow }): ReactElement {
   const { id } = open.offer;
   const title = open.practice ? 'Practice offer' : 'Site visit offer';
   return (
@@ -25,5 +24,31 @@ export function OfferHost(): ReactElement | null {
         onAnswer={open.practice ? endPractice : (answer) => void flow.answer(id, answer)}
       />
     </TopLayer>
+  );
+}
+
+/** Outlasts the sheet by a moment, so that the second half of a double tap misses the tabs beneath. */
+function TapShield({ sheetOpen }: { sheetOpen: boolean }): ReactElement | null {
+  const [up, setUp] = useState(false);
+  if (sheetOpen && !up) setUp(true);
+  useEffect(() => {
+    if (sheetOpen) return;
+    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [sheetOpen]);
+  return up ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
+
+/** Mounted once while an agent is signed in, above the navigator and its dialogs. */
+export function OfferHost(): ReactElement {
+  const flow = useOfferFlow();
+  usePushes(flow);
+  const { open, declinedId } = useOfferSheet();
+  return (
+    <>
+      <TapShield sheetOpen={open !== null} />
+      {open && flow && <OpenSheet open={open} flow={flow} />}
+      {declinedId && <DeclineReasons offerId={declinedId} />}
+    </>
   );
 }

@@ -26,6 +26,8 @@ export function OfferSheet({ title, open, onShown, onAnswer }: OfferSheetProps):
   const { card, ground } = usePalette();
   const foreground = useForeground();
   const [silenced, setSilenced] = useState(false);
+  const [seenHeight, setSeenHeight] = useState(Infinity);
+  const [fullHeight, setFullHeight] = useState(0);
   const ringing = useRinging(!silenced && !answer);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -45,11 +47,17 @@ export function OfferSheet({ title, open, onShown, onAnswer }: OfferSheetProps):
         />
         <View style={[styles.card, { backgroundColor: card }]}>
           <View style={styles.ring}>{foreground && <Countdown offer={offer} deadline={deadline} />}</View>
-          <ScrollView tabIndex={0} persistentScrollbar style={styles.facts}>
+          <ScrollView
+            tabIndex={0}
+            persistentScrollbar
+            style={styles.facts}
+            onLayout={({ nativeEvent }) => setSeenHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setFullHeight(height)}
+          >
             <OfferFacts offer={offer} />
           </ScrollView>
         </View>
-        <AnswerBar open={open} onAnswer={onAnswer} />
+        <AnswerBar open={open} factsHidden={fullHeight - seenHeight > SPACE.lg} onAnswer={onAnswer} />
       </View>
     </View>
   );
@@ -66,5 +74,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   facts: { flexGrow: 0 },
-  ring: { position: 'absolute', zIndex: 1, top: -RING_SIZE * 0.62, right: SPACE.md },
+  ring: { position: 'absolute', zIndex: 1, top: -RING_SIZE * 0.62, right: SPACE.lg },
 });

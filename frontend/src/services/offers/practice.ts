@@ -66,6 +66,7 @@ export function startPractice(now: number, seconds: number): void {
   const deadline = deadlineIn(seconds * SECOND);
   useOfferSheet.setState({
     open: { offer: sampleOffer(now, seconds), deadline, practice: true, answer: null, resending: false },
+    declinedId: null,
   });
   clearTimeout(runOut);
   runOut = setTimeout(() => endPractice('wait'), deadline.leftMs);
