@@ -1,4 +1,4 @@
-import { Button, Link, Stack, ToggleButton, ToggleButtonGroup, Typography } from '@mui/material';
+import { Button, Link, Stack, Typography } from '@mui/material';
 import type { StaffProjectQuery } from '@rel/domain/api/projects';
 import { monthInWords } from '@rel/domain/ist';
 import { type ReactElement, useState } from 'react';
@@ -7,17 +7,18 @@ import { Pill } from '../../components/Facts';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
+import { ViewToggle } from '../../components/ViewToggle';
 import { usePages } from '../../hooks/useApi';
 import { NewProjectButton } from './ProjectForm';
 import { standingOf } from './standing';
 
 type State = StaffProjectQuery['state'];
 
-const STATES: Record<State, string> = {
-  all: 'All',
-  verified: 'Verified',
-  unverified: 'Not verified',
-  flagged: 'Not in register',
+const STATES: Record<State, { label: string }> = {
+  all: { label: 'All' },
+  verified: { label: 'Verified' },
+  unverified: { label: 'Not verified' },
+  flagged: { label: 'Not in register' },
 };
 
 export function ProjectsPage(): ReactElement {
@@ -41,23 +42,7 @@ export function ProjectsPage(): ReactElement {
     >
       <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
         <SearchBox label="Name, developer, locality or RERA number" onSearch={setQ} />
-        <ToggleButtonGroup
-          exclusive
-          size="small"
-          aria-label="Show"
-          value={state}
-          onChange={(_, chosen: State | null) => setState(chosen ?? state)}
-        >
-          {Object.entries(STATES).map(([value, label]) => (
-            <ToggleButton
-              key={value}
-              value={value}
-              sx={{ px: 2, textTransform: 'none', color: 'text.secondary' }}
-            >
-              {label}
-            </ToggleButton>
-          ))}
-        </ToggleButtonGroup>
+        <ViewToggle views={STATES} view={state} onChange={setState} />
       </Stack>
       <PagedGrid
         label="Projects"
