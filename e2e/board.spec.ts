@@ -1,7 +1,8 @@
 import { addDays, DAY, HOUR, istDay, istInstant } from '@rel/domain/ist';
 import { addAgent, addProject, addVisit, slotIn } from '../backend/src/testing/fixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
-import { FAR_AWAY, letRunOut, pendingOffer, queuedAgent } from './queueing';
+import { pendingOffer } from './offerSheet';
+import { FAR_AWAY, letRunOut, queuedAgent } from './queueing';
 
 const rows = (page, table) => page.getByRole('table', { name: table }).locator('tbody tr');
 

@@ -1,11 +1,11 @@
 import { MINUTE } from '@rel/domain/ist';
 import { addAgent, addProject, addVisit, slotIn, WHITEFIELD } from '../backend/src/testing/fixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
-import { FAR_AWAY, letRunOut, pendingOffer, queuedAgent, takingLeads } from './queueing';
+import { pendingOffer, tapSocket } from './offerSheet';
+import { FAR_AWAY, letRunOut, queuedAgent, takingLeads } from './queueing';
 
 const place = (page, words) => page.getByRole('status').filter({ hasText: words });
 const moveTo = (page, { lat, lng }) => page.context().setGeolocation({ latitude: lat, longitude: lng });
-const ownClock = { before: (blank) => blank.clock.install() };
 
 test('check 2: without location the switch stays off, and a permission prompt appears', async ({
   service,
@@ -42,6 +42,7 @@ test('the switch explains before it asks, and turns off when location is revoked
   const page = await openApp(agent, { permissions: undefined });
   await expect(takingLeads(page)).toBeVisible();
   await expectAccessible(page, 'home-off');
+  await expect(button(page, 'Send me a visit')).toBeHidden();
   await takingLeads(page).click();
   await expect(page.getByRole('dialog')).toContainText('only the last one is kept');
   await expectAccessible(page, 'home-explain');
@@ -127,19 +128,31 @@ test('idle, Home sends only its location; it warns of distance, age and a lost c
 }) => {
   await addProject(service);
   const agent = await addAgent(service);
-  const page = await openApp(agent, ownClock);
+  let wire;
+  const before = async (blank) => {
+    await blank.clock.install();
+    wire = await tapSocket(blank);
+  };
+  const page = await openApp(agent, { before });
   await takingLeads(page).click();
   await expect(place(page, '1st of 1')).toBeVisible();
-  await page.clock.runFor(2000);
-  await page.waitForLoadState('networkidle');
+  // The heartbeat must be answered before the next jump, or the app would take the link for dead.
+  const pass = async (ms) => {
+    const pongs = () => wire.received.filter(({ type }) => type === 'pong').length;
+    const earlier = pongs();
+    await service.clock.advance(ms);
+    await page.clock.fastForward(ms);
+    await expect.poll(pongs).toBeGreaterThan(earlier);
+  };
+  const aMinutePasses = () => Promise.all([page.waitForResponse('**/me/location'), pass(MINUTE)]);
+  await expect.poll(() => wire.received.some(({ data }) => data?.position === 1)).toBe(true);
+  await aMinutePasses();
 
   const calls = [];
   page.on(
     'request',
     (request) => request.url().includes('/api/') && calls.push(request.url().split('/v1')[1]),
   );
-  const aMinutePasses = () =>
-    Promise.all([page.waitForResponse('**/me/location'), page.clock.fastForward(MINUTE)]);
   await aMinutePasses();
   await aMinutePasses();
   expect(calls).toEqual(['/me/location', '/me/location']);
@@ -150,8 +163,7 @@ test('idle, Home sends only its location; it warns of distance, age and a lost c
   expect((await agent.api('GET /me/queue')).last_location).toMatchObject(FAR_AWAY);
 
   await page.context().setGeolocation(null);
-  await service.clock.advance(7 * MINUTE);
-  await page.clock.fastForward(7 * MINUTE);
+  await pass(7 * MINUTE);
   await expect(
     page.getByText(/Your location is old, so offers go by where you were \d+ min ago/),
   ).toBeVisible();

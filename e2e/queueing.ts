@@ -1,6 +1,7 @@
 import { SECOND } from '@rel/domain/ist';
 import { addAgent, WHITEFIELD } from '../backend/src/testing/fixtures';
 import { eventually } from '../backend/src/testing/harness';
+import { pendingOffer } from './offerSheet';
 
 /** 74 minutes from Whitefield in a straight line. */
 export const FAR_AWAY = { lat: WHITEFIELD.lat + 0.275, lng: WHITEFIELD.lng };
@@ -11,10 +12,6 @@ export async function queuedAgent(service, name, location = WHITEFIELD) {
   const agent = await addAgent(service, { name });
   await agent.api('PUT /me/taking-leads', { body: { taking_leads: true, location } });
   return agent;
-}
-
-export function pendingOffer(agent) {
-  return eventually(async () => (await agent.api('GET /offers')).items[0]);
 }
 
 /** Moves the clock just past the deadline: much further, and the offer would not count as a miss. */

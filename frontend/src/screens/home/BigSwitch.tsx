@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ActivityIndicator, Animated, Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/common/Icon';
 import { Words } from '../../components/common/Words';
+import { useCalmMotion } from '../../hooks/useCalmMotion';
 import { usePalette } from '../../hooks/usePalette';
 import { SPACE } from '../../styles/theme';
 
 const THUMB = 32;
+const SLIDE_MS = 180;
 
 interface BigSwitchProps {
   label: string;
@@ -21,6 +23,12 @@ export function BigSwitch({ label, caption, on, busy, onPress }: BigSwitchProps)
   const [track, edge, thumb] = on
     ? [palette.primary, palette.primary, palette.onPrimary]
     : [palette.variant, palette.fieldOutline, palette.fieldOutline];
+  const calm = useCalmMotion();
+  const [left] = useState(() => new Animated.Value(on ? THUMB : 0));
+  useEffect(() => {
+    const slide = { toValue: on ? THUMB : 0, duration: calm ? 0 : SLIDE_MS, useNativeDriver: false };
+    Animated.timing(left, slide).start();
+  }, [on, calm, left]);
   return (
     <Pressable
       role="switch"
@@ -37,17 +45,14 @@ export function BigSwitch({ label, caption, on, busy, onPress }: BigSwitchProps)
         </Words>
         <Words tone={on ? 'primary' : 'neutral'}>{caption}</Words>
       </View>
-      <View
-        aria-hidden
-        style={[styles.track, on && styles.on, { backgroundColor: track, borderColor: edge }]}
-      >
-        <View style={[styles.thumb, { backgroundColor: thumb }]}>
+      <View aria-hidden style={[styles.track, { backgroundColor: track, borderColor: edge }]}>
+        <Animated.View style={[styles.thumb, { backgroundColor: thumb, left }]}>
           {busy ? (
             <ActivityIndicator color={track} />
           ) : (
             <Icon name={on ? 'check-bold' : 'power'} size={20} color={track} />
           )}
-        </View>
+        </Animated.View>
       </View>
     </Pressable>
   );
@@ -58,6 +63,5 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
   words: { flex: 1 },
   track: { width: 2 * THUMB + SPACE.sm, padding: 2, borderWidth: 2, borderRadius: THUMB },
-  on: { alignItems: 'flex-end' },
   thumb: { width: THUMB, height: THUMB, borderRadius: THUMB, alignItems: 'center', justifyContent: 'center' },
 });

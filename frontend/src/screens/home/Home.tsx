@@ -1,12 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useLayoutEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { Bones } from '../../components/common/Bones';
+import { Line } from '../../components/common/Line';
 import { Loaded } from '../../components/common/Loaded';
 import { onDemand } from '../../components/common/onDemand';
 import { Page } from '../../components/common/Page';
+import { EarningsFigure } from '../../components/EarningsFigure';
+import { PracticeOffer } from '../../components/PracticeOffer';
+import { TodayAgenda } from '../../components/TodayAgenda';
 import { useInstallation } from '../../hooks/useInstallation';
 import { useQueueStatus } from '../../hooks/useQueueStatus';
 import type { ScreenProps } from '../../navigation/params';
+import { SPACE } from '../../styles/theme';
 import { InboxBell } from './InboxBell';
 import { QueueCard } from './QueueCard';
 import { Risks } from './Risks';
@@ -29,6 +35,13 @@ export function Home({ navigation }: ScreenProps<'Home'>): ReactElement {
           </>
         )}
       </Loaded>
+      <TodayAgenda />
+      <Line wrap style={styles.figures}>
+        <EarningsFigure />
+      </Line>
+      <PracticeOffer />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ figures: { gap: SPACE.md } });

@@ -30,7 +30,8 @@ function useOpener({ kind, lead_id }: Notice): (() => void) | undefined {
   const navigation = useGoTo();
   if (kind === 'queue') return () => navigation.navigate('YourTurns');
   if (kind === 'booking') return () => navigation.navigate('BookingsTab');
-  return lead_id ? () => navigation.navigate('LeadDetail', { id: lead_id }) : undefined;
+  if (lead_id) return () => navigation.navigate(kind === 'chat' ? 'Chat' : 'LeadDetail', { id: lead_id });
+  return kind === 'registration' ? () => navigation.navigate('LeadsList', { tab: 'own' }) : undefined;
 }
 
 function NoticeCard({ notice, fresh, now }: { notice: Notice; fresh: boolean; now: number }): ReactElement {
