@@ -35,7 +35,6 @@ const PARTS: Record<string, Part> = {
         platform: 'node',
         packages: 'external',
         alias: { '@rel/domain': './domain/src' },
-        loader: { '.webm': 'file', '.mp4': 'file' },
       }),
   },
   console: {

@@ -59,7 +59,7 @@ interface ChoicesProps<Value, Chosen> {
 }
 
 export function OneOf<Value extends string | number>(
-  props: ChoicesProps<Value, Value | null | undefined> & { onChange(value: Value): void },
+  props: ChoicesProps<Value, Value | null | undefined> & { onChange(value: NoInfer<Value>): void },
 ): ReactElement {
   const { label, options, value, onChange, nameOf = String } = props;
   return (

@@ -1,13 +1,56 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
+import { IconButton } from 'react-native-paper';
 import { usePalette } from '../../hooks/usePalette';
-import { Icon } from './Icon';
+import { Line } from './Line';
+import { Words } from './Words';
 
 interface CalendarProps {
   /** Days are IST days, such as "2027-01-31". */
   day: string | null | undefined;
   firstDay: string;
   onChange(day: string): void;
+}
+
+const WEEKDAYS = 'Mon Tue Wed Thu Fri Sat Sun'.split(' ');
+
+/** The library's own header cannot be used with a screen reader. */
+function MonthHeader({
+  month,
+  addMonth,
+}: {
+  month: { toString(format: string): string };
+  addMonth(count: number): void;
+}): ReactElement {
+  return (
+    <>
+      <Line spread>
+        <IconButton
+          icon="chevron-left"
+          size={32}
+          accessibilityLabel="Earlier month"
+          onPress={() => addMonth(-1)}
+        />
+        <Words variant="titleMedium" bold>
+          {month.toString('MMMM yyyy')}
+        </Words>
+        <IconButton
+          icon="chevron-right"
+          size={32}
+          accessibilityLabel="Later month"
+          onPress={() => addMonth(1)}
+        />
+      </Line>
+      <Line aria-hidden style={styles.week}>
+        {WEEKDAYS.map((name) => (
+          <Words key={name} tone="neutral" variant="bodySmall" style={styles.weekday}>
+            {name}
+          </Words>
+        ))}
+      </Line>
+    </>
+  );
 }
 
 export default function MonthCalendar({ day, firstDay, onChange }: CalendarProps): ReactElement {
@@ -23,21 +66,18 @@ export default function MonthCalendar({ day, firstDay, onChange }: CalendarProps
       disableAllTouchEventsForDisabledDays
       markedDates={day ? { [day]: { selected: true } } : {}}
       onDayPress={({ dateString }) => onChange(dateString)}
-      renderArrow={(direction: 'left' | 'right') => (
-        <Icon name={`chevron-${direction}`} color={palette.primaryText} />
-      )}
+      customHeader={MonthHeader}
       theme={{
         calendarBackground: palette.card,
-        monthTextColor: palette.text,
         dayTextColor: palette.text,
         todayTextColor: palette.text,
-        textSectionTitleColor: palette.quietText,
         textDisabledColor: palette.fieldOutline,
         selectedDayBackgroundColor: palette.primary,
         selectedDayTextColor: palette.onPrimary,
         textDayFontWeight: '500',
-        textMonthFontWeight: '700',
       }}
     />
   );
 }
+
+const styles = StyleSheet.create({ week: { gap: 0 }, weekday: { flex: 1, textAlign: 'center' } });

@@ -1,13 +1,14 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { useIsFocused } from '@react-navigation/native';
+import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from 'react';
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { usePalette } from '../../hooks/usePalette';
 import { RADIUS, SPACE } from '../../styles/theme';
 import { Action } from './Action';
 import { Line } from './Line';
+import { AboveKeyboard } from './Page';
 import { Words } from './Words';
-
-const WIDEST = 480;
 
 interface PromptProps {
   title: string;
@@ -17,7 +18,10 @@ interface PromptProps {
   confirm?: ComponentProps<typeof Action>;
 }
 
-/** A dialog, open while it is mounted. It stands near the top, clear of the keyboard, and a stray tap does not close it. */
+/**
+ * A dialog, open while it is mounted; a stray tap does not close it. While another screen covers its
+ * own, as after accepting an offer, it waits out of sight with whatever was typed.
+ */
 export function Prompt({
   title,
   children,
@@ -25,44 +29,55 @@ export function Prompt({
   closeLabel = 'Cancel',
   confirm,
 }: PromptProps): ReactElement {
-  const { card } = usePalette();
-  const { width } = useWindowDimensions();
-  const frame = { backgroundColor: card, width: Math.min(WIDEST, width - 2 * SPACE.md) };
+  const { card, scrim } = usePalette();
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused || Platform.OS !== 'android') return undefined;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
+    return () => back.remove();
+  }, [focused, onClose]);
   return (
     <Portal>
-      <Modal
-        visible
-        dismissable={false}
-        dismissableBackButton
-        onDismiss={onClose}
-        style={styles.screen}
-        contentContainerStyle={[styles.frame, frame]}
+      <SafeAreaView
+        style={[StyleSheet.absoluteFill, { backgroundColor: scrim, display: focused ? 'flex' : 'none' }]}
       >
-        <View role="dialog" aria-label={title} style={styles.dialog}>
-          <Words variant="titleLarge" role="heading" aria-level={2}>
-            {title}
-          </Words>
-          <ScrollView
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            automaticallyAdjustKeyboardInsets
-          >
-            {children}
-          </ScrollView>
-          <Line wrap style={styles.actions}>
-            <Action mode="text" label={closeLabel} onPress={onClose} />
-            {confirm && <Action {...confirm} />}
-          </Line>
-        </View>
-      </Modal>
+        <AboveKeyboard>
+          <View style={styles.screen}>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              style={[styles.dialog, { backgroundColor: card }]}
+            >
+              <Words variant="titleLarge" role="heading" aria-level={2}>
+                {title}
+              </Words>
+              <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+                {children}
+              </ScrollView>
+              <Line wrap style={styles.actions}>
+                <Action mode="text" label={closeLabel} onPress={onClose} />
+                {confirm && <Action {...confirm} />}
+              </Line>
+            </View>
+          </View>
+        </AboveKeyboard>
+      </SafeAreaView>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { justifyContent: 'flex-start', alignItems: 'center', paddingTop: 56, paddingBottom: SPACE.md },
-  frame: { borderRadius: RADIUS.sheet, flexShrink: 1 },
-  dialog: { padding: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.md, flexShrink: 1 },
+  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.md },
+  dialog: {
+    width: '100%',
+    maxWidth: 480,
+    flexShrink: 1,
+    borderRadius: RADIUS.sheet,
+    padding: SPACE.lg,
+    paddingBottom: SPACE.md,
+    gap: SPACE.md,
+  },
   content: { gap: SPACE.md },
   actions: { justifyContent: 'flex-end' },
 });

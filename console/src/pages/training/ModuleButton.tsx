@@ -1,0 +1,105 @@
+import { Button, Stack, Typography } from '@mui/material';
+import { type ModuleEntry, moduleEntry, type TrainingModule } from '@rel/domain/api/training';
+import { TOPIC_NAMES, TOPICS } from '@rel/domain/training';
+import type { ReactElement } from 'react';
+import { type Control, useController, useFieldArray } from 'react-hook-form';
+import { z } from 'zod';
+import { FileButton } from '../../components/ActionButton';
+import { Field } from '../../components/Field';
+import { FormButton } from '../../components/FormButton';
+import { Section } from '../../components/Page';
+import { useAction } from '../../hooks/useApi';
+
+const MAX_OPTIONS = 6;
+const BLANK_QUESTION = { q: '', options: '', answer: '' };
+
+/** Options are typed one to a line, and the answer by its line's number. */
+const typedQuestion = z.object({
+  q: z.string(),
+  options: z.string().transform((lines) => lines.split('\n').filter((line) => line.trim())),
+  answer: z
+    .string()
+    .min(1, 'Choose the right option')
+    .transform((number) => Number(number) - 1),
+});
+const moduleForm = moduleEntry.extend({ quiz: z.array(typedQuestion).pipe(moduleEntry.shape.quiz) });
+
+function ModuleFields({
+  control,
+}: {
+  control: Control<z.input<typeof moduleForm>, unknown, ModuleEntry>;
+}): ReactElement {
+  const upload = useAction('POST /ops/videos');
+  const { field: video, fieldState } = useController({ control, name: 'video_id' });
+  const quiz = useFieldArray({ control, name: 'quiz' });
+  return (
+    <>
+      <Field control={control} name="title" label="Title" />
+      <Field
+        control={control}
+        name="topic"
+        label="Topic"
+        options={TOPICS.map((value) => ({ value, label: TOPIC_NAMES[value] }))}
+      />
+      <Stack direction="row" sx={{ gap: 2, alignItems: 'center' }}>
+        <FileButton
+          label="Upload video"
+          accept="video/mp4,video/webm"
+          run={(file) => upload.mutateAsync({ file }).then(({ video_id }) => video.onChange(video_id))}
+        />
+        <Typography variant="body2" color={fieldState.error ? 'error' : 'textSecondary'}>
+          {fieldState.error?.message ??
+            (video.value ? 'Video attached' : 'An H.264 MP4 plays on every phone. At most 200 MB')}
+        </Typography>
+      </Stack>
+      {quiz.fields.map(({ id }, index) => (
+        <Section
+          key={id}
+          title={`Question ${index + 1}`}
+          actions={quiz.fields.length > 1 && <Button onClick={() => quiz.remove(index)}>Remove</Button>}
+        >
+          <Field control={control} name={`quiz.${index}.q`} label="Question" />
+          <Field
+            control={control}
+            name={`quiz.${index}.options`}
+            label="Options, one to a line"
+            multiline
+            minRows={2}
+          />
+          <Field
+            control={control}
+            name={`quiz.${index}.answer`}
+            label="Right option"
+            options={Array.from({ length: MAX_OPTIONS }, (_, line) => String(line + 1))}
+          />
+        </Section>
+      ))}
+      <Button onClick={() => quiz.append(BLANK_QUESTION)}>Add question</Button>
+    </>
+  );
+}
+
+export function ModuleButton({ module }: { module?: TrainingModule }): ReactElement {
+  const create = useAction('POST /ops/training', ['GET /ops/training']);
+  const change = useAction('PUT /ops/training/{id}', ['GET /ops/training']);
+  const quiz = module?.quiz.map(({ q, options, answer }) => ({
+    q,
+    options: options.join('\n'),
+    answer: String(answer + 1),
+  })) ?? [BLANK_QUESTION];
+  return (
+    <FormButton
+      label={module ? 'Edit' : 'Add module'}
+      title="Training module"
+      submitLabel="Save"
+      done="Module saved"
+      schema={moduleForm}
+      defaults={{ title: '', topic: 'project', video_id: '', ...module, quiz }}
+      send={(body) =>
+        module ? change.mutateAsync({ params: { id: module.id }, body }) : create.mutateAsync({ body })
+      }
+    >
+      {(control) => <ModuleFields control={control} />}
+    </FormButton>
+  );
+}

@@ -1,0 +1,41 @@
+import { Link, Stack } from '@mui/material';
+import { TOPIC_NAMES } from '@rel/domain/training';
+import type { ReactElement } from 'react';
+import { PagedGrid } from '../../components/Grid';
+import { Page } from '../../components/Page';
+import { useAction, usePages } from '../../hooks/useApi';
+import { DeleteButton } from './DeleteButton';
+import { ModuleButton } from './ModuleButton';
+
+export function Modules(): ReactElement {
+  const remove = useAction('DELETE /ops/training/{id}', ['GET /ops/training']);
+  return (
+    <Page title="Training" actions={<ModuleButton />}>
+      <PagedGrid
+        label="Modules"
+        pages={usePages('GET /ops/training')}
+        empty="No modules yet."
+        columns={{
+          Module: ({ title }) => title,
+          Topic: ({ topic }) => TOPIC_NAMES[topic],
+          Questions: ({ quiz }) => quiz.length,
+          Video: ({ video_url }) => (
+            <Link href={video_url} target="_blank">
+              Watch
+            </Link>
+          ),
+          Actions: (module) => (
+            <Stack direction="row" sx={{ gap: 1 }}>
+              <ModuleButton module={module} />
+              <DeleteButton
+                name={module.title}
+                warning="Agents' progress in it goes too."
+                send={() => remove.mutateAsync({ params: { id: module.id } })}
+              />
+            </Stack>
+          ),
+        }}
+      />
+    </Page>
+  );
+}

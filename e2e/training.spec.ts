@@ -1,0 +1,86 @@
+import { addAgent, addLockedLead } from '../backend/src/testing/fixtures';
+import { button, expect, expectAccessible, test } from './fixtures';
+
+test('staff make a module; an agent watches it, fails, and passes on a retake', async ({
+  service,
+  openApp,
+  openConsole,
+}) => {
+  const desk = await openConsole('/training');
+  await button(desk, 'Add module').click();
+  await desk.getByLabel('Title').fill('Sample pitch');
+  await desk.locator('input[type=file]').setInputFiles('backend/src/demo/videos/pitch.mp4');
+  await expect(desk.getByText('Video attached')).toBeVisible();
+  await desk.getByRole('textbox', { name: 'Question' }).fill('Begin with');
+  await desk.getByLabel('Options, one to a line').fill('The price\nTheir needs\n');
+  await desk.getByLabel('Right option').selectOption('3');
+  await button(desk, 'Save').click();
+  await expect(desk.getByText('The answer must be one of the options')).toBeVisible();
+  await expectAccessible(desk, 'console-module');
+  await desk.getByLabel('Right option').selectOption('2');
+  await button(desk, 'Save').click();
+  await expect(desk.getByRole('cell', { name: 'Sample pitch' })).toBeVisible();
+
+  const page = await openApp(await addAgent(service), { path: '/more/training' });
+  await page.getByRole('button', { name: /Sample pitch.*Not started/ }).click();
+  const video = page.frameLocator('iframe').locator('video');
+  await video.evaluate((player) => Object.assign(player, { muted: true }).play());
+  await expect.poll(() => video.evaluate((player) => player.currentTime)).toBeGreaterThan(0.2);
+  for (const [option, result] of [
+    ['The price', 'You scored 0 %'],
+    ['Their needs', 'You scored 100 %. Passed'],
+  ]) {
+    await page.getByRole('radio', { name: option }).click();
+    await button(page, 'Submit answers').click();
+    await expect(page.getByText(result)).toBeVisible();
+  }
+  await expectAccessible(page, 'lesson');
+  await page.goBack();
+  await expect(page.getByRole('button', { name: /Sample pitch.*Passed · 100 %/ })).toBeVisible();
+  await expectAccessible(page, 'training');
+});
+
+test('check 12: the month rolls over at 18:30:00 UTC, and the last one is kept', async ({
+  service,
+  openApp,
+  openConsole,
+}) => {
+  await service.clock.freeze('2027-01-31T18:29:59Z');
+  const [agent, rival] = [await addAgent(service), await addAgent(service, { name: 'Sample Rival' })];
+  for (const [worker, stages] of [
+    [agent, ['visit_done', 'booked']],
+    [rival, ['visit_done']],
+  ]) {
+    const { id } = await addLockedLead(service, worker);
+    for (const stage of stages)
+      await worker.api('POST /leads/{id}/stage', { params: { id }, body: { stage, unit_value: 5_000_000 } });
+  }
+  // The phone's clock stands still too, and on another day.
+  const page = await openApp(agent, {
+    path: '/more/leaderboard',
+    before: (blank) => blank.clock.setFixedTime('2027-01-20T00:00:00Z'),
+  });
+  const mine = page.getByRole('group', { name: 'Your place' });
+  await expect(page.getByText('Jan 2027')).toBeVisible();
+  await expect(mine).toContainText('110 points');
+  await expect(page.getByText('10 points', { exact: true })).toBeVisible();
+  await expectAccessible(page, 'leaderboard');
+
+  await service.clock.advance(1000);
+  await page.reload();
+  await expect(page.getByText('Feb 2027')).toBeVisible();
+  await expect(page.getByText('0 points', { exact: true })).toHaveCount(3);
+  await button(page, 'Earlier').click();
+  await expect(mine).toContainText('110 points');
+
+  const desk = await openConsole('/milestones');
+  await button(desk, 'Add milestone').click();
+  await desk.getByLabel('Closings needed').fill('1');
+  await desk.getByLabel('Reward').fill('Sample reward');
+  await button(desk, 'Save').click();
+  await button(desk, 'Show agents').click();
+  await expect(desk.getByRole('cell', { name: 'Sample Agent' })).toBeVisible();
+  await page.getByRole('radio', { name: 'Milestones' }).click();
+  await expect(page.getByText('Unlocked')).toBeVisible();
+  await expectAccessible(page, 'milestones');
+});

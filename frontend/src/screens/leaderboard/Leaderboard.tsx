@@ -1,0 +1,22 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OneOf } from '../../components/common/Choice';
+import { SPACE } from '../../styles/theme';
+import { Milestones } from './Milestones';
+import { Ranking } from './Ranking';
+
+const VIEWS = ['Ranking', 'Milestones'] as const;
+
+export default function Leaderboard(): ReactElement {
+  const [view, setView] = useState<(typeof VIEWS)[number]>('Ranking');
+  return (
+    <>
+      <View style={styles.views}>
+        <OneOf label="Show" options={VIEWS} value={view} onChange={setView} />
+      </View>
+      {view === 'Ranking' ? <Ranking /> : <Milestones />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ views: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm } });

@@ -1,0 +1,40 @@
+import { countOf } from '@rel/domain/words';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { CardList } from '../../components/common/CardList';
+import { Line } from '../../components/common/Line';
+import { Panel } from '../../components/common/Panel';
+import { Pill } from '../../components/common/Pill';
+import { Words } from '../../components/common/Words';
+import { usePages } from '../../hooks/useApi';
+
+export function Milestones(): ReactElement {
+  const milestones = usePages('GET /milestones', {}, { offline: true });
+  const closings = milestones.first?.closings ?? 0;
+  return (
+    <CardList
+      pages={milestones}
+      empty={{
+        icon: 'gift-outline',
+        title: 'No milestones yet',
+        hint: 'Operations sets the rewards that closings unlock.',
+      }}
+      renderCard={({ reward, closings_needed, unlocked }) => (
+        <Panel title={reward} icon="gift-outline">
+          <Line spread wrap>
+            <Words tone="neutral">{`${Math.min(closings, closings_needed)} of ${countOf(closings_needed, 'closing')}`}</Words>
+            <Pill
+              label={unlocked ? 'Unlocked' : 'Locked'}
+              tone={unlocked ? 'success' : 'neutral'}
+              icon={unlocked ? 'lock-open-variant' : 'lock'}
+            />
+          </Line>
+          <View aria-hidden>
+            <ProgressBar animatedValue={Math.min(1, closings / closings_needed)} />
+          </View>
+        </Panel>
+      )}
+    />
+  );
+}
