@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { HIDDEN_PHONE, hidePhones } from '../hiddenPhones';
+
+test.each([
+  '9845012345',
+  '98450 12345',
+  '+91 98450-12345',
+  '+919845012345',
+  '0091 98450 12345',
+  '098450–12345',
+  '9 8 4 5 0 1 2 3 4 5',
+  '984.501.2345',
+  '98450\n12345',
+  '98450\u200b12345',
+  '080 4567 0001',
+  '+971 50 123 4567',
+  '119845012345',
+  '೯೮೪೫೦ ೧೨೩೪೫',
+  '९८४५० १२३४५',
+  '９８４５０１２３４５',
+  '𝟗𝟖𝟒𝟓𝟎 𝟙𝟚𝟛𝟜𝟝',
+])('%j is hidden', (typed) => {
+  expect(hidePhones(`Call ${typed} after 5`)).toBe(`Call ${HIDDEN_PHONE} after 5`);
+});
+
+test.each([
+  'Budget 85,00,000 - 95,00,000',
+  'Between 8500000-9500000',
+  'On 09-01-2027 at 11:30',
+  '2027-01-09 11:30',
+  '650, 950, 1200 sqft',
+  'PRM/KA/RERA/1251/446/PR/190826/008878',
+  'Flat 1204, tower 3, PIN 560066',
+  'ಮನೆ घर 🏠 <b>2 BHK</b>',
+])('%j is left alone', (text) => {
+  expect(hidePhones(text, '+919845012345')).toBe(text);
+});
+
+test("the writer's own number goes whatever stands between its digits", () => {
+  const filler = fc.constantFrom('', ' ', ', ', ' then ', 'x', '🙂', '\uFE0F\u20E3', ' -- ');
+  fc.assert(
+    fc.property(fc.array(filler, { minLength: 10, maxLength: 10 }), (gaps) => {
+      const typed = [...'9845012345'].map((digit, at) => digit + gaps[at]).join('');
+      expect(hidePhones(`${typed} or ${typed}`, '+919845012345').replace(/\D/g, '')).toMatch(/^(98){0,2}$/);
+    }),
+    { seed: 6 },
+  );
+});
