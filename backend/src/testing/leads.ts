@@ -12,7 +12,7 @@ export const CALL_SETTINGS = {
 export const on =
   (user, { id }) =>
   (route, body = undefined, params = {}) =>
-    user.api(route.replace(/ \/?/, ' /leads/{id}/').replace(/\/$/, ''), { params: { id, ...params }, body });
+    user.api(route.replace(/ \/|$/, ' /leads/{id}/').replace(/\/$/, ''), { params: { id, ...params }, body });
 
 export const message = (text) => ({ id: randomUUID(), text });
 export const note = (text, kind = 'general') => ({ ...message(text), kind });
