@@ -3,7 +3,7 @@ import { sendReminders } from '../services/leads/reminders';
 import { addAgent, addLockedLead, slotIn } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
 import { buyerOf, CALL_SETTINGS, message, note, on, switchAt, textsTo } from '../testing/leads';
-import { switchOn } from '../testing/queue';
+import { switchOn } from '../testing/queueFixtures';
 
 let service, agent, row, lead, buyer;
 beforeAll(async () => (service = await startTestService({ env: CALL_SETTINGS })));
