@@ -107,6 +107,8 @@ describe('stages', () => {
     expect((await agent.api('GET /bookings')).items).toMatchObject([
       { unit_value: 5_000_000, commission: 70_000 },
     ]);
+    const ledger = service.db.selectFrom('points').select('points').where('agent_id', '=', agent.id);
+    expect(await ledger.orderBy('points').execute()).toEqual([{ points: 10 }, { points: 100 }]);
   });
 });
 

@@ -1,3 +1,4 @@
+import { refreshRoutes } from '@rel/domain/client/queries';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { keepSendingNotes } from '../services/noteOutbox';
@@ -18,7 +19,5 @@ export function useLeadSync(): void {
   }, [wantsMore, fetchNextPage]);
   useLeadsIn('closed', '');
 
-  useLiveEvent('message.new', ({ lead_id }) => {
-    void cache.invalidateQueries({ queryKey: ['GET /leads/{id}/messages', { params: { id: lead_id } }] });
-  });
+  useLiveEvent('message.new', () => void refreshRoutes(cache, ['GET /leads/{id}/messages']));
 }

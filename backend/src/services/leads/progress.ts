@@ -16,6 +16,7 @@ import { amendLead, readProjectTerms, writeNeeds } from '../../models/workedLead
 import { openBooking } from '../bookings';
 import { linkSentAt, sendBuyerLink } from '../buyerLinks';
 import { moveLead } from '../leadChanges';
+import { awardPoints } from '../points';
 import { lockOpenLead, type OwnLead, requireAllowance, requireUpcoming } from './guards';
 import { leadsChanged } from './news';
 import { describeOwnLead } from './reading';
@@ -49,6 +50,8 @@ export function advanceLead(ctx: Context, own: OwnLead, move: StageMove): Promis
       if (!unit_value) throw invalid('unit_value', 'Enter the value of the unit');
       await openBooking(ctx, trx, moved, unit_value);
     }
+    if (stage === 'visit_done' || stage === 'booked')
+      await awardPoints(trx, { agent_id: own.agent_id, lead_id: lead.id, event: stage });
     if (lead.stage === 'locked') await publish(trx, [signal('dispatch.wanted')]);
   });
 }

@@ -1,8 +1,10 @@
 import { Box, Link, Typography } from '@mui/material';
+import { refreshRoutes } from '@rel/domain/client/queries';
 import { momentInWords, slotInWords } from '@rel/domain/ist';
 import { entryTitle } from '@rel/domain/leadWork';
 import { rupees, rupeesShort } from '@rel/domain/money';
 import { LEAD_STATUS } from '@rel/domain/stages';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useParams } from 'react-router';
 import { ChatLog } from '../../components/ChatLog';
@@ -16,10 +18,14 @@ import { QueueTrail } from '../board/QueueTrail';
 export function LeadPage(): ReactElement {
   const { id = '' } = useParams();
   const now = useNow();
+  const cache = useQueryClient();
   const query = useReply('GET /ops/leads/{id}', { params: { id } });
   const timeline = usePages('GET /ops/leads/{id}/timeline', { params: { id } });
   const thread = usePages('GET /ops/leads/{id}/messages', { params: { id } });
-  useLiveEvent('message.new', ({ lead_id }) => lead_id === id && void thread.refetch());
+  useLiveEvent(
+    'message.new',
+    ({ lead_id }) => lead_id === id && void refreshRoutes(cache, ['GET /ops/leads/{id}/messages']),
+  );
   return (
     <Page title={query.data ? `${query.data.buyer.first_name} · ${query.data.project.name}` : 'Lead'}>
       <Loaded query={query}>
