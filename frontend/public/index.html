@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size. Without one, a list loses its place and loads all its pages. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
