@@ -2,16 +2,9 @@ import { addDays, DAY, HOUR, istDay, istInstant } from '@rel/domain/ist';
 import { addAgent, addProject, addVisit, slotIn } from '../backend/src/testing/fixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
 import { pendingOffer } from './offerSheet';
-import { FAR_AWAY, letRunOut, queuedAgent } from './queueing';
+import { FAR_AWAY, letRunOut, queuedAgent, submitDialog } from './queueing';
 
 const rows = (page, table) => page.getByRole('table', { name: table }).locator('tbody tr');
-
-async function submit(page, action, fields) {
-  const dialog = page.getByRole('dialog');
-  for (const [label, value] of Object.entries(fields)) await dialog.getByLabel(label).fill(value);
-  await button(dialog, action).click();
-  await expect(dialog).toBeHidden();
-}
 
 test('the board follows a lead live, and each action moves it on', async ({ service, openConsole }) => {
   const project = await addProject(service);
@@ -50,11 +43,10 @@ test('the board follows a lead live, and each action moves it on', async ({ serv
   await service.clock.advance(2 * HOUR);
   await button(ours, 'New slot').click();
   const day = addDays(istDay(await service.clock.now()), 2);
-  await submit(page, 'New slot', { Day: day });
+  await submitDialog(page, 'New slot', { Day: day });
   const chitra = await queuedAgent(service, 'Sample Chitra');
   await button(ours, 'Offer again').click();
   await expect(offers).toHaveCount(1);
-  await bala.api('PUT /me/taking-leads', { body: { taking_leads: false } });
   const offer = await pendingOffer(chitra);
   expect(offer.visit_slot_start).toBe(istInstant(day, '11:00'));
 
@@ -71,10 +63,10 @@ test('the board follows a lead live, and each action moves it on', async ({ serv
   await button(page, 'Release').click();
   await button(page.getByRole('dialog'), 'Release').click();
   await expect(page.getByRole('dialog').getByLabel('Day')).toHaveAttribute('aria-invalid', 'true');
-  await submit(page, 'Release', { Day: istDay(Date.parse(offer.visit_slot_start) + DAY) });
+  await submitDialog(page, 'Release', { Day: istDay(Date.parse(offer.visit_slot_start) + DAY) });
   await expect(button(page, 'New round')).toBeVisible();
   await button(page, 'Close lead').click();
-  await submit(page, 'Close lead', { Reason: 'Bought elsewhere' });
+  await submitDialog(page, 'Close lead', { Reason: 'Bought elsewhere' });
   await expect(button(page, 'Close lead')).toBeHidden();
   expect(await service.admin.api('GET /ops/leads/{id}', { params: { id: lead.id } })).toMatchObject({
     stage: 'lost',
@@ -102,7 +94,7 @@ test('staff find an agent, suspend them out of the queue and the app, and restor
   await expect(agents).toHaveText([/Sample Asha.*Taking leads/]);
 
   await button(agents, 'Suspend').click();
-  await submit(page, 'Suspend', { Reason: 'Did not attend two visits' });
+  await submitDialog(page, 'Suspend', { Reason: 'Did not attend two visits' });
   await expect(app.getByLabel('Mobile number')).toBeVisible();
   expect((await service.admin.api('GET /ops/board')).queue_size).toBe(0);
   await search.clear();

@@ -1,12 +1,23 @@
 import { SECOND } from '@rel/domain/ist';
 import { addAgent, WHITEFIELD } from '../backend/src/testing/fixtures';
 import { eventually } from '../backend/src/testing/harness';
+import { button, expect } from './fixtures';
 import { pendingOffer } from './offerSheet';
 
 /** 74 minutes from Whitefield in a straight line. */
 export const FAR_AWAY = { lat: WHITEFIELD.lat + 0.275, lng: WHITEFIELD.lng };
 
 export const takingLeads = (page) => page.getByRole('switch', { name: 'Taking leads' });
+
+export const placeInLine = (page, words) => page.getByRole('status').filter({ hasText: words });
+
+export async function submitDialog(page, action, fields = {}) {
+  const dialog = page.getByRole('dialog');
+  for (const [label, value] of Object.entries<string>(fields))
+    await dialog.getByLabel(label, { exact: true }).fill(value);
+  await button(dialog, action).click();
+  await expect(dialog).toBeHidden();
+}
 
 export async function queuedAgent(service, name, location = WHITEFIELD) {
   const agent = await addAgent(service, { name });

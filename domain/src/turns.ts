@@ -21,6 +21,7 @@ export function ordinal(place: number): string {
 /** "74 min away", "approx. 12 min away" */
 export function driveInWords(drive: { drive_minutes: number | null; drive_approx: boolean }): string {
   if (drive.drive_minutes === null) return `over ${MAX_DRIVE_MINUTES} min away`;
+  if (drive.drive_minutes === 0) return 'at the site';
   return `${drive.drive_approx ? 'approx. ' : ''}${drive.drive_minutes} min away`;
 }
 

@@ -14,6 +14,7 @@ test('a location is old from five minutes on', () => {
 test('a straight-line drive is marked as approximate', () => {
   expect(driveInWords({ drive_minutes: 74, drive_approx: false })).toBe('74 min away');
   expect(driveInWords({ drive_minutes: 74, drive_approx: true })).toBe('approx. 74 min away');
+  expect(driveInWords({ drive_minutes: 0, drive_approx: true })).toBe('at the site');
 });
 
 test.each([

@@ -25,11 +25,17 @@ export interface TakingLeadsSwitch {
   dismiss(): void;
 }
 
-export function useTakingLeads(): TakingLeadsSwitch {
+export function useTakingLeads(on: boolean): TakingLeadsSwitch {
   const [busy, setBusy] = useState<TakingLeadsSwitch['busy']>(null);
   const [hurdle, setHurdle] = useState<Hurdle | null>(null);
   const [failure, setFailure] = useState<Error | null>(null);
   const running = useRef(false);
+
+  // Another device, or a request whose reply was lost, may have done what the agent was trying to.
+  useEffect(() => {
+    setHurdle(null);
+    setFailure(null);
+  }, [on]);
 
   function run(first: typeof busy, step: () => Promise<Hurdle | void>): void {
     if (running.current) return;

@@ -5,8 +5,8 @@ import { isOldLocation } from '@rel/domain/turns';
 import type { ReactElement, ReactNode } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { Pill } from '../../components/Facts';
+import { ReasonButton } from '../../components/ReasonButton';
 import { useAction } from '../../hooks/useApi';
-import { ReasonButton } from './ReasonButton';
 
 export function TwoLines({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
   return (

@@ -1,4 +1,4 @@
-import { Stack, ToggleButton, ToggleButtonGroup } from '@mui/material';
+import { Stack } from '@mui/material';
 import { dateInWords } from '@rel/domain/ist';
 import type { Status } from '@rel/domain/palette';
 import type { RosterAgent } from '@rel/domain/schemas/offer';
@@ -7,6 +7,7 @@ import { Pill } from '../../components/Facts';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
+import { ViewToggle } from '../../components/ViewToggle';
 import { useNow, usePages } from '../../hooks/useApi';
 import { LocationAge, StandingButton, TwoLines } from './AgentCells';
 
@@ -31,19 +32,7 @@ export function Agents(): ReactElement {
     <Page title="Agents">
       <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
         <SearchBox label="Search by name or phone" onSearch={setSearch} />
-        <ToggleButtonGroup
-          exclusive
-          size="small"
-          aria-label="Show"
-          value={show}
-          onChange={(_, view: View | null) => setShow(view ?? show)}
-        >
-          {Object.entries(VIEWS).map(([view, { label }]) => (
-            <ToggleButton key={view} value={view} sx={{ px: 2, textTransform: 'none' }}>
-              {label}
-            </ToggleButton>
-          ))}
-        </ToggleButtonGroup>
+        <ViewToggle views={VIEWS} view={show} onChange={setShow} />
       </Stack>
       <PagedGrid
         label="Agents"

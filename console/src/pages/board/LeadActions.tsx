@@ -5,9 +5,9 @@ import type { Dispatch } from '@rel/domain/schemas/offer';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { FormButton } from '../../components/FormButton';
+import { ReasonButton } from '../../components/ReasonButton';
 import { SLOT_DEFAULTS, SlotFields, slotForm } from '../../components/SlotFields';
 import { useAction } from '../../hooks/useApi';
-import { ReasonButton } from './ReasonButton';
 
 const CHANGED: RouteKey[] = ['GET /ops/board', 'GET /ops/leads/{id}'];
 
@@ -65,10 +65,11 @@ interface LeadActionsProps {
 export function LeadActions({ id, dispatch, releasable }: LeadActionsProps): ReactElement {
   const close = useAction('POST /ops/leads/{id}/close', CHANGED);
   const state = dispatch?.state;
+  const someoneHadIt = state === 'waiting' && dispatch?.reasons.includes('already_offered');
   return (
     <Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap' }}>
       {(state === 'withdrawn' || state === 'unverified') && <StepButton id={id} step="offer-again" />}
-      {state === 'waiting' && <StepButton id={id} step="new-round" />}
+      {someoneHadIt && <StepButton id={id} step="new-round" />}
       {(state === 'offering' || state === 'waiting') && <StepButton id={id} step="withdraw" />}
       {state && <SlotButton id={id} step="new-slot" />}
       {releasable && <SlotButton id={id} step="release" />}

@@ -81,7 +81,11 @@ function Waiting({ board, now }: PartProps): ReactElement {
         rows={board.waiting.map((lead) => ({ ...lead, id: lead.lead_id }))}
         columns={{
           Visit: (lead) => <Visit lead={lead} now={now} />,
-          Since: ({ since }) => ageInWords(since, now),
+          Since: ({ since }) => (
+            <Typography variant="body2" noWrap>
+              {ageInWords(since, now)}
+            </Typography>
+          ),
           Cause: ({ state, cause }) => (
             <TwoLines first={<Pill {...DISPATCH_STATUS[state]} />} second={cause} />
           ),

@@ -8,6 +8,7 @@ import { onDemand } from '../../components/common/onDemand';
 import { Page } from '../../components/common/Page';
 import { EarningsFigure } from '../../components/EarningsFigure';
 import { PracticeOffer } from '../../components/PracticeOffer';
+import { RankFigure } from '../../components/RankFigure';
 import { TodayAgenda } from '../../components/TodayAgenda';
 import { useInstallation } from '../../hooks/useInstallation';
 import { useQueueStatus } from '../../hooks/useQueueStatus';
@@ -37,6 +38,7 @@ export function Home({ navigation }: ScreenProps<'Home'>): ReactElement {
       </Loaded>
       <TodayAgenda />
       <Line wrap style={styles.figures}>
+        <RankFigure />
         <EarningsFigure />
       </Line>
       <PracticeOffer />

@@ -63,7 +63,7 @@ export function QueueCard({ status }: { status: QueueStatus }): ReactElement {
   const { primary, primaryTint } = usePalette();
   const online = useConnection((connection) => connection.online);
   const linkLost = useLinkLost();
-  const control = useTakingLeads();
+  const control = useTakingLeads(on);
 
   function toggle(): void {
     if (!online) say(`${OFFLINE_MESSAGE}. Connect to switch ${on ? 'off' : 'on'}`);
@@ -101,7 +101,7 @@ export function QueueCard({ status }: { status: QueueStatus }): ReactElement {
         <TurnsLink />
       </Panel>
       <FailureCard failure={control.failure} />
-      {!on && <HurdlePrompt {...control} />}
+      <HurdlePrompt {...control} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { ageInWords, momentInWords } from '@rel/domain/ist';
+import { ageInWords } from '@rel/domain/ist';
 import type { Tone } from '@rel/domain/palette';
 import { MAX_DRIVE_MINUTES, MISSES_TO_SWITCH_OFF, type OffReason } from '@rel/domain/queue';
 import type { QueueStatus } from '@rel/domain/schemas/offer';
@@ -30,7 +30,7 @@ const OFF_CAUSES: Record<Exclude<OffReason, 'by_agent'>, string> = {
 
 function switchedOff({ status: { off_reason, off_at }, now }: Situation): RiskLine | null {
   if (!off_reason || !off_at || off_reason === 'by_agent') return null;
-  const text = `Switched off because ${OFF_CAUSES[off_reason]}. (${momentInWords(off_at, now)})`;
+  const text = `Switched off ${ageInWords(off_at, now)}, because ${OFF_CAUSES[off_reason]}.`;
   return { tone: 'warning', icon: 'power-plug-off-outline', text };
 }
 

@@ -2,22 +2,24 @@ import { Typography } from '@mui/material';
 import { text } from '@rel/domain/schemas/fields';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { Field } from '../../components/Field';
-import { FormButton } from '../../components/FormButton';
+import { Field } from './Field';
+import { FormButton } from './FormButton';
 
 const reasonForm = z.object({ reason: text(500) });
 
 interface ReasonButtonProps {
   label: string;
-  title: string;
+  title?: string;
   /** What will follow, said before it is done. */
   consequence: string;
+  /** Under the field, such as who will read it. */
+  hint?: string;
   done: string;
   send(body: { reason: string }): Promise<unknown>;
 }
 
 /** A step that costs someone their work, so it needs a reason. */
-export function ReasonButton({ consequence, ...props }: ReasonButtonProps): ReactElement {
+export function ReasonButton({ consequence, hint, ...props }: ReasonButtonProps): ReactElement {
   return (
     <FormButton
       {...props}
@@ -28,7 +30,7 @@ export function ReasonButton({ consequence, ...props }: ReasonButtonProps): Reac
       {(control) => (
         <>
           <Typography variant="body2">{consequence}</Typography>
-          <Field control={control} name="reason" label="Reason" multiline autoFocus />
+          <Field control={control} name="reason" label="Reason" helperText={hint} multiline autoFocus />
         </>
       )}
     </FormButton>
