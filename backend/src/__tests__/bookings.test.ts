@@ -10,7 +10,7 @@ import {
   raise,
   travelTo,
 } from '../testing/bookings';
-import { addAgent, addProject } from '../testing/fixtures';
+import { addAgent, addLockedLead, addProject } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
 
 let service;
@@ -155,6 +155,23 @@ test('cancelling needs a reason, rejects the open invoice, and is final', async 
   });
   for (const step of [staff.pay, () => cancel(booking), () => raise(agent, booking), () => sign(booking)])
     expect(await statusOf(step())).toBe(409);
+});
+
+test("cancelling takes back the booking's points, and leaves the visit's", async () => {
+  const agent = await addAgent(service);
+  const lead = await addLockedLead(service, agent);
+  for (const body of [{ stage: 'visit_done' }, { stage: 'booked', unit_value: 5_000_000 }])
+    await agent.api('POST /leads/{id}/stage', { ...at(lead), body });
+  const earned = () =>
+    service.db
+      .selectFrom('points')
+      .select('points')
+      .where('agent_id', '=', agent.id)
+      .orderBy('points')
+      .execute();
+  expect(await earned()).toEqual([{ points: 10 }, { points: 100 }]);
+  await cancel((await agent.api('GET /bookings')).items[0]);
+  expect(await earned()).toEqual([{ points: 10 }]);
 });
 
 test('a payout needs its reference, and withholds from nothing up to the amount', async () => {

@@ -40,12 +40,33 @@ export function pageAgencyRequests(db: Db, page: PageQuery): Promise<Page<Agency
   return fetchPage(requests, { keys: ['created_at', 'id'], direction: 'asc' }, page);
 }
 
-export function pageMemberLeads(db: Db, agencyId: string, page: PageQuery): Promise<Page<MemberLead>> {
+export async function pageMemberLeads(db: Db, agencyId: string, page: PageQuery): Promise<Page<MemberLead>> {
+  // Materialized, or the planner walks everyone's leads by age in search of a small agency's few.
+  const theirs = db
+    .with(
+      (cte) => cte('theirs').materialized(),
+      (query) =>
+        query
+          .selectFrom('leads')
+          .innerJoin('agents', 'agents.id', 'leads.agent_id')
+          .select(['leads.id', 'leads.created_at'])
+          .where('agents.agency_id', '=', agencyId),
+    )
+    .selectFrom('theirs')
+    .select('id');
+  const { items, next_cursor } = await fetchPage(
+    theirs,
+    { keys: ['created_at', 'id'], direction: 'desc' },
+    page,
+  );
   const leads = selectLeads(db)
     .innerJoin('agents', 'agents.id', 'leads.agent_id')
     .select('agents.name as agent_name')
-    .where('agents.agency_id', '=', agencyId);
-  return fetchPage(leads, { keys: ['leads.created_at', 'leads.id'], direction: 'desc' }, page);
+    .where(sql<boolean>`leads.id = any(${items.map(({ id }) => id)}::uuid[])`)
+    .where('agents.agency_id', '=', agencyId)
+    .orderBy('leads.created_at', 'desc')
+    .orderBy('leads.id', 'desc');
+  return { items: await leads.execute(), next_cursor };
 }
 
 export function insertAgency(trx: Trx, draft: AgencyDraft): Promise<{ id: string; name: string }> {

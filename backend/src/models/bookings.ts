@@ -27,8 +27,10 @@ export interface BookingScope extends Pick<OpsBookingQuery, 'stage' | 'invoice'>
 function within({ agent_id, agency_id, stage, invoice }: BookingScope): RawBuilder<boolean> {
   const conditions = [sql`true`];
   if (agent_id) conditions.push(sql`bookings.agent_id = ${agent_id}`);
+  // An array, or the planner walks everyone's bookings by age in search of a small agency's few.
   if (agency_id)
-    conditions.push(sql`bookings.agent_id in (select id from agents where agency_id = ${agency_id})`);
+    conditions.push(sql`bookings.id = any(array(
+      select bookings.id from bookings join agents on agents.id = agent_id where agency_id = ${agency_id}))`);
   if (stage) conditions.push(sql`bookings.stage = ${stage}`);
   // Written into the statement, so that its plan can use the partial index.
   if (invoice)

@@ -20,6 +20,7 @@ import type { Trx } from '../models/tables';
 import { transact } from '../models/transaction';
 import { describeOpsBooking } from './bookingViews';
 import { notify } from './notices';
+import { revokeBookingPoints } from './points';
 
 export type HeldBooking = BookingRow & { invoices: InvoiceRow[] };
 
@@ -141,6 +142,7 @@ export async function cancelHeldBooking(
   const invoice = standingInvoice(booking);
   if (invoice)
     await updateInvoice(trx, invoice.id, { state: 'rejected', reject_reason: 'The booking was cancelled' });
+  await revokeBookingPoints(trx, booking.lead_id);
   await advanceBooking(
     ctx,
     trx,
