@@ -1,10 +1,15 @@
 import type { Agency, AgencyDraft, AgencyRequest, MemberLead } from '@rel/domain/api/agencies';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import { type NotNull, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { selectLeads } from './leadRows';
 import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
+
+/** For a table that has `agent_id`. */
+export function ofMembers(agencyId: string): RawBuilder<boolean> {
+  return sql`agent_id = any(array(select id from agents where agency_id = ${agencyId}))`;
+}
 
 function selectAgencies(db: Db): SelectQueryBuilder<Tables, 'agencies', Agency> {
   return db
@@ -45,12 +50,7 @@ export async function pageMemberLeads(db: Db, agencyId: string, page: PageQuery)
   const theirs = db
     .with(
       (cte) => cte('theirs').materialized(),
-      (query) =>
-        query
-          .selectFrom('leads')
-          .innerJoin('agents', 'agents.id', 'leads.agent_id')
-          .select(['leads.id', 'leads.created_at'])
-          .where('agents.agency_id', '=', agencyId),
+      (query) => query.selectFrom('leads').select(['id', 'created_at']).where(ofMembers(agencyId)),
     )
     .selectFrom('theirs')
     .select('id');

@@ -9,6 +9,7 @@ import {
   sql,
   type Updateable,
 } from 'kysely';
+import { ofMembers } from './agencies';
 import { NOW } from './clock';
 import { PROJECT_BRIEF } from './leadRows';
 import { fetchPage } from './paging';
@@ -30,7 +31,7 @@ function within({ agent_id, agency_id, stage, invoice }: BookingScope): RawBuild
   // An array, or the planner walks everyone's bookings by age in search of a small agency's few.
   if (agency_id)
     conditions.push(sql`bookings.id = any(array(
-      select bookings.id from bookings join agents on agents.id = agent_id where agency_id = ${agency_id}))`);
+      select id from bookings where ${ofMembers(agency_id)}))`);
   if (stage) conditions.push(sql`bookings.stage = ${stage}`);
   // Written into the statement, so that its plan can use the partial index.
   if (invoice)

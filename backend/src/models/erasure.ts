@@ -7,7 +7,7 @@ import type { Tables, Trx } from './tables';
 const DELETED_NAME = 'Deleted agent';
 
 /** Tables whose rows mean nothing without their agent. */
-const OWN_TABLES = ['notices', 'saved_projects', 'skips'] as const;
+const OWN_TABLES = ['notices', 'saved_projects', 'skips', 'training_progress'] as const;
 
 interface FreeText {
   table: keyof Tables;
