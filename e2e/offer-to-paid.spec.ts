@@ -61,7 +61,6 @@ test('a lead goes from offer to paid, across the app and the console', async ({
   for (const text of ['UTR0001', '− ₹1,400', '₹81,200']) await expect(shown(app, text)).toBeVisible();
   await expect(app.getByRole('listitem', { name: /: \d+ \w+ \d{4}$/ })).toHaveCount(5);
   await expectAccessible(app, 'bookings-paid');
-  await app.getByRole('tab', { name: /Home/ }).click();
   await app.goto('/');
   await expect(app.getByRole('button', { name: /Earnings/i })).toContainText(/₹70,000.*₹70,000 paid/);
 });

@@ -18,7 +18,7 @@ export const VIEWER_PAGE = `<!doctype html>
   canvas { display: block; width: 100%; margin-bottom: 8px }
   p { margin: 48px 16px; text-align: center }
 </style>
-<main><p role="status">Loading the invoice…</p></main>
+<main aria-label="Invoice"><p role="status">Loading the invoice…</p></main>
 <script type="module" src="${API_PREFIX}/pdf-viewer/viewer.mjs"></script>
 </html>`;
 
