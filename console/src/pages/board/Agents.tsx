@@ -32,7 +32,7 @@ export function Agents(): ReactElement {
     <Page title="Agents">
       <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
         <SearchBox label="Search by name or phone" onSearch={setSearch} />
-        <ViewToggle views={VIEWS} view={show} onChange={setShow} />
+        <ViewToggle<View> views={VIEWS} view={show} onChange={setShow} />
       </Stack>
       <PagedGrid
         label="Agents"
