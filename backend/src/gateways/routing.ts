@@ -36,7 +36,7 @@ export function routingGateway({ ROUTING_URL }: Pick<Settings, 'ROUTING_URL'>, l
   async function requestMatrix(
     sources: Point[],
     target: Point,
-    giveUp: AbortSignal,
+    signal: AbortSignal,
   ): Promise<Seconds | null> {
     const response = await fetch(`${ROUTING_URL}/sources_to_targets`, {
       method: 'POST',
@@ -46,7 +46,7 @@ export function routingGateway({ ROUTING_URL }: Pick<Settings, 'ROUTING_URL'>, l
         targets: [toLocation(target)],
         costing: 'auto',
       }),
-      signal: AbortSignal.any([giveUp, AbortSignal.timeout(TIMEOUT_MS)]),
+      signal,
     });
     const body = await response.text();
     if (response.status === REFUSED) return null;
@@ -59,11 +59,12 @@ export function routingGateway({ ROUTING_URL }: Pick<Settings, 'ROUTING_URL'>, l
   async function driveSeconds(sources: Point[], target: Point, giveUp: AbortSignal): Promise<Seconds> {
     const unknown = sources.map(() => null);
     if (status() !== 'ready') return unknown;
+    const timeout = AbortSignal.timeout(TIMEOUT_MS);
     try {
-      const seconds = await requestMatrix(sources, target, giveUp);
+      const seconds = await requestMatrix(sources, target, AbortSignal.any([giveUp, timeout]));
       if (seconds || sources.length === 1) return seconds ?? unknown;
     } catch (error) {
-      if (giveUp.aborted) return unknown;
+      if (giveUp.aborted && !timeout.aborted) return unknown;
       if (status() === 'ready') log.warn('routing failed', describeError(error));
       restsUntil = performance.now() + REST_MS;
       return unknown;

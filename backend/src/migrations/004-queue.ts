@@ -93,8 +93,10 @@ create trigger recheck after update of last_lat, last_lng on agents for each row
   when (new.taking_leads and (old.last_lat, old.last_lng) is distinct from (new.last_lat, new.last_lng))
   execute function recheck_agent();
 
+-- Takes the queue's lock first, or a pass that still saw the old position could overwrite this.
 create function walk_again() returns trigger language plpgsql as $$
-begin update dispatches set state = 'ready' from leads
+begin perform pg_advisory_xact_lock(hashtextextended('queue', 0)) from dispatches join leads on leads.id = lead_id
+  where leads.project_id = new.id; update dispatches set state = 'ready' from leads
   where state = 'waiting' and leads.id = lead_id and leads.project_id = new.id; return null; end $$;
 create trigger walk_again after update of lat, lng, verified on projects for each row
   when ((old.lat, old.lng, old.verified) is distinct from (new.lat, new.lng, new.verified))

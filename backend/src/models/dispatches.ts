@@ -41,6 +41,8 @@ export interface QueueView {
   agents: Candidate[];
   /** How many free agents of each city were asked for. Fewer means that its queue has no more. */
   depth: number;
+  /** Counts the busy agents that the view leaves out too. */
+  pending_offers: number;
   recheck_ids: number[];
 }
 
@@ -117,6 +119,7 @@ export async function viewQueue(trx: Trx, spare: number): Promise<QueueView> {
     select ${NOW} as now, (select depth from depth),
       (select coalesce(json_agg(due order by starts_ms, created_at, id), '[]') from due) as leads,
       (select coalesce(json_agg(candidates order by joined_ms, id), '[]') from candidates) as agents,
+      (select count(*) from offers where state = 'pending') as pending_offers,
       (select coalesce(json_agg(id), '[]') from rechecks) as recheck_ids`.execute(trx);
   return rows[0] as QueueView;
 }

@@ -31,9 +31,10 @@ function clashes({ visits }: Candidate, lead: DueLead): boolean {
 }
 
 /** `whole` is true when the city has no other free agent. */
-function frontOf(view: QueueView, city: string): { agents: Candidate[]; whole: boolean } {
+function frontOf(view: QueueView, city: string): { agents: Candidate[]; whole: boolean; hidesBusy: boolean } {
   const agents = view.agents.filter((agent) => agent.at_front && agent.city === city);
-  return { agents, whole: agents.filter(({ busy }) => !busy).length < view.depth };
+  const busy = agents.filter((agent) => agent.busy).length;
+  return { agents, whole: agents.length - busy < view.depth, hidesBusy: view.pending_offers > busy };
 }
 
 /**
@@ -81,7 +82,9 @@ export function planOffers(view: QueueView, times: DriveTimes, lookAhead: number
     for (const lead of view.leads.filter((one) => one.city === city)) {
       const walk = walkDown(lead, lead.whole_queue ? front.agents : rechecks);
       plan.walks.push(walk);
-      if (!walk.settled && lead.whole_queue && !front.whole) return { ...plan, tooShallow: true };
+      if (walk.settled || !lead.whole_queue) continue;
+      if (!front.whole) return { ...plan, tooShallow: true };
+      if (front.hidesBusy) walk.reasons.add('busy');
     }
   }
   return plan;

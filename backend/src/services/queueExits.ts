@@ -41,9 +41,10 @@ export async function withdrawOfferOfLead(trx: Trx, leadId: string): Promise<str
 
 /** For a project whose verification is taken back. Its leads stay paused until operations offers them again. */
 export async function pauseLeadsOfProject(_ctx: Context, trx: Trx, projectId: string): Promise<void> {
+  // A long import should not hold up every offer for projects that have no lead.
+  if (!(await unpausedLeadsOfProject(trx, projectId)).length) return;
   await lockQueue(trx);
   const leadIds = await unpausedLeadsOfProject(trx, projectId);
-  if (!leadIds.length) return;
   for (const leadId of leadIds) await withdrawOfferOfLead(trx, leadId);
   await setDispatchState(trx, leadIds, 'unverified');
   await publish(trx, QUEUE_MOVED);
