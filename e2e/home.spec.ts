@@ -115,7 +115,6 @@ test('the place moves live on two devices, and the one without location changes 
   await tablet.setViewportSize({ width: 320, height: 568 });
   await doubleText(tablet.locator('body'));
   await expect(takingLeads(tablet)).toBeInViewport({ ratio: 1 });
-  if (process.env.SHOTS) await tablet.screenshot({ path: `${process.env.SHOTS}/home-large.png` });
   await tablet.reload();
   await first.api('PUT /me/taking-leads', { body: { taking_leads: false } });
   await expect(placeInLine(phone, '2nd of 6')).toBeVisible();

@@ -4,7 +4,7 @@ import { MAX_DRIVE_MINUTES, OFFER_STATUS } from './queue';
 import type { Turn } from './schemas/offer';
 
 /** Several updates must fail in a row before a location is called old. It still counts. */
-export const OLD_LOCATION_AFTER = 5 * MINUTE;
+const OLD_LOCATION_AFTER = 5 * MINUTE;
 
 export const SKIPPED: Status = { label: 'Skipped', tone: 'neutral' };
 

@@ -1,4 +1,5 @@
 import { Link, Stack, Typography } from '@mui/material';
+import { type Stamped, useServerTime } from '@rel/domain/client/serverTime';
 import { ageInWords, SECOND, slotInWords } from '@rel/domain/ist';
 import { DISPATCH_STATUS, MISSES_TO_SWITCH_OFF, type Slot } from '@rel/domain/queue';
 import type { Board } from '@rel/domain/schemas/offer';
@@ -15,7 +16,6 @@ import { LocationAge, StandingButton, TwoLines } from './AgentCells';
 import { LeadActions, StepButton } from './LeadActions';
 import { TimeLeft } from './TimeLeft';
 import { deliveryInWords } from './trailSteps';
-import { type Stamped, useServerTime } from './useServerTime';
 
 interface PartProps {
   board: Board;

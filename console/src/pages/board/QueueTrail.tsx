@@ -1,4 +1,5 @@
 import { Button, Stack, Typography } from '@mui/material';
+import { useServerTime } from '@rel/domain/client/serverTime';
 import { ageInWords, MINUTE, momentInWords } from '@rel/domain/ist';
 import { DISPATCH_STATUS } from '@rel/domain/queue';
 import { HELD_STAGES } from '@rel/domain/stages';
@@ -12,7 +13,6 @@ import { useReply } from '../../hooks/useApi';
 import { LeadActions } from './LeadActions';
 import { TimeLeft } from './TimeLeft';
 import { trailSteps } from './trailSteps';
-import { useServerTime } from './useServerTime';
 
 /** More skips than this would bury the offers, so they start folded away. */
 const SKIPS_SHOWN = 10;

@@ -1,7 +1,7 @@
 import { LinearProgress, Stack, Typography } from '@mui/material';
+import { type Stamped, useServerTime } from '@rel/domain/client/serverTime';
 import { millis, SECOND } from '@rel/domain/ist';
 import type { ReactElement } from 'react';
-import { type Stamped, useServerTime } from './useServerTime';
 
 interface TimeLeftProps {
   offer: { sent_at: string; expires_at: string };

@@ -1,4 +1,4 @@
-import { millis, SECOND } from '@rel/domain/ist';
+import { millis, SECOND } from '../ist';
 import { useEffect, useState } from 'react';
 
 export interface Stamped {
@@ -6,7 +6,7 @@ export interface Stamped {
   dataUpdatedAt: number;
 }
 
-/** The server's time, counted on from a reply's stamp, so the desk's own clock does not matter. */
+/** The server's time, counted on from a reply's stamp, so the device's own clock does not matter. */
 export function useServerTime({ data, dataUpdatedAt }: Stamped, everyMs = SECOND): number {
   const [, setTicks] = useState(0);
   useEffect(() => {
