@@ -10,6 +10,8 @@ import {
   dataTables,
   dumpRows,
   loadRows,
+  readSequences,
+  writeSequences,
   reloadTables,
   schemaVersion,
   storedKeyDigest,
@@ -22,7 +24,11 @@ import { checkDataKey } from '../services/installation';
 
 const FORMAT = 1;
 const MANIFEST = 'manifest.json';
-const manifestSchema = z.object({ format: z.int(), schema: z.string() });
+const manifestSchema = z.object({
+  format: z.int(),
+  schema: z.string(),
+  sequences: z.record(z.string(), z.int()),
+});
 
 const rowsFile = (folder: string, table: string): string => path.join(folder, 'tables', `${table}.jsonl`);
 
@@ -50,10 +56,6 @@ export function backup(environment: Environment, archive: string): Promise<void>
   return withDatabase(environment, async (db, settings, scratch) => {
     if (!(await storedKeyDigest(db)))
       throw new StartRefused('There is nothing to back up. Check DATA_DIR and DATABASE_URL.');
-    fs.writeFileSync(
-      path.join(scratch, MANIFEST),
-      JSON.stringify({ format: FORMAT, schema: await schemaVersion(db) }),
-    );
     fs.mkdirSync(path.join(scratch, 'tables'));
     // One snapshot, so that a running service on PostgreSQL need not stop.
     await db
@@ -63,6 +65,8 @@ export function backup(environment: Environment, archive: string): Promise<void>
         for (const table of await dataTables(trx))
           await writeFile(rowsFile(scratch, table), dumpRows(trx, table));
       });
+    const manifest = { format: FORMAT, schema: await schemaVersion(db), sequences: await readSequences(db) };
+    fs.writeFileSync(path.join(scratch, MANIFEST), JSON.stringify(manifest));
     const { root } = fileStore(settings.DATA_DIR);
     if (fs.existsSync(root)) fs.symlinkSync(root, path.join(scratch, 'files'), 'junction');
     const unfinished = `${archive}.part`;
@@ -108,7 +112,7 @@ export function restore(environment: Environment, archive: string): Promise<void
   return withDatabase(environment, async (db, settings, scratch) => {
     if (await storedKeyDigest(db))
       throw new StartRefused('This database is in use. Restore into a new DATA_DIR or a new database.');
-    const { format, schema } = await unpack(archive, scratch);
+    const { format, schema, sequences } = await unpack(archive, scratch);
     if (format > FORMAT || !isKnownMigration(schema)) throw new StartRefused(NEWER_DATA);
     // The rows fit the schema that they were written with; later migrations then run over them.
     await migrate(db, schema);
@@ -117,6 +121,7 @@ export function restore(environment: Environment, archive: string): Promise<void
       await reloadTables(trx, tables, async () => {
         for (const table of tables) await loadRows(trx, table, linesOf(rowsFile(scratch, table)));
       });
+      await writeSequences(trx, sequences);
       await checkDataKey({ db: trx, vault: createVault(settings) });
       const files = path.join(scratch, 'files');
       if (fs.existsSync(files)) fs.cpSync(files, fileStore(settings.DATA_DIR).root, { recursive: true });

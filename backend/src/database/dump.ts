@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Db, Trx } from '../models/tables';
 
 const BATCH_ROWS = 2000;
-// The outbox holds transaction ids that mean nothing to another database.
+// Transaction ids mean nothing to another database, so the outbox and every `txid` column are left out.
 const NOT_DATA = ['clock', 'outbox', 'kysely_migration', 'kysely_migration_lock'];
 
 export async function dataTables(db: Db): Promise<string[]> {
@@ -13,7 +13,7 @@ export async function dataTables(db: Db): Promise<string[]> {
 
 /** A table's rows as lines of JSON. They stay text throughout, so no number or time is rounded. */
 export async function* dumpRows(trx: Trx, table: string): AsyncGenerator<string> {
-  await sql`declare dump cursor for select to_jsonb(source)::text as line from ${sql.table(table)} source`.execute(
+  await sql`declare dump cursor for select (to_jsonb(source) - 'txid')::text as line from ${sql.table(table)} source`.execute(
     trx,
   );
   for (;;) {
@@ -25,9 +25,9 @@ export async function* dumpRows(trx: Trx, table: string): AsyncGenerator<string>
 }
 
 export async function loadRows(trx: Trx, table: string, lines: AsyncIterable<string>): Promise<void> {
-  const { rows: columns } = await sql<{ name: string; sequence: string | null }>`
-    select attname::text as name, pg_get_serial_sequence(${table}, attname) as sequence
-    from pg_attribute where attrelid = ${table}::text::regclass and attnum > 0 and not attisdropped and attgenerated = ''`.execute(
+  const { rows: columns } = await sql<{ name: string }>`
+    select attname::text as name
+    from pg_attribute where attrelid = ${table}::text::regclass and attnum > 0 and not attisdropped and attgenerated = '' and attname <> 'txid'`.execute(
     trx,
   );
   const [target, names] = [sql.table(table), sql.join(columns.map(({ name }) => sql.id(name)))];
@@ -39,9 +39,6 @@ export async function loadRows(trx: Trx, table: string, lines: AsyncIterable<str
     );
   for await (const line of lines) if (batch.push(line) === BATCH_ROWS) await flush();
   await flush();
-  for (const { name, sequence } of columns) {
-    if (sequence) await sql`select setval(${sequence}, max(${sql.id(name)})) from ${target}`.execute(trx);
-  }
 }
 
 /** Empties `tables` and runs `load` with no triggers or foreign keys, since rows come in any order. The keys are checked at the end. */
@@ -77,4 +74,17 @@ export async function schemaVersion(db: Db): Promise<string | undefined> {
 export async function storedKeyDigest(db: Db): Promise<string | undefined> {
   if (!(await dataTables(db)).includes('key_check')) return undefined;
   return (await db.selectFrom('key_check').select('digest').executeTakeFirst())?.digest;
+}
+
+/** Where each sequence stands. Some order rows across several tables, so no one column can tell. */
+export async function readSequences(db: Db): Promise<Record<string, number>> {
+  const { rows } = await sql<{ name: string; value: number }>`
+    select sequencename::text as name, last_value as value from pg_sequences
+    where schemaname = current_schema() and last_value is not null`.execute(db);
+  return Object.fromEntries(rows.map(({ name, value }) => [name, value]));
+}
+
+export async function writeSequences(trx: Trx, sequences: Record<string, number>): Promise<void> {
+  for (const [name, value] of Object.entries(sequences))
+    await sql`select setval(${name}::text::regclass, ${value})`.execute(trx);
 }

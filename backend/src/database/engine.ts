@@ -1,7 +1,7 @@
-import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type { Db, Tables } from '../models/tables';
 
-export const OUTBOX_CHANNEL = 'outbox';
+const PUBLISHING = 'insert into outbox';
 
 /** A database, embedded or not. */
 export interface Engine {
@@ -21,6 +21,24 @@ export const PARSERS: Record<number, (value: string) => unknown> = {
   [TIMESTAMPTZ]: (value) => new Date(value).toISOString(),
 };
 
-export function queryBuilder(pool: PostgresPool): Db {
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+/**
+ * Calls `onPublished` once a connection that wrote to the outbox is given back, which is after its
+ * commit. A NOTIFY inside the transaction would hold a server-wide lock through the disk sync, and so
+ * make all such commits go one at a time.
+ */
+export function queryBuilder(pool: PostgresPool, onPublished: () => void): Db {
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    let published = false;
+    const query = (text: string, values: unknown[]): Promise<unknown> => {
+      published ||= text.startsWith(PUBLISHING);
+      return client.query(text, values);
+    };
+    const release = (): void => {
+      client.release();
+      if (published) onPublished();
+    };
+    return { query, release } as PostgresPoolClient;
+  }
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });
 }

@@ -1,8 +1,9 @@
-import type { PostgresPoolClient } from 'kysely';
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { describeError, type Log } from '../config/log';
-import { type Engine, OUTBOX_CHANNEL, PARSERS, queryBuilder } from './engine';
+import { type Engine, PARSERS, queryBuilder } from './engine';
 
+const OUTBOX_CHANNEL = 'outbox';
 const POOL_SIZE = 12;
 const CONNECT_TIMEOUT_MS = 5000;
 const RELISTEN_MS = 500;
@@ -55,13 +56,28 @@ export function openPostgres(connectionString: string, log: Log): Engine {
   pool.on('connect', (client) => client.on('error', warn));
   pool.on('error', () => undefined);
 
-  const db = queryBuilder({
+  const connections: PostgresPool = {
     connect: () =>
       pool.connect().then(preparing, (error: Error) => {
         throw new DatabaseAway(error.message);
       }),
     end: () => pool.end(),
-  });
+  };
+
+  let hints: 'idle' | 'sending' | 'owed' = 'idle';
+
+  /** One at a time, and those wanted meanwhile add up to one more. A lost one only delays the relay. */
+  function hintEveryProcess(): void {
+    if (hints !== 'idle') return void (hints = 'owed');
+    hints = 'sending';
+    pool.query(`notify ${OUTBOX_CHANNEL}`, () => {
+      const owed = hints === 'owed';
+      hints = 'idle';
+      if (owed) hintEveryProcess();
+    });
+  }
+
+  const db = queryBuilder(connections, hintEveryProcess);
 
   let listener: pg.Client | undefined;
   let closed = false;

@@ -123,9 +123,6 @@ create table outbox (
   created_at timestamptz not null default now()
 );
 create index on outbox (txid);
-create function hint_outbox() returns trigger language plpgsql as $$
-begin perform pg_notify('outbox', ''); return null; end $$;
-create trigger hint after insert on outbox execute function hint_outbox();
 
 create table deliveries (
   id bigint generated always as identity primary key,
