@@ -50,6 +50,18 @@ describe('lists', () => {
     expect(await found('%')).not.toContainEqual(expect.objectContaining({ id: lead.id }));
     expect((await found(''))[0].id).toBe(lead.id);
   });
+
+  test.each([1, 50])('staff page through the leads of %i matching projects without a gap', async (count) => {
+    const [q, projects, ids] = [`of ${count} towers`, [], []];
+    while (projects.length < count) projects.push(await addProject(service, { name: `Sample ${q}` }));
+    while (ids.length < 5)
+      ids.push((await addLockedLead(service, agent, { project: projects[ids.length % count] })).id);
+    const page = (cursor) => service.admin.api('GET /ops/leads', { query: { q, limit: 2, cursor } });
+    const pages = [await page()];
+    while (pages.at(-1).next_cursor) pages.push(await page(pages.at(-1).next_cursor));
+    expect(pages.flatMap(({ items }) => items.map(({ id }) => id))).toEqual(ids.toReversed());
+    expect((await refusal(page(Buffer.from('["x","y"]').toString('base64url')))).status).toBe(400);
+  });
 });
 
 describe('stages', () => {

@@ -6,6 +6,8 @@ alter table stage_changes add column seq bigint not null default nextval('timeli
 
 create index held_leads on leads (agent_id, created_at, id) where stage in ('locked', 'visit_done', 'follow_up');
 create index leads_by_age on leads (created_at, id);
+drop index leads_project_id_idx;
+create index leads_by_project on leads (project_id, created_at, id);
 create index buyers_by_first_name on buyers ((lower(first_name) collate "C"));
 create index buyers_by_masked_ref on buyers (masked_ref);
 
