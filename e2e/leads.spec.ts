@@ -94,7 +94,7 @@ test('check 10: a lead is called, rescheduled, followed up and booked', async ({
   await tab(page, ':30').click();
   await expectAccessible(page, 'leads-calendar');
   await button(page, 'Save').click();
-  await expect(page.getByText('Today, 4:30 pm – 5:30 pm')).toBeVisible();
+  await expect(shown(page, 'Today, 4:30 pm – 5:30 pm')).toBeVisible();
   await button(page, 'Add follow-up').click();
   await button(page, 'Save').click();
   await button(page, 'Move Tomorrow, 11 am').click();
