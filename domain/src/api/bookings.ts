@@ -82,7 +82,7 @@ export function overCommission(commission: number): string {
   return `The amount cannot be more than your commission of ${rupees(commission)}`;
 }
 
-export const reasonGiven = z.object({ reason: text(500) });
+const reasonGiven = z.object({ reason: text(500) });
 
 export const payoutSchema = z.object({
   paid_ref: text(100),

@@ -8,8 +8,8 @@ import { z } from 'zod';
 import { FileButton } from '../../components/ActionButton';
 import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
+import { ReasonButton } from '../../components/ReasonButton';
 import { useAction } from '../../hooks/useApi';
-import { ReasonButton } from './ReasonButton';
 import { BOOKING_ROUTES } from './refreshes';
 
 export function BookingActions({ booking }: { booking: OpsBooking }): ReactElement {
@@ -59,6 +59,7 @@ export function BookingActions({ booking }: { booking: OpsBooking }): ReactEleme
         <ReasonButton
           label="Cancel booking"
           done="Booking cancelled"
+          hint="The agent reads this"
           consequence="This cannot be undone. An open invoice is rejected, and the agent loses the commission and the points."
           send={(body) => cancel.mutateAsync({ params, body })}
         />

@@ -12,9 +12,9 @@ import { ActionButton } from '../../components/ActionButton';
 import { Facts, Pill } from '../../components/Facts';
 import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
+import { ReasonButton } from '../../components/ReasonButton';
 import { Section } from '../../components/Page';
 import { useAction } from '../../hooks/useApi';
-import { ReasonButton } from './ReasonButton';
 import { BOOKING_ROUTES } from './refreshes';
 
 const payoutForm = payoutSchema.extend({ tax_withheld: typed(parseRupees, 'Enter whole rupees, or 0') });
@@ -93,6 +93,7 @@ export function InvoiceSection({ invoice }: { invoice: Invoice }): ReactElement 
         <ReasonButton
           label="Reject"
           done="Invoice rejected"
+          hint="The agent reads this"
           consequence="The booking stays open, and the agent can raise a new invoice."
           send={(body) => reject.mutateAsync({ params, body })}
         />

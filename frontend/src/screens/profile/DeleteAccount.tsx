@@ -3,10 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { Callout, FailureCard } from '../../components/common/Callout';
 import { Prompt } from '../../components/common/Prompt';
 import { Words } from '../../components/common/Words';
+import { usePalette } from '../../hooks/usePalette';
 import { useDeletion } from '../../hooks/useProfile';
 
 export function DeleteAccount({ me, onClose }: { me: Agent; onClose(): void }): ReactElement {
   const { request, busy, failure } = useDeletion(me.id);
+  const { error, onError } = usePalette();
   const [forfeiting, setForfeiting] = useState(false);
   const forfeit = failure?.code === 'FORFEIT_NEEDED' || (busy && forfeiting);
   const blocked = failure?.code === 'DELETION_BLOCKED';
@@ -22,7 +24,11 @@ export function DeleteAccount({ me, onClose }: { me: Agent; onClose(): void }): 
       title="Delete your account?"
       closeLabel="Keep my account"
       onClose={onClose}
-      confirm={blocked ? undefined : { label, onPress: confirm, busy, needsNetwork: true }}
+      confirm={
+        blocked
+          ? undefined
+          : { label, onPress: confirm, busy, needsNetwork: true, buttonColor: error, textColor: onError }
+      }
     >
       <Words>
         Your name, phone number, PAN, bank details and locations are erased, and this cannot be undone.
