@@ -174,6 +174,16 @@ test("cancelling takes back the booking's points, and leaves the visit's", async
   expect(await earned()).toEqual([{ points: 10 }]);
 });
 
+test('a phone number that staff type into a reason does not reach the agent', async () => {
+  const agent = await addAgent(service);
+  const booking = await addSignedBooking(service, agent);
+  await deciding(service, await raise(agent, booking)).reject('The buyer disputes it, from 98450 77777');
+  await cancel(booking, 'The buyer rang from +919845077777');
+  const seen = JSON.stringify([await read(agent, booking), await agent.api('GET /me/notices')]);
+  expect(seen).toMatch(/disputes it.*rang from|rang from.*disputes it/);
+  expect(seen).not.toMatch(/98450 ?77777/);
+});
+
 test('a payout needs its reference, and withholds from nothing up to the amount', async () => {
   const agent = await addAgent(service);
   const staff = deciding(service, await raise(agent, await addSignedBooking(service, agent)));

@@ -2,6 +2,7 @@ import type { OpsBooking } from '@rel/domain/api/bookings';
 import { bookingStatus, FINAL_STAGES, standingInvoice } from '@rel/domain/bookingStages';
 import { conflict, notFound } from '@rel/domain/failure';
 import { computeCommission, rupees } from '@rel/domain/money';
+import { hidePhones } from '@rel/domain/hiddenPhones';
 import type { Context } from '../context';
 import {
   type BookingChange,
@@ -153,5 +154,5 @@ export async function cancelHeldBooking(
 }
 
 export function cancelBooking(ctx: Context, id: string, reason: string): Promise<OpsBooking> {
-  return changeAsStaff(ctx, id, (trx, booking) => cancelHeldBooking(ctx, trx, booking, reason));
+  return changeAsStaff(ctx, id, (trx, booking) => cancelHeldBooking(ctx, trx, booking, hidePhones(reason)));
 }

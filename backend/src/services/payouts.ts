@@ -2,6 +2,7 @@ import type { Invoice, Payee, Payout } from '@rel/domain/api/bookings';
 import { type InvoiceState, UNPAID_STATES } from '@rel/domain/bookingStages';
 import { conflict, invalid, notFound } from '@rel/domain/failure';
 import { rupees } from '@rel/domain/money';
+import { hidePhones } from '@rel/domain/hiddenPhones';
 import type { Context } from '../context';
 import type { BookingChange } from '../models/bookings';
 import { readClock } from '../models/clock';
@@ -50,7 +51,8 @@ export function approveInvoice(ctx: Context, id: string): Promise<Invoice> {
   }));
 }
 
-export function rejectInvoice(ctx: Context, id: string, reason: string): Promise<Invoice> {
+export function rejectInvoice(ctx: Context, id: string, typedReason: string): Promise<Invoice> {
+  const reason = hidePhones(typedReason);
   return decide(ctx, id, UNPAID_STATES, ({ number }) => ({
     invoice: { state: 'rejected', reject_reason: reason },
     booking: {},

@@ -1,4 +1,4 @@
-import { Link, Tab, Tabs } from '@mui/material';
+import { Link } from '@mui/material';
 import { bookingStatus, standingInvoice } from '@rel/domain/bookingStages';
 import { dateInWords } from '@rel/domain/ist';
 import { rupees } from '@rel/domain/money';
@@ -7,50 +7,32 @@ import { Link as RouterLink, useSearchParams } from 'react-router';
 import { Pill } from '../../components/Facts';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
+import { ViewToggle } from '../../components/ViewToggle';
 import { usePages } from '../../hooks/useApi';
 
-const ALL = {
-  name: 'all',
-  label: 'All',
-  query: {},
-  empty: 'A booking shows here when an agent marks a lead as booked.',
-} as const;
-const VIEWS = [
-  ALL,
-  {
-    name: 'agreement',
+const VIEWS = {
+  all: { label: 'All', query: {}, empty: 'A booking shows here when an agent marks a lead as booked.' },
+  agreement: {
     label: 'Awaiting agreement',
     query: { stage: 'booked' },
     empty: 'No booking awaits its agreement.',
   },
-  {
-    name: 'approve',
-    label: 'To approve',
-    query: { invoice: 'submitted' },
-    empty: 'No invoice awaits approval.',
-  },
-  { name: 'pay', label: 'To pay', query: { invoice: 'approved' }, empty: 'No invoice awaits its payout.' },
-] as const;
+  approve: { label: 'To approve', query: { invoice: 'submitted' }, empty: 'No invoice awaits approval.' },
+  pay: { label: 'To pay', query: { invoice: 'approved' }, empty: 'No invoice awaits its payout.' },
+} as const;
+const VIEW_NAMES = Object.keys(VIEWS) as (keyof typeof VIEWS)[];
 
 export function BookingsPage(): ReactElement {
   const [search, setSearch] = useSearchParams();
-  const view = VIEWS.find(({ name }) => name === search.get('view')) ?? ALL;
-  const pages = usePages('GET /ops/bookings', { query: view.query });
+  const view = VIEW_NAMES.find((name) => name === search.get('view')) ?? 'all';
+  const pages = usePages('GET /ops/bookings', { query: VIEWS[view].query });
   return (
     <Page title="Bookings">
-      <Tabs
-        value={view.name}
-        variant="scrollable"
-        onChange={(_event, name: string) => setSearch({ view: name })}
-      >
-        {VIEWS.map(({ name, label }) => (
-          <Tab key={name} value={name} label={label} />
-        ))}
-      </Tabs>
+      <ViewToggle views={VIEWS} view={view} onChange={(chosen) => setSearch({ view: chosen })} />
       <PagedGrid
         label="Bookings"
         pages={pages}
-        empty={view.empty}
+        empty={VIEWS[view].empty}
         columns={{
           Booking: ({ id, buyer, project }) => (
             <Link component={RouterLink} to={`/bookings/${id}`}>
