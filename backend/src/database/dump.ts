@@ -13,7 +13,7 @@ export async function dataTables(db: Db): Promise<string[]> {
 
 /** A table's rows as lines of JSON. They stay text throughout, so no number or time is rounded. */
 export async function* dumpRows(trx: Trx, table: string): AsyncGenerator<string> {
-  await sql`declare dump cursor for select (to_jsonb(source) - 'txid')::text as line from ${sql.table(table)} source`.execute(
+  await sql`declare dump cursor for select (to_jsonb(dumped.*) - 'txid')::text as line from ${sql.table(table)} dumped`.execute(
     trx,
   );
   for (;;) {

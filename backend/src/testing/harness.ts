@@ -120,7 +120,8 @@ function movableClock(db) {
  */
 export async function startTestService({ env = {}, gateways = {}, ...assembly } = {}) {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'rel-test-'));
-  const postgres = POSTGRES_URL && !env.DATABASE_URL ? await createPostgresDatabase() : null;
+  const postgres =
+    POSTGRES_URL && !env.DATABASE_URL && !assembly.engine ? await createPostgresDatabase() : null;
   const settings = readSettings({
     ...TEST_SECRETS,
     ADMIN_PHONE,
@@ -139,7 +140,7 @@ export async function startTestService({ env = {}, gateways = {}, ...assembly } 
   });
   const service = await startService({
     settings,
-    engine: settings.DATABASE_URL ? undefined : await inMemoryEngine(),
+    engine: settings.DATABASE_URL || assembly.engine ? undefined : await inMemoryEngine(),
     log: winston.createLogger({ level: 'http', transports: [new winston.transports.Stream({ stream })] }),
     gateways: {
       sms: { send: async (to, text) => void sms.push({ to, text }) },

@@ -36,6 +36,8 @@ function namedValues({ ids, now }) {
     buyer_id: ids.buyers,
     lead_id: ids.leads,
     answer: 0,
+    done: true,
+    video_id: ids.videos,
   };
 }
 
@@ -72,7 +74,7 @@ export function sampleCall(key, world) {
   const { path } = splitRoute(key);
   const params = [...path.matchAll(PATH_PARAMETER)].map(({ 1: name, index }) => {
     const kind = path.slice(0, index).split('/').at(-2);
-    return [name, /id$/.test(name) ? (world.ids[kind] ?? randomUUID()) : 'sample.webp'];
+    return [name, world.ids[kind] ?? (/id$/.test(name) ? randomUUID() : 'sample.webp')];
   });
   return {
     params: Object.fromEntries(params),

@@ -11,12 +11,13 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { CallInput, Reply, RouteKey } from '../api/contract';
 import type { Failure } from '../failure';
-import { millis, MINUTE } from '../ist';
+import { MINUTE } from '../ist';
 import type { Page } from '../schemas/fields';
 import type { AnyInput, Api, UntypedApi } from './http';
+import { useServerTime } from './serverTime';
 import type { FrameListener, FrameType, LiveLink } from './socket';
 
 interface ReadOptions {
@@ -142,17 +143,8 @@ export function createQueryHooks(api: Api, link: LiveLink): QueryHooks {
   }
 
   function useNow(everyMs = MINUTE): number {
-    const { data, dataUpdatedAt } = useReply<Reply<'GET /auth/session'>>(
-      'GET /auth/session',
-      {},
-      { offline: true, staleTime: Infinity },
-    );
-    const [, setTicks] = useState(0);
-    useEffect(() => {
-      const timer = setInterval(() => setTicks((ticks) => ticks + 1), everyMs);
-      return () => clearInterval(timer);
-    }, [everyMs]);
-    return Date.now() + (data ? millis(data.server_time) - dataUpdatedAt : 0);
+    const options = { offline: true, staleTime: Infinity };
+    return useServerTime(useReply<Reply<'GET /auth/session'>>('GET /auth/session', {}, options), everyMs);
   }
 
   return { useReply, usePages, useAction, useLiveEvent, useNow } as QueryHooks;
