@@ -10,7 +10,11 @@ const detailOf = ({ id }) => ({ path: `/leads/lead-detail?id=${id}` });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const card = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 const tab = (page, name) => page.getByRole('radio', { name, exact: true });
-const goBack = (page) => page.getByLabel(/back$/i).filter({ visible: true }).click();
+const goBack = (page) =>
+  page
+    .getByRole('link', { name: /back$/i })
+    .or(page.getByRole('button', { name: /back$/i }))
+    .click();
 const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 const notesOf = async (agent, lead) =>
   (await on(agent, lead)('GET /notes')).items.map(({ text }) => text).reverse();
@@ -107,6 +111,9 @@ test('check 10: a lead is called, rescheduled, followed up and booked', async ({
   await page.getByRole('button', { name: /Meera.*Tomorrow, 6 pm/ }).scrollIntoViewIfNeeded();
   await expectAccessible(page, 'leads-agenda');
   await page.getByRole('button', { name: /Meera.*Tomorrow, 6 pm/ }).click();
+  await expect(button(page, 'Done Tomorrow, 6 pm')).toBeVisible();
+  await goBack(page);
+  await page.getByLabel('Leads', { exact: true }).click();
   await button(page, 'Done Tomorrow, 6 pm').click();
   await expect(shown(page, 'Follow-up done')).toBeVisible();
   await confirmStage(page, 'Mark visit done');

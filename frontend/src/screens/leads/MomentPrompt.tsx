@@ -40,6 +40,8 @@ export function MomentPrompt({ title, initial, hint = '', save, onClose }: Momen
 
   return (
     <Prompt
+      // A new error starts it at the top again, where the error is, on a phone too small for all of it.
+      key={error}
       title={title}
       onClose={onClose}
       confirm={{ label: 'Save', onPress: confirm, busy, needsNetwork: true }}
