@@ -23,7 +23,8 @@ export const VIEWER_PAGE = `<!doctype html>
 </html>`;
 
 const VIEWER_SCRIPT = `
-const SCALE = 2.5; // Sharp when pinched to zoom.
+// Twice the screen's pixels stay sharp when pinched to zoom; iOS draws no canvas much wider than the limit.
+const PIXELS = Math.min(2400, 2 * devicePixelRatio * Math.max(320, document.querySelector('main').clientWidth));
 const status = document.querySelector('[role=status]');
 try {
   const { getDocument, GlobalWorkerOptions } = await import('./pdf.min.mjs');
@@ -33,7 +34,7 @@ try {
   const pdf = await getDocument({ url: url.href, isEvalSupported: false }).promise;
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);
-    const viewport = page.getViewport({ scale: SCALE });
+    const viewport = page.getViewport({ scale: PIXELS / page.getViewport({ scale: 1 }).width });
     const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
     await page.render({ canvas, viewport }).promise;
     canvas.setAttribute('role', 'img');

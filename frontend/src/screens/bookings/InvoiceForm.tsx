@@ -78,13 +78,18 @@ function Form({ booking, onRaised }: { booking: Booking; onRaised(): void }): Re
   );
 }
 
+/** Changes when the form must be filled afresh, since it may have opened on a cached booking. */
+function prefillOf({ commission, invoices }: Booking): string {
+  return `${commission} ${invoices.find(({ state }) => state === 'rejected')?.id}`;
+}
+
 export default function InvoiceForm({ route, navigation }: ScreenProps<'InvoiceForm'>): ReactElement {
   const query = useReply('GET /bookings/{id}', { params: { id: route.params.booking_id } });
   return (
     <Page>
       <Loaded query={query}>
         {(booking) => (
-          <Form key={booking.commission} booking={booking} onRaised={() => navigation.goBack()} />
+          <Form key={prefillOf(booking)} booking={booking} onRaised={() => navigation.goBack()} />
         )}
       </Loaded>
     </Page>
