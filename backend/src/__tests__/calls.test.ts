@@ -1,4 +1,6 @@
-import { HOUR, MINUTE } from '@rel/domain/ist';
+import { jest } from '@jest/globals';
+import { HOUR, MINUTE, SECOND } from '@rel/domain/ist';
+import { standInSwitch } from '../demo/calls';
 import { giveUpOnCalls } from '../services/leads/calls';
 import { addAgent, addLockedLead, freshPhone } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
@@ -95,4 +97,14 @@ test.each(['CALL_NUMBERS', 'CALL_SECRET'])('without %s a call is refused and wri
   const failure = await refusal(lead('POST /call')).finally(() => (service.ctx.settings = settings));
   expect(failure).toMatchObject({ status: 409, message: expect.stringContaining('not set up') });
   expect(await outcomes()).toEqual([]);
+});
+
+test("the demo's stand-in answers a call, and says that it is a stand-in", async () => {
+  const log = jest.spyOn(console, 'log').mockImplementation(() => undefined);
+  await lead('POST /call');
+  await service.clock.advance(3 * SECOND);
+  await standInSwitch.run(service.ctx);
+  expect(await outcomes()).toEqual(['answered']);
+  expect(log).toHaveBeenCalledWith(expect.stringContaining('stand-in'));
+  log.mockRestore();
 });
