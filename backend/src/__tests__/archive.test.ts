@@ -67,7 +67,7 @@ test(
       const owner = await service.signedIn(world.owner.phone);
       const onLead = { params: { id: world.ids.leads } };
       await owner.api('POST /leads/{id}/stage', { ...onLead, body: { stage: 'follow_up' } });
-      expect((await owner.api('GET /leads/{id}/timeline', onLead)).items[0]).toMatchObject({
+      expect((await owner.api('GET /leads/{id}/timeline', onLead)).items[0].event).toMatchObject({
         stage: 'follow_up',
       });
       expect((await addAgent(service)).id).toBeDefined();
