@@ -32,7 +32,7 @@ function toMigration(script: string): Migration {
   };
 }
 
-export const NEWEST_MIGRATION = Object.keys(SCRIPTS).at(-1) as string;
+const NEWEST_MIGRATION = Object.keys(SCRIPTS).at(-1) as string;
 
 export const NEWER_DATA = 'This data was written by a newer release. Upgrade before opening it.';
 

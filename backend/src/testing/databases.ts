@@ -9,18 +9,18 @@ import { migrate } from '../migrations';
 /** Set by the test command when it has started a PostgreSQL server. Without it, tests run on PGlite. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
-  const client = new pg.Client(POSTGRES_URL);
+async function administer(server, statement) {
+  const client = new pg.Client(server);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-export async function createPostgresDatabase() {
+export async function createPostgresDatabase(server = POSTGRES_URL) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
-  const url = new URL(POSTGRES_URL);
+  await administer(server, `create database ${name}`);
+  const url = new URL(server);
   url.pathname = name;
-  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+  return { url: url.href, drop: () => administer(server, `drop database ${name} with (force)`) };
 }
 
 /** A migrated database is dumped once for each version of the migrations; loading it skips initdb. */
