@@ -12,18 +12,22 @@ export async function readChangedProjects(
   db: Db,
   since: string | null,
 ): Promise<{ snapshot: string; rows: IndexedRow[] }> {
-  const { snapshot } = await db
-    .selectNoFrom(sql<string>`pg_current_snapshot()::text`.as('snapshot'))
+  const earlier = sql`${since}::text::pg_snapshot`;
+  const changed = sql<boolean>`txid >= pg_snapshot_xmin(${earlier})
+    and txid < pg_snapshot_xmax(pg_current_snapshot()) and not pg_visible_in_snapshot(txid, ${earlier})`;
+  const { snapshot, changes } = await db
+    .selectFrom('projects')
+    .select([sql<string>`pg_current_snapshot()::text`.as('snapshot'), sql<number>`count(*)`.as('changes')])
+    .where(changed)
     .executeTakeFirstOrThrow();
-  const all = db
+  if (since && !changes) return { snapshot, rows: [] };
+  const rows = await db
     .selectFrom('projects')
     .select(['id', 'city', 'name', 'developer', 'locality', 'verified', 'score', 'lat', 'lng'])
-    .select(['configurations', 'possession', 'commission_bp']);
-  if (!since) return { snapshot, rows: await all.where('verified', '=', true).execute() };
-  const changed = sql<boolean>`txid >= pg_snapshot_xmin(${since}::text::pg_snapshot)
-    and txid < pg_snapshot_xmax(pg_current_snapshot())
-    and not pg_visible_in_snapshot(txid, ${since}::text::pg_snapshot)`;
-  return { snapshot, rows: await all.where(changed).execute() };
+    .select(['configurations', 'possession', 'commission_bp'])
+    .where(since ? changed : sql<boolean>`verified`)
+    .execute();
+  return { snapshot, rows };
 }
 
 export function findBrowsingAgent(db: Db, agentId: string): Promise<{ city: string; saved: string[] }> {
