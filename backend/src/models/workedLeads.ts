@@ -2,7 +2,7 @@ import type { BuyerNeeds, LeadsQuery } from '@rel/domain/api/leads';
 import type { LeadTab } from '@rel/domain/leadWork';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { WorkedLead } from '@rel/domain/schemas/leadWork';
-import { type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import { type CompiledQuery, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { type LeadRow, selectLeads } from './leadRows';
 import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
@@ -31,8 +31,12 @@ function leadsOf(
   return selectLeads(db).select(WORK).where('leads.agent_id', '=', agentId);
 }
 
-export function findWorkedLead(db: Db, agentId: string, id: string): Promise<WorkedLead | undefined> {
-  return leadsOf(db, agentId).where('leads.id', '=', id).executeTakeFirst();
+let oneLead: CompiledQuery<WorkedLead> | undefined;
+
+/** Compiled once, since every change to a lead and every open screen asks for it. */
+export async function findWorkedLead(db: Db, agentId: string, id: string): Promise<WorkedLead | undefined> {
+  oneLead ??= leadsOf(db, agentId).where('leads.id', '=', id).compile();
+  return (await db.executeQuery<WorkedLead>({ ...oneLead, parameters: [agentId, id] })).rows[0];
 }
 
 export function pageWorkedLeads(db: Db, agentId: string, query: LeadsQuery): Promise<Page<WorkedLead>> {
