@@ -208,6 +208,9 @@ test('Your turns tells how each offer ended and why a visit passed by, and names
     slot: await slotIn(service, 300 * MINUTE),
   });
 
+  // A skip sends no event, since one visit can pass hundreds of agents by.
+  await expect.poll(async () => (await agent.api('GET /me/turns')).items.length).toBe(4);
+  await page.reload();
   await expect(page.getByText('You were approx. 74 min away. You kept your place.')).toBeVisible();
   await expect(page.getByText('You had a visit then')).toBeVisible();
   await expect(page.getByText('You declined')).toBeVisible();
