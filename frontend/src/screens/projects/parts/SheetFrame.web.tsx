@@ -23,11 +23,14 @@ export function SheetFrame({ title, handle, children, style, onClose }: SheetFra
     return () => opener?.focus({ preventScroll: true });
   }, [drop]);
 
-  function follow({ clientY, currentTarget, pointerId, buttons }: PointerEvent): void {
-    if (!start.current || !buttons) return;
-    const distance = clientY - start.current.y;
-    if (distance > DRAG_STARTS_AT) currentTarget.setPointerCapture(pointerId);
-    drop.setValue(Math.max(0, distance));
+  function grab({ clientY, timeStamp, target, pointerId }: PointerEvent): void {
+    // On the pressed element itself, so that Close still gets its click.
+    (target as Element).setPointerCapture(pointerId);
+    start.current = { y: clientY, at: timeStamp };
+  }
+
+  function follow({ clientY, buttons }: PointerEvent): void {
+    if (start.current && buttons) drop.setValue(Math.max(0, clientY - start.current.y - DRAG_STARTS_AT));
   }
 
   function release({ clientY, timeStamp }: PointerEvent): void {
@@ -51,7 +54,7 @@ export function SheetFrame({ title, handle, children, style, onClose }: SheetFra
           ref={grip}
           tabIndex={-1}
           style={HANDLE}
-          onPointerDown={({ clientY, timeStamp }) => (start.current = { y: clientY, at: timeStamp })}
+          onPointerDown={grab}
           onPointerMove={follow}
           onPointerUp={release}
           onPointerCancel={() => slideUp(drop)}
