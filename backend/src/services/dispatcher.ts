@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import {
   hasDispatchWork,
   type LeadOutcome,
+  lockQueue,
   lockUnchanged,
   type QueueView,
   RECHECKS_WORTH_CLEARING,
@@ -13,7 +14,7 @@ import {
 import { findOffers } from '../models/offers';
 import { event, publish, signal } from '../models/outbox';
 import type { Trx } from '../models/tables';
-import { takeTurn, transact } from '../models/transaction';
+import { transact } from '../models/transaction';
 import { queuePushes } from './deliveries';
 import { DriveTimes, type Trip } from './driveTimes';
 import { planOffers, type Walk } from './matching';
@@ -23,14 +24,6 @@ const FIRST_SPARE_AGENTS = 24;
 const FIRST_LOOK_AHEAD = 5;
 const MOST_LOOK_AHEAD = 400;
 const WALK_AGAIN_AFTER = { failedRouting: MINUTE, routing: 10 * MINUTE };
-
-/**
- * Only its holder makes offers or acts on a lead for operations, which keeps turn order strict across
- * processes. Agents do not need it: an offer's state changes only under the lock on its agent's row.
- */
-export function lockQueue(trx: Trx): Promise<void> {
-  return takeTurn(trx, 'queue');
-}
 
 /** A router may judge otherwise later. Straight lines never do. */
 function walkAgainMs(ctx: Context, { lead, skips }: Walk, now: string): number | null {

@@ -2,13 +2,13 @@ import { DAY, later, SECOND } from '@rel/domain/ist';
 import { MISSES_TO_SWITCH_OFF } from '@rel/domain/queue';
 import type { Context } from '../context';
 import { readClock } from '../models/clock';
-import { pruneSkips, setDispatchState } from '../models/dispatches';
+import { lockQueue, pruneSkips, setDispatchState } from '../models/dispatches';
 import { lockOverdueOffers, markExpired, type OverdueOffer, timeToNextDeadline } from '../models/offers';
 import { event, publish } from '../models/outbox';
 import { leaveQueue, sendToBack } from '../models/places';
 import type { Trx } from '../models/tables';
 import { transact } from '../models/transaction';
-import { lockQueue, makeOffers } from './dispatcher';
+import { makeOffers } from './dispatcher';
 import { notify } from './notices';
 import { QUEUE_MOVED, standingChanged } from './offers';
 

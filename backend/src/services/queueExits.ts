@@ -1,12 +1,11 @@
 import type { OffReason } from '@rel/domain/queue';
 import type { Context } from '../context';
 import { lockAgent } from '../models/agents';
-import { setDispatchState, unpausedLeadsOfProject } from '../models/dispatches';
+import { lockQueue, setDispatchState, unpausedLeadsOfProject } from '../models/dispatches';
 import { findPendingOffer } from '../models/offers';
 import { publish } from '../models/outbox';
 import { leaveQueue } from '../models/places';
 import type { Trx } from '../models/tables';
-import { lockQueue } from './dispatcher';
 import { QUEUE_MOVED, withdrawOffer } from './offers';
 
 /**

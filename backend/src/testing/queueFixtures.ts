@@ -1,8 +1,9 @@
 import { SECOND } from '@rel/domain/ist';
 import { sql } from 'kysely';
+import { lockQueue } from '../models/dispatches';
 import { timeToNextDeadline } from '../models/offers';
 import { transact } from '../models/transaction';
-import { dispatchLeads, lockQueue } from '../services/dispatcher';
+import { dispatchLeads } from '../services/dispatcher';
 import { expireOffers } from '../services/expiry';
 import { addAgent, addVisit, WHITEFIELD } from './fixtures';
 import { startTestService } from './harness';
