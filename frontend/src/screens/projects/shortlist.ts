@@ -3,14 +3,14 @@ import type { KnownProject } from '../../hooks/useProject';
 import { useSession } from '../../stores/session';
 import { say } from '../../stores/snacks';
 
-export const MOST_COMPARED = 3;
+const MOST_COMPARED = 3;
 
 export type Shortlisted = Pick<KnownProject, 'id' | 'name' | 'photos'>;
 
 /** The projects picked for comparing. */
 export const useShortlist = create<{ picked: Shortlisted[] }>(() => ({ picked: [] }));
 
-export function clearShortlist(): void {
+function clearShortlist(): void {
   useShortlist.setState({ picked: [] });
 }
 

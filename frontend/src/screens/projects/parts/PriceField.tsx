@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { OneOf } from '../../../components/common/Choice';
 import { Line } from '../../../components/common/Line';
 import { TextBox } from '../../../components/common/TextBox';
-import { TOUCH } from '../../../styles/theme';
+import { SPACE, TOUCH } from '../../../styles/theme';
 import { PRICE_UNITS, type TypedPrice } from './typedPrice';
 
 interface PriceFieldProps {
@@ -39,7 +39,7 @@ export function PriceField({ label, value, error, onChange }: PriceFieldProps): 
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'flex-start' },
+  line: { alignItems: 'flex-start', marginTop: SPACE.sm },
   number: { flexGrow: 1, flexBasis: 136, minWidth: 0 },
   input: { height: TOUCH },
 });
