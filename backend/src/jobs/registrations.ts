@@ -1,3 +1,11 @@
+import { MINUTE } from '@rel/domain/ist';
+import { sweepLapsedRegistrations } from '../services/claims';
 import type { Job } from './loop';
 
-export const registrationJobs: Job[] = [];
+export const registrationJobs: Job[] = [
+  {
+    name: 'registrations',
+    everyMs: MINUTE,
+    run: async (ctx) => ((await sweepLapsedRegistrations(ctx)) ? 0 : undefined),
+  },
+];

@@ -1,2 +1,37 @@
+/** What the pre-sales desk knows of a buyer, and agents' own clients. */
 export const presales = `
+alter table buyers
+  add areas text[] not null default '{}',
+  add timing text check (timing in ('1_month', '3_months', '6_months', 'later')),
+  add consented_at timestamptz,
+  add set_aside_reason text,
+  add state text not null generated always as (
+    case when qualified_at is not null then 'qualified' when set_aside_reason is not null then 'set_aside' else 'new' end) stored;
+create index on buyers (state, created_at, id) where source = 'platform';
+create index on buyers (created_at, id) where source = 'platform';
+create index on buyers (masked_ref) where source = 'platform';
+create index on buyers ((lower(first_name) collate "C"), id) where source = 'platform';
+
+-- A registration holds its client for as long as it has a lapses_at.
+create table registrations (
+  id uuid primary key default gen_random_uuid(),
+  seq bigint generated always as identity,
+  agent_id uuid not null references agents,
+  buyer_name text not null,
+  phone_sealed text not null,
+  phone_digest text not null,
+  project_id uuid not null references projects,
+  expected_visit date not null,
+  state text not null check (state in ('pending', 'accepted', 'rejected_duplicate', 'expired')),
+  valid_until date,
+  lapses_at timestamptz,
+  lead_id uuid unique references leads,
+  created_at timestamptz not null default app_now(),
+  check (state = 'accepted' or (lapses_at is not null) = (state = 'pending'))
+);
+create unique index one_holder_per_phone_and_project on registrations (phone_digest, project_id) where lapses_at is not null;
+create index on registrations (lapses_at) where lapses_at is not null;
+create index on registrations (agent_id, seq);
+create index on registrations (state, seq);
+create index on registrations (seq);
 `;

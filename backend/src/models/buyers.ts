@@ -1,50 +1,175 @@
-import { type Insertable, type Selectable, sql } from 'kysely';
+import type { Point } from '@rel/domain/geo';
+import { type BuyerState, READINESS_POINTS } from '@rel/domain/presales';
+import type { DeskBuyer } from '@rel/domain/schemas/buyer';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Lead, ProjectBrief } from '@rel/domain/schemas/lead';
+import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type UpdateObject } from 'kysely';
 import { NOW } from './clock';
+import { PROJECT_BRIEF, selectLeads } from './leadRows';
+import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
 
-export type BuyerRow = Selectable<Tables['buyers']>;
+const DESK_COLUMNS = [
+  'id',
+  'first_name',
+  'masked_ref',
+  'budget_max',
+  'config_wanted',
+  'source',
+  'areas',
+  'timing',
+  'state',
+  'set_aside_reason',
+  'consented_at',
+  'created_at',
+] as const;
 
-/** Undefined when a platform buyer already has this phone. */
-export function insertBuyer(db: Db, buyer: Insertable<Tables['buyers']>): Promise<BuyerRow | undefined> {
-  return db
-    .insertInto('buyers')
-    .values(buyer)
-    .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
-    .executeTakeFirst();
+// Written into the statement, so that a prepared plan can use the partial indexes.
+const IS_PLATFORM = sql<boolean>`source = 'platform'`;
+const SORTED_NAME = sql<string>`(lower(first_name) collate "C")`;
+
+/** The lowest price in a verified project, by configuration. */
+export type EntryPrices = Record<string, number>;
+export interface ReadinessParts {
+  budget: number;
+  timing: number;
+  answers: number;
+}
+export type ScoredBuyer = DeskBuyer & { parts: ReadinessParts };
+
+export interface BuyerFilter {
+  state?: BuyerState;
+  phone_digest?: string;
+  masked_ref?: string;
+  nameStart?: string;
 }
 
-export function markQualified(db: Db, id: string): Promise<BuyerRow | undefined> {
-  return db
-    .updateTable('buyers')
-    .set({ qualified_at: sql`coalesce(qualified_at, ${NOW})` })
-    .where('id', '=', id)
-    .where('source', '=', 'platform')
-    .returningAll()
-    .executeTakeFirst();
+function readinessParts(prices: EntryPrices): Record<keyof ReadinessParts, RawBuilder<number>> {
+  const { budgetFits, timing, eachOptionalAnswer } = READINESS_POINTS;
+  const timings = Object.entries(timing).map(
+    ([name, points]) => sql`when ${sql.lit(name)} then ${sql.lit(points)}`,
+  );
+  return {
+    budget: sql`case when budget_max >= (${JSON.stringify(prices)}::jsonb -> config_wanted)::bigint
+      then ${sql.lit(budgetFits)} else 0 end`,
+    timing: sql`case timing ${sql.join(timings, sql` `)} else 0 end`,
+    answers: sql`${sql.lit(eachOptionalAnswer)} * ((areas <> '{}')::int + (timing is not null)::int)`,
+  };
 }
 
-export function sharePlatformBuyer(trx: Trx, id: string): Promise<BuyerRow | undefined> {
-  return trx
+function selectScored(db: Db, prices: EntryPrices): SelectQueryBuilder<Tables, 'buyers', ScoredBuyer> {
+  const { budget, timing, answers } = readinessParts(prices);
+  const parts = sql<ReadinessParts>`json_build_object('budget', ${budget}, 'timing', ${timing}, 'answers', ${answers})`;
+  return db
     .selectFrom('buyers')
-    .selectAll()
-    .where('id', '=', id)
-    .where('source', '=', 'platform')
-    .forShare()
-    .executeTakeFirst();
+    .select([...DESK_COLUMNS, parts.as('parts')])
+    .where(IS_PLATFORM);
 }
 
-/** Holds the project until the transaction ends, so that taking its verification back cannot miss a new lead. */
-export function shareProject(
+export function pageBuyers(
+  db: Db,
+  prices: EntryPrices,
+  { state, phone_digest, masked_ref, nameStart }: BuyerFilter,
+  page: PageQuery,
+): Promise<Page<ScoredBuyer>> {
+  let query = selectScored(db, prices);
+  if (state) query = query.where('state', '=', sql.lit(state));
+  if (phone_digest) query = query.where('phone_digest', '=', phone_digest);
+  if (masked_ref) query = query.where('masked_ref', '=', masked_ref);
+  if (nameStart) {
+    const start = sql`lower(${nameStart})`;
+    query = query.where(sql<boolean>`${SORTED_NAME} between ${start} and ${start} || chr(1114111)`);
+    return fetchPage(query, { keys: [SORTED_NAME, 'id'], direction: 'asc' }, page);
+  }
+  if (state !== 'new') return fetchPage(query, { keys: ['created_at', 'id'], direction: 'desc' }, page);
+  const readiestFirst = sql`-(${sql.join(Object.values(readinessParts(prices)), sql` + `)})`;
+  return fetchPage(query, { keys: [readiestFirst, 'created_at', 'id'], direction: 'asc' }, page);
+}
+
+export function findScoredBuyer(
+  db: Db,
+  prices: EntryPrices,
+  id: string,
+): Promise<(ScoredBuyer & { phone_sealed: string }) | undefined> {
+  return selectScored(db, prices).select('phone_sealed').where('id', '=', id).executeTakeFirst();
+}
+
+/** Shared, so that the buyer is neither set aside nor changed before the transaction ends. */
+export function sharePlatformBuyer(
   trx: Trx,
   id: string,
-): Promise<
-  Pick<Selectable<Tables['projects']>, 'id' | 'verified' | 'configurations' | 'commission_bp'> | undefined
-> {
+): Promise<(DeskBuyer & { phone_digest: string }) | undefined> {
   return trx
-    .selectFrom('projects')
-    .select(['id', 'verified', 'configurations', 'commission_bp'])
+    .selectFrom('buyers')
+    .select([...DESK_COLUMNS, 'phone_digest'])
+    .where(IS_PLATFORM)
     .where('id', '=', id)
     .forShare()
     .executeTakeFirst();
+}
+
+export function findBuyer(db: Db, id: string): Promise<(DeskBuyer & { phone_sealed: string }) | undefined> {
+  return db
+    .selectFrom('buyers')
+    .select([...DESK_COLUMNS, 'phone_sealed'])
+    .where(IS_PLATFORM)
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+type BuyerDraft = Omit<Insertable<Tables['buyers']>, 'source'>;
+
+/** Gives nothing if the phone has a platform buyer already. */
+export function insertPlatformBuyer(
+  db: Db,
+  buyer: BuyerDraft,
+  consented: boolean,
+): Promise<DeskBuyer | undefined> {
+  return db
+    .insertInto('buyers')
+    .values({ ...buyer, source: 'platform', consented_at: consented ? NOW : null })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(DESK_COLUMNS)
+    .executeTakeFirst();
+}
+
+export function insertOwnClient(db: Db, buyer: BuyerDraft): Promise<{ id: string }> {
+  return db
+    .insertInto('buyers')
+    .values({ ...buyer, source: 'agent_own' })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export type BuyerChange = UpdateObject<Tables, 'buyers'>;
+
+export function updatePlatformBuyer(db: Db, id: string, change: BuyerChange): Promise<DeskBuyer | undefined> {
+  return db
+    .updateTable('buyers')
+    .set(change)
+    .where(IS_PLATFORM)
+    .where('id', '=', id)
+    .returning(DESK_COLUMNS)
+    .executeTakeFirst();
+}
+
+export function listLeadsOfBuyer(db: Db, buyerId: string): Promise<Lead[]> {
+  return selectLeads(db).where('leads.buyer_id', '=', buyerId).orderBy('leads.created_at', 'desc').execute();
+}
+
+export function listProjectBriefs(db: Db, ids: string[]): Promise<{ project: ProjectBrief; city: string }[]> {
+  return db
+    .selectFrom('projects')
+    .select([PROJECT_BRIEF.as('project'), 'city'])
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .execute();
+}
+
+export function listQueuedPositions(db: Db): Promise<(Point & { city: string })[]> {
+  return db
+    .selectFrom('agents')
+    .select(['city', 'last_lat as lat', 'last_lng as lng'])
+    .where(sql<boolean>`taking_leads and last_lat is not null`)
+    .$narrowType<Point>()
+    .execute();
 }

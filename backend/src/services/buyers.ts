@@ -1,43 +1,61 @@
-import type { BuyerEntry, DeskBuyer } from '@rel/domain/api/presales';
 import { conflict, notFound } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/hiddenPhones';
+import type { BuyerNeeds, DeskBuyer, NewBuyer } from '@rel/domain/schemas/buyer';
 import type { Context } from '../context';
-import { type BuyerRow, insertBuyer, markQualified } from '../models/buyers';
+import { type BuyerChange, insertPlatformBuyer, findBuyer, updatePlatformBuyer } from '../models/buyers';
+import { NOW } from '../models/clock';
+import { publish, STAFF, stale } from '../models/outbox';
 
-function deskView(ctx: Context, buyer: BuyerRow): DeskBuyer {
-  const { id, first_name, masked_ref, budget_max, config_wanted, source, qualified_at, created_at } = buyer;
+function toColumns(needs: BuyerNeeds, phone: string): Required<BuyerNeeds> {
+  const { first_name, budget_max, config_wanted, areas, timing = null } = needs;
+  // Agents read the name, and people type their number into it.
   return {
-    id,
-    first_name,
-    masked_ref,
+    first_name: hidePhones(first_name, phone),
     budget_max,
     config_wanted,
-    source,
-    qualified_at,
-    created_at,
-    phone: ctx.vault.open(buyer.phone_sealed),
+    areas: [...new Set(areas)],
+    timing,
   };
 }
 
-export async function addBuyer(
-  ctx: Context,
-  { phone, first_name, ...needs }: BuyerEntry,
-): Promise<DeskBuyer> {
-  const buyer = await insertBuyer(ctx.db, {
-    ...needs,
-    // Agents read the name, and people type their number into it.
-    first_name: hidePhones(first_name, phone),
-    phone_sealed: ctx.vault.seal(phone),
-    phone_digest: ctx.vault.digest(phone),
-    source: 'platform',
-  });
-  const message = 'A buyer with this phone already exists';
-  if (!buyer) throw conflict('BUYER_EXISTS', message, [{ field: 'phone', message }]);
-  return deskView(ctx, buyer);
+function storeBuyer(
+  { db, vault }: Context,
+  buyer: NewBuyer,
+  consented: boolean,
+): Promise<DeskBuyer | undefined> {
+  const phone = { phone_sealed: vault.seal(buyer.phone), phone_digest: vault.digest(buyer.phone) };
+  return insertPlatformBuyer(db, { ...toColumns(buyer, buyer.phone), ...phone }, consented);
 }
 
-export async function qualifyBuyer(ctx: Context, id: string): Promise<DeskBuyer> {
-  const buyer = await markQualified(ctx.db, id);
+/** A known phone changes nothing, and the caller cannot tell. */
+export async function receiveEnquiry(ctx: Context, enquiry: NewBuyer): Promise<void> {
+  await storeBuyer(ctx, enquiry, true);
+  await publish(ctx.db, [stale(STAFF, 'GET /ops/buyers')]);
+}
+
+export async function addBuyer(ctx: Context, buyer: NewBuyer): Promise<DeskBuyer> {
+  const added = await storeBuyer(ctx, buyer, false);
+  const message = 'A buyer with this phone already exists';
+  if (!added) throw conflict('BUYER_EXISTS', message, [{ field: 'phone', message }]);
+  return added;
+}
+
+async function changeBuyer(ctx: Context, id: string, change: BuyerChange): Promise<DeskBuyer> {
+  const buyer = await updatePlatformBuyer(ctx.db, id, change);
   if (!buyer) throw notFound('Buyer');
-  return deskView(ctx, buyer);
+  return buyer;
+}
+
+export async function editBuyer(ctx: Context, id: string, needs: BuyerNeeds): Promise<DeskBuyer> {
+  const buyer = await findBuyer(ctx.db, id);
+  if (!buyer) throw notFound('Buyer');
+  return changeBuyer(ctx, id, toColumns(needs, ctx.vault.open(buyer.phone_sealed)));
+}
+
+export function qualifyBuyer(ctx: Context, id: string): Promise<DeskBuyer> {
+  return changeBuyer(ctx, id, { qualified_at: NOW, set_aside_reason: null });
+}
+
+export function setBuyerAside(ctx: Context, id: string, reason: string): Promise<DeskBuyer> {
+  return changeBuyer(ctx, id, { qualified_at: null, set_aside_reason: reason });
 }

@@ -1,3 +1,86 @@
+import { z } from 'zod';
+import { gstin } from '../gst';
+import { regulatorIdKind } from '../regulator';
+import { code, id, instant, nothing, pageOf, pageQuery, phone, text } from '../schemas/fields';
 import type { RouteTable } from './spec';
 
-export const staffRoutes = {} satisfies RouteTable;
+const AGENT_NUMBER = "Enter the platform's RERA agent number, such as PRM/KA/RERA/1251/309/AG/010125/000001";
+
+export const platformSettingsSchema = z.object({
+  legal_name: text(150),
+  address: text(300),
+  gstin,
+  regulator_agent_id: code(/^[A-Z\d/-]{5,60}$/, AGENT_NUMBER).refine(
+    (number) => (regulatorIdKind(number) ?? 'agent') === 'agent',
+    "This is a project's or an application's number, not an agent's",
+  ),
+});
+
+export const newStaffMember = z.object({ name: text(100), phone, admin: z.boolean().default(false) });
+export type NewStaffMember = z.output<typeof newStaffMember>;
+
+export const staffChange = z.object({ name: text(100), admin: z.boolean() });
+export type StaffChange = z.output<typeof staffChange>;
+
+const staffMemberSchema = z.object({
+  id,
+  name: z.string(),
+  phone: z.string(),
+  admin: z.boolean(),
+  created_at: instant,
+});
+export type StaffMember = z.output<typeof staffMemberSchema>;
+
+const logEntrySchema = z.object({
+  id: z.int(),
+  staff_name: z.string(),
+  action: z.string(),
+  path: z.string(),
+  created_at: instant,
+});
+export type StaffLogEntry = z.output<typeof logEntrySchema>;
+
+export const staffRoutes = {
+  'GET /platform': {
+    summary: "The platform's name and the regulator agent number that agents work under",
+    access: 'agent',
+    reply: z.object({ legal_name: z.string().nullable(), regulator_agent_id: z.string().nullable() }),
+  },
+  'GET /ops/settings': {
+    summary: "The platform's settings, or null until they are filled in",
+    access: 'staff',
+    reply: z.object({ settings: platformSettingsSchema.nullable() }),
+  },
+  'PUT /ops/settings': {
+    summary: "Change the platform's settings",
+    access: 'admin',
+    body: platformSettingsSchema,
+    reply: platformSettingsSchema,
+  },
+  'GET /ops/staff': {
+    summary: 'The staff list',
+    access: 'admin',
+    query: pageQuery,
+    reply: pageOf(staffMemberSchema),
+  },
+  'POST /ops/staff': {
+    summary: 'Add a staff member',
+    access: 'admin',
+    body: newStaffMember,
+    reply: staffMemberSchema,
+    status: 201,
+  },
+  'PUT /ops/staff/{id}': {
+    summary: "Change a staff member's name or role",
+    access: 'admin',
+    body: staffChange,
+    reply: staffMemberSchema,
+  },
+  'DELETE /ops/staff/{id}': { summary: 'Remove a staff member', access: 'admin', reply: nothing },
+  'GET /ops/log': {
+    summary: 'Which staff member did what, newest first',
+    access: 'admin',
+    query: pageQuery,
+    reply: pageOf(logEntrySchema),
+  },
+} satisfies RouteTable;

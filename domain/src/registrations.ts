@@ -1,0 +1,24 @@
+import type { Status } from './palette';
+
+export const REGISTRATION_STATES = ['pending', 'accepted', 'rejected_duplicate', 'expired'] as const;
+export type RegistrationState = (typeof REGISTRATION_STATES)[number];
+
+export const REGISTRATION_STATUS: Record<RegistrationState, Status> = {
+  pending: { label: 'Pending', tone: 'warning' },
+  accepted: { label: 'Accepted', tone: 'success' },
+  rejected_duplicate: { label: 'Duplicate', tone: 'error' },
+  expired: { label: 'Expired', tone: 'neutral' },
+};
+
+export const DUPLICATE_DAYS = 90;
+export const VALID_DAYS = 90;
+export const PENDING_DAYS = 14;
+export const REGISTRATIONS_A_DAY = 30;
+
+const TITLE = /^(mr|mrs|ms|miss|dr|prof|sri|shri|smt)\.?$/i;
+const INITIALS = /^(\p{L}|(\p{L}\.)+\p{L}?|[A-Z]{2})$/u;
+
+/** The name that a client goes by: "Dr. K. S. Ramesh Rao" gives "Ramesh". */
+export function firstNameOf(fullName: string): string {
+  return fullName.split(/\s+/).find((word) => !TITLE.test(word) && !INITIALS.test(word)) ?? fullName;
+}
