@@ -1,11 +1,11 @@
-import type { Point } from '@rel/domain/geo';
 import { type BuyerState, READINESS_POINTS } from '@rel/domain/presales';
 import type { DeskBuyer } from '@rel/domain/schemas/buyer';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import type { Lead, ProjectBrief } from '@rel/domain/schemas/lead';
+import type { Lead } from '@rel/domain/schemas/lead';
 import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type UpdateObject } from 'kysely';
 import { NOW } from './clock';
-import { PROJECT_BRIEF, selectLeads } from './leadRows';
+import { selectLeads } from './leadRows';
+import type { EntryPrices } from './matching';
 import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
 
@@ -28,9 +28,7 @@ const DESK_COLUMNS = [
 const IS_PLATFORM = sql<boolean>`source = 'platform'`;
 const SORTED_NAME = sql<string>`(lower(first_name) collate "C")`;
 
-/** The lowest price in a verified project, by configuration. */
-export type EntryPrices = Record<string, number>;
-export interface ReadinessParts {
+interface ReadinessParts {
   budget: number;
   timing: number;
   answers: number;
@@ -155,21 +153,4 @@ export function updatePlatformBuyer(db: Db, id: string, change: BuyerChange): Pr
 
 export function listLeadsOfBuyer(db: Db, buyerId: string): Promise<Lead[]> {
   return selectLeads(db).where('leads.buyer_id', '=', buyerId).orderBy('leads.created_at', 'desc').execute();
-}
-
-export function listProjectBriefs(db: Db, ids: string[]): Promise<{ project: ProjectBrief; city: string }[]> {
-  return db
-    .selectFrom('projects')
-    .select([PROJECT_BRIEF.as('project'), 'city'])
-    .where(sql<boolean>`id = any(${ids}::uuid[])`)
-    .execute();
-}
-
-export function listQueuedPositions(db: Db): Promise<(Point & { city: string })[]> {
-  return db
-    .selectFrom('agents')
-    .select(['city', 'last_lat as lat', 'last_lng as lng'])
-    .where(sql<boolean>`taking_leads and last_lat is not null`)
-    .$narrowType<Point>()
-    .execute();
 }

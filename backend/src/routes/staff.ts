@@ -8,10 +8,12 @@ import {
   savePlatformSettings,
   showPlatformSettings,
   showPlatformToAgent,
+  showWaiting,
 } from '../services/staff';
 import type { Handlers } from './handlers';
 
 export const staffHandlers: Handlers<typeof staffRoutes> = {
+  'GET /ops/waiting': ({ ctx }) => showWaiting(ctx),
   'GET /platform': ({ ctx }) => showPlatformToAgent(ctx),
   'GET /ops/settings': ({ ctx }) => showPlatformSettings(ctx),
   'PUT /ops/settings': ({ ctx, body }) => savePlatformSettings(ctx, body),

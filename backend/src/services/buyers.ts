@@ -30,7 +30,7 @@ function storeBuyer(
 /** A known phone changes nothing, and the caller cannot tell. */
 export async function receiveEnquiry(ctx: Context, enquiry: NewBuyer): Promise<void> {
   await storeBuyer(ctx, enquiry, true);
-  await publish(ctx.db, [stale(STAFF, 'GET /ops/buyers')]);
+  await publish(ctx.db, [stale(STAFF, 'GET /ops/buyers', 'GET /ops/waiting')]);
 }
 
 export async function addBuyer(ctx: Context, buyer: NewBuyer): Promise<DeskBuyer> {

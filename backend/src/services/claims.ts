@@ -52,7 +52,10 @@ export async function announceOutcome(
   const { agent_id, lead_id, buyer_name, project } = await readRegistration(trx, id);
   const body = `${buyer_name} at ${project.name}: ${detail}`;
   await notify(ctx, trx, { agent_id, lead_id, kind: 'registration', title, body });
-  await publish(trx, [stale(agent_id, 'GET /registrations'), stale(STAFF, 'GET /ops/registrations')]);
+  await publish(trx, [
+    stale(agent_id, 'GET /registrations'),
+    stale(STAFF, 'GET /ops/registrations', 'GET /ops/waiting'),
+  ]);
 }
 
 async function lapse(ctx: Context, trx: Trx, { id, lead_id }: RegistrationRow): Promise<void> {

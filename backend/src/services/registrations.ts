@@ -104,7 +104,10 @@ export function registerClient(
       state: duplicate ? 'rejected_duplicate' : 'pending',
       lapses_at: duplicate ? null : later(now, PENDING_DAYS * DAY),
     });
-    await publish(trx, [stale(agent_id, 'GET /registrations'), stale(STAFF, 'GET /ops/registrations')]);
+    await publish(trx, [
+      stale(agent_id, 'GET /registrations'),
+      stale(STAFF, 'GET /ops/registrations', 'GET /ops/waiting'),
+    ]);
     return forAgent(ctx, await readRegistration(trx, id));
   });
 }
@@ -173,5 +176,5 @@ export function rejectRegistration(ctx: Context, id: string): Promise<DeskRegist
 /** For an agent who is being deleted, and whom the caller has locked. */
 export async function expireRegistrationsOf(trx: Trx, agentId: string): Promise<void> {
   await expirePendingOf(trx, agentId);
-  await publish(trx, [stale(STAFF, 'GET /ops/registrations')]);
+  await publish(trx, [stale(STAFF, 'GET /ops/registrations', 'GET /ops/waiting')]);
 }

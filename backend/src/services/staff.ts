@@ -1,5 +1,5 @@
 import type { Reply } from '@rel/domain/api/contract';
-import type { NewStaffMember, StaffChange, StaffLogEntry, StaffMember } from '@rel/domain/api/staff';
+import type { NewStaffMember, StaffChange, StaffLogEntry, StaffMember, Waiting } from '@rel/domain/api/staff';
 import { conflict, type Failure, notFound } from '@rel/domain/failure';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../context';
@@ -8,7 +8,12 @@ import { findPlatformSettings, hasAdmin, isActiveStaff, type PlatformSettings } 
 import { pageStaff, pageStaffLog, updateStaff, upsertStaff, writePlatformSettings } from '../models/staff';
 import type { Trx } from '../models/tables';
 import { takeTurn, transact } from '../models/transaction';
+import { countWaiting } from '../models/waiting';
 import { endSessions } from './sessions';
+
+export function showWaiting(ctx: Context): Promise<Waiting> {
+  return countWaiting(ctx.db);
+}
 
 export function listStaff(ctx: Context, page: PageQuery): Promise<Page<StaffMember>> {
   return pageStaff(ctx.db, page);

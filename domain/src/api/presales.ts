@@ -64,7 +64,7 @@ export const presalesRoutes = {
   'POST /ops/buyers/{id}/set-aside': {
     summary: 'Set a buyer aside',
     access: 'staff',
-    body: z.object({ reason: text(300) }),
+    body: z.object({ reason: text(500) }),
     reply: deskBuyerSchema,
   },
   'GET /ops/buyers/{id}/suggestions': {

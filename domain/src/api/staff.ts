@@ -40,7 +40,20 @@ const logEntrySchema = z.object({
 });
 export type StaffLogEntry = z.output<typeof logEntrySchema>;
 
+const waitingSchema = z.object({
+  new_buyers: z.int(),
+  unassigned_leads: z.int(),
+  pending_registrations: z.int(),
+  unverified_projects: z.int(),
+  unsigned_agreements: z.int(),
+  submitted_invoices: z.int(),
+  approved_invoices: z.int(),
+  agency_requests: z.int(),
+});
+export type Waiting = z.output<typeof waitingSchema>;
+
 export const staffRoutes = {
+  'GET /ops/waiting': { summary: 'How much work waits in each area', access: 'staff', reply: waitingSchema },
   'GET /platform': {
     summary: "The platform's name and the regulator agent number that agents work under",
     access: 'agent',

@@ -1,0 +1,140 @@
+import { HOUR } from '@rel/domain/ist';
+import {
+  addAgent,
+  addBuyer,
+  addProject,
+  addVisit,
+  freshPhone,
+  slotIn,
+  WHITEFIELD,
+} from '../testing/fixtures';
+import { refusal, startTestService } from '../testing/harness';
+
+let service, project;
+
+beforeAll(async () => {
+  service = await startTestService();
+  project = await addProject(service);
+});
+afterAll(() => service.stop());
+
+const NEEDS = { first_name: 'Asha', budget_max: 9_000_000, config_wanted: '2bhk' };
+const enquire = (form = {}) =>
+  service.anyone.api('POST /enquiries', { body: { ...NEEDS, phone: freshPhone(), consent: true, ...form } });
+const list = async (query) => (await service.admin.api('GET /ops/buyers', { query })).items;
+const onBuyer = (route, { id }, input = {}) => service.admin.api(route, { params: { id }, ...input });
+
+test('new enquiries are ranked by readiness, page by page, with the reasons', async () => {
+  await addProject(service, {
+    verified: false,
+    configurations: [{ type: 'Villa', price_min: 1, price_max: 2, sold_out: false }],
+  });
+  await enquire({ first_name: 'Villa', config_wanted: 'Villa' });
+  await enquire({ first_name: 'Short', budget_max: 7_999_999, timing: '3_months' });
+  await enquire({ first_name: 'Bare', budget_max: 8_000_000 });
+  await enquire({ first_name: 'Ready', areas: ['Whitefield'], timing: '1_month' });
+
+  const first = await service.admin.api('GET /ops/buyers', { query: { state: 'new', limit: 2 } });
+  const ranked = [...first.items, ...(await list({ state: 'new', cursor: first.next_cursor }))];
+  expect(ranked.map(({ first_name, readiness }) => `${first_name} ${readiness}`)).toEqual([
+    'Ready 100',
+    'Bare 50',
+    'Short 30',
+    'Villa 0',
+  ]);
+  expect(ranked[2].reasons).toEqual([
+    { points: 0, text: 'Budget is too low: a verified 2 BHK starts at ₹80 L' },
+    { points: 20, text: 'Plans to buy within 3 months' },
+    { points: 10, text: 'Gave no areas' },
+  ]);
+  expect(ranked[3].reasons[0].text).toBe('No verified project has a Villa for sale');
+});
+
+test('one phone is one buyer, and a repeated enquiry neither overwrites nor reveals', async () => {
+  const replies = [
+    await enquire({ phone: '08123456789' }),
+    await enquire({ phone: '+91 81234 56789', first_name: 'Other' }),
+  ];
+  expect(replies).toEqual([null, null]);
+  const typedIn = service.admin.api('POST /ops/buyers', { body: { ...NEEDS, phone: '918123456789' } });
+  expect((await refusal(typedIn)).code).toBe('BUYER_EXISTS');
+  expect(await list({ q: '81234 56789' })).toMatchObject([
+    { first_name: 'Asha', config_wanted: '2 BHK', consented_at: expect.any(String) },
+  ]);
+});
+
+test('an enquiry needs consent, and a number in its name is hidden', async () => {
+  expect((await refusal(enquire({ consent: false }))).details[0].field).toBe('consent');
+  await enquire({ first_name: 'Ravi 98450 12345' });
+  const [found] = await list({ q: 'rAV' });
+  expect(found.first_name).toBe('Ravi [number hidden]');
+  expect(await list({ q: found.masked_ref.toLowerCase() })).toEqual([found]);
+});
+
+test('staff correct a buyer, set them aside with a reason, and qualify them', async () => {
+  const phone = freshPhone();
+  const buyer = await service.admin.api('POST /ops/buyers', { body: { ...NEEDS, phone } });
+  await onBuyer('PUT /ops/buyers/{id}', buyer, { body: { ...NEEDS, config_wanted: '3 BHK' } });
+  await onBuyer('POST /ops/buyers/{id}/set-aside', buyer, { body: { reason: 'No answer' } });
+  expect(await list({ state: 'set_aside' })).toMatchObject([{ id: buyer.id, set_aside_reason: 'No answer' }]);
+  expect((await refusal(addVisit(service, { project, buyer }))).code).toBe('BUYER_NOT_QUALIFIED');
+
+  await onBuyer('POST /ops/buyers/{id}/qualify', buyer);
+  const lead = await addVisit(service, { project, buyer });
+  expect(lead).toMatchObject({ stage: 'offered', est_earning: 182_000 });
+  expect(await onBuyer('GET /ops/buyers/{id}', buyer)).toMatchObject({
+    phone,
+    state: 'qualified',
+    set_aside_reason: null,
+    leads: [{ id: lead.id }],
+  });
+});
+
+test('a visit is refused in the past, without the configuration or verification, and a second time', async () => {
+  const buyer = await addBuyer(service);
+  const refused = (visit) => refusal(addVisit(service, { project, buyer, ...visit }));
+  expect((await refused({ slot: await slotIn(service, -HOUR) })).details[0].field).toBe('visit_slot_start');
+  expect((await refused({ buyer: await addBuyer(service, { config_wanted: 'Plot' }) })).code).toBe(
+    'CONFIGURATION_MISSING',
+  );
+  expect((await refused({ project: await addProject(service, { verified: false }) })).code).toBe(
+    'PROJECT_NOT_VERIFIED',
+  );
+  await addVisit(service, { project, buyer });
+  expect((await refused({})).code).toBe('LEAD_EXISTS');
+});
+
+test('suggestions are verified, in budget and for sale, wanted areas first, with the agents in reach', async () => {
+  const offering = (name, { price_min = 5_000_000, sold_out = false, ...columns }) =>
+    addProject(service, {
+      name,
+      configurations: [{ type: '1 BHK', price_min, price_max: 7_000_000, sold_out }],
+      ...columns,
+    });
+  await offering('Best', { score: 95 });
+  await offering('Wanted', { score: 60, locality: 'Devanahalli', lat: 13.2437, lng: 77.7172 });
+  await offering('Dear', { price_min: 5_000_001 });
+  await offering('Gone', { sold_out: true });
+  await offering('Unverified', { verified: false });
+  await addAgent(service);
+  await (
+    await addAgent(service)
+  ).api('PUT /me/taking-leads', { body: { taking_leads: true, location: WHITEFIELD } });
+
+  const buyer = await addBuyer(service, {
+    config_wanted: '1 BHK',
+    budget_max: 5_000_000,
+    areas: ['devanahalli'],
+  });
+  const suggest = (query) => onBuyer('GET /ops/buyers/{id}/suggestions', buyer, { query });
+  const first = await suggest({ limit: 1 });
+  expect([...first.items, ...(await suggest({ cursor: first.next_cursor })).items]).toMatchObject([
+    { project: { name: 'Wanted' }, in_wanted_area: true, agents_in_reach: 0 },
+    { project: { name: 'Best' }, in_wanted_area: false, agents_in_reach: 1 },
+  ]);
+});
+
+test('enquiries from one address are limited', async () => {
+  const tries = await Promise.allSettled(Array.from({ length: 31 }, () => enquire()));
+  expect(tries.some(({ reason }) => reason?.status === 429)).toBe(true);
+});
