@@ -1,0 +1,85 @@
+import type { ClientRegistration } from '@rel/domain/api/registrations';
+import { dateInWords, dayInWords, daysBetween, istDay } from '@rel/domain/ist';
+import { REGISTRATION_STATUS } from '@rel/domain/registrations';
+import { countOf } from '@rel/domain/words';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNow, usePages } from '../hooks/useApi';
+import { useGoTo } from '../hooks/useGoTo';
+import { Action } from './common/Action';
+import { FailureCard } from './common/Callout';
+import { Line } from './common/Line';
+import { Panel } from './common/Panel';
+import { Pill } from './common/Pill';
+import { Words } from './common/Words';
+
+const SHOWN_AT_ONCE = 3;
+
+function describeState(registration: ClientRegistration, now: number): string {
+  const { state, valid_until, lead_stage, expected_visit } = registration;
+  if (state === 'pending') return `Waiting for operations · Visit: ${dayInWords(expected_visit, now)}`;
+  if (state === 'rejected_duplicate') return 'This client is already registered for this project';
+  if (state === 'expired' || !valid_until) return 'You can register this client again';
+  if (lead_stage === 'booked') return 'This client has booked';
+  const days = daysBetween(istDay(now), valid_until);
+  return `${days > 0 ? `${countOf(days, 'day')} left` : 'Last day'} · Valid until ${dateInWords(valid_until)}`;
+}
+
+function RegistrationCard({
+  registration,
+  now,
+}: {
+  registration: ClientRegistration;
+  now: number;
+}): ReactElement {
+  const { buyer_name, buyer_phone, project, state, lead_id, regulator_agent_id } = registration;
+  const goTo = useGoTo();
+  return (
+    <Panel onPress={lead_id ? () => goTo('LeadDetail', { id: lead_id }) : undefined}>
+      <Line spread>
+        <Words variant="titleMedium" bold style={styles.name}>
+          {buyer_name}
+        </Words>
+        <Pill {...REGISTRATION_STATUS[state]} />
+      </Line>
+      <Words tone="neutral">
+        {project.name} · {buyer_phone}
+      </Words>
+      <Words>{describeState(registration, now)}</Words>
+      {regulator_agent_id && (
+        <Words variant="bodySmall" tone="neutral">
+          Under RERA agent number {regulator_agent_id}
+        </Words>
+      )}
+    </Panel>
+  );
+}
+
+/** The newest few registrations, so that the open leads below them stay in reach. */
+export function RegistrationList(): ReactElement {
+  const registrations = usePages(
+    'GET /registrations',
+    { query: { limit: SHOWN_AT_ONCE } },
+    { offline: true },
+  );
+  const now = useNow();
+  return (
+    <>
+      {registrations.items.map((registration) => (
+        <RegistrationCard key={registration.id} registration={registration} now={now} />
+      ))}
+      <FailureCard failure={registrations.error} onRetry={registrations.refetch} />
+      {registrations.hasNextPage && (
+        <Action
+          mode="text"
+          label="Show earlier registrations"
+          needsNetwork
+          busy={registrations.isFetchingNextPage}
+          onPress={() => void registrations.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1 } });
