@@ -35,7 +35,7 @@ function RegistrationCard({
   const { buyer_name, buyer_phone, project, state, lead_id, regulator_agent_id } = registration;
   const goTo = useGoTo();
   return (
-    <Panel onPress={lead_id ? () => goTo('LeadDetail', { id: lead_id }) : undefined}>
+    <Panel onPress={lead_id ? () => goTo.navigate('LeadDetail', { id: lead_id }) : undefined}>
       <Line spread>
         <Words variant="titleMedium" bold style={styles.name}>
           {buyer_name}

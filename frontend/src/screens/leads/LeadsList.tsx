@@ -6,6 +6,7 @@ import { CardList } from '../../components/common/CardList';
 import { OneOf } from '../../components/common/Choice';
 import type { EmptyProps } from '../../components/common/Empty';
 import { SearchField } from '../../components/common/SearchField';
+import { RegistrationList } from '../../components/RegistrationList';
 import { useNow } from '../../hooks/useApi';
 import { useLeadsIn } from '../../hooks/useLeads';
 import type { ScreenProps } from '../../navigation/params';
@@ -74,6 +75,7 @@ export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'
               onPress={() => navigation.navigate('RegisterClient')}
             />
           )}
+          {tab === 'own' && !q && <RegistrationList />}
         </>
       }
     />
