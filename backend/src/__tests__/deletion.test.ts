@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { addDays, istDay } from '@rel/domain/ist';
 import { sql } from 'kysely';
 import {
   addBooking,
@@ -194,6 +195,19 @@ test("afterwards the agent's details are in no table, file or PDF; the invoices 
   const again = await addAgent(service, { phone: form.phone });
   expect(again.id).not.toBe(agent.id);
   expect((await again.api('GET /bookings')).items).toEqual([]);
+});
+
+test('their pending registration expires, and blocks nobody', async () => {
+  const [agent, other] = [await addAgent(service), await addAgent(service)];
+  const body = {
+    buyer_name: 'Sample Client',
+    buyer_phone: '81234 56789',
+    project_id: (await addProject(service)).id,
+    expected_visit: addDays(istDay(await service.clock.now()), 2),
+  };
+  expect((await agent.api('POST /registrations', { body })).state).toBe('pending');
+  await remove(agent);
+  expect((await other.api('POST /registrations', { body })).state).toBe('pending');
 });
 
 test('an agency goes with its last member', async () => {

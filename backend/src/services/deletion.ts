@@ -22,6 +22,7 @@ import { openPayee } from './bookingViews';
 import { currentPayee } from './invoices';
 import { removeFromQueue } from './queueExits';
 import { nameParts, nationalNumber, redactor, type Traces } from './redaction';
+import { expireRegistrationsOf } from './registrations';
 import { endSessions } from './sessions';
 
 const FORFEITED = 'The agent deleted their account and gave up the commission';
@@ -103,6 +104,7 @@ export async function deleteAccount(ctx: Context, agentId: string, forfeit: bool
     if (!agent?.phone) throw notFound('Agent');
     for (const { id } of await checkDeletable(trx, agentId, forfeit))
       await cancelHeldBooking(ctx, trx, await holdBooking(trx, id), FORFEITED);
+    await expireRegistrationsOf(trx, agentId);
 
     const leadIds = await listLeadsEverHeld(trx, agentId);
     await rewriteFreeText(trx, agentId, leadIds, redactor(await collectTraces(ctx, trx, agent, agent.phone)));
