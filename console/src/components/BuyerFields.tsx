@@ -1,0 +1,70 @@
+import { Autocomplete, TextField } from '@mui/material';
+import { COMMON_CONFIGURATIONS } from '@rel/domain/configurations';
+import { groupDigits } from '@rel/domain/money';
+import { TIMING_LABELS, TIMINGS } from '@rel/domain/presales';
+import { buyerNeeds, type DeskBuyer } from '@rel/domain/schemas/buyer';
+import { typedAmount } from '@rel/domain/schemas/fields';
+import type { ReactElement } from 'react';
+import { type Control, type Path, useController, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useReply } from '../hooks/useApi';
+import { Field } from './Field';
+
+export const needsForm = buyerNeeds.extend({
+  budget_max: typedAmount,
+  timing: z.enum(['', ...TIMINGS]).transform((timing) => timing || null),
+});
+type TypedNeeds = z.input<typeof needsForm>;
+
+export function typedNeeds(buyer?: DeskBuyer): TypedNeeds {
+  return {
+    first_name: buyer?.first_name ?? '',
+    budget_max: buyer?.budget_max ? groupDigits(buyer.budget_max) : '',
+    config_wanted: buyer?.config_wanted ?? '',
+    areas: buyer?.areas ?? [],
+    timing: buyer?.timing ?? '',
+  };
+}
+
+const TIMING_OPTIONS = TIMINGS.map((value) => ({ value, label: TIMING_LABELS[value] }));
+
+/** What a buyer is looking for, asked the same way on the enquiry page and at the desk. */
+export function NeedsFields<Typed extends TypedNeeds, Valid>({
+  control,
+}: {
+  control: Control<Typed, unknown, Valid>;
+}): ReactElement {
+  const named = (name: keyof TypedNeeds): { control: typeof control; name: Path<Typed> } => ({
+    control,
+    name: name as Path<Typed>,
+  });
+  const areas = useController(named('areas'));
+  const chosenType = String(useWatch(named('config_wanted')));
+  const cities = useReply('GET /config').data?.cities ?? [];
+  return (
+    <>
+      <Field {...named('budget_max')} label="Budget" helperText="The most to spend, such as 85 L or 1.2 Cr" />
+      <Field
+        {...named('config_wanted')}
+        label="Configuration"
+        options={[...new Set([...COMMON_CONFIGURATIONS, chosenType])].filter(Boolean)}
+      />
+      <Autocomplete
+        multiple
+        size="small"
+        options={cities.flatMap(({ localities }) => localities.map(({ name }) => name))}
+        value={areas.field.value as string[]}
+        onChange={(_, chosen) => areas.field.onChange(chosen)}
+        renderInput={(input) => (
+          <TextField
+            {...input}
+            label="Areas (optional)"
+            error={areas.fieldState.invalid}
+            helperText={areas.fieldState.error?.message}
+          />
+        )}
+      />
+      <Field {...named('timing')} label="Planning to buy (optional)" options={TIMING_OPTIONS} />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { Stack, Typography } from '@mui/material';
+import { newStaffMember, staffChange, type StaffMember } from '@rel/domain/api/staff';
+import { dateInWords } from '@rel/domain/ist';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { CheckField } from '../../components/CheckField';
+import { Field } from '../../components/Field';
+import { FormButton } from '../../components/FormButton';
+import { PagedGrid } from '../../components/Grid';
+import { Page } from '../../components/Page';
+import { useAction, usePages } from '../../hooks/useApi';
+
+const ADMIN_LABEL = 'Admin: manages staff and settings, and reads the log';
+
+function AddMember(): ReactElement {
+  const add = useAction('POST /ops/staff', ['GET /ops/staff']);
+  return (
+    <FormButton
+      label="Add staff member"
+      done="Added. They can now sign in with this phone"
+      button={{ variant: 'contained' }}
+      schema={newStaffMember}
+      defaults={{ name: '', phone: '', admin: false }}
+      send={(body) => add.mutateAsync({ body })}
+    >
+      {(control) => (
+        <>
+          <Field control={control} name="name" label="Name" autoFocus />
+          <Field control={control} name="phone" label="Mobile number" type="tel" />
+          <CheckField control={control} name="admin" label={ADMIN_LABEL} />
+        </>
+      )}
+    </FormButton>
+  );
+}
+
+function MemberActions({ id, name, admin }: StaffMember): ReactElement {
+  const edit = useAction('PUT /ops/staff/{id}', ['GET /ops/staff', 'GET /auth/session']);
+  const remove = useAction('DELETE /ops/staff/{id}', ['GET /ops/staff']);
+  return (
+    <Stack direction="row" sx={{ gap: 1 }}>
+      <FormButton
+        label="Edit"
+        title={`Edit ${name}`}
+        submitLabel="Save"
+        done="Saved"
+        schema={staffChange}
+        defaults={{ name, admin }}
+        send={(body) => edit.mutateAsync({ params: { id }, body })}
+      >
+        {(control) => (
+          <>
+            <Field control={control} name="name" label="Name" />
+            <CheckField control={control} name="admin" label={ADMIN_LABEL} />
+          </>
+        )}
+      </FormButton>
+      <FormButton
+        label="Remove"
+        title={`Remove ${name}`}
+        done="Removed"
+        button={{ color: 'error', variant: 'text' }}
+        schema={z.object({})}
+        defaults={{}}
+        send={() => remove.mutateAsync({ params: { id } })}
+      >
+        {() => (
+          <Typography variant="body2">
+            They are signed out at once. What they did stays in the log.
+          </Typography>
+        )}
+      </FormButton>
+    </Stack>
+  );
+}
+
+export function StaffPage(): ReactElement {
+  return (
+    <Page title="Staff" actions={<AddMember />}>
+      <PagedGrid
+        label="Staff"
+        pages={usePages('GET /ops/staff')}
+        empty="Nobody is on the staff list."
+        columns={{
+          Name: ({ name }) => name,
+          Phone: ({ phone }) => phone,
+          Role: ({ admin }) => (admin ? 'Admin' : 'Staff'),
+          Added: ({ created_at }) => dateInWords(created_at),
+          Actions: (member) => <MemberActions {...member} />,
+        }}
+      />
+    </Page>
+  );
+}

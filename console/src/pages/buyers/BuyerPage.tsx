@@ -1,0 +1,124 @@
+import { Link } from '@mui/material';
+import type { RouteKey } from '@rel/domain/api/contract';
+import { dateInWords, slotInWords } from '@rel/domain/ist';
+import { rupees } from '@rel/domain/money';
+import { BUYER_STATUS, TIMING_LABELS } from '@rel/domain/presales';
+import type { DeskBuyer } from '@rel/domain/schemas/buyer';
+import { LEAD_STATUS } from '@rel/domain/stages';
+import type { ReactElement } from 'react';
+import { Link as RouterLink, useParams } from 'react-router';
+import { ActionButton } from '../../components/ActionButton';
+import { NeedsFields, needsForm, typedNeeds } from '../../components/BuyerFields';
+import { Facts, Pill } from '../../components/Facts';
+import { Field } from '../../components/Field';
+import { FormButton } from '../../components/FormButton';
+import { Grid } from '../../components/Grid';
+import { Loaded } from '../../components/Loaded';
+import { Page, Section } from '../../components/Page';
+import { ReasonButton } from '../../components/ReasonButton';
+import { useAction, useNow, useReply } from '../../hooks/useApi';
+import { Reasons } from './Reasons';
+import { Suggestions } from './Suggestions';
+
+const REFRESHES: RouteKey[] = ['GET /ops/buyers', 'GET /ops/buyers/{id}', 'GET /ops/buyers/{id}/suggestions'];
+
+function BuyerActions({ buyer }: { buyer: DeskBuyer }): ReactElement {
+  const params = { id: buyer.id };
+  const edit = useAction('PUT /ops/buyers/{id}', REFRESHES);
+  const qualify = useAction('POST /ops/buyers/{id}/qualify', REFRESHES);
+  const setAside = useAction('POST /ops/buyers/{id}/set-aside', REFRESHES);
+  return (
+    <>
+      {buyer.state !== 'set_aside' && (
+        <ReasonButton
+          label="Set aside"
+          consequence="No new visit can be booked until they are qualified. Visits that are booked stay."
+          done="Buyer set aside"
+          send={(body) => setAside.mutateAsync({ params, body })}
+        />
+      )}
+      <FormButton
+        label="Edit"
+        title="Edit buyer"
+        submitLabel="Save"
+        done="Buyer saved"
+        schema={needsForm}
+        defaults={typedNeeds(buyer)}
+        send={(body) => edit.mutateAsync({ params, body })}
+      >
+        {(control) => (
+          <>
+            <Field control={control} name="first_name" label="First name" />
+            <NeedsFields control={control} />
+          </>
+        )}
+      </FormButton>
+      {buyer.state !== 'qualified' && (
+        <ActionButton
+          label="Qualify"
+          variant="contained"
+          done="Buyer qualified"
+          run={() => qualify.mutateAsync({ params })}
+        />
+      )}
+    </>
+  );
+}
+
+export function BuyerPage(): ReactElement {
+  const { id = '' } = useParams();
+  const query = useReply('GET /ops/buyers/{id}', { params: { id } });
+  const now = useNow();
+  return (
+    <Page
+      title={query.data?.first_name ?? 'Buyer'}
+      actions={query.data && <BuyerActions buyer={query.data} />}
+    >
+      <Loaded query={query}>
+        {(buyer) => (
+          <>
+            <Section title="Buyer" actions={<Pill {...BUYER_STATUS[buyer.state]} />}>
+              <Facts
+                facts={{
+                  Phone: <Link href={`tel:${buyer.phone}`}>{buyer.phone}</Link>,
+                  Reference: buyer.masked_ref,
+                  Wants: `${buyer.config_wanted} up to ${rupees(buyer.budget_max ?? 0)}`,
+                  Areas: buyer.areas.join(', ') || null,
+                  'Planning to buy': buyer.timing && TIMING_LABELS[buyer.timing],
+                  'Agreed to be contacted': buyer.consented_at && dateInWords(buyer.consented_at),
+                  'Set aside because': buyer.set_aside_reason,
+                }}
+              />
+            </Section>
+            <Section title={`Readiness: ${buyer.readiness} of 100`}>
+              <div>
+                <Reasons reasons={buyer.reasons} />
+              </div>
+            </Section>
+            <Section title="Visits">
+              <Grid
+                label="Visits"
+                rows={buyer.leads}
+                empty={
+                  buyer.state === 'qualified'
+                    ? 'None yet. Pick a project below.'
+                    : 'Qualify this buyer to book a visit.'
+                }
+                columns={{
+                  Project: (lead) => (
+                    <Link component={RouterLink} to={`/leads/${lead.id}`}>
+                      {lead.project.name}
+                    </Link>
+                  ),
+                  Slot: (lead) => slotInWords(lead, now),
+                  Stage: ({ stage }) => <Pill {...LEAD_STATUS[stage]} />,
+                }}
+              />
+            </Section>
+            {buyer.state === 'qualified' && <Suggestions buyerId={id} />}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

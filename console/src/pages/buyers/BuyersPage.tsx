@@ -1,0 +1,78 @@
+import { Link, Stack } from '@mui/material';
+import { ageInWords } from '@rel/domain/ist';
+import { rupeesShort } from '@rel/domain/money';
+import { BUYER_STATUS } from '@rel/domain/presales';
+import { newBuyer } from '@rel/domain/schemas/buyer';
+import { type ReactElement, useState } from 'react';
+import { Link as RouterLink, useNavigate } from 'react-router';
+import { NeedsFields, needsForm, typedNeeds } from '../../components/BuyerFields';
+import { Pill } from '../../components/Facts';
+import { Field } from '../../components/Field';
+import { FormButton } from '../../components/FormButton';
+import { PagedGrid } from '../../components/Grid';
+import { Page } from '../../components/Page';
+import { SearchBox } from '../../components/SearchBox';
+import { ViewToggle } from '../../components/ViewToggle';
+import { useAction, useNow, usePages } from '../../hooks/useApi';
+import { Reasons } from './Reasons';
+
+const buyerForm = newBuyer.extend(needsForm.shape);
+
+function AddBuyer(): ReactElement {
+  const add = useAction('POST /ops/buyers', ['GET /ops/buyers']);
+  const navigate = useNavigate();
+  return (
+    <FormButton
+      label="Add buyer"
+      done="Buyer added"
+      button={{ variant: 'contained' }}
+      schema={buyerForm}
+      defaults={{ ...typedNeeds(), phone: '' }}
+      send={async (body) => navigate(`/buyers/${(await add.mutateAsync({ body })).id}`)}
+    >
+      {(control) => (
+        <>
+          <Field control={control} name="first_name" label="First name" autoFocus />
+          <Field control={control} name="phone" label="Mobile number" type="tel" />
+          <NeedsFields control={control} />
+        </>
+      )}
+    </FormButton>
+  );
+}
+
+export function BuyersPage(): ReactElement {
+  const [state, setState] = useState<keyof typeof BUYER_STATUS>('new');
+  const [q, setQ] = useState('');
+  const pages = usePages('GET /ops/buyers', { query: q ? { q } : { state } });
+  const now = useNow();
+  return (
+    <Page title="Buyers" actions={<AddBuyer />}>
+      <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
+        <SearchBox label="Search all by name, phone or reference" onSearch={setQ} />
+        {!q && <ViewToggle views={BUYER_STATUS} view={state} onChange={setState} />}
+      </Stack>
+      <PagedGrid
+        label="Buyers"
+        pages={pages}
+        empty={
+          q
+            ? 'No buyer matches.'
+            : 'No buyer is in this list. New ones come from the enquiry page, or Add buyer.'
+        }
+        columns={{
+          Buyer: ({ id, first_name }) => (
+            <Link component={RouterLink} to={`/buyers/${id}`}>
+              {first_name}
+            </Link>
+          ),
+          Wants: ({ config_wanted, budget_max }) => `${config_wanted} up to ${rupeesShort(budget_max ?? 0)}`,
+          Readiness: ({ readiness }) => <strong>{readiness}</strong>,
+          Why: ({ reasons }) => <Reasons reasons={reasons} />,
+          Added: ({ created_at }) => ageInWords(created_at, now),
+          Status: (buyer) => <Pill {...BUYER_STATUS[buyer.state]} />,
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,84 @@
+import { Link, Stack, Typography } from '@mui/material';
+import type { DeskRegistration } from '@rel/domain/api/registrations';
+import { dateInWords } from '@rel/domain/ist';
+import { REGISTRATION_STATUS, type RegistrationState } from '@rel/domain/registrations';
+import { type ReactElement, useState } from 'react';
+import { Link as RouterLink } from 'react-router';
+import { z } from 'zod';
+import { ActionButton } from '../../components/ActionButton';
+import { Pill } from '../../components/Facts';
+import { FormButton } from '../../components/FormButton';
+import { PagedGrid } from '../../components/Grid';
+import { Page } from '../../components/Page';
+import { ViewToggle } from '../../components/ViewToggle';
+import { useAction, usePages } from '../../hooks/useApi';
+import { say } from '../../services/snacks';
+
+function Decision({ id, buyer_name, project }: DeskRegistration): ReactElement {
+  const accept = useAction('POST /ops/registrations/{id}/accept', ['GET /ops/registrations']);
+  const reject = useAction('POST /ops/registrations/{id}/reject', ['GET /ops/registrations']);
+
+  async function acceptAndSay(): Promise<void> {
+    const { state } = await accept.mutateAsync({ params: { id } });
+    say(
+      state === 'accepted'
+        ? 'Registration accepted'
+        : 'Rejected as a duplicate: this client already has a lead',
+    );
+  }
+
+  return (
+    <Stack direction="row" sx={{ gap: 1 }}>
+      <ActionButton label="Accept" run={acceptAndSay} />
+      <FormButton
+        label="Reject"
+        title="Reject as a duplicate"
+        done="Registration rejected"
+        button={{ color: 'error', variant: 'text' }}
+        schema={z.object({})}
+        defaults={{}}
+        send={() => reject.mutateAsync({ params: { id } })}
+      >
+        {() => (
+          <Typography variant="body2">
+            Reject only if {project.developer} already has {buyer_name} as a client for {project.name}. The
+            agent is told.
+          </Typography>
+        )}
+      </FormButton>
+    </Stack>
+  );
+}
+
+function Outcome({ state, lead_id, valid_until }: DeskRegistration): ReactElement {
+  if (!lead_id || !valid_until) return <Pill {...REGISTRATION_STATUS[state]} />;
+  return (
+    <Link component={RouterLink} to={`/leads/${lead_id}`}>
+      Lead, valid until {dateInWords(valid_until)}
+    </Link>
+  );
+}
+
+export function RegistrationsPage(): ReactElement {
+  const [state, setState] = useState<RegistrationState>('pending');
+  const pages = usePages('GET /ops/registrations', { query: { state } });
+  return (
+    <Page title="Own clients">
+      <ViewToggle views={REGISTRATION_STATUS} view={state} onChange={setState} />
+      <PagedGrid
+        label="Registrations"
+        pages={pages}
+        empty="No registration is in this list. Agents register their own clients in the app."
+        columns={{
+          Client: ({ buyer_name }) => buyer_name,
+          Phone: ({ buyer_phone }) => buyer_phone,
+          Project: ({ project }) => `${project.name}, ${project.developer}`,
+          Agent: ({ agent_name }) => agent_name,
+          Submitted: ({ created_at }) => dateInWords(created_at),
+          'Expected visit': ({ expected_visit }) => dateInWords(expected_visit),
+          Decision: (row) => (row.state === 'pending' ? <Decision {...row} /> : <Outcome {...row} />),
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,119 @@
+import { addDays, DAY, istDay } from '@rel/domain/ist';
+import { fillInSettings, PLATFORM } from '../backend/src/testing/bookings';
+import { addAgent, addProject } from '../backend/src/testing/fixtures';
+import { PHONE } from './browser';
+import { button, expect, expectAccessible, test } from './fixtures';
+import { sheetOf } from './offerSheet';
+import { queuedAgent, submitDialog } from './queueing';
+
+test("an enquiry is qualified and becomes an offer on an agent's screen", async ({
+  service,
+  open,
+  openApp,
+  openConsole,
+}) => {
+  await addProject(service);
+  const app = await openApp(await queuedAgent(service, 'Sample Agent'));
+  const buyer = await open(null, { ...PHONE, path: '/enquiry' });
+  await buyer.getByLabel('First name').fill('Asha');
+  await buyer.getByLabel('Mobile number').fill('081234 56789');
+  await buyer.getByLabel('Budget').fill('90 L');
+  await buyer.getByLabel('Configuration').selectOption('2 BHK');
+  await buyer.getByLabel('Areas (optional)').fill('White');
+  await buyer.getByRole('option', { name: 'Whitefield' }).click();
+  await buyer.getByLabel('Planning to buy').selectOption('Within 3 months');
+  await button(buyer, 'Send enquiry').click();
+  await expect(buyer.getByText('Tick the box')).toBeVisible();
+  await expectAccessible(buyer, 'enquiry');
+  await buyer.getByRole('checkbox').check();
+  await button(buyer, 'Send enquiry').click();
+  await expect(buyer.getByText('We have your enquiry')).toBeVisible();
+
+  const desk = await openConsole();
+  const waiting = desk.getByRole('link', { name: 'New enquiries 1' });
+  await expect(waiting).toBeVisible();
+  await expectAccessible(desk, 'ops-waiting');
+  await waiting.click();
+  await expect(desk.getByRole('row', { name: /Asha.*90 Budget fits/ })).toBeVisible();
+  await expectAccessible(desk, 'ops-buyers');
+  await desk.getByRole('link', { name: 'Asha' }).click();
+  await button(desk, 'Qualify').click();
+  await expect(desk.getByRole('row', { name: /Sample Heights Whitefield \(wanted\).* 84 1 / })).toBeVisible();
+  await expectAccessible(desk, 'ops-buyer');
+  await button(desk, 'Book visit').click();
+  await submitDialog(desk, 'Book visit', { Day: addDays(istDay(await service.clock.now()), 1) });
+  await expect(sheetOf(app)).toContainText('Sample Heights');
+});
+
+async function registerMeera(page, phone, today) {
+  await page.getByLabel("Client's name").fill('Meera Rao');
+  await page.getByLabel("Client's mobile number").fill(phone);
+  await page
+    .getByRole('button', { name: new RegExp(` ${Number(today.slice(8))} \\w+ ${today.slice(0, 4)}`) })
+    .click();
+  await button(page, 'Submit').click();
+}
+
+test('check 7: a client whom an agent registered 30 days ago is a duplicate for another', async ({
+  service,
+  openApp,
+  openConsole,
+}) => {
+  await fillInSettings(service);
+  await service.clock.set('2027-03-10T06:00:00Z');
+  const project = await addProject(service);
+  const app = await openApp(await addAgent(service), { path: '/leads?tab=own' });
+  await button(app, 'Register own client').click();
+  await button(app, 'Submit').click();
+  await expect(app.getByText('Choose a project')).toBeVisible();
+  await expectAccessible(app, 'register-client');
+  await button(app, 'Sample Heights, Whitefield').click();
+  await registerMeera(app, '08123456789', '2027-03-12');
+  await expect(app.getByText('Pending', { exact: true })).toBeVisible();
+
+  const desk = await openConsole('/registrations');
+  await expect(desk.getByRole('row', { name: /Meera Rao \+918123456789/ })).toBeVisible();
+  await expectAccessible(desk, 'ops-registrations');
+  await button(desk, 'Accept').click();
+  const accepted = app.getByRole('button', { name: /Meera Rao.*90 days left/ });
+  await expect(accepted).toContainText(PLATFORM.regulator_agent_id);
+  await expectAccessible(app, 'own-clients');
+
+  await service.clock.advance(30 * DAY);
+  const rival = await openApp(await addAgent(service), { path: `/projects/project-detail?id=${project.id}` });
+  await rival.getByRole('button', { name: /Register/ }).click();
+  await registerMeera(rival, '+91 81234 56789', '2027-04-12');
+  await expect(rival.getByText('Duplicate', { exact: true })).toBeVisible();
+});
+
+test('an admin fills in the settings, adds and removes staff, and finds it in the log', async ({
+  openConsole,
+}) => {
+  const desk = await openConsole('/settings');
+  await desk.getByLabel('Legal name').fill(PLATFORM.legal_name);
+  await desk.getByLabel('Address').fill(PLATFORM.address);
+  await desk.getByLabel('GST number').fill(PLATFORM.gstin.toLowerCase());
+  await desk.getByLabel('RERA agent number').fill(PLATFORM.regulator_agent_id);
+  await button(desk, 'Save').click();
+  await expect(desk.getByLabel('GST number')).toHaveValue(PLATFORM.gstin);
+  await expectAccessible(desk, 'ops-settings');
+
+  await desk.getByRole('link', { name: 'Staff', exact: true }).click();
+  await button(desk, 'Add staff member').click();
+  await submitDialog(desk, 'Add staff member', { Name: 'Sample Clerk', 'Mobile number': '98450 77777' });
+  const clerk = desk.getByRole('row', { name: /Sample Clerk/ });
+  await expect(clerk).toBeVisible();
+  await expectAccessible(desk, 'ops-staff');
+  await button(clerk, 'Remove').click();
+  await submitDialog(desk, 'Remove');
+  await expect(clerk).toBeHidden();
+
+  await desk.getByRole('link', { name: 'Staff log' }).click();
+  await expect(desk.getByRole('row')).toContainText([
+    /Who/,
+    /Remove a staff member/,
+    /Add a staff member/,
+    /settings/,
+  ]);
+  await expectAccessible(desk, 'ops-log');
+});
