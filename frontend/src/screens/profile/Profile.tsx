@@ -5,6 +5,7 @@ import { Fact } from '../../components/common/Fact';
 import { Loaded } from '../../components/common/Loaded';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
+import { useReply } from '../../hooks/useApi';
 import { useMe } from '../../hooks/useMe';
 import { usePalette } from '../../hooks/usePalette';
 import { DeleteAccount } from './DeleteAccount';
@@ -38,6 +39,7 @@ function agencyInWords({ agency_id, agency_name, agency_admin }: Agent): string 
 
 export default function Profile(): ReactElement {
   const query = useMe();
+  const regulatorId = useReply('GET /platform', {}, { offline: true }).data?.regulator_agent_id;
   const { errorText } = usePalette();
   return (
     <Page onRefresh={query.refetch}>
@@ -50,6 +52,7 @@ export default function Profile(): ReactElement {
               <Fact label="City">{me.city}</Fact>
               <Fact label="Agency">{agencyInWords(me)}</Fact>
               <Fact label="Preferred areas">{me.areas.join(', ') || 'None'}</Fact>
+              {regulatorId ? <Fact label="Platform's RERA number">{regulatorId}</Fact> : null}
               <Opener label="Edit details" me={me} dialog={EditDetails} />
             </Panel>
             <Panel title="For your payouts" icon="bank-outline">
