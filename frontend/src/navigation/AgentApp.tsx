@@ -12,8 +12,8 @@ import { link } from '../services/api';
 import { navigator } from '../services/navigator';
 import { persistenceFor, queryCache } from '../services/queryCache';
 import { navigationTheme } from '../styles/theme';
+import { preloadDeferred } from './deferred';
 import { LINKING } from './linking';
-import { SCREENS } from './screens';
 import { Tabs } from './Tabs';
 
 const PRELOAD_AFTER_MS = 1500;
@@ -24,10 +24,7 @@ function Workspace(): ReactElement {
   useEffect(() => {
     link.open();
     // Once Home is up, so that the web build can still open any screen after losing its network.
-    const preloading = setTimeout(
-      () => Object.values(SCREENS).forEach(({ component }) => component.preload?.()),
-      PRELOAD_AFTER_MS,
-    );
+    const preloading = setTimeout(preloadDeferred, PRELOAD_AFTER_MS);
     return () => {
       clearTimeout(preloading);
       link.close();

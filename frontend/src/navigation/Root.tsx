@@ -1,13 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { OfflinePill } from '../components/common/OfflinePill';
-import { onDemand } from '../components/common/onDemand';
 import { SignIn } from '../screens/auth/SignIn';
 import { queryCache } from '../services/queryCache';
 import { useSession } from '../stores/session';
 import { AgentApp } from './AgentApp';
+import { deferred } from './deferred';
 
-const Onboarding = onDemand(() => import('../screens/auth/Onboarding'));
+const Onboarding = deferred('Onboarding');
 
 export function Root(): ReactElement | null {
   const { phase, agentId } = useSession();

@@ -36,6 +36,6 @@ export type ScreenProps<Name extends keyof ScreenParams> = NativeStackScreenProp
 export type Screens<Params> = {
   [Name in keyof Params & keyof ScreenParams]: {
     title: string;
-    component: ComponentType<ScreenProps<Name>> & { preload?(): void };
+    component: ComponentType<ScreenProps<Name>>;
   };
 };

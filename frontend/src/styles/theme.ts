@@ -1,8 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { DARK, LIGHT, type Palette } from '@rel/domain/palette';
-// Apart, because Paper's Babel plugin bundles the whole library for a type among values.
 import type { MD3Theme } from 'react-native-paper';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 export const RADIUS = { field: 8, card: 12, chip: 16, sheet: 28 } as const;
@@ -14,12 +12,15 @@ export function columnsAt(width: number): number {
   return width >= 1024 ? 3 : width >= 768 ? 2 : 1;
 }
 
-function themePaper(base: MD3Theme, palette: Palette): MD3Theme {
+type PaperTheme = Pick<MD3Theme, 'version' | 'dark' | 'colors'>;
+
+/** Names every colour itself: importing one of Paper's own themes bundles the whole library. */
+function themePaper(palette: Palette): PaperTheme {
   const { card } = palette;
   return {
-    ...base,
+    version: 3,
+    dark: palette === DARK,
     colors: {
-      ...base.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       primaryContainer: palette.primaryTint,
@@ -27,6 +28,11 @@ function themePaper(base: MD3Theme, palette: Palette): MD3Theme {
       secondary: palette.primaryText,
       secondaryContainer: palette.primaryTint,
       onSecondaryContainer: palette.primaryText,
+      onSecondary: palette.onPrimary,
+      tertiary: palette.success,
+      onTertiary: palette.onSuccess,
+      tertiaryContainer: palette.successTint,
+      onTertiaryContainer: palette.successText,
       error: palette.errorText,
       onError: palette.onError,
       errorContainer: palette.errorTint,
@@ -42,6 +48,10 @@ function themePaper(base: MD3Theme, palette: Palette): MD3Theme {
       inverseSurface: palette.text,
       inverseOnSurface: palette.ground,
       inversePrimary: (palette === DARK ? LIGHT : DARK).primaryText,
+      surfaceDisabled: palette.outline,
+      onSurfaceDisabled: palette.fieldOutline,
+      shadow: palette.scrim,
+      scrim: palette.scrim,
       backdrop: palette.scrim,
       elevation: {
         level0: 'transparent',
@@ -55,9 +65,9 @@ function themePaper(base: MD3Theme, palette: Palette): MD3Theme {
   };
 }
 
-const PAPER = { light: themePaper(MD3LightTheme, LIGHT), dark: themePaper(MD3DarkTheme, DARK) };
+const PAPER = { light: themePaper(LIGHT), dark: themePaper(DARK) };
 
-export function paperTheme(palette: Palette): MD3Theme {
+export function paperTheme(palette: Palette): PaperTheme {
   return palette === DARK ? PAPER.dark : PAPER.light;
 }
 

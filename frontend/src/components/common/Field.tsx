@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { TextBox, type TextBoxProps } from './TextBox';
 
-export { FieldNote } from './TextBox';
-
 type FieldProps<Typed extends FieldValues, Valid> = TextBoxProps & {
   control: Control<Typed, unknown, Valid>;
   name: Path<Typed>;

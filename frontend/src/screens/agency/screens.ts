@@ -1,8 +1,8 @@
-import { onDemand } from '../../components/common/onDemand';
+import { deferred } from '../../navigation/deferred';
 import type { Screens } from '../../navigation/params';
 
 export type AgencyParams = { Agency: undefined };
 
 export const agencyScreens: Screens<AgencyParams> = {
-  Agency: { title: 'Agency', component: onDemand(() => import('./Agency')) },
+  Agency: { title: 'Agency', component: deferred('Agency') },
 };

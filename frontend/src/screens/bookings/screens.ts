@@ -1,4 +1,4 @@
-import { onDemand } from '../../components/common/onDemand';
+import { deferred } from '../../navigation/deferred';
 import type { Screens } from '../../navigation/params';
 
 export type BookingParams = {
@@ -8,7 +8,7 @@ export type BookingParams = {
 };
 
 export const bookingScreens: Screens<BookingParams> = {
-  Bookings: { title: 'Bookings', component: onDemand(() => import('./Bookings')) },
-  InvoiceForm: { title: 'New invoice', component: onDemand(() => import('./InvoiceForm')) },
-  InvoicePdf: { title: 'Invoice', component: onDemand(() => import('./InvoicePdf')) },
+  Bookings: { title: 'Bookings', component: deferred('Bookings') },
+  InvoiceForm: { title: 'New invoice', component: deferred('InvoiceForm') },
+  InvoicePdf: { title: 'Invoice', component: deferred('InvoicePdf') },
 };

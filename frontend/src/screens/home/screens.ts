@@ -1,4 +1,4 @@
-import { onDemand } from '../../components/common/onDemand';
+import { deferred } from '../../navigation/deferred';
 import type { Screens } from '../../navigation/params';
 import { Home } from './Home';
 
@@ -6,6 +6,6 @@ export type HomeParams = { Home: undefined; YourTurns: undefined; Inbox: undefin
 
 export const homeScreens: Screens<HomeParams> = {
   Home: { title: 'Home', component: Home },
-  YourTurns: { title: 'Your turns', component: onDemand(() => import('./YourTurns')) },
-  Inbox: { title: 'Inbox', component: onDemand(() => import('./Inbox')) },
+  YourTurns: { title: 'Your turns', component: deferred('YourTurns') },
+  Inbox: { title: 'Inbox', component: deferred('Inbox') },
 };

@@ -1,8 +1,8 @@
-import { onDemand } from '../../components/common/onDemand';
+import { deferred } from '../../navigation/deferred';
 import type { Screens } from '../../navigation/params';
 
 export type LeaderboardParams = { Leaderboard: undefined };
 
 export const leaderboardScreens: Screens<LeaderboardParams> = {
-  Leaderboard: { title: 'Leaderboard', component: onDemand(() => import('./Leaderboard')) },
+  Leaderboard: { title: 'Leaderboard', component: deferred('Leaderboard') },
 };

@@ -15,7 +15,7 @@ import { useLead } from '../../hooks/useLeads';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/params';
 import { RADIUS, SPACE } from '../../styles/theme';
-import { Composer } from './Composer';
+import type { Composer } from './Composer';
 
 const AGENT = { id: 'agent' };
 
@@ -45,7 +45,9 @@ function toBubble({ id, sender, text, created_at }: Message): MessageType.Text {
   return { id, type: 'text', author: { id: sender }, text, createdAt: millis(created_at) };
 }
 
-export default function ChatThread({ navigation, route }: ScreenProps<'Chat'>): ReactElement {
+type ThreadProps = ScreenProps<'Chat'> & { composer: typeof Composer };
+
+export default function ChatThread({ navigation, route, composer: Writing }: ThreadProps): ReactElement {
   const { id } = route.params;
   const palette = usePalette();
   const now = useNow();
@@ -91,7 +93,7 @@ export default function ChatThread({ navigation, route }: ScreenProps<'Chat'>): 
           )}
         </Loaded>
       </View>
-      <Composer key={id} leadId={id} closed={lead?.stage === 'lost'} />
+      <Writing key={id} leadId={id} closed={lead?.stage === 'lost'} />
     </AboveKeyboard>
   );
 }

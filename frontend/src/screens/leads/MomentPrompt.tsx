@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { OneOf } from '../../components/common/Choice';
 import { DayPicker } from '../../components/common/DayPicker';
-import { FieldNote } from '../../components/common/Field';
+import { FieldNote } from '../../components/common/TextBox';
 import { Prompt } from '../../components/common/Prompt';
 import { useNow } from '../../hooks/useApi';
 

@@ -1,5 +1,5 @@
 import type { LeadTab } from '@rel/domain/leadWork';
-import { onDemand } from '../../components/common/onDemand';
+import { deferred } from '../../navigation/deferred';
 import type { Screens } from '../../navigation/params';
 
 export type LeadParams = {
@@ -9,7 +9,7 @@ export type LeadParams = {
 };
 
 export const leadScreens: Screens<LeadParams> = {
-  LeadsList: { title: 'Leads', component: onDemand(() => import('./LeadsList')) },
-  LeadDetail: { title: 'Lead', component: onDemand(() => import('./LeadDetail')) },
-  Chat: { title: 'Chat', component: onDemand(() => import('./ChatThread')) },
+  LeadsList: { title: 'Leads', component: deferred('LeadsList') },
+  LeadDetail: { title: 'Lead', component: deferred('LeadDetail') },
+  Chat: { title: 'Chat', component: deferred('Chat') },
 };

@@ -1,4 +1,4 @@
-import { onDemand } from '../../components/common/onDemand';
+import { deferred } from '../../navigation/deferred';
 import type { Screens } from '../../navigation/params';
 
 export type ProjectParams = {
@@ -11,8 +11,8 @@ export type ProjectParams = {
 };
 
 export const projectScreens: Screens<ProjectParams> = {
-  ProjectsList: { title: 'Projects', component: onDemand(() => import('./ProjectsList')) },
-  ProjectDetail: { title: 'Project', component: onDemand(() => import('./ProjectDetail')) },
-  ProjectPictures: { title: 'Pictures', component: onDemand(() => import('./ProjectPictures')) },
-  CompareProjects: { title: 'Compare', component: onDemand(() => import('./CompareProjects')) },
+  ProjectsList: { title: 'Projects', component: deferred('ProjectsList') },
+  ProjectDetail: { title: 'Project', component: deferred('ProjectDetail') },
+  ProjectPictures: { title: 'Pictures', component: deferred('ProjectPictures') },
+  CompareProjects: { title: 'Compare', component: deferred('CompareProjects') },
 };

@@ -1,9 +1,9 @@
-import { onDemand } from '../../components/common/onDemand';
+import { deferred } from '../../navigation/deferred';
 import type { Screens } from '../../navigation/params';
 
 export type TrainingParams = { Training: undefined; Lesson: { id: string } };
 
 export const trainingScreens: Screens<TrainingParams> = {
-  Training: { title: 'Training', component: onDemand(() => import('./Training')) },
-  Lesson: { title: 'Training', component: onDemand(() => import('./Lesson')) },
+  Training: { title: 'Training', component: deferred('Training') },
+  Lesson: { title: 'Training', component: deferred('Lesson') },
 };

@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { answerWith, renderInApp } from '../../../testing/render';
 import ChatThread from '../ChatThread';
+import { Composer } from '../Composer';
 import { ContactActions } from '../ContactActions';
 
 jest.mock('expo-crypto', () => ({
@@ -44,7 +45,9 @@ test('the chat shows its thread on a phone, marks it read and sends', async () =
   const Stack = createNativeStackNavigator();
   renderInApp(
     <Stack.Navigator>
-      <Stack.Screen name="Chat" component={ChatThread} initialParams={{ id: 'lead' }} />
+      <Stack.Screen name="Chat" initialParams={{ id: 'lead' }}>
+        {(props) => <ChatThread {...props} composer={Composer} />}
+      </Stack.Screen>
     </Stack.Navigator>,
   );
   await screen.findByText('ನಮಸ್ಕಾರ', {}, PATIENT);
