@@ -1,4 +1,5 @@
-import { addAgent, addVisit } from '../backend/src/testing/fixtures';
+import { addDays, istDay } from '@rel/domain/ist';
+import { addAgent } from '../backend/src/testing/fixtures';
 import { reraNumber } from '../backend/src/testing/projects';
 import { button, expect, test } from './fixtures';
 import { sheetOf } from './offerSheet';
@@ -38,9 +39,17 @@ test('a visit booked in the console is declined by the first agent and locked by
   await bala.getByRole('tab', { name: 'Projects' }).click();
   await expect(bala.getByText('Sample Gardens')).toBeVisible();
 
-  await addVisit(service, {
-    project: await service.db.selectFrom('projects').select('id').executeTakeFirst(),
+  await desk.getByRole('link', { name: 'Buyers' }).click();
+  await button(desk, 'Add buyer').click();
+  await desk.getByLabel('Configuration').selectOption('2 BHK');
+  await submitDialog(desk, 'Add buyer', {
+    'First name': 'Sample',
+    'Mobile number': '81234 56789',
+    Budget: '95 L',
   });
+  await button(desk, 'Qualify').click();
+  await button(desk, 'Book visit').click();
+  await submitDialog(desk, 'Book visit', { Day: addDays(istDay(await service.clock.now()), 1) });
 
   await desk.getByRole('link', { name: 'Live board' }).click();
   const offers = desk.getByRole('table', { name: 'Offers counting down' });
