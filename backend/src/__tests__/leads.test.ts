@@ -110,6 +110,15 @@ describe('stages', () => {
     });
   });
 
+  test("a number in operations' reason for closing a lead does not reach its agent", async () => {
+    const row = await addLockedLead(service, agent);
+    await service.admin.api('POST /ops/leads/{id}/close', {
+      params: { id: row.id },
+      body: { reason: `No answer on ${row.buyer.phone}` },
+    });
+    expect((await on(agent, row)('GET')).lost_reason).toBe('No answer on [number hidden]');
+  });
+
   test('booking twice at once makes one booking, and the points are earned once', async () => {
     const lead = on(agent, await addLockedLead(service, agent));
     await lead('POST /stage', { stage: 'visit_done' });

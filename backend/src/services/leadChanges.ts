@@ -1,4 +1,5 @@
 import { conflict, notFound } from '@rel/domain/failure';
+import { hidePhones } from '@rel/domain/hiddenPhones';
 import type { Lead } from '@rel/domain/schemas/lead';
 import type { Context } from '../context';
 import { deleteBuyerLinks } from '../models/buyerLinks';
@@ -10,7 +11,7 @@ import {
   type StageChange,
   writeStage,
 } from '../models/leadRows';
-import { publish } from '../models/outbox';
+import { publish, signal } from '../models/outbox';
 import type { Db, Trx } from '../models/tables';
 import { violates } from '../models/transaction';
 import { sendBuyerLink } from './buyerLinks';
@@ -39,7 +40,11 @@ export async function moveLead(
   before: LeadRow,
   change: StageChange,
 ): Promise<LeadRow> {
-  const lead = await writeStage(trx, before.id, change);
+  // Agents read the reason, also when staff typed it.
+  const lost_reason = change.lost_reason ? hidePhones(change.lost_reason) : null;
+  const lead = await writeStage(trx, before.id, { ...change, lost_reason });
+  // The visit's slot is free again, so a waiting lead may now fit its agent.
+  if (before.stage === 'locked') await publish(trx, [signal('dispatch.wanted')]);
   const leftItsOwner = before.agent_id && (lead.stage === 'lost' || lead.agent_id !== before.agent_id);
   if (leftItsOwner) await deleteBuyerLinks(trx, lead.id);
   await announce(ctx, trx, lead, before.agent_id);

@@ -1,6 +1,5 @@
 import type { BuyerNeeds, StageMove, VisitSlot } from '@rel/domain/api/leads';
 import { conflict, invalid } from '@rel/domain/failure';
-import { hidePhones } from '@rel/domain/hiddenPhones';
 import { DAY, HOUR, millis } from '@rel/domain/ist';
 import { estimateEarning } from '@rel/domain/money';
 import type { WorkedLead } from '@rel/domain/schemas/leadWork';
@@ -44,15 +43,13 @@ export function advanceLead(ctx: Context, own: OwnLead, move: StageMove): Promis
       throw conflict('WRONG_STAGE', `A lead at ${from} cannot move to ${to}`);
     }
     if (stage === 'lost' && !reason) throw invalid('reason', 'Say why the lead was lost');
-    const lost_reason = stage === 'lost' && reason ? hidePhones(reason) : null;
-    const moved = await moveLead(ctx, trx, lead, { stage, lost_reason });
+    const moved = await moveLead(ctx, trx, lead, { stage, lost_reason: stage === 'lost' ? reason : null });
     if (stage === 'booked') {
       if (!unit_value) throw invalid('unit_value', 'Enter the value of the unit');
       await openBooking(ctx, trx, moved, unit_value);
     }
     if (stage === 'visit_done' || stage === 'booked')
       await awardPoints(trx, { agent_id: own.agent_id, lead_id: lead.id, event: stage });
-    if (lead.stage === 'locked') await publish(trx, [signal('dispatch.wanted')]);
   });
 }
 
