@@ -288,3 +288,23 @@ describe('an agent leaves the queue, and their offer goes on,', () => {
     expect(await queue.status(second)).toMatchObject({ position: 1, size: 1 });
   });
 });
+
+test('history leaves out a project that lost its verification, except for an agent with a lead there', async () => {
+  const [decliner, owner] = await addQueuedAgents(service, 2);
+  const project = await addProject(service);
+  await queue.visit({ project });
+  await queue.decline(decliner);
+  await queue.accept(owner);
+  const rowsOf = async (agent) => [
+    (await agent.api('GET /offers', { query: { state: 'all' } })).items.length,
+    (await agent.api('GET /me/turns')).items.length,
+  ];
+  expect(await rowsOf(decliner)).toEqual([1, 1]);
+
+  await service.admin.api('POST /ops/projects/{id}/unverify', {
+    params: { id: project.id },
+    body: { reason: 'The registration lapsed' },
+  });
+  expect(await rowsOf(decliner)).toEqual([0, 0]);
+  expect(await rowsOf(owner)).toEqual([1, 1]);
+});

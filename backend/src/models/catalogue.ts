@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import type { Point } from '@rel/domain/geo';
+import { type RawBuilder, sql } from 'kysely';
 import { PROJECT_COLUMNS, type ProjectCore } from './projects';
 import type { Db } from './tables';
 
@@ -51,14 +52,18 @@ export function listVerifiedProjects(db: Db, ids: string[]): Promise<ProjectCore
     .execute();
 }
 
+/** For a query on `projects`. Agents see verified ones, and others only through a lead of their own. */
+export function openToAgent(agentId: string): RawBuilder<boolean> {
+  return sql`(projects.verified or exists (
+    select from leads own where own.project_id = projects.id and own.agent_id = ${agentId} offset 0))`;
+}
+
 export async function isOpenToAgent(db: Db, projectId: string, agentId: string): Promise<boolean> {
   const found = await db
     .selectFrom('projects')
     .select('id')
     .where('id', '=', projectId)
-    .where(
-      sql<boolean>`(verified or exists (select from leads where project_id = projects.id and agent_id = ${agentId}))`,
-    )
+    .where(openToAgent(agentId))
     .executeTakeFirst();
   return Boolean(found);
 }

@@ -4,6 +4,7 @@ import type { Slot } from '@rel/domain/queue';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import { openToAgent } from './catalogue';
 import { NOW } from './clock';
 import { IS_FIXED_VISIT } from './dispatches';
 import { PROJECT_BRIEF } from './leadRows';
@@ -77,7 +78,10 @@ export function pageOffers(
   query: PageQuery & { state: 'pending' | 'all' },
 ): Promise<Page<BareOffer>> {
   const all = selectOffers(db).where('offers.agent_id', '=', agentId);
-  const chosen = query.state === 'all' ? all : all.where(IS_PENDING).where('expires_at', '>=', NOW);
+  const chosen =
+    query.state === 'all'
+      ? all.where(openToAgent(agentId))
+      : all.where(IS_PENDING).where('expires_at', '>=', NOW);
   return fetchPage(chosen, { keys: ['offers.seq'], direction: 'desc' }, query);
 }
 

@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { LeadTrail, Turn } from '@rel/domain/schemas/offer';
 import { sql } from 'kysely';
+import { openToAgent } from './catalogue';
 import { OFFER_RECORD } from './offers';
 import { fetchPage } from './paging';
 import type { Db } from './tables';
@@ -36,7 +37,8 @@ export function pageTurns(db: Db, agentId: string, page: PageQuery): Promise<Pag
         string | null
       >`case when outcome = 'accepted' and leads.agent_id = turns.agent_id then leads.id end`.as('lead_id'),
     )
-    .where('turns.agent_id', '=', agentId);
+    .where('turns.agent_id', '=', agentId)
+    .where(openToAgent(agentId));
   return fetchPage(turns, { keys: ['turns.seq'], direction: 'desc' }, page);
 }
 
