@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { addAgent, addProject, WHITEFIELD } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
 import { TWO_BHK } from '../testing/projects';
+import { switchOff, switchOn } from '../testing/queueFixtures';
 
 let service, agent;
 beforeAll(async () => {
@@ -200,6 +201,16 @@ test('facets, pins and distances describe the verified projects', async () => {
   expect((await list({ locality: 'HEBBAL' })).total).toBe(1);
 });
 
+test("with no position sent, a distance is from the agent's last location, or else the city's centre", async () => {
+  await addProject(service, { locality: 'Hebbal', lat: 13.0358, lng: 77.597 });
+  await addProject(service);
+  const nearest = async () => (await list({ sort: 'distance' })).items[0];
+  await switchOn(agent, WHITEFIELD);
+  expect(await nearest()).toMatchObject({ locality: 'Whitefield', distance_km: 0 });
+  await switchOff(agent);
+  expect(await nearest()).toMatchObject({ locality: 'Hebbal', distance_km: 7.1 });
+});
+
 test("the locality's median leaves out other kinds, other localities and unverified projects", async () => {
   const at = (perSqft, type = '2 BHK') => ({
     ...TWO_BHK,
@@ -225,7 +236,7 @@ test("a saved project is one agent's own, and saving twice is saving once", asyn
 });
 
 test.each([
-  [{ sort: 'distance' }, 'lat'],
+  [{ sort: 'distance', lng: 77.7 }, 'lat'],
   [{ lat: 12.9 }, 'lng'],
   [{ price_min: 2, price_max: 1 }, 'price_min'],
   [{ price_max: '85 L' }, 'price_max'],

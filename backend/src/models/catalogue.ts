@@ -44,6 +44,16 @@ export function findBrowsingAgent(db: Db, agentId: string): Promise<{ city: stri
     .executeTakeFirstOrThrow();
 }
 
+/** The agent's last location or, while they share none, the centre of their city. */
+export function findWhereabouts(db: Db, agentId: string): Promise<Point> {
+  return db
+    .selectFrom('agents')
+    .innerJoin('cities', 'cities.name', 'agents.city')
+    .select(({ fn }) => [fn.coalesce('last_lat', 'lat').as('lat'), fn.coalesce('last_lng', 'lng').as('lng')])
+    .where('id', '=', agentId)
+    .executeTakeFirstOrThrow();
+}
+
 export function listVerifiedProjects(db: Db, ids: string[]): Promise<ProjectCore[]> {
   return db
     .selectFrom('projects')

@@ -47,7 +47,12 @@ const browseQuery = z.object({
   score_min: numeric.int().min(0).max(100).optional(),
   possession_by: day.optional().describe('Possession on or before this day'),
   saved: flag.describe("Only the agent's saved projects"),
-  sort: z.enum(PROJECT_SORTS).default('score').describe('`distance` needs `lat` and `lng`'),
+  sort: z
+    .enum(PROJECT_SORTS)
+    .default('score')
+    .describe(
+      "`distance` is from `lat` and `lng`, or else the agent's last location, or else the city's centre",
+    ),
   lat: latitude,
   lng: longitude,
   south: latitude,

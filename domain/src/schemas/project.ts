@@ -110,7 +110,7 @@ export const listedProjectSchema = projectSchema.extend({
       earning_max: z.int(),
     })
     .describe('The configurations on sale that meet the filters; all of them if everything is sold out'),
-  distance_km: z.number().nullable().describe('In a straight line from `lat` and `lng`'),
+  distance_km: z.number().nullable().describe('In a straight line, with `lat` and `lng` or `sort=distance`'),
 });
 export type ListedProject = z.output<typeof listedProjectSchema>;
 

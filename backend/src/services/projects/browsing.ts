@@ -10,12 +10,14 @@ import type { Context } from '../../context';
 import {
   deleteSavedProject,
   findBrowsingAgent,
+  findWhereabouts,
   insertSavedProject,
   isOpenToAgent,
   listVerifiedProjects,
 } from '../../models/catalogue';
 import { decodeCursor, encodeCursor } from '../../models/paging';
 import type { ProjectCore } from '../../models/projects';
+import type { Db } from '../../models/tables';
 import { type Hit, runSearch, type Search } from './search';
 import { readCity } from './searchIndex';
 import { countFacets, localityMedians } from './statistics';
@@ -23,11 +25,11 @@ import { requireProjectRow, toFullProject, toProject } from './views';
 
 const MOST_PINS = 200;
 
-function originOf({ lat, lng, sort }: BrowseQuery): Point | null {
+async function originOf(db: Db, agentId: string, { lat, lng, sort }: BrowseQuery): Promise<Point | null> {
   if (lat !== undefined && lng !== undefined) return { lat, lng };
-  if (sort === 'distance' || lat !== undefined || lng !== undefined)
+  if (lat !== undefined || lng !== undefined)
     throw invalid(lat === undefined ? 'lat' : 'lng', 'A distance needs both lat and lng');
-  return null;
+  return sort === 'distance' ? findWhereabouts(db, agentId) : null;
 }
 
 function toListed(row: ProjectCore, { matching }: Hit, { savedIds, origin }: Search): ListedProject {
@@ -51,7 +53,8 @@ export async function browseProjects(
     ? decodeCursor(cursor, z.object({ sort: z.literal(sort), rank: z.number(), id }))
     : null;
   const { city, saved } = await findBrowsingAgent(db, agentId);
-  const search = { ...query, origin: originOf(query), savedIds: new Set(saved), after, limit: limit + 1 };
+  const origin = await originOf(db, agentId, query);
+  const search = { ...query, origin, savedIds: new Set(saved), after, limit: limit + 1 };
   const { hits, total } = await readCity(db, city, (index) => runSearch(index, search));
 
   const page = hits.slice(0, limit);
