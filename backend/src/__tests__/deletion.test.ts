@@ -14,6 +14,7 @@ import {
 } from '../testing/bookings';
 import { addAgent, addLockedLead, addProject, addVisit, slotIn } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
+import { buyerOf } from '../testing/leads';
 import { readPdf } from '../testing/pdfText';
 
 let service;
@@ -217,4 +218,45 @@ test('an agency goes with its last member', async () => {
   });
   await remove(agent);
   expect((await service.admin.api('GET /ops/agencies')).items.map((agency) => agency.id)).not.toContain(id);
+});
+
+test("a booked buyer's link ends with their agent's account, and a released lead's new link does not", async () => {
+  const [agent, successor] = [await addAgent(service), await addAgent(service)];
+  const booked = await addLockedLead(service, agent, { stage: 'visit_done' });
+  await move(agent, booked, { stage: 'booked', unit_value: 5_000_000 });
+  const devanahalli = { lat: 13.2437, lng: 77.7172 };
+  const released = await addLockedLead(service, agent, { project: await addProject(service, devanahalli) });
+  await service.admin.api('POST /ops/leads/{id}/release', { ...at(released), body: await slotIn(service) });
+  await joinQueue(successor, devanahalli);
+  await successor.api('POST /offers/{id}/accept', at(await offerTo(successor)));
+  const [bookedBuyer, releasedBuyer] = [await buyerOf(service, booked), await buyerOf(service, released, 2)];
+  await bookedBuyer.say('When do we sign?');
+
+  await remove(agent, 'true');
+  expect(await refusal(bookedBuyer.say('Hello?'))).toMatchObject({ status: 401 });
+  expect(await releasedBuyer.say('See you tomorrow')).toMatchObject({ sender: 'buyer' });
+});
+
+test('an agent who registered themself as a client is gone from there too, and other clients are kept', async () => {
+  const self = { name: 'Ysolde Varnik', phone: '+919648205731' };
+  const agent = await addAgent(service, self);
+  const project_id = (await addProject(service)).id;
+  const expected_visit = addDays(istDay(await service.clock.now()), 2);
+  const register = (buyer_name, buyer_phone) =>
+    agent.api('POST /registrations', { body: { buyer_name, buyer_phone, project_id, expected_visit } });
+  const own = await register(self.name, self.phone);
+  const client = await register('Meera (via Ysolde)', '+919648205732');
+  const { lead_id } = await service.admin.api('POST /ops/registrations/{id}/accept', at(own));
+  await move(agent, { id: lead_id }, { stage: 'lost', reason: 'Only trying the form' });
+  await eventually(async () => !(await service.db.selectFrom('deliveries').select('id').execute()).length);
+
+  await remove(agent);
+  const details = ['Ysolde', 'Varnik', '9648205731', service.ctx.vault.digest(self.phone)];
+  expect(whereFound(await dumpEverything(), details)).toEqual([]);
+  const { items } = await service.admin.api('GET /ops/registrations');
+  expect(items.find(({ id }) => id === client.id)).toMatchObject({
+    buyer_name: 'Meera (via [removed])',
+    buyer_phone: '+919648205732',
+    state: 'expired',
+  });
 });

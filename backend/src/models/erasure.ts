@@ -15,6 +15,10 @@ interface FreeText {
   rows: RawBuilder<unknown>;
 }
 
+function ownClients(agentId: string): RawBuilder<unknown> {
+  return sql`id in (select buyer_id from leads where agent_id = ${agentId} and source = 'agent_own')`;
+}
+
 /** Where people type freely, and so may have typed the agent's details. */
 function freeText(agentId: string, leadIds: string[]): FreeText[] {
   const theirs = sql`agent_id = ${agentId}`;
@@ -25,6 +29,8 @@ function freeText(agentId: string, leadIds: string[]): FreeText[] {
     { table: 'notes', column: 'text', rows: ofTheirLeads },
     { table: 'messages', column: 'text', rows: ofTheirLeads },
     { table: 'notices', column: 'body', rows: ofLaterOwners },
+    { table: 'registrations', column: 'buyer_name', rows: theirs },
+    { table: 'buyers', column: 'first_name', rows: ownClients(agentId) },
     { table: 'bookings', column: 'cancel_reason', rows: theirs },
     { table: 'invoices', column: 'reject_reason', rows: theirs },
     { table: 'invoices', column: 'paid_ref', rows: theirs },
@@ -76,6 +82,21 @@ export async function detachDocuments(trx: Trx, agentId: string): Promise<string
   return bookings.flatMap(({ document_key }) => document_key ?? []);
 }
 
+/** People try the registration form with their own number. Each row gets a digest that matches no phone. */
+export async function eraseAsOwnClient(
+  trx: Trx,
+  agentId: string,
+  phoneDigest: string,
+  sealedBlank: string,
+): Promise<void> {
+  const theirs = sql`agent_id = ${agentId} and phone_digest = ${phoneDigest}`;
+  const noPhone = sql`phone_digest = id::text, phone_sealed = ${sealedBlank}`;
+  await sql`
+    with registered as (update registrations set ${noPhone} where ${theirs}),
+    led as (update leads set phone_digest = id::text where ${theirs} and source = 'agent_own' returning buyer_id)
+    update buyers set ${noPhone} where id in (select buyer_id from led)`.execute(trx);
+}
+
 export async function eraseAgent(
   trx: Trx,
   agentId: string,
@@ -83,6 +104,10 @@ export async function eraseAgent(
   phoneDigest: string,
 ): Promise<void> {
   for (const table of OWN_TABLES) await trx.deleteFrom(table).where('agent_id', '=', agentId).execute();
+  // Nobody would read what their booked buyers wrote. A released lead's link is its new agent's.
+  await sql`delete from buyer_links where lead_id in (select id from leads where agent_id = ${agentId})`.execute(
+    trx,
+  );
   await trx.deleteFrom('sign_in_codes').where('phone_digest', '=', phoneDigest).execute();
   await sql`delete from outbox where audience = ${agentId}
     or (type in ('message.new', 'notice.new') and data ->> 'lead_id' = any(${leadIds}::text[]))`.execute(trx);

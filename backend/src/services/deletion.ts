@@ -8,6 +8,7 @@ import { type JoinedBooking, listUnsettledBookings } from '../models/bookings';
 import {
   detachDocuments,
   eraseAgent,
+  eraseAsOwnClient,
   listHeldLeads,
   listLeadsEverHeld,
   rewriteFreeText,
@@ -109,7 +110,9 @@ export async function deleteAccount(ctx: Context, agentId: string, forfeit: bool
     const leadIds = await listLeadsEverHeld(trx, agentId);
     await rewriteFreeText(trx, agentId, leadIds, redactor(await collectTraces(ctx, trx, agent, agent.phone)));
     await endSessions(trx, 'phone', agent.phone);
-    await eraseAgent(trx, agentId, leadIds, ctx.vault.digest(agent.phone));
+    const phoneDigest = ctx.vault.digest(agent.phone);
+    await eraseAsOwnClient(trx, agentId, phoneDigest, ctx.vault.seal(''));
+    await eraseAgent(trx, agentId, leadIds, phoneDigest);
     if (agent.agency_id) await leaveAgency(trx, agent, agent.agency_id);
     await publish(trx, [stale(STAFF, 'GET /ops/agencies', 'GET /ops/agency-requests', 'GET /ops/bookings')]);
     return detachDocuments(trx, agentId);
