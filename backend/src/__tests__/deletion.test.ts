@@ -226,6 +226,7 @@ test("a booked buyer's link ends with their agent's account, and a released lead
   await move(agent, booked, { stage: 'booked', unit_value: 5_000_000 });
   const devanahalli = { lat: 13.2437, lng: 77.7172 };
   const released = await addLockedLead(service, agent, { project: await addProject(service, devanahalli) });
+  await buyerOf(service, released);
   await service.admin.api('POST /ops/leads/{id}/release', { ...at(released), body: await slotIn(service) });
   await joinQueue(successor, devanahalli);
   await successor.api('POST /offers/{id}/accept', at(await offerTo(successor)));

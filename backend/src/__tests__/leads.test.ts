@@ -150,7 +150,10 @@ describe('the visit and the needs', () => {
     ])
       expect(await refusal(move(wrong))).toMatchObject({ status: 400 });
     for (const days of [4, 5, 6, 7]) await move(await slotIn(service, days * DAY));
-    expect(await refusal(move(slot))).toMatchObject({ status: 429 });
+    expect(await refusal(move(slot))).toMatchObject({
+      status: 429,
+      message: expect.stringContaining('Try again in 24 hours'),
+    });
   });
 
   test("an own client's needs set the estimate; a platform buyer's cannot be changed", async () => {

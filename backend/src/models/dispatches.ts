@@ -1,5 +1,5 @@
 import type { Point } from '@rel/domain/geo';
-import type { SkipReason, Slot, WaitReason } from '@rel/domain/queue';
+import type { SkipReason, WaitReason } from '@rel/domain/queue';
 import { type Selectable, sql } from 'kysely';
 import { NOW } from './clock';
 import type { Db, Tables, Trx } from './tables';
@@ -190,10 +190,6 @@ export async function setDispatchState(
     .set({ state, reasons: [] })
     .where(sql<boolean>`lead_id = any(${leadIds}::uuid[])`)
     .execute();
-}
-
-export async function writeSlot(trx: Trx, leadId: string, slot: Slot): Promise<void> {
-  await trx.updateTable('leads').set(slot).where('id', '=', leadId).execute();
 }
 
 export async function unpausedLeadsOfProject(db: Db, projectId: string): Promise<string[]> {

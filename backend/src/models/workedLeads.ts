@@ -67,14 +67,3 @@ export function amendLead(
 export async function writeNeeds(trx: Trx, buyerId: string, needs: BuyerNeeds): Promise<void> {
   await trx.updateTable('buyers').set(needs).where('id', '=', buyerId).execute();
 }
-
-export function readProjectTerms(
-  db: Db,
-  projectId: string,
-): Promise<{ commission_bp: number; configurations: Tables['projects']['configurations']['__select__'] }> {
-  return db
-    .selectFrom('projects')
-    .select(['commission_bp', 'configurations'])
-    .where('id', '=', projectId)
-    .executeTakeFirstOrThrow();
-}

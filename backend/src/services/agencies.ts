@@ -6,7 +6,7 @@ import {
   type MemberLead,
 } from '@rel/domain/api/agencies';
 import type { Reply } from '@rel/domain/api/contract';
-import { conflict, notFound } from '@rel/domain/failure';
+import { conflict, notFound, orNotFound } from '@rel/domain/failure';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../context';
 import {
@@ -26,9 +26,7 @@ import { listBookings } from './bookingViews';
 import { notify } from './notices';
 
 export async function describeAgency(db: Db, id: string): Promise<Agency> {
-  const agency = await findAgency(db, id);
-  if (!agency) throw notFound('Agency');
-  return agency;
+  return orNotFound(await findAgency(db, id), 'Agency');
 }
 
 export function listAgencies(ctx: Context, page: PageQuery): Promise<Page<Agency>> {

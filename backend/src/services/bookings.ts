@@ -1,6 +1,6 @@
 import type { OpsBooking } from '@rel/domain/api/bookings';
 import { bookingStatus, FINAL_STAGES, standingInvoice } from '@rel/domain/bookingStages';
-import { conflict, notFound } from '@rel/domain/failure';
+import { conflict, orNotFound } from '@rel/domain/failure';
 import { computeCommission, rupees } from '@rel/domain/money';
 import { hidePhones } from '@rel/domain/hiddenPhones';
 import type { Context } from '../context';
@@ -32,8 +32,7 @@ interface News {
 
 /** Locks a booking. Its invoices change only under this lock. */
 export async function holdBooking(trx: Trx, id: string, scope?: BookingScope): Promise<HeldBooking> {
-  const booking = await lockBooking(trx, id, scope);
-  if (!booking) throw notFound('Booking');
+  const booking = orNotFound(await lockBooking(trx, id, scope), 'Booking');
   return { ...booking, invoices: await listInvoices(trx, [id]) };
 }
 

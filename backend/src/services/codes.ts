@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { invalid, TooManyRequests, unavailable } from '@rel/domain/failure';
-import { HOUR, later, millis, MINUTE, SECOND } from '@rel/domain/ist';
-import { countOf } from '@rel/domain/words';
+import { invalid, unavailable } from '@rel/domain/failure';
+import { HOUR, later, MINUTE, SECOND } from '@rel/domain/ist';
 import { describeError } from '../config/log';
 import { sameSecret } from '../config/vault';
 import type { Context } from '../context';
@@ -16,6 +15,7 @@ import {
 } from '../models/codes';
 import type { Trx } from '../models/tables';
 import { takeTurn, transact } from '../models/transaction';
+import { requireAllowance } from './allowances';
 
 const CODE_LIFE = 5 * MINUTE;
 const TRIES = 5;
@@ -25,12 +25,7 @@ const HOURLY_LIMITS = { phone_digest: 5, address_digest: 300 };
 async function enforceLimit(trx: Trx, column: keyof typeof HOURLY_LIMITS, digest: string): Promise<void> {
   await takeTurn(trx, `codes ${digest}`);
   const oldest = await nthLastCodeTime(trx, column, digest, HOURLY_LIMITS[column]);
-  const wait = oldest ? millis(oldest) + HOUR - millis(await readClock(trx)) : 0;
-  if (wait <= 0) return;
-  throw new TooManyRequests(
-    `Too many codes. Try again in ${countOf(Math.ceil(wait / MINUTE), 'minute')}`,
-    Math.ceil(wait / SECOND),
-  );
+  requireAllowance(oldest, HOUR, await readClock(trx), 'Too many codes');
 }
 
 export async function sendCode(

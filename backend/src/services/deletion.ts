@@ -100,7 +100,7 @@ export async function deleteAccount(ctx: Context, agentId: string, forfeit: bool
   const documents = await transact(ctx.db, async (trx) => {
     await holdAgencies(trx);
     // This takes the locks that an accept needs, so no lead can become theirs after the check.
-    await removeFromQueue(ctx, trx, agentId);
+    await removeFromQueue(trx, agentId);
     const agent = await lockAgent(trx, agentId);
     if (!agent?.phone) throw notFound('Agent');
     for (const { id } of await checkDeletable(trx, agentId, forfeit))

@@ -1,5 +1,5 @@
 import type { Payee } from '@rel/domain/api/bookings';
-import { notFound } from '@rel/domain/failure';
+import { orNotFound } from '@rel/domain/failure';
 import { paiseInRupees } from '@rel/domain/gst';
 import { dateInWords } from '@rel/domain/ist';
 import { rupees } from '@rel/domain/money';
@@ -61,8 +61,7 @@ function wordInvoice(invoice: InvoiceRow, payee: Payee | null): InvoiceSheet {
 
 /** Drawn from the invoice's row on every request, so no file holds a payee after their deletion. */
 export async function renderInvoice(ctx: Context, id: string): Promise<{ number: string; pdf: Buffer }> {
-  const invoice = await findInvoice(ctx.db, id);
-  if (!invoice) throw notFound('Invoice');
+  const invoice = orNotFound(await findInvoice(ctx.db, id), 'Invoice');
   // Loaded on first use, since pdfkit would slow every start.
   const { drawInvoice } = await import('./invoicePdf');
   return { number: invoice.number, pdf: await drawInvoice(wordInvoice(invoice, openPayee(ctx, invoice))) };

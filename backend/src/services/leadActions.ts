@@ -1,16 +1,17 @@
-import { conflict, notFound } from '@rel/domain/failure';
+import { conflict, orNotFound } from '@rel/domain/failure';
 import { dateInWords } from '@rel/domain/ist';
 import type { Slot } from '@rel/domain/queue';
 import type { LeadTrail } from '@rel/domain/schemas/offer';
-import { HELD_STAGES } from '@rel/domain/stages';
+import { isHeld } from '@rel/domain/stages';
 import type { Context } from '../context';
 import { readClock } from '../models/clock';
-import { findDispatch, lockQueue, setDispatchState, writeSlot } from '../models/dispatches';
+import { findDispatch, lockQueue, setDispatchState } from '../models/dispatches';
 import { type LeadRow, lockLead } from '../models/leadRows';
 import { liftBars, markReleased, updateOffer } from '../models/offers';
 import { publish } from '../models/outbox';
 import type { Trx } from '../models/tables';
 import { transact } from '../models/transaction';
+import { amendLead } from '../models/workedLeads';
 import { readTrail } from './board';
 import { describeLead, moveLead } from './leadChanges';
 import { notify } from './notices';
@@ -28,20 +29,15 @@ function act(
   return transact(ctx.db, async (trx) => {
     await lockQueue(trx);
     const withdrawnId = pendingOffer === 'withdraw' ? await withdrawOfferOfLead(trx, leadId) : undefined;
-    const lead = await lockLead(trx, leadId);
-    if (!lead) throw notFound('Lead');
+    const lead = orNotFound(await lockLead(trx, leadId), 'Lead');
     await action(trx, lead, withdrawnId);
     await publish(trx, QUEUE_MOVED);
     return readTrail(trx, leadId);
   });
 }
 
-function isHeld({ stage }: LeadRow): boolean {
-  return HELD_STAGES.some((held) => held === stage);
-}
-
 function requireOpen(lead: LeadRow): void {
-  if (lead.stage !== 'offered' && !isHeld(lead)) throw conflict('LEAD_CLOSED', 'This lead is closed');
+  if (lead.stage !== 'offered' && !isHeld(lead.stage)) throw conflict('LEAD_CLOSED', 'This lead is closed');
 }
 
 function requireUnassigned(lead: LeadRow): void {
@@ -93,7 +89,7 @@ export function giveNewSlot(ctx: Context, leadId: string, slot: Slot): Promise<L
   return act(ctx, leadId, 'withdraw', async (trx, lead, withdrawnId) => {
     requireUnassigned(lead);
     await checkSlot(trx, slot);
-    await writeSlot(trx, leadId, slot);
+    await amendLead(trx, leadId, slot);
     if (!withdrawnId) return;
     await updateOffer(trx, withdrawnId, { bars_agent: false });
     await setDispatchState(trx, [leadId], 'ready');

@@ -1,4 +1,4 @@
-import { conflict, notFound } from '@rel/domain/failure';
+import { conflict, orNotFound } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/hiddenPhones';
 import type { Lead } from '@rel/domain/schemas/lead';
 import type { Context } from '../context';
@@ -52,7 +52,5 @@ export async function moveLead(
 }
 
 export async function describeLead(db: Db, id: string): Promise<Lead> {
-  const lead = await findLead(db, id);
-  if (!lead) throw notFound('Lead');
-  return lead;
+  return orNotFound(await findLead(db, id), 'Lead');
 }

@@ -1,4 +1,4 @@
-import { conflict, type Failure, notFound } from '@rel/domain/failure';
+import { conflict, type Failure, notFound, orNotFound } from '@rel/domain/failure';
 import type { DeclineReason, OfferState } from '@rel/domain/queue';
 import type { Lead } from '@rel/domain/schemas/lead';
 import type { Offer } from '@rel/domain/schemas/offer';
@@ -33,9 +33,7 @@ function refusal(state: OfferState): Failure {
 
 async function lockOwnOffer(trx: Trx, agentId: string, id: string): Promise<TimedOffer> {
   await lockAgent(trx, agentId);
-  const offer = await findOwnOffer(trx, agentId, id);
-  if (!offer) throw notFound('Offer');
-  return offer;
+  return orNotFound(await findOwnOffer(trx, agentId, id), 'Offer');
 }
 
 async function recordAnswer(

@@ -1,6 +1,6 @@
 import type { Invoice, Payee, Payout } from '@rel/domain/api/bookings';
 import { type InvoiceState, UNPAID_STATES } from '@rel/domain/bookingStages';
-import { conflict, invalid, notFound } from '@rel/domain/failure';
+import { conflict, invalid, notFound, orNotFound } from '@rel/domain/failure';
 import { rupees } from '@rel/domain/money';
 import { hidePhones } from '@rel/domain/hiddenPhones';
 import type { Context } from '../context';
@@ -75,8 +75,7 @@ export function payInvoice(ctx: Context, id: string, payout: Payout): Promise<In
 }
 
 export async function revealPayee(ctx: Context, id: string): Promise<Payee> {
-  const invoice = await findInvoice(ctx.db, id);
-  if (!invoice) throw notFound('Invoice');
+  const invoice = orNotFound(await findInvoice(ctx.db, id), 'Invoice');
   const payee = invoice.state === 'approved' && openPayee(ctx, invoice);
   if (!payee)
     throw conflict('WRONG_STATE', 'Bank details are shown only while an invoice is approved and unpaid');

@@ -1,5 +1,4 @@
 import type { OffReason } from '@rel/domain/queue';
-import type { Context } from '../context';
 import { lockAgent } from '../models/agents';
 import { lockQueue, setDispatchState, unpausedLeadsOfProject } from '../models/dispatches';
 import { findPendingOffer } from '../models/offers';
@@ -13,7 +12,6 @@ import { QUEUE_MOVED, withdrawOffer } from './offers';
  * and goes on to the next agent. Until the transaction ends, they can accept nothing.
  */
 export async function removeFromQueue(
-  _ctx: Context,
   trx: Trx,
   agentId: string,
   reason: OffReason = 'signed_out',
@@ -39,7 +37,7 @@ export async function withdrawOfferOfLead(trx: Trx, leadId: string): Promise<str
 }
 
 /** For a project whose verification is taken back. Its leads stay paused until operations offers them again. */
-export async function pauseLeadsOfProject(_ctx: Context, trx: Trx, projectId: string): Promise<void> {
+export async function pauseLeadsOfProject(trx: Trx, projectId: string): Promise<void> {
   // A long import should not hold up every offer for projects that have no lead.
   if (!(await unpausedLeadsOfProject(trx, projectId)).length) return;
   await lockQueue(trx);

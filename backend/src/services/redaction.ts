@@ -18,9 +18,9 @@ export function nameParts(name: string): string[] {
   return name.split(SEPARATORS).filter((part) => part.length >= SHORTEST_NAME_PART);
 }
 
-/** People leave out the country code, so the rest is what identifies a number. */
+/** People and carriers leave out the country code, so the rest is what identifies a number. */
 export function nationalNumber(phone: string): string {
-  return phone.slice(-NATIONAL_DIGITS);
+  return phone.replace(/\D/g, '').slice(-NATIONAL_DIGITS);
 }
 
 export function redactor({ phrases, codes }: Traces): (text: string) => string {

@@ -1,4 +1,4 @@
-import { notFound } from '@rel/domain/failure';
+import { orNotFound } from '@rel/domain/failure';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { RosterAgent } from '@rel/domain/schemas/offer';
 import type { Context } from '../context';
@@ -25,12 +25,11 @@ export function setSuspension(ctx: Context, agentId: string, reason: string | nu
   return transact(ctx.db, async (trx) => {
     const phone = (await lockAgent(trx, agentId))?.phone;
     if (phone && reason !== null) {
-      await removeFromQueue(ctx, trx, agentId, 'suspended');
+      await removeFromQueue(trx, agentId, 'suspended');
       await endSessions(trx, 'phone', phone);
     }
     if (phone) await writeSuspension(trx, agentId, reason);
-    const agent = await findRosterAgent(trx, agentId);
-    if (!agent) throw notFound('Agent');
+    const agent = orNotFound(await findRosterAgent(trx, agentId), 'Agent');
     await publish(trx, [stale(STAFF, 'GET /ops/agents')]);
     return agent;
   });

@@ -54,17 +54,17 @@ export async function endSessions(
   return ended[0]?.phone;
 }
 
-async function endDeviceSession(ctx: Context, trx: Trx, sessionId: string): Promise<void> {
+async function endDeviceSession(trx: Trx, sessionId: string): Promise<void> {
   const phone = await endSessions(trx, 'id', sessionId);
   if (!phone) return;
   // Two devices signing out together must not each see the other as still there.
   await takeTurn(trx, `phone ${phone}`);
   const agent = await findAgentByPhone(trx, phone);
-  if (agent && !(await hasSession(trx, phone))) await removeFromQueue(ctx, trx, agent.id);
+  if (agent && !(await hasSession(trx, phone))) await removeFromQueue(trx, agent.id);
 }
 
 export function signOut(ctx: Context, sessionId: string): Promise<void> {
-  return transact(ctx.db, (trx) => endDeviceSession(ctx, trx, sessionId));
+  return transact(ctx.db, (trx) => endDeviceSession(trx, sessionId));
 }
 
 export async function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
@@ -77,7 +77,7 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
       generation === session.generation - 1 &&
       (await readClock(trx)) <= later(session.rotated_at, LOST_REPLY_GRACE);
     if (replyWasLost) return session;
-    await endDeviceSession(ctx, trx, id);
+    await endDeviceSession(trx, id);
     return null;
   });
   if (!current) throw unauthorized();

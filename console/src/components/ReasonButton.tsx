@@ -1,11 +1,8 @@
 import { Typography } from '@mui/material';
-import { text } from '@rel/domain/schemas/fields';
+import { reasonEntry, text } from '@rel/domain/schemas/fields';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { Field } from './Field';
 import { FormButton } from './FormButton';
-
-const reasonForm = z.object({ reason: text(500) });
 
 interface ReasonButtonProps {
   label: string;
@@ -24,7 +21,7 @@ export function ReasonButton({ consequence, hint, ...props }: ReasonButtonProps)
     <FormButton
       {...props}
       button={{ color: 'error', variant: 'text' }}
-      schema={reasonForm}
+      schema={reasonEntry}
       defaults={{ reason: '' }}
     >
       {(control) => (

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BOOKING_STAGES, INVOICE_STATES } from '../bookingStages';
 import { gstin } from '../gst';
 import { MAX_RUPEES, rupees } from '../money';
-import { amount, id, instant, optionalText, pageOf, pageQuery, text } from '../schemas/fields';
+import { amount, id, instant, optionalText, pageOf, pageQuery, reasonEntry, text } from '../schemas/fields';
 import { projectBriefSchema } from '../schemas/lead';
 import type { RouteTable } from './spec';
 
@@ -81,8 +81,6 @@ export type InvoiceRequest = z.output<typeof invoiceRequest>;
 export function overCommission(commission: number): string {
   return `The amount cannot be more than your commission of ${rupees(commission)}`;
 }
-
-const reasonGiven = z.object({ reason: text(500) });
 
 export const payoutSchema = z.object({
   paid_ref: text(100),
@@ -168,14 +166,14 @@ export const bookingRoutes = {
   'POST /ops/bookings/{id}/cancel': {
     summary: 'Cancel a booking',
     access: 'staff',
-    body: reasonGiven,
+    body: reasonEntry,
     reply: opsBookingSchema,
   },
   'POST /ops/invoices/{id}/approve': { summary: 'Approve an invoice', access: 'staff', reply: invoiceSchema },
   'POST /ops/invoices/{id}/reject': {
     summary: 'Reject an invoice',
     access: 'staff',
-    body: reasonGiven,
+    body: reasonEntry,
     reply: invoiceSchema,
   },
   'GET /ops/invoices/{id}/payee': {

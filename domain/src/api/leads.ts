@@ -9,6 +9,7 @@ import {
   optionalText,
   pageOf,
   pageQuery,
+  slotEntry,
   text,
 } from '../schemas/fields';
 import { leadSchema } from '../schemas/lead';
@@ -28,8 +29,6 @@ import { LEAD_STAGES } from '../stages';
 import type { EventTable, RouteTable } from './spec';
 
 const search = optionalText(100).optional();
-const slotSchema = leadSchema.pick({ visit_slot_start: true, visit_slot_end: true });
-export type VisitSlot = z.output<typeof slotSchema>;
 
 const leadsQuery = pageQuery.extend({ tab: z.enum(LEAD_TABS).default('active'), q: search });
 export type LeadsQuery = z.output<typeof leadsQuery>;
@@ -93,7 +92,7 @@ export const leadRoutes = {
   'PUT /leads/{id}/slot': {
     summary: 'Move the visit, and tell the buyer by SMS',
     access: 'agent',
-    body: slotSchema,
+    body: slotEntry,
     reply: workedLeadSchema,
   },
   'PUT /leads/{id}/needs': {
@@ -157,7 +156,7 @@ export const leadRoutes = {
   'GET /buyer/visit': {
     summary: "The visit that a buyer's link leads to",
     access: 'buyer',
-    reply: slotSchema.extend({ project_name: z.string(), locality: z.string(), server_time: instant }),
+    reply: slotEntry.extend({ project_name: z.string(), locality: z.string(), server_time: instant }),
   },
   'GET /buyer/messages': { ...thread, access: 'buyer' },
   'POST /buyer/messages': { ...newMessage, summary: 'Write to the agent', access: 'buyer' },

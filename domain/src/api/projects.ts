@@ -10,6 +10,7 @@ import {
   pageOf,
   pageQuery,
   point,
+  reasonEntry,
   text,
 } from '../schemas/fields';
 import {
@@ -136,7 +137,7 @@ export const projectRoutes = {
   'POST /ops/projects/{id}/unverify': {
     summary: "Take back a project's verification",
     access: 'staff',
-    body: z.object({ reason: text(300) }),
+    body: reasonEntry,
     reply: staffProjectSchema,
   },
   'POST /ops/projects/{id}/pictures': {

@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { DECLINE_REASONS } from '../queue';
-import { id, instant, nothing, optionalText, pageOf, pageQuery, point, text } from '../schemas/fields';
+import {
+  id,
+  instant,
+  nothing,
+  optionalText,
+  pageOf,
+  pageQuery,
+  point,
+  reasonEntry,
+  slotEntry,
+} from '../schemas/fields';
 import { leadSchema } from '../schemas/lead';
 import {
   boardSchema,
@@ -12,9 +22,6 @@ import {
   turnSchema,
 } from '../schemas/offer';
 import type { EventTable, RouteTable } from './spec';
-
-const reasonEntry = z.object({ reason: text(500) });
-const newSlot = z.object({ visit_slot_start: instant, visit_slot_end: instant });
 
 export const queueRoutes = {
   'PUT /me/location': {
@@ -92,13 +99,13 @@ export const queueRoutes = {
   'POST /ops/leads/{id}/new-slot': {
     summary: 'Give an unassigned lead a new slot',
     access: 'staff',
-    body: newSlot,
+    body: slotEntry,
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/release': {
     summary: 'Release a lead back to the queue',
     access: 'staff',
-    body: newSlot,
+    body: slotEntry,
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/close': {

@@ -64,6 +64,8 @@ export const amount = z
 /** An amount in a form, as people type it: "70,000", "85 L". */
 export const typedAmount = typed(parseRupees, 'Enter whole rupees, such as 70,000 or 85 L').pipe(amount);
 export const point = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
+export const slotEntry = z.object({ visit_slot_start: instant, visit_slot_end: instant });
+export const reasonEntry = z.object({ reason: text(500) });
 export const nothing = z.null();
 
 export const pageQuery = z.object({

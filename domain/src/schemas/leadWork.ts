@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { CALL_OUTCOMES, NOTE_KINDS } from '../leadWork';
 import { LEAD_STAGES } from '../stages';
-import { id, instant, text } from './fields';
+import { id, instant, reasonEntry, text } from './fields';
 import { leadSchema } from './lead';
 
 /** What a person writes in a note or a chat message. */
 export const writing = text(5000);
-export const lostReason = text(500);
+export const lostReason = reasonEntry.shape.reason;
 
 export const workedLeadSchema = leadSchema.extend({
   next_follow_up_at: instant.nullable(),

@@ -7,10 +7,10 @@ import {
   SKIP_REASONS,
   WAIT_REASONS,
 } from '../queue';
-import { id, instant, point } from './fields';
+import { id, instant, point, slotEntry } from './fields';
 import { leadSchema, projectBriefSchema } from './lead';
 
-const slot = { visit_slot_start: instant, visit_slot_end: instant };
+const slot = slotEntry.shape;
 const location = point.extend({ at: instant });
 
 const offerRecord = z.object({

@@ -1,6 +1,6 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { CallReport } from '@rel/domain/api/leads';
-import { conflict, notFound } from '@rel/domain/failure';
+import { conflict, notFound, orNotFound } from '@rel/domain/failure';
 import { HOUR, later, MINUTE } from '@rel/domain/ist';
 import { DIAL_WITHIN_MINUTES } from '@rel/domain/leadWork';
 import { toE164 } from '@rel/domain/phone';
@@ -17,15 +17,13 @@ import {
 import { readClock } from '../../models/clock';
 import { publish } from '../../models/outbox';
 import { transact } from '../../models/transaction';
+import { nationalNumber } from '../redaction';
 import { lockOwnLead, type OwnLead, requireReachable } from './guards';
 import { timelineChanged } from './news';
 
 const DIAL_WITHIN = DIAL_WITHIN_MINUTES * MINUTE;
 /** Longer than the switch lets a call last. */
 const REPORT_WITHIN = 3 * HOUR;
-
-/** Carriers deliver a number with +91, 91, 0 or nothing in front. */
-const nationalPart = (number: string): string => number.replace(/\D/g, '').slice(-10);
 
 export function grantCall(ctx: Context, own: OwnLead): Promise<Reply<'POST /leads/{id}/call'>> {
   const { CALL_NUMBERS: numbers = [], CALL_SECRET } = ctx.settings;
@@ -50,12 +48,14 @@ export async function connectCall(
   const phone = toE164(dialled.from);
   const agent = phone ? await findAgentByPhone(db, phone) : undefined;
   const dial_target = settings.CALL_NUMBERS?.find(
-    (number) => nationalPart(number) === nationalPart(dialled.to),
+    (number) => nationalNumber(number) === nationalNumber(dialled.to),
   );
   if (agent?.status !== 'active' || !dial_target) throw notFound('Call');
   const grantedSince = later(await readClock(db), -DIAL_WITHIN);
-  const call = await claimWaitingCall(db, { agent_id: agent.id, dial_target }, grantedSince);
-  if (!call) throw notFound('Call');
+  const call = orNotFound(
+    await claimWaitingCall(db, { agent_id: agent.id, dial_target }, grantedSince),
+    'Call',
+  );
   const { phone_sealed } = await findBuyerContact(db, call.lead_id);
   return { id: call.id, connect_to: vault.open(phone_sealed), caller_id: dial_target };
 }
@@ -63,8 +63,7 @@ export async function connectCall(
 /** The first report stands, so the switch may repeat it. */
 export function endCall(ctx: Context, id: string, { outcome, duration_s }: CallReport): Promise<void> {
   return transact(ctx.db, async (trx) => {
-    const call = await lockConnectedCall(trx, id);
-    if (!call) throw notFound('Call');
+    const call = orNotFound(await lockConnectedCall(trx, id), 'Call');
     if (call.outcome) return;
     await writeCallReport(trx, id, { outcome, duration_s: outcome === 'answered' ? duration_s : 0 });
     await publish(trx, timelineChanged(call.agent_id));

@@ -1,4 +1,4 @@
-import { conflict, notFound, unauthorized } from '@rel/domain/failure';
+import { conflict, orNotFound, unauthorized } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/hiddenPhones';
 import { HOUR, later, SECOND } from '@rel/domain/ist';
 import type { Message, MessageDraft } from '@rel/domain/schemas/leadWork';
@@ -11,8 +11,9 @@ import { findMessage, findSendingTime, insertMessage, markMessagesRead } from '.
 import { event, publish, STAFF } from '../../models/outbox';
 import type { Trx } from '../../models/tables';
 import { transact } from '../../models/transaction';
+import { requireAllowance } from '../allowances';
 import { remindBuyerOfChat } from '../buyerLinks';
-import { lockOwnLead, type OwnLead, requireAllowance, requireReachable } from './guards';
+import { lockOwnLead, type OwnLead, requireReachable } from './guards';
 import { unreadChanged } from './news';
 
 const MESSAGES_PER_HOUR = 200;
@@ -36,7 +37,7 @@ async function post(
   requireReachable(lead);
   const [now, author, unread] = [await readClock(trx), { lead_id: lead.id, sender }, sender === 'buyer'];
   const oldestCounted = await findSendingTime(trx, author, MESSAGES_PER_HOUR);
-  requireAllowance(oldestCounted, HOUR, now, 'Too many messages in this hour. Try again later');
+  requireAllowance(oldestCounted, HOUR, now, 'Too many messages in this hour');
   const message = await insertMessage(trx, {
     ...author,
     id,
@@ -70,8 +71,7 @@ export function writeToAgent(ctx: Context, leadId: string, draft: MessageDraft):
 export function readChatThrough(ctx: Context, own: OwnLead, messageId: string): Promise<void> {
   return transact(ctx.db, async (trx) => {
     await lockOwnLead(trx, own);
-    const message = await findMessage(trx, own.id, messageId);
-    if (!message) throw notFound('Message');
+    const message = orNotFound(await findMessage(trx, own.id, messageId), 'Message');
     await markMessagesRead(trx, message);
     await publish(trx, [unreadChanged(own.agent_id)]);
   });

@@ -1,5 +1,5 @@
 import type { FollowUpChange } from '@rel/domain/api/leads';
-import { conflict, notFound } from '@rel/domain/failure';
+import { conflict, orNotFound } from '@rel/domain/failure';
 import type { FollowUp } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
 import { readClock } from '../../models/clock';
@@ -36,8 +36,7 @@ export function changeFollowUp(
 ): Promise<FollowUp> {
   return transact(ctx.db, async (trx) => {
     await lockOpenLead(trx, own);
-    const followUp = await findFollowUp(trx, own.id, id);
-    if (!followUp) throw notFound('Follow-up');
+    const followUp = orNotFound(await findFollowUp(trx, own.id, id), 'Follow-up');
     if (followUp.done) {
       if (change.done && !change.due_at) return followUp;
       throw conflict('FOLLOW_UP_DONE', 'This follow-up is done. Add a new one');

@@ -1,5 +1,5 @@
-import { conflict, invalid, notFound, TooManyRequests } from '@rel/domain/failure';
-import { DAY, later, millis, SECOND } from '@rel/domain/ist';
+import { conflict, invalid, orNotFound } from '@rel/domain/failure';
+import { DAY, later } from '@rel/domain/ist';
 import { LEAD_CLOSED_MESSAGE } from '@rel/domain/leadWork';
 import { isHeld } from '@rel/domain/stages';
 import { type LeadRow, lockLead } from '../../models/leadRows';
@@ -12,9 +12,7 @@ export interface OwnLead {
 }
 
 export async function lockOwnLead(trx: Trx, { id, agent_id }: OwnLead): Promise<LeadRow> {
-  const lead = await lockLead(trx, id, agent_id);
-  if (!lead) throw notFound('Lead');
-  return lead;
+  return orNotFound(await lockLead(trx, id, agent_id), 'Lead');
 }
 
 export async function lockOpenLead(trx: Trx, own: OwnLead): Promise<LeadRow> {
@@ -31,15 +29,4 @@ export function requireReachable({ stage }: LeadRow): void {
 export function requireUpcoming(field: string, at: string, now: string): void {
   if (at <= now) throw invalid(field, 'Choose a time that has not passed');
   if (at > later(now, 366 * DAY)) throw invalid(field, 'Choose a time within a year');
-}
-
-/** Refuses until `span` has passed since the oldest of the uses that fill an allowance. */
-export function requireAllowance(
-  oldestUse: string | undefined,
-  span: number,
-  now: string,
-  message: string,
-): void {
-  const wait = oldestUse ? millis(oldestUse) + span - millis(now) : 0;
-  if (wait > 0) throw new TooManyRequests(message, Math.ceil(wait / SECOND));
 }

@@ -1,7 +1,7 @@
-import type { BuyerNeeds, StageMove, VisitSlot } from '@rel/domain/api/leads';
+import type { BuyerNeeds, StageMove } from '@rel/domain/api/leads';
 import { conflict, invalid } from '@rel/domain/failure';
 import { DAY, HOUR, millis } from '@rel/domain/ist';
-import { estimateEarning } from '@rel/domain/money';
+import type { Slot } from '@rel/domain/queue';
 import type { WorkedLead } from '@rel/domain/schemas/leadWork';
 import { LEAD_STATUS, NEXT_STAGES } from '@rel/domain/stages';
 import type { Context } from '../../context';
@@ -11,12 +11,16 @@ import type { LeadRow } from '../../models/leadRows';
 import { publish, signal } from '../../models/outbox';
 import type { Trx } from '../../models/tables';
 import { transact } from '../../models/transaction';
-import { amendLead, readProjectTerms, writeNeeds } from '../../models/workedLeads';
+import { amendLead, writeNeeds } from '../../models/workedLeads';
+import { requireAllowance } from '../allowances';
 import { openBooking } from '../bookings';
 import { linkSentAt, sendBuyerLink } from '../buyerLinks';
+import { fixEstimate } from '../claims';
 import { moveLead } from '../leadChanges';
 import { awardPoints } from '../points';
-import { lockOpenLead, type OwnLead, requireAllowance, requireUpcoming } from './guards';
+import { requireProjectRow } from '../projects/views';
+import { checkSlot } from '../slots';
+import { lockOpenLead, type OwnLead, requireUpcoming } from './guards';
 import { leadsChanged } from './news';
 import { describeOwnLead } from './reading';
 
@@ -53,16 +57,16 @@ export function advanceLead(ctx: Context, own: OwnLead, move: StageMove): Promis
   });
 }
 
-export function moveVisit(ctx: Context, own: OwnLead, slot: VisitSlot): Promise<WorkedLead> {
+export function moveVisit(ctx: Context, own: OwnLead, slot: Slot): Promise<WorkedLead> {
   const { visit_slot_start: start, visit_slot_end: end } = slot;
   return changeOpenLead(ctx, own, async (trx, lead) => {
     if (start === lead.visit_slot_start && end === lead.visit_slot_end) return;
     const now = await readClock(trx);
     requireUpcoming('visit_slot_start', start, now);
-    if (end <= start) throw invalid('visit_slot_end', 'The visit must end after it starts');
+    await checkSlot(trx, slot);
     if (millis(end) - millis(start) > LONGEST_VISIT_HOURS * HOUR)
       throw invalid('visit_slot_end', `A visit lasts at most ${LONGEST_VISIT_HOURS} hours`);
-    const tooOften = 'The buyer has had too many texts about this visit today. Move it tomorrow';
+    const tooOften = 'The buyer has had too many texts about this visit';
     requireAllowance(await linkSentAt(trx, lead.id, TEXTS_PER_DAY), DAY, now, tooOften);
     await sendBuyerLink(ctx, trx, await amendLead(trx, lead.id, slot));
     await publish(trx, [...leadsChanged(own.agent_id), signal('dispatch.wanted')]);
@@ -73,15 +77,11 @@ export function fillInNeeds(ctx: Context, own: OwnLead, needs: BuyerNeeds): Prom
   return changeOpenLead(ctx, own, async (trx, lead) => {
     if (lead.source !== 'agent_own')
       throw conflict('NOT_OWN_CLIENT', "Only an own client's needs can be changed");
-    const { configurations, commission_bp } = await readProjectTerms(trx, lead.project_id);
-    const wanted = configurations.find(({ type }) => type === needs.config_wanted);
+    const project = await requireProjectRow(trx, lead.project_id);
+    const wanted = project.configurations.find(({ type }) => type === needs.config_wanted);
     if (!wanted) throw invalid('config_wanted', `This project has no ${needs.config_wanted}`);
-    const { price_min, price_max } = wanted;
     await writeNeeds(trx, lead.buyer_id, needs);
-    await amendLead(trx, lead.id, {
-      est_earning: estimateEarning(wanted, commission_bp),
-      earning_basis: JSON.stringify({ price_min, price_max, commission_bp }),
-    });
+    await amendLead(trx, lead.id, fixEstimate(project, wanted));
     await publish(trx, leadsChanged(own.agent_id));
   });
 }

@@ -1,6 +1,6 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { LeadsQuery, StaffLeadsQuery } from '@rel/domain/api/leads';
-import { notFound } from '@rel/domain/failure';
+import { notFound, orNotFound } from '@rel/domain/failure';
 import { toE164 } from '@rel/domain/phone';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { LeadFile, WorkedLead } from '@rel/domain/schemas/leadWork';
@@ -39,9 +39,7 @@ export const listMessages = listOfLead(pageMessages);
 export const listCalls = listOfLead(pageCalls);
 
 export async function describeOwnLead(db: Db, { id, agent_id }: OwnLead): Promise<WorkedLead> {
-  const lead = await findWorkedLead(db, agent_id, id);
-  if (!lead) throw notFound('Lead');
-  return lead;
+  return orNotFound(await findWorkedLead(db, agent_id, id), 'Lead');
 }
 
 export function listOwnLeads(ctx: Context, agentId: string, query: LeadsQuery): Promise<Page<WorkedLead>> {

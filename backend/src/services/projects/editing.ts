@@ -86,7 +86,7 @@ export function editProject(
       ...(commission_pct && { commission_bp: toBasisPoints(commission_pct) }),
     }).catch(refuseTakenNumber);
     if (row.verified && (fields.regulator_id ?? row.regulator_id) !== row.regulator_id)
-      await clearVerification(ctx, trx, id, {
+      await clearVerification(trx, id, {
         staff_id,
         reason: `The RERA number changed from ${row.regulator_id}`,
       });

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { conflict, Failure, invalid, notFound } from '@rel/domain/failure';
+import { conflict, Failure, invalid, orNotFound } from '@rel/domain/failure';
 import type { StaffProject } from '@rel/domain/schemas/project';
 import sharp from 'sharp';
 import type { Context } from '../../context';
@@ -94,8 +94,10 @@ export async function setBrochure(ctx: Context, id: string, upload: string): Pro
 
 export function removeProjectFile(ctx: Context, id: string, name: string): Promise<StaffProject> {
   return changeFiles(ctx, id, [], (row) => {
-    const gone = pathsOf(row).find((path) => path.endsWith(`/${name}`));
-    if (!gone) throw notFound('File');
+    const gone = orNotFound(
+      pathsOf(row).find((path) => path.endsWith(`/${name}`)),
+      'File',
+    );
     return {
       photos: row.photos.filter((path) => path !== gone),
       floor_plans: JSON.stringify(row.floor_plans.filter(({ path }) => path !== gone)),

@@ -82,7 +82,7 @@ export async function importRegister(
         await replaceRegister(trx, inBatches(entries), { rows, registered });
         const effect = await effectOnProjects(trx, register);
         for (const { id, status } of effect.losing)
-          await clearVerification(ctx, trx, id, { staff_id, reason: `The register lists it as “${status}”` });
+          await clearVerification(trx, id, { staff_id, reason: `The register lists it as “${status}”` });
         return effect;
       });
   return {

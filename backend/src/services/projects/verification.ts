@@ -26,13 +26,13 @@ export function verifyProject(
   });
 }
 
-export async function clearVerification(ctx: Context, trx: Trx, id: string, grounds: Grounds): Promise<void> {
+export async function clearVerification(trx: Trx, id: string, grounds: Grounds): Promise<void> {
   await writeVerification(trx, id, { verified: false, ...grounds });
-  await pauseLeadsOfProject(ctx, trx, id);
+  await pauseLeadsOfProject(trx, id);
 }
 
 export function unverifyProject(ctx: Context, id: string, grounds: Grounds): Promise<StaffProject> {
   return changeProject(ctx, id, async (trx, row) => {
-    if (row.verified) await clearVerification(ctx, trx, id, grounds);
+    if (row.verified) await clearVerification(trx, id, grounds);
   });
 }

@@ -1,4 +1,4 @@
-import { notFound } from '@rel/domain/failure';
+import { orNotFound } from '@rel/domain/failure';
 import { estimateEarning } from '@rel/domain/money';
 import { pricePerSqft } from '@rel/domain/projects';
 import type { FullProject, Project } from '@rel/domain/schemas/project';
@@ -30,9 +30,7 @@ export function toProject(row: ProjectCore): Project {
 }
 
 export async function requireProjectRow(db: Db, id: string): Promise<ProjectRow> {
-  const row = await findProjectRow(db, id);
-  if (!row) throw notFound('Project');
-  return row;
+  return orNotFound(await findProjectRow(db, id), 'Project');
 }
 
 export async function toFullProject(db: Db, row: ProjectRow): Promise<FullProject> {
