@@ -1,5 +1,5 @@
 import { Typography } from '@mui/material';
-import { reasonEntry, text } from '@rel/domain/schemas/fields';
+import { reasonEntry } from '@rel/domain/schemas/fields';
 import type { ReactElement } from 'react';
 import { Field } from './Field';
 import { FormButton } from './FormButton';
