@@ -32,9 +32,11 @@ export function pageFittingProjects(
   page: PageQuery,
 ): Promise<Page<Omit<Suggestion, 'agents_in_reach'> & { city: string }>> {
   const wanted = sql<boolean>`(lower(locality) = any(${areas.map((area) => area.toLowerCase())}::text[]))`;
+  // As a subquery, the brief is built only for the rows of the page.
+  const brief = sql<Suggestion['project']>`(select ${PROJECT_BRIEF} from projects where id = fit.id)`;
   const query = db
-    .selectFrom(['projects', UNITS])
-    .select([PROJECT_BRIEF.as('project'), 'city', 'price_min', 'price_max', wanted.as('in_wanted_area')])
+    .selectFrom(['projects as fit', UNITS])
+    .select([brief.as('project'), 'city', 'price_min', 'price_max', wanted.as('in_wanted_area')])
     .where(FOR_SALE)
     .where(sql<boolean>`type = ${config_wanted} and price_min <= ${budget_max}`);
   return fetchPage(query, { keys: [sql`${wanted}::int`, 'score', 'id'], direction: 'desc' }, page);

@@ -55,6 +55,14 @@ function RegistrationCard({
   );
 }
 
+function ListHeading({ text }: { text: string }): ReactElement {
+  return (
+    <Words variant="titleSmall" tone="neutral" role="heading" aria-level={2}>
+      {text}
+    </Words>
+  );
+}
+
 /** The newest few registrations, so that the open leads below them stay in reach. */
 export function RegistrationList(): ReactElement {
   const registrations = usePages(
@@ -63,8 +71,10 @@ export function RegistrationList(): ReactElement {
     { offline: true },
   );
   const now = useNow();
+  const listed = registrations.items.length > 0;
   return (
     <>
+      {listed && <ListHeading text="Registrations" />}
       {registrations.items.map((registration) => (
         <RegistrationCard key={registration.id} registration={registration} now={now} />
       ))}
@@ -78,6 +88,7 @@ export function RegistrationList(): ReactElement {
           onPress={() => void registrations.fetchNextPage()}
         />
       )}
+      {listed && <ListHeading text="Open leads" />}
     </>
   );
 }
