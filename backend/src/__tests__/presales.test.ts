@@ -104,6 +104,15 @@ test('a visit is refused in the past, without the configuration or verification,
   expect((await refused({})).code).toBe('LEAD_EXISTS');
 });
 
+test('the configuration cannot change while a visit is on offer at its estimate', async () => {
+  const buyer = await addBuyer(service);
+  await addVisit(service, { project, buyer });
+  const edit = (change) => onBuyer('PUT /ops/buyers/{id}', buyer, { body: { ...NEEDS, ...change } });
+  expect((await edit({ first_name: 'Usha' })).first_name).toBe('Usha');
+  expect((await refusal(edit({ config_wanted: '3 BHK' }))).code).toBe('VISIT_ON_OFFER');
+  expect((await onBuyer('GET /ops/buyers/{id}', buyer)).config_wanted).toBe('2 BHK');
+});
+
 test('suggestions are verified, in budget and for sale, wanted areas first, with the agents in reach', async () => {
   const offering = (name, { price_min = 5_000_000, sold_out = false, ...columns }) =>
     addProject(service, {

@@ -2,9 +2,17 @@ import { conflict, notFound } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/hiddenPhones';
 import type { BuyerNeeds, DeskBuyer, NewBuyer } from '@rel/domain/schemas/buyer';
 import type { Context } from '../context';
-import { type BuyerChange, insertPlatformBuyer, findBuyer, updatePlatformBuyer } from '../models/buyers';
+import {
+  type BuyerChange,
+  insertPlatformBuyer,
+  listLeadsOfBuyer,
+  findBuyer,
+  updatePlatformBuyer,
+} from '../models/buyers';
 import { NOW } from '../models/clock';
 import { publish, STAFF, stale } from '../models/outbox';
+import type { Db } from '../models/tables';
+import { transact } from '../models/transaction';
 
 function toColumns(needs: BuyerNeeds, phone: string): Required<BuyerNeeds> {
   const { first_name, budget_max, config_wanted, areas, timing = null } = needs;
@@ -40,22 +48,31 @@ export async function addBuyer(ctx: Context, buyer: NewBuyer): Promise<DeskBuyer
   return added;
 }
 
-async function changeBuyer(ctx: Context, id: string, change: BuyerChange): Promise<DeskBuyer> {
-  const buyer = await updatePlatformBuyer(ctx.db, id, change);
+async function changeBuyer(db: Db, id: string, change: BuyerChange): Promise<DeskBuyer> {
+  const buyer = await updatePlatformBuyer(db, id, change);
   if (!buyer) throw notFound('Buyer');
   return buyer;
 }
 
-export async function editBuyer(ctx: Context, id: string, needs: BuyerNeeds): Promise<DeskBuyer> {
-  const buyer = await findBuyer(ctx.db, id);
-  if (!buyer) throw notFound('Buyer');
-  return changeBuyer(ctx, id, toColumns(needs, ctx.vault.open(buyer.phone_sealed)));
+export function editBuyer(ctx: Context, id: string, needs: BuyerNeeds): Promise<DeskBuyer> {
+  return transact(ctx.db, async (trx) => {
+    const before = await findBuyer(trx, id);
+    if (!before) throw notFound('Buyer');
+    // The write comes first: it waits for a visit that is being booked, which the check then sees.
+    const buyer = await changeBuyer(trx, id, toColumns(needs, ctx.vault.open(before.phone_sealed)));
+    const onOffer = (await listLeadsOfBuyer(trx, id)).some(({ stage }) => stage === 'offered');
+    if (onOffer && buyer.config_wanted !== before.config_wanted) {
+      const message = `A visit for a ${before.config_wanted} is being offered. Close that lead first`;
+      throw conflict('VISIT_ON_OFFER', message, [{ field: 'config_wanted', message }]);
+    }
+    return buyer;
+  });
 }
 
 export function qualifyBuyer(ctx: Context, id: string): Promise<DeskBuyer> {
-  return changeBuyer(ctx, id, { qualified_at: NOW, set_aside_reason: null });
+  return changeBuyer(ctx.db, id, { qualified_at: NOW, set_aside_reason: null });
 }
 
 export function setBuyerAside(ctx: Context, id: string, reason: string): Promise<DeskBuyer> {
-  return changeBuyer(ctx, id, { qualified_at: null, set_aside_reason: reason });
+  return changeBuyer(ctx.db, id, { qualified_at: null, set_aside_reason: reason });
 }
