@@ -19,7 +19,7 @@ const BOARD_LEAD = [
 ] as const;
 
 const SHOWN_STATE = sql<DispatchState>`case
-  when state in ('offering', 'withdrawn', 'unverified') then state
+  when dispatches.state in ('offering', 'withdrawn', 'unverified') then dispatches.state
   when not projects.verified then 'unverified'
   when visit_slot_start <= ${NOW} then 'slot_begun'
   else 'waiting' end`;
@@ -41,7 +41,7 @@ export function listWaitingLeads(db: Db): Promise<(Standing & BoardLead)[]> {
   return selectStandings(db)
     .innerJoin('buyers', 'buyers.id', 'leads.buyer_id')
     .select(['lead_id', ...BOARD_LEAD])
-    .where('state', '<>', 'offering')
+    .where('dispatches.state', '<>', 'offering')
     .orderBy(sql`visit_slot_start <= ${NOW}`)
     .orderBy('visit_slot_start')
     .orderBy('leads.created_at')
