@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import { findPostgres, startScratchPostgres } from './postgres';
 import { findChromium, findProgram } from './programs';
 
-const JEST = 'npm run --silent jest --';
+// Jest would leave a core idle, which is half of a small machine.
+const EVERY_CORE = '--maxWorkers 100%';
+const JEST = `npm run --silent jest -- ${EVERY_CORE}`;
 const [POSTGRES_TESTS, SERVER_TESTS] = ['.postgres.test.ts', '.servers.test.ts'];
 const TELEPHONY = ['bearerbox', 'smsbox', 'kamailio', 'sipp'];
 
@@ -43,7 +45,7 @@ await step(
   'Domain, and the backend on PGlite',
   `${JEST} --testPathIgnorePatterns ${POSTGRES_TESTS} ${SERVER_TESTS}`,
 );
-await step('App on the ios and android presets', 'jest -c frontend/jest.config.js');
+await step('App on the ios and android presets', `jest -c frontend/jest.config.js ${EVERY_CORE}`);
 
 const postgres = has('PostgreSQL', findPostgres(), 'Backend on PostgreSQL')
   ? await startScratchPostgres(['fsync=off'])

@@ -25,6 +25,7 @@ const PUBLIC = [
   'POST /auth/otp',
   'POST /auth/verify',
   'POST /auth/refresh',
+  'POST /enquiries',
   'GET /project-files/{name}',
   'GET /pdf-viewer/{name}',
 ];

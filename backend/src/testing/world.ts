@@ -1,11 +1,11 @@
 import fs from 'node:fs';
-import { DAY, later } from '@rel/domain/ist';
+import { DAY, istDay, later } from '@rel/domain/ist';
 import { sql } from 'kysely';
 import { dataTables } from '../database/dump';
 import { sendDueDeliveries } from '../services/deliveries';
 import { dispatchLeads } from '../services/dispatcher';
 import { addPaidInvoice, addSignedBooking, fillInSettings } from './bookings';
-import { addAgent, addLockedLead, addProject, addVisit } from './fixtures';
+import { addAgent, addLockedLead, addProject, addVisit, freshPhone } from './fixtures';
 import { textsTo, message, note } from './leads';
 import { addQueuedAgent, kmAway } from './queueFixtures';
 
@@ -46,6 +46,15 @@ export async function populate(service) {
   await owner.api('POST /training/{id}/progress', { params: { id: module.id }, body: { percent: 100 } });
   const milestone = await ops('POST /ops/milestones', { body: { closings_needed: 1, reward: 'Sample' } });
 
+  const expected_visit = istDay(later(await service.clock.now(), DAY));
+  const client = {
+    buyer_name: 'Sample Client',
+    buyer_phone: freshPhone(),
+    project_id: project.id,
+    expected_visit,
+  };
+  const registration = await owner.api('POST /registrations', { body: client });
+
   await sendDueDeliveries(service.ctx, 'sms');
   return {
     owner,
@@ -68,6 +77,7 @@ export async function populate(service) {
       notices: (await owner.api('GET /me/notices')).items[0].id,
       offers: offer.id,
       projects: project.id,
+      registrations: registration.id,
       training: module.id,
       videos: video_id,
     },
