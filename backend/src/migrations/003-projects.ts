@@ -9,6 +9,7 @@ alter table projects
   add verified_at timestamptz,
   add txid xid8 not null default pg_current_xact_id();
 create index on projects (lower(name), id);
+create index unverified_projects on projects (lower(name), id) where not verified;
 
 -- Each process keeps a search index in memory, and finds what changed by the transaction that wrote it.
 create index on projects (txid);

@@ -34,4 +34,6 @@ create index on registrations (lapses_at) where lapses_at is not null;
 create index on registrations (agent_id, seq);
 create index on registrations (state, seq);
 create index on registrations (seq);
+-- Pending ones are the newest and are listed oldest first, so a walk by seq alone would pass all the rest.
+create index pending_registrations on registrations (seq) where state = 'pending';
 `;

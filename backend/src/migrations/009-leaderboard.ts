@@ -19,6 +19,7 @@ create table scores (
   primary key (agent_id, month)
 );
 create index on scores (month, points, agent_id);
+create index scores_with_closings on scores (agent_id) include (closings) where closings > 0;
 create index on agents (id) where status <> 'active';
 
 create function sum_points() returns trigger language plpgsql as $$

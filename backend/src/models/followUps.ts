@@ -55,7 +55,7 @@ export function writeFollowUp(trx: Trx, id: string, { due_at, done }: FollowUpCh
 }
 
 export function findDueFollowUps(db: Db, limit: number): Promise<{ lead_id: string }[]> {
-  return db.selectFrom('follow_ups').select('lead_id').where(DUE).limit(limit).execute();
+  return db.selectFrom('follow_ups').select('lead_id').where(DUE).orderBy('due_at').limit(limit).execute();
 }
 
 /** False when they were moved, finished or claimed in the meantime. */

@@ -61,7 +61,13 @@ export async function markMessagesRead(trx: Trx, { lead_id, id }: Message): Prom
 }
 
 export function findUnseenMessages(db: Db, limit: number): Promise<{ lead_id: string }[]> {
-  return db.selectFrom('messages').select('lead_id').where('alert_at', '<=', NOW).limit(limit).execute();
+  return db
+    .selectFrom('messages')
+    .select('lead_id')
+    .where('alert_at', '<=', NOW)
+    .orderBy('alert_at')
+    .limit(limit)
+    .execute();
 }
 
 /** False when they were read or claimed in the meantime. */

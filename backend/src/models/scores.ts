@@ -67,13 +67,15 @@ export function agentsWithClosings(db: Db, closings: number): Promise<{ id: stri
   const reached = db
     .selectFrom('scores')
     .select('agent_id')
+    .where(sql<boolean>`closings > 0`)
     .groupBy('agent_id')
     .having(db.fn.sum('closings'), '>=', closings);
+  // An array, so that no plan sums the scores again for each agent.
   return db
     .selectFrom('agents')
     .select(['id', 'name'])
     .where('status', '<>', 'deleted')
-    .where('id', 'in', reached)
+    .where(sql<boolean>`id = any(array${reached})`)
     .orderBy('name')
     .execute();
 }
