@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useForeground } from '../../hooks/useForeground';
 import { usePalette } from '../../hooks/usePalette';
@@ -26,10 +26,16 @@ export function OfferSheet({ title, open, onShown, onAnswer }: OfferSheetProps):
   const { card, ground } = usePalette();
   const foreground = useForeground();
   const [silenced, setSilenced] = useState(false);
-  const [seenHeight, setSeenHeight] = useState(Infinity);
-  const [fullHeight, setFullHeight] = useState(0);
   const ringing = useRinging(!silenced && !answer);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  // Not state, so that measuring facts that fit redraws nothing.
+  const heights = useRef({ seen: Infinity, full: 0 });
+  const [factsHidden, setFactsHidden] = useState(false);
+  function measured(which: 'seen' | 'full', height: number): void {
+    heights.current[which] = height;
+    setFactsHidden(heights.current.full - heights.current.seen > SPACE.lg);
+  }
 
   const shown = useEffectEvent(onShown);
   useEffect(() => {
@@ -51,13 +57,13 @@ export function OfferSheet({ title, open, onShown, onAnswer }: OfferSheetProps):
             tabIndex={0}
             persistentScrollbar
             style={styles.facts}
-            onLayout={({ nativeEvent }) => setSeenHeight(nativeEvent.layout.height)}
-            onContentSizeChange={(_width, height) => setFullHeight(height)}
+            onLayout={({ nativeEvent }) => measured('seen', nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => measured('full', height)}
           >
             <OfferFacts offer={offer} />
           </ScrollView>
         </View>
-        <AnswerBar open={open} factsHidden={fullHeight - seenHeight > SPACE.lg} onAnswer={onAnswer} />
+        <AnswerBar open={open} factsHidden={factsHidden} onAnswer={onAnswer} />
       </View>
     </View>
   );
