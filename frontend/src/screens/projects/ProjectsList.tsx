@@ -51,8 +51,7 @@ export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>
       <View style={styles.fill}>
         {/* Covered and not removed, so that it keeps its place. */}
         <View style={styles.fill} {...(onMap && COVERED)}>
-          {' '}
-          <ResultsList results={results} onSort={() => open('sort')} />{' '}
+          <ResultsList results={results} onSort={() => open('sort')} />
         </View>
         {onMap && (
           <View style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}>
