@@ -1,6 +1,6 @@
 import type { Pages } from '@rel/domain/client/queries';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { columnsAt, SPACE } from '../../styles/theme';
 import { Bones } from './Bones';
@@ -17,11 +17,19 @@ interface CardListProps<Item> {
   skeleton?: ReactElement;
   /** For a list whose order matters more than its use of a wide screen. */
   oneColumn?: boolean;
+  /** Names what is listed. When it changes, the list goes back to its top. */
+  listing?: string;
 }
 
 /** An endless list with pull to refresh and its loading, empty and failed states. */
 export function CardList<Item extends { id: string }>(props: CardListProps<Item>): ReactElement {
-  const { pages, renderCard, empty, header, skeleton, oneColumn } = props;
+  const { pages, renderCard, empty, header, skeleton, oneColumn, listing } = props;
+  const list = useRef<FlashListRef<Item>>(null);
+  const lastListing = useRef(listing);
+  useLayoutEffect(() => {
+    if (listing !== lastListing.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    lastListing.current = listing;
+  }, [listing]);
   const { width } = useWindowDimensions();
   const pull = usePullToRefresh(pages.refetch);
   const {
@@ -37,6 +45,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
   const listed = items.length > 0;
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={({ id }) => id}
       numColumns={oneColumn ? 1 : columnsAt(width)}

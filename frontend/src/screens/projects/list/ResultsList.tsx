@@ -82,7 +82,7 @@ export function ResultsList({ results, onSort }: ListProps): ReactElement {
       style={[styles.list, pages.isPlaceholderData && styles.outdated]}
     >
       <CardList
-        key={shown}
+        listing={shown}
         pages={pages}
         renderCard={renderCard}
         header={header}
