@@ -3,7 +3,12 @@ import { millis, MINUTE, SECOND } from '@rel/domain/ist';
 import { countOf } from '@rel/domain/words';
 
 /** Refuses until `span` has passed since the oldest of the uses that fill an allowance. */
-export function requireAllowance(oldestUse: string | undefined, span: number, now: string, cause: string): void {
+export function requireAllowance(
+  oldestUse: string | undefined,
+  span: number,
+  now: string,
+  cause: string,
+): void {
   const wait = oldestUse ? millis(oldestUse) + span - millis(now) : 0;
   if (wait <= 0) return;
   const minutes = Math.ceil(wait / MINUTE);
