@@ -293,7 +293,11 @@ test('history leaves out a project that lost its verification, except for an age
   const [decliner, owner] = await addQueuedAgents(service, 2);
   const project = await addProject(service);
   await queue.visit({ project });
-  await queue.decline(decliner);
+  const { id } = await queue.decline(decliner);
+  const client = { buyer_name: 'Sample', buyer_phone: '8123456789', project_id: project.id };
+  await decliner.api('POST /registrations', {
+    body: { ...client, expected_visit: istDay(await service.clock.now()) },
+  });
   await queue.accept(owner);
   const rowsOf = async (agent) => [
     (await agent.api('GET /offers', { query: { state: 'all' } })).items.length,
@@ -306,5 +310,11 @@ test('history leaves out a project that lost its verification, except for an age
     body: { reason: 'The registration lapsed' },
   });
   expect(await rowsOf(decliner)).toEqual([0, 0]);
+  const kept = [
+    await decliner.api('GET /offers/{id}', { params: { id } }),
+    ...(await decliner.api('GET /registrations')).items,
+  ];
+  expect(kept.map(({ state }) => state)).toEqual(['declined', 'pending']);
+  expect(JSON.stringify(kept)).not.toMatch(/Sample Heights|Sample Builders|Whitefield/);
   expect(await rowsOf(owner)).toEqual([1, 1]);
 });

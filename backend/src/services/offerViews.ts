@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { type BareOffer, findOffers, pageOffers } from '../models/offers';
 import type { Db } from '../models/tables';
 import { pageTurns } from '../models/turns';
+import { veilProject } from './projects/veil';
 
 /** Adds the rest of the agent's day. */
 export function withVisits({ visits, ...offer }: BareOffer): Offer {
@@ -20,7 +21,7 @@ export function withVisits({ visits, ...offer }: BareOffer): Offer {
 export async function describeOffer(db: Db, agentId: string, id: string): Promise<Offer> {
   const [offer] = await findOffers(db, [id]);
   if (offer?.agent_id !== agentId) throw notFound('Offer');
-  return withVisits(offer);
+  return veilProject(db, agentId, withVisits(offer));
 }
 
 export async function listOffers(

@@ -39,6 +39,7 @@ import type { Trx } from '../models/tables';
 import { transact } from '../models/transaction';
 import { announceOutcome, fixEstimate, holdVerifiedProject, settleClaim } from './claims';
 import { openLead } from './leadChanges';
+import { veilProject } from './projects/veil';
 
 const SHOWN_DIGITS = 4;
 
@@ -56,7 +57,8 @@ export async function listOwnRegistrations(
   page: PageQuery,
 ): Promise<Page<ClientRegistration>> {
   const { items, next_cursor } = await pageRegistrationsOf(ctx.db, agentId, page);
-  return { items: items.map((row) => forAgent(ctx, row)), next_cursor };
+  const shown = items.map((row) => veilProject(ctx.db, agentId, forAgent(ctx, row)));
+  return { items: await Promise.all(shown), next_cursor };
 }
 
 export async function listRegistrations(

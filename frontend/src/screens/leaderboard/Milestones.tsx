@@ -1,6 +1,6 @@
 import { countOf } from '@rel/domain/words';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { CardList } from '../../components/common/CardList';
 import { Line } from '../../components/common/Line';
@@ -30,7 +30,7 @@ export function Milestones(): ReactElement {
               icon={unlocked ? 'lock-open-variant' : 'lock'}
             />
           </Line>
-          <View aria-hidden>
+          <View aria-hidden style={styles.bar}>
             <ProgressBar animatedValue={Math.min(1, closings / closings_needed)} />
           </View>
         </Panel>
@@ -38,3 +38,6 @@ export function Milestones(): ReactElement {
     />
   );
 }
+
+// On the web, Paper's bar takes its height from its parent.
+const styles = StyleSheet.create({ bar: { height: 4 } });
