@@ -1,16 +1,17 @@
 import { countOf } from '@rel/domain/words';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { CardList } from '../../components/common/CardList';
 import { Line } from '../../components/common/Line';
 import { Panel } from '../../components/common/Panel';
 import { Pill } from '../../components/common/Pill';
 import { Words } from '../../components/common/Words';
 import { usePages } from '../../hooks/useApi';
+import { usePalette } from '../../hooks/usePalette';
 
 export function Milestones(): ReactElement {
   const milestones = usePages('GET /milestones', {}, { offline: true });
+  const { outline, primary } = usePalette();
   const closings = milestones.first?.closings ?? 0;
   return (
     <CardList
@@ -30,8 +31,13 @@ export function Milestones(): ReactElement {
               icon={unlocked ? 'lock-open-variant' : 'lock'}
             />
           </Line>
-          <View aria-hidden style={styles.bar}>
-            <ProgressBar animatedValue={Math.min(1, closings / closings_needed)} />
+          <View style={[styles.bar, { backgroundColor: outline }]}>
+            <View
+              style={[
+                styles.bar,
+                { backgroundColor: primary, width: `${Math.min(100, (100 * closings) / closings_needed)}%` },
+              ]}
+            />
           </View>
         </Panel>
       )}
@@ -39,5 +45,4 @@ export function Milestones(): ReactElement {
   );
 }
 
-// On the web, Paper's bar takes its height from its parent.
-const styles = StyleSheet.create({ bar: { height: 4 } });
+const styles = StyleSheet.create({ bar: { height: 6, borderRadius: 3 } });
