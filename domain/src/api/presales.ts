@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BUYER_STATES } from '../presales';
 import { buyerNeeds, deskBuyerSchema, enquirySchema, newBuyer, ratedBuyerSchema } from '../schemas/buyer';
-import { id, instant, nothing, optionalText, pageOf, pageQuery, text } from '../schemas/fields';
+import { id, instant, nothing, optionalText, pageOf, pageQuery, reasonEntry } from '../schemas/fields';
 import { leadSchema, projectBriefSchema } from '../schemas/lead';
 import type { RouteTable } from './spec';
 
@@ -64,7 +64,7 @@ export const presalesRoutes = {
   'POST /ops/buyers/{id}/set-aside': {
     summary: 'Set a buyer aside',
     access: 'staff',
-    body: z.object({ reason: text(500) }),
+    body: reasonEntry,
     reply: deskBuyerSchema,
   },
   'GET /ops/buyers/{id}/suggestions': {
