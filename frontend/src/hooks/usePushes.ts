@@ -7,7 +7,7 @@ import { openOnTop } from '../services/openOnTop';
 import type { PushMessage } from '../services/push/contract';
 import { pushGateway } from '../services/push/gateway';
 import { clearNotifications, raiseNotification } from '../services/push/tray';
-import { say } from '../stores/snacks';
+import { mention } from '../stores/snacks';
 import { useLiveEvent } from './useApi';
 import { useInstallation } from './useInstallation';
 import { useMe } from './useMe';
@@ -44,7 +44,7 @@ export function usePushes(flow: OfferFlow | null): void {
 
   useLiveEvent('notice.new', ({ id, title, muted }) => {
     if (muted) return;
-    if (inForeground()) say(title);
+    if (inForeground()) mention(title);
     else raiseNotification({ type: 'notice.new', title, body: 'Open the app to read more', data: { id } });
   });
 

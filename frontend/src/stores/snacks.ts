@@ -1,12 +1,31 @@
 import { create } from 'zustand';
 
-export const useSnacks = create<{ text: string; shown: boolean; serial: number }>(() => ({
-  text: '',
-  shown: false,
-  serial: 0,
+export interface Snack {
+  text: string;
+  serial: number;
+}
+
+/** One snackbar shows both. News waits behind a result, since an action often causes some. */
+export const useSnacks = create<{ result: Snack | null; news: Snack | null }>(() => ({
+  result: null,
+  news: null,
 }));
 
-/** Tells the result of an action in a snackbar. */
+let serial = 0;
+
+/** Tells the result of an action. */
 export function say(text: string): void {
-  useSnacks.setState(({ serial }) => ({ text, shown: true, serial: serial + 1 }));
+  useSnacks.setState({ result: { text, serial: ++serial } });
+}
+
+/** Tells of something that the agent did not ask for. */
+export function mention(text: string): void {
+  useSnacks.setState({ news: { text, serial: ++serial } });
+}
+
+export function dismissSnack(snack: Snack): void {
+  useSnacks.setState(({ result, news }) => ({
+    result: result === snack ? null : result,
+    news: news === snack ? null : news,
+  }));
 }

@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useSnacks } from '../../stores/snacks';
+import { dismissSnack, useSnacks } from '../../stores/snacks';
 
 const SHOWN_FOR_MS = 5000;
 const CLEAR_OF_TABS = 64;
 
-export function Snacks(): ReactElement {
-  const { text, shown, serial } = useSnacks();
+export function Snacks(): ReactElement | null {
+  const snack = useSnacks(({ result, news }) => result ?? news);
+  if (!snack) return null;
   return (
     <Snackbar
-      key={serial}
-      visible={shown}
+      key={snack.serial}
+      visible
       duration={SHOWN_FOR_MS}
-      onDismiss={() => useSnacks.setState({ shown: false })}
+      onDismiss={() => dismissSnack(snack)}
       wrapperStyle={styles.wrapper}
       style={styles.bar}
     >
-      {text}
+      {snack.text}
     </Snackbar>
   );
 }

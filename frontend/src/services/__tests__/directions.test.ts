@@ -17,5 +17,5 @@ test("hands only the coordinates to the phone's maps app", async () => {
 test('gives the coordinates when the phone has no maps app', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No Activity found to handle Intent'));
   await openDirections(SITE);
-  expect(useSnacks.getState().text).toBe('No maps app opened. The site is at 12.9698, 77.75');
+  expect(useSnacks.getState().result.text).toBe('No maps app opened. The site is at 12.9698, 77.75');
 });

@@ -34,7 +34,7 @@ const hear = (type, data) => act(async () => link.emit(type, data));
 const sent = (route) => requests.filter((request) => request.route === route);
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const sheet = () => screen.queryByText('Site visit offer');
-const snackbar = () => useSnacks.getState().text;
+const snackbar = () => (useSnacks.getState().result ?? useSnacks.getState().news)?.text ?? '';
 const spoken = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
 const stamped = () => ({ ...offer, server_time: later(Date.now(), 0) });
 const pushed = (tapped) => ({ type: 'offer.new', data: { id: 'o1' }, tapped });
@@ -77,7 +77,7 @@ beforeEach(() => {
   Object.assign(Vibration, { vibrate: jest.fn(), cancel: jest.fn() });
   Keyboard.dismiss = jest.fn();
   useSession.setState({ phase: 'agent', agentId: `agent-${(serial = (serial ?? 0) + 1)}` });
-  useSnacks.setState({ text: '' });
+  useSnacks.setState({ result: null, news: null });
   offer = { ...sampleOffer(Date.now(), 60), id: 'o1', lead_id: 'l1' };
   routes = {
     'GET /config': () => ({ push_relay: false }),

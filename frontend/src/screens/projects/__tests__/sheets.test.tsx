@@ -54,7 +54,7 @@ test('a share that fails says so and stays open for copying', async () => {
   jest.spyOn(Share, 'share').mockRejectedValue(new Error('No app'));
   const onClose = openSheet();
   fireEvent.press(screen.getByLabelText('Send'));
-  await waitFor(() => expect(useSnacks.getState().text).toMatch('Copy the text instead'));
+  await waitFor(() => expect(useSnacks.getState().result.text).toMatch('Copy the text instead'));
   expect(onClose).not.toHaveBeenCalled();
 });
 
