@@ -1,13 +1,9 @@
-import { addAgent, addVisit, WHITEFIELD } from '../backend/src/testing/fixtures';
+import { addVisit } from '../backend/src/testing/fixtures';
 import { eventually } from '../backend/src/testing/harness';
 
-export const sheetOf = (page) => page.getByRole('dialog', { name: 'Site visit offer' });
+export { addQueuedAgent } from '../backend/src/testing/queueFixtures';
 
-export async function addQueuedAgent(service, location = WHITEFIELD) {
-  const agent = await addAgent(service);
-  await agent.api('PUT /me/taking-leads', { body: { taking_leads: true, location } });
-  return agent;
-}
+export const sheetOf = (page) => page.getByRole('dialog', { name: 'Site visit offer' });
 
 export const pendingOffer = (agent) => eventually(async () => (await agent.api('GET /offers')).items[0]);
 

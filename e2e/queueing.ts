@@ -1,6 +1,7 @@
 import { SECOND } from '@rel/domain/ist';
-import { addAgent, WHITEFIELD } from '../backend/src/testing/fixtures';
+import { WHITEFIELD } from '../backend/src/testing/fixtures';
 import { eventually } from '../backend/src/testing/harness';
+import { addQueuedAgent } from '../backend/src/testing/queueFixtures';
 import { button, expect } from './fixtures';
 import { pendingOffer } from './offerSheet';
 
@@ -19,11 +20,7 @@ export async function submitDialog(page, action, fields = {}) {
   await expect(dialog).toBeHidden();
 }
 
-export async function queuedAgent(service, name, location = WHITEFIELD) {
-  const agent = await addAgent(service, { name });
-  await agent.api('PUT /me/taking-leads', { body: { taking_leads: true, location } });
-  return agent;
-}
+export const queuedAgent = (service, name, location?) => addQueuedAgent(service, location, { name });
 
 /** Moves the clock just past the deadline: much further, and the offer would not count as a miss. */
 export async function letRunOut(service, agent) {
