@@ -47,7 +47,11 @@ test(
       world: await populate(service),
       rows: await everyRow(service.db),
     }));
+    expect(await command(['backup', archive], { ...from.env, DATA_KEY: 'x'.repeat(32) })).toEqual(
+      refusedWith('DATA_KEY is not the key'),
+    );
     expect(await command(['backup', archive], from.env)).toEqual(DONE);
+    expect(fs.readdirSync(from.env.DATA_DIR).sort()).toEqual(['database', 'files']);
     expect(await command(['backup', archive], from.env)).toEqual(refusedWith('exists already'));
 
     expect(await command(['restore', archive], { ...to.env, DATA_KEY: 'x'.repeat(32) })).toEqual(
@@ -76,6 +80,8 @@ test(
       );
     });
     expect(await command(['serve'], to.env)).toEqual(refusedWith('written by a newer release'));
+    fs.rmSync(path.join(to.env.DATA_DIR, 'files'), { recursive: true });
+    expect(await command(['backup', `${archive}2`], to.env)).toEqual(refusedWith('stored files are not in'));
     if (process.env.KEEP_RELEASE)
       fs.copyFileSync(archive, path.join(RELEASES, `${process.env.KEEP_RELEASE}.tar.gz`));
   },

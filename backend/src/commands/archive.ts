@@ -10,6 +10,7 @@ import {
   dataTables,
   dumpRows,
   loadRows,
+  refersToFiles,
   readSequences,
   writeSequences,
   reloadTables,
@@ -32,6 +33,12 @@ const manifestSchema = z.object({
 
 const rowsFile = (folder: string, table: string): string => path.join(folder, 'tables', `${table}.jsonl`);
 
+/** Half-made archives hold personal data in the clear, so they go also when the command is interrupted. */
+function removeOnExit(leftover: string): void {
+  process.once('exit', () => fs.rmSync(leftover, { recursive: true, force: true }));
+  for (const name of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(name, () => process.exit(1));
+}
+
 /** The scratch folder is in DATA_DIR, which is private and has room for the files. */
 async function withDatabase(
   environment: Environment,
@@ -41,12 +48,18 @@ async function withDatabase(
   const engine = await openEngine(settings, createLog('warn'));
   fs.mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
   const scratch = fs.mkdtempSync(path.join(settings.DATA_DIR, 'archive-'));
-  try {
-    await work(engine.db, settings, scratch);
-  } finally {
-    fs.rmSync(scratch, { recursive: true });
-    await engine.close();
-  }
+  removeOnExit(scratch);
+  await work(engine.db, settings, scratch).finally(() => engine.close());
+}
+
+/** Other settings than the service's would make an archive that disappoints only when it is needed. */
+async function checkSource(db: Db, settings: Settings): Promise<void> {
+  if (!(await storedKeyDigest(db)))
+    throw new StartRefused('There is nothing to back up. Check DATA_DIR and DATABASE_URL.');
+  await checkDataKey({ db, vault: createVault(settings) });
+  const { root } = fileStore(settings.DATA_DIR);
+  if (!fs.existsSync(root) && (await refersToFiles(db)))
+    throw new StartRefused(`The stored files are not in ${root}. Check DATA_DIR.`);
 }
 
 export function backup(environment: Environment, archive: string): Promise<void> {
@@ -54,8 +67,10 @@ export function backup(environment: Environment, archive: string): Promise<void>
   if (!fs.existsSync(path.dirname(archive)))
     throw new StartRefused(`The folder ${path.dirname(archive)} does not exist.`);
   return withDatabase(environment, async (db, settings, scratch) => {
-    if (!(await storedKeyDigest(db)))
-      throw new StartRefused('There is nothing to back up. Check DATA_DIR and DATABASE_URL.');
+    await checkSource(db, settings);
+    const unfinished = `${archive}.part`;
+    const output = await open(unfinished, 'w', 0o600);
+    removeOnExit(unfinished);
     fs.mkdirSync(path.join(scratch, 'tables'));
     // One snapshot, so that a running service on PostgreSQL need not stop.
     await db
@@ -69,7 +84,6 @@ export function backup(environment: Environment, archive: string): Promise<void>
     fs.writeFileSync(path.join(scratch, MANIFEST), JSON.stringify(manifest));
     const { root } = fileStore(settings.DATA_DIR);
     if (fs.existsSync(root)) fs.symlinkSync(root, path.join(scratch, 'files'), 'junction');
-    const unfinished = `${archive}.part`;
     const packed = tar.create(
       {
         cwd: scratch,
@@ -81,7 +95,9 @@ export function backup(environment: Environment, archive: string): Promise<void>
       },
       fs.readdirSync(scratch),
     );
-    await writeFile(unfinished, packed, { mode: 0o600, flush: true });
+    await writeFile(output, packed);
+    await output.sync();
+    await output.close();
     fs.renameSync(unfinished, archive);
     console.log(
       `Wrote ${archive}. It opens only with this DATA_KEY, so keep the key safe, and apart from it.`,

@@ -76,6 +76,13 @@ export async function storedKeyDigest(db: Db): Promise<string | undefined> {
   return (await db.selectFrom('key_check').select('digest').executeTakeFirst())?.digest;
 }
 
+export async function refersToFiles(db: Db): Promise<boolean> {
+  const any = sql<boolean>`exists (select from training_modules)
+    or exists (select from bookings where document_key is not null)
+    or exists (select from projects where photos <> '{}' or floor_plans <> '[]' or brochure is not null)`;
+  return (await db.selectNoFrom(any.as('any')).executeTakeFirstOrThrow()).any;
+}
+
 /** Where each sequence stands. Some order rows across several tables, so no one column can tell. */
 export async function readSequences(db: Db): Promise<Record<string, number>> {
   const { rows } = await sql<{ name: string; value: number }>`
