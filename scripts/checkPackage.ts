@@ -53,6 +53,7 @@ assert.deepEqual(
   [],
 );
 assert.match(run('npx real-estate-lead --help'), /demo[^]*serve[^]*backup[^]*restore/);
+assert.match(run('npx real-estate-lead --version'), /^\d+\.\d+\.\d+/);
 
 const port = await freePort();
 const demo = spawn('node_modules/.bin/real-estate-lead', ['demo'], {

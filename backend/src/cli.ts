@@ -1,13 +1,20 @@
 #!/usr/bin/env node
+import fs from 'node:fs';
+import path from 'node:path';
 import { program } from 'commander';
 import dotenv from 'dotenv';
-import { StartRefused } from './config/settings';
+import { PACKAGE_ROOT } from './config/folders';
 
 dotenv.config({ quiet: true });
+
+const { version } = JSON.parse(fs.readFileSync(path.join(PACKAGE_ROOT, 'package.json'), 'utf8')) as {
+  version: string;
+};
 
 // Each command is loaded on demand, so that `serve` never loads the demo.
 program
   .name('real-estate-lead')
+  .version(version)
   .description('A lead marketplace for property agents. Settings come from the environment or .env.');
 program
   .command('demo')
@@ -28,9 +35,14 @@ program
   .argument('<archive>', 'a file that backup wrote')
   .action(async (archive: string) => (await import('./commands/archive')).restore(process.env, archive));
 
+program.addHelpText(
+  'afterAll',
+  `\nEvery setting is explained in ${path.join(PACKAGE_ROOT, 'docs/deployment.md')}`,
+);
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof StartRefused ? error.message : error);
+  console.error((await import('./commands/explain')).explain(error));
   process.exit(1);
 }

@@ -33,6 +33,7 @@ group = sms-service\nkeyword = default\nmax-messages = 0\ntext = none\n`,
     // More failures than the five codes of an hour: none of them may count.
     for (let n = 0; n < 6; n++)
       expect(await refusal(askForCode())).toMatchObject({ status: 503, code: 'SMS_UNAVAILABLE' });
+    await eventually(() => service.output().includes('ECONNREFUSED'));
 
     launch(findProgram(['bearerbox']), [config]);
     await eventually(async () =>

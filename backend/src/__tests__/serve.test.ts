@@ -1,5 +1,7 @@
+import path from 'node:path';
+import { readSettings } from '../config/settings';
 import { freshPhone } from '../testing/fixtures';
-import { ADMIN_PHONE, eventually, refusal, userAt } from '../testing/harness';
+import { ADMIN_PHONE, eventually, refusal, TEST_SECRETS, userAt } from '../testing/harness';
 import { freshInstallation, runCommand, startServe } from '../testing/processes';
 
 let installation;
@@ -11,6 +13,34 @@ test('names every missing or bad setting and exits', async () => {
   expect(code).toBe(1);
   for (const problem of ['TOKEN_SECRET: This is required', 'DATA_KEY: Use 32', 'SMS_URL', 'PUBLIC_URL'])
     expect(output).toContain(problem);
+});
+
+test.each([
+  ['SMS_URL', 'http://app:secret@127.0.0.1/cgi-bin/sendsms', 'Leave out "user:password@"'],
+  ['PUBLIC_URL', 'leads.example.com', 'Use an http or https URL'],
+  ['PUBLIC_URL', 'https://example.com/leads', 'Use a URL with no path'],
+  ['CORS_ORIGINS', 'http://localhost:8081, localhost', 'Use an http or https URL'],
+  ['TRUST_PROXY', 'true', 'Use addresses'],
+  ['PORT', 'abc', 'Use a whole number from 0 to 65535'],
+  ['OFFER_SECONDS', '0', 'Use a whole number from 1 to 600'],
+])('refuses %s=%s', (name, value, problem) => {
+  expect(() => readSettings({ ...TEST_SECRETS, [name]: value })).toThrow(`${name}: ${problem}`);
+});
+
+test('reads origins as a browser sends them, and proxies of every kind', () => {
+  const given = { CORS_ORIGINS: 'https://App.example.com:443/', TRUST_PROXY: 'loopback, 10.0.0.0/8, ::1' };
+  expect(readSettings({ ...TEST_SECRETS, ...given })).toMatchObject({
+    CORS_ORIGINS: ['https://app.example.com'],
+    TRUST_PROXY: ['loopback', '10.0.0.0/8', '::1'],
+  });
+});
+
+test('a folder that cannot be made is one line, not a stack', async () => {
+  const DATA_DIR = path.join(process.execPath, 'data');
+  expect(await runCommand(['serve'], { ...installation.env, DATABASE_URL: '', DATA_DIR }).ended).toEqual({
+    code: 1,
+    output: expect.stringMatching(/^ENOTDIR.*\n$/),
+  });
 });
 
 test('has no demo, stops gracefully, and refuses another DATA_KEY', async () => {

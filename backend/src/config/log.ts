@@ -15,5 +15,7 @@ export function createLog(level: Settings['LOG_LEVEL']): Log {
 /** What may be logged of an error: its other fields can hold rows and query parameters. */
 export function describeError(error: unknown): { error: string } {
   const description = error instanceof Error ? (error.stack ?? error.message) : String(error);
-  return { error: description.replace(/\d{9,}/g, '[number]') };
+  // All that fetch itself says is "fetch failed".
+  const reason = (error as { cause?: { code?: string } } | null)?.cause?.code;
+  return { error: (reason ? `${reason}: ${description}` : description).replace(/\d{9,}/g, '[number]') };
 }

@@ -3,12 +3,27 @@ import { phone } from '@rel/domain/schemas/fields';
 import { z } from 'zod';
 
 const secret = z.string().min(32, 'Use 32 characters or more');
-const httpUrl = z.url({ protocol: /^https?$/, error: 'Use an http or https URL' });
+const httpUrl = z
+  .url({ protocol: /^https?$/, error: 'Use an http or https URL', abort: true })
+  // fetch refuses such a URL with an error that quotes all of it, an SMS's text included.
+  .refine((url) => !new URL(url).username && !new URL(url).password, 'Leave out "user:password@"');
 const baseUrl = httpUrl.transform((url) => url.replace(/\/+$/, ''));
+const origin = httpUrl
+  .transform((url) => new URL(url))
+  .refine((url) => url.href === `${url.origin}/`, 'Use a URL with no path, such as https://leads.example.com')
+  .transform((url) => url.origin);
+const proxy = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'Use addresses, subnets such as 10.0.0.0/8, or loopback',
+);
 const list = z.string().transform((value) => value.split(',').map((part) => part.trim()));
 
+function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
+  return z.coerce.number(`Use a whole number from ${min} to ${max}`).int().min(min).max(max);
+}
+
 const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: wholeNumber(0, 65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z
     .string()
@@ -19,8 +34,8 @@ const settingsSchema = z.object({
   DATA_KEY: secret,
   SMS_URL: httpUrl.optional(),
   ADMIN_PHONE: phone.optional(),
-  PUBLIC_URL: baseUrl.optional(),
-  OFFER_SECONDS: z.coerce.number().int().min(1).max(600).default(60),
+  PUBLIC_URL: origin.optional(),
+  OFFER_SECONDS: wholeNumber(1, 600).default(60),
   ROUTING_URL: baseUrl.optional(),
   PUSH_URL: httpUrl.optional(),
   PUSH_SECRET: secret.optional(),
@@ -29,10 +44,10 @@ const settingsSchema = z.object({
     .optional(),
   CALL_SECRET: z.string().optional(),
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'Use a public token, which starts with pk.').optional(),
-  CORS_ORIGINS: list.optional(),
-  TRUST_PROXY: list.optional(),
+  CORS_ORIGINS: list.pipe(z.array(origin)).optional(),
+  TRUST_PROXY: list.pipe(z.array(proxy)).optional(),
   METRICS_TOKEN: secret.optional(),
-  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(30_000),
+  REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(30_000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'http']).default('info'),
 });
 
