@@ -4,11 +4,11 @@ import { notFound } from '@rel/domain/failure';
 import { MINUTE } from '@rel/domain/ist';
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Express, type Router } from 'express';
-import helmet from 'helmet';
+import express, { type Express, type RequestHandler } from 'express';
 import type { Context } from './context';
 import type { Loop } from './jobs/loop';
 import { answerFailures } from './middleware/failures';
+import { guardPages } from './middleware/headers';
 import { limitPerAddress } from './middleware/limits';
 import { observeRequests } from './middleware/observe';
 import { HANDLERS } from './routes';
@@ -17,22 +17,13 @@ import { operatorRouter } from './routes/operator';
 import { pagesRouter } from './routes/pages';
 import { referenceRouter } from './routes/reference';
 
-export function buildApp(ctx: Context, loops: Loop[], extraRoutes: Router[]): Express {
-  const { TRUST_PROXY, CORS_ORIGINS, MAPBOX_TOKEN } = ctx.settings;
-  const own = ["'self'", new URL(ctx.publicUrl).origin];
-  const directives = {
-    imgSrc: [...own, 'data:', 'blob:', ...(MAPBOX_TOKEN ? ['https://api.mapbox.com'] : [])],
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    fontSrc: ["'self'", 'data:'],
-    frameSrc: own,
-    mediaSrc: own,
-    // It would break plain HTTP on a LAN.
-    upgradeInsecureRequests: null,
-  };
+export function buildApp(ctx: Context, loops: Loop[], extraRoutes: RequestHandler[]): Express {
+  const { TRUST_PROXY, CORS_ORIGINS } = ctx.settings;
   const app = express()
     .set('trust proxy', TRUST_PROXY ?? false)
-    .set('etag', false);
-  app.use(observeRequests(ctx), helmet({ contentSecurityPolicy: { directives } }), compression());
+    .set('etag', false)
+    .disable('x-powered-by');
+  app.use(observeRequests(ctx), compression());
   if (CORS_ORIGINS) app.use(cors({ origin: CORS_ORIGINS }));
   app.use(
     API_PREFIX,
@@ -40,7 +31,7 @@ export function buildApp(ctx: Context, loops: Loop[], extraRoutes: Router[]): Ex
     mountRoutes(ctx, ROUTES, HANDLERS),
     ...extraRoutes,
   );
-  app.use(operatorRouter(ctx, loops));
+  app.use(guardPages(ctx), operatorRouter(ctx, loops));
   app.use('/api/docs', referenceRouter());
   app.use(pagesRouter());
   app.use((_request, _response, next) => next(notFound('Route')));

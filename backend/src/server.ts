@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { Router } from 'express';
+import type { RequestHandler } from 'express';
 import { buildApp } from './app';
 import { createLog, type Log } from './config/log';
 import { createMetrics } from './config/metrics';
@@ -31,7 +31,7 @@ export interface Assembly {
   jobs?: Job[];
   log?: Log;
   /** Adds sample data before the service listens, and returns the demo's routes. */
-  demo?: (ctx: Context) => Promise<Router>;
+  demo?: (ctx: Context) => Promise<RequestHandler>;
 }
 
 export interface Service {

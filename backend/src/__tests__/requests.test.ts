@@ -105,3 +105,16 @@ test.each([
   expect([(await from('203.0.113.1')).status, (await from('203.0.113.2')).status]).toEqual([200, status]);
   await other.stop();
 });
+
+test('JSON is never cached or sniffed, and all that a browser can show has a content policy', async () => {
+  for (const path of ['/api/v1/me', '/api/v1/cities', '/api/v1/nothing'])
+    expect((await request(service.url).get(path)).headers).toMatchObject({
+      'content-type': 'application/json; charset=utf-8',
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+    });
+  for (const path of ['/api/v1/pdf-viewer/viewer.mjs', '/api/docs/', '/ops', '/']) {
+    const { headers } = await request(service.url).get(path);
+    expect(headers['content-security-policy']).toContain("script-src 'self'");
+  }
+});

@@ -1,5 +1,6 @@
 import type { Buyer, Lead, ProjectBrief } from '@rel/domain/schemas/lead';
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import { compiledOnce } from './compiledOnce';
 import type { Db, Tables, Trx } from './tables';
 
 export type LeadRow = Selectable<Tables['leads']>;
@@ -41,10 +42,21 @@ export function findLead(db: Db, id: string): Promise<Lead | undefined> {
   return selectLeads(db).where('leads.id', '=', id).executeTakeFirst();
 }
 
+const selectLocked = compiledOnce((db, { id, agentId }: { id: string; agentId: string | null }) =>
+  db
+    .selectFrom('leads')
+    .selectAll()
+    .where(sql<boolean>`id = ${id} and (${agentId}::uuid is null or agent_id = ${agentId})`)
+    .forNoKeyUpdate(),
+);
+
 /** With `agentId`, finds the lead only if it is theirs. */
-export function lockLead(trx: Trx, id: string, agentId?: string): Promise<LeadRow | undefined> {
-  const query = trx.selectFrom('leads').selectAll().where('id', '=', id).forNoKeyUpdate();
-  return (agentId ? query.where('agent_id', '=', agentId) : query).executeTakeFirst();
+export async function lockLead(
+  trx: Trx,
+  id: string,
+  agentId: string | null = null,
+): Promise<LeadRow | undefined> {
+  return (await selectLocked(trx, { id, agentId }))[0];
 }
 
 async function recordStage(trx: Trx, lead: LeadRow): Promise<LeadRow> {

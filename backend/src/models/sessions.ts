@@ -1,6 +1,7 @@
 import type { Identity } from '@rel/domain/api/accounts';
 import { type Selectable, sql } from 'kysely';
 import { NOW } from './clock';
+import { compiledOnce } from './compiledOnce';
 import type { Db, Tables, Trx } from './tables';
 
 export type Session = Pick<Selectable<Tables['sessions']>, 'id' | 'phone' | 'generation' | 'rotated_at'>;
@@ -25,14 +26,17 @@ export function insertSession(db: Db, phone: string): Promise<Session> {
   return db.insertInto('sessions').values({ phone }).returning(SESSION).executeTakeFirstOrThrow();
 }
 
-/** Runs on every request, so that an ended sign-in or a changed role counts at once. */
-export async function findSignedIn(db: Db, sessionId: string): Promise<SignedIn | undefined> {
-  const { rows } = await sql<SignedIn>`
+const selectSignedIn = compiledOnce(
+  (_db, { id }: { id: string }) => sql<SignedIn>`
     select sessions.id as session_id, sessions.phone, agents.id as agent_id, app_now() as now,
       (select json_build_object('id', id, 'name', name, 'admin', admin) from staff where phone = sessions.phone and active) as staff
     from sessions left join agents using (phone)
-    where sessions.id = ${sessionId} and agents.status is distinct from 'suspended'`.execute(db);
-  return rows[0];
+    where sessions.id = ${id} and agents.status is distinct from 'suspended'`,
+);
+
+/** Runs on every request, so that an ended sign-in or a changed role counts at once. */
+export async function findSignedIn(db: Db, id: string): Promise<SignedIn | undefined> {
+  return (await selectSignedIn(db, { id }))[0];
 }
 
 export function lockSession(trx: Trx, id: string): Promise<Session | undefined> {

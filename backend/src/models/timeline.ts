@@ -1,12 +1,15 @@
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Note, TimelineEntry } from '@rel/domain/schemas/leadWork';
-import { type Insertable, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
+import { compiledOnce } from './compiledOnce';
 import { fetchPage } from './paging';
-import type { Db, Tables } from './tables';
+import type { Db } from './tables';
 
 const NOTE = ['id', 'lead_id', 'author_id', 'kind', 'text', 'created_at'] as const;
 const KEPT_ENTRIES = 10;
 const KEPT_CHARACTERS = 1000;
+
+type NewNote = Omit<Note, 'created_at'>;
 
 export const NEWEST_FIRST = { keys: ['seq'], direction: 'desc' as const };
 
@@ -45,14 +48,17 @@ export async function findLatestEntries(
   return rows;
 }
 
-/** A repeated id returns the note as it was first stored. */
-export function insertNoteOnce(db: Db, note: Insertable<Tables['notes']>): Promise<Note> {
-  return db
+const insertNote = compiledOnce((db, { lead_id, id, author_id, kind, text }: NewNote) =>
+  db
     .insertInto('notes')
-    .values(note)
-    .onConflict((repeat) => repeat.columns(['lead_id', 'id']).doUpdateSet({ id: note.id }))
-    .returning(NOTE)
-    .executeTakeFirstOrThrow();
+    .values({ lead_id, id, author_id, kind, text })
+    .onConflict((repeat) => repeat.columns(['lead_id', 'id']).doUpdateSet({ id }))
+    .returning(NOTE),
+);
+
+/** A repeated id returns the note as it was first stored. */
+export async function insertNoteOnce(db: Db, note: NewNote): Promise<Note> {
+  return (await insertNote(db, note))[0] as Note;
 }
 
 export function pageNotes(db: Db, leadId: string, page: PageQuery): Promise<Page<Note>> {

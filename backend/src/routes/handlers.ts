@@ -7,6 +7,7 @@ import { type Request, type RequestHandler, type Response, Router } from 'expres
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { type Caller, GUARDS, type StaffCaller } from '../middleware/access';
+import { guardPages, JSON_HEADERS } from '../middleware/headers';
 import { paramsSchema, readBody, readUpload, type Upload, validate } from '../middleware/input';
 import { limitPerAddress } from '../middleware/limits';
 import { logStaffAction } from '../services/installation';
@@ -35,13 +36,21 @@ export type Handlers<Table> = {
 
 type AnyHandler = (call: Record<keyof Call<RouteKey>, unknown>) => unknown;
 
+function sendData(response: Response, status: number, data: unknown): void {
+  const body = JSON.stringify({ success: true, data });
+  response.writeHead(status, { ...JSON_HEADERS, 'Content-Length': Buffer.byteLength(body) }).end(body);
+}
+
+/** The router tries routes one by one, so there is one for each of these, such as `/leads` and `/ops/leads`. */
+const sectionOf = (path: string): string => /^(\/ops)?\/[^/]*/.exec(path)?.[0] ?? '';
+
 function serve(ctx: Context, key: string, spec: RouteSpec, handler: AnyHandler): RequestHandler {
   const { method, path } = splitRoute(key);
   const paramsShape = paramsSchema(path);
   const logged = ['staff', 'admin'].includes(spec.access) && (method !== 'GET' || spec.logged);
   return async (request, response) => {
     response.locals.route = key;
-    response.setHeader('Cache-Control', 'no-store');
+    if (spec.reply === 'raw') response.setHeader('Cache-Control', 'no-store');
     // The caller is checked first, so that strangers cannot make the service read bodies or files.
     const caller = await GUARDS[spec.access](ctx, request);
     const params = validate(paramsShape, request.params);
@@ -51,7 +60,7 @@ function serve(ctx: Context, key: string, spec: RouteSpec, handler: AnyHandler):
     try {
       const data = (await handler({ ctx, caller, params, query, body, file, request, response })) ?? null;
       if (logged) await logStaffAction(ctx, (caller as StaffCaller).staff.id, spec.summary, request.path);
-      if (spec.reply !== 'raw') response.status(spec.status ?? 200).json({ success: true, data });
+      if (spec.reply !== 'raw') sendData(response, spec.status ?? 200, data);
     } finally {
       if (file) await fs.rm(file.path, { force: true });
     }
@@ -62,19 +71,25 @@ export function mountRoutes<Table extends Record<string, RouteSpec>>(
   ctx: Context,
   table: Table,
   handlers: Handlers<Table>,
-): Router {
-  const router = Router();
+): RequestHandler {
+  const routers = new Map<string, Router>();
   // Fixed paths first, so that /projects/map is not read as /projects/{id}.
   const entries = Object.entries(table).sort(([a], [b]) => a.split('{').length - b.split('{').length);
   for (const [key, spec] of entries) {
     const { method, path } = splitRoute(key);
     const limits = spec.hourlyLimit ? [limitPerAddress(spec.hourlyLimit, HOUR)] : [];
     const handler = handlers[key as keyof Handlers<Table>] as AnyHandler;
+    const router = routers.get(sectionOf(path)) ?? Router();
+    routers.set(sectionOf(path), router);
     router[method.toLowerCase() as 'get'](
       path.replace(PATH_PARAMETER, ':$1'),
       ...limits,
+      ...(spec.reply === 'raw' ? [guardPages(ctx)] : []),
       serve(ctx, key, spec, handler),
     );
   }
-  return router;
+  return (request, response, next) => {
+    const router = routers.get(sectionOf(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }
