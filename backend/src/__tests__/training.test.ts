@@ -48,3 +48,19 @@ test('a video is served in ranges, until its link expires', async () => {
   await service.clock.advance(2 * DAY);
   expect((await fetch(file)).status).toBe(401);
 });
+
+test('a video leaves the disk with the last module that shows it', async () => {
+  const [first, second] = [await upload(VIDEO), await upload(VIDEO)];
+  const onDisk = () =>
+    [first, second].map(({ video_id }) => fs.existsSync(service.ctx.files.path(`videos/${video_id}`)));
+  const [one, other] = [await create(first), await create(first)];
+  await service.admin.api('DELETE /ops/training/{id}', { params: { id: one.id } });
+  expect(onDisk()).toEqual([true, true]);
+  await service.admin.api('PUT /ops/training/{id}', {
+    params: { id: other.id },
+    body: { ...other, ...second },
+  });
+  expect(onDisk()).toEqual([false, true]);
+  await service.admin.api('DELETE /ops/training/{id}', { params: { id: other.id } });
+  expect(onDisk()).toEqual([false, false]);
+});

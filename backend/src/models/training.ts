@@ -41,6 +41,12 @@ export function deleteModule(db: Db, id: string): Promise<ModuleRow | undefined>
   return db.deleteFrom('training_modules').where('id', '=', id).returning(MODULE).executeTakeFirst();
 }
 
+export async function isVideoInUse(db: Db, videoId: string): Promise<boolean> {
+  return Boolean(
+    await db.selectFrom('training_modules').select('id').where('video_id', '=', videoId).executeTakeFirst(),
+  );
+}
+
 export async function bestScores(db: Db, agentId: string): Promise<Map<string, number>> {
   const rows = await db
     .selectFrom('training_progress')

@@ -14,7 +14,7 @@ import {
   pageModules,
   updateModule,
 } from '../models/training';
-import { playerLink, requireVideo } from './videos';
+import { dropVideoIfUnused, playerLink, requireVideo } from './videos';
 
 type Learner = SignedIn & { agent_id: string };
 
@@ -68,10 +68,12 @@ export async function saveModule(
   id?: string,
 ): Promise<TrainingModule> {
   requireVideo(ctx, entry.video_id);
+  const before = id ? await findModule(ctx.db, id) : undefined;
   const saved = await (id ? updateModule(ctx.db, id, entry) : insertModule(ctx.db, entry));
+  if (before) await dropVideoIfUnused(ctx, before.video_id);
   return withVideo(ctx, orNotFound(saved, 'Module'), now);
 }
 
 export async function removeModule(ctx: Context, id: string): Promise<void> {
-  orNotFound(await deleteModule(ctx.db, id), 'Module');
+  await dropVideoIfUnused(ctx, orNotFound(await deleteModule(ctx.db, id), 'Module').video_id);
 }

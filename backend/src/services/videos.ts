@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { invalid } from '@rel/domain/failure';
 import { addDays, istDay, istInstant } from '@rel/domain/ist';
 import type { Context } from '../context';
+import { isVideoInUse } from '../models/training';
 import { signLink } from './signedLinks';
 
 // The first bytes of each container. HEIC photos and QuickTime share MP4's box, but not its brands.
@@ -22,6 +23,10 @@ export async function storeVideo(ctx: Context, file: string): Promise<{ video_id
 
 export function requireVideo(ctx: Context, videoId: string): void {
   if (!fs.existsSync(ctx.files.path(videoKey(videoId)))) throw invalid('video_id', 'Upload the video first');
+}
+
+export async function dropVideoIfUnused(ctx: Context, videoId: string): Promise<void> {
+  if (!(await isVideoInUse(ctx.db, videoId))) await ctx.files.remove(videoKey(videoId));
 }
 
 /** The same all day, so that a refreshed list does not restart a video that is playing. */
