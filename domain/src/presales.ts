@@ -21,7 +21,11 @@ export const TIMING_LABELS: Record<Timing, string> = {
 
 /** A buyer's readiness is the sum of these, out of 100. */
 export const READINESS_POINTS = {
+  // No less than the rest together, which the work list's order relies on.
   budgetFits: 50,
   timing: { '1_month': 30, '3_months': 20, '6_months': 10, later: 0 } satisfies Record<Timing, number>,
   eachOptionalAnswer: 10,
 };
+
+/** Counting the agents within reach of a project stops here. */
+export const MOST_AGENTS_COUNTED = 100;

@@ -111,6 +111,8 @@ test('a released lead takes its notes and chat along, and its former agent keeps
   await former.api('POST /leads/{id}/stage', { params, body: { stage: 'visit_done' } });
   const slot = await slotIn(service, 50 * HOUR);
 
+  const body = { first_name: 'Sample', budget_max: 9_000_000, config_wanted: '3 BHK' };
+  await service.admin.api('PUT /ops/buyers/{id}', { params: { id: lead.buyer_id }, body });
   await queue.ops('release', lead, slot);
   await queue.ops('new-round', lead);
 
@@ -124,6 +126,7 @@ test('a released lead takes its notes and chat along, and its former agent keeps
   expect((await former.api('GET /leaderboard')).items[0]).toMatchObject({ agent_id: former.id, points: 10 });
 
   const next = await addQueuedAgent(service);
+  expect(await queue.offerOf(next)).toMatchObject({ config_wanted: '2 BHK', est_earning: offer.est_earning });
   expect(await queue.accept(next)).toMatchObject({ id: lead.id, ...slot });
   expect(JSON.stringify(await next.api('GET /leads/{id}/notes', { params }))).toContain('Wants a park view');
   expect(JSON.stringify(await next.api('GET /leads/{id}/messages', { params }))).toContain(
@@ -203,4 +206,26 @@ test('agents are found by part of a name or by a number as people type it', asyn
     expect(await found({ q })).toEqual([agent.id]);
   expect(await found({ q: 'rao', show: 'taking_leads' })).toEqual([]);
   expect(await found({ q: 'rao', show: 'suspended' })).toEqual([]);
+});
+
+test('a search of agents pages by name past those whom the filter refuses, and follows a change of name', async () => {
+  const agents = [];
+  for (const initial of 'GFEDCBA') agents.push(await addAgent(service, { name: `${initial} Sample Élan` }));
+  for (const agent of [agents[0], agents[1], agents[6]]) await switchOn(agent);
+  const initials = async (query) => {
+    const { items, next_cursor } = await service.admin.api('GET /ops/agents', {
+      query: { ...query, limit: 1 },
+    });
+    return (
+      items.map(({ name }) => name[0]).join('') +
+      (next_cursor ? await initials({ ...query, cursor: next_cursor }) : '')
+    );
+  };
+  expect(await initials({ q: 'élan sam' })).toBe('ABCDEFG');
+  expect(await initials({ q: 'ÉLAN', show: 'taking_leads' })).toBe('AFG');
+
+  await agents[6].api('PATCH /me', { body: { name: 'Z Sample Élan' } });
+  await agents[5].api('PATCH /me', { body: { name: 'B Sample' } });
+  await agents[4].api('DELETE /me');
+  expect(await initials({ q: 'élan' })).toBe('DEFGZ');
 });

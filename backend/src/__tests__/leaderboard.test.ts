@@ -95,8 +95,22 @@ test('milestones count closings over all time', async () => {
   await booked(agent);
   const { items, closings } = await agent.api('GET /milestones');
   expect([closings, items.map(({ unlocked }) => unlocked)]).toEqual([2, [true, false]]);
-  expect((await service.admin.api('GET /ops/milestones/{id}', { params: { id } })).unlocked_by).toEqual([
-    agent.id,
-  ]);
+
+  const other = await addAgent(service);
+  for (let count = 0; count < 3; count++) await booked(other);
+  const holders = (query) => service.admin.api('GET /ops/milestones/{id}', { params: { id }, query });
+  const first = await holders({ limit: 1 });
+  expect(first).toMatchObject({ closings_needed: 2, unlocked_by: [other.id], items: [{ closings: 3 }] });
+  expect(await holders({ cursor: first.next_cursor })).toMatchObject({
+    unlocked_by: [agent.id],
+    next_cursor: null,
+  });
+
+  const [booking] = (await agent.api('GET /bookings')).items;
+  await service.admin.api('POST /ops/bookings/{id}/cancel', {
+    params: { id: booking.id },
+    body: { reason: 'Sample' },
+  });
+  expect((await holders({})).unlocked_by).toEqual([other.id]);
   expect((await refusal(add(0))).status).toBe(400);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, later, MINUTE } from '@rel/domain/ist';
 import { LEAD_STAGES } from '@rel/domain/stages';
+import { sql } from 'kysely';
 import { addAgent, addBuyer, addLockedLead, addProject, slotIn } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
 import { note, on, textsTo } from '../testing/leads';
@@ -49,6 +50,25 @@ describe('lists', () => {
       expect(await found(q)).toMatchObject([{ id: lead.id, agent_name: agent.name }]);
     expect(await found('%')).not.toContainEqual(expect.objectContaining({ id: lead.id }));
     expect((await found(''))[0].id).toBe(lead.id);
+
+    const body = { first_name: 'Yusuf', budget_max: 9_000_000, config_wanted: '2 BHK' };
+    await service.admin.api('PUT /ops/buyers/{id}', { params: { id: lead.buyer_id }, body });
+    expect([await found('zub'), await found('yus')]).toMatchObject([[], [{ id: lead.id }]]);
+  });
+
+  test('a name that thousands of leads share is paged newest first too', async () => {
+    const { id } = await leadFor('Common');
+    await sql`insert into leads (buyer_id, project_id, phone_digest, source, visit_slot_start, visit_slot_end,
+        est_earning, earning_basis, stage, created_at)
+      select buyer_id, project_id, phone_digest, source, visit_slot_start, visit_slot_end, n, earning_basis, 'lost',
+        created_at - n * interval '1 hour'
+      from leads, generate_series(1, 2100) as n where id = ${id}`.execute(service.db);
+    const page = (cursor) => service.admin.api('GET /ops/leads', { query: { q: 'comm', limit: 2, cursor } });
+    const first = await page();
+    expect([...first.items, ...(await page(first.next_cursor)).items]).toMatchObject([
+      { id },
+      ...[1, 2, 3].map((est_earning) => ({ est_earning })),
+    ]);
   });
 
   test.each([1, 50])('staff page through the leads of %i matching projects without a gap', async (count) => {
@@ -60,7 +80,7 @@ describe('lists', () => {
     const pages = [await page()];
     while (pages.at(-1).next_cursor) pages.push(await page(pages.at(-1).next_cursor));
     expect(pages.flatMap(({ items }) => items.map(({ id }) => id))).toEqual(ids.toReversed());
-    expect((await refusal(page(Buffer.from('["x","y"]').toString('base64url')))).status).toBe(400);
+    expect((await refusal(page(Buffer.from('[0,["x","y"]]').toString('base64url')))).status).toBe(400);
   });
 });
 

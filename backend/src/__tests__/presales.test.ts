@@ -1,4 +1,5 @@
 import { HOUR } from '@rel/domain/ist';
+import { sql } from 'kysely';
 import {
   addAgent,
   addBuyer,
@@ -71,6 +72,27 @@ test('an enquiry needs consent, and a number in its name is hidden', async () =>
   expect(await list({ q: found.masked_ref.toLowerCase() })).toEqual([found]);
 });
 
+test('the work list pages in order of readiness, through budgets that fit and those that do not', async () => {
+  for (const budget_max of [100_000, 90_000_000])
+    for (const timing of [undefined, 'later', '1_month'])
+      for (const areas of [[], ['Whitefield']])
+        await service.admin.api('POST /ops/buyers', {
+          body: { ...NEEDS, phone: freshPhone(), budget_max, timing, areas },
+        });
+  const whole = await list({ state: 'new', limit: 100 });
+  const scores = whole.map(({ readiness }) => readiness);
+  expect(scores).toEqual(scores.toSorted((a, b) => b - a));
+  expect([scores[0], scores.at(-1)]).toEqual([100, 0]);
+
+  for (const limit of [1, 4]) {
+    const page = (cursor) => service.admin.api('GET /ops/buyers', { query: { state: 'new', limit, cursor } });
+    const pages = [await page()];
+    while (pages.at(-1).next_cursor) pages.push(await page(pages.at(-1).next_cursor));
+    expect(pages.flatMap(({ items }) => items)).toEqual(whole);
+    expect(pages).toHaveLength(Math.ceil(whole.length / limit));
+  }
+});
+
 test('staff correct a buyer, set them aside with a reason, and qualify them', async () => {
   const phone = freshPhone();
   const buyer = await service.admin.api('POST /ops/buyers', { body: { ...NEEDS, phone } });
@@ -117,7 +139,7 @@ test('suggestions are verified, in budget and for sale, wanted areas first, with
   const offering = (name, { price_min = 5_000_000, sold_out = false, ...columns }) =>
     addProject(service, {
       name,
-      configurations: [{ type: '1 BHK', price_min, price_max: 7_000_000, sold_out }],
+      configurations: [{ type: '1 BHK', carpet_sqft: 600, price_min, price_max: 7_000_000, sold_out }],
       ...columns,
     });
   await offering('Best', { score: 95 });
@@ -141,6 +163,13 @@ test('suggestions are verified, in budget and for sale, wanted areas first, with
     { project: { name: 'Wanted' }, in_wanted_area: true, agents_in_reach: 0 },
     { project: { name: 'Best' }, in_wanted_area: false, agents_in_reach: 1 },
   ]);
+
+  // The far ones come first, so that the near ones are found only by reading on.
+  await sql`insert into agents (phone, name, city, pan_sealed, bank_ifsc, bank_account_sealed, areas,
+      taking_leads, queue_joined_at, last_lat, last_lng)
+    select 'crowd' || n, 'Sample', 'Bengaluru', '', '', '', '{}', true, now(), case when n > 500 then 13.24 else 12.8 end, 77.72
+    from generate_series(1, 560) as n`.execute(service.db);
+  expect((await suggest({})).items.map(({ agents_in_reach }) => agents_in_reach)).toEqual([60, 100]);
 });
 
 test('enquiries from one address are limited', async () => {

@@ -5,11 +5,15 @@ alter table agents
   add column off_reason text,
   add column off_at timestamptz,
   add column suspended_reason text,
+  add column txid xid8 not null default pg_current_xact_id(),
   add constraint only_active_agents_take_leads check (status = 'active' or not taking_leads),
   -- Room on each page, so that a location update touches no index.
   set (fillfactor = 80);
 create index agents_in_turn on agents (city, queue_joined_at, id) where taking_leads;
 create index agents_by_name on agents (lower(name), id);
+create index on agents (txid);
+create trigger stamp before update of name, phone on agents for each row execute function stamp_txid();
+create index verified_sites on projects using gist (point(lng, lat)) where verified;
 
 -- Orders offers and skips among each other, also within one millisecond.
 create sequence turn_seq;

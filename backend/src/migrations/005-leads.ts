@@ -5,11 +5,23 @@ create sequence timeline_seq;
 alter table stage_changes add column seq bigint not null default nextval('timeline_seq');
 
 create index held_leads on leads (agent_id, created_at, id) where stage in ('locked', 'visit_done', 'follow_up');
-create index leads_by_age on leads (created_at, id);
 drop index leads_project_id_idx;
 create index leads_by_project on leads (project_id, created_at, id);
-create index buyers_by_first_name on buyers ((lower(first_name) collate "C"));
 create index buyers_by_masked_ref on buyers (masked_ref);
+
+-- A copy of the buyer's name, so that a search of the newest leads reads one index and no table.
+alter table leads add buyer_name text collate "C" not null;
+create index leads_by_age on leads (created_at, id) include (buyer_name, project_id);
+create index leads_by_buyer_name on leads (buyer_name) include (created_at, id);
+
+create function copy_buyer_name() returns trigger language plpgsql as $$
+begin new.buyer_name := (select lower(first_name) from buyers where id = new.buyer_id); return new; end $$;
+create trigger copy_buyer_name before insert on leads for each row execute function copy_buyer_name();
+
+create function rename_leads() returns trigger language plpgsql as $$
+begin update leads set buyer_name = lower(new.first_name) where buyer_id = new.id; return null; end $$;
+create trigger rename_leads after update of first_name on buyers for each row
+  when (old.first_name <> new.first_name) execute function rename_leads();
 
 -- The phone makes the ids of notes and messages, so they are unique only within a lead.
 create table notes (

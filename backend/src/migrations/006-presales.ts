@@ -9,7 +9,11 @@ alter table buyers
     case when qualified_at is not null then 'qualified' when set_aside_reason is not null then 'set_aside' else 'new' end) stored;
 create index on buyers (state, created_at, id) where source = 'platform';
 create index on buyers (created_at, id) where source = 'platform';
-create index on buyers (masked_ref) where source = 'platform';
+-- The part of readiness that a buyer's own answers decide, written as the work list's query writes it.
+create index new_buyers_by_answers on buyers ((-(
+    case timing when '1_month' then 30 when '3_months' then 20 when '6_months' then 10 when 'later' then 0 else 0 end
+    + 10 * ((areas <> '{}')::int + (timing is not null)::int))), created_at, id)
+  where source = 'platform' and state = 'new';
 create index on buyers ((lower(first_name) collate "C"), id) where source = 'platform';
 
 -- A registration holds its client for as long as it has a lapses_at.

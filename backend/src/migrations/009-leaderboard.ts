@@ -19,14 +19,18 @@ create table scores (
   primary key (agent_id, month)
 );
 create index on scores (month, points, agent_id);
-create index scores_with_closings on scores (agent_id) include (closings) where closings > 0;
 create index on agents (id) where status <> 'active';
+
+create table careers (agent_id uuid primary key references agents, closings int not null);
+create index on careers (closings, agent_id);
 
 create function sum_points() returns trigger language plpgsql as $$
 declare entry points := coalesce(new, old); sign int := case tg_op when 'INSERT' then 1 else -1 end; begin
   insert into scores values (entry.agent_id, entry.month, sign * entry.points, sign * (entry.event = 'booked')::int)
   on conflict (agent_id, month) do update
-  set points = scores.points + excluded.points, closings = scores.closings + excluded.closings; return null; end $$;
+  set points = scores.points + excluded.points, closings = scores.closings + excluded.closings; if entry.event = 'booked' then
+    insert into careers values (entry.agent_id, sign)
+    on conflict (agent_id) do update set closings = careers.closings + sign; end if; return null; end $$;
 create trigger sum after insert or delete on points for each row execute function sum_points();
 
 create table milestones (

@@ -5,7 +5,6 @@ import type { Lead } from '@rel/domain/schemas/lead';
 import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type UpdateObject } from 'kysely';
 import { NOW } from './clock';
 import { selectLeads } from './leadRows';
-import type { EntryPrices } from './matching';
 import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
 
@@ -27,6 +26,9 @@ const DESK_COLUMNS = [
 // Written into the statement, so that a prepared plan can use the partial indexes.
 const IS_PLATFORM = sql<boolean>`source = 'platform'`;
 const SORTED_NAME = sql<string>`(lower(first_name) collate "C")`;
+
+/** The lowest price in a verified project, by configuration. */
+export type EntryPrices = Record<string, number>;
 
 interface ReadinessParts {
   budget: number;
@@ -80,8 +82,16 @@ export function pageBuyers(
     return fetchPage(query, { keys: [SORTED_NAME, 'id'], direction: 'asc' }, page);
   }
   if (state !== 'new') return fetchPage(query, { keys: ['created_at', 'id'], direction: 'desc' }, page);
-  const readiestFirst = sql`-(${sql.join(Object.values(readinessParts(prices)), sql` + `)})`;
-  return fetchPage(query, { keys: [readiestFirst, 'created_at', 'id'], direction: 'asc' }, page);
+  // A budget that fits outweighs all the answers, so each part can be read in the order of an index.
+  const { budget, timing, answers } = readinessParts(prices);
+  const parts = [sql<boolean>`${budget} > 0`, sql<boolean>`(${budget} = 0) is true`].map((fit) =>
+    query.where(fit),
+  );
+  return fetchPage(
+    parts,
+    { keys: [sql`-(${timing} + ${answers})`, 'created_at', 'id'], direction: 'asc' },
+    page,
+  );
 }
 
 export function findScoredBuyer(

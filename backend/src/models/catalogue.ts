@@ -1,34 +1,20 @@
 import type { Point } from '@rel/domain/geo';
 import { type RawBuilder, sql } from 'kysely';
+import { type Changes, readChanges } from './changes';
 import { PROJECT_COLUMNS, type ProjectCore } from './projects';
 import type { Db } from './tables';
 
 export type IndexedRow = Omit<ProjectCore, 'regulator_id' | 'photos'> & { city: string };
 
-/**
- * The projects written since an earlier snapshot, or all of them, and the snapshot to pass next time.
- * It is taken first, so a write that commits between the two statements is read twice and never missed.
- */
-export async function readChangedProjects(
-  db: Db,
-  since: string | null,
-): Promise<{ snapshot: string; rows: IndexedRow[] }> {
-  const earlier = sql`${since}::text::pg_snapshot`;
-  const changed = sql<boolean>`txid >= pg_snapshot_xmin(${earlier})
-    and txid < pg_snapshot_xmax(pg_current_snapshot()) and not pg_visible_in_snapshot(txid, ${earlier})`;
-  const { snapshot, changes } = await db
-    .selectFrom('projects')
-    .select([sql<string>`pg_current_snapshot()::text`.as('snapshot'), sql<number>`count(*)`.as('changes')])
-    .where(changed)
-    .executeTakeFirstOrThrow();
-  if (since && !changes) return { snapshot, rows: [] };
-  const rows = await db
-    .selectFrom('projects')
-    .select(['id', 'city', 'name', 'developer', 'locality', 'verified', 'score', 'lat', 'lng'])
-    .select(['configurations', 'possession', 'commission_bp'])
-    .where(since ? changed : sql<boolean>`verified`)
-    .execute();
-  return { snapshot, rows };
+export function readChangedProjects(db: Db, since: string | null): Promise<Changes<IndexedRow>> {
+  return readChanges(db, 'projects', since, (changed) =>
+    db
+      .selectFrom('projects')
+      .select(['id', 'city', 'name', 'developer', 'locality', 'verified', 'score', 'lat', 'lng'])
+      .select(['configurations', 'possession', 'commission_bp'])
+      .where(changed)
+      .execute(),
+  );
 }
 
 export function findBrowsingAgent(db: Db, agentId: string): Promise<{ city: string; saved: string[] }> {

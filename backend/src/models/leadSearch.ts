@@ -1,58 +1,56 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { PageQuery } from '@rel/domain/schemas/fields';
 import { type RawBuilder, sql } from 'kysely';
-import { z } from 'zod';
 import { selectLeads } from './leadRows';
-import { decodeCursor, fetchPage } from './paging';
+import { fetchPage, decodePlace } from './paging';
 import type { Db } from './tables';
 import { NEWEST_LEADS_FIRST } from './workedLeads';
 
-const FEW_BUYERS = 500;
-const FEW_PROJECTS = 50;
+const FEW_LEADS = 2000;
+export const FEW_PROJECTS = 50;
 
-export type LeadFilter = { phone_digest: string } | { words: string };
-
-const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
-
-/** The ids from which this page can take its leads of these projects. */
-function nextLeadsOf(projectIds: string[], { cursor, limit }: PageQuery): RawBuilder<string> {
-  const after = cursor && decodeCursor(cursor, z.array(z.string()).length(2));
-  return sql`select next.id from unnest(${projectIds}::uuid[]) as project (id), lateral (
-    select id from leads where project_id = project.id ${after ? sql`and (created_at, id) < (${sql.join(after)})` : sql``}
-    order by created_at desc, id desc limit ${limit + 1}) as next`;
-}
+/** `project_ids` has those with the words in their name. */
+export type LeadFilter = { phone_digest: string } | { words: string; project_ids: string[] };
 
 /**
- * The leads of a few buyers and projects are looked up. When many match, their leads are so common that
- * walking back from the newest fills a page sooner. Left to choose, the planner walks for a rare match too.
+ * The ids among which this page's leads are. A few matches are looked up and sorted. Many are so common
+ * that walking back from the newest lead fills a page sooner. Left to choose, the planner walks for a
+ * rare match too.
  */
-async function matching(db: Db, filter: LeadFilter, page: PageQuery): Promise<RawBuilder<boolean>> {
-  if ('phone_digest' in filter) return sql`leads.phone_digest = ${filter.phone_digest}`;
-  const { words } = filter;
-  const name = sql`lower(buyers.first_name) collate "C"`;
-  const isBuyer = sql<boolean>`(${name} >= lower(${words}) and ${name} < lower(${words}) || chr(1114111)
-    or buyers.masked_ref = upper(${words}))`;
-  const isProject = sql<boolean>`strpos(lower(projects.name), lower(${words})) > 0`;
-  const buyers = await db.selectFrom('buyers').select('id').where(isBuyer).limit(FEW_BUYERS).execute();
-  const projects = await db
-    .selectFrom('projects')
-    .select('id')
-    .where(isProject)
-    .limit(FEW_PROJECTS)
-    .execute();
-  if (buyers.length === FEW_BUYERS || projects.length === FEW_PROJECTS)
-    return sql`(${isBuyer} or ${isProject})`;
-  return sql`leads.id = any(array(
-    select id from leads where buyer_id = any(${idsOf(buyers)}) union all ${nextLeadsOf(idsOf(projects), page)}))`;
+function candidates(words: string, projectIds: string[], { cursor, limit }: PageQuery): RawBuilder<string> {
+  const after = cursor && decodePlace(cursor, NEWEST_LEADS_FIRST.keys.length)[1];
+  const next = sql`${after ? sql`(created_at, id) < (${sql.join(after)})` : sql`true`}
+    order by created_at desc, id desc limit ${limit + 1}`;
+  const named = sql`starts_with(buyer_name, lower(${words}))`;
+  const fewProjects = projectIds.length < FEW_PROJECTS;
+  return sql`
+    with few as materialized (
+      select id, created_at from leads
+      where buyer_name >= lower(${words}) and buyer_name < lower(${words}) || chr(1114111)
+      order by buyer_name limit ${sql.lit(FEW_LEADS)})
+    (select id from few where (select count(*) from few) < ${sql.lit(FEW_LEADS)} and ${next})
+    union all (select id from leads where (select count(*) from few) = ${sql.lit(FEW_LEADS)} and (${named}) is true and ${next})
+    union all select leads.id from buyers join leads on buyer_id = buyers.id where masked_ref = upper(${words})
+    union all ${
+      fewProjects
+        ? sql`select next.id from unnest(${projectIds}::uuid[]) as project (id),
+            lateral (select id from leads where project_id = project.id and ${next}) as next`
+        : sql`(select id from leads where (select strpos(lower(name), lower(${words})) > 0 from projects where id = project_id) and ${next})`
+    }`;
 }
 
-export async function pageAllLeads(
+export function pageAllLeads(
   db: Db,
   filter: LeadFilter | null,
   page: PageQuery,
 ): Promise<Reply<'GET /ops/leads'>> {
-  const all = selectLeads(db).select(
+  let leads = selectLeads(db).select(
     sql<string | null>`(select name from agents where id = leads.agent_id)`.as('agent_name'),
   );
-  return fetchPage(filter ? all.where(await matching(db, filter, page)) : all, NEWEST_LEADS_FIRST, page);
+  if (filter && 'phone_digest' in filter) leads = leads.where('leads.phone_digest', '=', filter.phone_digest);
+  else if (filter)
+    leads = leads.where(
+      sql<boolean>`leads.id = any(array(${candidates(filter.words, filter.project_ids, page)}))`,
+    );
+  return fetchPage(leads, NEWEST_LEADS_FIRST, page);
 }

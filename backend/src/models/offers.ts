@@ -43,6 +43,9 @@ const EARNING_BASIS = sql<Offer['earning_basis']>`json_build_object(
   'price_min', earning_basis -> 'price_min', 'price_max', earning_basis -> 'price_max',
   'commission_pct', (earning_basis -> 'commission_bp')::float8 / 100, 'agent_share_pct', ${sql.lit(AGENT_SHARE_PCT)})`;
 
+/** The one that the estimate is for, should the buyer have changed their mind since. */
+const OFFERED_TYPE = sql<string>`earning_basis ->> 'type'`;
+
 const isoTime = (column: string): unknown =>
   sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
@@ -61,7 +64,8 @@ function selectOffers(
     .innerJoin('buyers', 'buyers.id', 'leads.buyer_id')
     .innerJoin('projects', 'projects.id', 'leads.project_id')
     .select(OFFER_RECORD)
-    .select(['visit_slot_start', 'visit_slot_end', 'est_earning', 'config_wanted', 'budget_max'])
+    .select(['visit_slot_start', 'visit_slot_end', 'est_earning', 'budget_max'])
+    .select(OFFERED_TYPE.as('config_wanted'))
     .select(VISITS.as('visits'))
     .select([PROJECT_BRIEF.as('project'), EARNING_BASIS.as('earning_basis'), NOW.as('server_time')]);
 }

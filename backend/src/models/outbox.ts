@@ -1,5 +1,7 @@
 import type { EventData, EventType, RouteKey } from '@rel/domain/api/contract';
 import { sql } from 'kysely';
+import { committedSince } from './changes';
+import { compiledOnce } from './compiledOnce';
 import type { Db } from './tables';
 
 /** Every staff member's console. Any other audience of an event is an agent's id. */
@@ -16,7 +18,10 @@ export interface OutboxEntry {
   data: unknown;
 }
 
-type AgedEntry = OutboxEntry & { age_seconds: number };
+interface News {
+  snapshot: string;
+  entries: (OutboxEntry & { age_seconds: number })[];
+}
 
 export function event<Type extends EventType>(
   audience: string,
@@ -35,34 +40,26 @@ export function signal(type: Signal, subject = ''): OutboxEntry {
   return { audience: SERVICE, type, data: subject };
 }
 
+const insertEntries = compiledOnce(
+  (_db, { json }: { json: string }) => sql`insert into outbox (audience, type, data)
+    select audience, type, data from json_to_recordset(${json}::json) as entry (audience text, type text, data json)`,
+);
+
 /** Call with the transaction of the cause: the entries go out if and when it commits. */
 export async function publish(db: Db, entries: OutboxEntry[]): Promise<void> {
-  if (!entries.length) return;
-  await sql`insert into outbox (audience, type, data)
-    select audience, type, data
-    from json_to_recordset(${JSON.stringify(entries)}::json) as entry (audience text, type text, data json)`.execute(
-    db,
-  );
+  if (entries.length) await insertEntries(db, { json: JSON.stringify(entries) });
 }
 
-/**
- * The entries committed since an earlier snapshot, and the snapshot to pass next time. Ids commit out
- * of order, so "after the last id" would lose some; a snapshot gives each exactly once.
- */
-export async function readOutbox(
-  db: Db,
-  since: string | null,
-): Promise<{ snapshot: string; entries: AgedEntry[] }> {
-  const earlier = sql`${since}::text::pg_snapshot`;
-  const entries = sql<AgedEntry[]>`(
-    select coalesce(json_agg(json_build_object('audience', audience, 'type', type, 'data', data,
-      'age_seconds', extract(epoch from clock_timestamp() - created_at)) order by id), '[]')
-    from outbox
-    where txid >= pg_snapshot_xmin(${earlier}) and txid < pg_snapshot_xmax(pg_current_snapshot())
-      and not pg_visible_in_snapshot(txid, ${earlier}))`;
-  return db
-    .selectNoFrom([sql<string>`pg_current_snapshot()::text`.as('snapshot'), entries.as('entries')])
-    .executeTakeFirstOrThrow();
+const selectNews = compiledOnce(
+  (_db, { since }: { since: string | null }) => sql<News>`
+    select pg_current_snapshot()::text as snapshot, coalesce(json_agg(json_build_object('audience', audience,
+      'type', type, 'data', data, 'age_seconds', extract(epoch from clock_timestamp() - created_at)) order by id), '[]') as entries
+    from outbox where ${committedSince(since)}`,
+);
+
+/** The entries committed since an earlier snapshot, each exactly once, and the snapshot to pass next time. */
+export async function readOutbox(db: Db, since: string | null): Promise<News> {
+  return (await selectNews(db, { since }))[0] as News;
 }
 
 export async function pruneOutbox(db: Db): Promise<void> {

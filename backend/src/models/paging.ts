@@ -21,27 +21,45 @@ export function decodeCursor<Position>(cursor: string, schema: z.ZodType<Positio
   }
 }
 
-/** One page in the order of `keys`, which are never null, not boolean, and together unique. */
+const placeSchema = z.tuple([z.int().min(0), z.array(z.string().regex(/^[^\0]*$/))]);
+/** The number of a part, and the values of the keys within it. */
+type PagePlace = z.output<typeof placeSchema>;
+
+export function decodePlace(cursor: string, keyCount: number): PagePlace {
+  const place = decodeCursor(cursor, placeSchema);
+  if (place[1].length !== keyCount) throw staleCursor();
+  return place;
+}
+
+/**
+ * One page in the order of `keys`, which are never null, not boolean, and together unique. Of several
+ * queries, each follows the whole of the one before.
+ */
 export async function fetchPage<Tables, From extends keyof Tables, Row>(
-  query: SelectQueryBuilder<Tables, From, Row>,
+  query: SelectQueryBuilder<Tables, From, Row> | SelectQueryBuilder<Tables, From, Row>[],
   order: { keys: (string | Expression<unknown>)[]; direction: 'asc' | 'desc' },
   { cursor, limit }: PageQuery,
 ): Promise<Page<Row>> {
   const keys = order.keys.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
   const position = sql<string[]>`array[${sql.join(keys.map((key) => sql`(${key})::text`))}]`;
-  let paged = query.select(position.as('page_position')).limit(limit + 1);
-  for (const key of keys) paged = paged.orderBy(key, order.direction);
-  if (cursor) {
-    const after = decodeCursor(cursor, z.array(z.string().regex(/^[^\0]*$/)).length(keys.length));
-    paged = paged.where(
-      sql<boolean>`(${sql.join(keys)}) ${sql.raw(order.direction === 'asc' ? '>' : '<')} (${sql.join(after)})`,
-    );
+  const beyond = sql.raw(order.direction === 'asc' ? '>' : '<');
+  const [firstPart, after] = cursor ? decodePlace(cursor, keys.length) : [0];
+  const items: Row[] = [];
+  let last: PagePlace | undefined;
+  for (const [part, rowsOfPart] of [query].flat().entries()) {
+    if (part < firstPart) continue;
+    let paged = rowsOfPart.select(position.as('page_position')).limit(limit + 1 - items.length);
+    for (const key of keys) paged = paged.orderBy(key, order.direction);
+    if (after && part === firstPart)
+      paged = paged.where(sql<boolean>`(${sql.join(keys)}) ${beyond} (${sql.join(after)})`);
+    const rows = (await paged.execute().catch((error: unknown) => {
+      throw cursor && sqlState(error)?.startsWith(DATA_EXCEPTION_CLASS) ? staleCursor() : error;
+    })) as (Row & { page_position: string[] })[];
+    for (const { page_position, ...item } of rows) {
+      if (items.length === limit) return { items, next_cursor: encodeCursor(last) };
+      items.push(item as Row);
+      last = [part, page_position];
+    }
   }
-  const rows = (await paged.execute().catch((error: unknown) => {
-    throw cursor && sqlState(error)?.startsWith(DATA_EXCEPTION_CLASS) ? staleCursor() : error;
-  })) as (Row & { page_position?: string[] })[];
-  const items = rows.slice(0, limit);
-  const next_cursor = rows.length > limit ? encodeCursor(items.at(-1)?.page_position) : null;
-  for (const item of items) delete item.page_position;
-  return { items, next_cursor };
+  return { items, next_cursor: null };
 }

@@ -1,4 +1,4 @@
-import type { Point } from '@rel/domain/geo';
+import { distanceKm, type Point } from '@rel/domain/geo';
 import type { OffReason } from '@rel/domain/queue';
 import type { QueuePlace } from '@rel/domain/schemas/offer';
 import { sql } from 'kysely';
@@ -6,6 +6,8 @@ import type { AgentRow } from './agents';
 import { NOW } from './clock';
 import { ANY_LEAD_WAITING } from './dispatches';
 import type { Db, Trx } from './tables';
+
+const NEAR_PROJECTS = 8;
 
 export type PlaceRow = QueuePlace &
   Pick<AgentRow, 'city' | 'last_lat' | 'last_lng' | 'last_located_at' | 'off_reason' | 'off_at'>;
@@ -102,14 +104,15 @@ export async function listPlaces(
   return rows[0] as (typeof rows)[number];
 }
 
-export function nearestVerifiedProject(db: Db, city: string, from: Point): Promise<Point | undefined> {
-  const eastward = Math.cos((from.lat * Math.PI) / 180);
-  return db
+/** The index takes a degree of longitude for as long as one of latitude, so it gives a few to choose from. */
+export async function nearestVerifiedProject(db: Db, city: string, from: Point): Promise<Point | undefined> {
+  const near = await db
     .selectFrom('projects')
     .select(['lat', 'lng'])
-    .where('verified', '=', true)
+    .where(sql<boolean>`verified`)
     .where('city', '=', city)
-    .orderBy(sql`point(lng * ${eastward}, lat) <-> point(${from.lng * eastward}, ${from.lat})`)
-    .limit(1)
-    .executeTakeFirst();
+    .orderBy(sql`point(lng, lat) <-> point(${from.lng}, ${from.lat})`)
+    .limit(sql.lit(NEAR_PROJECTS))
+    .execute();
+  return near.sort((a, b) => distanceKm(from, a) - distanceKm(from, b))[0];
 }

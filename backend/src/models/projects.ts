@@ -1,7 +1,7 @@
 import type { StaffProjectQuery } from '@rel/domain/api/projects';
-import type { Page } from '@rel/domain/schemas/fields';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { StaffProject } from '@rel/domain/schemas/project';
-import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { NOW } from './clock';
 import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
@@ -34,20 +34,25 @@ export function findProjectRow(db: Db, id: string): Promise<ProjectRow | undefin
   return db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export function pageProjects(
-  db: Db,
-  { q = '', state, ...page }: StaffProjectQuery,
-): Promise<Page<ProjectCore & { flagged: boolean }>> {
+type StaffRow = ProjectCore & { flagged: boolean };
+type ProjectState = StaffProjectQuery['state'];
+
+function selectInState(db: Db, state: ProjectState): SelectQueryBuilder<Tables, 'projects', StaffRow> {
   const states = { all: sql`true`, verified: sql`verified`, unverified: sql`not verified`, flagged: FLAGGED };
-  const patterns = q.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  const query = db
+  return db
     .selectFrom('projects')
     .select([...PROJECT_COLUMNS, FLAGGED.as('flagged')])
-    .where(sql<boolean>`${states[state]}`)
-    .where(
-      sql<boolean>`concat_ws(' ', name, developer, locality, regulator_id) ilike all (${patterns}::text[])`,
-    );
-  return fetchPage(query, { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
+    .where(sql<boolean>`${states[state]}`);
+}
+
+export function pageProjects(db: Db, state: ProjectState, page: PageQuery): Promise<Page<StaffRow>> {
+  return fetchPage(selectInState(db, state), { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
+}
+
+export function listProjectsAmong(db: Db, state: ProjectState, ids: string[]): Promise<StaffRow[]> {
+  return selectInState(db, state)
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .execute();
 }
 
 export async function insertProject(db: Db, project: Insertable<Tables['projects']>): Promise<string> {

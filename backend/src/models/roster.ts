@@ -1,25 +1,28 @@
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { RosterAgent } from '@rel/domain/schemas/offer';
-import { HELD_STAGES } from '@rel/domain/stages';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { HAS_OFFER } from './dispatches';
 import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
+import { HELD } from './workedLeads';
 
-export interface RosterFilter {
-  name?: string;
-  digits?: string;
-  show: 'all' | 'taking_leads' | 'suspended';
-}
+export type RosterShow = 'all' | 'taking_leads' | 'suspended';
 
-function selectRoster(db: Db): SelectQueryBuilder<Tables, 'agents', RosterAgent> {
-  const openLeads = sql<number>`(select count(*) from leads where agent_id = agents.id and stage = any(${HELD_STAGES}))`;
+const SHOWN = {
+  all: sql<boolean>`true`,
+  taking_leads: sql<boolean>`taking_leads`,
+  suspended: sql<boolean>`status = 'suspended'`,
+};
+
+function selectRoster(db: Db, show: RosterShow = 'all'): SelectQueryBuilder<Tables, 'agents', RosterAgent> {
+  const openLeads = sql<number>`(select count(*) from leads where agent_id = agents.id and ${HELD})`;
   return db
     .selectFrom('agents')
     .select(['id', 'name', 'phone', 'city', 'status', 'suspended_reason', 'taking_leads', 'queue_joined_at'])
     .select(['last_located_at as located_at', 'misses', 'created_at'])
     .select([HAS_OFFER.as('has_offer'), openLeads.as('open_leads')])
     .where('status', '<>', 'deleted')
+    .where(SHOWN[show])
     .$narrowType<Pick<RosterAgent, 'phone' | 'status'>>();
 }
 
@@ -27,18 +30,18 @@ export function findRosterAgent(db: Db, id: string): Promise<RosterAgent | undef
   return selectRoster(db).where('id', '=', id).executeTakeFirst();
 }
 
-export function pageRoster(db: Db, filter: RosterFilter, page: PageQuery): Promise<Page<RosterAgent>> {
-  let query = selectRoster(db);
-  if (filter.name) query = query.where(sql<boolean>`strpos(lower(name), lower(${filter.name})) > 0`);
-  if (filter.digits) query = query.where(sql<boolean>`strpos(phone, ${filter.digits}) > 0`);
-  if (filter.show === 'taking_leads') query = query.where('taking_leads', '=', true);
-  if (filter.show === 'suspended') query = query.where('status', '=', 'suspended');
-  return fetchPage(query, { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
+export function pageRoster(db: Db, show: RosterShow, page: PageQuery): Promise<Page<RosterAgent>> {
+  return fetchPage(selectRoster(db, show), { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
+}
+
+export function listRosterAmong(db: Db, show: RosterShow, ids: string[]): Promise<RosterAgent[]> {
+  return selectRoster(db, show)
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .execute();
 }
 
 export function listFrontOfQueue(db: Db, limit: number): Promise<RosterAgent[]> {
-  return selectRoster(db)
-    .where(sql<boolean>`taking_leads`)
+  return selectRoster(db, 'taking_leads')
     .orderBy('city')
     .orderBy('queue_joined_at')
     .orderBy('id')

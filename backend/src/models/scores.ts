@@ -1,5 +1,7 @@
-import type { Score } from '@rel/domain/api/leaderboard';
+import type { Closer, Score } from '@rel/domain/api/leaderboard';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { sql } from 'kysely';
+import { fetchPage } from './paging';
 import type { Db } from './tables';
 
 export type Standing = Omit<Score, 'month' | 'rank'>;
@@ -55,27 +57,21 @@ export async function countAbove(
 }
 
 export async function countClosings(db: Db, agentId: string): Promise<number> {
-  const { closings } = await db
-    .selectFrom('scores')
-    .select(sql<number>`coalesce(sum(closings), 0)`.as('closings'))
+  const career = await db
+    .selectFrom('careers')
+    .select('closings')
     .where('agent_id', '=', agentId)
-    .executeTakeFirstOrThrow();
-  return closings;
+    .executeTakeFirst();
+  return career?.closings ?? 0;
 }
 
-export function agentsWithClosings(db: Db, closings: number): Promise<{ id: string; name: string }[]> {
-  const reached = db
-    .selectFrom('scores')
-    .select('agent_id')
-    .where(sql<boolean>`closings > 0`)
-    .groupBy('agent_id')
-    .having(db.fn.sum('closings'), '>=', closings);
-  // An array, so that no plan sums the scores again for each agent.
-  return db
-    .selectFrom('agents')
-    .select(['id', 'name'])
-    .where('status', '<>', 'deleted')
-    .where(sql<boolean>`id = any(array${reached})`)
-    .orderBy('name')
-    .execute();
+/** Those with the most closings come first. */
+export function pageClosers(db: Db, fewestClosings: number, page: PageQuery): Promise<Page<Closer>> {
+  const closers = db
+    .selectFrom('careers')
+    .innerJoin('agents', 'agents.id', 'agent_id')
+    .select(['agent_id', 'name', 'closings'])
+    .where('closings', '>=', fewestClosings)
+    .where('status', '<>', 'deleted');
+  return fetchPage(closers, { keys: ['closings', 'agent_id'], direction: 'desc' }, page);
 }

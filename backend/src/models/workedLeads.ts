@@ -2,7 +2,8 @@ import type { BuyerNeeds, LeadsQuery } from '@rel/domain/api/leads';
 import type { LeadTab } from '@rel/domain/leadWork';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { WorkedLead } from '@rel/domain/schemas/leadWork';
-import { type CompiledQuery, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import { type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import { compiledOnce } from './compiledOnce';
 import { type LeadRow, selectLeads } from './leadRows';
 import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
@@ -10,7 +11,7 @@ import type { Db, Tables, Trx } from './tables';
 export const NEWEST_LEADS_FIRST = { keys: ['leads.created_at', 'leads.id'], direction: 'desc' as const };
 
 // Written out, not bound, so that a prepared statement can use the partial index.
-const HELD = sql<boolean>`leads.stage in ('locked', 'visit_done', 'follow_up')`;
+export const HELD = sql<boolean>`leads.stage in ('locked', 'visit_done', 'follow_up')`;
 const IN_TAB = {
   active: sql<boolean>`${HELD} and leads.source = 'platform'`,
   own: sql<boolean>`${HELD} and leads.source = 'agent_own'`,
@@ -31,12 +32,12 @@ function leadsOf(
   return selectLeads(db).select(WORK).where('leads.agent_id', '=', agentId);
 }
 
-let oneLead: CompiledQuery<WorkedLead> | undefined;
+const selectWorkedLead = compiledOnce((db, { agentId, id }: { agentId: string; id: string }) =>
+  leadsOf(db, agentId).where('leads.id', '=', id),
+);
 
-/** Compiled once, since every change to a lead and every open screen asks for it. */
 export async function findWorkedLead(db: Db, agentId: string, id: string): Promise<WorkedLead | undefined> {
-  oneLead ??= leadsOf(db, agentId).where('leads.id', '=', id).compile();
-  return (await db.executeQuery<WorkedLead>({ ...oneLead, parameters: [agentId, id] })).rows[0];
+  return (await selectWorkedLead(db, { agentId, id }))[0];
 }
 
 export function pageWorkedLeads(db: Db, agentId: string, query: LeadsQuery): Promise<Page<WorkedLead>> {

@@ -16,7 +16,7 @@ export const leaderboardHandlers: Handlers<typeof leaderboardRoutes> = {
     showLeaderboard(ctx, caller.agent_id, query.month ?? istMonth(caller.now), query),
   'GET /milestones': ({ ctx, caller, query }) => listMilestonesOf(ctx, caller.agent_id, query),
   'GET /ops/milestones': ({ ctx, query }) => listMilestones(ctx, query),
-  'GET /ops/milestones/{id}': ({ ctx, params }) => describeMilestone(ctx, params.id),
+  'GET /ops/milestones/{id}': ({ ctx, params, query }) => describeMilestone(ctx, params.id, query),
   'POST /ops/milestones': ({ ctx, body }) => addMilestone(ctx, body),
   'PUT /ops/milestones/{id}': ({ ctx, params, body }) => changeMilestone(ctx, params.id, body),
   'DELETE /ops/milestones/{id}': ({ ctx, params }) => removeMilestone(ctx, params.id),

@@ -1,6 +1,7 @@
 import type { presalesRoutes } from '@rel/domain/api/presales';
 import { addBuyer, editBuyer, qualifyBuyer, receiveEnquiry, setBuyerAside } from '../services/buyers';
-import { listBuyers, showBuyer, suggestProjects } from '../services/readiness';
+import { listBuyers, showBuyer } from '../services/readiness';
+import { suggestProjects } from '../services/suggestions';
 import { bookVisit } from '../services/visits';
 import type { Handlers } from './handlers';
 

@@ -18,6 +18,7 @@ import {
   updateRegistration,
 } from '../models/registrations';
 import type { Trx } from '../models/tables';
+import type { StoredConfiguration } from '../models/tables/marketplace';
 import { takeTurn, transact } from '../models/transaction';
 import { moveLead } from './leadChanges';
 import { notify } from './notices';
@@ -33,11 +34,11 @@ export async function holdVerifiedProject(trx: Trx, id: string): Promise<Project
 
 export function fixEstimate(
   { commission_bp }: ProjectTerms,
-  { price_min, price_max }: { price_min: number; price_max: number },
+  { type, price_min, price_max }: StoredConfiguration,
 ): Pick<NewLead, 'est_earning' | 'earning_basis'> {
   return {
     est_earning: estimateEarning({ price_min, price_max }, commission_bp),
-    earning_basis: JSON.stringify({ price_min, price_max, commission_bp }),
+    earning_basis: JSON.stringify({ type, price_min, price_max, commission_bp }),
   };
 }
 

@@ -10,7 +10,7 @@ import {
   pageMilestones,
   updateMilestone,
 } from '../models/milestones';
-import { agentsWithClosings, countClosings } from '../models/scores';
+import { countClosings, pageClosers } from '../models/scores';
 
 export function listMilestones(ctx: Context, page: PageQuery): Promise<Page<Milestone>> {
   return pageMilestones(ctx.db, page);
@@ -33,14 +33,11 @@ export async function listMilestonesOf(
 export async function describeMilestone(
   ctx: Context,
   id: string,
+  page: PageQuery,
 ): Promise<Reply<'GET /ops/milestones/{id}'>> {
   const milestone = orNotFound(await findMilestone(ctx.db, id), 'Milestone');
-  const agents = await agentsWithClosings(ctx.db, milestone.closings_needed);
-  return {
-    ...milestone,
-    unlocked_by: agents.map((agent) => agent.id),
-    names: agents.map(({ name }) => name),
-  };
+  const closers = await pageClosers(ctx.db, milestone.closings_needed, page);
+  return { ...milestone, ...closers, unlocked_by: closers.items.map(({ agent_id }) => agent_id) };
 }
 
 export function addMilestone(ctx: Context, entry: MilestoneEntry): Promise<Milestone> {

@@ -1,28 +1,22 @@
 import type { Reply } from '@rel/domain/api/contract';
-import type { BuyerQuery, Suggestion } from '@rel/domain/api/presales';
+import type { BuyerQuery } from '@rel/domain/api/presales';
 import { notFound } from '@rel/domain/failure';
-import { approxDriveMinutes } from '@rel/domain/geo';
 import { rupeesShort } from '@rel/domain/money';
 import { toE164 } from '@rel/domain/phone';
 import { TIMING_LABELS } from '@rel/domain/presales';
-import { MAX_DRIVE_MINUTES } from '@rel/domain/queue';
 import type { RatedBuyer } from '@rel/domain/schemas/buyer';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Page } from '@rel/domain/schemas/fields';
 import type { Context } from '../context';
 import {
   type BuyerFilter,
-  findBuyer,
+  type EntryPrices,
   findScoredBuyer,
   listLeadsOfBuyer,
   pageBuyers,
   type ScoredBuyer,
 } from '../models/buyers';
-import {
-  type EntryPrices,
-  listQueuedPositions,
-  pageFittingProjects,
-  readEntryPrices,
-} from '../models/matching';
+import { readCities } from './projects/searchIndex';
+import { entryPrices } from './projects/statistics';
 
 function explain({ parts, ...buyer }: ScoredBuyer, prices: EntryPrices): RatedBuyer {
   const { config_wanted: type, timing } = buyer;
@@ -54,13 +48,13 @@ export async function listBuyers(
   ctx: Context,
   { q = '', state, ...page }: BuyerQuery,
 ): Promise<Page<RatedBuyer>> {
-  const prices = await readEntryPrices(ctx.db);
+  const prices = await readCities(ctx.db, entryPrices);
   const { items, next_cursor } = await pageBuyers(ctx.db, prices, { state, ...readSearch(ctx, q) }, page);
   return { items: items.map((buyer) => explain(buyer, prices)), next_cursor };
 }
 
 export async function showBuyer(ctx: Context, id: string): Promise<Reply<'GET /ops/buyers/{id}'>> {
-  const prices = await readEntryPrices(ctx.db);
+  const prices = await readCities(ctx.db, entryPrices);
   const found = await findScoredBuyer(ctx.db, prices, id);
   if (!found) throw notFound('Buyer');
   const { phone_sealed, ...buyer } = found;
@@ -69,24 +63,4 @@ export async function showBuyer(ctx: Context, id: string): Promise<Reply<'GET /o
     phone: ctx.vault.open(phone_sealed),
     leads: await listLeadsOfBuyer(ctx.db, id),
   };
-}
-
-export async function suggestProjects(
-  ctx: Context,
-  buyerId: string,
-  page: PageQuery,
-): Promise<Page<Suggestion>> {
-  const buyer = await findBuyer(ctx.db, buyerId);
-  if (!buyer) throw notFound('Buyer');
-  const [fitting, agents] = await Promise.all([
-    pageFittingProjects(ctx.db, buyer, page),
-    listQueuedPositions(ctx.db),
-  ]);
-  const items = fitting.items.map(({ city, ...fit }) => {
-    const near = agents.filter(
-      (at) => at.city === city && approxDriveMinutes(at, fit.project) <= MAX_DRIVE_MINUTES,
-    );
-    return { ...fit, agents_in_reach: near.length };
-  });
-  return { ...fitting, items };
 }

@@ -4,20 +4,30 @@ import type { RosterAgent } from '@rel/domain/schemas/offer';
 import type { Context } from '../context';
 import { lockAgent } from '../models/agents';
 import { publish, STAFF, stale } from '../models/outbox';
-import { findRosterAgent, pageRoster, type RosterFilter, writeSuspension } from '../models/roster';
+import {
+  findRosterAgent,
+  listRosterAmong,
+  pageRoster,
+  type RosterShow,
+  writeSuspension,
+} from '../models/roster';
 import { transact } from '../models/transaction';
+import { directoryOf } from './directory';
 import { removeFromQueue } from './queueExits';
 import { endSessions } from './sessions';
 
 const TYPED_PHONE = /^[+(\s]*\d[\d\s()-]*$/;
 
+const searchAgents = directoryOf('agents', ['name', 'phone']);
+
 export function listAgents(
-  ctx: Context,
-  { q = '', show, ...page }: PageQuery & Pick<RosterFilter, 'show'> & { q?: string },
+  { db }: Context,
+  { q, show, ...page }: PageQuery & { q?: string; show: RosterShow },
 ): Promise<Page<RosterAgent>> {
+  if (!q) return pageRoster(db, show, page);
   // A leading zero is the trunk prefix, which stored numbers lack.
-  const search = TYPED_PHONE.test(q) ? { digits: q.replace(/\D/g, '').replace(/^0+\B/, '') } : { name: q };
-  return pageRoster(ctx.db, { show, ...search }, page);
+  const words = TYPED_PHONE.test(q) ? [q.replace(/\D/g, '').replace(/^0+\B/, '')] : q.split(/\s+/);
+  return searchAgents(db, words, page, (ids) => listRosterAmong(db, show, ids));
 }
 
 /** A reason suspends, and null restores. A suspended agent keeps their leads until operations releases them. */

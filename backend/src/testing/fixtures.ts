@@ -99,7 +99,12 @@ export async function addLockedLead(service, agent, { project = null, buyer = nu
     phone_digest: buyer.phone_digest,
     source: buyer.source,
     est_earning: 119_000,
-    earning_basis: JSON.stringify({ price_min: 8_000_000, price_max: 9_000_000, commission_bp: 200 }),
+    earning_basis: JSON.stringify({
+      type: '2 BHK',
+      price_min: 8_000_000,
+      price_max: 9_000_000,
+      commission_bp: 200,
+    }),
     stage: 'locked',
     ...(await slotIn(service)),
     ...columns,

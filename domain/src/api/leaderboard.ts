@@ -14,6 +14,9 @@ const scoreSchema = z.object({
 });
 export type Score = z.output<typeof scoreSchema>;
 
+const closerSchema = scoreSchema.pick({ agent_id: true, name: true, closings: true });
+export type Closer = z.output<typeof closerSchema>;
+
 export const milestoneEntry = z.object({
   closings_needed: z.int('Use a whole number').min(1, 'Use 1 or more').max(10_000),
   reward: text(200),
@@ -43,11 +46,12 @@ export const leaderboardRoutes = {
     reply: pageOf(milestoneSchema),
   },
   'GET /ops/milestones/{id}': {
-    summary: 'A milestone, and who has unlocked it',
+    summary: 'A milestone, and who has unlocked it, most closings first',
     access: 'staff',
-    reply: milestoneSchema.extend({
-      unlocked_by: z.array(id),
-      names: z.array(z.string()).describe('In the order of unlocked_by'),
+    query: pageQuery,
+    reply: pageOf(closerSchema).extend({
+      ...milestoneSchema.shape,
+      unlocked_by: z.array(id).describe("This page's agents"),
     }),
   },
   'POST /ops/milestones': {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BUYER_STATES } from '../presales';
+import { BUYER_STATES, MOST_AGENTS_COUNTED } from '../presales';
 import { buyerNeeds, deskBuyerSchema, enquirySchema, newBuyer, ratedBuyerSchema } from '../schemas/buyer';
 import { id, instant, nothing, optionalText, pageOf, pageQuery, reasonEntry } from '../schemas/fields';
 import { leadSchema, projectBriefSchema } from '../schemas/lead';
@@ -24,7 +24,11 @@ const suggestionSchema = z.object({
   price_min: z.int(),
   price_max: z.int(),
   in_wanted_area: z.boolean(),
-  agents_in_reach: z.int().describe('Taking leads, and within reach by the straight-line drive time'),
+  agents_in_reach: z
+    .int()
+    .describe(
+      `Taking leads, and within reach by the straight-line drive time. It stops at ${MOST_AGENTS_COUNTED}`,
+    ),
 });
 export type Suggestion = z.output<typeof suggestionSchema>;
 

@@ -10,5 +10,6 @@ export interface LeaderboardTables {
     earned_at: Generated<string>;
   };
   scores: { agent_id: string; month: string; points: number; closings: number };
+  careers: { agent_id: string; closings: number };
   milestones: { id: Generated<string>; closings_needed: number; reward: string };
 }

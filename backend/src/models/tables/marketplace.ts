@@ -51,7 +51,12 @@ export interface MarketplaceTables {
     visit_slot_end: string;
     est_earning: number;
     /** What the estimate was worked out from, since prices and rates change later. */
-    earning_basis: JSONColumnType<{ price_min: number; price_max: number; commission_bp: number }>;
+    earning_basis: JSONColumnType<{
+      type: string;
+      price_min: number;
+      price_max: number;
+      commission_bp: number;
+    }>;
     stage: LeadStage;
     lost_reason: string | null;
     created_at: Generated<string>;

@@ -8,11 +8,12 @@ import type { Context } from '../../context';
 import { pageCalls } from '../../models/calls';
 import { readClock } from '../../models/clock';
 import { findPendingFollowUps, pageFollowUps } from '../../models/followUps';
-import { pageAllLeads } from '../../models/leadSearch';
+import { FEW_PROJECTS, pageAllLeads } from '../../models/leadSearch';
 import { pageMessages } from '../../models/messages';
 import type { Db } from '../../models/tables';
 import { findLatestEntries, pageNotes, pageTimeline } from '../../models/timeline';
 import { findWorkedLead, leadExists, pageHeldLeads, pageWorkedLeads } from '../../models/workedLeads';
+import { directoryOf } from '../directory';
 import { describeLead } from '../leadChanges';
 import type { OwnLead } from './guards';
 
@@ -62,13 +63,19 @@ export async function listLeadFiles(
   return { items, next_cursor };
 }
 
-export function searchAllLeads(
-  ctx: Context,
+const searchProjectNames = directoryOf('projects', ['name']);
+
+export async function searchAllLeads(
+  { db, vault }: Context,
   { q, ...page }: StaffLeadsQuery,
 ): Promise<Reply<'GET /ops/leads'>> {
-  if (!q) return pageAllLeads(ctx.db, null, page);
+  if (!q) return pageAllLeads(db, null, page);
   const phone = toE164(q);
-  return pageAllLeads(ctx.db, phone ? { phone_digest: ctx.vault.digest(phone) } : { words: q }, page);
+  if (phone) return pageAllLeads(db, { phone_digest: vault.digest(phone) }, page);
+  const projects = await searchProjectNames(db, [q], { limit: FEW_PROJECTS }, async (ids) =>
+    ids.map((id) => ({ id })),
+  );
+  return pageAllLeads(db, { words: q, project_ids: projects.items.map(({ id }) => id) }, page);
 }
 
 export async function describeVisit({ db }: Context, leadId: string): Promise<Reply<'GET /buyer/visit'>> {

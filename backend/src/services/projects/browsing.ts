@@ -3,7 +3,7 @@ import type { BrowseQuery } from '@rel/domain/api/projects';
 import { invalid, notFound } from '@rel/domain/failure';
 import { distanceKm, type Point } from '@rel/domain/geo';
 import { smallPicture } from '@rel/domain/projects';
-import { id, type PageQuery } from '@rel/domain/schemas/fields';
+import type { PageQuery } from '@rel/domain/schemas/fields';
 import { type AgentProject, type ListedProject, MINIMUM_ABOVE_MAXIMUM } from '@rel/domain/schemas/project';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -18,7 +18,7 @@ import {
 import { decodeCursor, encodeCursor } from '../../models/paging';
 import type { ProjectCore } from '../../models/projects';
 import type { Db } from '../../models/tables';
-import { type Hit, runSearch, type Search } from './search';
+import { type Hit, positionSchema, runSearch, type Search } from './search';
 import { readCity } from './searchIndex';
 import { countFacets, localityMedians } from './statistics';
 import { requireProjectRow, toFullProject, toProject } from './views';
@@ -49,9 +49,7 @@ export async function browseProjects(
 ): Promise<Reply<'GET /projects'>> {
   const { sort, price_min = 0, price_max = Infinity } = query;
   if (price_min > price_max) throw invalid('price_min', MINIMUM_ABOVE_MAXIMUM);
-  const after = cursor
-    ? decodeCursor(cursor, z.object({ sort: z.literal(sort), rank: z.number(), id }))
-    : null;
+  const after = cursor ? decodeCursor(cursor, positionSchema.extend({ sort: z.literal(sort) })) : null;
   const { city, saved } = await findBrowsingAgent(db, agentId);
   const origin = await originOf(db, agentId, query);
   const search = { ...query, origin, savedIds: new Set(saved), after, limit: limit + 1 };

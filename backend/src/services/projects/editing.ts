@@ -8,19 +8,24 @@ import type { NewProject, ProjectChange, StaffProject } from '@rel/domain/schema
 import type { Context } from '../../context';
 import { readClock } from '../../models/clock';
 import { listOpenCities } from '../../models/installation';
-import { insertProject, pageProjects, updateProject } from '../../models/projects';
+import { insertProject, listProjectsAmong, pageProjects, updateProject } from '../../models/projects';
 import type { Trx } from '../../models/tables';
 import { violates } from '../../models/transaction';
+import { directoryOf } from '../directory';
 import { changeCatalogue, changeProject, showProjectToStaff } from './changes';
 import { placer } from './places';
 import { clearVerification } from './verification';
 import { toProject } from './views';
 
+const searchProjects = directoryOf('projects', ['name', 'developer', 'locality', 'regulator_id']);
+
 export async function listProjectsForStaff(
   { db }: Context,
-  query: StaffProjectQuery,
+  { q, state, ...page }: StaffProjectQuery,
 ): Promise<Reply<'GET /ops/projects'>> {
-  const { items, next_cursor } = await pageProjects(db, query);
+  const { items, next_cursor } = await (q
+    ? searchProjects(db, q.split(/\s+/), page, (ids) => listProjectsAmong(db, state, ids))
+    : pageProjects(db, state, page));
   return { items: items.map((row) => ({ ...toProject(row), flagged: row.flagged })), next_cursor };
 }
 

@@ -2,20 +2,25 @@ import type { BrowseQuery } from '@rel/domain/api/projects';
 import { distanceKm, type Point } from '@rel/domain/geo';
 import { millis } from '@rel/domain/ist';
 import type { ProjectSort } from '@rel/domain/projects';
+import { id as idSchema } from '@rel/domain/schemas/fields';
 import type { ListedProject } from '@rel/domain/schemas/project';
+import { z } from 'zod';
 import type { CityIndex } from './cityIndex';
 import type { Column } from './columns';
 import { toWords } from './vocabulary';
 
 const MOST_SEARCH_WORDS = 8;
 
+/** Above any difference in score. */
+const FAVOUR = 1000;
+
 /** A place in the order: lowest rank first, then by id. */
-interface Position {
-  rank: number;
-  id: string;
-}
+export const positionSchema = z.object({ rank: z.number(), id: idSchema });
+type Position = z.output<typeof positionSchema>;
 
 export interface Search extends BrowseQuery {
+  /** Localities whose projects lead the order by score. */
+  favoured?: string[];
   savedIds: Set<string>;
   origin: Point | null;
   after: Position | null;
@@ -118,12 +123,13 @@ class FittingUnits {
 }
 
 function ranker(
-  { projects }: CityIndex,
-  { sort, origin }: Search,
+  { projects, localities }: CityIndex,
+  { sort, origin, favoured = [] }: Search,
   fitting: FittingUnits,
 ): (slot: number) => number {
+  const isFavoured = localities.among(favoured);
   const ranks: Record<ProjectSort, (slot: number) => number> = {
-    score: (slot) => -projects.score.at(slot),
+    score: (slot) => -projects.score.at(slot) - (isFavoured[projects.locality.at(slot)] ? FAVOUR : 0),
     earning: (slot) => -fitting.choose(slot).highestEarning,
     price: (slot) => fitting.choose(slot).lowestPrice,
     possession: (slot) => projects.possession.at(slot),
@@ -135,6 +141,8 @@ function ranker(
 
 const precedes = (rank: number, id: string, other: Position): boolean =>
   rank < other.rank || (rank === other.rank && id < other.id);
+
+export const inRankOrder = (a: Position, b: Position): number => (precedes(a.rank, a.id, b) ? -1 : 1);
 
 /** One pass that counts every match and keeps only the first `limit` after the cursor, in order. */
 export function runSearch(index: CityIndex, search: Search): { hits: Hit[]; total: number } {

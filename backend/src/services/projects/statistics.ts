@@ -1,6 +1,8 @@
 import type { Reply } from '@rel/domain/api/contract';
+import type { EntryPrices } from '../../models/buyers';
 import type { CityIndex } from './cityIndex';
 import type { Numbering } from './columns';
+import type { Cities } from './searchIndex';
 
 type Facets = Reply<'GET /projects/facets'>;
 
@@ -61,4 +63,17 @@ export function countFacets(index: CityIndex): Facets {
     configurations: toFacet(index.types, byType),
     total: index.slots.size,
   };
+}
+
+export function entryPrices(cities: Cities): EntryPrices {
+  const prices: EntryPrices = {};
+  for (const index of cities.values()) {
+    const { projects, units, types } = index;
+    for (const slot of index.slots.values())
+      for (let unit = index.firstUnit(slot); unit < projects.unitsEnd.at(slot); unit++) {
+        const type = types.nameOf(units.type.at(unit));
+        if (units.onSale.at(unit)) prices[type] = Math.min(prices[type] ?? Infinity, units.priceMin.at(unit));
+      }
+  }
+  return prices;
 }

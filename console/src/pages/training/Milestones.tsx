@@ -5,9 +5,8 @@ import { z } from 'zod';
 import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
 import { PagedGrid } from '../../components/Grid';
-import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
-import { useAction, usePages, useReply } from '../../hooks/useApi';
+import { useAction, usePages } from '../../hooks/useApi';
 import { DeleteButton } from './DeleteButton';
 
 const milestoneForm = milestoneEntry.extend({
@@ -44,14 +43,21 @@ function MilestoneButton({ milestone }: { milestone?: Milestone }): ReactElement
 
 function UnlockedBy({ id }: { id: string }): ReactElement {
   const [asked, setAsked] = useState(false);
-  const milestone = useReply('GET /ops/milestones/{id}', { params: { id } }, { enabled: asked });
+  const closers = usePages('GET /ops/milestones/{id}', { params: { id } }, { enabled: asked });
   if (!asked)
     return (
       <Button size="small" onClick={() => setAsked(true)}>
         Show agents
       </Button>
     );
-  return <Loaded query={milestone}>{({ names }) => names.join(', ') || 'Nobody yet'}</Loaded>;
+  return (
+    <PagedGrid
+      label="Agents who unlocked it"
+      pages={closers}
+      empty="Nobody yet"
+      columns={{ Agent: ({ name }) => name, Closings: ({ closings }) => closings }}
+    />
+  );
 }
 
 export function Milestones(): ReactElement {
