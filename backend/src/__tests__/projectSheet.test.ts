@@ -174,9 +174,10 @@ test.each([
         sheetRow(6, { Developer: '', 'Commission %': 0.02 }),
         sheetRow(1),
         sheetRow(1, { Configuration: 'Plot', Score: 70 }),
+        ['Total'],
       ]),
     );
-    expect(outcome).toMatchObject({ created: 0, updated: 0, error_count: 8 });
+    expect(outcome).toMatchObject({ created: 0, updated: 0, error_count: 9 });
     expect(outcome.errors.map(({ row, column, message }) => `${row} ${column}: ${message}`)).toEqual(
       [
         /^6 Min price: “85”: This is under ₹1 lakh/,
@@ -187,6 +188,7 @@ test.each([
         /^10 Commission %: .*fraction/,
         /^11 Configuration: 2 BHK is listed twice/,
         /^12 Score: This differs from row 4/,
+        /^13 RERA number: .*delete totals and notes/,
       ].map((pattern) => expect.stringMatching(pattern)),
     );
     expect(await stored()).toEqual([]);

@@ -11,6 +11,8 @@ import { readTable, type TableRow } from '../spreadsheets/table';
 import { placer } from './places';
 
 const LONGEST_QUOTE = 40;
+const NAMES_NO_PROJECT =
+  "This row has no RERA number or developer. Repeat a project's details on each of its rows, and delete totals and notes";
 const rowSchema = z.object(typedProjectFields);
 
 /** What each row of a project repeats. */
@@ -42,6 +44,7 @@ function quoted(cell: string): string {
 }
 
 function readRow({ row, cells }: TableRow<SheetField>, report: Report): Values | undefined {
+  if (!cells.regulator_id && !cells.developer) return void report(row, 'regulator_id', NAMES_NO_PROJECT);
   const { data, error } = rowSchema.safeParse(cells);
   for (const [field, message] of new Map(
     error?.issues.map(({ path, message }) => [path[0] as SheetField, message]),

@@ -16,6 +16,11 @@ function Effects({ saved, ...outcome }: RegisterOutcome & { saved: boolean }): R
       <Alert severity={saved ? 'success' : caution}>
         {saved ? 'The register is imported.' : 'Not saved yet. Importing replaces the whole register.'}
       </Alert>
+      {!outcome.registered && (
+        <Alert severity="warning">
+          No registration in this file has the status “Approved”, so none can be verified.
+        </Alert>
+      )}
       <Facts
         facts={{
           Rows: groupDigits(outcome.rows),
