@@ -1,4 +1,4 @@
-import { Button, Stack } from '@mui/material';
+import { Button, type ButtonProps, Stack } from '@mui/material';
 import type { Submission } from '@rel/domain/client/forms';
 import type { FormEvent, ReactElement, ReactNode } from 'react';
 import { Problem } from './Loaded';
@@ -6,11 +6,12 @@ import { Problem } from './Loaded';
 interface FormProps {
   submission: Submission;
   submitLabel: string;
+  submitColor?: ButtonProps['color'];
   onCancel?: () => void;
   children: ReactNode;
 }
 
-export function Form({ submission, submitLabel, onCancel, children }: FormProps): ReactElement {
+export function Form({ submission, submitLabel, submitColor, onCancel, children }: FormProps): ReactElement {
   function handle(event: FormEvent): void {
     event.preventDefault();
     // React passes a dialog's events on to a form that the dialog was opened from.
@@ -23,7 +24,7 @@ export function Form({ submission, submitLabel, onCancel, children }: FormProps)
       <Problem failure={submission.failure} />
       <Stack direction="row" sx={{ gap: 1, justifyContent: 'flex-end' }}>
         {onCancel && <Button onClick={onCancel}>Cancel</Button>}
-        <Button type="submit" variant="contained" loading={submission.busy}>
+        <Button type="submit" variant="contained" color={submitColor} loading={submission.busy}>
           {submitLabel}
         </Button>
       </Stack>

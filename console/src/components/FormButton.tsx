@@ -1,9 +1,10 @@
 import { Button, type ButtonProps, Dialog, DialogContent, DialogTitle } from '@mui/material';
 import { useSubmission } from '@rel/domain/client/forms';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import type { Control, DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useDialogOpen } from '../services/dialogs';
 import { say } from '../services/snacks';
 import { Form } from './Form';
 
@@ -30,13 +31,22 @@ function FormDialog<Typed extends FieldValues, Valid extends FieldValues>(
     say(done);
     close();
   });
+  useEffect(() => {
+    useDialogOpen.setState(true, true);
+    return () => useDialogOpen.setState(false, true);
+  }, []);
   // A stray click or Escape must not cost what was typed.
   const { isDirty } = form.formState;
   return (
     <Dialog open fullWidth onClose={isDirty ? undefined : close}>
       <DialogTitle>{title}</DialogTitle>
       <DialogContent>
-        <Form submission={submission} submitLabel={submitLabel} onCancel={close}>
+        <Form
+          submission={submission}
+          submitLabel={submitLabel}
+          submitColor={props.button?.color}
+          onCancel={close}
+        >
           {children(form.control)}
         </Form>
       </DialogContent>

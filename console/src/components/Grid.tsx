@@ -13,7 +13,7 @@ import type { Pages } from '@rel/domain/client/queries';
 import type { ReactElement, ReactNode } from 'react';
 import { Loaded } from './Loaded';
 
-interface GridProps<Row> {
+export interface GridProps<Row> {
   /** Names the table for screen readers. */
   label: string;
   /** Each heading with what its cell shows. */

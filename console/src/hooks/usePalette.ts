@@ -1,6 +1,6 @@
-import { useMediaQuery } from '@mui/material';
+import { useTheme } from '@mui/material';
 import { DARK, LIGHT, type Palette } from '@rel/domain/palette';
 
 export function usePalette(): Palette {
-  return useMediaQuery('(prefers-color-scheme: dark)', { noSsr: true }) ? DARK : LIGHT;
+  return useTheme().palette.mode === 'dark' ? DARK : LIGHT;
 }

@@ -21,6 +21,8 @@ import { say } from '../services/snacks';
 import { queryCache } from './mount';
 import { PAGES } from './pages';
 
+const HEADER_HEIGHT = 48;
+
 function Menu({ admin }: { admin: boolean }): ReactElement {
   const { primaryTint, primaryText } = usePalette();
   return (
@@ -32,6 +34,10 @@ function Menu({ admin }: { admin: boolean }): ReactElement {
         overflowX: 'auto',
         width: { md: 208 },
         flexShrink: 0,
+        alignSelf: 'flex-start',
+        position: { md: 'sticky' },
+        top: { md: HEADER_HEIGHT },
+        maxHeight: `calc(100vh - ${HEADER_HEIGHT}px)`,
         p: 1,
       }}
     >

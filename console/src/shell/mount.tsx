@@ -1,10 +1,9 @@
-import { createTheme, CssBaseline, Snackbar, type Theme, ThemeProvider } from '@mui/material';
+import { createTheme, CssBaseline, Snackbar, type Theme, ThemeProvider, useMediaQuery } from '@mui/material';
 import { QUERY_DEFAULTS } from '@rel/domain/client/queries';
-import { DARK, type Palette } from '@rel/domain/palette';
+import { DARK, LIGHT, type Palette } from '@rel/domain/palette';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
 import { createRoot } from 'react-dom/client';
-import { usePalette } from '../hooks/usePalette';
 import { useSnack } from '../services/snacks';
 
 // Several people work on the same rows, so a page never opens on an old reply alone.
@@ -38,7 +37,7 @@ function themeOf(palette: Palette): Theme {
 }
 
 function Themed({ page }: { page: ReactElement }): ReactElement {
-  const palette = usePalette();
+  const palette = useMediaQuery('(prefers-color-scheme: dark)', { noSsr: true }) ? DARK : LIGHT;
   const theme = useMemo(() => themeOf(palette), [palette]);
   const { text } = useSnack();
   return (

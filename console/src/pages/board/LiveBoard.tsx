@@ -1,13 +1,14 @@
-import { Link, Stack, Typography } from '@mui/material';
+import { Button, Link, Stack, Typography } from '@mui/material';
 import { type Stamped, useServerTime } from '@rel/domain/client/serverTime';
 import { ageInWords, SECOND, slotInWords } from '@rel/domain/ist';
+import type { Status } from '@rel/domain/palette';
 import { DISPATCH_STATUS, MISSES_TO_SWITCH_OFF, type Slot } from '@rel/domain/queue';
 import type { Board } from '@rel/domain/schemas/offer';
 import { driveInWords } from '@rel/domain/turns';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Facts';
-import { Grid } from '../../components/Grid';
+import { Grid, type GridProps } from '../../components/Grid';
 import { Loaded } from '../../components/Loaded';
 import { Page, Section } from '../../components/Page';
 import { useLiveEvent, useReply } from '../../hooks/useApi';
@@ -16,6 +17,9 @@ import { LocationAge, StandingButton, TwoLines } from './AgentCells';
 import { LeadActions, StepButton } from './LeadActions';
 import { TimeLeft } from './TimeLeft';
 import { deliveryInWords } from './trailSteps';
+import { useHold } from './useHold';
+
+const FOLDED_ROWS = 10;
 
 interface PartProps {
   board: Board;
@@ -36,15 +40,21 @@ function Visit({ lead, now }: VisitProps): ReactElement {
   return <TwoLines first={name} second={slotInWords(lead, now)} />;
 }
 
-function Part(props: { title: string; shown: number; total: number; children: ReactNode }): ReactElement {
-  const { title, shown, total, children } = props;
+/** A list that starts short, so that all three are within reach and an update draws little. */
+function Part<Row extends object>({
+  total,
+  rows,
+  ...grid
+}: GridProps<Row> & { rows: Row[]; total: number }): ReactElement {
+  const [unfolded, setUnfolded] = useState(false);
+  const whole = total > rows.length ? `Show the first ${rows.length}` : 'Show all';
   return (
-    <Section title={`${title} (${total})`}>
-      {children}
-      {total > shown && (
-        <Typography variant="body2" color="textSecondary">
-          Showing the first {shown}.
-        </Typography>
+    <Section title={`${grid.label} (${total})`}>
+      <Grid {...grid} rows={unfolded ? rows : rows.slice(0, FOLDED_ROWS)} />
+      {rows.length > FOLDED_ROWS && (
+        <Button onClick={() => setUnfolded(!unfolded)} sx={{ alignSelf: 'center' }}>
+          {unfolded ? 'Show fewer' : whole}
+        </Button>
       )}
     </Section>
   );
@@ -52,103 +62,100 @@ function Part(props: { title: string; shown: number; total: number; children: Re
 
 function Offers({ board, now, reply }: PartProps & { reply: Stamped }): ReactElement {
   return (
-    <Part title="Offers counting down" shown={board.offers.length} total={board.offer_count}>
-      <Grid
-        label="Offers counting down"
-        empty="No offer is waiting for an answer."
-        rows={board.offers}
-        columns={{
-          Visit: (offer) => <Visit lead={offer} now={now} />,
-          'Offered to': (offer) => <TwoLines first={offer.agent_name} second={driveInWords(offer)} />,
-          Delivery: (offer) => (
-            <Pill label={deliveryInWords(offer)} tone={offer.shown_at ? 'success' : 'warning'} />
-          ),
-          'Time left': (offer) => <TimeLeft offer={offer} reply={reply} />,
-          Actions: ({ lead_id }) => <StepButton id={lead_id} step="withdraw" />,
-        }}
-      />
-    </Part>
+    <Part
+      total={board.offer_count}
+      label="Offers counting down"
+      empty="No offer is waiting for an answer."
+      rows={board.offers}
+      columns={{
+        Visit: (offer) => <Visit lead={offer} now={now} />,
+        'Offered to': (offer) => <TwoLines first={offer.agent_name} second={driveInWords(offer)} />,
+        Delivery: (offer) => (
+          <Pill label={deliveryInWords(offer)} tone={offer.shown_at ? 'success' : 'warning'} />
+        ),
+        'Time left': (offer) => <TimeLeft offer={offer} reply={reply} />,
+        Actions: ({ lead_id }) => <StepButton id={lead_id} step="withdraw" />,
+      }}
+    />
   );
 }
 
 function Waiting({ board, now }: PartProps): ReactElement {
   return (
-    <Part title="Waiting leads" shown={board.waiting.length} total={board.waiting_count}>
-      <Grid
-        label="Waiting leads"
-        empty="No lead is waiting for an agent."
-        // Keyed by lead, so that an open dialog stays with its lead while the rows move.
-        rows={board.waiting.map((lead) => ({ ...lead, id: lead.lead_id }))}
-        columns={{
-          Visit: (lead) => <Visit lead={lead} now={now} />,
-          Since: ({ since }) => (
-            <Typography variant="body2" noWrap>
-              {ageInWords(since, now)}
-            </Typography>
-          ),
-          Cause: ({ state, cause }) => (
-            <TwoLines first={<Pill {...DISPATCH_STATUS[state]} />} second={cause} />
-          ),
-          Actions: (lead) => <LeadActions id={lead.id} dispatch={lead} />,
-        }}
-      />
-    </Part>
+    <Part
+      total={board.waiting_count}
+      label="Waiting leads"
+      empty="No lead is waiting for an agent."
+      // Keyed by lead, so that an open dialog stays with its lead while the rows move.
+      rows={board.waiting.map((lead) => ({ ...lead, id: lead.lead_id }))}
+      columns={{
+        Visit: (lead) => <Visit lead={lead} now={now} />,
+        Since: ({ since }) => (
+          <Typography variant="body2" noWrap>
+            {ageInWords(since, now)}
+          </Typography>
+        ),
+        Cause: ({ state, cause }) => <TwoLines first={<Pill {...DISPATCH_STATUS[state]} />} second={cause} />,
+        Actions: (lead) => <LeadActions id={lead.id} dispatch={lead} />,
+      }}
+    />
   );
 }
 
 function Queue({ board, now }: PartProps): ReactElement {
   return (
-    <Part title="Agents in the queue" shown={board.queue.length} total={board.queue_size}>
-      <Grid
-        label="Agents in the queue"
-        empty="Nobody is taking leads."
-        rows={board.queue}
-        columns={{
-          Place: ({ position }) => <strong>{position}</strong>,
-          Agent: ({ name, phone }) => <TwoLines first={name} second={phone} />,
-          'In line since': ({ queue_joined_at }) => queue_joined_at && ageInWords(queue_joined_at, now),
-          Location: ({ located_at }) => <LocationAge at={located_at} now={now} />,
-          State: ({ has_offer, misses }) => (
-            <Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap' }}>
-              <Pill label={has_offer ? 'Has an offer' : 'Free'} tone={has_offer ? 'primary' : 'neutral'} />
-              {misses > 0 && (
-                <Pill
-                  label={`${misses} missed`}
-                  tone={misses + 1 < MISSES_TO_SWITCH_OFF ? 'warning' : 'error'}
-                />
-              )}
-            </Stack>
-          ),
-          Actions: (agent) => <StandingButton agent={agent} />,
-        }}
-      />
-    </Part>
+    <Part
+      total={board.queue_size}
+      label="Agents in the queue"
+      empty="Nobody is taking leads."
+      rows={board.queue}
+      columns={{
+        Place: ({ position }) => <strong>{position}</strong>,
+        Agent: ({ name, phone }) => <TwoLines first={name} second={phone} />,
+        'In line since': ({ queue_joined_at }) => queue_joined_at && ageInWords(queue_joined_at, now),
+        Location: ({ located_at }) => <LocationAge at={located_at} now={now} />,
+        State: ({ has_offer, misses }) => (
+          <Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap' }}>
+            <Pill label={has_offer ? 'Has an offer' : 'Free'} tone={has_offer ? 'primary' : 'neutral'} />
+            {misses > 0 && (
+              <Pill
+                label={`${misses} missed`}
+                tone={misses + 1 < MISSES_TO_SWITCH_OFF ? 'warning' : 'error'}
+              />
+            )}
+          </Stack>
+        ),
+        Actions: (agent) => <StandingButton agent={agent} />,
+      }}
+    />
   );
 }
 
-function LinkState(): ReactElement {
+function LinkState({ held }: { held: boolean }): ReactElement {
   const [live, setLive] = useState(link.ready);
   useLiveEvent('ready', () => setLive(true));
   useLiveEvent('lost', () => setLive(false));
+  const connected: Status = held
+    ? { label: 'Held while you choose', tone: 'neutral' }
+    : { label: 'Live', tone: 'success' };
   return (
-    <span role="status">
-      {live ? <Pill label="Live" tone="success" /> : <Pill label="Connecting…" tone="warning" />}
-    </span>
+    <span role="status">{live ? <Pill {...connected} /> : <Pill label="Connecting…" tone="warning" />}</span>
   );
 }
 
 export function LiveBoard(): ReactElement {
-  const reply = useReply('GET /ops/board', {}, { staleTime: 0 });
+  const { held, pointerWatch } = useHold();
+  const reply = useReply('GET /ops/board', {}, { staleTime: 0, enabled: !held });
   const now = useServerTime(reply, 15 * SECOND);
   return (
-    <Page title="Live board" actions={<LinkState />}>
+    <Page title="Live board" actions={<LinkState held={held} />}>
       <Loaded query={reply}>
         {(board) => (
-          <>
+          <Stack {...pointerWatch} sx={{ gap: 2 }}>
             <Offers board={board} now={now} reply={reply} />
             <Waiting board={board} now={now} />
             <Queue board={board} now={now} />
-          </>
+          </Stack>
         )}
       </Loaded>
     </Page>
