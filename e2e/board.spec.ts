@@ -43,8 +43,10 @@ test('the board follows a lead live, and each action moves it on', async ({ serv
   await service.clock.advance(2 * HOUR);
   await button(ours, 'New slot').click();
   const day = addDays(istDay(await service.clock.now()), 2);
-  await submitDialog(page, 'New slot', { Day: day });
   const chitra = await queuedAgent(service, 'Sample Chitra');
+  await expect(page.getByText('Held while you choose')).toBeVisible();
+  await submitDialog(page, 'New slot', { Day: day });
+  await expect(rows(page, 'Agents in the queue').last()).toContainText('Sample Chitra');
   await button(ours, 'Offer again').click();
   await expect(offers).toHaveCount(1);
   const offer = await pendingOffer(chitra);
@@ -73,6 +75,8 @@ test('the board follows a lead live, and each action moves it on', async ({ serv
     agent_id: null,
     lost_reason: 'Bought elsewhere',
   });
+  await page.getByRole('link', { name: 'platform buyer' }).click();
+  await expect(page.getByRole('link', { name: /^\+91/ })).toBeVisible();
 });
 
 test('staff find an agent, suspend them out of the queue and the app, and restore them', async ({
@@ -97,7 +101,11 @@ test('staff find an agent, suspend them out of the queue and the app, and restor
   await submitDialog(page, 'Suspend', { Reason: 'Did not attend two visits' });
   await expect(app.getByLabel('Mobile number')).toBeVisible();
   expect((await service.admin.api('GET /ops/board')).queue_size).toBe(0);
-  await search.clear();
+  await page.reload();
+  await expect(search).toHaveValue('asha');
+  await expect(agents).toHaveCount(1);
+  await page.getByRole('link', { name: 'Agents' }).click();
+  await expect(search).toHaveValue('');
   await expect(agents).toHaveCount(2);
   await expectAccessible(page, 'agents');
   await button(page, 'Suspended').click();

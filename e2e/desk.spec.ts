@@ -13,6 +13,14 @@ test("an enquiry is qualified and becomes an offer on an agent's screen", async 
   openConsole,
 }) => {
   await addProject(service);
+  const dear = {
+    type: '2 BHK',
+    carpet_sqft: 900,
+    price_min: 9_500_000,
+    price_max: 9_900_000,
+    sold_out: false,
+  };
+  await addProject(service, { name: 'Sample Crest', configurations: [dear] });
   const app = await openApp(await queuedAgent(service, 'Sample Agent'));
   const buyer = await open(null, { ...PHONE, path: '/enquiry' });
   await buyer.getByLabel('First name').fill('Asha');
@@ -41,8 +49,18 @@ test("an enquiry is qualified and becomes an offer on an agent's screen", async 
   await expect(desk.getByRole('row', { name: /Sample Heights Whitefield \(wanted\).* 84 1 / })).toBeVisible();
   await expectAccessible(desk, 'ops-buyer');
   await button(desk, 'Book visit').click();
-  await submitDialog(desk, 'Book visit', { Day: addDays(istDay(await service.clock.now()), 1) });
+  const Day = addDays(istDay(await service.clock.now()), 3);
+  await desk.getByLabel('Day').fill(Day);
+  await expect(desk.getByRole('dialog').getByRole('status')).toHaveText(
+    new RegExp(`^\\w{3} ${Number(Day.slice(8))} .*, 11 am – 12 pm`),
+  );
+  await submitDialog(desk, 'Book visit');
   await expect(sheetOf(app)).toContainText('Sample Heights');
+
+  await desk.getByLabel('Search all verified projects').fill('crest');
+  await button(desk.getByRole('row', { name: /Sample Crest.*₹95 L/ }), 'Book visit').click();
+  await submitDialog(desk, 'Book visit', { Day });
+  await expect(desk.getByRole('table', { name: 'Visits' })).toContainText('Sample Crest');
 });
 
 async function registerMeera(page, phone, today) {

@@ -1,18 +1,24 @@
 import { TextField } from '@mui/material';
 import { useSettled } from '@rel/domain/client/forms';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { NavigationType, useNavigationType } from 'react-router';
+import { useSearch } from '../hooks/useListChoices';
 
-/** Calls `onSearch`, which must be stable, such as a state setter, once typing pauses. */
-export function SearchBox({
-  label,
-  onSearch,
-}: {
-  label: string;
-  onSearch(text: string): void;
-}): ReactElement {
-  const [text, setText] = useState('');
+/** Sets the page's search, which `useSearch` gives, once typing pauses. */
+export function SearchBox({ label }: { label: string }): ReactElement {
+  const [q, setSearch] = useSearch();
+  const [text, setText] = useState(q);
   const settled = useSettled(text.trim());
-  useEffect(() => onSearch(settled), [settled, onSearch]);
+  const search = useEffectEvent((words: string) => words === q || setSearch(words));
+  useEffect(() => void search(settled), [settled]);
+
+  // Typing replaces the address. Any other change, as by the menu or Back, overrules what was typed.
+  const typed = useNavigationType() === NavigationType.Replace;
+  const [lastQ, setLastQ] = useState(q);
+  if (q !== lastQ) {
+    setLastQ(q);
+    if (!typed) setText(q);
+  }
   return (
     <TextField
       type="search"

@@ -1,11 +1,12 @@
-import { Stack } from '@mui/material';
-import { istInstant } from '@rel/domain/ist';
-import { day } from '@rel/domain/schemas/fields';
+import { Stack, Typography } from '@mui/material';
+import { istInstant, slotInWords } from '@rel/domain/ist';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { useNow } from '../hooks/useApi';
 import { Field } from './Field';
 
+const day = z.iso.date('Choose a day');
 const clock = z.iso.time({ precision: -1, error: 'Choose a time' });
 
 /** A visit slot as staff type it, in IST whatever the browser's zone. */
@@ -24,11 +25,20 @@ export function SlotFields({
 }: {
   control: Control<z.input<typeof slotForm>, unknown, z.output<typeof slotForm>>;
 }): ReactElement {
+  const slot = slotForm.safeParse(useWatch({ control })).data;
+  const now = useNow();
   return (
-    <Stack direction={{ xs: 'column', sm: 'row' }} sx={{ gap: 2 }}>
-      <Field control={control} name="day" label="Day" type="date" />
-      <Field control={control} name="from" label="From (IST)" type="time" />
-      <Field control={control} name="to" label="To (IST)" type="time" />
-    </Stack>
+    <>
+      {' '}
+      <Stack direction={{ xs: 'column', sm: 'row' }} sx={{ gap: 2 }}>
+        <Field control={control} name="day" label="Day" type="date" />
+        <Field control={control} name="from" label="From (IST)" type="time" />
+        <Field control={control} name="to" label="To (IST)" type="time" />
+      </Stack>
+      {/* A browser set to US English reads 07/01 as 1 July, so the slot is said back in words. */}
+      <Typography role="status" sx={{ fontWeight: 700, minHeight: '1lh' }}>
+        {slot && slotInWords(slot, now)}
+      </Typography>
+    </>
   );
 }

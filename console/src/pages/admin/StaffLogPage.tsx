@@ -1,8 +1,23 @@
+import { Link, Typography } from '@mui/material';
 import { dateInWords, timeInWords } from '@rel/domain/ist';
 import type { ReactElement } from 'react';
+import { Link as RouterLink } from 'react-router';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { usePages } from '../../hooks/useApi';
+
+const RECORD_WITH_A_PAGE = /^\/ops(\/(?:bookings|buyers|leads|projects)\/[\da-f-]{36})/;
+
+function Where({ path }: { path: string }): ReactElement {
+  const page = RECORD_WITH_A_PAGE.exec(path)?.[1];
+  return page ? (
+    <Link component={RouterLink} to={page}>
+      {path}
+    </Link>
+  ) : (
+    <>{path}</>
+  );
+}
 
 export function StaffLogPage(): ReactElement {
   return (
@@ -12,10 +27,14 @@ export function StaffLogPage(): ReactElement {
         pages={usePages('GET /ops/log', {}, { staleTime: 0 })}
         empty="Each change that staff make shows here."
         columns={{
-          'When (IST)': ({ created_at }) => `${dateInWords(created_at)}, ${timeInWords(created_at)}`,
+          'When (IST)': ({ created_at }) => (
+            <Typography variant="body2" noWrap>
+              {dateInWords(created_at)}, {timeInWords(created_at)}
+            </Typography>
+          ),
           Who: ({ staff_name }) => staff_name,
           What: ({ action }) => action,
-          Where: ({ path }) => path,
+          Where: ({ path }) => <Where path={path} />,
         }}
       />
     </Page>

@@ -1,10 +1,37 @@
+import { Typography } from '@mui/material';
+import type { Agency } from '@rel/domain/api/agencies';
 import { type ReactElement, useEffect } from 'react';
 import { PagedGrid } from '../../components/Grid';
 import { Loaded } from '../../components/Loaded';
 import { Page, Section } from '../../components/Page';
+import { SearchBox } from '../../components/SearchBox';
 import { usePages } from '../../hooks/useApi';
+import { useSearch } from '../../hooks/useListChoices';
 import { AgencySection } from './AgencySection';
 import { RequestActions } from './RequestActions';
+
+const MOST_SHOWN = 10;
+
+function AgencyList({ agencies }: { agencies: Agency[] }): ReactElement {
+  const sought = useSearch()[0].toLowerCase();
+  const found = agencies.filter((agency) =>
+    [agency, ...agency.members].some(({ name }) => name.toLowerCase().includes(sought)),
+  );
+  return (
+    <>
+      <SearchBox label="Search by agency or member" />
+      {found.slice(0, MOST_SHOWN).map((agency) => (
+        <AgencySection key={agency.id} agency={agency} />
+      ))}
+      {!found.length && <Typography color="textSecondary">No agency matches.</Typography>}
+      {found.length > MOST_SHOWN && (
+        <Typography color="textSecondary">
+          Showing {MOST_SHOWN} of {found.length}. Search to find the others.
+        </Typography>
+      )}
+    </>
+  );
+}
 
 export function AgenciesPage(): ReactElement {
   const requests = usePages('GET /ops/agency-requests');
@@ -30,7 +57,7 @@ export function AgenciesPage(): ReactElement {
         />
       </Section>
       <Loaded query={agencies}>
-        {() => agencies.items.map((agency) => <AgencySection key={agency.id} agency={agency} />)}
+        {() => agencies.items.length > 0 && <AgencyList agencies={agencies.items} />}
       </Loaded>
     </Page>
   );

@@ -2,13 +2,14 @@ import { Stack } from '@mui/material';
 import { dateInWords } from '@rel/domain/ist';
 import type { Status } from '@rel/domain/palette';
 import type { RosterAgent } from '@rel/domain/schemas/offer';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Pill } from '../../components/Facts';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useNow, usePages } from '../../hooks/useApi';
+import { useSearch, useView } from '../../hooks/useListChoices';
 import { LocationAge, StandingButton, TwoLines } from './AgentCells';
 
 const VIEWS = {
@@ -16,7 +17,6 @@ const VIEWS = {
   taking_leads: { label: 'Taking leads', empty: 'Nobody is taking leads.' },
   suspended: { label: 'Suspended', empty: 'Nobody is suspended.' },
 };
-type View = keyof typeof VIEWS;
 
 function standingOf({ status, taking_leads }: RosterAgent): Status {
   if (status === 'suspended') return { label: 'Suspended', tone: 'error' };
@@ -24,15 +24,15 @@ function standingOf({ status, taking_leads }: RosterAgent): Status {
 }
 
 export function Agents(): ReactElement {
-  const [q, setSearch] = useState('');
-  const [show, setShow] = useState<View>('all');
+  const [q] = useSearch();
+  const [show, setShow] = useView(VIEWS);
   const pages = usePages('GET /ops/agents', { query: { q, show } }, { keepPrevious: true });
   const now = useNow();
   return (
     <Page title="Agents">
       <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
-        <SearchBox label="Search by name or phone" onSearch={setSearch} />
-        <ViewToggle<View> views={VIEWS} view={show} onChange={setShow} />
+        <SearchBox label="Search by name or phone" />
+        <ViewToggle views={VIEWS} view={show} onChange={setShow} />
       </Stack>
       <PagedGrid
         label="Agents"

@@ -3,12 +3,13 @@ import { bookingStatus, standingInvoice } from '@rel/domain/bookingStages';
 import { dateInWords } from '@rel/domain/ist';
 import { rupees } from '@rel/domain/money';
 import type { ReactElement } from 'react';
-import { Link as RouterLink, useSearchParams } from 'react-router';
+import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Facts';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { ViewToggle } from '../../components/ViewToggle';
 import { usePages } from '../../hooks/useApi';
+import { useView } from '../../hooks/useListChoices';
 
 const VIEWS = {
   all: { label: 'All', query: {}, empty: 'A booking shows here when an agent marks a lead as booked.' },
@@ -20,15 +21,13 @@ const VIEWS = {
   approve: { label: 'To approve', query: { invoice: 'submitted' }, empty: 'No invoice awaits approval.' },
   pay: { label: 'To pay', query: { invoice: 'approved' }, empty: 'No invoice awaits its payout.' },
 } as const;
-const VIEW_NAMES = Object.keys(VIEWS) as (keyof typeof VIEWS)[];
 
 export function BookingsPage(): ReactElement {
-  const [search, setSearch] = useSearchParams();
-  const view = VIEW_NAMES.find((name) => name === search.get('view')) ?? 'all';
+  const [view, setView] = useView(VIEWS);
   const pages = usePages('GET /ops/bookings', { query: VIEWS[view].query });
   return (
     <Page title="Bookings">
-      <ViewToggle views={VIEWS} view={view} onChange={(chosen) => setSearch({ view: chosen })} />
+      <ViewToggle views={VIEWS} view={view} onChange={setView} />
       <PagedGrid
         label="Bookings"
         pages={pages}

@@ -115,7 +115,7 @@ export function BuyerPage(): ReactElement {
                 }}
               />
             </Section>
-            {buyer.state === 'qualified' && <Suggestions buyerId={id} />}
+            {buyer.state === 'qualified' && <Suggestions buyer={buyer} />}
           </>
         )}
       </Loaded>

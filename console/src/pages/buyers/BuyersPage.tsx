@@ -1,9 +1,9 @@
-import { Link, Stack } from '@mui/material';
+import { Button, Link, Stack } from '@mui/material';
 import { ageInWords } from '@rel/domain/ist';
 import { rupeesShort } from '@rel/domain/money';
 import { BUYER_STATUS } from '@rel/domain/presales';
 import { newBuyer } from '@rel/domain/schemas/buyer';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Link as RouterLink, useNavigate } from 'react-router';
 import { NeedsFields, needsForm, typedNeeds } from '../../components/BuyerFields';
 import { Pill } from '../../components/Facts';
@@ -14,6 +14,7 @@ import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useAction, useNow, usePages } from '../../hooks/useApi';
+import { useSearch, useView } from '../../hooks/useListChoices';
 import { Reasons } from './Reasons';
 
 const buyerForm = newBuyer.extend(needsForm.shape);
@@ -42,14 +43,24 @@ function AddBuyer(): ReactElement {
 }
 
 export function BuyersPage(): ReactElement {
-  const [state, setState] = useState<keyof typeof BUYER_STATUS>('new');
-  const [q, setQ] = useState('');
+  const [state, setState] = useView(BUYER_STATUS);
+  const [q] = useSearch();
   const pages = usePages('GET /ops/buyers', { query: q ? { q } : { state } });
   const now = useNow();
   return (
-    <Page title="Buyers" actions={<AddBuyer />}>
+    <Page
+      title="Buyers"
+      actions={
+        <>
+          <Button href="/enquiry" target="_blank" variant="outlined" size="small">
+            Enquiry page
+          </Button>
+          <AddBuyer />
+        </>
+      }
+    >
       <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
-        <SearchBox label="Search all by name, phone or reference" onSearch={setQ} />
+        <SearchBox label="Search all by name, phone or reference" />
         {!q && <ViewToggle views={BUYER_STATUS} view={state} onChange={setState} />}
       </Stack>
       <PagedGrid

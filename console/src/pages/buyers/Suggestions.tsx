@@ -1,47 +1,97 @@
 import { Link } from '@mui/material';
 import { rupeesRange } from '@rel/domain/money';
+import type { DeskBuyer } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { FormButton } from '../../components/FormButton';
 import { PagedGrid } from '../../components/Grid';
 import { Section } from '../../components/Page';
+import { SearchBox } from '../../components/SearchBox';
 import { SLOT_DEFAULTS, SlotFields, slotForm } from '../../components/SlotFields';
 import { useAction, usePages } from '../../hooks/useApi';
+import { useSearch } from '../../hooks/useListChoices';
 
-export function Suggestions({ buyerId }: { buyerId: string }): ReactElement {
-  const pages = usePages('GET /ops/buyers/{id}/suggestions', { params: { id: buyerId } });
+interface Named {
+  id: string;
+  name: string;
+}
+
+function projectLink({ id, name }: Named): ReactElement {
+  return (
+    <Link component={RouterLink} to={`/projects/${id}`}>
+      {name}
+    </Link>
+  );
+}
+
+function BookButton({ buyer, project }: { buyer: DeskBuyer; project: Named }): ReactElement {
   const book = useAction('POST /ops/leads', ['GET /ops/buyers/{id}']);
   return (
-    <Section title="Projects that fit">
-      <PagedGrid
-        label="Projects that fit"
-        // A row keyed by its project keeps an open booking form on that project when the list changes.
-        pages={{ ...pages, items: pages.items.map((fit) => ({ ...fit, ...fit.project })) }}
-        empty="No verified project has this configuration within the budget. Edit the buyer's needs to see more."
-        columns={{
-          Project: ({ id, name }) => (
-            <Link component={RouterLink} to={`/projects/${id}`}>
-              {name}
-            </Link>
-          ),
-          Locality: ({ locality, in_wanted_area }) => `${locality}${in_wanted_area ? ' (wanted)' : ''}`,
-          Price: ({ price_min, price_max }) => rupeesRange(price_min, price_max),
-          Score: ({ score }) => score,
-          'Agents in reach (approx.)': ({ agents_in_reach }) => agents_in_reach,
-          Visit: ({ id, name }) => (
-            <FormButton
-              label="Book visit"
-              title={`Book a visit at ${name}`}
-              done="Visit booked. It now goes to the queue"
-              schema={slotForm}
-              defaults={SLOT_DEFAULTS}
-              send={(slot) => book.mutateAsync({ body: { ...slot, buyer_id: buyerId, project_id: id } })}
-            >
-              {(control) => <SlotFields control={control} />}
-            </FormButton>
-          ),
-        }}
-      />
+    <FormButton
+      label="Book visit"
+      title={`Book a visit at ${project.name}`}
+      done="Visit booked. It now goes to the queue"
+      schema={slotForm}
+      defaults={SLOT_DEFAULTS}
+      send={(slot) => book.mutateAsync({ body: { ...slot, buyer_id: buyer.id, project_id: project.id } })}
+    >
+      {(control) => <SlotFields control={control} />}
+    </FormButton>
+  );
+}
+
+function Fitting({ buyer }: { buyer: DeskBuyer }): ReactElement {
+  const pages = usePages('GET /ops/buyers/{id}/suggestions', { params: { id: buyer.id } });
+  return (
+    <PagedGrid
+      label="Projects that fit"
+      // A row keyed by its project keeps an open booking form on that project when the list changes.
+      pages={{ ...pages, items: pages.items.map((fit) => ({ ...fit, ...fit.project })) }}
+      empty="No verified project has this configuration within the budget. Search for one, or edit the buyer's needs."
+      columns={{
+        Project: projectLink,
+        Locality: ({ locality, in_wanted_area }) => `${locality}${in_wanted_area ? ' (wanted)' : ''}`,
+        Price: ({ price_min, price_max }) => rupeesRange(price_min, price_max),
+        Score: ({ score }) => score,
+        'Agents in reach (approx.)': ({ agents_in_reach }) => agents_in_reach,
+        Visit: (project) => <BookButton buyer={buyer} project={project} />,
+      }}
+    />
+  );
+}
+
+/** For a buyer who asks for a project by name, whatever its price. */
+function Found({ buyer, q }: { buyer: DeskBuyer; q: string }): ReactElement {
+  const pages = usePages('GET /ops/projects', { query: { q, state: 'verified' } }, { keepPrevious: true });
+  const items = pages.items.map((project) => ({
+    ...project,
+    unit: project.configurations.find(({ type, sold_out }) => type === buyer.config_wanted && !sold_out),
+  }));
+  return (
+    <PagedGrid
+      label="Projects found"
+      pages={{ ...pages, items }}
+      empty="No verified project matches."
+      columns={{
+        Project: projectLink,
+        Locality: ({ locality }) => locality,
+        Price: ({ unit }) =>
+          unit ? rupeesRange(unit.price_min, unit.price_max) : `No ${buyer.config_wanted} for sale`,
+        Score: ({ score }) => score,
+        Visit: (project) => project.unit && <BookButton buyer={buyer} project={project} />,
+      }}
+    />
+  );
+}
+
+export function Suggestions({ buyer }: { buyer: DeskBuyer }): ReactElement {
+  const [q] = useSearch();
+  return (
+    <Section
+      title={q ? 'Projects found' : 'Projects that fit'}
+      actions={<SearchBox label="Search all verified projects" />}
+    >
+      {q ? <Found buyer={buyer} q={q} /> : <Fitting buyer={buyer} />}
     </Section>
   );
 }

@@ -34,7 +34,14 @@ export function LeadPage(): ReactElement {
             <Section title="Lead" actions={<Pill {...LEAD_STATUS[lead.stage]} />}>
               <Facts
                 facts={{
-                  Buyer: `${buyer.masked_ref}, ${buyer.source === 'platform' ? 'platform buyer' : "the agent's own client"}`,
+                  Buyer:
+                    buyer.source === 'platform' ? (
+                      <Link component={RouterLink} to={`/buyers/${lead.buyer_id}`}>
+                        {buyer.masked_ref}, platform buyer
+                      </Link>
+                    ) : (
+                      `${buyer.masked_ref}, the agent's own client`
+                    ),
                   Budget: buyer.budget_max && `Up to ${rupeesShort(buyer.budget_max)}`,
                   'Looking for': buyer.config_wanted,
                   Project: (

@@ -1,21 +1,22 @@
 import { Link } from '@mui/material';
 import { slotInWords } from '@rel/domain/ist';
 import { LEAD_STATUS } from '@rel/domain/stages';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Facts';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { useNow, usePages } from '../../hooks/useApi';
+import { useSearch } from '../../hooks/useListChoices';
 
 export function LeadsPage(): ReactElement {
-  const [q, setQ] = useState('');
+  const [q] = useSearch();
   const now = useNow();
   const leads = usePages('GET /ops/leads', { query: { q } }, { keepPrevious: true });
   return (
     <Page title="Leads">
-      <SearchBox label="Buyer, reference, phone or project" onSearch={setQ} />
+      <SearchBox label="Buyer, reference, phone or project" />
       <PagedGrid
         label="Leads"
         pages={leads}

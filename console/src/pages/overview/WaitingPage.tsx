@@ -14,7 +14,7 @@ const AREAS: { count: keyof Waiting; label: string; to: string }[] = [
   { count: 'new_buyers', label: 'New enquiries', to: '/buyers' },
   { count: 'unassigned_leads', label: 'Visits with no offer out', to: '/board' },
   { count: 'pending_registrations', label: 'Own clients to decide', to: '/registrations' },
-  { count: 'unverified_projects', label: 'Unverified projects', to: '/projects' },
+  { count: 'unverified_projects', label: 'Unverified projects', to: '/projects?view=unverified' },
   { count: 'unsigned_agreements', label: 'Agreements to record', to: '/bookings?view=agreement' },
   { count: 'submitted_invoices', label: 'Invoices to approve', to: '/bookings?view=approve' },
   { count: 'approved_invoices', label: 'Invoices to pay', to: '/bookings?view=pay' },

@@ -28,7 +28,7 @@ function Details({ project }: { project: StaffProject }): ReactElement {
               Coordinates: `${project.lat}, ${project.lng}`,
               Possession: dateInWords(project.possession),
               Commission: `${project.commission_pct} %`,
-              'Prices of': dateInWords(project.priced_at),
+              'Prices as of': dateInWords(project.priced_at),
             }}
           />
         </Section>

@@ -1,7 +1,7 @@
 import { Button, Link, Stack, Typography } from '@mui/material';
 import type { StaffProjectQuery } from '@rel/domain/api/projects';
 import { monthInWords } from '@rel/domain/ist';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Facts';
 import { PagedGrid } from '../../components/Grid';
@@ -9,6 +9,7 @@ import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
 import { usePages } from '../../hooks/useApi';
+import { useSearch, useView } from '../../hooks/useListChoices';
 import { NewProjectButton } from './ProjectForm';
 import { standingOf } from './standing';
 
@@ -22,8 +23,8 @@ const STATES: Record<State, { label: string }> = {
 };
 
 export function ProjectsPage(): ReactElement {
-  const [q, setQ] = useState('');
-  const [state, setState] = useState<State>('all');
+  const [q] = useSearch();
+  const [state, setState] = useView(STATES);
   const pages = usePages('GET /ops/projects', { query: { q, state } }, { keepPrevious: true });
   return (
     <Page
@@ -41,7 +42,7 @@ export function ProjectsPage(): ReactElement {
       }
     >
       <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
-        <SearchBox label="Name, developer, locality or RERA number" onSearch={setQ} />
+        <SearchBox label="Name, developer, locality or RERA number" />
         <ViewToggle views={STATES} view={state} onChange={setState} />
       </Stack>
       <PagedGrid

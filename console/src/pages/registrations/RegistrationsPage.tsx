@@ -1,8 +1,8 @@
 import { Link, Stack, Typography } from '@mui/material';
 import type { DeskRegistration } from '@rel/domain/api/registrations';
 import { dateInWords } from '@rel/domain/ist';
-import { REGISTRATION_STATUS, type RegistrationState } from '@rel/domain/registrations';
-import { type ReactElement, useState } from 'react';
+import { REGISTRATION_STATUS } from '@rel/domain/registrations';
+import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { z } from 'zod';
 import { ActionButton } from '../../components/ActionButton';
@@ -12,6 +12,7 @@ import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useAction, usePages } from '../../hooks/useApi';
+import { useView } from '../../hooks/useListChoices';
 import { say } from '../../services/snacks';
 
 function Decision({ id, buyer_name, project }: DeskRegistration): ReactElement {
@@ -60,7 +61,7 @@ function Outcome({ state, lead_id, valid_until }: DeskRegistration): ReactElemen
 }
 
 export function RegistrationsPage(): ReactElement {
-  const [state, setState] = useState<RegistrationState>('pending');
+  const [state, setState] = useView(REGISTRATION_STATUS);
   const pages = usePages('GET /ops/registrations', { query: { state } });
   return (
     <Page title="Own clients">
