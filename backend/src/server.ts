@@ -10,7 +10,6 @@ import { createVault } from './config/vault';
 import type { Context, Gateways } from './context';
 import type { Engine } from './database/engine';
 import { openEngine } from './database/open';
-import { DatabaseAway } from './database/postgres';
 import { fileStore } from './gateways/files';
 import { pushSender } from './gateways/push';
 import { routingGateway } from './gateways/routing';
@@ -99,8 +98,6 @@ export async function startService(assembly: Assembly): Promise<Service> {
     return { ctx, url, stop };
   } catch (error) {
     await stop();
-    throw error instanceof DatabaseAway
-      ? new StartRefused(`Cannot reach the database at DATABASE_URL: ${error.message}`)
-      : error;
+    throw error;
   }
 }

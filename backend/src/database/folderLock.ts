@@ -1,5 +1,7 @@
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
+import { SECOND } from '@rel/domain/ist';
 import lockfile from 'proper-lockfile';
 import { StartRefused } from '../config/settings';
 
@@ -7,6 +9,8 @@ const STALE_AFTER_MS = 5000;
 
 function ownerIsAlive(ownerFile: string): boolean {
   try {
+    // After a power cut, the id is some other program's.
+    if (fs.statSync(ownerFile).mtimeMs < Date.now() - os.uptime() * SECOND) return false;
     const pid = Number(fs.readFileSync(ownerFile, 'utf8'));
     return pid !== process.pid && process.kill(pid, 0);
   } catch (error) {
