@@ -8,8 +8,16 @@ const POOL_SIZE = 12;
 const CONNECT_TIMEOUT_MS = 5000;
 const RELISTEN_MS = 500;
 const MOST_PREPARED = 600;
-// The timeout keeps a frozen process from holding the queue's lock for ever.
-const SESSION_OPTIONS = '-c timezone=UTC -c jit=off -c idle_in_transaction_session_timeout=30s';
+const SESSION_OPTIONS = [
+  'timezone=UTC',
+  // Each takes longer to start than any statement here takes to run.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // Keeps a frozen process from holding the queue's lock for ever.
+  'idle_in_transaction_session_timeout=30s',
+]
+  .map((setting) => `-c ${setting}`)
+  .join(' ');
 
 /** No connection could be had, whatever the driver's reason. */
 export class DatabaseAway extends Error {}

@@ -17,7 +17,6 @@ export function useSubmission<Typed extends FieldValues, Valid>(
   const [failure, setFailure] = useState<Failure | null>(null);
   const [sending] = useState({ now: false });
   const handle = form.handleSubmit(async (values) => {
-    setFailure(null);
     try {
       await send(values);
     } catch (error) {
@@ -30,6 +29,7 @@ export function useSubmission<Typed extends FieldValues, Valid>(
   function submit(): void {
     if (sending.now) return;
     sending.now = true;
+    setFailure(null);
     void handle().finally(() => (sending.now = false));
   }
   return { submit, busy: form.formState.isSubmitting, failure };
