@@ -156,6 +156,7 @@ describe('stages', () => {
 describe('the visit and the needs', () => {
   test('moving the visit texts the buyer once, and refuses a slot that makes no sense', async () => {
     const row = await addLockedLead(service, agent);
+    await eventually(() => textsTo(service, row).length);
     const move = (slot) => on(agent, row)('PUT /slot', slot);
     const slot = await slotIn(service, 3 * DAY);
     expect(await move(slot)).toMatchObject(slot);

@@ -71,4 +71,7 @@ create table buyer_links (
   expires_at timestamptz not null
 );
 create index on buyer_links (lead_id);
+
+alter table deliveries add lead_id uuid references leads;
+create index on deliveries (lead_id) where lead_id is not null;
 `;

@@ -34,3 +34,7 @@ export function claimDeliveries(db: Db, channel: Delivery['channel'], limit: num
 export async function deleteDelivery(db: Db, id: number): Promise<void> {
   await db.deleteFrom('deliveries').where('id', '=', id).execute();
 }
+
+export async function deleteUnsentTexts(db: Db, leadId: string): Promise<void> {
+  await db.deleteFrom('deliveries').where('lead_id', '=', leadId).execute();
+}

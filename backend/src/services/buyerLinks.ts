@@ -2,8 +2,15 @@ import { randomBytes } from 'node:crypto';
 import { unauthorized } from '@rel/domain/failure';
 import { DAY, dateInWords, later, millis, timeInWords } from '@rel/domain/ist';
 import type { Context } from '../context';
-import { findBuyerContact, findBuyerLink, findLinkExpiries, insertBuyerLink } from '../models/buyerLinks';
+import {
+  deleteBuyerLinks,
+  findBuyerContact,
+  findBuyerLink,
+  findLinkExpiries,
+  insertBuyerLink,
+} from '../models/buyerLinks';
 import { readClock } from '../models/clock';
+import { deleteUnsentTexts } from '../models/deliveries';
 import type { LeadRow } from '../models/leadRows';
 import type { Trx } from '../models/tables';
 import { queueSms } from './deliveries';
@@ -15,10 +22,10 @@ async function textLink(
   ctx: Context,
   trx: Trx,
   lead: LeadRow,
+  now: string,
   opening: (project: string) => string,
 ): Promise<void> {
   const token = randomBytes(16).toString('base64url');
-  const now = await readClock(trx);
   const { phone_sealed, project_name } = await findBuyerContact(trx, lead.id);
   await insertBuyerLink(trx, {
     token_digest: ctx.vault.digest(token),
@@ -27,14 +34,28 @@ async function textLink(
   });
   // After the #, the token reaches no server log.
   const text = `${opening(project_name)}. Chat with your agent: ${ctx.publicUrl}/chat#${token}`;
-  await queueSms(ctx, trx, { to: ctx.vault.open(phone_sealed), text }, later(now, DAY));
+  await queueSms(
+    ctx,
+    trx,
+    { to: ctx.vault.open(phone_sealed), text },
+    { lead_id: lead.id, expires_at: later(now, DAY) },
+  );
 }
 
-/** Texts the buyer their visit and a fresh link to its chat. */
-export function sendBuyerLink(ctx: Context, trx: Trx, lead: LeadRow): Promise<void> {
+/** Texts the buyer their visit and a fresh link to its chat, in place of any text that could arrive after it. */
+export async function sendBuyerLink(ctx: Context, trx: Trx, lead: LeadRow): Promise<void> {
   const { visit_slot_start: start, visit_slot_end: end } = lead;
+  const now = await readClock(trx);
   const time = millis(end) - millis(start) === DAY ? '' : `, ${timeInWords(start)}`;
-  return textLink(ctx, trx, lead, (project) => `Your visit to ${project}: ${dateInWords(start)}${time}`);
+  // An own client's expected day can pass before their registration is accepted.
+  const when = end > now ? `: ${dateInWords(start)}${time}` : '';
+  await deleteUnsentTexts(trx, lead.id);
+  await textLink(ctx, trx, lead, now, (project) => `Your visit to ${project}${when}`);
+}
+
+export async function revokeBuyerLinks(trx: Trx, leadId: string): Promise<void> {
+  await deleteBuyerLinks(trx, leadId);
+  await deleteUnsentTexts(trx, leadId);
 }
 
 /** When the buyer was sent their `nth` latest link to this lead. */
@@ -47,7 +68,7 @@ export async function linkSentAt(trx: Trx, leadId: string, nth: number): Promise
 export async function remindBuyerOfChat(ctx: Context, trx: Trx, lead: LeadRow, now: string): Promise<void> {
   const lastSent = await linkSentAt(trx, lead.id, 1);
   if (lastSent && later(lastSent, REMIND_AFTER) > now) return;
-  await textLink(ctx, trx, lead, (project) => `You have a new message about ${project}`);
+  await textLink(ctx, trx, lead, now, (project) => `You have a new message about ${project}`);
 }
 
 export async function identifyBuyer(ctx: Context, token: string): Promise<{ lead_id: string }> {

@@ -20,10 +20,15 @@ export interface PushRequest {
   expires_at: string;
 }
 
-/** Sent after the transaction commits, and tried again until `expiresAt`. */
-export async function queueSms(ctx: Context, trx: Trx, sms: Sms, expiresAt: string): Promise<void> {
+/** Sent after the transaction commits, and tried again until it expires. */
+export async function queueSms(
+  ctx: Context,
+  trx: Trx,
+  sms: Sms,
+  terms: { lead_id: string; expires_at: string },
+): Promise<void> {
   await insertDeliveries(trx, [
-    { channel: 'sms', payload_sealed: ctx.vault.seal(JSON.stringify(sms)), expires_at: expiresAt },
+    { channel: 'sms', payload_sealed: ctx.vault.seal(JSON.stringify(sms)), ...terms },
   ]);
   await publish(trx, [signal('delivery.queued')]);
 }

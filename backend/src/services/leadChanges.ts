@@ -2,7 +2,6 @@ import { conflict, orNotFound } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/hiddenPhones';
 import type { Lead } from '@rel/domain/schemas/lead';
 import type { Context } from '../context';
-import { deleteBuyerLinks } from '../models/buyerLinks';
 import {
   findLead,
   insertLead,
@@ -14,7 +13,7 @@ import {
 import { publish, signal } from '../models/outbox';
 import type { Db, Trx } from '../models/tables';
 import { violates } from '../models/transaction';
-import { sendBuyerLink } from './buyerLinks';
+import { revokeBuyerLinks, sendBuyerLink } from './buyerLinks';
 import { leadsChanged } from './leads/news';
 
 async function announce(ctx: Context, trx: Trx, lead: LeadRow, formerOwner: string | null): Promise<void> {
@@ -46,7 +45,7 @@ export async function moveLead(
   // The visit's slot is free again, so a waiting lead may now fit its agent.
   if (before.stage === 'locked') await publish(trx, [signal('dispatch.wanted')]);
   const leftItsOwner = before.agent_id && (lead.stage === 'lost' || lead.agent_id !== before.agent_id);
-  if (leftItsOwner) await deleteBuyerLinks(trx, lead.id);
+  if (leftItsOwner) await revokeBuyerLinks(trx, lead.id);
   await announce(ctx, trx, lead, before.agent_id);
   return lead;
 }

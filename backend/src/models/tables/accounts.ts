@@ -77,6 +77,7 @@ export interface AccountTables {
     id: Generated<number>;
     channel: 'sms' | 'push';
     session_id: string | null;
+    lead_id: string | null;
     payload_sealed: string;
     attempts: Generated<number>;
     due_at: Generated<string>;

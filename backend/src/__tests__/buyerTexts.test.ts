@@ -1,0 +1,39 @@
+import { dateInWords, DAY, MINUTE } from '@rel/domain/ist';
+import { addAgent, addLockedLead, slotIn } from '../testing/fixtures';
+import { eventually, startTestService } from '../testing/harness';
+import { on, textsTo } from '../testing/leads';
+
+let service, agent;
+beforeAll(async () => {
+  service = await startTestService();
+  agent = await addAgent(service);
+});
+afterAll(() => service.stop());
+
+test('after an outage of SMS, a buyer is not told of a visit that has since moved or been lost', async () => {
+  const { send } = service.ctx.sms;
+  let refused = 0;
+  service.ctx.sms.send = () => Promise.reject(new Error(`Refusal ${++refused}`));
+  const [moved, lost] = [await addLockedLead(service, agent), await addLockedLead(service, agent)];
+  await eventually(() => refused >= 2);
+  const slot = await slotIn(service, 3 * DAY);
+  await on(agent, moved)('PUT /slot', slot);
+  await on(agent, lost)('POST /stage', { stage: 'lost', reason: 'Bought elsewhere' });
+
+  service.ctx.sms.send = send;
+  await eventually(async () => {
+    await service.clock.advance(MINUTE);
+    return !(await service.db.selectFrom('deliveries').select('id').executeTakeFirst());
+  });
+  expect(textsTo(service, moved)).toMatchObject([
+    { text: expect.stringContaining(dateInWords(slot.visit_slot_start)) },
+  ]);
+  expect(textsTo(service, lost)).toEqual([]);
+});
+
+test('a day that has passed is left out of the text', async () => {
+  const lead = await addLockedLead(service, agent, await slotIn(service, -2 * DAY));
+  expect((await eventually(() => textsTo(service, lead)[0])).text).toMatch(
+    /^Your visit to Sample Heights\. Chat/,
+  );
+});
