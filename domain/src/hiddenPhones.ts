@@ -1,8 +1,13 @@
 export const HIDDEN_PHONE = '[number hidden]';
 
 const DIGIT = /\p{Nd}/u;
-// Commas are left out, since they belong to amounts and lists.
-const DIGIT_RUN = /\+?\p{Nd}(?:[\s\p{Pd}\p{Cf}\p{M}−.()/_*]{0,5}\p{Nd})*/gu;
+// A comma belongs to amounts and lists, and a colon to times, but neither parts five digits from five.
+const DIGIT_RUN =
+  /\+?\p{Nd}(?:(?:[\s\p{Pd}\p{Cf}\p{M}−.()/_*]{0,5}|(?<=\p{Nd}{5})[,:;](?=\p{Nd}{5}))\p{Nd})*/gu;
+const DATE = /(?:0?[1-9]|[12]\d|3[01])([./-])(?:0?[1-9]|1[0-2])\1(?:20)?[2-4]\d/;
+const TIME = /(?:[01]?\d|2[0-3])\.[0-5]\d/;
+/** Standing alone, so that "98.45.01.23.45" holds none. */
+const DATE_OR_TIME = new RegExp(`(?<![^\\s(])(?:${DATE.source}|${TIME.source})(?![^\\s)])`, 'g');
 const INDIAN_NUMBER = /^(?:(?:00)?91)?0?[6-9]\d{9}$|^0\d{10}$/;
 const NATIONAL_DIGITS = 10;
 const MOST_DIGITS = 15;
@@ -28,6 +33,18 @@ function holdsPhone(run: string): boolean {
   });
 }
 
+/** A date beside a time has digits enough for a phone, so each of them ends a number. */
+function hideIn(run: string): string {
+  const hide = (piece: string): string =>
+    holdsPhone(piece) ? piece.replace(DIGIT_RUN, HIDDEN_PHONE) : piece;
+  let [shown, from] = ['', 0];
+  for (const { 0: kept, index } of run.matchAll(DATE_OR_TIME)) {
+    shown += hide(run.slice(from, index)) + kept;
+    from = index + kept.length;
+  }
+  return shown + hide(run.slice(from));
+}
+
 function hideScattered(text: string, phone: string): string {
   const digits = [...text.matchAll(/\p{Nd}/gu)];
   const at = digits
@@ -41,11 +58,11 @@ function hideScattered(text: string, phone: string): string {
 }
 
 /**
- * Replaces whatever reads as a phone number, in any script, and leaves prices and dates alone. The
- * writer's own number goes whatever stands between its digits. Never pass someone else's: what got
+ * Replaces whatever reads as a phone number, in any script, and leaves prices and dates alone. A
+ * number that the writer knows goes whatever stands between its digits. Never pass any other: what got
  * hidden would confirm a guess.
  */
-export function hidePhones(text: string, writersPhone?: string): string {
-  const hidden = text.replace(DIGIT_RUN, (run) => (holdsPhone(run) ? HIDDEN_PHONE : run));
-  return writersPhone ? hideScattered(hidden, writersPhone) : hidden;
+export function hidePhones(text: string, knownPhone?: string): string {
+  const hidden = text.replace(DIGIT_RUN, hideIn);
+  return knownPhone ? hideScattered(hidden, knownPhone) : hidden;
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ROUTES } from '@rel/domain/api/contract';
 import { DAY, HOUR, istDay, later, MINUTE } from '@rel/domain/ist';
 import { sql } from 'kysely';
-import { addSignedBooking, fillInSettings, raise } from '../testing/bookings';
+import { addSignedBooking, deciding, fillInSettings, raise } from '../testing/bookings';
 import {
   addAgent,
   addBuyer,
@@ -94,7 +94,7 @@ test("a buyer's number reaches no agent by any route, event, push or PDF, and no
   heard.push(await readPdf((await raise(agent, booking)).pdf_url));
 
   const client = await addBuyer(service, { phone: PLANTED.own, source: 'agent_own' });
-  await addLockedLead(service, agent, { buyer: client, project });
+  await buyerOf(service, await addLockedLead(service, agent, { buyer: client, project }));
 
   // Each route is tried with every id that the agent has been told, so a new route is covered as it is declared.
   const body = {
@@ -136,6 +136,33 @@ test("a buyer's number reaches no agent by any route, event, push or PDF, and no
   for (const records of [heard, socket.frames, service.pushes, service.logLines, stored])
     expect(records.filter((record) => leaksIn(record).length)).toEqual([]);
   expect(leaksIn(service.sms)).toEqual(Object.values(PLANTED));
+});
+
+test("a reason from staff loses the buyer's number, however it is written, and a budget cannot hold one", async () => {
+  await service.db.deleteFrom('platform_settings').execute();
+  await fillInSettings(service);
+  const [agent, buyer] = [await addAgent(service), await addBuyer(service, { phone: '+971501234567' })];
+  const body = { reason: 'Rang from 971 50 123 4567' };
+  const booking = await addSignedBooking(service, agent, { buyer });
+  await deciding(service, await raise(agent, booking)).reject(body.reason);
+  await service.admin.api('POST /ops/bookings/{id}/cancel', { params: { id: booking.id }, body });
+  const { id } = await addLockedLead(service, agent, { buyer });
+  await service.admin.api('POST /ops/leads/{id}/close', { params: { id }, body });
+  for (const route of ['GET /bookings', 'GET /me/notices', 'GET /leads'])
+    expect(
+      JSON.stringify(await agent.api(route, { query: { tab: 'closed' } })).match(/Rang from[^"]*/g),
+    ).toEqual(Array(route === 'GET /leads' ? 1 : 2).fill('Rang from 971 5[number hidden]'));
+
+  const enquiry = {
+    first_name: 'Sample',
+    phone: '6362012345',
+    budget_max: 6_362_012_345,
+    config_wanted: '2 BHK',
+    consent: true,
+  };
+  expect((await refusal(service.anyone.api('POST /enquiries', { body: enquiry }))).details).toEqual([
+    { field: 'budget_max', message: 'This is too large for a budget' },
+  ]);
 });
 
 test("an agent's own number is hidden from the buyer", async () => {

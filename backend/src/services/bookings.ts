@@ -2,7 +2,6 @@ import type { OpsBooking } from '@rel/domain/api/bookings';
 import { bookingStatus, FINAL_STAGES, standingInvoice } from '@rel/domain/bookingStages';
 import { conflict, orNotFound } from '@rel/domain/failure';
 import { computeCommission, rupees } from '@rel/domain/money';
-import { hidePhones } from '@rel/domain/hiddenPhones';
 import type { Context } from '../context';
 import {
   type BookingChange,
@@ -22,6 +21,7 @@ import { transact } from '../models/transaction';
 import { describeOpsBooking } from './bookingViews';
 import { notify } from './notices';
 import { revokeBookingPoints } from './points';
+import { reasonForAgent } from './staffReasons';
 
 export type HeldBooking = BookingRow & { invoices: InvoiceRow[] };
 
@@ -153,5 +153,7 @@ export async function cancelHeldBooking(
 }
 
 export function cancelBooking(ctx: Context, id: string, reason: string): Promise<OpsBooking> {
-  return changeAsStaff(ctx, id, (trx, booking) => cancelHeldBooking(ctx, trx, booking, hidePhones(reason)));
+  return changeAsStaff(ctx, id, async (trx, booking) =>
+    cancelHeldBooking(ctx, trx, booking, await reasonForAgent(ctx, trx, booking.lead_id, reason)),
+  );
 }

@@ -18,6 +18,7 @@ import { notify } from './notices';
 import { QUEUE_MOVED } from './offers';
 import { withdrawOfferOfLead } from './queueExits';
 import { checkSlot } from './slots';
+import { reasonForAgent } from './staffReasons';
 
 /** A refusal rolls the withdrawal back with everything else. */
 function act(
@@ -112,7 +113,10 @@ export function releaseLead(ctx: Context, leadId: string, slot: Slot): Promise<L
 export function closeLead(ctx: Context, leadId: string, reason: string): Promise<LeadTrail> {
   return act(ctx, leadId, 'withdraw', async (trx, lead) => {
     requireOpen(lead);
-    await moveLead(ctx, trx, lead, { stage: 'lost', lost_reason: reason });
+    await moveLead(ctx, trx, lead, {
+      stage: 'lost',
+      lost_reason: await reasonForAgent(ctx, trx, leadId, reason),
+    });
     await tellFormerOwner(ctx, trx, lead, 'Operations closed a lead of yours');
   });
 }

@@ -2,14 +2,15 @@ import type { Invoice, Payee, Payout } from '@rel/domain/api/bookings';
 import { type InvoiceState, UNPAID_STATES } from '@rel/domain/bookingStages';
 import { conflict, invalid, notFound, orNotFound } from '@rel/domain/failure';
 import { rupees } from '@rel/domain/money';
-import { hidePhones } from '@rel/domain/hiddenPhones';
 import type { Context } from '../context';
 import type { BookingChange } from '../models/bookings';
 import { readClock } from '../models/clock';
 import { findInvoice, type InvoiceChange, type InvoiceRow, updateInvoice } from '../models/invoices';
+import type { Trx } from '../models/tables';
 import { transact } from '../models/transaction';
 import { advanceBooking, holdBooking } from './bookings';
 import { openPayee, presentInvoice } from './bookingViews';
+import { reasonForAgent } from './staffReasons';
 
 interface Decision {
   invoice: InvoiceChange & { state: InvoiceState };
@@ -22,7 +23,11 @@ function decide(
   ctx: Context,
   id: string,
   from: InvoiceState[],
-  decision: (invoice: InvoiceRow, now: string) => Decision,
+  decision: (
+    invoice: InvoiceRow,
+    now: string,
+    within: { trx: Trx; leadId: string },
+  ) => Decision | Promise<Decision>,
 ): Promise<Invoice> {
   return transact(ctx.db, async (trx) => {
     const unlocked = await findInvoice(trx, id);
@@ -35,7 +40,7 @@ function decide(
         `This invoice is ${current.state}, and this step needs it to be ${from.join(' or ')}`,
       );
     const now = await readClock(trx);
-    const { invoice, booking, ...news } = decision(current, now);
+    const { invoice, booking, ...news } = await decision(current, now, { trx, leadId: held.lead_id });
     const changed = await updateInvoice(trx, id, invoice);
     await advanceBooking(ctx, trx, held, booking, news);
     return presentInvoice(ctx, changed, now);
@@ -52,13 +57,15 @@ export function approveInvoice(ctx: Context, id: string): Promise<Invoice> {
 }
 
 export function rejectInvoice(ctx: Context, id: string, typedReason: string): Promise<Invoice> {
-  const reason = hidePhones(typedReason);
-  return decide(ctx, id, UNPAID_STATES, ({ number }) => ({
-    invoice: { state: 'rejected', reject_reason: reason },
-    booking: {},
-    title: 'Invoice rejected',
-    body: `raise a new invoice in place of ${number}. ${reason}`,
-  }));
+  return decide(ctx, id, UNPAID_STATES, async ({ number }, _now, { trx, leadId }) => {
+    const reason = await reasonForAgent(ctx, trx, leadId, typedReason);
+    return {
+      invoice: { state: 'rejected', reject_reason: reason },
+      booking: {},
+      title: 'Invoice rejected',
+      body: `raise a new invoice in place of ${number}. ${reason}`,
+    };
+  });
 }
 
 export function payInvoice(ctx: Context, id: string, payout: Payout): Promise<Invoice> {

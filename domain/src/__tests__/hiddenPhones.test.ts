@@ -10,6 +10,10 @@ test.each([
   '098450–12345',
   '9 8 4 5 0 1 2 3 4 5',
   '984.501.2345',
+  '98.45.01.23.45',
+  '9-8-45-01-23-45',
+  '98450,12345',
+  '98450:12345',
   '98450\n12345',
   '98450\u200b12345',
   '080 4567 0001',
@@ -28,12 +32,23 @@ test.each([
   'Between 8500000-9500000',
   'On 09-01-2027 at 11:30',
   '2027-01-09 11:30',
+  'Visit 07/01/2027 4.30 pm',
+  'Come 6/1/2027 10.30 am',
+  '08-01-2027 - 5.00',
+  '7.1.27 10.30 - 11.30',
+  '07/01/2027 10:30',
+  'Slots 6.30 - 7.30 / 10.30',
+  'Between 8500000,9500000',
   '650, 950, 1200 sqft',
   'PRM/KA/RERA/1251/446/PR/190826/008878',
   'Flat 1204, tower 3, PIN 560066',
   'ಮನೆ घर 🏠 <b>2 BHK</b>',
 ])('%j is left alone', (text) => {
   expect(hidePhones(text, '+919845012345')).toBe(text);
+});
+
+test('a number beside a date and a time goes, and they stay', () => {
+  expect(hidePhones('07/01/2027 98450 12345 4.30 pm')).toBe(`07/01/2027 ${HIDDEN_PHONE} 4.30 pm`);
 });
 
 test("the writer's own number goes whatever stands between its digits", () => {

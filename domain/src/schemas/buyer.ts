@@ -1,11 +1,13 @@
 import { z } from 'zod';
+import { CRORE } from '../money';
 import { BUYER_STATES, TIMINGS } from '../presales';
 import { amount, configurationType, instant, phone, text } from './fields';
 import { buyerSchema } from './lead';
 
 export const buyerNeeds = z.object({
   first_name: text(60),
-  budget_max: amount,
+  // Agents read it, and no mobile number typed here by mistake is this small.
+  budget_max: amount.max(500 * CRORE, 'This is too large for a budget'),
   config_wanted: configurationType,
   areas: z.array(text(80)).max(25, 'Choose at most 25 areas').optional(),
   timing: z.enum(TIMINGS).nullish(),
