@@ -33,13 +33,13 @@ async function originOf(db: Db, agentId: string, { lat, lng, sort }: BrowseQuery
 }
 
 function toListed(row: ProjectCore, { matching }: Hit, { savedIds, origin }: Search): ListedProject {
-  return {
-    ...toProject(row),
+  // Several times quicker than a spread, which tells on a map of 200.
+  return Object.assign(toProject(row), {
     cover: row.photos[0] ? smallPicture(row.photos[0]) : null,
     saved: savedIds.has(row.id),
     matching,
     distance_km: origin && Math.round(distanceKm(origin, row) * 10) / 10,
-  };
+  });
 }
 
 export async function browseProjects(

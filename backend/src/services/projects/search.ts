@@ -152,19 +152,22 @@ export function runSearch(index: CityIndex, search: Search): { hits: Hit[]; tota
   if (fitting.narrowed) tests.push((slot) => fitting.choose(slot).count > 0);
   const rankOf = ranker(index, search, fitting);
   const best: (Position & { slot: number })[] = [];
+  const keepBest = (): Position | undefined => {
+    best.sort(inRankOrder).splice(limit);
+    return best.at(-1);
+  };
+  let last: Position | undefined;
   let total = 0;
   index.ids.forEach((id, slot) => {
     if (!index.projects.current.at(slot)) return;
     for (const passes of tests) if (!passes(slot)) return;
     total++;
     const rank = rankOf(slot);
-    const last = best[limit - 1];
     if (last && !precedes(rank, id, last)) return;
     if (after && (precedes(rank, id, after) || id === after.id)) return;
-    const place = best.findIndex((other) => precedes(rank, id, other));
-    best.splice(place < 0 ? best.length : place, 0, { rank, id, slot });
-    if (best.length > limit) best.pop();
+    if (best.push({ rank, id, slot }) === 2 * limit) last = keepBest();
   });
+  keepBest();
   return {
     hits: best.map(({ rank, id, slot }) => ({ rank, id, matching: fitting.choose(slot).describe() })),
     total,

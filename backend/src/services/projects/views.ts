@@ -21,9 +21,18 @@ export function withFigures(
 }
 
 export function toProject(row: ProjectCore): Project {
-  const { id, name, developer, regulator_id, verified, score, locality, lat, lng, possession, photos } = row;
   return {
-    ...{ id, name, developer, regulator_id, verified, score, locality, lat, lng, possession, photos },
+    id: row.id,
+    name: row.name,
+    developer: row.developer,
+    regulator_id: row.regulator_id,
+    verified: row.verified,
+    score: row.score,
+    locality: row.locality,
+    lat: row.lat,
+    lng: row.lng,
+    possession: row.possession,
+    photos: row.photos,
     configurations: withFigures(row),
     commission_pct: row.commission_bp / 100,
   };
