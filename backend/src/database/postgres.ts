@@ -34,7 +34,11 @@ function statementName(text: string): string | undefined {
 function preparing(client: pg.PoolClient): PostgresPoolClient {
   const query = async (text: string, values: unknown[]): Promise<pg.QueryResult> => {
     try {
-      return await client.query({ text, values, name: values.length ? statementName(text) : undefined });
+      return await client.query({
+        text,
+        values,
+        name: /^\s*(select|with|insert|update|delete)\b/.test(text) ? statementName(text) : undefined,
+      });
     } catch (error) {
       // Classes 08 and 57P are a broken connection and a server that is stopping.
       if (error instanceof pg.DatabaseError && !/^(08|57P)/.test(error.code ?? '')) throw error;

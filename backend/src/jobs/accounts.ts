@@ -10,7 +10,7 @@ function deliveries(channel: 'sms' | 'push'): Job {
   return {
     name: channel,
     everyMs: 2 * SECOND,
-    wakeOn: ['delivery.queued'],
+    wakeOn: [`${channel}.queued`],
     run: async (ctx) => ((await sendDueDeliveries(ctx, channel)) ? 0 : undefined),
   };
 }

@@ -43,7 +43,7 @@ export const queueJobs: Job[] = [
     name: 'board',
     // Locations age and slots begin without a signal.
     everyMs: 30 * SECOND,
-    wakeOn: ['queue.moved', 'offer.made'],
+    wakeOn: ['queue.moved', 'offers.changed'],
     run: coalesced((ctx) => () => {
       ctx.hub.deliver(stale(STAFF, 'GET /ops/board', 'GET /ops/leads/{id}', 'GET /ops/agents'));
       return Promise.resolve({ restMs: BOARD_REST_MS, owing: false });

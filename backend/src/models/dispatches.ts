@@ -2,6 +2,7 @@ import type { Point } from '@rel/domain/geo';
 import type { SkipReason, WaitReason } from '@rel/domain/queue';
 import { type Selectable, sql } from 'kysely';
 import { NOW } from './clock';
+import { compiledOnce } from './compiledOnce';
 import type { Db, Tables, Trx } from './tables';
 import { takeTurn } from './transaction';
 
@@ -90,18 +91,21 @@ export function lockQueue(trx: Trx): Promise<void> {
   return takeTurn(trx, 'queue');
 }
 
+const selectWork = compiledOnce(
+  () => sql<{ work: boolean }>`
+    select exists (select from ${DUE}) or exists (select from rechecks offset ${sql.lit(RECHECKS_WORTH_CLEARING)}) as work`,
+);
+
 /** A look without the lock, so that the many wakes with nothing to do cost one statement. */
 export async function hasDispatchWork(db: Db): Promise<boolean> {
-  const work = sql<boolean>`exists (select from ${DUE}) or exists (select from rechecks offset ${RECHECKS_WORTH_CLEARING})`;
-  return (await db.selectNoFrom(work.as('work')).executeTakeFirstOrThrow()).work;
+  return Boolean((await selectWork(db, {}))[0]?.work);
 }
 
 export const ANY_LEAD_WAITING = sql<boolean>`exists (select from ${OFFERABLE} and state = 'waiting')`;
 
-/** Reads two free agents for each lead that needs the whole queue, and `spare` more. */
-export async function viewQueue(trx: Trx, spare: number): Promise<QueueView> {
+const selectView = compiledOnce((_db, { spare }: { spare: number }) => {
   const front = sql`select id from agents where taking_leads and city = due_cities.city`;
-  const { rows } = await sql<QueueView>`
+  return sql<QueueView>`
     with due as (
       select leads.id, projects.city, leads.created_at, reasons, ${WHOLE_QUEUE_DUE} as whole_queue,
         json_build_object('id', projects.id, 'lat', projects.lat, 'lng', projects.lng) as project,
@@ -129,8 +133,12 @@ export async function viewQueue(trx: Trx, spare: number): Promise<QueueView> {
       (select coalesce(json_agg(due order by starts_ms, created_at, id), '[]') from due) as leads,
       (select coalesce(json_agg(candidates order by joined_ms, id), '[]') from candidates) as agents,
       (select count(*) from offers where state = 'pending') as pending_offers,
-      (select coalesce(json_agg(id), '[]') from rechecks) as recheck_ids`.execute(trx);
-  return rows[0] as QueueView;
+      (select coalesce(json_agg(id), '[]') from rechecks) as recheck_ids`;
+});
+
+/** Reads two free agents for each lead that needs the whole queue, and `spare` more. */
+export async function viewQueue(trx: Trx, spare: number): Promise<QueueView> {
+  return (await selectView(trx, { spare }))[0] as QueueView;
 }
 
 /** Locks the agents, and says whether each is still in the place and at the spot that the view showed. */

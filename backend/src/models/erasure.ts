@@ -105,9 +105,11 @@ export async function eraseAgent(
 ): Promise<void> {
   for (const table of OWN_TABLES) await trx.deleteFrom(table).where('agent_id', '=', agentId).execute();
   // Nobody would read what their booked buyers wrote. A released lead's link is its new agent's.
-  await sql`delete from buyer_links where lead_id in (select id from leads where agent_id = ${agentId})`.execute(
-    trx,
-  );
+  for (const table of ['buyer_links', 'deliveries'] as const)
+    await trx
+      .deleteFrom(table)
+      .where(sql<boolean>`lead_id in (select id from leads where agent_id = ${agentId})`)
+      .execute();
   await trx.deleteFrom('sign_in_codes').where('phone_digest', '=', phoneDigest).execute();
   await sql`delete from outbox where audience = ${agentId}
     or (type in ('message.new', 'notice.new') and data ->> 'lead_id' = any(${leadIds}::text[]))`.execute(trx);

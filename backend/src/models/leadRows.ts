@@ -1,5 +1,13 @@
 import type { Buyer, Lead, ProjectBrief } from '@rel/domain/schemas/lead';
-import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import {
+  type Insertable,
+  type InsertQueryBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+  type Updateable,
+  type UpdateQueryBuilder,
+} from 'kysely';
 import { compiledOnce } from './compiledOnce';
 import type { Db, Tables, Trx } from './tables';
 
@@ -38,8 +46,10 @@ export function selectLeads(db: Db): SelectQueryBuilder<Tables, 'leads' | 'buyer
     ]);
 }
 
-export function findLead(db: Db, id: string): Promise<Lead | undefined> {
-  return selectLeads(db).where('leads.id', '=', id).executeTakeFirst();
+const selectById = compiledOnce((db, { id }: { id: string }) => selectLeads(db).where('leads.id', '=', id));
+
+export async function findLead(db: Db, id: string): Promise<Lead | undefined> {
+  return (await selectById(db, { id }))[0];
 }
 
 const selectLocked = compiledOnce((db, { id, agentId }: { id: string; agentId: string | null }) =>
@@ -59,24 +69,27 @@ export async function lockLead(
   return (await selectLocked(trx, { id, agentId }))[0];
 }
 
-async function recordStage(trx: Trx, lead: LeadRow): Promise<LeadRow> {
-  await trx
-    .insertInto('stage_changes')
-    .values({ lead_id: lead.id, agent_id: lead.agent_id, stage: lead.stage })
-    .execute();
-  return lead;
+/** Writes a lead and its entry in the history of stages, in one statement. */
+function recordingStage(
+  trx: Trx,
+  write: InsertQueryBuilder<Tables, 'leads', LeadRow> | UpdateQueryBuilder<Tables, 'leads', 'leads', LeadRow>,
+): Promise<LeadRow> {
+  return trx
+    .with('lead', () => write)
+    .with(
+      'recorded',
+      () => sql`(insert into stage_changes (lead_id, agent_id, stage) select id, agent_id, stage from lead)`,
+    )
+    .selectFrom('lead')
+    .selectAll()
+    .$castTo<LeadRow>()
+    .executeTakeFirstOrThrow();
 }
 
-export async function insertLead(trx: Trx, lead: NewLead): Promise<LeadRow> {
-  return recordStage(
-    trx,
-    await trx.insertInto('leads').values(lead).returningAll().executeTakeFirstOrThrow(),
-  );
+export function insertLead(trx: Trx, lead: NewLead): Promise<LeadRow> {
+  return recordingStage(trx, trx.insertInto('leads').values(lead).returningAll());
 }
 
-export async function writeStage(trx: Trx, id: string, change: StageChange): Promise<LeadRow> {
-  return recordStage(
-    trx,
-    await trx.updateTable('leads').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow(),
-  );
+export function writeStage(trx: Trx, id: string, change: StageChange): Promise<LeadRow> {
+  return recordingStage(trx, trx.updateTable('leads').set(change).where('id', '=', id).returningAll());
 }

@@ -6,6 +6,7 @@ import type { Offer } from '@rel/domain/schemas/offer';
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { openToAgent } from './catalogue';
 import { NOW } from './clock';
+import { compiledOnce } from './compiledOnce';
 import { IS_FIXED_VISIT } from './dispatches';
 import { PROJECT_BRIEF } from './leadRows';
 import { fetchPage } from './paging';
@@ -70,10 +71,12 @@ function selectOffers(
     .select([PROJECT_BRIEF.as('project'), EARNING_BASIS.as('earning_basis'), NOW.as('server_time')]);
 }
 
+const selectByIds = compiledOnce((db, { ids }: { ids: string[] }) =>
+  selectOffers(db).where(sql<boolean>`offers.id = any(${ids}::uuid[])`),
+);
+
 export function findOffers(db: Db, ids: string[]): Promise<BareOffer[]> {
-  return selectOffers(db)
-    .where(sql<boolean>`offers.id = any(${ids}::uuid[])`)
-    .execute();
+  return selectByIds(db, { ids });
 }
 
 export function pageOffers(

@@ -2,7 +2,7 @@ import type { EventData, EventType, RouteKey } from '@rel/domain/api/contract';
 import { sql } from 'kysely';
 import { committedSince } from './changes';
 import { compiledOnce } from './compiledOnce';
-import type { Db } from './tables';
+import type { Db, Trx } from './tables';
 
 /** Every staff member's console. Any other audience of an event is an agent's id. */
 export const STAFF = 'staff';
@@ -10,7 +10,13 @@ export const STAFF = 'staff';
 export const SERVICE = 'service';
 
 export type Signal =
-  'clock.moved' | 'delivery.queued' | 'dispatch.wanted' | 'offer.made' | 'queue.moved' | 'session.ended';
+  | 'clock.moved'
+  | 'sms.queued'
+  | 'push.queued'
+  | 'dispatch.wanted'
+  | 'offers.changed'
+  | 'queue.moved'
+  | 'session.ended';
 
 export interface OutboxEntry {
   audience: string;
@@ -45,9 +51,23 @@ const insertEntries = compiledOnce(
     select audience, type, data from json_to_recordset(${json}::json) as entry (audience text, type text, data json)`,
 );
 
+const gathering = new WeakMap<Db, OutboxEntry[]>();
+
 /** Call with the transaction of the cause: the entries go out if and when it commits. */
 export async function publish(db: Db, entries: OutboxEntry[]): Promise<void> {
-  if (entries.length) await insertEntries(db, { json: JSON.stringify(entries) });
+  const gathered = gathering.get(db);
+  if (gathered) for (const entry of entries) gathered.push(entry);
+  else if (entries.length) await insertEntries(db, { json: JSON.stringify(entries) });
+}
+
+/** Writes all that `work` publishes in one statement, at its end. */
+export async function publishingOnce<Result>(trx: Trx, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+  const entries: OutboxEntry[] = [];
+  gathering.set(trx, entries);
+  const result = await work(trx);
+  gathering.delete(trx);
+  await publish(trx, entries);
+  return result;
 }
 
 const selectNews = compiledOnce(

@@ -30,7 +30,7 @@ export async function queueSms(
   await insertDeliveries(trx, [
     { channel: 'sms', payload_sealed: ctx.vault.seal(JSON.stringify(sms)), ...terms },
   ]);
-  await publish(trx, [signal('delivery.queued')]);
+  await publish(trx, [signal('sms.queued')]);
 }
 
 /** One push for each device of each agent, sent like `queueSms`. */
@@ -52,7 +52,7 @@ export async function queuePushes(ctx: Context, trx: Trx, requests: PushRequest[
       })),
   );
   await insertDeliveries(trx, rows);
-  await publish(trx, [signal('delivery.queued')]);
+  await publish(trx, [signal('push.queued')]);
 }
 
 async function attempt(ctx: Context, delivery: Delivery): Promise<void> {

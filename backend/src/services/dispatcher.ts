@@ -59,7 +59,7 @@ async function carryOut(ctx: Context, trx: Trx, view: QueueView, walks: Walk[]):
   await queuePushes(ctx, trx, pushes);
   await publish(trx, [
     ...offers.map((offer) => event(offer.agent_id, 'offer.new', offer)),
-    signal('offer.made'),
+    signal('offers.changed'),
   ]);
 }
 

@@ -86,7 +86,7 @@ export function declineOffer(
     else if (state !== 'declined') throw refusal(state);
     else if (reason) {
       await updateOffer(trx, id, { decline_reason: reason });
-      await publish(trx, [signal('offer.made')]);
+      await publish(trx, [signal('offers.changed')]);
     }
     return describeOffer(trx, agentId, id);
   });
@@ -94,5 +94,5 @@ export function declineOffer(
 
 export async function reportShown(ctx: Context, agentId: string, id: string): Promise<void> {
   if (!(await markShown(ctx.db, agentId, id))) throw notFound('Offer');
-  await publish(ctx.db, [signal('offer.made')]);
+  await publish(ctx.db, [signal('offers.changed')]);
 }
