@@ -69,6 +69,10 @@ function Menu({ admin }: { admin: boolean }): ReactElement {
   );
 }
 
+function ForAdmins(): ReactElement {
+  return <Page title="This page is for admins">Ask an admin, or choose a page from the menu.</Page>;
+}
+
 export function Workspace(): ReactElement {
   const { header, onHeader } = usePalette();
   const staff = useReply('GET /auth/session').data?.staff;
@@ -103,8 +107,12 @@ export function Workspace(): ReactElement {
         <Menu admin={staff?.admin ?? false} />
         <Box component="main" sx={{ flex: 1, minWidth: 0, p: { xs: 2, md: 3 } }}>
           <Routes>
-            {PAGES.map(({ path, component }) => (
-              <Route key={path} path={path} Component={component} />
+            {PAGES.map(({ path, component, menu }) => (
+              <Route
+                key={path}
+                path={path}
+                Component={menu?.adminOnly && staff && !staff.admin ? ForAdmins : component}
+              />
             ))}
             <Route path="*" element={<Page title="Page not found">Choose a page from the menu.</Page>} />
           </Routes>

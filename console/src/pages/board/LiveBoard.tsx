@@ -5,7 +5,7 @@ import type { Status } from '@rel/domain/palette';
 import { DISPATCH_STATUS, MISSES_TO_SWITCH_OFF, type Slot } from '@rel/domain/queue';
 import type { Board } from '@rel/domain/schemas/offer';
 import { driveInWords } from '@rel/domain/turns';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Facts';
 import { Grid, type GridProps } from '../../components/Grid';
@@ -143,18 +143,27 @@ function LinkState({ held }: { held: boolean }): ReactElement {
   );
 }
 
+/** Redrawn by a new reply, and not each time that the board is held or let go. */
+const Lists = memo(function Lists(reply: Stamped & { data: Board }): ReactElement {
+  const now = useServerTime(reply, 15 * SECOND);
+  return (
+    <>
+      <Offers board={reply.data} now={now} reply={reply} />
+      <Waiting board={reply.data} now={now} />
+      <Queue board={reply.data} now={now} />
+    </>
+  );
+});
+
 export function LiveBoard(): ReactElement {
   const { held, pointerWatch } = useHold();
   const reply = useReply('GET /ops/board', {}, { staleTime: 0, enabled: !held });
-  const now = useServerTime(reply, 15 * SECOND);
   return (
     <Page title="Live board" actions={<LinkState held={held} />}>
       <Loaded query={reply}>
         {(board) => (
           <Stack {...pointerWatch} sx={{ gap: 2 }}>
-            <Offers board={board} now={now} reply={reply} />
-            <Waiting board={board} now={now} />
-            <Queue board={board} now={now} />
+            <Lists data={board} dataUpdatedAt={reply.dataUpdatedAt} />
           </Stack>
         )}
       </Loaded>

@@ -1,5 +1,6 @@
 import { Link } from '@mui/material';
 import { rupeesRange } from '@rel/domain/money';
+import { MOST_AGENTS_COUNTED } from '@rel/domain/presales';
 import type { DeskBuyer } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
@@ -53,7 +54,8 @@ function Fitting({ buyer }: { buyer: DeskBuyer }): ReactElement {
         Locality: ({ locality, in_wanted_area }) => `${locality}${in_wanted_area ? ' (wanted)' : ''}`,
         Price: ({ price_min, price_max }) => rupeesRange(price_min, price_max),
         Score: ({ score }) => score,
-        'Agents in reach (approx.)': ({ agents_in_reach }) => agents_in_reach,
+        'Agents in reach (approx.)': ({ agents_in_reach }) =>
+          agents_in_reach < MOST_AGENTS_COUNTED ? agents_in_reach : `${MOST_AGENTS_COUNTED}+`,
         Visit: (project) => <BookButton buyer={buyer} project={project} />,
       }}
     />
