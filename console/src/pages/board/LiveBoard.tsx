@@ -20,6 +20,7 @@ import { deliveryInWords } from './trailSteps';
 import { useHold } from './useHold';
 
 const FOLDED_ROWS = 10;
+const TICK_MS = 15 * SECOND;
 
 interface PartProps {
   board: Board;
@@ -80,14 +81,17 @@ function Offers({ board, now, reply }: PartProps & { reply: Stamped }): ReactEle
   );
 }
 
-function Waiting({ board, now }: PartProps): ReactElement {
+type WaitingProps = Pick<Board, 'waiting' | 'waiting_count'> & { now: number };
+
+/** Its rows cost the most to draw, and most updates leave them as they are. */
+const Waiting = memo(function Waiting({ waiting, waiting_count, now }: WaitingProps): ReactElement {
   return (
     <Part
-      total={board.waiting_count}
+      total={waiting_count}
       label="Waiting leads"
       empty="No lead is waiting for an agent."
       // Keyed by lead, so that an open dialog stays with its lead while the rows move.
-      rows={board.waiting.map((lead) => ({ ...lead, id: lead.lead_id }))}
+      rows={waiting.map((lead) => ({ ...lead, id: lead.lead_id }))}
       columns={{
         Visit: (lead) => <Visit lead={lead} now={now} />,
         Since: ({ since }) => (
@@ -100,7 +104,7 @@ function Waiting({ board, now }: PartProps): ReactElement {
       }}
     />
   );
-}
+});
 
 function Queue({ board, now }: PartProps): ReactElement {
   return (
@@ -145,11 +149,11 @@ function LinkState({ held }: { held: boolean }): ReactElement {
 
 /** Redrawn by a new reply, and not each time that the board is held or let go. */
 const Lists = memo(function Lists(reply: Stamped & { data: Board }): ReactElement {
-  const now = useServerTime(reply, 15 * SECOND);
+  const now = Math.floor(useServerTime(reply, TICK_MS) / TICK_MS) * TICK_MS;
   return (
     <>
       <Offers board={reply.data} now={now} reply={reply} />
-      <Waiting board={reply.data} now={now} />
+      <Waiting waiting={reply.data.waiting} waiting_count={reply.data.waiting_count} now={now} />
       <Queue board={reply.data} now={now} />
     </>
   );
