@@ -1,7 +1,7 @@
 import { fillInSettings, gstinOf } from '../backend/src/testing/bookings';
 import { addVisit, ONBOARDING } from '../backend/src/testing/fixtures';
+import { addQueuedAgent } from '../backend/src/testing/queueFixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
-import { addQueuedAgent } from './offerSheet';
 
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
 

@@ -3,9 +3,9 @@ import { LIGHT } from '@rel/domain/palette';
 import sharp from 'sharp';
 import { addLockedLead, addProject } from '../backend/src/testing/fixtures';
 import { eventually } from '../backend/src/testing/harness';
+import { addQueuedAgent } from '../backend/src/testing/queueFixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
 import {
-  addQueuedAgent,
   alertsOf,
   doubleText,
   pendingOffer,
@@ -162,6 +162,12 @@ for (const minutes of [5, -5]) {
     const offer = await sendOffer(service, agent);
     await expect.poll(() => alertsOf(page)).toMatchObject({ tray: ['Site visit: earn ₹1,19,000'] });
     await pass(18);
+    if (minutes > 0) {
+      await page.evaluate(() => dispatchEvent(new Event('pagehide')));
+      expect(await alertsOf(page), 'a page that closes takes its notification along').toMatchObject({
+        tray: [],
+      });
+    }
     expect((await leadOf(service, offer)).offers[0].shown_at).toBeNull();
 
     await setVisibility(page, 'visible');

@@ -65,12 +65,12 @@ export class OfferFlow {
     if (state === 'declined' && answer === 'decline') useOfferSheet.setState({ declinedId: id });
   }
 
-  /** Finds what the socket missed: a new offer, or the ending of the one on screen. */
-  async catchUp(): Promise<void> {
+  /** Finds what the socket missed: a new offer, or the ending of the one on screen. False if the server was not heard. */
+  async catchUp(): Promise<boolean> {
     const serial = ++this.fetches;
     const stillWanted = (tries: number): boolean =>
       !this.stopped && serial === this.fetches && tries < CATCH_UP_TRIES;
-    await resend(
+    return resend(
       async (options) => {
         const askedAt = Date.now();
         const { items } = await api('GET /offers', {}, options);
@@ -78,9 +78,10 @@ export class OfferFlow {
         const { open } = useOfferSheet.getState();
         if (open && !open.practice && !items.some(({ id }) => id === open.offer.id))
           await this.look(open.offer.id, options);
+        return true;
       },
       { stillWanted },
-    ).catch(() => undefined);
+    ).then(Boolean, () => false);
   }
 
   /** A push names an offer and no more. Whoever taps one too late is told what became of it. */

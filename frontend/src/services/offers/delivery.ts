@@ -10,7 +10,17 @@ import type { OfferFlow } from './OfferFlow';
 
 const DEADLINE_WATCH_MS = 250;
 
-const clearOffers = (): void => clearNotifications((key) => key.startsWith(`${OFFER_PUSH}:`));
+const keyOf = (id: string): string => collapseKey({ type: OFFER_PUSH, data: { id } });
+const isOffer = (key: string): boolean => key.startsWith(keyOf(''));
+const clearOffers = (): void => clearNotifications(isOffer);
+
+/** Those of offers that ended while the app was not running, or not connected. */
+function clearEndedOffers(): void {
+  clearNotifications((key) => {
+    const { open } = useOfferSheet.getState();
+    return isOffer(key) && !(open && key === keyOf(open.offer.id));
+  });
+}
 
 /** An offer is a notification for as long as it is open and the app is out of sight. */
 function mirrorInTray(): () => void {
@@ -28,12 +38,12 @@ function mirrorInTray(): () => void {
 }
 
 function clearOffer(id: string): void {
-  clearNotifications((key) => key === collapseKey({ type: OFFER_PUSH, data: { id } }));
+  clearNotifications((key) => key === keyOf(id));
 }
 
 /** Feeds the flow from the socket and from fetches. Returns the way to stop. */
 export function deliverOffers(flow: OfferFlow): () => void {
-  const catchUp = (): void => void flow.catchUp();
+  const catchUp = (): void => void flow.catchUp().then((heard) => heard && clearEndedOffers());
   const ended: OfferFlow['end'] = (id, ...how) => {
     // The relay's notification can be there for an offer that this app never opened.
     clearOffer(id);

@@ -12,6 +12,9 @@ function currentPermission(): PushPermission {
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 
+// The next page could not take down what this one raised.
+window.addEventListener('pagehide', () => raised.forEach((notification) => notification.close()));
+
 /** A browser has no device token, so only the socket of an open tab raises notifications. */
 export const pushGateway: PushGateway = {
   register: registerToken,

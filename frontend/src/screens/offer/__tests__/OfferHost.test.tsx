@@ -162,6 +162,19 @@ test('in the background an offer is a notification until it ends, and its ending
   expect(snackbar()).toBe('Time ran out on that offer');
 });
 
+test.each([
+  ['active', ['notice.new:n1']],
+  ['background', ['offer.new:o1', 'notice.new:n1']],
+])('a start that is %s leaves %j of what a killed app left in the tray', async (state, keys) => {
+  for (const key of ['offer.new:ended', 'offer.new:o1', 'notice.new:n1']) pushGateway.tray.set(key, null);
+  routes['GET /offers'] = () => ({ items: [stamped()] });
+  AppState.currentState = state;
+  await start();
+  await hear('ready');
+  await pass(1);
+  expect([...pushGateway.tray.keys()]).toEqual(keys);
+});
+
 test('a tap that starts the app opens the sheet, deaf at first, and the device is registered', async () => {
   routes['GET /config'] = () => ({ push_relay: true });
   pushGateway.fire(pushed(true));
