@@ -24,4 +24,8 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// React reports an update outside act() here, as it does a bad key or prop.
+beforeEach(() => jest.spyOn(console, 'error').mockClear());
+afterEach(() => expect(console.error).not.toHaveBeenCalled());
+
 process.env.EXPO_PUBLIC_SERVER_URL = 'http://127.0.0.1:1';

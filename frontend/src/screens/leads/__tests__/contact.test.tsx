@@ -11,6 +11,9 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
 
+// A list draws its rows on a timer, which must fire only while a test waits.
+jest.useFakeTimers();
+
 const LEAD = { id: 'lead', stage: 'locked', unread_messages: 1, buyer: { first_name: 'Sample' } };
 const pageOf = (...items) => ({ items, next_cursor: null });
 const PATIENT = { timeout: 20_000 };
