@@ -55,7 +55,15 @@ test('check 1: a fresh account sees the empty message, and leads then arrive in 
     project: await addProject(service, { name: 'Sample Lakeside' }),
   });
   await leadFor(service, agent, 'Arjun', { stage: 'lost' });
-  await leadFor(service, agent, 'Farah', { source: 'agent_own' });
+  const { id } = await agent.api('POST /registrations', {
+    body: {
+      buyer_name: 'Farah Khan',
+      buyer_phone: '8123456789',
+      project_id: (await addProject(service)).id,
+      expected_visit: addDays(istDay(await service.clock.now()), 2),
+    },
+  });
+  await service.admin.api('POST /ops/registrations/{id}/accept', { params: { id } });
   await expect(card(page, 'Meera')).toContainText(/Sample Heights.*Locked.*No follow-up set/);
   await expect(card(page, 'ಕಾವ್ಯ')).toBeVisible();
   await expectAccessible(page, 'leads-list');
@@ -68,9 +76,11 @@ test('check 1: a fresh account sees the empty message, and leads then arrive in 
   await expect(card(page, 'Arjun')).toContainText('Lost');
 
   await tab(page, 'Own clients').click();
-  await expect(card(page, 'Farah')).toBeVisible();
+  const farah = card(page, 'Farah.*Locked');
+  await expect(farah).toBeVisible();
   await expectAccessible(page, 'leads-own');
-  await card(page, 'Farah').click();
+  await farah.click();
+  await expect(page.getByText(/^Registration90 days left · Valid until/)).toBeVisible();
   await button(page, 'Edit needs').click();
   await page.getByLabel('Budget').fill('1.4 Cr');
   await tab(page, '3 BHK').click();
@@ -192,6 +202,11 @@ test('check 11: notes written offline are pending, and are stored once and in or
   await expectAccessible(page, 'leads-refused');
   await button(page, 'Discard note').click();
   await expect(page.getByText('Too late')).toBeHidden();
+
+  await expect.poll(() => storedText(page)).not.toContain('Arjun');
+  await page.goto(detailOf(released).path);
+  await expect(page.getByText('This lead is no longer yours')).toBeVisible();
+  await expectAccessible(page, 'leads-gone');
 });
 
 test('agent, buyer and operations see one chat, with markup as text and numbers hidden', async ({

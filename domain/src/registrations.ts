@@ -1,4 +1,6 @@
+import { dateInWords, daysBetween, istDay } from './ist';
 import type { Status } from './palette';
+import { countOf } from './words';
 
 export const REGISTRATION_STATES = ['pending', 'accepted', 'rejected_duplicate', 'expired'] as const;
 export type RegistrationState = (typeof REGISTRATION_STATES)[number];
@@ -14,6 +16,13 @@ export const DUPLICATE_DAYS = 90;
 export const VALID_DAYS = 90;
 export const PENDING_DAYS = 14;
 export const REGISTRATIONS_A_DAY = 30;
+
+export function validityInWords(validUntil: string, now: number): string {
+  const days = daysBetween(istDay(now), validUntil);
+  const until = dateInWords(validUntil);
+  if (days < 0) return `Ended on ${until}`;
+  return `${days > 0 ? `${countOf(days, 'day')} left` : 'Last day'} · Valid until ${until}`;
+}
 
 const TITLE = /^(mr|mrs|ms|miss|dr|prof|sri|shri|smt)\.?$/i;
 const INITIALS = /^(\p{L}|(\p{L}\.)+\p{L}?|[A-Z]{2})$/u;

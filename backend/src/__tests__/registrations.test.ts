@@ -110,6 +110,7 @@ test("accepting makes a locked lead with a buyer of its own, the cheapest config
     stage: 'locked',
     agent_id: agent.id,
     est_earning: 119_000,
+    registered_until: '2027-05-30',
     visit_slot_start: '2027-03-02T18:30:00.000Z',
     visit_slot_end: '2027-03-03T18:30:00.000Z',
     buyer: { first_name: 'Meera', source: 'agent_own', budget_max: null },

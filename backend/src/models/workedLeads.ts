@@ -23,6 +23,10 @@ const WORK = [
     'next_follow_up_at',
   ),
   sql<number>`(select count(*) from messages where lead_id = leads.id and unread)`.as('unread_messages'),
+  sql<string | null>`case when leads.source = 'agent_own'
+    then (select valid_until from registrations where lead_id = leads.id and state = 'accepted') end`.as(
+    'registered_until',
+  ),
 ];
 
 function leadsOf(

@@ -1,4 +1,4 @@
-import { firstNameOf } from '../registrations';
+import { firstNameOf, validityInWords } from '../registrations';
 
 test.each([
   ['Meera Rao', 'Meera'],
@@ -8,3 +8,11 @@ test.each([
   ['ರಮೇಶ್ ರಾವ್', 'ರಮೇಶ್'],
   ['K S', 'K S'],
 ])('%s goes by %s', (fullName, firstName) => expect(firstNameOf(fullName)).toBe(firstName));
+
+test.each([
+  ['2027-04-05T18:29:00Z', '1 day left · Valid until 6 Apr 2027'],
+  ['2027-04-05T18:30:00Z', 'Last day · Valid until 6 Apr 2027'],
+  ['2027-04-06T18:30:00Z', 'Ended on 6 Apr 2027'],
+])('at %s a registration reads "%s"', (now, words) =>
+  expect(validityInWords('2027-04-06', Date.parse(now))).toBe(words),
+);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CALL_OUTCOMES, NOTE_KINDS } from '../leadWork';
 import { LEAD_STAGES } from '../stages';
-import { id, instant, reasonEntry, text } from './fields';
+import { day, id, instant, reasonEntry, text } from './fields';
 import { leadSchema } from './lead';
 
 /** What a person writes in a note or a chat message. */
@@ -11,6 +11,7 @@ export const lostReason = reasonEntry.shape.reason;
 export const workedLeadSchema = leadSchema.extend({
   next_follow_up_at: instant.nullable(),
   unread_messages: z.int(),
+  registered_until: day.nullable().describe("The last day of an own client's accepted registration"),
 });
 export type WorkedLead = z.output<typeof workedLeadSchema>;
 

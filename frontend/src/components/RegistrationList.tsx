@@ -1,7 +1,6 @@
 import type { ClientRegistration } from '@rel/domain/api/registrations';
-import { dateInWords, dayInWords, daysBetween, istDay } from '@rel/domain/ist';
-import { REGISTRATION_STATUS } from '@rel/domain/registrations';
-import { countOf } from '@rel/domain/words';
+import { dayInWords } from '@rel/domain/ist';
+import { REGISTRATION_STATUS, validityInWords } from '@rel/domain/registrations';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow, usePages } from '../hooks/useApi';
@@ -21,8 +20,7 @@ function describeState(registration: ClientRegistration, now: number): string {
   if (state === 'rejected_duplicate') return 'This client is already registered for this project';
   if (state === 'expired' || !valid_until) return 'You can register this client again';
   if (lead_stage === 'booked') return 'This client has booked';
-  const days = daysBetween(istDay(now), valid_until);
-  return `${days > 0 ? `${countOf(days, 'day')} left` : 'Last day'} · Valid until ${dateInWords(valid_until)}`;
+  return validityInWords(valid_until, now);
 }
 
 function RegistrationCard({

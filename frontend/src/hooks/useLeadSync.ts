@@ -1,6 +1,7 @@
 import { refreshRoutes } from '@rel/domain/client/queries';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { keepForgettingGoneLeads } from '../services/goneLeads';
 import { keepSendingNotes } from '../services/noteOutbox';
 import { useSession } from '../stores/session';
 import { useLiveEvent } from './useApi';
@@ -11,6 +12,7 @@ export function useLeadSync(): void {
   const cache = useQueryClient();
   const { agentId } = useSession();
   useEffect(() => (agentId ? keepSendingNotes(agentId) : undefined), [agentId]);
+  useEffect(keepForgettingGoneLeads, []);
 
   const { hasNextPage, isFetching, isError, isPaused, fetchNextPage } = useOpenLeads();
   const wantsMore = hasNextPage && !isFetching && !isError && !isPaused;

@@ -1,4 +1,5 @@
 import { rupees, rupeesShort } from '@rel/domain/money';
+import { validityInWords } from '@rel/domain/registrations';
 import type { WorkedLead } from '@rel/domain/schemas/leadWork';
 import { isHeld, LEAD_STATUS } from '@rel/domain/stages';
 import { type ReactElement, useState } from 'react';
@@ -9,6 +10,7 @@ import { Line } from '../../components/common/Line';
 import { Panel } from '../../components/common/Panel';
 import { Pill } from '../../components/common/Pill';
 import { Words } from '../../components/common/Words';
+import { useNow } from '../../hooks/useApi';
 import { useGoTo } from '../../hooks/useGoTo';
 import { ContactActions } from './ContactActions';
 import { NeedsPrompt } from './NeedsPrompt';
@@ -16,7 +18,8 @@ import { NeedsPrompt } from './NeedsPrompt';
 const UNKNOWN = 'Not filled in';
 
 export function BuyerPanel({ lead }: { lead: WorkedLead }): ReactElement {
-  const { buyer, stage } = lead;
+  const { buyer, stage, registered_until } = lead;
+  const now = useNow();
   const { navigate } = useGoTo();
   const [editing, setEditing] = useState(false);
   const ownClient = buyer.source === 'agent_own';
@@ -37,6 +40,9 @@ export function BuyerPanel({ lead }: { lead: WorkedLead }): ReactElement {
       <Fact label="Budget">{buyer.budget_max ? `Up to ${rupeesShort(buyer.budget_max)}` : UNKNOWN}</Fact>
       <Fact label="Looking for">{buyer.config_wanted ?? UNKNOWN}</Fact>
       <Fact label="Estimated earning">{rupees(lead.est_earning)}</Fact>
+      {registered_until && isHeld(stage) ? (
+        <Fact label="Registration">{validityInWords(registered_until, now)}</Fact>
+      ) : null}
       {lead.lost_reason ? <Fact label="Lost because">{lead.lost_reason}</Fact> : null}
       {ownClient && isHeld(stage) && (
         <Action mode="text" label="Edit needs" onPress={() => setEditing(true)} />

@@ -2,6 +2,7 @@ import { refreshRoutes } from '@rel/domain/client/queries';
 import { isHeld } from '@rel/domain/stages';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { Empty } from '../../components/common/Empty';
 import { Loaded } from '../../components/common/Loaded';
 import { Page } from '../../components/common/Page';
 import { LEAD_ROUTES, useLead } from '../../hooks/useLeads';
@@ -24,18 +25,26 @@ export default function LeadDetail({ route }: ScreenProps<'LeadDetail'>): ReactE
     // Keyed, so that a draft for one buyer never shows under another.
     <Page key={id} onRefresh={() => refreshRoutes(cache, [...LEAD_ROUTES])}>
       {unsent.map((note) => note.refusal && <RefusedNote key={note.id} note={note} />)}
-      <Loaded query={query}>
-        {(lead) => (
-          <>
-            <BuyerPanel lead={lead} />
-            <VisitPanel lead={lead} />
-            {isHeld(lead.stage) && <StagePanel lead={lead} />}
-            {isHeld(lead.stage) && <FollowUpsPanel leadId={id} />}
-            <NotePanel lead={lead} />
-            <TimelinePanel leadId={id} pending={unsent.filter(({ refusal }) => !refusal)} />
-          </>
-        )}
-      </Loaded>
+      {query.error?.status === 404 ? (
+        <Empty
+          icon="account-group-outline"
+          title="This lead is no longer yours"
+          hint="Operations returned it to the queue, or the link is wrong."
+        />
+      ) : (
+        <Loaded query={query}>
+          {(lead) => (
+            <>
+              <BuyerPanel lead={lead} />
+              <VisitPanel lead={lead} />
+              {isHeld(lead.stage) && <StagePanel lead={lead} />}
+              {isHeld(lead.stage) && <FollowUpsPanel leadId={id} />}
+              <NotePanel lead={lead} />
+              <TimelinePanel leadId={id} pending={unsent.filter(({ refusal }) => !refusal)} />
+            </>
+          )}
+        </Loaded>
+      )}
     </Page>
   );
 }
