@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, TextInput } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { RADIUS, SPACE, TOUCH } from '../../styles/theme';
@@ -13,8 +13,14 @@ interface SearchProps {
 
 export function SearchField({ label, value, onChange }: SearchProps): ReactElement {
   const palette = usePalette();
+  const [focused, setFocused] = useState(false);
   return (
-    <Line style={[styles.frame, { backgroundColor: palette.card, borderColor: palette.outline }]}>
+    <Line
+      style={[
+        styles.frame,
+        { backgroundColor: palette.card, borderColor: focused ? palette.primary : palette.outline },
+      ]}
+    >
       <Icon name="magnify" />
       <TextInput
         role="searchbox"
@@ -23,6 +29,8 @@ export function SearchField({ label, value, onChange }: SearchProps): ReactEleme
         placeholderTextColor={palette.quietText}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         maxLength={100}
         autoCorrect={false}
         enterKeyHint="search"
@@ -39,6 +47,7 @@ export function SearchField({ label, value, onChange }: SearchProps): ReactEleme
 
 const styles = StyleSheet.create({
   frame: { borderWidth: 1, borderRadius: RADIUS.card, paddingLeft: SPACE.md },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH, fontSize: 16 },
+  // The frame shows the focus, so a browser's own ring inside it is left out.
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH, fontSize: 16, outlineStyle: 'solid', outlineWidth: 0 },
   clear: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
 });
