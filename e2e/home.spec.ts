@@ -96,7 +96,7 @@ test('check 6: a third miss switches Taking leads off, and a notice arrives', as
   await expect(page.getByText(/missed/).filter({ visible: true })).toHaveCount(0);
 });
 
-test('the place moves live on two devices, and the one without location changes nothing', async ({
+test('the place moves live on two devices, only one of which sends the location', async ({
   service,
   openApp,
 }) => {
@@ -119,6 +119,16 @@ test('the place moves live on two devices, and the one without location changes 
   await first.api('PUT /me/taking-leads', { body: { taking_leads: false } });
   await expect(placeInLine(phone, '2nd of 6')).toBeVisible();
   await expect(placeInLine(tablet, '2nd of 6')).toBeVisible();
+
+  const elsewhere = (page) => page.getByText('Your location comes from another device');
+  await expect(elsewhere(tablet)).toBeVisible();
+  await tablet.context().grantPermissions(['geolocation']);
+  await moveTo(tablet, FAR_AWAY);
+  await button(tablet, 'Update now').click();
+  await expect(elsewhere(phone)).toBeVisible();
+  await expect(elsewhere(tablet)).toBeHidden();
+  expect((await agent.api('GET /me/queue')).last_location).toMatchObject(FAR_AWAY);
+
   await takingLeads(tablet).click();
   await expect(takingLeads(phone)).not.toBeChecked();
   expect(await agent.api('GET /me/queue')).toMatchObject({ off_reason: 'by_agent' });

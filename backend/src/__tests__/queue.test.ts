@@ -21,6 +21,30 @@ const positions = (agents) => Promise.all(agents.map(async (agent) => (await que
 const moveTo = (agent, body) => agent.api('PUT /me/location', { body });
 const turnsOf = async (agent) => (await agent.api('GET /me/turns')).items;
 
+test('only the device that switched on, or last sent a location on purpose, goes on reporting', async () => {
+  const phone = await addQueuedAgent(service);
+  const tablet = await service.signedIn(phone.phone);
+  const [home, road] = [
+    { lat: 13.1, lng: 77.6 },
+    { lat: 12.9, lng: 77.7 },
+  ];
+  const refused = { status: 409, code: 'NOT_REPORTING' };
+
+  await moveTo(phone, { ...road, routine: true });
+  await expect(moveTo(tablet, { ...home, routine: true })).rejects.toMatchObject(refused);
+  expect(await queue.status(phone)).toMatchObject({ located_here: true, last_location: road });
+  expect(await queue.status(tablet)).toMatchObject({ located_here: false, last_location: road });
+
+  await moveTo(tablet, home);
+  await expect(moveTo(phone, { ...road, routine: true })).rejects.toMatchObject(refused);
+  const revoked = { taking_leads: false, reason: 'location_revoked' };
+  await expect(phone.api('PUT /me/taking-leads', { body: revoked })).rejects.toMatchObject(refused);
+  expect(await queue.status(tablet)).toMatchObject({ located_here: true, last_location: home });
+
+  await switchOff(phone);
+  expect(await queue.status(tablet)).toMatchObject({ taking_leads: false, located_here: false });
+});
+
 describe('places', () => {
   test('follow the order of joining, from 1, also within one millisecond', async () => {
     const agents = await addQueuedAgents(service, 4);

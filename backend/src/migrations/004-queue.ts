@@ -4,6 +4,8 @@ alter table agents
   add column misses int not null default 0,
   add column off_reason text,
   add column off_at timestamptz,
+  -- The sign-in that sent the last location. It may have ended since.
+  add column located_by uuid,
   add column suspended_reason text,
   add column txid xid8 not null default pg_current_xact_id(),
   add constraint only_active_agents_take_leads check (status = 'active' or not taking_leads),

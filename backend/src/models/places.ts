@@ -1,16 +1,22 @@
 import { distanceKm, type Point } from '@rel/domain/geo';
 import type { OffReason } from '@rel/domain/queue';
 import type { QueuePlace } from '@rel/domain/schemas/offer';
-import { sql } from 'kysely';
+import { sql, type UpdateObject } from 'kysely';
 import type { AgentRow } from './agents';
 import { NOW } from './clock';
 import { ANY_LEAD_WAITING } from './dispatches';
-import type { Db, Trx } from './tables';
+import type { Db, Tables, Trx } from './tables';
 
 const NEAR_PROJECTS = 8;
 
 export type PlaceRow = QueuePlace &
-  Pick<AgentRow, 'city' | 'last_lat' | 'last_lng' | 'last_located_at' | 'off_reason' | 'off_at'>;
+  Pick<
+    AgentRow,
+    'city' | 'last_lat' | 'last_lng' | 'last_located_at' | 'located_by' | 'off_reason' | 'off_at'
+  >;
+
+/** A position, and the sign-in that sent it. */
+export type Fix = Point & { session_id: string };
 
 /** `own` changes whenever the agent's own standing does, as against others moving around them. */
 export type ListedPlace = [id: string, own: string, misses: number, position: number | null, size: number];
@@ -19,7 +25,11 @@ export type ListedPlace = [id: string, own: string, misses: number, position: nu
 const BACK_OF_QUEUE = sql<string>`greatest(${NOW}, (
   select max(queue_joined_at) from agents others where others.taking_leads and others.city = agents.city) + interval '1 millisecond')`;
 
-export async function joinQueue(trx: Trx, agentId: string, location: Point | undefined): Promise<void> {
+function columnsOf({ lat, lng, session_id }: Fix): UpdateObject<Tables, 'agents'> {
+  return { last_lat: lat, last_lng: lng, last_located_at: NOW, located_by: session_id };
+}
+
+export async function joinQueue(trx: Trx, agentId: string, fix: Fix | undefined): Promise<void> {
   await trx
     .updateTable('agents')
     .set({
@@ -28,7 +38,7 @@ export async function joinQueue(trx: Trx, agentId: string, location: Point | und
       misses: 0,
       off_reason: null,
       off_at: null,
-      ...(location && { last_lat: location.lat, last_lng: location.lng, last_located_at: NOW }),
+      ...(fix && columnsOf(fix)),
     })
     .where('id', '=', agentId)
     .execute();
@@ -43,6 +53,7 @@ export async function leaveQueue(trx: Trx, agentId: string, reason: OffReason): 
       last_lat: null,
       last_lng: null,
       last_located_at: null,
+      located_by: null,
       off_reason: reason,
       off_at: NOW,
     })
@@ -61,24 +72,33 @@ export async function sendToBack(trx: Trx, agents: { id: string; misses: number 
     where id = any(${ids})`.execute(trx);
 }
 
-/** Undefined while the agent is not taking leads. */
+/** Undefined while the agent is not taking leads, and for a `routine` fix from another sign-in than the last. */
 export function writeLocation(
   db: Db,
   agentId: string,
-  { lat, lng }: Point,
-): Promise<{ at: string; any_lead_waiting: boolean } | undefined> {
+  fix: Fix,
+  routine: boolean,
+): Promise<{ at: string; taken_over: boolean; any_lead_waiting: boolean } | undefined> {
   return db
     .updateTable('agents')
-    .set({ last_lat: lat, last_lng: lng, last_located_at: NOW })
+    .set(columnsOf(fix))
     .where('id', '=', agentId)
     .where('taking_leads', '=', true)
-    .returning([sql<string>`last_located_at`.as('at'), ANY_LEAD_WAITING.as('any_lead_waiting')])
+    .$if(routine, (update) => update.where('located_by', '=', fix.session_id))
+    .returning([
+      sql<string>`last_located_at`.as('at'),
+      // A subquery sees the row as it was before the update.
+      sql<boolean>`located_by is distinct from (select located_by from agents where id = ${agentId})`.as(
+        'taken_over',
+      ),
+      ANY_LEAD_WAITING.as('any_lead_waiting'),
+    ])
     .executeTakeFirst();
 }
 
 export async function readPlace(db: Db, agentId: string): Promise<PlaceRow> {
   const { rows } = await sql<PlaceRow>`
-    select taking_leads, misses, city, last_lat, last_lng, last_located_at, off_reason, off_at, size,
+    select taking_leads, misses, city, last_lat, last_lng, last_located_at, located_by, off_reason, off_at, size,
       case when taking_leads then position end as position, ${NOW} as server_time
     from agents me, lateral (
       select count(*) as size, count(*) filter (where (queue_joined_at, id) <= (me.queue_joined_at, me.id)) as position

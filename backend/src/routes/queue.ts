@@ -15,9 +15,9 @@ import { describeQueueStatus, reportLocation, setTakingLeads } from '../services
 import type { Handlers } from './handlers';
 
 export const queueHandlers: Handlers<typeof queueRoutes> = {
-  'PUT /me/location': ({ ctx, caller, body }) => reportLocation(ctx, caller.agent_id, body),
-  'PUT /me/taking-leads': ({ ctx, caller, body }) => setTakingLeads(ctx, caller.agent_id, body),
-  'GET /me/queue': ({ ctx, caller }) => describeQueueStatus(ctx, caller.agent_id),
+  'PUT /me/location': ({ ctx, caller, body }) => reportLocation(ctx, caller, body),
+  'PUT /me/taking-leads': ({ ctx, caller, body }) => setTakingLeads(ctx, caller, body),
+  'GET /me/queue': ({ ctx, caller }) => describeQueueStatus(ctx, caller),
   'GET /me/turns': ({ ctx, caller, query }) => listTurns(ctx, caller.agent_id, query),
   'GET /offers': ({ ctx, caller, query }) => listOffers(ctx, caller.agent_id, query),
   'GET /offers/{id}': ({ ctx, caller, params }) => describeOffer(ctx.db, caller.agent_id, params.id),

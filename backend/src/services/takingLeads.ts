@@ -1,4 +1,4 @@
-import { conflict, invalid, unauthorized } from '@rel/domain/failure';
+import { conflict, type Failure, invalid, unauthorized } from '@rel/domain/failure';
 import { approxDriveMinutes, type Point } from '@rel/domain/geo';
 import { MAX_DRIVE_MINUTES } from '@rel/domain/queue';
 import type { QueueStatus } from '@rel/domain/schemas/offer';
@@ -13,11 +13,19 @@ import { transact } from '../models/transaction';
 import { DriveTimes } from './driveTimes';
 import { passOn, QUEUE_MOVED, standingChanged, stateNow } from './offers';
 
+/** An agent on one of their devices. */
+interface Sender {
+  agent_id: string;
+  session_id: string;
+}
+
 interface SwitchRequest {
   taking_leads: boolean;
   location?: Point;
   reason?: 'location_revoked';
 }
+
+const notReporting = (): Failure => conflict('NOT_REPORTING', 'This device does not report your location');
 
 /** The router is asked only where the straight line says no, since roads can be faster than 25 km/h. */
 async function hasProjectInReach(ctx: Context, city: string, from: Point): Promise<boolean> {
@@ -29,30 +37,41 @@ async function hasProjectInReach(ctx: Context, city: string, from: Point): Promi
   return (times.lookUp({ from, to })?.drive_minutes ?? Infinity) <= MAX_DRIVE_MINUTES;
 }
 
-export async function describeQueueStatus(ctx: Context, agentId: string): Promise<QueueStatus> {
+export async function describeQueueStatus(ctx: Context, sender: Sender): Promise<QueueStatus> {
   const {
     city,
     last_lat: lat,
     last_lng: lng,
     last_located_at: at,
+    located_by,
     ...place
-  } = await readPlace(ctx.db, agentId);
+  } = await readPlace(ctx.db, sender.agent_id);
   const last_location = lat !== null && lng !== null && at ? { lat, lng, at } : null;
   const project_in_reach = last_location && (await hasProjectInReach(ctx, city, last_location));
-  return { ...place, last_location, project_in_reach };
+  return { ...place, last_location, located_here: located_by === sender.session_id, project_in_reach };
 }
 
-async function switchOn(trx: Trx, agentId: string, { location }: SwitchRequest): Promise<void> {
+async function switchOn(
+  trx: Trx,
+  { agent_id: agentId, session_id }: Sender,
+  { location }: SwitchRequest,
+): Promise<void> {
   const agent = await lockAgent(trx, agentId);
   // A suspension or sign-out may have overtaken this request.
   if (agent?.status !== 'active' || !agent.phone || !(await hasSession(trx, agent.phone)))
     throw unauthorized();
   if (!location && !agent.taking_leads) throw invalid('location', 'Share your location to take leads');
-  await joinQueue(trx, agentId, location);
+  await joinQueue(trx, agentId, location && { ...location, session_id });
 }
 
-async function switchOff(trx: Trx, agentId: string, { reason }: SwitchRequest): Promise<void> {
-  await lockAgent(trx, agentId);
+async function switchOff(
+  trx: Trx,
+  { agent_id: agentId, session_id }: Sender,
+  { reason }: SwitchRequest,
+): Promise<void> {
+  const agent = await lockAgent(trx, agentId);
+  // A device that slept through a takeover still believes that it reports.
+  if (reason === 'location_revoked' && agent?.located_by !== session_id) throw notReporting();
   const offer = await findPendingOffer(trx, 'agent_id', agentId);
   if (offer && stateNow(offer) === 'pending') await passOn(trx, offer, 'switched_off');
   await leaveQueue(trx, agentId, reason ?? 'by_agent');
@@ -60,23 +79,25 @@ async function switchOff(trx: Trx, agentId: string, { reason }: SwitchRequest): 
 
 export async function setTakingLeads(
   ctx: Context,
-  agentId: string,
+  sender: Sender,
   request: SwitchRequest,
 ): Promise<QueueStatus> {
   await transact(ctx.db, async (trx) => {
-    await (request.taking_leads ? switchOn : switchOff)(trx, agentId, request);
-    await publish(trx, [standingChanged(agentId), ...QUEUE_MOVED]);
+    await (request.taking_leads ? switchOn : switchOff)(trx, sender, request);
+    await publish(trx, [standingChanged(sender.agent_id), ...QUEUE_MOVED]);
   });
-  return describeQueueStatus(ctx, agentId);
+  return describeQueueStatus(ctx, sender);
 }
 
 export async function reportLocation(
   ctx: Context,
-  agentId: string,
-  point: Point,
+  { agent_id, session_id }: Sender,
+  { routine = false, ...point }: Point & { routine?: boolean },
 ): Promise<Point & { at: string }> {
-  const written = await writeLocation(ctx.db, agentId, point);
+  const written = await writeLocation(ctx.db, agent_id, { ...point, session_id }, routine);
+  if (!written && routine) throw notReporting();
   if (!written) throw conflict('NOT_TAKING_LEADS', 'A location is kept only while you are taking leads');
+  if (written.taken_over) await publish(ctx.db, [standingChanged(agent_id)]);
   if (written.any_lead_waiting) await publish(ctx.db, [signal('dispatch.wanted')]);
   return { ...point, at: written.at };
 }

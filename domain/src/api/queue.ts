@@ -25,9 +25,14 @@ import type { EventTable, RouteTable } from './spec';
 
 export const queueRoutes = {
   'PUT /me/location': {
-    summary: 'Replace the last location; 409 while not taking leads',
+    summary: 'Replace the last location, and report from this sign-in; 409 while not taking leads',
     access: 'agent',
-    body: point,
+    body: point.extend({
+      routine: z
+        .boolean()
+        .optional()
+        .describe('Sent unasked: 409 NOT_REPORTING unless this sign-in sent the last location'),
+    }),
     reply: point.extend({ at: instant }),
   },
   'PUT /me/taking-leads': {
@@ -36,7 +41,12 @@ export const queueRoutes = {
     body: z.object({
       taking_leads: z.boolean(),
       location: point.optional().describe('Needed to switch on'),
-      reason: z.literal('location_revoked').optional().describe('When the app switches off by itself'),
+      reason: z
+        .literal('location_revoked')
+        .optional()
+        .describe(
+          'When the app switches off by itself: 409 NOT_REPORTING unless this sign-in sent the last location',
+        ),
     }),
     reply: queueStatusSchema,
   },

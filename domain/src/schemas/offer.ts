@@ -64,6 +64,7 @@ export type QueuePlace = z.output<typeof queuePlaceSchema>;
 
 export const queueStatusSchema = queuePlaceSchema.extend({
   last_location: location.nullable(),
+  located_here: z.boolean().describe('Whether this sign-in sent the last location'),
   project_in_reach: z
     .boolean()
     .nullable()

@@ -39,46 +39,50 @@ function useDeviceWatch(): number {
   return returns;
 }
 
+function isReporting(status: QueueStatus | undefined): boolean {
+  return Boolean(status?.taking_leads && status.located_here);
+}
+
 function useLocationUpdates(status: QueueStatus | undefined, returns: number): void {
   const { location, standIn } = useDevice();
-  const taking = status?.taking_leads;
+  const reporting = isReporting(status);
   const fromPhone = location === 'granted' && !standIn;
-  const known = taking !== undefined && location !== null;
+  const known = status !== undefined && location !== null;
   const overdue =
     status?.last_location && millis(status.server_time) - millis(status.last_location.at) > OVERDUE_AFTER;
 
   useEffect(() => {
-    if (!taking) return;
+    if (!reporting) return;
     const timer = setInterval(() => void updateLocation(), MINUTE);
     return () => clearInterval(timer);
-  }, [taking]);
+  }, [reporting]);
 
   useEffect(() => {
-    if (taking && overdue) void updateLocation();
-  }, [taking, overdue, fromPhone]);
+    if (reporting && overdue) void updateLocation();
+  }, [reporting, overdue, fromPhone]);
 
   useEffect(() => {
     if (!known) return;
-    if (!taking || fromPhone) void keepSource({ sharing: taking });
+    if (!reporting || fromPhone) void keepSource({ sharing: reporting });
     // Android refuses to start the service from the background, so each return tries again.
-    if (taking && fromPhone) locator.startPocketUpdates().catch(() => undefined);
+    if (reporting && fromPhone) locator.startPocketUpdates().catch(() => undefined);
     else void locator.stopPocketUpdates();
-  }, [known, taking, fromPhone, returns]);
+  }, [known, reporting, fromPhone, returns]);
 }
 
 /** Only a phone that was sharing switches off: another device that never had the permission must not. */
-function useRevocation(taking: boolean, returns: number): void {
+function useRevocation(reporting: boolean, returns: number): void {
   const revoked = useDevice(
     ({ sharing, standIn, location }) => sharing && !standIn && location !== 'granted',
   );
   const live = useConnection((connection) => connection.live);
   useEffect(() => {
-    if (!taking || !revoked) return;
+    if (!reporting || !revoked) return;
     setTakingLeads({ taking_leads: false, reason: 'location_revoked' }).then(
       () => say('Taking leads is off: location permission was removed'),
       () => undefined,
     );
-  }, [taking, revoked, live, returns]);
+  }, [reporting, revoked, live, returns]);
 }
 
 /** Mounted once while an agent is signed in: keeps their place, location and inbox up to date. */
@@ -86,7 +90,7 @@ export function useQueueUpkeep(): void {
   const status = useQueueStatus().data;
   const returns = useDeviceWatch();
   useLocationUpdates(status, returns);
-  useRevocation(status?.taking_leads === true, returns);
+  useRevocation(isReporting(status), returns);
   useLiveEvent('queue.changed', mergePlace);
   useLiveEvent('notice.new', () => void refreshRoutes(queryCache, ['GET /me/notices']));
 }

@@ -17,19 +17,20 @@ let reachCheckedAt: Point | undefined;
 
 const sentLately = (): boolean => Math.abs(Date.now() - lastSentAt) < LEAST_GAP;
 
-export async function sendPosition({ lat, lng }: Point): Promise<void> {
+/** Makes this the device that reports. A `routine` update cannot, and is refused once another has taken over. */
+export async function sendPosition({ lat, lng }: Point, routine = false): Promise<void> {
   lastSentAt = Date.now();
   try {
-    const last_location = await api('PUT /me/location', { body: { lat, lng } });
+    const last_location = await api('PUT /me/location', { body: { lat, lng, routine } });
     changeQueueStatus((held) => {
       reachCheckedAt ??= held.last_location ?? last_location;
-      return { ...held, last_location };
+      return { ...held, last_location, located_here: true };
     });
     if (reachCheckedAt && distanceKm(reachCheckedAt, last_location) < RECHECK_REACH_KM) return;
     reachCheckedAt = last_location;
   } catch (error) {
     if ((error as Failure).passing) throw error;
-    // Switched off or signed out, perhaps on another device while this one slept.
+    // Switched off, signed out or taken over, perhaps on another device while this one slept.
     await locator.stopPocketUpdates();
   }
   void refreshQueueStatus();
@@ -37,7 +38,7 @@ export async function sendPosition({ lat, lng }: Point): Promise<void> {
 
 /** A missed update needs no handling: another follows, and Home tells when the location grows old. */
 async function sendIfDue(position: Point | null): Promise<void> {
-  if (position && !sentLately()) await sendPosition(position).catch(() => undefined);
+  if (position && !sentLately()) await sendPosition(position, true).catch(() => undefined);
 }
 
 /** Sends the present position, without ever asking the agent for anything. */

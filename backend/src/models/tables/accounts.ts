@@ -46,6 +46,7 @@ export interface AccountTables {
     last_lat: number | null;
     last_lng: number | null;
     last_located_at: string | null;
+    located_by: string | null;
     status: Generated<Agent['status']>;
     created_at: Generated<string>;
   };

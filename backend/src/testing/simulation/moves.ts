@@ -26,6 +26,8 @@ export function movesOf(world) {
   const pending = () => book.offers;
   const active = () => world.agents.filter(({ suspended }) => !suspended);
   const act = (action, lead, ...rest) => action(world.service.ctx, lead.id, ...rest);
+  // Each agent has one device, so their id stands for its sign-in.
+  const onPhone = (action, { id }, body) => action(world.service.ctx, { agent_id: id, session_id: id }, body);
 
   /** On a grid of half hours, so that slots overlap and touch. No two start together. */
   function freshSlot() {
@@ -68,16 +70,16 @@ export function movesOf(world) {
       active,
       async (agent) => {
         const location = world.somewhere();
-        await act(setTakingLeads, agent, { taking_leads: true, location });
+        await onPhone(setTakingLeads, agent, { taking_leads: true, location });
         book.switchOn(agent, location);
       },
     ],
     switchOff: [
       2,
       active,
-      (agent) => (book.switchOff(agent), act(setTakingLeads, agent, { taking_leads: false })),
+      (agent) => (book.switchOff(agent), onPhone(setTakingLeads, agent, { taking_leads: false })),
     ],
-    move: [12, () => book.queue, (agent) => act(reportLocation, agent, (agent.at = world.somewhere()))],
+    move: [12, () => book.queue, (agent) => onPhone(reportLocation, agent, (agent.at = world.somewhere()))],
     accept: [7, pending, (offer) => answer(offer, 'accepted')],
     decline: [8, pending, (offer) => answer(offer, 'declined')],
     answerAtDeadline: [1, pending, around(0)],

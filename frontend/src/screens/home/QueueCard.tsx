@@ -59,7 +59,7 @@ function TurnsLink(): ReactElement {
 
 /** The switch and the live place. It shows the server's state, never the tap's. */
 export function QueueCard({ status }: { status: QueueStatus }): ReactElement {
-  const { taking_leads: on, position, size, last_location } = status;
+  const { taking_leads: on, position, size, last_location, located_here } = status;
   const { primary, primaryTint } = usePalette();
   const online = useConnection((connection) => connection.online);
   const linkLost = useLinkLost();
@@ -95,7 +95,8 @@ export function QueueCard({ status }: { status: QueueStatus }): ReactElement {
         ) : (
           <View style={styles.place}>
             <PlaceInLine position={position} size={size} current={!linkLost} />
-            {last_location && <LocationLine at={last_location.at} />}
+            {/* Only the device that sends the location knows its age to the minute. */}
+            {located_here && last_location && <LocationLine at={last_location.at} />}
           </View>
         )}
         <TurnsLink />

@@ -70,10 +70,19 @@ function notificationsOff({ status, notifications }: Situation): RiskLine | null
     : { ...line, text: `${line.text} Allow them in this site's settings.` };
 }
 
-function oldLocation({ status: { last_location }, linkLost, now }: Situation): RiskLine | null {
-  if (linkLost || !last_location || !isOldLocation(last_location.at, now)) return null;
-  const text = `Your location is old, so offers go by where you were ${ageInWords(last_location.at, now)}.`;
-  return { tone: 'warning', icon: 'map-marker-alert-outline', text, remedy: 'Update now' };
+function doubtfulLocation({
+  status: { last_location, located_here },
+  linkLost,
+  now,
+}: Situation): RiskLine | null {
+  if (linkLost || !last_location) return null;
+  if (isOldLocation(last_location.at, now)) {
+    const text = `Your location is old, so offers go by where you were ${ageInWords(last_location.at, now)}.`;
+    return { tone: 'warning', icon: 'map-marker-alert-outline', text, remedy: 'Update now' };
+  }
+  if (located_here) return null;
+  const text = 'Your location comes from another device. Update now to use this one instead.';
+  return { tone: 'primary', icon: 'crosshairs-gps', text, remedy: 'Update now' };
 }
 
 function outOfReach({ status }: Situation): RiskLine | null {
@@ -85,7 +94,7 @@ function outOfReach({ status }: Situation): RiskLine | null {
 /** What holds offers back or puts them at risk, the gravest first. */
 export function riskLines(situation: Situation): RiskLine[] {
   const checks = situation.status.taking_leads
-    ? [connection, misses, outOfReach, notificationsOff, oldLocation]
+    ? [connection, misses, outOfReach, notificationsOff, doubtfulLocation]
     : [switchedOff, notificationsOff];
   return checks.flatMap((check) => check(situation) ?? []);
 }

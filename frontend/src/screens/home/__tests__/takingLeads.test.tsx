@@ -103,12 +103,21 @@ beforeEach(() => {
     'GET /me/queue': status,
     'PUT /me/taking-leads': ({ body: { taking_leads, location, reason = 'by_agent' } }) => {
       const last_location = taking_leads ? { ...location, at: now() } : null;
-      server = { ...server, taking_leads, last_location, off_reason: reason, off_at: now() };
+      server = {
+        ...server,
+        taking_leads,
+        last_location,
+        located_here: taking_leads,
+        off_reason: reason,
+        off_at: now(),
+      };
       return status();
     },
-    'PUT /me/location': ({ body }) => {
+    'PUT /me/location': ({ body: { routine, ...point } }) => {
       if (!server.taking_leads) throw conflict('NOT_TAKING_LEADS', 'Not taking leads');
-      return (server.last_location = { ...body, at: now() });
+      if (routine && !server.located_here) throw conflict('NOT_REPORTING', 'Not reporting');
+      server.located_here = true;
+      return (server.last_location = { ...point, at: now() });
     },
   };
   requests = answerWith(routes);
@@ -181,7 +190,7 @@ test('in a pocket the newest position is sent about once a minute, until the ser
   await pass(10 * SECOND);
   await deliver({ lat: 2, lng: 2 });
   await act(() => runTask({ data: null, error: { message: 'No signal' } }));
-  expect(sent('PUT /me/location')).toEqual([HERE]);
+  expect(sent('PUT /me/location')).toEqual([{ ...HERE, routine: true }]);
 
   const answer = routes['PUT /me/location'];
   routes['PUT /me/location'] = () => Promise.reject(new Failure(503, 'DOWN', 'Down'));
@@ -208,7 +217,7 @@ test('a permission revoked while the app was closed switches off, and says why',
 
 test('a service that Android refused in the background starts on return, and stops at sign-out', async () => {
   system.startLocationUpdatesAsync.mockRejectedValueOnce(new Error('Not in the foreground'));
-  server = { ...server, taking_leads: true, last_location: { ...HERE, at: now() } };
+  server = { ...server, taking_leads: true, located_here: true, last_location: { ...HERE, at: now() } };
   await openHome();
   await waitFor(() => expect(system.startLocationUpdatesAsync).toHaveBeenCalled());
   expect(phone.service).toBeNull();
@@ -220,13 +229,31 @@ test('a service that Android refused in the background starts on return, and sto
   await waitFor(() => expect(phone.service).toBeNull());
 });
 
+test('a second device sends nothing until Update now, and stops when another takes over', async () => {
+  server = { ...server, taking_leads: true, located_here: false, last_location: { ...HERE, at: now() } };
+  await openHome();
+  await pass(2 * MINUTE);
+  expect([sent('PUT /me/location'), phone.service]).toEqual([[], null]);
+  expect(screen.queryByText(/Location updated/)).toBeNull();
+
+  await press('Update now');
+  await waitFor(() => expect(phone.service).toBeTruthy());
+  expect(screen.queryByText(/comes from another device/)).toBeNull();
+
+  server.located_here = false;
+  await pass(3 * MINUTE);
+  expect(sent('PUT /me/location').map(({ routine }) => routine)).toEqual([false, true]);
+  expect(phone.service).toBeNull();
+  expect(screen.getByText(/comes from another device/)).toBeTruthy();
+});
+
 test('a stand-in place stops the service and is sent instead of the real position', async () => {
   const hebbal = { lat: 13.03, lng: 77.59 };
   await switchOn();
   await act(() => keepSource({ standIn: { name: 'Hebbal', ...hebbal } }));
   await pass(MINUTE);
   expect(phone.service).toBeNull();
-  expect(sent('PUT /me/location')).toEqual([hebbal]);
+  expect(sent('PUT /me/location')).toEqual([{ ...hebbal, routine: true }]);
   expect(await currentPosition()).toEqual(hebbal);
 });
 
