@@ -45,9 +45,10 @@ function isReporting(status: QueueStatus | undefined): boolean {
 
 function useLocationUpdates(status: QueueStatus | undefined, returns: number): void {
   const { location, standIn } = useDevice();
+  const taking = status?.taking_leads;
   const reporting = isReporting(status);
   const fromPhone = location === 'granted' && !standIn;
-  const known = status !== undefined && location !== null;
+  const known = taking !== undefined && location !== null;
   const overdue =
     status?.last_location && millis(status.server_time) - millis(status.last_location.at) > OVERDUE_AFTER;
 
@@ -63,11 +64,11 @@ function useLocationUpdates(status: QueueStatus | undefined, returns: number): v
 
   useEffect(() => {
     if (!known) return;
-    if (!reporting || fromPhone) void keepSource({ sharing: reporting });
+    if (!taking || fromPhone) void keepSource({ sharing: taking });
     // Android refuses to start the service from the background, so each return tries again.
     if (reporting && fromPhone) locator.startPocketUpdates().catch(() => undefined);
     else void locator.stopPocketUpdates();
-  }, [known, reporting, fromPhone, returns]);
+  }, [known, taking, reporting, fromPhone, returns]);
 }
 
 /** Only a phone that was sharing switches off: another device that never had the permission must not. */

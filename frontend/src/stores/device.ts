@@ -9,7 +9,7 @@ export type Place = Point & { name: string };
 export interface Device {
   location: LocationAccess | null;
   notifications: PushPermission | null;
-  /** It has been sending its position, so losing the permission here switches the agent off. */
+  /** It had the permission while taking leads. Losing it switches the agent off, if this device reports. */
   sharing: boolean;
   /** A place that is used instead of the real position. Only the demo sets one. */
   standIn: Place | null;

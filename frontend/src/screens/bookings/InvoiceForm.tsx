@@ -45,7 +45,7 @@ function Form({ booking, onRaised }: { booking: Booking; onRaised(): void }): Re
     <>
       <Panel title={project.name} icon="office-building-outline">
         <Commission booking={booking} />
-        {me && <Fact label="Paid to">{`${me.bank_account} · ${me.bank_ifsc}`}</Fact>}
+        {me && <Fact label="To be paid to">{`${me.bank_account} · ${me.bank_ifsc}`}</Fact>}
       </Panel>
       <Panel title="Your invoice" icon="file-document-edit-outline">
         <Field control={control} name="amount" label="Amount (₹)" hint="Before tax" inputMode="numeric" />
