@@ -1,8 +1,6 @@
 import { addVisit } from '../backend/src/testing/fixtures';
 import { eventually } from '../backend/src/testing/harness';
 
-export { addQueuedAgent } from '../backend/src/testing/queueFixtures';
-
 export const sheetOf = (page) => page.getByRole('dialog', { name: 'Site visit offer' });
 
 export const pendingOffer = (agent) => eventually(async () => (await agent.api('GET /offers')).items[0]);
