@@ -18,7 +18,8 @@ import { Tabs } from './Tabs';
 
 const PRELOAD_AFTER_MS = 1500;
 
-function Workspace(): ReactElement {
+/** A leaf of its own, so that its queries redraw no screen. */
+function Upkeep(): null {
   useQueueUpkeep();
   useLeadSync();
   useEffect(() => {
@@ -30,6 +31,10 @@ function Workspace(): ReactElement {
       link.close();
     };
   }, []);
+  return null;
+}
+
+function Workspace(): ReactElement {
   return (
     <NavigationContainer ref={navigator} linking={LINKING} theme={navigationTheme(usePalette())}>
       <OfflinePill>
@@ -43,7 +48,13 @@ function Workspace(): ReactElement {
 }
 
 function Restored(): ReactElement | null {
-  return useIsRestoring() ? null : <Workspace />;
+  if (useIsRestoring()) return null;
+  return (
+    <>
+      <Workspace />
+      <Upkeep />
+    </>
+  );
 }
 
 /** Everything that a signed-in agent sees, over their own cache. */

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashGuard } from '../components/common/CrashGuard';
 import { Icon } from '../components/common/Icon';
+import { Words } from '../components/common/Words';
 import { usePalette } from '../hooks/usePalette';
 import type { ScreenParams, TabParams } from './params';
 import { SCREEN_NAMES, SCREENS, TABS } from './screens';
@@ -15,6 +17,7 @@ const Stack = createNativeStackNavigator<ScreenParams>();
 
 function TabStack({ first }: { first: keyof ScreenParams }): ReactElement {
   const palette = usePalette();
+  const { fontFamily } = useTheme().fonts.titleLarge;
   return (
     <Stack.Navigator
       initialRouteName={first}
@@ -22,20 +25,34 @@ function TabStack({ first }: { first: keyof ScreenParams }): ReactElement {
       screenOptions={{
         headerStyle: { backgroundColor: palette.header },
         headerTintColor: palette.onHeader,
-        headerTitleStyle: { fontWeight: 'bold' },
+        headerTitleStyle: { fontFamily, fontWeight: 'bold' },
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
       }}
     >
-      {SCREEN_NAMES.map((name) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={SCREENS[name].component as ComponentType}
-          options={{ title: SCREENS[name].title }}
-        />
-      ))}
+      {SCREEN_NAMES.map((name) => {
+        const { title, component, HeaderRight } = SCREENS[name];
+        const options = { title, headerRight: HeaderRight && (() => <HeaderRight />) };
+        return (
+          <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
+        );
+      })}
     </Stack.Navigator>
+  );
+}
+
+/** Large text grows only as far as a fifth of a small phone allows. */
+function TabLabel({ title, color }: { title: string; color: string }): ReactElement {
+  return (
+    <Words
+      variant="labelMedium"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.3}
+      style={{ color, letterSpacing: 0 }}
+    >
+      {title}
+    </Words>
   );
 }
 
@@ -49,7 +66,7 @@ export function Tabs(): ReactElement {
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: palette.quietText,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarLabel: ({ children, color }) => <TabLabel title={children} color={color} />,
       }}
     >
       {TABS.map(({ name, first, icon }) => (

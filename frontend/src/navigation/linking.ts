@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { TabParams } from './params';
 import { SCREEN_NAMES, TABS } from './screens';
@@ -12,6 +12,11 @@ const INNER_SCREENS = SCREEN_NAMES.filter((screen) => !TABS.some(({ first }) => 
 export const LINKING: LinkingOptions<TabParams> = {
   enabled: Platform.OS === 'web',
   prefixes: [],
+  // Most starts are at Home, and need not wait for a hundred patterns to be compiled.
+  getStateFromPath: (path, options) =>
+    path === '/'
+      ? { routes: [{ name: 'HomeTab', state: { routes: [{ name: 'Home', path }] } }] }
+      : getStateFromPath(path, options),
   config: {
     screens: Object.fromEntries(
       TABS.map(({ name, first, path }) => {

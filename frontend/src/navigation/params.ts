@@ -37,5 +37,6 @@ export type Screens<Params> = {
   [Name in keyof Params & keyof ScreenParams]: {
     title: string;
     component: ComponentType<ScreenProps<Name>>;
+    HeaderRight?: ComponentType;
   };
 };

@@ -65,13 +65,7 @@ function themePaper(palette: Palette): PaperTheme {
   };
 }
 
-const PAPER = { light: themePaper(LIGHT), dark: themePaper(DARK) };
-
-export function paperTheme(palette: Palette): PaperTheme {
-  return palette === DARK ? PAPER.dark : PAPER.light;
-}
-
-export function navigationTheme(palette: Palette): Theme {
+function themeNavigation(palette: Palette): Theme {
   const {
     primaryText: primary,
     ground: background,
@@ -85,3 +79,12 @@ export function navigationTheme(palette: Palette): Theme {
     colors: { primary, background, card, text, border, notification },
   };
 }
+
+/** Makes each theme once, because a new object redraws everything under its provider. */
+function perPalette<Made>(make: (palette: Palette) => Made): (palette: Palette) => Made {
+  const [light, dark] = [make(LIGHT), make(DARK)];
+  return (palette) => (palette === DARK ? dark : light);
+}
+
+export const paperTheme = perPalette(themePaper);
+export const navigationTheme = perPalette(themeNavigation);

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useLayoutEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Bones } from '../../components/common/Bones';
 import { Line } from '../../components/common/Line';
@@ -12,19 +12,16 @@ import { RankFigure } from '../../components/RankFigure';
 import { TodayAgenda } from '../../components/TodayAgenda';
 import { useInstallation } from '../../hooks/useInstallation';
 import { useQueueStatus } from '../../hooks/useQueueStatus';
-import type { ScreenProps } from '../../navigation/params';
 import { SPACE } from '../../styles/theme';
-import { InboxBell } from './InboxBell';
 import { QueueCard } from './QueueCard';
 import { Risks } from './Risks';
 
 const DemoCard = onDemand(() => import('./demo/DemoCard'));
 
-export function Home({ navigation }: ScreenProps<'Home'>): ReactElement {
+export function Home(): ReactElement {
   const queue = useQueueStatus();
   const demo = useInstallation()?.demo;
   const cache = useQueryClient();
-  useLayoutEffect(() => navigation.setOptions({ headerRight: () => <InboxBell /> }), [navigation]);
   return (
     <Page onRefresh={() => cache.refetchQueries({ type: 'active' })}>
       <Loaded query={queue} skeleton={<Bones count={1} />}>
