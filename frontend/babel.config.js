@@ -1,5 +1,25 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Bundles only the Paper components that are used.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+/** Replaces `mdi.mdiHome` with its path, because Metro would bundle all 7,000 icons. */
+function inlineIconPaths({ types }) {
+  return {
+    visitor: {
+      ImportDeclaration(declaration) {
+        if (declaration.node.source.value !== '@mdi/js') return;
+        const [{ local }] = declaration.node.specifiers;
+        for (const { parentPath: use } of declaration.scope.getBinding(local.name).referencePaths)
+          use.replaceWith(types.stringLiteral(require('@mdi/js')[use.node.property.name]));
+        declaration.remove();
+      },
+    },
+  };
+}
+
+module.exports = (api) => {
+  // A library's module runs when first used. The app's own run at the start, so the offer sheet is ready.
+  const isLibrary = api.caller((caller) => caller?.isNodeModule === true);
+  return {
+    presets: [['babel-preset-expo', { web: { lazyImports: () => isLibrary } }]],
+    plugins: [inlineIconPaths],
+    // Bundles only the Paper components that are used.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
 };

@@ -14,7 +14,14 @@ interface Part {
 }
 
 async function npx(cwd: string, command: string): Promise<void> {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' };
+  const env = {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    NODE_ENV: 'production',
+    // A phone build's address must not reach the web app, which calls its own origin.
+    EXPO_PUBLIC_SERVER_URL: undefined,
+  };
   const child = spawn(`npx ${command}`, { cwd, env, shell: true });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));

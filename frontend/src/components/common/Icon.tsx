@@ -1,8 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { usePalette } from '../../hooks/usePalette';
+import { Glyph } from './Glyph';
+import type { IconName } from './iconPaths';
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+export type { IconName };
 
 interface IconProps<Name> {
   name: Name;
@@ -13,7 +14,7 @@ interface IconProps<Name> {
 /** Decoration only: screen readers skip it, so say its meaning in words beside it. */
 export function Icon({ name, size = 24, color }: IconProps<IconName>): ReactElement {
   const { quietText } = usePalette();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? quietText} />;
+  return <Glyph name={name} size={size} color={color ?? quietText} />;
 }
 
 export function PaperIcon({ name, size, color }: IconProps<string>): ReactElement {
