@@ -2,15 +2,14 @@ import { ROUTES } from '@rel/domain/api/contract';
 import { API_PREFIX } from '@rel/domain/api/paths';
 import { notFound } from '@rel/domain/failure';
 import { MINUTE } from '@rel/domain/ist';
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import type { Context } from './context';
 import type { Loop } from './jobs/loop';
 import { answerFailures } from './middleware/failures';
-import { guardPages } from './middleware/headers';
 import { limitPerAddress } from './middleware/limits';
 import { observeRequests } from './middleware/observe';
+import { forBrowsers } from './middleware/replies';
 import { HANDLERS } from './routes';
 import { mountRoutes } from './routes/handlers';
 import { operatorRouter } from './routes/operator';
@@ -23,7 +22,7 @@ export function buildApp(ctx: Context, loops: Loop[], extraRoutes: RequestHandle
     .set('trust proxy', TRUST_PROXY ?? false)
     .set('etag', false)
     .disable('x-powered-by');
-  app.use(observeRequests(ctx), compression());
+  app.use(observeRequests(ctx));
   if (CORS_ORIGINS) app.use(cors({ origin: CORS_ORIGINS }));
   app.use(
     API_PREFIX,
@@ -31,7 +30,7 @@ export function buildApp(ctx: Context, loops: Loop[], extraRoutes: RequestHandle
     mountRoutes(ctx, ROUTES, HANDLERS),
     ...extraRoutes,
   );
-  app.use(guardPages(ctx), operatorRouter(ctx, loops));
+  app.use(forBrowsers(ctx), operatorRouter(ctx, loops));
   app.use('/api/docs', referenceRouter());
   app.use(pagesRouter());
   app.use((_request, _response, next) => next(notFound('Route')));

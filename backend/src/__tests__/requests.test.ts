@@ -107,7 +107,7 @@ test.each([
 });
 
 test('JSON is never cached or sniffed, and all that a browser can show has a content policy', async () => {
-  for (const path of ['/api/v1/me', '/api/v1/cities', '/api/v1/nothing'])
+  for (const path of ['/api/v1/me', '/api/v1/config', '/api/v1/nothing'])
     expect((await request(service.url).get(path)).headers).toMatchObject({
       'content-type': 'application/json; charset=utf-8',
       'cache-control': 'no-store',
@@ -117,4 +117,10 @@ test('JSON is never cached or sniffed, and all that a browser can show has a con
     const { headers } = await request(service.url).get(path);
     expect(headers['content-security-policy']).toContain("script-src 'self'");
   }
+});
+
+test('a large reply is compressed', async () => {
+  for (let count = 0; count < 5; count++) await addAgent(service);
+  const large = await as(service.admin, 'get', '/ops/agents').set('Accept-Encoding', 'gzip');
+  expect([large.headers['content-encoding'], large.body.success]).toEqual(['gzip', true]);
 });

@@ -2,7 +2,7 @@ import { Failure, TooManyRequests, unavailable } from '@rel/domain/failure';
 import type { ErrorRequestHandler } from 'express';
 import { describeError, type Log } from '../config/log';
 import { DatabaseAway } from '../database/postgres';
-import { JSON_HEADERS } from './headers';
+import { sendJson } from './replies';
 
 function toFailure(error: unknown): Failure | null {
   if (error instanceof Failure) return error;
@@ -25,9 +25,9 @@ export function answerFailures(log: Log): ErrorRequestHandler {
     const failure = known ?? new Failure(500, 'INTERNAL', 'Something went wrong on our side. Try again');
     if (failure instanceof TooManyRequests) response.set('Retry-After', String(failure.retryAfterSeconds));
     const { code, message, details } = failure;
-    response
-      .set(JSON_HEADERS)
-      .status(failure.status)
-      .json({ success: false, error: { code, message, ...(details.length && { details }) } });
+    sendJson(response, failure.status, {
+      success: false,
+      error: { code, message, ...(details.length && { details }) },
+    });
   };
 }

@@ -7,9 +7,9 @@ import { type Request, type RequestHandler, type Response, Router } from 'expres
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { type Caller, GUARDS, type StaffCaller } from '../middleware/access';
-import { guardPages, JSON_HEADERS } from '../middleware/headers';
 import { paramsSchema, readBody, readUpload, type Upload, validate } from '../middleware/input';
 import { limitPerAddress } from '../middleware/limits';
+import { forBrowsers, sendJson } from '../middleware/replies';
 import { logStaffAction } from '../services/installation';
 
 type Parsed<Key extends RouteKey, Part extends string> =
@@ -36,11 +36,6 @@ export type Handlers<Table> = {
 
 type AnyHandler = (call: Record<keyof Call<RouteKey>, unknown>) => unknown;
 
-function sendData(response: Response, status: number, data: unknown): void {
-  const body = JSON.stringify({ success: true, data });
-  response.writeHead(status, { ...JSON_HEADERS, 'Content-Length': Buffer.byteLength(body) }).end(body);
-}
-
 /** The router tries routes one by one, so there is one for each of these, such as `/leads` and `/ops/leads`. */
 const sectionOf = (path: string): string => /^(\/ops)?\/[^/]*/.exec(path)?.[0] ?? '';
 
@@ -60,7 +55,7 @@ function serve(ctx: Context, key: string, spec: RouteSpec, handler: AnyHandler):
     try {
       const data = (await handler({ ctx, caller, params, query, body, file, request, response })) ?? null;
       if (logged) await logStaffAction(ctx, (caller as StaffCaller).staff.id, spec.summary, request.path);
-      if (spec.reply !== 'raw') sendData(response, spec.status ?? 200, data);
+      if (spec.reply !== 'raw') sendJson(response, spec.status ?? 200, { success: true, data });
     } finally {
       if (file) await fs.rm(file.path, { force: true });
     }
@@ -84,7 +79,7 @@ export function mountRoutes<Table extends Record<string, RouteSpec>>(
     router[method.toLowerCase() as 'get'](
       path.replace(PATH_PARAMETER, ':$1'),
       ...limits,
-      ...(spec.reply === 'raw' ? [guardPages(ctx)] : []),
+      ...(spec.reply === 'raw' ? forBrowsers(ctx) : []),
       serve(ctx, key, spec, handler),
     );
   }
