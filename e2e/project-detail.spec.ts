@@ -121,7 +121,8 @@ test('up to three projects compare side by side, with the best of each row marke
   await expect(group(page, 'Projects to compare')).toContainText('Pick another to compare');
   for (const name of ['Birch Bay', 'Cedar Court', 'Dune <b>Acres</b>'])
     await checkbox(page, `Compare ${name}`).click();
-  await expect(page.getByText('Compare up to 3 projects')).toBeVisible();
+  const snack = await page.getByText('Compare up to 3 projects').boundingBox();
+  expect(snack.y + snack.height).toBeLessThan((await group(page, 'Projects to compare').boundingBox()).y);
   await button(page, 'Compare 3').click();
 
   await page.setViewportSize({ width: 320, height: 568 });

@@ -5,10 +5,18 @@ export interface Snack {
   serial: number;
 }
 
+interface Snacks {
+  result: Snack | null;
+  news: Snack | null;
+  /** The height of a bar that the screen has above the tabs. */
+  lift: number;
+}
+
 /** One snackbar shows both. News waits behind a result, since an action often causes some. */
-export const useSnacks = create<{ result: Snack | null; news: Snack | null }>(() => ({
+export const useSnacks = create<Snacks>(() => ({
   result: null,
   news: null,
+  lift: 0,
 }));
 
 let serial = 0;

@@ -8,6 +8,7 @@ const CLEAR_OF_TABS = 64;
 
 export function Snacks(): ReactElement | null {
   const snack = useSnacks(({ result, news }) => result ?? news);
+  const lift = useSnacks((snacks) => snacks.lift);
   if (!snack) return null;
   return (
     <Snackbar
@@ -15,7 +16,7 @@ export function Snacks(): ReactElement | null {
       visible
       duration={SHOWN_FOR_MS}
       onDismiss={() => dismissSnack(snack)}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={{ bottom: CLEAR_OF_TABS + lift }}
       style={styles.bar}
     >
       {snack.text}
@@ -25,6 +26,5 @@ export function Snacks(): ReactElement | null {
 
 // It has no action, so taps go through to whatever it covers.
 const styles = StyleSheet.create({
-  wrapper: { bottom: CLEAR_OF_TABS },
   bar: { pointerEvents: 'none' },
 });

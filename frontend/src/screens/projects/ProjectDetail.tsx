@@ -1,5 +1,5 @@
 import { type ReactElement, useLayoutEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Action } from '../../components/common/Action';
 import { Bones } from '../../components/common/Bones';
 import { Callout } from '../../components/common/Callout';
@@ -20,6 +20,7 @@ import { Identity } from './detail/Identity';
 import { PriceList } from './detail/PriceList';
 import { Registration } from './detail/Registration';
 import { ScoreFactors } from './detail/ScoreFactors';
+import { BottomBar } from './parts/BottomBar';
 import { CompareAction } from './parts/CompareTray';
 import { LoadedAgo } from './parts/LoadedAgo';
 import { SaveHeart } from './parts/SaveHeart';
@@ -65,7 +66,7 @@ export default function ProjectDetail({
   route: { params },
   navigation,
 }: ScreenProps<'ProjectDetail'>): ReactElement {
-  const { onHeader, card, outline } = usePalette();
+  const { onHeader } = usePalette();
   const query = useProject(params.id);
   const comparing = useIsShortlisted(params.id);
   const refused = query.error?.passing === false;
@@ -99,7 +100,7 @@ export default function ProjectDetail({
       </Page>
 
       {project?.verified && (
-        <View style={[styles.bar, { backgroundColor: card, borderColor: outline }]}>
+        <BottomBar>
           <Line wrap style={styles.actions}>
             {comparing && <CompareAction mode="outlined" />}
             <Action
@@ -108,14 +109,13 @@ export default function ProjectDetail({
               onPress={() => navigation.navigate('RegisterClient', { project_id: project.id })}
             />
           </Line>
-        </View>
+        </BottomBar>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, alignItems: 'center' },
   register: { flexGrow: 1 },
   actions: { width: '100%', maxWidth: READING_WIDTH, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 });

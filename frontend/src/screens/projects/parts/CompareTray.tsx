@@ -10,6 +10,7 @@ import { useGoTo } from '../../../hooks/useGoTo';
 import { usePalette } from '../../../hooks/usePalette';
 import { RADIUS, READING_WIDTH, SPACE, TOUCH } from '../../../styles/theme';
 import { dropFromShortlist, useShortlist } from '../shortlist';
+import { BottomBar } from './BottomBar';
 import { Tap } from './Tap';
 
 export function CompareAction({ mode }: { mode: 'contained' | 'outlined' }): ReactElement {
@@ -29,12 +30,12 @@ export function CompareAction({ mode }: { mode: 'contained' | 'outlined' }): Rea
 
 /** The projects picked for comparing, under the list for as long as there are any. */
 export function CompareTray(): ReactElement | null {
-  const { card, outline, text } = usePalette();
+  const { card, text } = usePalette();
   const { picked } = useShortlist();
 
   if (!picked.length) return null;
   return (
-    <View style={[styles.tray, { backgroundColor: card, borderColor: outline }]}>
+    <BottomBar>
       <Line role="group" aria-label="Projects to compare" spread wrap style={styles.content}>
         <Line>
           {picked.map(({ id, name, photos: [cover] }) => (
@@ -48,13 +49,12 @@ export function CompareTray(): ReactElement | null {
         </Line>
         <CompareAction mode="contained" />
       </Line>
-    </View>
+    </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
   compare: { minWidth: 112 },
-  tray: { borderTopWidth: 1, alignItems: 'center' },
   content: { width: '100%', maxWidth: READING_WIDTH, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   thumbnail: { width: TOUCH, height: TOUCH, borderRadius: RADIUS.field },
   cross: { position: 'absolute', top: -4, right: -4, padding: 2, borderRadius: RADIUS.card },
