@@ -14,10 +14,11 @@ function inlineIconPaths({ types }) {
 }
 
 module.exports = (api) => {
-  // A library's module runs when first used. The app's own run at the start, so the offer sheet is ready.
   const isLibrary = api.caller((caller) => caller?.isNodeModule === true);
+  // Libraries and Sign-in run when first used. The rest runs at the start, so that the offer sheet is ready.
+  const lazyImports = (imported) => isLibrary || imported.endsWith('/SignIn');
   return {
-    presets: [['babel-preset-expo', { web: { lazyImports: () => isLibrary } }]],
+    presets: [['babel-preset-expo', { web: { lazyImports } }]],
     plugins: [inlineIconPaths],
     // Bundles only the Paper components that are used.
     env: { production: { plugins: ['react-native-paper/babel'] } },

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useIsRestoring } from '@tanstack/react-query';
+import { IsRestoringProvider, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { OfflinePill } from '../components/common/OfflinePill';
 import { useLeadSync } from '../hooks/useLeadSync';
@@ -34,6 +34,16 @@ function Upkeep(): null {
   return null;
 }
 
+function Background(): ReactElement | null {
+  if (useIsRestoring()) return null;
+  return (
+    <>
+      <OfferHost />
+      <Upkeep />
+    </>
+  );
+}
+
 function Workspace(): ReactElement {
   return (
     <NavigationContainer ref={navigator} linking={LINKING} theme={navigationTheme(usePalette())}>
@@ -42,18 +52,23 @@ function Workspace(): ReactElement {
           <Tabs />
         </Portal.Host>
       </OfflinePill>
-      <OfferHost />
+      <Background />
     </NavigationContainer>
   );
+}
+
+/** Draws its children from the cache alone. Queries fetch from the next render on, which yields to the paint. */
+function CacheFirst({ children }: { children: ReactNode }): ReactElement {
+  const firstRender = useDeferredValue(false, true);
+  return <IsRestoringProvider value={firstRender}>{children}</IsRestoringProvider>;
 }
 
 function Restored(): ReactElement | null {
   if (useIsRestoring()) return null;
   return (
-    <>
+    <CacheFirst>
       <Workspace />
-      <Upkeep />
-    </>
+    </CacheFirst>
   );
 }
 
