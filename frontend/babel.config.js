@@ -15,8 +15,8 @@ function inlineIconPaths({ types }) {
 
 module.exports = (api) => {
   const isLibrary = api.caller((caller) => caller?.isNodeModule === true);
-  // Libraries and Sign-in run when first used. The rest runs at the start, so that the offer sheet is ready.
-  const lazyImports = (imported) => isLibrary || imported.endsWith('/SignIn');
+  // These run when first used. OfferHost mounts just after Home paints, and brings the whole sheet with it.
+  const lazyImports = (imported) => isLibrary || /\/(SignIn|OfferHost)$/.test(imported);
   return {
     presets: [['babel-preset-expo', { web: { lazyImports } }]],
     plugins: [inlineIconPaths],
