@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { MINUTE } from '@rel/domain/ist';
 import { addAgent, addProject } from '../backend/src/testing/fixtures';
 import { PHONE } from './browser';
@@ -192,7 +193,8 @@ test('the map pins the same results with their earnings, on a plain ground witho
 });
 
 test.describe('with a Mapbox token', () => {
-  test.use({ assembly: { env: { MAPBOX_TOKEN: 'pk.sample' } } });
+  const MAPBOX_LOGO = `data:image/png;base64,${readFileSync('frontend/assets/icon.png', 'base64')}`;
+  test.use({ assembly: { env: { MAPBOX_TOKEN: 'pk.sample', MAPBOX_LOGO } } });
 
   test('a crowded map loads the pins in view, and asks Mapbox for tiles only', async ({
     service,
@@ -216,6 +218,7 @@ test.describe('with a Mapbox token', () => {
     await button(page, 'Map').click();
     await expect(page.getByText('200 of 201 projects')).toBeVisible();
     await expect(page.getByRole('link', { name: '© Mapbox' })).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Mapbox' })).toHaveAttribute('src', MAPBOX_LOGO);
     await expect(page.locator('.leaflet-tile-loaded').first()).toBeVisible();
     await button(page, 'Zoom in').click();
     await expect(page.getByRole('button', { name: /^Last in line/ })).toBeVisible();

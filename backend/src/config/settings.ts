@@ -44,6 +44,7 @@ const settingsSchema = z.object({
     .optional(),
   CALL_SECRET: z.string().optional(),
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'Use a public token, which starts with pk.').optional(),
+  MAPBOX_LOGO: z.string().startsWith('data:image/png;base64,', 'Use a PNG as a data: URL').optional(),
   CORS_ORIGINS: list.pipe(z.array(origin)).optional(),
   TRUST_PROXY: list.pipe(z.array(proxy)).optional(),
   METRICS_TOKEN: secret.optional(),

@@ -31,6 +31,7 @@ export async function describeInstallation({ db, demo, settings }: Context): Pro
   return {
     demo,
     mapbox_token: settings.MAPBOX_TOKEN ?? null,
+    mapbox_logo: settings.MAPBOX_LOGO ?? null,
     push_relay: Boolean(settings.PUSH_URL),
     offer_seconds: settings.OFFER_SECONDS,
     cities: await listOpenCities(db),

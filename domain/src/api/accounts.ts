@@ -19,6 +19,7 @@ export const accountRoutes = {
     reply: z.object({
       demo: z.boolean(),
       mapbox_token: z.string().nullable(),
+      mapbox_logo: z.string().nullable().describe('A data: URL'),
       push_relay: z.boolean(),
       offer_seconds: z.int(),
       cities: z.array(

@@ -24,11 +24,14 @@ const PINS = [
   { id: 'beside', lat: 13.001, lng: 77.601, label: '₹1 L', spoken: 'Beside the first' },
   { id: 'far', lat: 12.8, lng: 77.8, label: '₹90,000', spoken: 'Far' },
 ];
+const LOGO = 'data:image/png;base64,c2FtcGxl';
 const WHITEFIELD = { name: 'Whitefield', lat: 12.97, lng: 77.75 };
 
 async function show(map, { token, googleKey }) {
   process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY = googleKey;
-  answerWith({ 'GET /config': () => ({ mapbox_token: token, cities: [{ localities: [WHITEFIELD] }] }) });
+  answerWith({
+    'GET /config': () => ({ mapbox_token: token, mapbox_logo: LOGO, cities: [{ localities: [WHITEFIELD] }] }),
+  });
   renderInApp(map);
   if (token) await screen.findByText('© Mapbox');
 }
@@ -42,6 +45,7 @@ test("without a token, pins stand on a plain ground and the phone's own map neve
   );
   expect(only('MapView')).toBeNull();
   expect(screen.queryByText('© Mapbox')).toBeNull();
+  expect(screen.queryByLabelText('Mapbox')).toBeNull();
 });
 
 test('without a Google key, Android shows the tiles in a webview and iOS in its map view', async () => {
@@ -52,6 +56,7 @@ test('without a Google key, Android shows the tiles in a webview and iOS in its 
     'https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256/{z}/{x}/{y}@2x?access_token=pk.sample',
   );
   expect(only(Platform.OS === 'android' ? 'MapView' : 'DomWebView')).toBeNull();
+  expect(screen.getByLabelText('Mapbox')).toHaveProp('source', { uri: LOGO });
 });
 
 test("the map view replaces its maker's map, makes room between labels, and reports taps and moves", async () => {
