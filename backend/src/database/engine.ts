@@ -1,7 +1,10 @@
-import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { isLocal, watchPublished } from '../models/outbox';
 import type { Db, Tables } from '../models/tables';
 
-const PUBLISHING = 'insert into outbox';
+/** These only make a screen or a job look again, so those of a moment share one hint. */
+const UNHURRIED = ['data.stale', 'offers.changed', 'queue.moved'];
+const UNHURRIED_MS = 25;
 
 /** A database, embedded or not. */
 export interface Engine {
@@ -22,23 +25,21 @@ export const PARSERS: Record<number, (value: string) => unknown> = {
 };
 
 /**
- * Calls `onPublished` once a connection that wrote to the outbox is given back, which is after its
- * commit. A NOTIFY inside the transaction would hold a server-wide lock through the disk sync, and so
- * make all such commits go one at a time.
+ * Calls `hint` after a commit that wrote to the outbox. A NOTIFY inside the transaction would hold a
+ * server-wide lock through the disk sync, and so make all such commits go one at a time.
  */
-export function queryBuilder(pool: PostgresPool, onPublished: () => void): Db {
-  async function connect(): Promise<PostgresPoolClient> {
-    const client = await pool.connect();
-    let published = false;
-    const query = (text: string, values: unknown[]): Promise<unknown> => {
-      published ||= text.startsWith(PUBLISHING);
-      return client.query(text, values);
-    };
-    const release = (): void => {
-      client.release();
-      if (published) onPublished();
-    };
-    return { query, release } as PostgresPoolClient;
+export function queryBuilder(pool: PostgresPool, hint: () => void): Db {
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  let owed: NodeJS.Timeout | undefined;
+  function hintNow(): void {
+    clearTimeout(owed);
+    owed = undefined;
+    hint();
   }
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });
+  watchPublished(db, (entries) => {
+    const stored = entries.filter((entry) => !isLocal(entry));
+    if (stored.some(({ type }) => !UNHURRIED.includes(type))) hintNow();
+    else if (stored.length) owed ??= setTimeout(hintNow, UNHURRIED_MS).unref();
+  });
+  return db;
 }

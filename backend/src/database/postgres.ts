@@ -13,6 +13,8 @@ const SESSION_OPTIONS = [
   // Each takes longer to start than any statement here takes to run.
   'jit=off',
   'max_parallel_workers_per_gather=0',
+  // A prepared plan is kept, and one that scans a young table would grow slow with it.
+  'random_page_cost=1.1',
   // Keeps a frozen process from holding the queue's lock for ever.
   'idle_in_transaction_session_timeout=30s',
 ]

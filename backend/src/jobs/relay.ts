@@ -1,7 +1,7 @@
 import { SECOND } from '@rel/domain/ist';
 import type { Context } from '../context';
 import type { Engine } from '../database/engine';
-import { readOutbox } from '../models/outbox';
+import { isLocal, readOutbox, watchPublished } from '../models/outbox';
 import { type Loop, startLoop } from './loop';
 
 /** Carries committed outbox entries to this process's hub: at once on a hint, and each second without one. */
@@ -19,6 +19,7 @@ export async function startRelay(ctx: Context, engine: Engine): Promise<Loop> {
       }
     },
   });
+  watchPublished(ctx.db, (entries) => entries.filter(isLocal).forEach((entry) => ctx.hub.deliver(entry)));
   await engine.listen(relay.wake);
   return relay;
 }

@@ -1,4 +1,5 @@
 import { type Insertable, type Selectable, sql } from 'kysely';
+import { compiledOnce } from './compiledOnce';
 import type { Db, Tables, Trx } from './tables';
 
 export type AgentRow = Selectable<Tables['agents']>;
@@ -21,6 +22,10 @@ export function findAgentByPhone(db: Db, phone: string): Promise<AgentRow | unde
   return db.selectFrom('agents').selectAll().where('phone', '=', phone).executeTakeFirst();
 }
 
-export function lockAgent(trx: Trx, id: string): Promise<AgentRow | undefined> {
-  return trx.selectFrom('agents').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+const selectLocked = compiledOnce((db, { id }: { id: string }) =>
+  db.selectFrom('agents').selectAll().where('id', '=', id).forNoKeyUpdate(),
+);
+
+export async function lockAgent(trx: Trx, id: string): Promise<AgentRow | undefined> {
+  return (await selectLocked(trx, { id }))[0];
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { compiledOnce } from './compiledOnce';
 import type { Db } from './tables';
 
 /**
@@ -7,7 +8,8 @@ import type { Db } from './tables';
  */
 export const NOW = sql<string>`(select app_now())`;
 
+const selectNow = compiledOnce((db) => db.selectNoFrom(NOW.as('now')));
+
 export async function readClock(db: Db): Promise<string> {
-  const { now } = await db.selectNoFrom(NOW.as('now')).executeTakeFirstOrThrow();
-  return now;
+  return (await selectNow(db, {}))[0]?.now as string;
 }

@@ -3,6 +3,7 @@ import type { SkipReason, WaitReason } from '@rel/domain/queue';
 import { type Selectable, sql } from 'kysely';
 import { NOW } from './clock';
 import { compiledOnce } from './compiledOnce';
+import { idList } from './idLists';
 import type { Db, Tables, Trx } from './tables';
 import { takeTurn } from './transaction';
 
@@ -146,7 +147,7 @@ export async function lockUnchanged(trx: Trx, agents: Candidate[]): Promise<bool
   if (!agents.length) return true;
   const { rows } = await sql<Pick<Candidate, 'id' | 'lat' | 'lng' | 'joined_ms'>>`
     select id, last_lat as lat, last_lng as lng, ${epochMs('queue_joined_at')} as joined_ms
-    from agents where id = any(${agents.map(({ id }) => id)}::uuid[]) for no key update`.execute(trx);
+    from agents where id = any(${idList(agents.map(({ id }) => id))}) for no key update`.execute(trx);
   const current = new Map(rows.map((row) => [row.id, row]));
   return agents.every(({ id, lat, lng, joined_ms }) => {
     const row = current.get(id);
@@ -196,7 +197,7 @@ export async function setDispatchState(
   await trx
     .updateTable('dispatches')
     .set({ state, reasons: [] })
-    .where(sql<boolean>`lead_id = any(${leadIds}::uuid[])`)
+    .where(sql<boolean>`lead_id = any(${idList(leadIds)})`)
     .execute();
 }
 

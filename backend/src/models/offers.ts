@@ -8,6 +8,7 @@ import { openToAgent } from './catalogue';
 import { NOW } from './clock';
 import { compiledOnce } from './compiledOnce';
 import { IS_FIXED_VISIT } from './dispatches';
+import { idList } from './idLists';
 import { PROJECT_BRIEF } from './leadRows';
 import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
@@ -72,7 +73,7 @@ function selectOffers(
 }
 
 const selectByIds = compiledOnce((db, { ids }: { ids: string[] }) =>
-  selectOffers(db).where(sql<boolean>`offers.id = any(${ids}::uuid[])`),
+  selectOffers(db).where(sql<boolean>`offers.id = any(${idList(ids)})`),
 );
 
 export function findOffers(db: Db, ids: string[]): Promise<BareOffer[]> {
@@ -150,7 +151,7 @@ export async function markExpired(trx: Trx, ids: string[], missedIds: string[]):
   await trx
     .updateTable('offers')
     .set({ state: 'expired', ended_at: NOW, missed: sql`id = any(${missedIds}::uuid[])` })
-    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .where(sql<boolean>`id = any(${idList(ids)})`)
     .execute();
 }
 

@@ -9,14 +9,11 @@ export const STAFF = 'staff';
 /** Every process of the backend. */
 export const SERVICE = 'service';
 
+/** Only the process that gives one hears it, and it is not stored: the job's own timer covers a crash. */
+const LOCAL_SIGNALS = ['dispatch.wanted', 'push.queued', 'sms.queued'] as const;
+
 export type Signal =
-  | 'clock.moved'
-  | 'sms.queued'
-  | 'push.queued'
-  | 'dispatch.wanted'
-  | 'offers.changed'
-  | 'queue.moved'
-  | 'session.ended';
+  (typeof LOCAL_SIGNALS)[number] | 'clock.moved' | 'offers.changed' | 'queue.moved' | 'session.ended';
 
 export interface OutboxEntry {
   audience: string;
@@ -51,22 +48,47 @@ const insertEntries = compiledOnce(
     select audience, type, data from json_to_recordset(${json}::json) as entry (audience text, type text, data json)`,
 );
 
+export function isLocal({ type }: OutboxEntry): boolean {
+  return LOCAL_SIGNALS.some((local) => local === type);
+}
+
+type Watcher = (entries: OutboxEntry[]) => void;
+
+const watchers = new WeakMap<Db, Watcher[]>();
 const gathering = new WeakMap<Db, OutboxEntry[]>();
+
+/** Calls back with what this process has published through `db`, once that is committed. */
+export function watchPublished(db: Db, watcher: Watcher): void {
+  watchers.set(db, [...(watchers.get(db) ?? []), watcher]);
+}
+
+async function store(db: Db, entries: OutboxEntry[]): Promise<void> {
+  const shared = entries.filter((entry) => !isLocal(entry));
+  if (shared.length) await insertEntries(db, { json: JSON.stringify(shared) });
+}
+
+function tellWatchers(db: Db, entries: OutboxEntry[]): void {
+  for (const watcher of watchers.get(db) ?? []) watcher(entries);
+}
 
 /** Call with the transaction of the cause: the entries go out if and when it commits. */
 export async function publish(db: Db, entries: OutboxEntry[]): Promise<void> {
   const gathered = gathering.get(db);
-  if (gathered) for (const entry of entries) gathered.push(entry);
-  else if (entries.length) await insertEntries(db, { json: JSON.stringify(entries) });
+  if (gathered) return entries.forEach((entry) => gathered.push(entry));
+  await store(db, entries);
+  tellWatchers(db, entries);
 }
 
-/** Writes all that `work` publishes in one statement, at its end. */
-export async function publishingOnce<Result>(trx: Trx, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+/** Runs `work` in a transaction, which stores all that it publishes in one last statement. */
+export async function commitWithOutbox<Result>(db: Db, work: (trx: Trx) => Promise<Result>): Promise<Result> {
   const entries: OutboxEntry[] = [];
-  gathering.set(trx, entries);
-  const result = await work(trx);
-  gathering.delete(trx);
-  await publish(trx, entries);
+  const result = await db.transaction().execute(async (trx) => {
+    gathering.set(trx, entries);
+    const outcome = await work(trx);
+    await store(trx, entries);
+    return outcome;
+  });
+  tellWatchers(db, entries);
   return result;
 }
 

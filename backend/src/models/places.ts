@@ -5,6 +5,7 @@ import { sql, type UpdateObject } from 'kysely';
 import type { AgentRow } from './agents';
 import { NOW } from './clock';
 import { ANY_LEAD_WAITING } from './dispatches';
+import { idList } from './idLists';
 import type { Db, Tables, Trx } from './tables';
 
 const NEAR_PROJECTS = 8;
@@ -64,7 +65,7 @@ export async function leaveQueue(trx: Trx, agentId: string, reason: OffReason): 
 
 /** Sends agents to the back in the order given, each with a new count of misses. */
 export async function sendToBack(trx: Trx, agents: { id: string; misses: number }[]): Promise<void> {
-  const ids = sql`${agents.map(({ id }) => id)}::uuid[]`;
+  const ids = idList(agents.map(({ id }) => id));
   const index = sql`array_position(${ids}, id)`;
   await sql`
     update agents set misses = (${agents.map(({ misses }) => misses)}::int[])[${index}],

@@ -2,6 +2,7 @@ import type { Identity } from '@rel/domain/api/accounts';
 import { type Selectable, sql } from 'kysely';
 import { NOW } from './clock';
 import { compiledOnce } from './compiledOnce';
+import { idList } from './idLists';
 import type { Db, Tables, Trx } from './tables';
 
 export type Session = Pick<Selectable<Tables['sessions']>, 'id' | 'phone' | 'generation' | 'rotated_at'>;
@@ -89,7 +90,7 @@ export async function findDevices(db: Db, agentIds: string[]): Promise<Device[]>
   const { rows } = await sql<Device>`
     select sessions.id as session_id, agents.id as agent_id, push_token as token, push_platform as platform
     from agents join sessions using (phone)
-    where agents.id = any(${agentIds}::uuid[]) and push_token is not null
+    where agents.id = any(${idList(agentIds)}) and push_token is not null
     for key share of sessions skip locked`.execute(db);
   return rows;
 }

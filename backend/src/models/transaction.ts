@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { publishingOnce } from './outbox';
+import { commitWithOutbox } from './outbox';
 import type { Db, Trx } from './tables';
 
 const DEADLOCK = '40P01';
@@ -23,7 +23,7 @@ export function violates(error: unknown, uniqueIndex: string): boolean {
 export async function transact<Result>(db: Db, work: (trx: Trx) => Promise<Result>): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await db.transaction().execute((trx) => publishingOnce(trx, work));
+      return await commitWithOutbox(db, work);
     } catch (error) {
       if (sqlState(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
     }

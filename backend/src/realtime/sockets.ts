@@ -26,11 +26,23 @@ function readFrame(raw: RawData): z.output<typeof frameSchema> | undefined {
   }
 }
 
+/** Each socket keeps its own beat, since pinging thousands at once would hold up offers. */
+function reapWhenSilent(socket: WebSocket): void {
+  let silent = false;
+  let timer = setTimeout(probe, Math.random() * REAP_EVERY_MS).unref();
+  function probe(): void {
+    if (silent) return socket.terminate();
+    silent = true;
+    socket.ping();
+    timer = setTimeout(probe, REAP_EVERY_MS).unref();
+  }
+  socket.on('pong', () => (silent = false)).on('close', () => clearTimeout(timer));
+}
+
 /** Serves the socket on `server`, and returns the way to stop. */
 export function serveSockets(ctx: Context, server: Server): () => void {
   const sockets = new WebSocketServer({ server, path: SOCKET_PATH, maxPayload: MAX_FRAME_BYTES });
   const unauthenticated = new Set<WebSocket>();
-  const silent = new Set<WebSocket>();
   const sessionOf = new WeakMap<WebSocket, string>();
 
   async function admit(socket: WebSocket, token: string): Promise<void> {
@@ -59,7 +71,7 @@ export function serveSockets(ctx: Context, server: Server): () => void {
       clearTimeout(deadline);
       unauthenticated.delete(socket);
     });
-    socket.on('pong', () => silent.delete(socket));
+    reapWhenSilent(socket);
     socket.on('message', (raw) => {
       const frame = readFrame(raw);
       if (frame?.type === 'auth' && !sessionOf.has(socket)) void admit(socket, frame.token);
@@ -75,17 +87,7 @@ export function serveSockets(ctx: Context, server: Server): () => void {
       if (sessionOf.get(socket) === sessionId) socket.close(SOCKET_REFUSED, 'Signed out');
   });
 
-  const reaper = setInterval(() => {
-    for (const socket of silent) socket.terminate();
-    silent.clear();
-    for (const socket of sockets.clients) {
-      silent.add(socket);
-      socket.ping();
-    }
-  }, REAP_EVERY_MS).unref();
-
   return () => {
-    clearInterval(reaper);
     stopWatching();
     for (const socket of sockets.clients) {
       socket.close(GOING_AWAY);
