@@ -2,6 +2,7 @@ import type { PushContent } from '@rel/domain/pushes';
 import { Platform } from 'react-native';
 import { api } from '../api';
 
+/** `undetermined` means that the system will still ask; after `denied`, only its settings can allow it. */
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface PushMessage extends Pick<PushContent, 'type' | 'data'> {

@@ -1,5 +1,6 @@
 import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND } from '@rel/domain/pushes';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { type PushGateway, type PushMessage, type PushPermission, registerToken } from './contract';
 
 const OFFER_VIBRATION = [0, 600, 300, 600, 300, 600];
@@ -25,7 +26,19 @@ function messageOf({ request }: Notifications.Notification, tapped: boolean): Pu
   return { type, data, tapped };
 }
 
-const stateOf = ({ status }: Notifications.NotificationPermissionsStatus): PushPermission => status;
+/** Android can turn off this one channel while the app keeps its permission. */
+async function offersTurnedOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync('offers');
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function stateOf(permission: Notifications.NotificationPermissionsStatus): Promise<PushPermission> {
+  const { status, granted, canAskAgain } = permission;
+  if (status === 'granted') return (await offersTurnedOff()) ? 'denied' : 'granted';
+  // From version 13, Android reports "denied" before it has ever asked.
+  return !granted && canAskAgain ? 'undetermined' : 'denied';
+}
 
 export const pushGateway: PushGateway = {
   async register(token) {

@@ -10,8 +10,9 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
-  getPermissionsAsync: async () => ({ status: 'undetermined' }),
-  requestPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ status: 'denied', granted: false, canAskAgain: false })),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'first' })),
   addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
   addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -20,10 +21,14 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
 }));
 
+const ALLOWED = { status: 'granted', granted: true, canAskAgain: true };
 const notification = (identifier, data) => ({ request: { identifier, content: { data } } });
 const push = (type) => ({ type, title: 'Title', body: 'Body', data: { id: '7' } });
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  Notifications.getNotificationChannelAsync.mockResolvedValue(null);
+});
 
 test('an offer is urgent, with its own sound, and a notice is ordinary', async () => {
   await pushGateway.show(push('offer.new'));
@@ -41,8 +46,26 @@ test('an offer is urgent, with its own sound, and a notice is ordinary', async (
   );
 });
 
+test.each([
+  ['a new iPhone', 'undetermined', { status: 'undetermined', granted: false, canAskAgain: true }],
+  ['a new Android 13', 'undetermined', { status: 'denied', granted: false, canAskAgain: true }],
+  ['a phone that no longer asks', 'denied', { status: 'denied', granted: false, canAskAgain: false }],
+  ['a phone that permits but hides them', 'denied', { status: 'denied', granted: true, canAskAgain: true }],
+  ['a phone that shows them', 'granted', ALLOWED],
+])('on %s notifications are %s', async (_phone, state, permission) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(permission);
+  expect(await pushGateway.permissionState()).toBe(state);
+});
+
+test("with Android's offers channel turned off, notifications count as denied", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue(ALLOWED);
+  Notifications.getNotificationChannelAsync.mockImplementation(async (id) => ({
+    importance: Notifications.AndroidImportance[id === 'offers' ? 'NONE' : 'DEFAULT'],
+  }));
+  expect(await pushGateway.permissionState()).toBe(Platform.OS === 'android' ? 'denied' : 'granted');
+});
+
 test('the channels exist before the permission prompt', async () => {
-  expect(await pushGateway.permissionState()).toBe('undetermined');
   expect(await pushGateway.requestPermission()).toBe('denied');
   expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     Notifications.requestPermissionsAsync.mock.invocationCallOrder[0],
