@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useConnection } from '../../stores/connection';
 import { READING_WIDTH, SPACE } from '../../styles/theme';
 
 interface PageProps {
@@ -12,8 +13,10 @@ export function usePullToRefresh(onRefresh?: () => Promise<unknown>): {
   onRefresh(): void;
 } {
   const [refreshing, setRefreshing] = useState(false);
+  // Offline, a refresh waits for the network, which may be hours away.
+  const online = useConnection((connection) => connection.online);
   return {
-    refreshing,
+    refreshing: refreshing && online,
     onRefresh(): void {
       setRefreshing(true);
       void onRefresh?.().finally(() => setRefreshing(false));
