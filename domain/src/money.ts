@@ -49,6 +49,12 @@ export function rupeesShort(amount: number): string {
   return lakhs < 100 ? `₹${lakhs} L` : `₹${Math.round(amount / LAKH) / 100} Cr`;
 }
 
+/** The short form only where it loses nothing, for a sum that someone may check. */
+export function rupeesExact(amount: number): string {
+  const short = rupeesShort(amount);
+  return parseRupees(short) === amount ? short : rupees(amount);
+}
+
 export function rupeesRange(min: number, max: number): string {
   const [from, to] = [rupeesShort(min), rupeesShort(max)];
   return from === to ? from : `${from} – ${to}`;

@@ -1,5 +1,5 @@
 import { slotInWords } from './ist';
-import { rupees, rupeesShort } from './money';
+import { rupees, rupeesExact } from './money';
 import { OFFER_PUSH, type PushContent } from './pushes';
 import type { LateRisk } from './queue';
 import type { Offer } from './schemas/offer';
@@ -7,7 +7,7 @@ import { countOf } from './words';
 
 /** "₹85 L mid price × 2% commission × 70% your share" */
 export function earningInWords({ earning_basis: basis }: Pick<Offer, 'earning_basis'>): string {
-  const price = rupeesShort(Math.round((basis.price_min + basis.price_max) / 2));
+  const price = rupeesExact(Math.round((basis.price_min + basis.price_max) / 2));
   return `${price} mid price × ${basis.commission_pct}% commission × ${basis.agent_share_pct}% your share`;
 }
 

@@ -9,6 +9,7 @@ import {
   rupeesShort,
   toBasisPoints,
 } from '../money';
+import { earningInWords } from '../offerWords';
 
 const SEEDED = { seed: 20270106, numRuns: 2000 };
 const price = fc.integer({ min: 1, max: MAX_RUPEES });
@@ -72,6 +73,16 @@ test.each([
 ])('%i is written %s', (amount, written) => {
   expect(rupeesShort(amount)).toBe(written);
   expect(rupeesRange(amount, amount)).toBe(written);
+});
+
+test.each([
+  [8_000_000, 9_000_000, '₹85 L'],
+  [12_000_000, 13_000_000, '₹1.25 Cr'],
+  [13_200_000, 14_900_000, '₹1,40,50,000'],
+  [7_482_000, 8_801_000, '₹81,41,500'],
+])("an offer's sum for %i to %i starts from %s, so that it adds up", (price_min, price_max, midpoint) => {
+  const earning_basis = { price_min, price_max, commission_pct: 2, agent_share_pct: 70 };
+  expect(earningInWords({ earning_basis })).toBe(`${midpoint} mid price × 2% commission × 70% your share`);
 });
 
 test.each([
