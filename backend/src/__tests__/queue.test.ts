@@ -1,4 +1,5 @@
 import { DAY, HOUR, istDay, istInstant, later, MINUTE } from '@rel/domain/ist';
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import { viewQueue } from '../models/dispatches';
 import { transact } from '../models/transaction';
@@ -91,6 +92,28 @@ describe('places', () => {
     await queue.accept(third);
 
     expect(await positions([fourth, first, second, third])).toEqual([1, 2, 3, 4]);
+  });
+
+  test('match the order in the database after any changes, whoever wrote them', async () => {
+    const agents = (await addQueuedAgents(service, 6)).sort((a, b) => (a.id < b.id ? -1 : 1));
+    const change = fc.tuple(fc.constantFrom(...agents.map(({ id }) => id)), fc.option(fc.nat(4)));
+
+    const holds = async (changes) => {
+      for (const [id, micros] of changes)
+        await sql`update agents set taking_leads = ${micros !== null},
+          queue_joined_at = timestamptz '2027-01-01' + ${micros}::int * interval '1 microsecond'
+          where id = ${id}`.execute(service.db);
+      const { rows } =
+        await sql`select id from agents where taking_leads order by queue_joined_at, id`.execute(service.db);
+
+      expect(await Promise.all(agents.map(queue.status))).toMatchObject(
+        agents.map((agent) => ({
+          position: rows.findIndex(({ id }) => id === agent.id) + 1 || null,
+          size: rows.length,
+        })),
+      );
+    };
+    await fc.assert(fc.asyncProperty(fc.array(change), holds), { seed: 20270107, numRuns: 25 });
   });
 
   test('reach an open socket without polling', async () => {

@@ -2,8 +2,12 @@ import { sql } from 'kysely';
 import type { Db, Trx } from '../models/tables';
 
 const BATCH_ROWS = 2000;
-// Transaction ids mean nothing to another database, so the outbox and every `txid` column are left out.
+// Transaction ids mean nothing to another database, so their columns and the outbox are left out.
+const TXID_COLUMNS = sql`array['txid', 'standing_txid']`;
 const NOT_DATA = ['clock', 'outbox', 'kysely_migration', 'kysely_migration_lock'];
+
+/** What is kept of a row of the table aliased `dumped`. */
+export const DUMPED_ROW = sql`(to_jsonb(dumped.*) - ${TXID_COLUMNS})`;
 
 export async function dataTables(db: Db): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`
@@ -13,7 +17,7 @@ export async function dataTables(db: Db): Promise<string[]> {
 
 /** A table's rows as lines of JSON. They stay text throughout, so no number or time is rounded. */
 export async function* dumpRows(trx: Trx, table: string): AsyncGenerator<string> {
-  await sql`declare dump cursor for select (to_jsonb(dumped.*) - 'txid')::text as line from ${sql.table(table)} dumped`.execute(
+  await sql`declare dump cursor for select ${DUMPED_ROW}::text as line from ${sql.table(table)} dumped`.execute(
     trx,
   );
   for (;;) {
@@ -27,7 +31,7 @@ export async function* dumpRows(trx: Trx, table: string): AsyncGenerator<string>
 export async function loadRows(trx: Trx, table: string, lines: AsyncIterable<string>): Promise<void> {
   const { rows: columns } = await sql<{ name: string }>`
     select attname::text as name
-    from pg_attribute where attrelid = ${table}::text::regclass and attnum > 0 and not attisdropped and attgenerated = '' and attname <> 'txid'`.execute(
+    from pg_attribute where attrelid = ${table}::text::regclass and attnum > 0 and not attisdropped and attgenerated = '' and attname <> all(${TXID_COLUMNS})`.execute(
     trx,
   );
   const [target, names] = [sql.table(table), sql.join(columns.map(({ name }) => sql.id(name)))];

@@ -8,6 +8,8 @@ alter table agents
   add column located_by uuid,
   add column suspended_reason text,
   add column txid xid8 not null default pg_current_xact_id(),
+  -- Apart from txid, so that a search by name need not read everyone who had a turn.
+  add column standing_txid xid8 not null default pg_current_xact_id(),
   add constraint only_active_agents_take_leads check (status = 'active' or not taking_leads),
   -- Room on each page, so that a location update touches no index.
   set (fillfactor = 80);
@@ -15,6 +17,11 @@ create index agents_in_turn on agents (city, queue_joined_at, id) where taking_l
 create index agents_by_name on agents (lower(name), id);
 create index on agents (txid);
 create trigger stamp before update of name, phone on agents for each row execute function stamp_txid();
+create index on agents (standing_txid);
+create function stamp_standing() returns trigger language plpgsql as $$
+begin new.standing_txid := pg_current_xact_id(); return new; end $$;
+create trigger stamp_standing before update of city, taking_leads, queue_joined_at, misses on agents
+  for each row execute function stamp_standing();
 create index verified_sites on projects using gist (point(lng, lat)) where verified;
 
 -- Orders offers and skips among each other, also within one millisecond.

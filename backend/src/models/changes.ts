@@ -7,11 +7,11 @@ export interface Changes<Row> {
   rows: Row[];
 }
 
-/** For a table with a `txid`. Ids commit out of order, so "after the last id" would lose rows. */
-export function committedSince(snapshot: string | null): RawBuilder<boolean> {
-  const earlier = sql`${snapshot}::text::pg_snapshot`;
-  return sql`txid >= pg_snapshot_xmin(${earlier}) and txid < pg_snapshot_xmax(pg_current_snapshot())
-    and not pg_visible_in_snapshot(txid, ${earlier})`;
+/** `column` holds the transaction that wrote a row. Ids commit out of order, so "after the last id" would lose rows. */
+export function committedSince(snapshot: string | null, column = 'txid'): RawBuilder<boolean> {
+  const [txid, earlier] = [sql.ref(column), sql`${snapshot}::text::pg_snapshot`];
+  return sql`${txid} >= pg_snapshot_xmin(${earlier}) and ${txid} < pg_snapshot_xmax(pg_current_snapshot())
+    and not pg_visible_in_snapshot(${txid}, ${earlier})`;
 }
 
 /**

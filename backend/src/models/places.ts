@@ -1,26 +1,37 @@
 import { distanceKm, type Point } from '@rel/domain/geo';
 import type { OffReason } from '@rel/domain/queue';
-import type { QueuePlace } from '@rel/domain/schemas/offer';
 import { sql, type UpdateObject } from 'kysely';
 import type { AgentRow } from './agents';
+import { type Changes, committedSince } from './changes';
 import { NOW } from './clock';
 import { ANY_LEAD_WAITING } from './dispatches';
 import { idList } from './idLists';
 import type { Db, Tables, Trx } from './tables';
 
 const NEAR_PROJECTS = 8;
-
-export type PlaceRow = QueuePlace &
-  Pick<
-    AgentRow,
-    'city' | 'last_lat' | 'last_lng' | 'last_located_at' | 'located_by' | 'off_reason' | 'off_at'
-  >;
+const SWITCH_COLUMNS = [
+  'city',
+  'last_lat',
+  'last_lng',
+  'last_located_at',
+  'located_by',
+  'off_reason',
+  'off_at',
+] as const;
 
 /** A position, and the sign-in that sent it. */
 export type Fix = Point & { session_id: string };
 
-/** `own` changes whenever the agent's own standing does, as against others moving around them. */
-export type ListedPlace = [id: string, own: string, misses: number, position: number | null, size: number];
+/** An agent's own part in the queue, which others' moves leave alone. */
+export interface Standing {
+  id: string;
+  city: string;
+  /** In microseconds, or null while not taking leads. */
+  joined: number | null;
+  misses: number;
+}
+
+export type StandingChanges = Changes<Standing> & { now: string };
 
 /** For a query on `agents`. Strictly behind the last agent, even within one millisecond or if the clock steps back. */
 const BACK_OF_QUEUE = sql<string>`greatest(${NOW}, (
@@ -97,32 +108,21 @@ export function writeLocation(
     .executeTakeFirst();
 }
 
-export async function readPlace(db: Db, agentId: string): Promise<PlaceRow> {
-  const { rows } = await sql<PlaceRow>`
-    select taking_leads, misses, city, last_lat, last_lng, last_located_at, located_by, off_reason, off_at, size,
-      case when taking_leads then position end as position, ${NOW} as server_time
-    from agents me, lateral (
-      select count(*) as size, count(*) filter (where (queue_joined_at, id) <= (me.queue_joined_at, me.id)) as position
-      from agents where taking_leads and city = me.city) queue
-    where me.id = ${agentId}`.execute(db);
-  return rows[0] as PlaceRow;
+export function readSwitch(
+  db: Db,
+  agentId: string,
+): Promise<Pick<AgentRow, (typeof SWITCH_COLUMNS)[number]>> {
+  return db.selectFrom('agents').select(SWITCH_COLUMNS).where('id', '=', agentId).executeTakeFirstOrThrow();
 }
 
-/** The places of many agents, from one pass over the queue, and as one value since rows cost more to parse. */
-export async function listPlaces(
-  db: Db,
-  agentIds: string[],
-): Promise<{ places: ListedPlace[]; now: string }> {
-  const { rows } = await sql<{ places: ListedPlace[]; now: string }>`
-    with queue as materialized (
-      select id, city, row_number() over (partition by city order by queue_joined_at, id) as position
-      from agents where taking_leads),
-    sizes as materialized (select city, count(*) as size from queue group by city)
-    select ${NOW} as now, coalesce(json_agg(json_build_array(
-      agents.id, concat(queue_joined_at, ' ', misses), misses, position, coalesce(size, 0))), '[]') as places
-    from unnest(${agentIds}::uuid[]) as listed (id) join agents using (id)
-      left join queue using (id) left join sizes on sizes.city = agents.city`.execute(db);
-  return rows[0] as (typeof rows)[number];
+/** One statement, so that `now` is the time at which the queue stood so. */
+export async function readStandings(db: Db, since: string | null): Promise<StandingChanges> {
+  const { rows } = await sql<StandingChanges>`
+    select pg_current_snapshot()::text as snapshot, ${NOW} as now, coalesce(json_agg(changed order by joined), '[]') as rows
+    from (
+      select id, city, misses, case when taking_leads then (extract(epoch from queue_joined_at) * 1e6)::bigint end as joined
+      from agents where ${since ? committedSince(since, 'standing_txid') : sql`true`}) changed`.execute(db);
+  return rows[0] as StandingChanges;
 }
 
 /** The index takes a degree of longitude for as long as one of latitude, so it gives a few to choose from. */

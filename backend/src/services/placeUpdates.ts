@@ -1,19 +1,20 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../context';
 import { event, STAFF } from '../models/outbox';
-import { listPlaces } from '../models/places';
+import type { Standing } from '../models/places';
+import { listPlaces } from './places';
 
 const SHORTEST_REST_MS = 250;
 const LONGEST_GAP_MS = 30_000;
 /** Each offer moves the whole queue, so the further back an agent is, the less often they hear of it. */
 const GAP_PER_PLACE_MS = 10;
-/** A longer queue costs more to read, so it is read less often. */
-const REST_PER_AGENT_MS = 0.25;
+/** A round costs more with more agents connected, so there are fewer rounds. */
+const REST_PER_AGENT_MS = 0.5;
 const LONGEST_REST_MS = 5000;
 const SENDS_PER_SLICE = 20;
 
 interface Told {
-  own: string;
+  standing: Standing;
   position: number | null;
   size: number;
   at: number;
@@ -31,13 +32,13 @@ export class PlaceUpdates {
     const earlier = this.told;
     this.told = new Map();
     if (!agentIds.length) return { restMs: SHORTEST_REST_MS, owing: false };
-    const { places, now } = await listPlaces(this.ctx.db, agentIds);
+    const places = await listPlaces(this.ctx.db, agentIds);
     const at = performance.now();
-    let [sent, owing, longest] = [0, false, 0];
-    for (const [id, own, misses, position, size] of places) {
+    let [sent, owing] = [0, false];
+    for (const { standing, place } of places) {
+      const [{ id }, { position, size }] = [standing, place];
       const last = earlier.get(id);
-      longest = Math.max(longest, size);
-      if (last?.own === own) {
+      if (last?.standing === standing) {
         const moved = last.position !== position || last.size !== size;
         if (!moved || at - last.at < Math.min((position ?? size) * GAP_PER_PLACE_MS, LONGEST_GAP_MS)) {
           owing ||= moved;
@@ -45,14 +46,13 @@ export class PlaceUpdates {
           continue;
         }
       }
-      this.told.set(id, { own, position, size, at });
-      const place = { taking_leads: position !== null, position, size, misses, server_time: now };
+      this.told.set(id, { standing, position, size, at });
       this.ctx.hub.deliver(event(id, 'queue.changed', place));
       // Offers go out between the slices.
       if (++sent % SENDS_PER_SLICE === 0) await setImmediate();
     }
     return {
-      restMs: Math.min(Math.max(SHORTEST_REST_MS, longest * REST_PER_AGENT_MS), LONGEST_REST_MS),
+      restMs: Math.min(Math.max(SHORTEST_REST_MS, places.length * REST_PER_AGENT_MS), LONGEST_REST_MS),
       owing,
     };
   }

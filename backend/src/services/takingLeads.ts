@@ -6,12 +6,13 @@ import type { Context } from '../context';
 import { lockAgent } from '../models/agents';
 import { findPendingOffer } from '../models/offers';
 import { publish, signal } from '../models/outbox';
-import { joinQueue, leaveQueue, nearestVerifiedProject, readPlace, writeLocation } from '../models/places';
+import { joinQueue, leaveQueue, nearestVerifiedProject, readSwitch, writeLocation } from '../models/places';
 import { hasSession } from '../models/sessions';
 import type { Trx } from '../models/tables';
 import { transact } from '../models/transaction';
 import { DriveTimes } from './driveTimes';
 import { passOn, QUEUE_MOVED, standingChanged, stateNow } from './offers';
+import { readPlace } from './places';
 
 /** An agent on one of their devices. */
 interface Sender {
@@ -38,17 +39,17 @@ async function hasProjectInReach(ctx: Context, city: string, from: Point): Promi
 }
 
 export async function describeQueueStatus(ctx: Context, sender: Sender): Promise<QueueStatus> {
-  const {
-    city,
-    last_lat: lat,
-    last_lng: lng,
-    last_located_at: at,
-    located_by,
-    ...place
-  } = await readPlace(ctx.db, sender.agent_id);
+  const [place, { city, last_lat: lat, last_lng: lng, last_located_at: at, located_by, ...off }] =
+    await Promise.all([readPlace(ctx.db, sender.agent_id), readSwitch(ctx.db, sender.agent_id)]);
   const last_location = lat !== null && lng !== null && at ? { lat, lng, at } : null;
   const project_in_reach = last_location && (await hasProjectInReach(ctx, city, last_location));
-  return { ...place, last_location, located_here: located_by === sender.session_id, project_in_reach };
+  return {
+    ...place,
+    ...off,
+    last_location,
+    located_here: located_by === sender.session_id,
+    project_in_reach,
+  };
 }
 
 async function switchOn(

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { DAY, istDay, later } from '@rel/domain/ist';
 import { sql } from 'kysely';
-import { dataTables } from '../database/dump';
+import { dataTables, DUMPED_ROW } from '../database/dump';
 import { sendDueDeliveries } from '../services/deliveries';
 import { dispatchLeads } from '../services/dispatcher';
 import { addPaidInvoice, addSignedBooking, fillInSettings } from './bookings';
@@ -89,7 +89,7 @@ export async function everyRow(db, except = []) {
   const tables = (await dataTables(db)).filter((table) => !except.includes(table));
   const columns = tables.map(
     (table) =>
-      sql`(select jsonb_agg(to_jsonb(r) - 'txid' order by (to_jsonb(r) - 'txid')::text collate "C") from ${sql.table(table)} r) as ${sql.id(table)}`,
+      sql`(select jsonb_agg(${DUMPED_ROW} order by ${DUMPED_ROW}::text collate "C") from ${sql.table(table)} dumped) as ${sql.id(table)}`,
   );
   return (await sql`select ${sql.join(columns)}`.execute(db)).rows[0];
 }
