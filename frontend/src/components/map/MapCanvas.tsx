@@ -4,7 +4,8 @@ import LeafletCanvas from './LeafletCanvas';
 import { NativeCanvas } from './NativeCanvas';
 import type { CanvasProps } from './pins';
 
-const WEBVIEW = { useExpoDOMWebView: false, scrollEnabled: false, style: { flex: 1 } };
+// Stays on Expo's own webview: react-native-webview garbles props that hold a quotation mark.
+const WEBVIEW = { scrollEnabled: false, style: { flex: 1 } };
 
 export default function MapCanvas(props: CanvasProps): ReactElement {
   // Android's map view crashes without a Google key, and without tiles either phone would draw its maker's map.

@@ -48,6 +48,12 @@ test("without a token, pins stand on a plain ground and the phone's own map neve
   expect(screen.queryByLabelText('Mapbox')).toBeNull();
 });
 
+test("the webview is Expo's own, which can take props with quotation marks", async () => {
+  await show(<PinMap label="Map" pins={PINS} framing='{"sort":"score"}' />, { token: null, googleKey: '' });
+  await waitFor(() => expect(only('DomWebView').props.landmarks).toEqual([WHITEFIELD]));
+  expect(only('DomWebView').props.dom.useExpoDOMWebView).not.toBe(false);
+});
+
 test('without a Google key, Android shows the tiles in a webview and iOS in its map view', async () => {
   await show(<PlaceMap place={WHITEFIELD} />, { token: 'pk.sample', googleKey: '' });
   const tiles =
