@@ -16,13 +16,19 @@ export const ringer: Ringer = {
   ringsInBackground: false,
 
   chime() {
-    // An agent who is taking leads wants to hear it, over music and with the ringer off.
-    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
     const player = createAudioPlayer(require('../../../assets/offer_chime.mp3'));
     player.loop = true;
-    player.play();
+    let stopped = false;
+    // An agent who is taking leads wants to hear it, over music and with the ringer off.
+    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' })
+      .finally(() => stopped || player.play())
+      // On iOS `play` throws if the audio session is refused, as it can be during a call.
+      .catch(() => undefined);
     return () => {
+      stopped = true;
       player.pause();
+      // Android would otherwise take the audio focus back for this player when the app returns.
+      player.remove();
       player.release();
     };
   },

@@ -1,7 +1,7 @@
 import { conflict } from '@rel/domain/failure';
 import { later, MINUTE, SECOND } from '@rel/domain/ist';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createAudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo, AppState, Keyboard, Modal, Platform, Vibration } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -21,8 +21,13 @@ jest.mock('../../../services/push/gateway', () => ({
 jest.mock('../../../services/openOnTop');
 jest.mock('expo-keep-awake');
 jest.mock('expo-audio', () => ({
-  setAudioModeAsync: jest.fn(),
-  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), release: jest.fn() })),
+  setAudioModeAsync: jest.fn(async () => undefined),
+  createAudioPlayer: jest.fn(() => ({
+    play: jest.fn(),
+    pause: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  })),
 }));
 
 const ACCEPT = 'POST /offers/o1/accept';
@@ -34,6 +39,7 @@ const hear = (type, data) => act(async () => link.emit(type, data));
 const sent = (route) => requests.filter((request) => request.route === route);
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const sheet = () => screen.queryByText('Site visit offer');
+const player = () => createAudioPlayer.mock.results[0].value;
 const snackbar = () => (useSnacks.getState().result ?? useSnacks.getState().news)?.text ?? '';
 const spoken = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
 const stamped = () => ({ ...offer, server_time: later(Date.now(), 0) });
@@ -114,8 +120,28 @@ test('one offer by socket, push and fetch is one sheet that rings once and holds
   await hear('offer.withdrawn', { id: 'o1' });
   await hear('ready');
   expect(sheet()).toBeNull();
-  expect(createAudioPlayer.mock.results[0].value.release).toHaveBeenCalled();
+  for (const step of ['play', 'remove', 'release']) expect(player()[step]).toHaveBeenCalledTimes(1);
   expect(Vibration.cancel).toHaveBeenCalled();
+});
+
+test('an offer still shows and vibrates when the phone refuses to play its sound', async () => {
+  const refused = createAudioPlayer();
+  refused.play.mockImplementation(() => {
+    throw new Error('Session activation failed');
+  });
+  createAudioPlayer.mockReturnValueOnce(refused);
+  await startWithOffer();
+  expect(refused.play).toHaveBeenCalled();
+  expect(sheet()).toBeOnTheScreen();
+  expect(Vibration.vibrate).toHaveBeenCalled();
+});
+
+test('the chime waits for its audio mode, and stays silent if the offer has ended by then', async () => {
+  setAudioModeAsync.mockImplementationOnce(() => new Promise((set) => setTimeout(set, 2 * SECOND)));
+  await startWithOffer();
+  await hear('offer.withdrawn', { id: 'o1' });
+  await pass(2 * SECOND);
+  expect(player().play).not.toHaveBeenCalled();
 });
 
 test('a screen reader hears the offer, then 30 and 10 seconds; with no server it ends at zero', async () => {
