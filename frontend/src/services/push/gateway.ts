@@ -1,9 +1,18 @@
 import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND } from '@rel/domain/pushes';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { inForeground } from '../foreground';
 import { type PushGateway, type PushMessage, type PushPermission, registerToken } from './contract';
 
 const OFFER_VIBRATION = [0, 600, 300, 600, 300, 600];
+
+// For a moment after the agent leaves, Android still asks the app, and drops what no handler wants shown.
+Notifications.setNotificationHandler({
+  async handleNotification() {
+    const away = !inForeground();
+    return { shouldShowBanner: away, shouldShowList: away, shouldPlaySound: away, shouldSetBadge: false };
+  },
+});
 
 /** Android 13 shows no permission prompt until a channel exists. On iOS these calls do nothing. */
 async function createChannels(): Promise<void> {

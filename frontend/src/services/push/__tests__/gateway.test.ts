@@ -1,11 +1,12 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { answerWith } from '../../../testing/render';
 import { pushGateway } from '../gateway';
 
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
@@ -21,6 +22,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
 }));
 
+const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
 const ALLOWED = { status: 'granted', granted: true, canAskAgain: true };
 const notification = (identifier, data) => ({ request: { identifier, content: { data } } });
 const push = (type) => ({ type, title: 'Title', body: 'Body', data: { id: '7' } });
@@ -44,6 +46,18 @@ test('an offer is urgent, with its own sound, and a notice is ordinary', async (
     'offers',
     expect.objectContaining({ importance: Notifications.AndroidImportance.MAX, sound: 'offer_alert.wav' }),
   );
+});
+
+test.each([
+  ['background', true],
+  ['active', false],
+])('asked while the app is %s whether a notification shows and rings, it says %s', async (state, shown) => {
+  AppState.currentState = state;
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: shown,
+    shouldShowList: shown,
+    shouldPlaySound: shown,
+  });
 });
 
 test.each([
