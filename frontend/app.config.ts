@@ -41,7 +41,14 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
       },
     ],
-    ['expo-notifications', { sounds: ['./assets/offer_alert.wav'], defaultChannel: 'updates' }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification_icon.png',
+        sounds: ['./assets/offer_alert.wav'],
+        defaultChannel: 'updates',
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY }],
   ],
 };
