@@ -17,7 +17,7 @@ export function SwitchRow({ label, value, onChange }: SwitchRowProps): ReactElem
       <Words variant="bodyLarge" style={styles.label}>
         {label}
       </Words>
-      <Switch aria-label={label} hitSlop={TOUCH / 4} value={value} onValueChange={onChange} />
+      <Switch accessibilityLabel={label} hitSlop={TOUCH / 4} value={value} onValueChange={onChange} />
     </Line>
   );
 }

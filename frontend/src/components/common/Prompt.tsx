@@ -46,6 +46,8 @@ export function Prompt({
             <View
               role="dialog"
               aria-modal
+              // A phone's View ignores aria-modal.
+              accessibilityViewIsModal
               aria-label={title}
               style={[styles.dialog, { backgroundColor: card }]}
             >

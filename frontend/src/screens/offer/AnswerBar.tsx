@@ -90,7 +90,13 @@ export function AnswerBar({ open, factsHidden, onAnswer }: AnswerBarProps): Reac
         </Words>
       )}
       {note && (
-        <Words role="status" aria-live="polite" tone={offline ? 'error' : 'warning'} bold style={styles.note}>
+        <Words
+          role="status"
+          accessibilityLiveRegion="polite"
+          tone={offline ? 'error' : 'warning'}
+          bold
+          style={styles.note}
+        >
           {note}
         </Words>
       )}

@@ -32,7 +32,7 @@ export function SheetFrame({ title, handle, children, style, onClose }: SheetFra
   return (
     <Animated.View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={[style, moved]}
