@@ -1,4 +1,3 @@
-import { API_PREFIX } from '@rel/domain/api/paths';
 import { type ReactElement, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Action } from '../../components/common/Action';
@@ -7,14 +6,9 @@ import { Page } from '../../components/common/Page';
 import { WebFrame } from '../../components/common/WebFrame';
 import { useReply } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/params';
-import { serverUrl } from '../../services/origin';
 import { say } from '../../stores/snacks';
 import { SPACE } from '../../styles/theme';
-
-/** The server may know itself by another name than the one by which this phone reaches it. */
-function reachable(pdfUrl: string): string {
-  return serverUrl(pdfUrl.slice(pdfUrl.indexOf(API_PREFIX)));
-}
+import { reachable } from '../../utils/reachable';
 
 /** Keeps its first link, so that a renewed one does not reload the page. */
 function Viewer({ pdfUrl }: { pdfUrl: string }): ReactElement {

@@ -13,6 +13,7 @@ import { Words } from '../../components/common/Words';
 import { useAction, useReply } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/params';
 import { RADIUS } from '../../styles/theme';
+import { reachable } from '../../utils/reachable';
 import { Progress } from './Progress';
 
 function Quiz({ course: { id, quiz } }: { course: Course }): ReactElement {
@@ -68,7 +69,7 @@ export default function Lesson({ route }: ScreenProps<'Lesson'>): ReactElement {
             <Panel title={course.title}>
               <Progress course={course} />
               <View style={styles.video}>
-                <WebFrame url={course.video_url} title={`Video: ${course.title}`} />
+                <WebFrame url={reachable(course.video_url)} title={`Video: ${course.title}`} />
               </View>
             </Panel>
             <Quiz key={JSON.stringify(course.quiz)} course={course} />
