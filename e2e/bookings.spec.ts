@@ -83,6 +83,7 @@ test('check 9: an invoice over the commission saves nothing; a right one is rais
   await expectAccessible(page, 'bookings-rejected');
   await button(page, 'Raise invoice').click();
   await expect(gstNumber).toHaveValue(gstinOf());
+  await expect(page.getByLabel('Business address (optional)')).toHaveValue('2 Sample Lane, Bengaluru');
   await button(page, 'Raise invoice').click();
   await expect(shown(page, /^Invoice R.*-0002$/)).toBeVisible();
 });

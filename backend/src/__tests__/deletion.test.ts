@@ -180,7 +180,7 @@ test("afterwards the agent's details are in no table, file or PDF; the invoices 
     ),
   ).toEqual([]);
   expect(invoices).toMatchObject([
-    { ...paid, gst_number: null, pdf_url: expect.any(String) },
+    { ...paid, gst_number: null, address: null, pdf_url: expect.any(String) },
     { state: 'rejected' },
   ]);
   expect(pdfs[0][1]).toMatch(new RegExp(`${paid.number}.*Total ₹82,600\\.00`));

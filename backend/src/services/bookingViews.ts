@@ -24,9 +24,11 @@ export function openPayee(ctx: Context, invoice: InvoiceRow): Payee | null {
 
 export function presentInvoice(ctx: Context, row: InvoiceRow, now: string): Invoice {
   const { agent_id, financial_year, serial, payee_sealed, particulars, ...shown } = row;
+  const payee = openPayee(ctx, row);
   return {
     ...shown,
-    gst_number: openPayee(ctx, row)?.gst_number ?? null,
+    gst_number: payee?.gst_number ?? null,
+    address: payee?.address ?? null,
     pdf_url: signLink(ctx, `/invoices/${row.id}/pdf`, later(now, LINK_LIFE)),
     net: row.tax_withheld === null ? null : row.total - row.tax_withheld,
   };

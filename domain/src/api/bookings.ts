@@ -12,6 +12,7 @@ export const invoiceSchema = z.object({
   number: z.string(),
   amount: z.int().describe('Before tax'),
   gst_number: z.string().nullable(),
+  address: z.string().nullable(),
   taxes: z.array(z.object({ name: z.enum(['CGST', 'SGST', 'IGST']), pct: z.int(), paise: z.int() })),
   total: z.int().describe('Amount plus tax, to the nearest rupee'),
   pdf_url: z.string().describe('Works for ten minutes, without a token'),

@@ -28,7 +28,7 @@ function Form({ booking, onRaised }: { booking: Booking; onRaised(): void }): Re
   const form = useSchemaForm(schema, {
     amount: groupDigits(commission),
     gst_number: invoices[0]?.gst_number ?? '',
-    address: '',
+    address: invoices[0]?.address ?? '',
   });
   const raise = useAction('POST /bookings/{id}/invoices', ['GET /bookings', 'GET /bookings/{id}']);
   const { submit, busy, failure } = useSubmission(form, async ({ address, ...body }) => {
