@@ -10,7 +10,7 @@ import {
   raise,
   travelTo,
 } from '../testing/bookings';
-import { addAgent, addLockedLead, addProject } from '../testing/fixtures';
+import { addAgent, addBuyer, addLockedLead, addProject } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
 
 let service;
@@ -182,6 +182,17 @@ test('a phone number that staff type into a reason does not reach the agent', as
   const seen = JSON.stringify([await read(agent, booking), await agent.api('GET /me/notices')]);
   expect(seen).toMatch(/disputes it.*rang from|rang from.*disputes it/);
   expect(seen).not.toMatch(/98450 ?77777/);
+});
+
+test("a payment reference may hold a bank's long number, but not the buyer's", async () => {
+  const agent = await addAgent(service);
+  const buyer = await addBuyer(service, { phone: '+919845066666' });
+  const staff = deciding(service, await raise(agent, await addSignedBooking(service, agent, { buyer })));
+  await staff.approve();
+  expect((await refusal(staff.pay({ paid_ref: 'UTR1, buyer 98450-66666' }))).details[0].field).toBe(
+    'paid_ref',
+  );
+  expect((await staff.pay({ paid_ref: '700712345678' })).paid_ref).toBe('700712345678');
 });
 
 test('a payout needs its reference, and withholds from nothing up to the amount', async () => {
