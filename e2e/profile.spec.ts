@@ -37,10 +37,16 @@ test('an agent changes their details, bank and notifications, and signs out', as
   await expect(page.getByText('••••••2222')).toBeVisible();
   await expectAccessible(page, 'profile');
 
-  await page.getByRole('switch', { name: 'Chat messages' }).click();
+  // The second switch is flipped while the first is still being saved.
+  let release;
+  const slowNetwork = new Promise((resolve) => (release = resolve));
+  await page.route('**/api/v1/me', (route) => slowNetwork.then(() => route.continue()));
+  for (const name of ['Chat messages', 'Bookings and payouts'])
+    await page.getByRole('switch', { name }).click();
+  release();
   await expect
     .poll(() => agent.api('GET /me'))
-    .toMatchObject({ name: 'Renamed Sample', areas: ['Bellandur'], muted_kinds: ['chat'] });
+    .toMatchObject({ name: 'Renamed Sample', areas: ['Bellandur'], muted_kinds: ['chat', 'booking'] });
   await expect.poll(() => stored(page)).toContain('Renamed Sample');
   await button(page, 'Sign out').scrollIntoViewIfNeeded();
   await expectAccessible(page, 'profile-end');

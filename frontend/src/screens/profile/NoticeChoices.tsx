@@ -1,5 +1,5 @@
 import { MUTABLE_KINDS, type MutableKind } from '@rel/domain/schemas/agent';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
 import { OfferAlertSwitches } from '../../components/OfferAlertSwitches';
@@ -17,14 +17,17 @@ const LABELS: Record<MutableKind, string> = {
 export function NoticeChoices({ muted }: { muted: MutableKind[] }): ReactElement {
   const save = useSaveProfile();
   const [saving, setSaving] = useState<MutableKind[] | null>(null);
+  const lastSave = useRef(Promise.resolve());
+  const shown = saving ?? muted;
 
   function choose(kind: MutableKind, on: boolean): void {
-    if (saving) return;
-    const muted_kinds = on ? muted.filter((other) => other !== kind) : [...muted, kind];
+    const muted_kinds = on ? shown.filter((other) => other !== kind) : [...shown, kind];
     setSaving(muted_kinds);
-    void save({ muted_kinds })
+    // Each save sends the whole list, so they go in order.
+    lastSave.current = lastSave.current
+      .then(() => save({ muted_kinds }))
       .catch((error: Error) => say(`Not saved: ${error.message}`))
-      .finally(() => setSaving(null));
+      .finally(() => setSaving((latest) => (latest === muted_kinds ? null : latest)));
   }
 
   return (
@@ -33,7 +36,7 @@ export function NoticeChoices({ muted }: { muted: MutableKind[] }): ReactElement
         <SwitchRow
           key={kind}
           label={LABELS[kind]}
-          value={!(saving ?? muted).includes(kind)}
+          value={!shown.includes(kind)}
           onChange={(on) => choose(kind, on)}
         />
       ))}
