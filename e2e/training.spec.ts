@@ -1,6 +1,11 @@
 import { addAgent, addLockedLead } from '../backend/src/testing/fixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
 
+// The service runs in this process. At 18:29:59 UTC it is in the next month already, and the phone is not.
+const MACHINE_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+test.beforeEach(() => void (process.env.TZ = 'Pacific/Kiritimati'));
+test.afterEach(() => void (process.env.TZ = MACHINE_ZONE));
+
 test('staff make a module; an agent watches it, fails, and passes on a retake', async ({
   service,
   openApp,
@@ -46,6 +51,7 @@ test('check 12: the month rolls over at 18:30:00 UTC, and the last one is kept',
   openConsole,
 }) => {
   await service.clock.freeze('2027-01-31T18:29:59Z');
+  expect(new Date(await service.clock.now()).getDate()).toBe(1);
   const [agent, rival] = [await addAgent(service), await addAgent(service, { name: 'Sample Rival' })];
   for (const [worker, stages] of [
     [agent, ['visit_done', 'booked']],
