@@ -90,3 +90,18 @@ test('check 12: the month rolls over at 18:30:00 UTC, and the last one is kept',
   await expect(page.getByText('Unlocked')).toBeVisible();
   await expectAccessible(page, 'milestones');
 });
+
+test('an agent’s own row leaves room for the board, and has no rank from before they joined', async ({
+  service,
+  openApp,
+}) => {
+  await service.clock.freeze('2027-01-15T06:00:00Z');
+  const agent = await addAgent(service, { name: 'Venkatanarasimharaju Subrahmanyam Sample' });
+  const page = await openApp(agent, { path: '/more/leaderboard', viewport: { width: 320, height: 568 } });
+  const mine = page.getByRole('group', { name: 'Your place' });
+  await expect(mine).toContainText('#1');
+  expect((await mine.boundingBox()).height).toBeLessThan(100);
+  await button(page, 'Earlier').click();
+  await expect(page.getByText('Nobody had joined yet')).toBeVisible();
+  await expect(mine).toBeHidden();
+});

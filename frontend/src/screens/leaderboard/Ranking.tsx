@@ -1,5 +1,5 @@
 import type { Score } from '@rel/domain/api/leaderboard';
-import { monthInWords } from '@rel/domain/ist';
+import { istMonth, monthInWords } from '@rel/domain/ist';
 import { countOf } from '@rel/domain/words';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { CardList } from '../../components/common/CardList';
 import { Line } from '../../components/common/Line';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
+import { useMe } from '../../hooks/useMe';
 import { usePalette } from '../../hooks/usePalette';
 import { useStandings } from '../../hooks/useStandings';
 import { SPACE } from '../../styles/theme';
@@ -19,7 +20,9 @@ function ScoreRow({ score, mine }: { score: Score; mine: boolean }): ReactElemen
       <Line>
         <Words variant="titleMedium" bold tone="primary" style={styles.rank}>{`#${score.rank}`}</Words>
         <View style={styles.name}>
-          <Words variant="titleSmall">{mine ? `${score.name} (you)` : score.name}</Words>
+          <Words variant="titleSmall" numberOfLines={2}>
+            {mine ? 'You' : score.name}
+          </Words>
           <Words variant="bodySmall" tone="neutral">
             {countOf(score.closings, 'closing')}
           </Words>
@@ -36,6 +39,8 @@ export function Ranking(): ReactElement {
   const [monthsBack, setMonthsBack] = useState(0);
   const { month, board } = useStandings(monthsBack);
   const me = board.first?.me;
+  const joinedAt = useMe().data?.created_at;
+  const hadJoined = !joinedAt || istMonth(joinedAt) <= month;
   return (
     <>
       <Line spread>
@@ -66,7 +71,7 @@ export function Ranking(): ReactElement {
         empty={{ icon: 'trophy-outline', title: 'Nobody had joined yet' }}
         renderCard={(score) => <ScoreRow score={score} mine={score.agent_id === me?.agent_id} />}
       />
-      {me && (
+      {me && hadJoined && (
         <View role="group" aria-label="Your place" style={styles.mine}>
           <ScoreRow score={me} mine />
         </View>
