@@ -26,6 +26,20 @@ test('staff make a module; an agent watches it, fails, and passes on a retake', 
   await button(desk, 'Save').click();
   await expect(desk.getByRole('cell', { name: 'Sample pitch' })).toBeVisible();
 
+  const watch = desk.getByRole('link', { name: 'Watch' });
+  const firstVideo = await watch.getAttribute('href');
+  let release;
+  const slowUpload = new Promise((resolve) => (release = resolve));
+  await desk.route('**/ops/videos', (route) => slowUpload.then(() => route.continue()));
+  await button(desk, 'Edit').click();
+  await desk.locator('input[type=file]').setInputFiles('backend/src/demo/videos/closing.mp4');
+  await button(desk, 'Save').click();
+  await expect(desk.getByText('Save once the upload ends')).toBeVisible();
+  release();
+  await expect(desk.getByText('Video attached')).toBeVisible();
+  await button(desk, 'Save').click();
+  await expect(watch).not.toHaveAttribute('href', firstVideo);
+
   const page = await openApp(await addAgent(service), { path: '/more/training' });
   await page.getByRole('button', { name: /Sample pitch.*Not started/ }).click();
   const video = page.frameLocator('iframe').locator('video');

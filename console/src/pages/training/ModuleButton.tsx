@@ -32,6 +32,19 @@ function ModuleFields({
   const upload = useAction('POST /ops/videos');
   const { field: video, fieldState } = useController({ control, name: 'video_id' });
   const quiz = useFieldArray({ control, name: 'quiz' });
+
+  // Empty meanwhile, or a save during the upload would quietly keep the old video.
+  async function replaceVideo(file: File): Promise<void> {
+    let video_id = video.value;
+    video.onChange('');
+    try {
+      ({ video_id } = await upload.mutateAsync({ file }));
+    } finally {
+      video.onChange(video_id);
+    }
+  }
+
+  const hint = video.value ? 'Video attached' : 'An H.264 MP4 plays on every phone. At most 200 MB';
   return (
     <>
       <Field control={control} name="title" label="Title" />
@@ -42,14 +55,9 @@ function ModuleFields({
         options={TOPICS.map((value) => ({ value, label: TOPIC_NAMES[value] }))}
       />
       <Stack direction="row" sx={{ gap: 2, alignItems: 'center' }}>
-        <FileButton
-          label="Upload video"
-          accept="video/mp4,video/webm"
-          run={(file) => upload.mutateAsync({ file }).then(({ video_id }) => video.onChange(video_id))}
-        />
+        <FileButton label="Upload video" accept="video/mp4,video/webm" run={replaceVideo} />
         <Typography variant="body2" color={fieldState.error ? 'error' : 'textSecondary'}>
-          {fieldState.error?.message ??
-            (video.value ? 'Video attached' : 'An H.264 MP4 plays on every phone. At most 200 MB')}
+          {upload.isPending ? 'Save once the upload ends' : (fieldState.error?.message ?? hint)}
         </Typography>
       </Stack>
       {quiz.fields.map(({ id }, index) => (
