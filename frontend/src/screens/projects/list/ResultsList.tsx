@@ -31,7 +31,7 @@ function Tally({ results: { pages, order, narrowed, onlySaved, clear }, onSort }
   return (
     <Line spread wrap style={styles.tally}>
       <Line>
-        <Words variant="titleSmall" role="status" aria-live="polite">
+        <Words variant="titleSmall" role="status" accessibilityLiveRegion="polite">
           {projectCount(pages.first?.total ?? 0)}
         </Words>
         {(narrowed || onlySaved) && (
