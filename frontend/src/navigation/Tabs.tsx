@@ -41,7 +41,7 @@ function TabStack({ first }: { first: keyof ScreenParams }): ReactElement {
   );
 }
 
-/** Large text grows only as far as a fifth of a small phone allows. */
+/** Large text grows only as far as a fifth of a small phone allows, the tab's padding included. */
 function TabLabel({ title, color }: { title: string; color: string }): ReactElement {
   return (
     <Words
@@ -49,7 +49,7 @@ function TabLabel({ title, color }: { title: string; color: string }): ReactElem
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={1.3}
-      style={{ color, letterSpacing: 0 }}
+      style={{ color, letterSpacing: 0, maxWidth: '115%' }}
     >
       {title}
     </Words>

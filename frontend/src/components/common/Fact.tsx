@@ -20,5 +20,5 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
 
 const styles = StyleSheet.create({
   fact: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: SPACE.sm, rowGap: 0 },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, maxWidth: '100%' },
 });
