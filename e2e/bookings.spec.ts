@@ -1,3 +1,4 @@
+import { MINUTE } from '@rel/domain/ist';
 import {
   addBooking,
   addSignedBooking,
@@ -109,4 +110,40 @@ test('operations rejects an invoice and cancels its booking, each with a reason'
   expect((await agent.api('GET /bookings')).items).toMatchObject([
     { stage: 'cancelled', invoices: [{ state: 'rejected' }] },
   ]);
+});
+
+test('an invoice still opens from a console page that was left idle', async ({ service, openConsole }) => {
+  await fillInSettings(service);
+  const agent = await addAgent(service);
+  const { id } = await addSignedBooking(service, agent);
+  await agent.api('POST /bookings/{id}/invoices', { params: { id }, body: { amount: 70_000 } });
+  const before = async (blank) => {
+    await blank.clock.install();
+    // A reconnect would fetch the booking too.
+    await blank.routeWebSocket('**/ws', () => undefined);
+  };
+  const desk = await openConsole(`/bookings/${id}`, { before });
+  const link = desk.getByRole('link', { name: 'Open the invoice' });
+  const open = async () => (await fetch(await link.getAttribute('href'))).status;
+  expect(await open()).toBe(200);
+
+  await service.clock.advance(11 * MINUTE);
+  await desk.clock.fastForward(11 * MINUTE);
+
+  await expect.poll(open).toBe(200);
+});
+
+test('on a small phone a large total keeps to one line, and a long number stays on the screen', async ({
+  service,
+  openApp,
+}) => {
+  await fillInSettings(service);
+  const agent = await addAgent(service);
+  await addBooking(service, agent, { unit_value: 140_625_000 });
+  const page = await openApp(agent, { path: '/bookings', viewport: { width: 320, height: 568 } });
+  expect((await shown(page, '₹19,68,750').boundingBox()).height).toBeLessThan(40);
+
+  await page.goto('/more/profile');
+  const { x, width } = await shown(page, '/AG/').boundingBox();
+  expect(x + width).toBeLessThan(300);
 });

@@ -27,6 +27,7 @@ interface ReadOptions {
   /** Shows the last input's reply while this one's loads. */
   keepPrevious?: boolean;
   staleTime?: number;
+  refetchInterval?: number;
 }
 
 type ReadArguments<Key extends RouteKey> =

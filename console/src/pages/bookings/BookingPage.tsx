@@ -1,7 +1,7 @@
 import { Link } from '@mui/material';
 import type { OpsBooking } from '@rel/domain/api/bookings';
 import { bookingStatus, bookingTimeline } from '@rel/domain/bookingStages';
-import { dateInWords } from '@rel/domain/ist';
+import { dateInWords, MINUTE } from '@rel/domain/ist';
 import { AGENT_SHARE_PCT, rupees } from '@rel/domain/money';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useParams } from 'react-router';
@@ -11,6 +11,9 @@ import { Page, Section } from '../../components/Page';
 import { useReply } from '../../hooks/useApi';
 import { BookingActions } from './BookingActions';
 import { InvoiceSection } from './InvoiceSection';
+
+/** The links to the invoice and the agreement last ten minutes. */
+const RENEW_LINKS_EVERY = 5 * MINUTE;
 
 function Details({ booking }: { booking: OpsBooking }): ReactElement {
   const { buyer, project, document_url } = booking;
@@ -48,6 +51,10 @@ function Details({ booking }: { booking: OpsBooking }): ReactElement {
 
 export function BookingPage(): ReactElement {
   const { id = '' } = useParams();
-  const query = useReply('GET /ops/bookings/{id}', { params: { id } });
+  const query = useReply(
+    'GET /ops/bookings/{id}',
+    { params: { id } },
+    { refetchInterval: RENEW_LINKS_EVERY },
+  );
   return <Loaded query={query}>{(booking) => <Details booking={booking} />}</Loaded>;
 }
