@@ -22,21 +22,33 @@ function digitValue(digit: string): number {
   return (code - zero) % 10;
 }
 
-function holdsPhone(run: string): boolean {
-  const groups = (run.match(/\p{Nd}+/gu) ?? []).map((group) => [...group].map(digitValue).join(''));
-  if (run.startsWith('+') && groups.join('').length >= NATIONAL_DIGITS) return true;
-  return groups.some((first, start) => {
+/** Which of these groups of digits are part of a phone number. */
+function phoneParts(groups: string[], afterPlus: boolean): boolean[] {
+  const parts = groups.map((group) => group.length >= NATIONAL_DIGITS);
+  for (const start of groups.keys()) {
     let digits = '';
-    for (const group of groups.slice(start, start + MOST_DIGITS))
-      if (INDIAN_NUMBER.test((digits += group))) return true;
-    return first.length >= NATIONAL_DIGITS;
+    for (const [at, group] of groups.slice(start, start + MOST_DIGITS).entries())
+      if (INDIAN_NUMBER.test((digits += group))) parts.fill(true, start, start + at + 1);
+  }
+  // Where another country's number ends is not known.
+  const whole = groups.join('');
+  const foreign = afterPlus && whole.length >= NATIONAL_DIGITS && !(whole.startsWith('91') && parts[0]);
+  return foreign ? parts.fill(true) : parts;
+}
+
+/** Figures beside a number stay, such as the hour in "98450 12345 3 pm". */
+function hide(piece: string): string {
+  const groups = (piece.match(/\p{Nd}+/gu) ?? []).map((group) => [...group].map(digitValue).join(''));
+  const parts = phoneParts(groups, piece.startsWith('+'));
+  let at = -1;
+  return piece.replace(/([^\p{Nd}+]*)\+?\p{Nd}+/gu, (typed, gap: string) => {
+    if (!parts[++at]) return typed;
+    return parts[at - 1] ? '' : gap + HIDDEN_PHONE;
   });
 }
 
 /** A date beside a time has digits enough for a phone, so each of them ends a number. */
 function hideIn(run: string): string {
-  const hide = (piece: string): string =>
-    holdsPhone(piece) ? piece.replace(DIGIT_RUN, HIDDEN_PHONE) : piece;
   let [shown, from] = ['', 0];
   for (const { 0: kept, index } of run.matchAll(DATE_OR_TIME)) {
     shown += hide(run.slice(from, index)) + kept;

@@ -18,6 +18,7 @@ test.each([
   '98450\u200b12345',
   '080 4567 0001',
   '+971 50 123 4567',
+  '+971 50 123 45 67',
   '119845012345',
   '೯೮೪೫೦ ೧೨೩೪೫',
   '९८४५० १२३४५',
@@ -49,6 +50,28 @@ test.each([
 
 test('a number beside a date and a time goes, and they stay', () => {
   expect(hidePhones('07/01/2027 98450 12345 4.30 pm')).toBe(`07/01/2027 ${HIDDEN_PHONE} 4.30 pm`);
+});
+
+test.each([
+  ['Call ', ' 3pm'],
+  ['Call ', '. 2 of us are coming'],
+  ['Tower 2 - ', '\n85 L, 3 BHK'],
+  ['Flat 1204 (', ') 2nd floor'],
+])('the figures in %j and %j stay beside a number', (before, after) => {
+  for (const typed of ['9845012345', '98450 12345', '098450-12345', '+91 98450 12345', '+919845012345'])
+    expect(hidePhones(before + typed + after)).toBe(before + HIDDEN_PHONE + after);
+});
+
+test('no digit of a number is left, whatever figures stand beside it', () => {
+  const gaps = fc.array(fc.constantFrom('', '', ' '), { minLength: 10, maxLength: 10 });
+  const figures = fc.stringMatching(/^[067 ]{0,12}$/);
+  fc.assert(
+    fc.property(gaps, figures, figures, (between, before, after) => {
+      const typed = [...'9845912345'].map((digit, at) => digit + between[at]).join('');
+      expect(hidePhones(`${before} ${typed} ${after}`)).not.toMatch(/[1-589]/);
+    }),
+    { seed: 6 },
+  );
 });
 
 test("the writer's own number goes whatever stands between its digits", () => {
