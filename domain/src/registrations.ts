@@ -1,3 +1,4 @@
+import { HIDDEN_PHONE } from './hiddenPhones';
 import { dateInWords, daysBetween, istDay } from './ist';
 import type { Status } from './palette';
 import { countOf } from './words';
@@ -24,10 +25,12 @@ export function validityInWords(validUntil: string, now: number): string {
   return `${days > 0 ? `${countOf(days, 'day')} left` : 'Last day'} · Valid until ${until}`;
 }
 
-const TITLE = /^(mr|mrs|ms|miss|dr|prof|sri|shri|smt)\.?$/i;
-const INITIALS = /^(\p{L}|(\p{L}\.)+\p{L}?|[A-Z]{2})$/u;
+const WORD = /[^\s.,&]+\.?/g;
+const TITLE = /^(mr|mrs|ms|miss|dr|prof|sri|shri|smt|and)\.?$/i;
+const INITIALS = /^(\p{L}|.{1,3}\.|[A-Z]{2})$/u;
 
 /** The name that a client goes by: "Dr. K. S. Ramesh Rao" gives "Ramesh". */
 export function firstNameOf(fullName: string): string {
-  return fullName.split(/\s+/).find((word) => !TITLE.test(word) && !INITIALS.test(word)) ?? fullName;
+  const words = fullName.replaceAll(HIDDEN_PHONE, ' ').match(WORD);
+  return words?.find((word) => !TITLE.test(word) && !INITIALS.test(word))?.replace('.', '') ?? fullName;
 }

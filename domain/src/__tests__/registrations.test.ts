@@ -7,6 +7,13 @@ test.each([
   ['Om Prakash', 'Om'],
   ['ರಮೇಶ್ ರಾವ್', 'ರಮೇಶ್'],
   ['K S', 'K S'],
+  ['Mr & Mrs Rao', 'Rao'],
+  ['Mr. and Mrs. Rao', 'Rao'],
+  ['Dr.K.Ramesh Babu', 'Ramesh'],
+  ['Ramesh.K', 'Ramesh'],
+  ['Md. Irfan', 'Irfan'],
+  ['ಎಸ್. ರಮೇಶ್', 'ರಮೇಶ್'],
+  ['[number hidden] Ravi, Hebbal', 'Ravi'],
 ])('%s goes by %s', (fullName, firstName) => expect(firstNameOf(fullName)).toBe(firstName));
 
 test.each([
