@@ -25,14 +25,16 @@ test("an enquiry is qualified and becomes an offer on an agent's screen", async 
   const buyer = await open(null, { ...PHONE, path: '/enquiry' });
   await buyer.getByLabel('First name').fill('Asha');
   await buyer.getByLabel('Mobile number').fill('081234 56789');
-  await buyer.getByLabel('Budget').fill('90 L');
+  await buyer.getByLabel('Budget').fill('90');
   await buyer.getByLabel('Configuration').selectOption('2 BHK');
   await buyer.getByLabel('Areas (optional)').fill('White');
   await buyer.getByRole('option', { name: 'Whitefield' }).click();
   await buyer.getByLabel('Planning to buy').selectOption('Within 3 months');
   await button(buyer, 'Send enquiry').click();
   await expect(buyer.getByText('Tick the box')).toBeVisible();
+  await expect(buyer.getByText('Add L or Cr')).toBeVisible();
   await expectAccessible(buyer, 'enquiry');
+  await buyer.getByLabel('Budget').fill('90 L');
   await buyer.getByRole('checkbox').check();
   await button(buyer, 'Send enquiry').click();
   await expect(buyer.getByText('We have your enquiry')).toBeVisible();

@@ -127,6 +127,11 @@ test('check 10: a lead is called, rescheduled, followed up and booked', async ({
   await button(page, 'Done Tomorrow, 6 pm').click();
   await expect(shown(page, 'Follow-up done')).toBeVisible();
   await confirmStage(page, 'Mark visit done');
+  await button(page, 'Mark booked').click();
+  await page.getByLabel('Unit value').fill('85');
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('Add L or Cr')).toBeVisible();
+  await button(page, 'Cancel').click();
   await confirmStage(page, 'Mark booked', 'Unit value', '85 L');
   await expect(shown(page, 'Stage: Booked')).toBeVisible();
   expect((await agent.api('GET /bookings')).items).toMatchObject([{ unit_value: 8_500_000 }]);

@@ -3,7 +3,7 @@ import { COMMON_CONFIGURATIONS } from '@rel/domain/configurations';
 import { groupDigits } from '@rel/domain/money';
 import { TIMING_LABELS, TIMINGS } from '@rel/domain/presales';
 import { buyerNeeds, type DeskBuyer } from '@rel/domain/schemas/buyer';
-import { typedAmount } from '@rel/domain/schemas/fields';
+import { typedHomePrice } from '@rel/domain/schemas/lead';
 import type { ReactElement } from 'react';
 import { type Control, type Path, useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -11,7 +11,7 @@ import { useReply } from '../hooks/useApi';
 import { Field } from './Field';
 
 export const needsForm = buyerNeeds.extend({
-  budget_max: typedAmount,
+  budget_max: typedHomePrice,
   timing: z.enum(['', ...TIMINGS]).transform((timing) => timing || null),
 });
 type TypedNeeds = z.input<typeof needsForm>;

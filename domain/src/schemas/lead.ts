@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { LAKH } from '../money';
 import { LEAD_STAGES } from '../stages';
-import { id, instant, point } from './fields';
+import { id, instant, point, typedAmount } from './fields';
 
 /** What a lead, offer or booking shows of its project. */
 export const projectBriefSchema = point.extend({
@@ -40,3 +41,9 @@ export const leadSchema = z.object({
   project: projectBriefSchema,
 });
 export type Lead = z.output<typeof leadSchema>;
+
+/** A budget or a unit's value in a form. People type "85" and mean lakhs. */
+export const typedHomePrice = typedAmount.refine(
+  (value) => value >= LAKH,
+  'Add L or Cr, such as 85 L or 1.2 Cr',
+);

@@ -1,7 +1,7 @@
 import { useSubmission } from '@rel/domain/client/forms';
 import { groupDigits } from '@rel/domain/money';
-import { configurationType, typedAmount } from '@rel/domain/schemas/fields';
-import type { Lead } from '@rel/domain/schemas/lead';
+import { configurationType } from '@rel/domain/schemas/fields';
+import { type Lead, typedHomePrice } from '@rel/domain/schemas/lead';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -17,7 +17,7 @@ import { LEAD_ROUTES } from '../../hooks/useLeads';
 import { useProject } from '../../hooks/useProject';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
-const needsForm = z.object({ budget_max: typedAmount, config_wanted: configurationType });
+const needsForm = z.object({ budget_max: typedHomePrice, config_wanted: configurationType });
 
 export function NeedsPrompt({ lead, onClose }: { lead: Lead; onClose(): void }): ReactElement {
   const { budget_max, config_wanted } = lead.buyer;

@@ -1,8 +1,7 @@
 import type { StageMove } from '@rel/domain/api/leads';
 import { useSubmission } from '@rel/domain/client/forms';
 import { parseRupees, rupees, rupeesShort } from '@rel/domain/money';
-import { typedAmount } from '@rel/domain/schemas/fields';
-import type { Lead } from '@rel/domain/schemas/lead';
+import { type Lead, typedHomePrice } from '@rel/domain/schemas/lead';
 import { lostReason } from '@rel/domain/schemas/leadWork';
 import { LEAD_STATUS, type LeadStage, NEXT_STAGES } from '@rel/domain/stages';
 import { type ReactElement, useState } from 'react';
@@ -21,7 +20,7 @@ import { say } from '../../stores/snacks';
 type Details = z.ZodType<Omit<StageMove, 'stage'>, { unit_value?: string; reason?: string }>;
 
 const DETAILS: Partial<Record<LeadStage, Details>> = {
-  booked: z.object({ unit_value: typedAmount }),
+  booked: z.object({ unit_value: typedHomePrice }),
   lost: z.object({ reason: lostReason }),
 };
 
