@@ -29,6 +29,15 @@ test("an enquiry is qualified and becomes an offer on an agent's screen", async 
   await buyer.getByLabel('Configuration').selectOption('2 BHK');
   await buyer.getByLabel('Areas (optional)').fill('White');
   await buyer.getByRole('option', { name: 'Whitefield' }).click();
+  for (const [typed, key] of [
+    ['hebbal ', 'Tab'],
+    ['varthur', 'Enter'],
+    ['', 'Tab'],
+  ]) {
+    await buyer.getByRole('combobox', { name: 'Areas' }).click();
+    await buyer.keyboard.type(typed);
+    await buyer.keyboard.press(key);
+  }
   await buyer.getByLabel('Planning to buy').selectOption('Within 3 months');
   await button(buyer, 'Send enquiry').click();
   await expect(buyer.getByText('Tick the box')).toBeVisible();
@@ -47,6 +56,7 @@ test("an enquiry is qualified and becomes an offer on an agent's screen", async 
   await expect(desk.getByRole('row', { name: /Asha.*90 Budget fits/ })).toBeVisible();
   await expectAccessible(desk, 'ops-buyers');
   await desk.getByRole('link', { name: 'Asha' }).click();
+  await expect(desk.getByText('Whitefield, Hebbal, Varthur', { exact: true })).toBeVisible();
   await button(desk, 'Qualify').click();
   await expect(desk.getByRole('row', { name: /Sample Heights Whitefield \(wanted\).* 84 1 / })).toBeVisible();
   await expectAccessible(desk, 'ops-buyer');

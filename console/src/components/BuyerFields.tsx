@@ -1,10 +1,10 @@
-import { Autocomplete, TextField } from '@mui/material';
+import { Autocomplete, createFilterOptions, TextField } from '@mui/material';
 import { COMMON_CONFIGURATIONS } from '@rel/domain/configurations';
 import { groupDigits } from '@rel/domain/money';
 import { TIMING_LABELS, TIMINGS } from '@rel/domain/presales';
 import { buyerNeeds, type DeskBuyer } from '@rel/domain/schemas/buyer';
 import { typedHomePrice } from '@rel/domain/schemas/lead';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Control, type Path, useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useReply } from '../hooks/useApi';
@@ -27,6 +27,8 @@ export function typedNeeds(buyer?: DeskBuyer): TypedNeeds {
 }
 
 const TIMING_OPTIONS = TIMINGS.map((value) => ({ value, label: TIMING_LABELS[value] }));
+// A phone's keyboard puts a space after a word that it completes.
+const matchAreas = createFilterOptions<string>({ trim: true });
 
 /** What a buyer is looking for, asked the same way on the enquiry page and at the desk. */
 export function NeedsFields<Typed extends TypedNeeds, Valid>({
@@ -39,6 +41,7 @@ export function NeedsFields<Typed extends TypedNeeds, Valid>({
     name: name as Path<Typed>,
   });
   const areas = useController(named('areas'));
+  const [typingArea, setTypingArea] = useState(false);
   const chosenType = String(useWatch(named('config_wanted')));
   const cities = useReply('GET /config').data?.cities ?? [];
   return (
@@ -51,6 +54,12 @@ export function NeedsFields<Typed extends TypedNeeds, Valid>({
       />
       <Autocomplete
         multiple
+        filterSelectedOptions
+        // An area that is typed but not picked from the list would be dropped on leaving the field.
+        autoHighlight={typingArea}
+        autoSelect={typingArea}
+        onInputChange={(_, typed) => setTypingArea(typed.trim() !== '')}
+        filterOptions={matchAreas}
         size="small"
         options={cities.flatMap(({ localities }) => localities.map(({ name }) => name))}
         value={areas.field.value as string[]}
