@@ -264,6 +264,10 @@ test('agent, buyer and operations see one chat, with markup as text and numbers 
   }
   await expect.poll(async () => (await on(agent, lead)('GET')).unread_messages).toBe(0);
 
+  const start = istInstant(addDays(istDay(await service.clock.now()), 3), '17:00');
+  await on(agent, lead)('PUT /slot', { visit_slot_start: start, visit_slot_end: later(start, 2 * HOUR) });
+  await expect(web.getByText('Your visit to')).toContainText('5 pm – 7 pm');
+
   await on(agent, lead)('POST /stage', { stage: 'lost', reason: 'Sample' });
   await expect(web.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
 });

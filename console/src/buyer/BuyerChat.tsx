@@ -17,7 +17,8 @@ export function BuyerChat(): ReactElement {
     );
   return (
     <LonePage title="Chat with your agent">
-      <Loaded query={visit}>
+      {/* Once the thread is shown, it reports a lost connection for both. */}
+      <Loaded query={visit.data ? { ...visit, error: null } : visit}>
         {(loaded) => (
           <>
             <Typography sx={{ overflowWrap: 'anywhere' }}>

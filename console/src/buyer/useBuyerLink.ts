@@ -7,7 +7,7 @@ import type { Failure } from '@rel/domain/failure';
 import { SECOND } from '@rel/domain/ist';
 import { randomId } from '@rel/domain/leadWork';
 import type { Message } from '@rel/domain/schemas/leadWork';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 const POLL_EVERY = 3 * SECOND;
@@ -38,12 +38,15 @@ export function useBuyerLink(): BuyerLink {
   );
   const ended = [visit, thread].some(({ error }) => error?.status === 401);
 
-  const { refetch } = thread;
+  const cache = useQueryClient();
   useEffect(() => {
     if (ended) return undefined;
-    const poll = setInterval(() => document.hidden || refetch({ cancelRefetch: false }), POLL_EVERY);
+    const poll = setInterval(
+      () => document.hidden || cache.refetchQueries({}, { cancelRefetch: false }),
+      POLL_EVERY,
+    );
     return () => clearInterval(poll);
-  }, [ended, refetch]);
+  }, [ended, cache]);
 
   // A newer link differs only after the #, for which a browser loads nothing.
   useEffect(() => {
