@@ -1,6 +1,6 @@
 import { addDays, DAY, istDay } from '@rel/domain/ist';
 import { fillInSettings, PLATFORM } from '../backend/src/testing/bookings';
-import { addAgent, addProject } from '../backend/src/testing/fixtures';
+import { addAgent, addProject, freshPhone } from '../backend/src/testing/fixtures';
 import { PHONE } from './browser';
 import { button, expect, expectAccessible, test } from './fixtures';
 import { sheetOf } from './offerSheet';
@@ -93,6 +93,7 @@ test('check 7: a client whom an agent registered 30 days ago is a duplicate for 
   await service.clock.set('2027-03-10T06:00:00Z');
   const project = await addProject(service);
   const app = await openApp(await addAgent(service), { path: '/leads?tab=own' });
+  await app.getByRole('searchbox').fill('someone else');
   await button(app, 'Register own client').click();
   await button(app, 'Submit').click();
   await expect(app.getByText('Choose a project')).toBeVisible();
@@ -114,6 +115,33 @@ test('check 7: a client whom an agent registered 30 days ago is a duplicate for 
   await rival.getByRole('button', { name: /Register/ }).click();
   await registerMeera(rival, '+91 81234 56789', '2027-04-12');
   await expect(rival.getByText('Duplicate', { exact: true })).toBeVisible();
+});
+
+test('registrations are listed offline before their tab was opened, and search finds them', async ({
+  service,
+  openApp,
+}) => {
+  const agent = await addAgent(service);
+  const project_id = (await addProject(service)).id;
+  const expected_visit = addDays(istDay(await service.clock.now()), 2);
+  for (const buyer_name of ['Farah Khan', 'Anil Kumar', 'Meera Rao', 'Sunita Reddy'])
+    await agent.api('POST /registrations', {
+      body: { buyer_name, buyer_phone: freshPhone(), project_id, expected_visit },
+    });
+  const app = await openApp(agent, { path: '/leads' });
+  await expect(app.getByText('No leads yet')).toBeVisible();
+  await expect.poll(() => app.evaluate(() => JSON.stringify({ ...localStorage }))).toContain('Sunita');
+
+  await app.context().setOffline(true);
+  await app.getByRole('radio', { name: 'Own clients' }).click();
+  await expect(app.getByText('Sunita Reddy')).toBeVisible();
+  await app.getByRole('searchbox').fill('rao');
+  await expect(app.getByText('Sunita Reddy')).toBeHidden();
+  await expect(app.getByText('Meera Rao')).toBeVisible();
+
+  await app.context().setOffline(false);
+  await app.getByRole('searchbox').fill('khan');
+  await expect(app.getByText('Farah Khan')).toBeVisible();
 });
 
 test('an admin fills in the settings, adds and removes staff, and finds it in the log', async ({

@@ -55,6 +55,17 @@ test('check 7: a client registered 30 days ago is a duplicate in every spelling,
   expect(await stateFor(rival, '8123456789', { project_id: (await addProject(service)).id })).toBe('pending');
 });
 
+test('an agent finds their own registrations, and the leads of them, by any part of the name', async () => {
+  const { id, lead_id } = await accepted(freshPhone());
+  const pending = await register(agent, freshPhone(), { buyer_name: 'Sunita Reddy' });
+  await register(rival, freshPhone(), { buyer_name: 'Sunita Rao' });
+  const found = async (route, query) => (await agent.api(route, { query })).items.map((item) => item.id);
+  expect(await found('GET /registrations', { q: 'SUNITA' })).toEqual([pending.id]);
+  expect(await found('GET /registrations', { q: 'heights' })).toEqual([pending.id, id]);
+  expect(await found('GET /registrations', { q: '%' })).toEqual([]);
+  expect(await found('GET /leads', { tab: 'own', q: 'meera rao' })).toEqual([lead_id]);
+});
+
 test('a landline, a past day and an unverified project save nothing', async () => {
   expect((await refusal(register(agent, '011 2345 6789'))).details[0].field).toBe('buyer_phone');
   const yesterday = { expected_visit: addDays(START, -1) };

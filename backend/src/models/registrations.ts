@@ -1,5 +1,10 @@
-import type { ClientRegistration, DeskRegistration, RegistrationQuery } from '@rel/domain/api/registrations';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type {
+  ClientRegistration,
+  DeskRegistration,
+  OwnRegistrationQuery,
+  RegistrationQuery,
+} from '@rel/domain/api/registrations';
+import type { Page } from '@rel/domain/schemas/fields';
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { NOW } from './clock';
 import { PROJECT_BRIEF } from './leadRows';
@@ -48,9 +53,11 @@ export function readRegistration(db: Db, id: string): Promise<SealedRegistration
 export function pageRegistrationsOf(
   db: Db,
   agentId: string,
-  page: PageQuery,
+  { q, ...page }: OwnRegistrationQuery,
 ): Promise<Page<SealedRegistration>> {
-  const query = selectRegistrations(db).where('agent_id', '=', agentId);
+  const own = selectRegistrations(db).where('agent_id', '=', agentId);
+  const names = sql`lower(concat_ws(' ', buyer_name, (select name from projects where id = project_id and verified)))`;
+  const query = q ? own.where(sql<boolean>`strpos(${names}, lower(${q})) > 0`) : own;
   return fetchPage(query, { keys: ['seq'], direction: 'desc' }, page);
 }
 

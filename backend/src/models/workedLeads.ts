@@ -46,7 +46,8 @@ export async function findWorkedLead(db: Db, agentId: string, id: string): Promi
 
 export function pageWorkedLeads(db: Db, agentId: string, query: LeadsQuery): Promise<Page<WorkedLead>> {
   const inTab = leadsOf(db, agentId).where(IN_TAB[query.tab]);
-  const names = sql`lower(concat_ws(' ', buyers.first_name, buyers.masked_ref, projects.name))`;
+  const fullName = sql`(select buyer_name from registrations where lead_id = leads.id)`;
+  const names = sql`lower(concat_ws(' ', buyers.first_name, buyers.masked_ref, projects.name, ${fullName}))`;
   const matching = query.q ? inTab.where(sql<boolean>`strpos(${names}, lower(${query.q})) > 0`) : inTab;
   return fetchPage(matching, NEWEST_LEADS_FIRST, query);
 }

@@ -2,6 +2,7 @@ import type {
   ClientRegistration,
   DeskRegistration,
   NewRegistration,
+  OwnRegistrationQuery,
   RegistrationQuery,
 } from '@rel/domain/api/registrations';
 import { conflict, invalid, notFound, TooManyRequests, unauthorized } from '@rel/domain/failure';
@@ -14,7 +15,7 @@ import {
   REGISTRATIONS_A_DAY,
   VALID_DAYS,
 } from '@rel/domain/registrations';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Page } from '@rel/domain/schemas/fields';
 import { maskAllBut } from '@rel/domain/words';
 import type { Context } from '../context';
 import { lockAgent } from '../models/agents';
@@ -54,9 +55,9 @@ function forAgent({ vault }: Context, { agent_name, ...row }: SealedRegistration
 export async function listOwnRegistrations(
   ctx: Context,
   agentId: string,
-  page: PageQuery,
+  query: OwnRegistrationQuery,
 ): Promise<Page<ClientRegistration>> {
-  const { items, next_cursor } = await pageRegistrationsOf(ctx.db, agentId, page);
+  const { items, next_cursor } = await pageRegistrationsOf(ctx.db, agentId, query);
   const shown = items.map((row) => veilProject(ctx.db, agentId, forAgent(ctx, row)));
   return { items: await Promise.all(shown), next_cursor };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { REGISTRATION_STATES } from '../registrations';
-import { day, id, instant, pageOf, pageQuery, phone, text } from '../schemas/fields';
+import { day, id, instant, optionalText, pageOf, pageQuery, phone, text } from '../schemas/fields';
 import { projectBriefSchema } from '../schemas/lead';
 import { LEAD_STAGES } from '../stages';
 import type { RouteTable } from './spec';
@@ -33,6 +33,11 @@ export type ClientRegistration = z.output<typeof registrationSchema>;
 const deskRegistrationSchema = registrationSchema.extend({ agent_name: z.string() });
 export type DeskRegistration = z.output<typeof deskRegistrationSchema>;
 
+const ownRegistrationQuery = pageQuery.extend({
+  q: optionalText(100).optional().describe("Part of the client's or the project's name"),
+});
+export type OwnRegistrationQuery = z.output<typeof ownRegistrationQuery>;
+
 const registrationQuery = pageQuery.extend({ state: z.enum(REGISTRATION_STATES).optional() });
 export type RegistrationQuery = z.output<typeof registrationQuery>;
 
@@ -40,7 +45,7 @@ export const registrationRoutes = {
   'GET /registrations': {
     summary: "The agent's own clients, newest first",
     access: 'agent',
-    query: pageQuery,
+    query: ownRegistrationQuery,
     reply: pageOf(registrationSchema),
   },
   'POST /registrations': {

@@ -3,16 +3,15 @@ import { dayInWords } from '@rel/domain/ist';
 import { REGISTRATION_STATUS, validityInWords } from '@rel/domain/registrations';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useNow, usePages } from '../hooks/useApi';
+import { useNow } from '../hooks/useApi';
 import { useGoTo } from '../hooks/useGoTo';
+import { useRegistrations } from '../hooks/useLeads';
 import { Action } from './common/Action';
 import { FailureCard } from './common/Callout';
 import { Line } from './common/Line';
 import { Panel } from './common/Panel';
 import { Pill } from './common/Pill';
 import { Words } from './common/Words';
-
-const SHOWN_AT_ONCE = 3;
 
 function describeState(registration: ClientRegistration, now: number): string {
   const { state, valid_until, lead_stage, expected_visit } = registration;
@@ -62,12 +61,8 @@ function ListHeading({ text }: { text: string }): ReactElement {
 }
 
 /** The newest few registrations, so that the open leads below them stay in reach. */
-export function RegistrationList(): ReactElement {
-  const registrations = usePages(
-    'GET /registrations',
-    { query: { limit: SHOWN_AT_ONCE } },
-    { offline: true },
-  );
+export function RegistrationList({ q }: { q: string }): ReactElement {
+  const registrations = useRegistrations(q);
   const now = useNow();
   const listed = registrations.items.length > 0;
   return (

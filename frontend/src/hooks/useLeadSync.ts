@@ -5,7 +5,7 @@ import { keepForgettingGoneLeads } from '../services/goneLeads';
 import { keepSendingNotes } from '../services/noteOutbox';
 import { useSession } from '../stores/session';
 import { useLiveEvent } from './useApi';
-import { useLeadsIn, useOpenLeads } from './useLeads';
+import { useLeadsIn, useOpenLeads, useRegistrations } from './useLeads';
 
 /** Mounted once while an agent is signed in: sends their notes, and keeps their leads ready for offline use. */
 export function useLeadSync(): void {
@@ -20,6 +20,7 @@ export function useLeadSync(): void {
     if (wantsMore) void fetchNextPage();
   }, [wantsMore, fetchNextPage]);
   useLeadsIn('closed', '');
+  useRegistrations('');
 
   useLiveEvent('message.new', () => void refreshRoutes(cache, ['GET /leads/{id}/messages']));
 }

@@ -1,3 +1,4 @@
+import type { ClientRegistration } from '@rel/domain/api/registrations';
 import type { Pages } from '@rel/domain/client/queries';
 import type { Failure } from '@rel/domain/failure';
 import type { LeadTab } from '@rel/domain/leadWork';
@@ -6,6 +7,7 @@ import { usePages, useReply } from './useApi';
 
 const KEPT = { offline: true };
 const LARGEST_PAGE = { limit: 100 };
+const FEW = { limit: 3 };
 
 /** What any change to a lead makes out of date. */
 export const LEAD_ROUTES = [
@@ -44,6 +46,10 @@ function useCopyOf(id: string, own: Fetched): LeadFile | undefined {
   return prefersCopy(own, copy) ? copy.items.find(({ lead }) => lead.id === id) : undefined;
 }
 
+function matches(q: string, ...names: string[]): boolean {
+  return names.join(' ').toLowerCase().includes(q.toLowerCase());
+}
+
 export function useLeadsIn(tab: LeadTab, q: string): Pages<WorkedLead, unknown> {
   const copy = useOpenLeads();
   const own = usePages('GET /leads', { query: { tab, q } }, { offline: !q && tab === 'closed' });
@@ -51,10 +57,19 @@ export function useLeadsIn(tab: LeadTab, q: string): Pages<WorkedLead, unknown> 
   const items = copy.items
     .map(({ lead }) => lead)
     .filter(({ buyer }) => buyer.source === (tab === 'own' ? 'agent_own' : 'platform'))
-    .filter(({ buyer, project }) =>
-      `${buyer.first_name} ${buyer.masked_ref} ${project.name}`.toLowerCase().includes(q.toLowerCase()),
-    );
+    .filter(({ buyer, project }) => matches(q, buyer.first_name, buyer.masked_ref, project.name));
   return { ...copy, items, refetch: own.refetch };
+}
+
+export function useRegistrations(q: string): Pages<ClientRegistration> {
+  const kept = usePages('GET /registrations', { query: FEW }, KEPT);
+  const found = usePages('GET /registrations', { query: { ...FEW, q } }, { enabled: q !== '' });
+  if (!q) return kept;
+  if (found.data) return found;
+  return {
+    ...found,
+    items: kept.items.filter(({ buyer_name, project }) => matches(q, buyer_name, project.name)),
+  };
 }
 
 export function useLead(id: string): Held<WorkedLead> {

@@ -24,6 +24,12 @@ export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'
   const refused = useOutbox().notes.filter(({ refusal }) => refusal);
   const now = useNow();
 
+  function registerClient(): void {
+    // A search left standing would hide the new registration.
+    setTyped('');
+    navigation.navigate('RegisterClient');
+  }
+
   const nothingYet: Record<LeadTab, EmptyProps> = {
     active: {
       icon: 'account-group-outline',
@@ -43,7 +49,7 @@ export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'
   };
   const noMatch: EmptyProps = {
     icon: 'magnify',
-    title: `No match in ${TAB_NAMES[tab]}`,
+    title: tab === 'own' ? 'No open lead matches' : `No match in ${TAB_NAMES[tab]}`,
     hint: "Try another tab, or part of the buyer's or project's name.",
   };
 
@@ -72,10 +78,10 @@ export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'
               mode="outlined"
               icon="account-plus-outline"
               label="Register own client"
-              onPress={() => navigation.navigate('RegisterClient')}
+              onPress={registerClient}
             />
           )}
-          {tab === 'own' && !q && <RegistrationList />}
+          {tab === 'own' && <RegistrationList q={q} />}
         </>
       }
     />
