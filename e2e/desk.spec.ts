@@ -97,6 +97,8 @@ test('check 7: a client whom an agent registered 30 days ago is a duplicate for 
   await button(app, 'Register own client').click();
   await button(app, 'Submit').click();
   await expect(app.getByText('Choose a project')).toBeVisible();
+  await button(app, 'Submit').scrollIntoViewIfNeeded();
+  await expect(app.getByText('The project is missing')).toBeInViewport();
   await expectAccessible(app, 'register-client');
   await button(app, 'Sample Heights, Whitefield').click();
   await registerMeera(app, '08123456789', '2027-03-12');

@@ -73,6 +73,8 @@ export default function RegisterClient({ navigation, route }: ScreenProps<'Regis
         <DayPicker day={visit.field.value} firstDay={istDay(now)} onChange={visit.field.onChange} />
         <FieldNote error={visit.fieldState.error?.message} />
       </Panel>
+      {/* A text field with an error takes the focus. The project's error can be out of view from here. */}
+      {project.fieldState.invalid && <FieldNote error="The project is missing. Choose one above" />}
       <FailureCard failure={failure} />
       <Words tone="neutral">By submitting, you confirm that this client has agreed to be registered.</Words>
       <Action label="Submit" needsNetwork busy={busy} onPress={submit} />
