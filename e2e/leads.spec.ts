@@ -224,7 +224,7 @@ test('agent, buyer and operations see one chat, with markup as text and numbers 
   const lead = await leadFor(service, agent, '<b>Meera</b>');
   await on(agent, lead)('POST /notes', note(`${MARKUP} note`));
   const buyer = await buyerOf(service, lead);
-  const phone = await openApp(agent, { path: '/leads' });
+  const phone = await openApp(agent, { path: '/leads', viewport: { width: 320, height: 568 } });
   const web = await open(null, { path: buyer.path, viewport: { width: 390, height: 844 } });
   const desk = await openConsole('/leads');
   const send = async (page, text) => {
@@ -240,6 +240,8 @@ test('agent, buyer and operations see one chat, with markup as text and numbers 
   await expect(card(phone, '<b>Meera</b>')).toContainText('1 unread');
   await card(phone, '<b>Meera</b>').click();
   await expect(phone.getByText(`${MARKUP} note`)).toBeVisible();
+  const cutOff = await phone.getByText('Chat (1)').evaluate((label) => label.scrollWidth > label.clientWidth);
+  expect(cutOff).toBe(false);
   await button(phone, 'Chat (1)').click();
 
   await send(phone, 'x'.repeat(5001));

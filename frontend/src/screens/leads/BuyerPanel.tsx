@@ -25,17 +25,17 @@ export function BuyerPanel({ lead }: { lead: WorkedLead }): ReactElement {
   const ownClient = buyer.source === 'agent_own';
   return (
     <Panel>
-      <Line style={styles.top}>
-        <View style={styles.names}>
-          <Words variant="headlineSmall" role="heading" aria-level={2} bold>
+      <View>
+        <Line spread wrap>
+          <Words variant="headlineSmall" role="heading" aria-level={2} bold style={styles.name}>
             {buyer.first_name}
           </Words>
-          <Words tone="neutral">
-            {ownClient ? 'Own client' : 'Platform buyer'} · {buyer.masked_ref}
-          </Words>
-        </View>
-        <Pill {...LEAD_STATUS[stage]} />
-      </Line>
+          <Pill {...LEAD_STATUS[stage]} />
+        </Line>
+        <Words tone="neutral">
+          {ownClient ? 'Own client' : 'Platform buyer'} · {buyer.masked_ref}
+        </Words>
+      </View>
       <ContactActions lead={lead} />
       <Fact label="Budget">{buyer.budget_max ? `Up to ${rupeesShort(buyer.budget_max)}` : UNKNOWN}</Fact>
       <Fact label="Looking for">{buyer.config_wanted ?? UNKNOWN}</Fact>
@@ -59,4 +59,4 @@ export function BuyerPanel({ lead }: { lead: WorkedLead }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ top: { alignItems: 'flex-start' }, names: { flex: 1 } });
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

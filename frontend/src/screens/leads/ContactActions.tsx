@@ -24,7 +24,7 @@ export function ContactActions({ lead }: { lead: WorkedLead }): ReactElement {
 
   return (
     <>
-      <Line style={styles.actions}>
+      <Line wrap style={styles.actions}>
         {stage !== 'lost' && (
           <View style={styles.action}>
             <Action
@@ -63,5 +63,5 @@ export function ContactActions({ lead }: { lead: WorkedLead }): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { alignItems: 'flex-start', marginVertical: SPACE.xs },
-  action: { flex: 1 },
+  action: { flexGrow: 1 },
 });

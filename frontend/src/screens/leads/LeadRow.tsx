@@ -20,17 +20,17 @@ export function LeadRow({
   const { buyer, project, stage, next_follow_up_at: due, unread_messages: unread } = lead;
   return (
     <Panel onPress={onPress}>
-      <Line style={styles.top}>
-        <View style={styles.names}>
-          <Words variant="titleMedium" bold numberOfLines={2}>
+      <View>
+        <Line spread wrap>
+          <Words variant="titleMedium" bold numberOfLines={2} style={styles.name}>
             {buyer.first_name}
           </Words>
-          <Words tone="neutral" numberOfLines={2}>
-            {project.name} · {project.locality}
-          </Words>
-        </View>
-        {unread > 0 && <Pill label={`${unread} unread`} tone="primary" icon="message-text" />}
-      </Line>
+          {unread > 0 && <Pill label={`${unread} unread`} tone="primary" icon="message-text" />}
+        </Line>
+        <Words tone="neutral" numberOfLines={2}>
+          {project.name} · {project.locality}
+        </Words>
+      </View>
       {stage === 'locked' && <Words>Visit: {slotInWords(lead, now)}</Words>}
       <Line spread wrap>
         <Pill {...LEAD_STATUS[stage]} />
@@ -44,4 +44,4 @@ export function LeadRow({
   );
 }
 
-const styles = StyleSheet.create({ top: { alignItems: 'flex-start' }, names: { flex: 1 } });
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });
