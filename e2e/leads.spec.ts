@@ -273,3 +273,15 @@ test('agent, buyer and operations see one chat, with markup as text and numbers 
   await on(agent, lead)('POST /stage', { stage: 'lost', reason: 'Sample' });
   await expect(web.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
 });
+
+test('a long chat is read back to its start', async ({ service, openApp }) => {
+  const agent = await addAgent(service);
+  const lead = await leadFor(service, agent, 'Meera');
+  const buyer = await buyerOf(service, lead);
+  for (let nth = 1; nth <= 21; nth++) await buyer.say(`Question ${nth}?`);
+  const page = await openApp(agent, detailOf(lead));
+  await button(page, 'Chat (21)').click();
+  await button(page, 'Show earlier messages').click();
+  await expect(page.getByText('Question 1?')).toBeVisible();
+  await expect(button(page, 'Show earlier messages')).toBeHidden();
+});

@@ -6,6 +6,7 @@ import type { Palette } from '@rel/domain/palette';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Action } from '../../components/common/Action';
 import { Callout } from '../../components/common/Callout';
 import { Loaded } from '../../components/common/Loaded';
 import { AboveKeyboard } from '../../components/common/Page';
@@ -67,6 +68,16 @@ export default function ChatThread({ navigation, route, composer: Writing }: Thr
     if (inView && unread && newest) markRead({ params: { id, message_id: newest } });
   }, [inView, unread, newest, id, markRead]);
 
+  const earlier = thread.hasNextPage ? (
+    <Action
+      mode="text"
+      label="Show earlier messages"
+      needsNetwork
+      busy={thread.isFetchingNextPage}
+      onPress={() => void thread.fetchNextPage()}
+    />
+  ) : null;
+
   return (
     <AboveKeyboard>
       <View style={styles.disclosure}>
@@ -84,8 +95,8 @@ export default function ChatThread({ navigation, route, composer: Writing }: Thr
               l10nOverride={{
                 emptyChatPlaceholder: 'No messages yet. The buyer reads yours through a link sent by SMS.',
               }}
-              isLastPage={!thread.hasNextPage}
-              onEndReached={async () => void (await thread.fetchNextPage())}
+              // Not `onEndReached`: the library ignores it for good when a fast scroll lands on the very end.
+              flatListProps={{ ListFooterComponent: earlier }}
               // The library's own box empties itself before the server has the message, so ours stands below.
               customBottomComponent={() => null}
               onSendPress={() => undefined}
