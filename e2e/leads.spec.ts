@@ -285,3 +285,15 @@ test('a long chat is read back to its start', async ({ service, openApp }) => {
   await expect(page.getByText('Question 1?')).toBeVisible();
   await expect(button(page, 'Show earlier messages')).toBeHidden();
 });
+
+test('the offline copy follows the unread count', async ({ service, openApp }) => {
+  const agent = await addAgent(service);
+  const lead = await leadFor(service, agent, 'Meera');
+  const page = await openApp(agent, { path: '/leads' });
+  const kept = async () => /unread_messages\W+(\d+)/.exec(await storedText(page))?.[1];
+  await expect.poll(kept).toBe('0');
+  const { id } = await (await buyerOf(service, lead)).say('Hello');
+  await expect.poll(kept).toBe('1');
+  await on(agent, lead)('POST /messages/{message_id}/read', undefined, { message_id: id });
+  await expect.poll(kept).toBe('0');
+});

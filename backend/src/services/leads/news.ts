@@ -25,5 +25,5 @@ export function timelineChanged(agentId: string): OutboxEntry[] {
 }
 
 export function unreadChanged(agentId: string): OutboxEntry {
-  return stale(agentId, 'GET /leads', 'GET /leads/{id}');
+  return stale(agentId, 'GET /leads', 'GET /leads/open', 'GET /leads/{id}');
 }
