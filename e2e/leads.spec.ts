@@ -297,3 +297,15 @@ test('the offline copy follows the unread count', async ({ service, openApp }) =
   await on(agent, lead)('POST /messages/{message_id}/read', undefined, { message_id: id });
   await expect.poll(kept).toBe('0');
 });
+
+test("a notice does not cover the chat's message box", async ({ service, openApp }) => {
+  const agent = await addAgent(service);
+  const [lead, other] = [await leadFor(service, agent, 'Meera'), await leadFor(service, agent, 'Arjun')];
+  const page = await openApp(agent, { path: `/leads/chat?id=${lead.id}` });
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await (await buyerOf(service, other)).say('Hello');
+  const notice = await page.getByText('New message from a buyer').boundingBox();
+  const box = await page.getByRole('textbox', { name: 'Message' }).boundingBox();
+  expect(notice.y + notice.height).toBeLessThan(box.y);
+  await expectAccessible(page, 'leads-chat-empty');
+});
