@@ -2,12 +2,12 @@ import { LEAD_CLOSED_MESSAGE } from '@rel/domain/leadWork';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/common/Action';
+import { BottomBar } from '../../components/common/BottomBar';
 import { Line } from '../../components/common/Line';
 import { TextBox } from '../../components/common/TextBox';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { useMessageDraft } from '../../hooks/useLeadDrafts';
 import { SPACE } from '../../styles/theme';
-import { BottomBar } from '../projects/parts/BottomBar';
 
 export function Composer({ leadId, closed }: { leadId: string; closed: boolean }): ReactElement {
   const { text, setText, submit, busy, error } = useMessageDraft(leadId);

@@ -1,6 +1,7 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action } from '../../components/common/Action';
+import { BottomBar } from '../../components/common/BottomBar';
 import { Bones } from '../../components/common/Bones';
 import { Callout } from '../../components/common/Callout';
 import { Empty } from '../../components/common/Empty';
@@ -20,7 +21,6 @@ import { Identity } from './detail/Identity';
 import { PriceList } from './detail/PriceList';
 import { Registration } from './detail/Registration';
 import { ScoreFactors } from './detail/ScoreFactors';
-import { BottomBar } from './parts/BottomBar';
 import { CompareAction } from './parts/CompareTray';
 import { LoadedAgo } from './parts/LoadedAgo';
 import { SaveHeart } from './parts/SaveHeart';

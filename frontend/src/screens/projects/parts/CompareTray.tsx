@@ -2,6 +2,7 @@ import { smallPicture } from '@rel/domain/projects';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../../components/common/Action';
+import { BottomBar } from '../../../components/common/BottomBar';
 import { Icon } from '../../../components/common/Icon';
 import { Line } from '../../../components/common/Line';
 import { Photo } from '../../../components/common/Photo';
@@ -10,7 +11,6 @@ import { useGoTo } from '../../../hooks/useGoTo';
 import { usePalette } from '../../../hooks/usePalette';
 import { RADIUS, READING_WIDTH, SPACE, TOUCH } from '../../../styles/theme';
 import { dropFromShortlist, useShortlist } from '../shortlist';
-import { BottomBar } from './BottomBar';
 import { Tap } from './Tap';
 
 export function CompareAction({ mode }: { mode: 'contained' | 'outlined' }): ReactElement {

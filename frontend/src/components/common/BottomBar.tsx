@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../../hooks/usePalette';
-import { useSnacks } from '../../../stores/snacks';
+import { usePalette } from '../../hooks/usePalette';
+import { useSnacks } from '../../stores/snacks';
 
 /** Stays above the tabs while the page scrolls, and keeps the snackbar off itself. */
 export function BottomBar({ children }: { children: ReactNode }): ReactElement {
