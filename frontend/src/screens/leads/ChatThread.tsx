@@ -10,6 +10,7 @@ import { Action } from '../../components/common/Action';
 import { Callout } from '../../components/common/Callout';
 import { Loaded } from '../../components/common/Loaded';
 import { AboveKeyboard } from '../../components/common/Page';
+import { Words } from '../../components/common/Words';
 import { useAction, useNow, usePages } from '../../hooks/useApi';
 import { useForeground } from '../../hooks/useForeground';
 import { useLead } from '../../hooks/useLeads';
@@ -35,7 +36,6 @@ function chatTheme(palette: Palette): Theme {
     fonts: {
       ...fonts,
       dateDividerTextStyle: { fontSize: 12, color: palette.quietText },
-      emptyChatPlaceholderTextStyle: { ...body, color: palette.quietText },
       receivedMessageBodyTextStyle: { ...body, color: palette.text },
       sentMessageBodyTextStyle: { ...body, color: palette.onPrimary },
     },
@@ -77,6 +77,14 @@ export default function ChatThread({ navigation, route, composer: Writing }: Thr
       onPress={() => void thread.fetchNextPage()}
     />
   ) : null;
+  // The list turns this upright itself. The library's own placeholder comes out mirrored on Android.
+  const nothingYet = (
+    <View>
+      <Words variant="bodyLarge" tone="neutral" style={styles.nothingYet}>
+        No messages yet. The buyer reads yours through a link sent by SMS.
+      </Words>
+    </View>
+  );
 
   return (
     <AboveKeyboard>
@@ -92,11 +100,8 @@ export default function ChatThread({ navigation, route, composer: Writing }: Thr
               theme={chatTheme(palette)}
               usePreviewData={false}
               customDateHeaderText={(at) => momentInWords(at, now)}
-              l10nOverride={{
-                emptyChatPlaceholder: 'No messages yet. The buyer reads yours through a link sent by SMS.',
-              }}
               // Not `onEndReached`: the library ignores it for good when a fast scroll lands on the very end.
-              flatListProps={{ ListFooterComponent: earlier }}
+              flatListProps={{ ListFooterComponent: earlier, ListEmptyComponent: nothingYet }}
               // The library's own box empties itself before the server has the message, so ours stands below.
               customBottomComponent={() => null}
               onSendPress={() => undefined}
@@ -109,4 +114,8 @@ export default function ChatThread({ navigation, route, composer: Writing }: Thr
   );
 }
 
-const styles = StyleSheet.create({ disclosure: { padding: SPACE.sm }, thread: { flex: 1 } });
+const styles = StyleSheet.create({
+  disclosure: { padding: SPACE.sm },
+  thread: { flex: 1 },
+  nothingYet: { textAlign: 'center', marginHorizontal: SPACE.lg },
+});

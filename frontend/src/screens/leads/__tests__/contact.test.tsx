@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { conflict } from '@rel/domain/failure';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { answerWith, renderInApp } from '../../../testing/render';
 import ChatThread from '../ChatThread';
 import { Composer } from '../Composer';
@@ -34,9 +34,9 @@ test('Call opens the dialler with the virtual number, and a refusal opens nothin
   expect(openURL.mock.calls).toEqual([['tel:+918045670001']]);
 });
 
-test('the chat shows its thread on a phone, marks it read and sends', async () => {
-  const created_at = new Date().toISOString();
-  const thread = [{ id: 'hello', sender: 'buyer', text: 'ನಮಸ್ಕಾರ', created_at }];
+const created_at = new Date().toISOString();
+
+function openChat(thread) {
   const requests = answerWith({
     'GET /auth/session': () => ({ server_time: created_at }),
     'GET /leads/open': () => pageOf(),
@@ -53,6 +53,23 @@ test('the chat shows its thread on a phone, marks it read and sends', async () =
       </Stack.Screen>
     </Stack.Navigator>,
   );
+  return requests;
+}
+
+test("an empty chat's text reads the right way round in the inverted list", async () => {
+  openChat([]);
+  const flips = [];
+  for (let node = await screen.findByText(/^No messages yet/, {}, PATIENT); node; node = node.parent)
+    if (typeof node.type === 'string') flips.push(...(StyleSheet.flatten(node.props.style)?.transform ?? []));
+
+  const along = (axis) => flips.reduce((product, flip) => product * (flip[axis] ?? flip.scale ?? 1), 1);
+  expect(flips).not.toEqual([]);
+  expect([along('scaleX'), along('scaleY')]).toEqual([1, 1]);
+});
+
+test('the chat shows its thread on a phone, marks it read and sends', async () => {
+  const thread = [{ id: 'hello', sender: 'buyer', text: 'ನಮಸ್ಕಾರ', created_at }];
+  const requests = openChat(thread);
   await screen.findByText('ನಮಸ್ಕಾರ', {}, PATIENT);
   await waitFor(() =>
     expect(requests.map(({ route }) => route)).toContain('POST /leads/lead/messages/hello/read'),
