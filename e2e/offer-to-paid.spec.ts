@@ -32,6 +32,9 @@ test('a lead goes from offer to paid, across the app and the console', async ({
   await expectAccessible(desk, 'console-bookings');
   await link.click();
   await button(desk, 'Correct unit value').click();
+  await desk.getByLabel('Unit value (₹)').fill('50');
+  await button(desk, 'Save').click();
+  await expect(desk.getByText('Add L or Cr')).toBeVisible();
   await desk.getByLabel('Unit value (₹)').fill('50 lakh');
   await button(desk, 'Save').click();
   await expect(desk.getByText('₹50,00,000')).toBeVisible();

@@ -2,7 +2,7 @@ import { Typography } from '@mui/material';
 import type { OpsBooking } from '@rel/domain/api/bookings';
 import { FINAL_STAGES } from '@rel/domain/bookingStages';
 import { groupDigits, rupees } from '@rel/domain/money';
-import { typedAmount } from '@rel/domain/schemas/fields';
+import { typedHomePrice } from '@rel/domain/schemas/lead';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FileButton } from '../../components/ActionButton';
@@ -41,7 +41,7 @@ export function BookingActions({ booking }: { booking: OpsBooking }): ReactEleme
             label="Correct unit value"
             submitLabel="Save"
             done="Unit value corrected"
-            schema={z.object({ unit_value: typedAmount })}
+            schema={z.object({ unit_value: typedHomePrice })}
             defaults={{ unit_value: groupDigits(booking.unit_value) }}
             send={(body) => correct.mutateAsync({ params, body })}
           >
