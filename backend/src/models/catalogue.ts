@@ -1,6 +1,7 @@
 import type { Point } from '@rel/domain/geo';
 import { type RawBuilder, sql } from 'kysely';
 import { type Changes, readChanges } from './changes';
+import { idList } from './idLists';
 import { PROJECT_COLUMNS, type ProjectCore } from './projects';
 import type { Db } from './tables';
 
@@ -44,7 +45,7 @@ export function listVerifiedProjects(db: Db, ids: string[]): Promise<ProjectCore
   return db
     .selectFrom('projects')
     .select(PROJECT_COLUMNS)
-    .where(sql<boolean>`id = any(${ids}::uuid[]) and verified`)
+    .where(sql<boolean>`id = any(${idList(ids)}) and verified`)
     .execute();
 }
 
