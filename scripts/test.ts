@@ -36,10 +36,14 @@ function has(program: string, found: unknown, suite: string): boolean {
   return Boolean(found);
 }
 
-await step('Format', 'prettier --check --log-level warn .');
-await step('Lint', 'eslint --max-warnings 0 .');
-await step('Types', 'tsc -p . && tsc -p frontend && tsc -p console');
-await step('Unused files and exports', 'knip');
+async function checkStyle(): Promise<void> {
+  await step('Format', 'prettier --check --log-level warn .');
+  await step('Lint', 'eslint --max-warnings 0 .');
+  await step('Unused files and exports', 'knip');
+}
+
+// Each of these uses one core.
+await Promise.all([checkStyle(), step('Types', 'tsc -p . && tsc -p frontend && tsc -p console')]);
 await step('Build', 'tsx scripts/build.ts');
 await step(
   'Domain, and the backend on PGlite',
