@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { useNow } from '../hooks/useApi';
 import { useGoTo } from '../hooks/useGoTo';
 import { useRegistrations } from '../hooks/useLeads';
-import { Action } from './common/Action';
 import { FailureCard } from './common/Callout';
 import { Line } from './common/Line';
 import { Panel } from './common/Panel';
 import { Pill } from './common/Pill';
+import { ShowEarlier } from './common/ShowEarlier';
 import { Words } from './common/Words';
 
 function describeState(registration: ClientRegistration, now: number): string {
@@ -72,15 +72,7 @@ export function RegistrationList({ q }: { q: string }): ReactElement {
         <RegistrationCard key={registration.id} registration={registration} now={now} />
       ))}
       <FailureCard failure={registrations.error} onRetry={registrations.refetch} />
-      {registrations.hasNextPage && (
-        <Action
-          mode="text"
-          label="Show earlier registrations"
-          needsNetwork
-          busy={registrations.isFetchingNextPage}
-          onPress={() => void registrations.fetchNextPage()}
-        />
-      )}
+      <ShowEarlier pages={registrations} what="registrations" />
       {listed && <ListHeading text="Open leads" />}
     </>
   );

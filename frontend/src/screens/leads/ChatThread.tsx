@@ -6,10 +6,10 @@ import type { Palette } from '@rel/domain/palette';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Action } from '../../components/common/Action';
 import { Callout } from '../../components/common/Callout';
 import { Loaded } from '../../components/common/Loaded';
 import { AboveKeyboard } from '../../components/common/Page';
+import { ShowEarlier } from '../../components/common/ShowEarlier';
 import { Words } from '../../components/common/Words';
 import { useAction, useNow, usePages } from '../../hooks/useApi';
 import { useForeground } from '../../hooks/useForeground';
@@ -68,15 +68,7 @@ export default function ChatThread({ navigation, route, composer: Writing }: Thr
     if (inView && unread && newest) markRead({ params: { id, message_id: newest } });
   }, [inView, unread, newest, id, markRead]);
 
-  const earlier = thread.hasNextPage ? (
-    <Action
-      mode="text"
-      label="Show earlier messages"
-      needsNetwork
-      busy={thread.isFetchingNextPage}
-      onPress={() => void thread.fetchNextPage()}
-    />
-  ) : null;
+  const earlier = <ShowEarlier pages={thread} what="messages" />;
   // The list turns this upright itself. The library's own placeholder comes out mirrored on Android.
   const nothingYet = (
     <View>
