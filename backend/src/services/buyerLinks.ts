@@ -12,11 +12,15 @@ import {
 import { readClock } from '../models/clock';
 import { deleteUnsentTexts } from '../models/deliveries';
 import type { LeadRow } from '../models/leadRows';
-import type { Trx } from '../models/tables';
+import type { Db, Trx } from '../models/tables';
 import { queueSms } from './deliveries';
 
 const LINK_LIFE = 30 * DAY;
 const REMIND_AFTER = DAY / 2;
+
+export async function openBuyerPhone(ctx: Context, db: Db, leadId: string): Promise<string> {
+  return ctx.vault.open((await findBuyerContact(db, leadId)).phone_sealed);
+}
 
 async function textLink(
   ctx: Context,

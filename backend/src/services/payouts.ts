@@ -4,13 +4,13 @@ import { conflict, invalid, notFound, orNotFound } from '@rel/domain/failure';
 import { rupees } from '@rel/domain/money';
 import type { Context } from '../context';
 import type { BookingChange } from '../models/bookings';
-import { findBuyerContact } from '../models/buyerLinks';
 import { readClock } from '../models/clock';
 import { findInvoice, type InvoiceChange, type InvoiceRow, updateInvoice } from '../models/invoices';
 import type { Trx } from '../models/tables';
 import { transact } from '../models/transaction';
 import { advanceBooking, holdBooking } from './bookings';
 import { openPayee, presentInvoice } from './bookingViews';
+import { openBuyerPhone } from './buyerLinks';
 import { nationalNumber } from './redaction';
 import { reasonForAgent } from './staffReasons';
 
@@ -75,7 +75,7 @@ export function payInvoice(ctx: Context, id: string, payout: Payout): Promise<In
     if (payout.tax_withheld > amount)
       throw invalid('tax_withheld', `The tax withheld cannot be more than the amount, ${rupees(amount)}`);
     // Refused rather than masked like a reason, since masking would hide a bank's long numbers too.
-    const buyerPhone = ctx.vault.open((await findBuyerContact(trx, leadId)).phone_sealed);
+    const buyerPhone = await openBuyerPhone(ctx, trx, leadId);
     if (payout.paid_ref.replace(/\D/g, '').includes(nationalNumber(buyerPhone)))
       throw invalid('paid_ref', "The agent reads this, so leave out the buyer's phone number");
     return {

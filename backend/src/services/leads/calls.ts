@@ -6,7 +6,6 @@ import { DIAL_WITHIN_MINUTES } from '@rel/domain/leadWork';
 import { toE164 } from '@rel/domain/phone';
 import type { Context } from '../../context';
 import { findAgentByPhone, lockAgent } from '../../models/agents';
-import { findBuyerContact } from '../../models/buyerLinks';
 import {
   claimWaitingCall,
   failOverdueCalls,
@@ -17,6 +16,7 @@ import {
 import { readClock } from '../../models/clock';
 import { publish } from '../../models/outbox';
 import { transact } from '../../models/transaction';
+import { openBuyerPhone } from '../buyerLinks';
 import { nationalNumber } from '../redaction';
 import { lockOwnLead, type OwnLead, requireReachable } from './guards';
 import { timelineChanged } from './news';
@@ -42,9 +42,10 @@ export function grantCall(ctx: Context, own: OwnLead): Promise<Reply<'POST /lead
 
 /** The reply holds the buyer's number, so it is for the switch alone. */
 export async function connectCall(
-  { db, settings, vault }: Context,
+  ctx: Context,
   dialled: { from: string; to: string },
 ): Promise<Reply<'POST /switch/calls'>> {
+  const { db, settings } = ctx;
   const phone = toE164(dialled.from);
   const agent = phone ? await findAgentByPhone(db, phone) : undefined;
   const dial_target = settings.CALL_NUMBERS?.find(
@@ -56,8 +57,7 @@ export async function connectCall(
     await claimWaitingCall(db, { agent_id: agent.id, dial_target }, grantedSince),
     'Call',
   );
-  const { phone_sealed } = await findBuyerContact(db, call.lead_id);
-  return { id: call.id, connect_to: vault.open(phone_sealed), caller_id: dial_target };
+  return { id: call.id, connect_to: await openBuyerPhone(ctx, db, call.lead_id), caller_id: dial_target };
 }
 
 /** The first report stands, so the switch may repeat it. */

@@ -4,7 +4,6 @@ import { HOUR, later, SECOND } from '@rel/domain/ist';
 import type { Message, MessageDraft } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
 import { findAgent } from '../../models/agents';
-import { findBuyerContact } from '../../models/buyerLinks';
 import { readClock } from '../../models/clock';
 import { type LeadRow, lockLead } from '../../models/leadRows';
 import { findMessage, findSendingTime, insertMessage, markMessagesRead } from '../../models/messages';
@@ -12,7 +11,7 @@ import { event, publish, STAFF } from '../../models/outbox';
 import type { Trx } from '../../models/tables';
 import { transact } from '../../models/transaction';
 import { requireAllowance } from '../allowances';
-import { remindBuyerOfChat } from '../buyerLinks';
+import { openBuyerPhone, remindBuyerOfChat } from '../buyerLinks';
 import { lockOwnLead, type OwnLead, requireReachable } from './guards';
 import { unreadChanged } from './news';
 
@@ -63,7 +62,7 @@ export function writeToAgent(ctx: Context, leadId: string, draft: MessageDraft):
   return transact(ctx.db, async (trx) => {
     const lead = await lockLead(trx, leadId);
     if (!lead?.agent_id) throw unauthorized('This link no longer works');
-    const phone = ctx.vault.open((await findBuyerContact(trx, leadId)).phone_sealed);
+    const phone = await openBuyerPhone(ctx, trx, leadId);
     return post(ctx, trx, { ...lead, agent_id: lead.agent_id }, { ...draft, sender: 'buyer', phone });
   });
 }
