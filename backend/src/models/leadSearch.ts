@@ -4,6 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { selectLeads } from './leadRows';
 import { fetchPage, decodePlace } from './paging';
 import type { Db } from './tables';
+import { contains } from './textMatch';
 import { NEWEST_LEADS_FIRST } from './workedLeads';
 
 const FEW_LEADS = 2000;
@@ -35,7 +36,7 @@ function candidates(words: string, projectIds: string[], { cursor, limit }: Page
       fewProjects
         ? sql`select next.id from unnest(${projectIds}::uuid[]) as project (id),
             lateral (select id from leads where project_id = project.id and ${next}) as next`
-        : sql`(select id from leads where (select strpos(lower(name), lower(${words})) > 0 from projects where id = project_id) and ${next})`
+        : sql`(select id from leads where (select ${contains(sql`name`, words)} from projects where id = project_id) and ${next})`
     }`;
 }
 

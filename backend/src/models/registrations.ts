@@ -11,6 +11,7 @@ import { PROJECT_BRIEF } from './leadRows';
 import { fetchPage } from './paging';
 import type { ProjectRow } from './projects';
 import type { Db, Tables, Trx } from './tables';
+import { contains } from './textMatch';
 
 export type RegistrationRow = Selectable<Tables['registrations']>;
 /** One phone at one project: what a lead or a registration holds. */
@@ -56,8 +57,8 @@ export function pageRegistrationsOf(
   { q, ...page }: OwnRegistrationQuery,
 ): Promise<Page<SealedRegistration>> {
   const own = selectRegistrations(db).where('agent_id', '=', agentId);
-  const names = sql`lower(concat_ws(' ', buyer_name, (select name from projects where id = project_id and verified)))`;
-  const query = q ? own.where(sql<boolean>`strpos(${names}, lower(${q})) > 0`) : own;
+  const names = sql`concat_ws(' ', buyer_name, (select name from projects where id = project_id and verified))`;
+  const query = q ? own.where(contains(names, q)) : own;
   return fetchPage(query, { keys: ['seq'], direction: 'desc' }, page);
 }
 

@@ -7,6 +7,7 @@ import { compiledOnce } from './compiledOnce';
 import { type LeadRow, selectLeads } from './leadRows';
 import { fetchPage } from './paging';
 import type { Db, Tables, Trx } from './tables';
+import { contains } from './textMatch';
 
 export const NEWEST_LEADS_FIRST = { keys: ['leads.created_at', 'leads.id'], direction: 'desc' as const };
 
@@ -47,8 +48,8 @@ export async function findWorkedLead(db: Db, agentId: string, id: string): Promi
 export function pageWorkedLeads(db: Db, agentId: string, query: LeadsQuery): Promise<Page<WorkedLead>> {
   const inTab = leadsOf(db, agentId).where(IN_TAB[query.tab]);
   const fullName = sql`(select buyer_name from registrations where lead_id = leads.id)`;
-  const names = sql`lower(concat_ws(' ', buyers.first_name, buyers.masked_ref, projects.name, ${fullName}))`;
-  const matching = query.q ? inTab.where(sql<boolean>`strpos(${names}, lower(${query.q})) > 0`) : inTab;
+  const names = sql`concat_ws(' ', buyers.first_name, buyers.masked_ref, projects.name, ${fullName})`;
+  const matching = query.q ? inTab.where(contains(names, query.q)) : inTab;
   return fetchPage(matching, NEWEST_LEADS_FIRST, query);
 }
 
