@@ -2,7 +2,7 @@ import { addDays, DAY, istDay } from '@rel/domain/ist';
 import { fillInSettings, PLATFORM } from '../backend/src/testing/bookings';
 import { addAgent, addProject, freshPhone } from '../backend/src/testing/fixtures';
 import { PHONE } from './browser';
-import { button, expect, expectAccessible, test } from './fixtures';
+import { button, expect, expectAccessible, storedText, test } from './fixtures';
 import { sheetOf } from './offerSheet';
 import { queuedAgent, submitDialog } from './queueing';
 
@@ -132,7 +132,7 @@ test('registrations are listed offline before their tab was opened, and search f
     });
   const app = await openApp(agent, { path: '/leads' });
   await expect(app.getByText('No leads yet')).toBeVisible();
-  await expect.poll(() => app.evaluate(() => JSON.stringify({ ...localStorage }))).toContain('Sunita');
+  await expect.poll(() => storedText(app)).toContain('Sunita');
 
   await app.context().setOffline(true);
   await app.getByRole('radio', { name: 'Own clients' }).click();

@@ -47,6 +47,8 @@ export const test = base.extend({
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
+export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
 /** Set SHOTS to a folder to keep a picture of each screen that passes through here. */
 export async function expectAccessible(page, name) {
   // Paper lightens a button under the pointer, and a phone has no pointer.

@@ -1,7 +1,7 @@
 import { addDays, HOUR, istDay, istInstant, later } from '@rel/domain/ist';
 import { addAgent, addBuyer, addLockedLead, addProject } from '../backend/src/testing/fixtures';
 import { buyerOf, CALL_SETTINGS, note, on, switchAt, VIRTUAL_NUMBER } from '../backend/src/testing/leads';
-import { button, expect, expectAccessible, test } from './fixtures';
+import { button, expect, expectAccessible, storedText, test } from './fixtures';
 
 test.use({ assembly: { env: CALL_SETTINGS } });
 
@@ -15,7 +15,6 @@ const goBack = (page) =>
     .getByRole('link', { name: /back$/i })
     .or(page.getByRole('button', { name: /back$/i }))
     .click();
-const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 const notesOf = async (agent, lead) =>
   (await on(agent, lead)('GET /notes')).items.map(({ text }) => text).reverse();
 

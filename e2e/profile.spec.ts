@@ -5,9 +5,7 @@ import {
   fillInSettings,
 } from '../backend/src/testing/bookings';
 import { addAgent, addLockedLead } from '../backend/src/testing/fixtures';
-import { button, expect, expectAccessible, test } from './fixtures';
-
-const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+import { button, expect, expectAccessible, storedText, test } from './fixtures';
 
 test('an agent changes their details, bank and notifications, and signs out', async ({
   service,
@@ -47,12 +45,12 @@ test('an agent changes their details, bank and notifications, and signs out', as
   await expect
     .poll(() => agent.api('GET /me'))
     .toMatchObject({ name: 'Renamed Sample', areas: ['Bellandur'], muted_kinds: ['chat', 'booking'] });
-  await expect.poll(() => stored(page)).toContain('Renamed Sample');
+  await expect.poll(() => storedText(page)).toContain('Renamed Sample');
   await button(page, 'Sign out').scrollIntoViewIfNeeded();
   await expectAccessible(page, 'profile-end');
   await button(page, 'Sign out').click();
   await expect(button(page, 'Send code')).toBeVisible();
-  await expect.poll(() => stored(page)).not.toContain(agent.id);
+  await expect.poll(() => storedText(page)).not.toContain(agent.id);
 });
 
 test('deletion names what blocks it, asks before giving up commission, and empties the phone', async ({
@@ -77,11 +75,11 @@ test('deletion names what blocks it, asks before giving up commission, and empti
   await button(page, 'Delete my account').click();
   await expect(page.getByText(/gives up ₹70,000/)).toBeVisible();
   await expectAccessible(page, 'deletion-forfeit');
-  await expect.poll(() => stored(page)).toContain(agent.phone);
+  await expect.poll(() => storedText(page)).toContain(agent.phone);
   await button(page, 'Give it up and delete').click();
   await expect(page.getByText('Your account is deleted')).toBeVisible();
   await expect
-    .poll(() => stored(page))
+    .poll(() => storedText(page))
     .not.toMatch(new RegExp([agent.id, agent.name, agent.phone.slice(3)].join('|')));
 });
 

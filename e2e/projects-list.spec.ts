@@ -2,12 +2,11 @@ import { readFileSync } from 'node:fs';
 import { MINUTE } from '@rel/domain/ist';
 import { addAgent, addProject } from '../backend/src/testing/fixtures';
 import { PHONE } from './browser';
-import { button, expect, expectAccessible, test } from './fixtures';
+import { button, expect, expectAccessible, storedText, test } from './fixtures';
 import { addCatalogue, card, cards, checkbox, expectListed, flatColour } from './projects';
 
 const TALL = { path: '/projects', viewport: { width: 390, height: 1800 } };
 const radio = (page, name) => page.getByRole('radio', { name }).first();
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function sortBy(page, name) {
   await page.getByRole('button', { name: /^Sort/ }).click();
@@ -80,9 +79,9 @@ test('search forgives a slip, each sort orders, and neither a search nor a posit
   await sortBy(page, 'Earliest possession');
   await expectListed(page, 'Dune Alder Birch Cedar');
 
-  await expect.poll(() => stored(page)).toMatch(/sort\W+possession/);
+  await expect.poll(() => storedText(page)).toMatch(/sort\W+possession/);
   const traces = new RegExp(`whitfield|${PHONE.geolocation.latitude}`);
-  expect((await stored(page)) + service.logLines.join()).not.toMatch(traces);
+  expect((await storedText(page)) + service.logLines.join()).not.toMatch(traces);
 
   await page.evaluate(() => (navigator.geolocation.getCurrentPosition = (_found, fail) => fail({})));
   await sortBy(page, 'Nearest');
@@ -112,7 +111,7 @@ test('saving survives a failure and a restart, and offline shows what was loaded
   await expect(page.getByText('Prices as of')).toBeVisible();
   await expect(checkbox(page, 'Save Birch Bay')).toBeChecked();
   await page.goBack();
-  await expect.poll(() => stored(page)).toContain('priced_at');
+  await expect.poll(() => storedText(page)).toContain('priced_at');
 
   // A restart with the server out of reach, then with no network at all.
   await page.route('**/api/v1/projects**', (route) => route.abort());

@@ -95,7 +95,7 @@ describe('places', () => {
   });
 
   test('match the order in the database after any changes, whoever wrote them', async () => {
-    const agents = (await addQueuedAgents(service, 6)).sort((a, b) => (a.id < b.id ? -1 : 1));
+    const agents = await addQueuedAgents(service, 6);
     const change = fc.tuple(fc.constantFrom(...agents.map(({ id }) => id)), fc.option(fc.nat(4)));
 
     const holds = async (changes) => {
