@@ -7,7 +7,7 @@ import {
   gstinOf,
 } from '../backend/src/testing/bookings';
 import { addAgent } from '../backend/src/testing/fixtures';
-import { button, expect, expectAccessible, test } from './fixtures';
+import { blockSocket, button, expect, expectAccessible, test } from './fixtures';
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 const storedInvoices = (service) => service.db.selectFrom('invoices').selectAll().orderBy('serial').execute();
@@ -119,8 +119,7 @@ test('an invoice still opens from a console page that was left idle', async ({ s
   await agent.api('POST /bookings/{id}/invoices', { params: { id }, body: { amount: 70_000 } });
   const before = async (blank) => {
     await blank.clock.install();
-    // A reconnect would fetch the booking too.
-    await blank.routeWebSocket('**/ws', () => undefined);
+    await blockSocket(blank);
   };
   const desk = await openConsole(`/bookings/${id}`, { before });
   const link = desk.getByRole('link', { name: 'Open the invoice' });

@@ -47,6 +47,9 @@ export const test = base.extend({
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
+/** A page fetches everything again when its socket connects, which would race a test of any other cause. */
+export const blockSocket = (page) => page.routeWebSocket('**/ws', () => undefined);
+
 export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
 /** Set SHOTS to a folder to keep a picture of each screen that passes through here. */

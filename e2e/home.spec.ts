@@ -146,6 +146,7 @@ test('idle, Home sends only its location; it warns of distance, age and a lost c
     wire = await tapSocket(blank);
   };
   const page = await openApp(agent, { before });
+  await expect.poll(() => wire.connects).toBeGreaterThan(0);
   await takingLeads(page).click();
   await expect(placeInLine(page, '1st of 1')).toBeVisible();
   // The heartbeat must be answered before the next jump, or the app would take the link for dead.

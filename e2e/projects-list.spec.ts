@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { MINUTE } from '@rel/domain/ist';
 import { addAgent, addProject } from '../backend/src/testing/fixtures';
 import { PHONE } from './browser';
-import { button, expect, expectAccessible, storedText, test } from './fixtures';
+import { blockSocket, button, expect, expectAccessible, storedText, test } from './fixtures';
 import { addCatalogue, card, cards, checkbox, expectListed, flatColour } from './projects';
 
 const TALL = { path: '/projects', viewport: { width: 390, height: 1800 } };
@@ -142,7 +142,7 @@ test('an empty catalogue fills, scrolls to its end with few cards mounted, and k
   service,
   openApp,
 }) => {
-  const page = await openApp(await addAgent(service), { path: '/projects' });
+  const page = await openApp(await addAgent(service), { path: '/projects', before: blockSocket });
   await expect(page.getByText('No verified projects yet')).toBeVisible();
   for (let score = 100; score > 50; score--) await addProject(service, { name: `Tower ${score}`, score });
   await button(page, 'Check again').click();
