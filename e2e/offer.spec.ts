@@ -300,13 +300,25 @@ test('the sheet reads at a glance, fits a small phone at double text, and keeps 
   expect((await sheet.locator('img').boundingBox()).height).toBeGreaterThan(150);
   await expectAccessible(page, 'offer');
 
+  const reminder = sheet.getByText('Risk: 14 min late');
+  const lastLine = sheet.getByText(/^Also/);
+  await test.step('the reminder goes as soon as the facts fit without it', async () => {
+    await page.setViewportSize({ width: 320, height: 440 });
+    await expect(reminder).toBeInViewport({ ratio: 1 });
+    await expect(sheet.getByText('₹1,19,000', { exact: true })).toHaveCSS('font-size', '40px');
+    const [last, repeated] = [await lastLine.boundingBox(), await reminder.boundingBox()];
+    const lacking = Math.ceil(last.y + last.height - (repeated.y + repeated.height));
+    await page.setViewportSize({ width: 320, height: 440 + lacking });
+    await expect(reminder).toBeHidden();
+    await expect(lastLine).toBeInViewport({ ratio: 1 });
+  });
+
   await page.setViewportSize({ width: 320, height: 568 });
-  await expect(sheet.getByText(/^You could be/)).toBeInViewport({ ratio: 1 });
+  await expect(lastLine).toBeInViewport({ ratio: 1 });
   await doubleText(sheet);
   for (const part of [button(page, 'Accept'), button(page, 'Decline'), page.getByRole('timer')])
     await expect(part).toBeInViewport({ ratio: 1 });
-  await expect(sheet.getByText('Risk: 14 min late')).toBeInViewport({ ratio: 1 });
-  const lastLine = sheet.getByText(/^Also/);
+  await expect(reminder).toBeInViewport({ ratio: 1 });
   await lastLine.scrollIntoViewIfNeeded();
   await expect(lastLine).toBeInViewport({ ratio: 0.9 });
 

@@ -57,13 +57,11 @@ function AnswerButton({ label, color, look, busy, disabled, onPress }: AnswerBut
 
 interface AnswerBarProps {
   open: OpenOffer;
-  /** Some facts are scrolled out of sight, perhaps the warning among them. */
-  factsHidden: boolean;
   onAnswer(answer: Answer): void;
 }
 
-export function AnswerBar({ open, factsHidden, onAnswer }: AnswerBarProps): ReactElement {
-  const { offer, answer, resending, practice, previous } = open;
+export function AnswerBar({ open, onAnswer }: AnswerBarProps): ReactElement {
+  const { answer, resending, practice, previous } = open;
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const listening = useListening();
@@ -73,17 +71,8 @@ export function AnswerBar({ open, factsHidden, onAnswer }: AnswerBarProps): Reac
   const [accept, onAccept] = offline
     ? [palette.outline, palette.quietText]
     : [palette.success, palette.onSuccess];
-  const edges = {
-    borderColor: factsHidden ? palette.outline : palette.card,
-    paddingBottom: Math.max(bottom + SPACE.sm, SPACE.md),
-  };
   return (
-    <View style={[styles.bar, edges]}>
-      {factsHidden && offer.late_risk && !note && (
-        <Words variant="labelMedium" tone="warning" bold style={styles.note}>
-          Risk: {offer.late_risk.minutes_short} min late
-        </Words>
-      )}
+    <View style={[styles.bar, { paddingBottom: Math.max(bottom + SPACE.sm, SPACE.md) }]}>
       {previous && !note && (
         <Words variant="bodySmall" tone="neutral" style={styles.note}>
           Your last offer: {previous}
@@ -125,7 +114,7 @@ export function AnswerBar({ open, factsHidden, onAnswer }: AnswerBarProps): Reac
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.sm },
+  bar: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.sm },
   note: { textAlign: 'center' },
   buttons: { gap: 12, alignItems: 'stretch' },
   button: {

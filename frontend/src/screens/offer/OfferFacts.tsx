@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   sum: { letterSpacing: 0 },
   project: { gap: SPACE.xs },
   locality: { flexShrink: 1 },
-  figures: { borderTopWidth: 1, borderBottomWidth: 1, paddingVertical: 6, columnGap: SPACE.md },
+  figures: { borderTopWidth: 1, borderBottomWidth: 1, paddingVertical: 6 },
   roomyFigures: { paddingVertical: 12 },
   figure: { flexGrow: 1 },
   slot: { alignItems: 'flex-start', gap: 12 },

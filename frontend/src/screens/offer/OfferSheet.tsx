@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useForeground } from '../../hooks/useForeground';
 import { usePalette } from '../../hooks/usePalette';
 import { useRinging } from '../../hooks/useRinging';
@@ -9,7 +9,7 @@ import { RADIUS, SPACE } from '../../styles/theme';
 import { AnswerBar } from './AnswerBar';
 import { Countdown, RING_SIZE } from './Countdown';
 import { OfferCover } from './OfferCover';
-import { OfferFacts } from './OfferFacts';
+import { ScrollingFacts } from './ScrollingFacts';
 
 const WIDEST = 520;
 
@@ -29,14 +29,6 @@ export function OfferSheet({ title, open, onShown, onAnswer }: OfferSheetProps):
   const ringing = useRinging(!silenced && !answer);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  // Not state, so that measuring facts that fit redraws nothing.
-  const heights = useRef({ seen: Infinity, full: 0 });
-  const [factsHidden, setFactsHidden] = useState(false);
-  function measured(which: 'seen' | 'full', height: number): void {
-    heights.current[which] = height;
-    setFactsHidden(heights.current.full - heights.current.seen > SPACE.lg);
-  }
-
   const shown = useEffectEvent(onShown);
   useEffect(() => {
     if (foreground) shown();
@@ -53,17 +45,9 @@ export function OfferSheet({ title, open, onShown, onAnswer }: OfferSheetProps):
         />
         <View style={[styles.card, { backgroundColor: card }]}>
           <View style={styles.ring}>{foreground && <Countdown offer={offer} deadline={deadline} />}</View>
-          <ScrollView
-            tabIndex={0}
-            persistentScrollbar
-            style={styles.facts}
-            onLayout={({ nativeEvent }) => measured('seen', nativeEvent.layout.height)}
-            onContentSizeChange={(_width, height) => measured('full', height)}
-          >
-            <OfferFacts offer={offer} />
-          </ScrollView>
+          <ScrollingFacts offer={offer} />
         </View>
-        <AnswerBar open={open} factsHidden={factsHidden} onAnswer={onAnswer} />
+        <AnswerBar open={open} onAnswer={onAnswer} />
       </View>
     </View>
   );
@@ -79,6 +63,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  facts: { flexGrow: 0 },
   ring: { position: 'absolute', zIndex: 1, top: -RING_SIZE * 0.62, right: SPACE.lg },
 });
