@@ -1,6 +1,28 @@
 import { WHITEFIELD } from '../backend/src/testing/fixtures';
 import { findChromium } from '../scripts/programs';
 
+// Chromium renders these for every window, which takes a second of CPU from the page.
+const ADDRESS_BAR_POPUPS = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+
+// Only the last --disable-features counts, so Playwright's own must be named again.
+const OFF_IN_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning',
+];
+
 export const LAUNCH = {
   executablePath: findChromium(),
   args: [
@@ -9,6 +31,7 @@ export const LAUNCH = {
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    `--disable-features=${[...ADDRESS_BAR_POPUPS, ...OFF_IN_PLAYWRIGHT].join()}`,
   ],
 };
 

@@ -61,7 +61,10 @@ export async function expectAccessible(page, name) {
     // Colours fade from one scheme to the other, so contrast is only right once they settle.
     await expect
       .poll(async () => {
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        const { violations } = await new AxeBuilder({ page })
+          .options({ resultTypes: ['violations'] })
+          .setLegacyMode()
+          .analyze();
         return violations.flatMap(({ id, nodes }) =>
           nodes.map(
             ({ html, failureSummary }) => `${colorScheme} ${id}: ${html.slice(0, 200)} ${failureSummary}`,

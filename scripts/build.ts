@@ -2,11 +2,14 @@ import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { build as bundle } from 'esbuild';
 
 const SHARED_SOURCES = ['domain/src', 'package-lock.json', 'scripts/build.ts'];
 const NOT_SOURCE = /(^|[\\/])(__tests__|testing)[\\/]/;
+// On two cores Metro would use only one.
+const METRO_WORKERS = Math.min(os.availableParallelism(), 8);
 
 interface Part {
   sources: string[];
@@ -59,9 +62,10 @@ const PARTS: Record<string, Part> = {
       'metro.config.js',
     ].map((source) => `frontend/${source}`),
     make: (output) =>
-      npx('frontend', `expo export --platform web --output-dir .expo/web`).then(() =>
-        fs.renameSync('frontend/.expo/web', output),
-      ),
+      npx(
+        'frontend',
+        `expo export --platform web --max-workers ${METRO_WORKERS} --output-dir .expo/web`,
+      ).then(() => fs.renameSync('frontend/.expo/web', output)),
   },
 };
 

@@ -30,7 +30,8 @@ export function launch(program, args, options) {
 
 /** The built command, with no settings but `env`. */
 export function runCommand(args, env, cwd = os.tmpdir()) {
-  return launch(process.execPath, [CLI, ...args], { cwd, env });
+  // Optimising PGlite's WebAssembly costs more than a process this short gets back.
+  return launch(process.execPath, ['--liftoff-only', CLI, ...args], { cwd, env });
 }
 
 export async function startServe(env) {
