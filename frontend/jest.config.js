@@ -12,4 +12,6 @@ const phone = (platform) => {
   };
 };
 
-module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 60_000 };
+const bundler = { displayName: 'bundler', rootDir: __dirname, roots: ['<rootDir>/__tests__'], transform: {} };
+
+module.exports = { projects: [phone('ios'), phone('android'), bundler], testTimeout: 60_000 };

@@ -6,7 +6,15 @@ import os from 'node:os';
 import path from 'node:path';
 import { build as bundle } from 'esbuild';
 
-const SHARED_SOURCES = ['domain/src', 'package-lock.json', 'scripts/build.ts'];
+const workspace = (name: string, ...others: string[]): string[] =>
+  ['src', 'package.json', 'tsconfig.json', ...others].map((source) => `${name}/${source}`);
+
+const SHARED_SOURCES = [
+  ...workspace('domain'),
+  'package-lock.json',
+  'tsconfig.base.json',
+  'scripts/build.ts',
+];
 const NOT_SOURCE = /(^|[\\/])(__tests__|testing)[\\/]/;
 // On two cores Metro would use only one.
 const METRO_WORKERS = Math.min(os.availableParallelism(), 8);
@@ -24,6 +32,7 @@ async function npx(cwd: string, command: string): Promise<void> {
     NODE_ENV: 'production',
     // A phone build's address must not reach the web app, which calls its own origin.
     EXPO_PUBLIC_SERVER_URL: undefined,
+    EXPO_NO_DOTENV: '1',
   };
   const child = spawn(`npx ${command}`, { cwd, env, shell: true });
   let output = '';
@@ -34,7 +43,7 @@ async function npx(cwd: string, command: string): Promise<void> {
 
 const PARTS: Record<string, Part> = {
   server: {
-    sources: ['backend/src'],
+    sources: workspace('backend'),
     make: (outdir) =>
       bundle({
         entryPoints: ['backend/src/cli.ts'],
@@ -48,19 +57,20 @@ const PARTS: Record<string, Part> = {
       }),
   },
   console: {
-    sources: ['console/src', 'console/index.html', 'console/buyer.html', 'console/vite.config.ts'],
+    sources: workspace('console', 'index.html', 'buyer.html', 'vite.config.ts'),
     make: (output) => npx('console', `vite build --outDir ../${output}`),
   },
   app: {
-    sources: [
-      'src',
+    sources: workspace(
+      'frontend',
       'assets',
       'public',
+      'index.ts',
       'App.tsx',
       'app.config.ts',
       'babel.config.js',
       'metro.config.js',
-    ].map((source) => `frontend/${source}`),
+    ),
     make: (output) =>
       npx(
         'frontend',
