@@ -1,9 +1,12 @@
-import AxeBuilder from '@axe-core/playwright';
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
 import { test as base, expect } from '@playwright/test';
 import { startTestService } from '../backend/src/testing/harness';
 import { DESK, PHONE, signedInStorage } from './browser';
 
 export { expect };
+
+const AXE = fs.readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 export const test = base.extend({
   /** What `startTestService` is given; set it with `test.use`. */
@@ -52,26 +55,29 @@ export const blockSocket = (page) => page.routeWebSocket('**/ws', () => undefine
 
 export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
+async function violationsOn(page) {
+  // Loading axe costs more than running it, so each page loads it once.
+  for (const frame of page.frames())
+    if (!(await frame.evaluate(() => 'axe' in window))) await frame.evaluate(AXE);
+  return page.evaluate(async () => {
+    // A page hears of a new scheme in its next frame, and then fades to it.
+    await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+    for (const fade of document.getAnimations()) if (fade instanceof CSSTransition) fade.finish();
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
+    );
+  });
+}
+
 /** Set SHOTS to a folder to keep a picture of each screen that passes through here. */
 export async function expectAccessible(page, name) {
   // Paper lightens a button under the pointer, and a phone has no pointer.
   await page.mouse.move(0, 0);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    // Colours fade from one scheme to the other, so contrast is only right once they settle.
-    await expect
-      .poll(async () => {
-        const { violations } = await new AxeBuilder({ page })
-          .options({ resultTypes: ['violations'] })
-          .setLegacyMode()
-          .analyze();
-        return violations.flatMap(({ id, nodes }) =>
-          nodes.map(
-            ({ html, failureSummary }) => `${colorScheme} ${id}: ${html.slice(0, 200)} ${failureSummary}`,
-          ),
-        );
-      })
-      .toEqual([]);
+    // A sheet or dialog may still be fading in, and contrast is only right once it settles.
+    await expect.poll(() => violationsOn(page), { message: `${name} in ${colorScheme}` }).toEqual([]);
     if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${name}-${colorScheme}.png` });
   }
 }
