@@ -6,7 +6,9 @@ import { findChromium, findProgram } from './programs';
 // Jest would leave a core idle, which is half of a small machine.
 const EVERY_CORE = '--maxWorkers 100%';
 const JEST = `npm run --silent jest -- ${EVERY_CORE}`;
-const [POSTGRES_TESTS, SERVER_TESTS] = ['.postgres.test.ts', '.servers.test.ts'];
+const PGLITE_TESTS = 'embedded.test.ts';
+const POSTGRES_TESTS = '.postgres.test.ts';
+const SERVER_TESTS = '.servers.test.ts';
 const TELEPHONY = ['bearerbox', 'smsbox', 'kamailio', 'sipp'];
 
 const outcomes: { name: string; outcome: 'passed' | 'failed' | 'skipped'; note: string }[] = [];
@@ -58,7 +60,7 @@ const database: Record<string, string> = postgres ? { TEST_DATABASE_URL: postgre
 if (postgres)
   await step(
     'Backend on PostgreSQL',
-    `${JEST} --selectProjects backend --testPathIgnorePatterns ${SERVER_TESTS}`,
+    `${JEST} --selectProjects backend --testPathIgnorePatterns ${PGLITE_TESTS} ${SERVER_TESTS}`,
     database,
   );
 if (

@@ -34,7 +34,8 @@ function bundle({ checkout, address, library }) {
     {
       cwd: app,
       env: {
-        PATH: process.env.PATH,
+        ...process.env,
+        NODE_ENV: 'production',
         TMPDIR: scratch,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
