@@ -114,3 +114,13 @@ test('milestones count closings over all time', async () => {
   expect((await holders({})).unlocked_by).toEqual([other.id]);
   expect((await refusal(add(0))).status).toBe(400);
 });
+
+test('an agent has no rank in a month that ended before they joined', async () => {
+  const inJanuary = await addAgent(service);
+  await service.clock.advance(1000);
+  const inFebruary = await addAgent(service);
+  const ownRow = async (agent, month) => (await agent.api('GET /leaderboard', { query: { month } })).me;
+  expect(await ownRow(inJanuary, '2027-01')).toMatchObject({ rank: 1, points: 0 });
+  expect(await ownRow(inFebruary, '2027-01')).toBeNull();
+  expect(await ownRow(inFebruary, '2027-02')).toMatchObject({ rank: 1, points: 0 });
+});

@@ -28,7 +28,13 @@ export async function listStandings(
   return rows;
 }
 
-export async function findStanding(db: Db, month: string, agentId: string): Promise<Standing> {
+/** An agent who joined after `monthEnd` has none. */
+export async function findStanding(
+  db: Db,
+  month: string,
+  monthEnd: string,
+  agentId: string,
+): Promise<Standing | undefined> {
   return db
     .selectFrom('agents')
     .leftJoin('scores', (join) => join.onRef('agent_id', '=', 'agents.id').on('month', '=', month))
@@ -39,7 +45,8 @@ export async function findStanding(db: Db, month: string, agentId: string): Prom
       sql<number>`coalesce(closings, 0)`.as('closings'),
     ])
     .where('id', '=', agentId)
-    .executeTakeFirstOrThrow();
+    .where('created_at', '<', monthEnd)
+    .executeTakeFirst();
 }
 
 /** How many active agents hold each number of points above `floor`. */

@@ -25,8 +25,12 @@ export async function showLeaderboard(
     limit + 1,
   );
   const next = standings.splice(limit).length ? standings.at(-1) : undefined;
-  const mine = await findStanding(db, month, agentId);
-  const counts = await countAbove(db, month, Math.min(mine.points, standings.at(-1)?.points ?? mine.points));
+  const mine = await findStanding(db, month, monthEnd, agentId);
+  const counts = await countAbove(
+    db,
+    month,
+    Math.min((mine ?? TOP).points, (standings.at(-1) ?? TOP).points),
+  );
 
   // Equal points share a rank.
   const ranked = (standing: Standing): Score => ({
@@ -37,6 +41,6 @@ export async function showLeaderboard(
   return {
     items: standings.map(ranked),
     next_cursor: next ? encodeCursor(placeSchema.parse(next)) : null,
-    me: ranked(mine),
+    me: mine ? ranked(mine) : null,
   };
 }

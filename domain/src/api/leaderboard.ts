@@ -31,7 +31,9 @@ export const leaderboardRoutes = {
     summary: "A month's scores, by default this month's",
     access: 'agent',
     query: pageQuery.extend({ month: month.optional() }),
-    reply: pageOf(scoreSchema).extend({ me: scoreSchema }),
+    reply: pageOf(scoreSchema).extend({
+      me: scoreSchema.nullable().describe('Null for a month that ended before the agent joined'),
+    }),
   },
   'GET /milestones': {
     summary: "The milestones, and the agent's closings over all time",

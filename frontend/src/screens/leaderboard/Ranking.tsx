@@ -1,5 +1,5 @@
 import type { Score } from '@rel/domain/api/leaderboard';
-import { istMonth, monthInWords } from '@rel/domain/ist';
+import { monthInWords } from '@rel/domain/ist';
 import { countOf } from '@rel/domain/words';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,6 @@ import { CardList } from '../../components/common/CardList';
 import { Line } from '../../components/common/Line';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
-import { useMe } from '../../hooks/useMe';
 import { usePalette } from '../../hooks/usePalette';
 import { useStandings } from '../../hooks/useStandings';
 import { SPACE } from '../../styles/theme';
@@ -39,8 +38,6 @@ export function Ranking(): ReactElement {
   const [monthsBack, setMonthsBack] = useState(0);
   const { month, board } = useStandings(monthsBack);
   const me = board.first?.me;
-  const joinedAt = useMe().data?.created_at;
-  const hadJoined = !joinedAt || istMonth(joinedAt) <= month;
   return (
     <>
       <Line spread>
@@ -71,7 +68,7 @@ export function Ranking(): ReactElement {
         empty={{ icon: 'trophy-outline', title: 'Nobody had joined yet' }}
         renderCard={(score) => <ScoreRow score={score} mine={score.agent_id === me?.agent_id} />}
       />
-      {me && hadJoined && (
+      {me && (
         <View role="group" aria-label="Your place" style={styles.mine}>
           <ScoreRow score={me} mine />
         </View>
