@@ -25,6 +25,14 @@ async function leadFor(service, agent, first_name, { source = 'platform', ...col
   });
 }
 
+async function release(service, { id }) {
+  const start = later(await service.clock.now(), HOUR);
+  await service.admin.api('POST /ops/leads/{id}/release', {
+    params: { id },
+    body: { visit_slot_start: start, visit_slot_end: later(start, HOUR) },
+  });
+}
+
 async function writeNote(page, text) {
   await page.getByLabel('Note', { exact: true }).fill(text);
   await button(page, 'Save note').click();
@@ -187,11 +195,7 @@ test('check 11: notes written offline are pending, and are stored once and in or
   await expect(page.getByText('Earlier')).toBeVisible();
   await expect(page.getByText('Pending', { exact: true })).toHaveCount(2);
 
-  const start = later(await service.clock.now(), HOUR);
-  await service.admin.api('POST /ops/leads/{id}/release', {
-    params: { id: released.id },
-    body: { visit_slot_start: start, visit_slot_end: later(start, HOUR) },
-  });
+  await release(service, released);
   await page.unrouteAll();
   await page.route(`**/${lead.id}/notes`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await page.reload();
@@ -273,7 +277,10 @@ test('agent, buyer and operations see one chat, with markup as text and numbers 
   await expect(web.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
 });
 
-test('a long chat is read back to its start', async ({ service, openApp }) => {
+test('a long chat is read back to its start, and closes when the lead is released', async ({
+  service,
+  openApp,
+}) => {
   const agent = await addAgent(service);
   const lead = await leadFor(service, agent, 'Meera');
   const buyer = await buyerOf(service, lead);
@@ -283,6 +290,11 @@ test('a long chat is read back to its start', async ({ service, openApp }) => {
   await button(page, 'Show earlier messages').click();
   await expect(page.getByText('Question 1?')).toBeVisible();
   await expect(button(page, 'Show earlier messages')).toBeHidden();
+
+  await release(service, lead);
+  await expect(shown(page, 'This lead is no longer yours')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeHidden();
+  await expectAccessible(page, 'leads-chat-gone');
 });
 
 test('the offline copy follows the unread count', async ({ service, openApp }) => {

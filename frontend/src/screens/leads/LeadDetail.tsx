@@ -2,7 +2,6 @@ import { refreshRoutes } from '@rel/domain/client/queries';
 import { isHeld } from '@rel/domain/stages';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Empty } from '../../components/common/Empty';
 import { Loaded } from '../../components/common/Loaded';
 import { Page } from '../../components/common/Page';
 import { LEAD_ROUTES, useLead } from '../../hooks/useLeads';
@@ -10,6 +9,7 @@ import type { ScreenProps } from '../../navigation/params';
 import { useOutbox } from '../../stores/outbox';
 import { BuyerPanel } from './BuyerPanel';
 import { FollowUpsPanel } from './FollowUpsPanel';
+import { LeadGone } from './LeadGone';
 import { NotePanel } from './NotePanel';
 import { RefusedNote } from './RefusedNote';
 import { StagePanel } from './StagePanel';
@@ -26,11 +26,7 @@ export default function LeadDetail({ route }: ScreenProps<'LeadDetail'>): ReactE
     <Page key={id} onRefresh={() => refreshRoutes(cache, [...LEAD_ROUTES])}>
       {unsent.map((note) => note.refusal && <RefusedNote key={note.id} note={note} />)}
       {query.error?.status === 404 ? (
-        <Empty
-          icon="account-group-outline"
-          title="This lead is no longer yours"
-          hint="Operations returned it to the queue, or the link is wrong."
-        />
+        <LeadGone />
       ) : (
         <Loaded query={query}>
           {(lead) => (
