@@ -1,5 +1,5 @@
 import { addDays, HOUR, istDay, istInstant, later } from '@rel/domain/ist';
-import { addAgent, addBuyer, addLockedLead, addProject } from '../backend/src/testing/fixtures';
+import { addAgent, addBuyer, addLockedLead, addProject, slotIn } from '../backend/src/testing/fixtures';
 import { buyerOf, CALL_SETTINGS, note, on, switchAt, VIRTUAL_NUMBER } from '../backend/src/testing/leads';
 import { button, expect, expectAccessible, storedText, test } from './fixtures';
 
@@ -26,10 +26,9 @@ async function leadFor(service, agent, first_name, { source = 'platform', ...col
 }
 
 async function release(service, { id }) {
-  const start = later(await service.clock.now(), HOUR);
   await service.admin.api('POST /ops/leads/{id}/release', {
     params: { id },
-    body: { visit_slot_start: start, visit_slot_end: later(start, HOUR) },
+    body: await slotIn(service, HOUR),
   });
 }
 
