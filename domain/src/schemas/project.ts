@@ -140,7 +140,7 @@ export const agentProjectSchema = fullProjectSchema.extend({
       locality_median_per_sqft: z
         .int()
         .nullable()
-        .describe("Over the locality's verified flats, villas or plots. Null when no other project has any"),
+        .describe("Over the locality's verified flats, villas or plots. Null when no other project has one"),
     }),
   ),
   saved: z.boolean(),
