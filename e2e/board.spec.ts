@@ -1,4 +1,4 @@
-import { addDays, DAY, HOUR, istDay, istInstant } from '@rel/domain/ist';
+import { addDays, DAY, HOUR, istDay, istInstant } from '@rel/domain/rules/ist';
 import { addAgent, addProject, addVisit, slotIn } from '../backend/src/testing/fixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
 import { pendingOffer } from './offerSheet';

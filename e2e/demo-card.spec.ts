@@ -1,4 +1,4 @@
-import { MINUTE } from '@rel/domain/ist';
+import { MINUTE } from '@rel/domain/rules/ist';
 import { demoRouter } from '../backend/src/demo/routes';
 import { addAgent, addProject } from '../backend/src/testing/fixtures';
 import { button, expect, expectAccessible, test } from './fixtures';

@@ -1,4 +1,4 @@
-import { addDays, DAY, istDay } from '@rel/domain/ist';
+import { addDays, DAY, istDay } from '@rel/domain/rules/ist';
 import { fillInSettings, PLATFORM } from '../backend/src/testing/bookings';
 import { addAgent, addProject, freshPhone } from '../backend/src/testing/fixtures';
 import { PHONE } from './browser';

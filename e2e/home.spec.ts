@@ -1,4 +1,4 @@
-import { MINUTE } from '@rel/domain/ist';
+import { MINUTE } from '@rel/domain/rules/ist';
 import { addAgent, addProject, addVisit, slotIn, WHITEFIELD } from '../backend/src/testing/fixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
 import { doubleText, pendingOffer, tapSocket } from './offerSheet';

@@ -1,4 +1,4 @@
-import { addDays, HOUR, istDay, istInstant, later } from '@rel/domain/ist';
+import { addDays, HOUR, istDay, istInstant, later } from '@rel/domain/rules/ist';
 import { addAgent, addBuyer, addLockedLead, addProject, slotIn } from '../backend/src/testing/fixtures';
 import { buyerOf, CALL_SETTINGS, note, on, switchAt, VIRTUAL_NUMBER } from '../backend/src/testing/leads';
 import { button, expect, expectAccessible, storedText, test } from './fixtures';

@@ -1,4 +1,4 @@
-import { addDays, istDay, istInstant, MINUTE, SECOND } from '@rel/domain/ist';
+import { addDays, istDay, istInstant, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { LIGHT } from '@rel/domain/palette';
 import sharp from 'sharp';
 import { addLockedLead, addProject } from '../backend/src/testing/fixtures';

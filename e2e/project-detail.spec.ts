@@ -1,5 +1,5 @@
-import { replaceRegister } from '../backend/src/models/register';
-import { transact } from '../backend/src/models/transaction';
+import { transact } from '../backend/src/database';
+import { replaceRegister } from '../backend/src/models/projects/register';
 import { addLockedLead } from '../backend/src/testing/fixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
 import { addCatalogue, card, checkbox } from './projects';
@@ -26,7 +26,7 @@ test('a project shows what can be checked, calculates any price, and shares no c
     status: 'APPROVED',
     approved: true,
   };
-  await transact(service.db, (trx) => replaceRegister(trx, [[entry]], { rows: 1, registered: 1 }));
+  await transact(service.ctx, (trx) => replaceRegister(trx, [[entry]], { rows: 1, registered: 1 }));
   const page = await openApp(agent, {
     path: detailOf(alder),
     permissions: ['clipboard-read', 'clipboard-write'],

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { MINUTE } from '@rel/domain/ist';
+import { MINUTE } from '@rel/domain/rules/ist';
 import { addAgent, addProject } from '../backend/src/testing/fixtures';
 import { PHONE } from './browser';
 import { blockSocket, button, expect, expectAccessible, storedText, test } from './fixtures';

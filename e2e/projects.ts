@@ -1,6 +1,6 @@
-import { LAKH } from '@rel/domain/money';
+import { LAKH } from '@rel/domain/rules/money';
 import sharp from 'sharp';
-import { storePicture, toRenditions } from '../backend/src/services/projects/files';
+import { storePicture, toRenditions } from '../backend/src/services/projects/pictures';
 import { addAgent, addProject } from '../backend/src/testing/fixtures';
 import { expect } from './fixtures';
 

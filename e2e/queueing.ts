@@ -1,4 +1,4 @@
-import { SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/rules/ist';
 import { WHITEFIELD } from '../backend/src/testing/fixtures';
 import { eventually } from '../backend/src/testing/harness';
 import { addQueuedAgent } from '../backend/src/testing/queueFixtures';

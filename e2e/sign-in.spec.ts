@@ -1,4 +1,4 @@
-import { DAY } from '@rel/domain/ist';
+import { DAY } from '@rel/domain/rules/ist';
 import { addAgent } from '../backend/src/testing/fixtures';
 import { ADMIN_PHONE } from '../backend/src/testing/harness';
 import { DESK } from './browser';

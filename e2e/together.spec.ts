@@ -1,4 +1,4 @@
-import { addDays, istDay } from '@rel/domain/ist';
+import { addDays, istDay } from '@rel/domain/rules/ist';
 import { addAgent } from '../backend/src/testing/fixtures';
 import { reraNumber } from '../backend/src/testing/projects';
 import { button, expect, test } from './fixtures';

@@ -2,11 +2,11 @@ import type { Log } from './config/log';
 import type { Metrics } from './config/metrics';
 import type { Settings } from './config/settings';
 import type { Vault } from './config/vault';
+import type { Db } from './database';
 import type { FileStore } from './gateways/files';
 import type { PushSender } from './gateways/push';
 import type { RoutingGateway } from './gateways/routing';
 import type { SmsGateway } from './gateways/sms';
-import type { Db } from './models/tables';
 import type { Hub } from './realtime/hub';
 
 export interface Gateways {

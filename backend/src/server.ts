@@ -5,10 +5,11 @@ import type { RequestHandler } from 'express';
 import { buildApp } from './app';
 import { createLog, type Log } from './config/log';
 import { createMetrics } from './config/metrics';
-import { type Settings, StartRefused } from './config/settings';
+import { type Settings, StartupError } from './config/settings';
 import { createVault } from './config/vault';
 import type { Context, Gateways } from './context';
 import type { Engine } from './database/engine';
+import { migrate } from './database/migrate';
 import { openEngine } from './database/open';
 import { fileStore } from './gateways/files';
 import { pushSender } from './gateways/push';
@@ -16,10 +17,9 @@ import { routingGateway } from './gateways/routing';
 import { JOBS } from './jobs';
 import { type Job, startLoop } from './jobs/loop';
 import { startRelay } from './jobs/relay';
-import { migrate } from './migrations';
 import { Hub } from './realtime/hub';
 import { serveSockets } from './realtime/sockets';
-import { appointFirstAdmin, checkDataKey } from './services/installation';
+import { appointFirstAdmin, checkDataKey } from './services/accounts';
 
 const DRAIN_MS = 10_000;
 
@@ -43,7 +43,7 @@ export interface Service {
 async function listen(server: Server, { HOST, PORT }: Settings): Promise<string> {
   await once(server.listen({ port: PORT, host: HOST, backlog: 4096 }), 'listening').catch(
     (error: NodeJS.ErrnoException) => {
-      throw new StartRefused(`Cannot listen on ${HOST}:${PORT} (${error.code}). Set another PORT or HOST.`);
+      throw new StartupError(`Cannot listen on ${HOST}:${PORT} (${error.code}). Set another PORT or HOST.`);
     },
   );
   return `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${(server.address() as AddressInfo).port}`;

@@ -1,4 +1,4 @@
-import { keepFresh } from '@rel/domain/client/queries';
+import { refetchOnEvents } from '@rel/domain/client/queries';
 import type { ReactElement } from 'react';
 import { link } from './services/api';
 import { useSignedIn } from './services/session';
@@ -10,6 +10,6 @@ function Console(): ReactElement {
   return useSignedIn() ? <Workspace /> : <SignIn />;
 }
 
-keepFresh(link, queryCache);
+refetchOnEvents(link, queryCache);
 addEventListener('online', () => link.check());
 mount(<Console />);

@@ -16,7 +16,7 @@ export class Failure extends Error {
   }
 
   /** True when the same request may succeed later, so nothing should be given up. */
-  get passing(): boolean {
+  get retryable(): boolean {
     return this.status === 0 || this.status === 429 || this.status >= 500;
   }
 }

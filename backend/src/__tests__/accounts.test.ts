@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@rel/domain/ist';
+import { HOUR, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { addAgent, freshPhone, ONBOARDING } from '../testing/fixtures';
 import { ADMIN_PHONE, refusal, startTestService, userAt } from '../testing/harness';
 

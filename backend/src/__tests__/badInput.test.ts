@@ -1,7 +1,7 @@
 import { ROUTES } from '@rel/domain/api/contract';
 import { routeUrl } from '@rel/domain/client/http';
 import fc from 'fast-check';
-import { encodeCursor } from '../models/paging';
+import { encodeCursor } from '../database';
 import { startTestService } from '../testing/harness';
 import { CALL_SETTINGS } from '../testing/leads';
 import { sampleCall, send } from '../testing/sampleCalls';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, later } from '@rel/domain/ist';
+import { HOUR, later } from '@rel/domain/rules/ist';
 import { addAgent, addBuyer, addLockedLead, addProject, slotIn } from '../testing/fixtures';
 import { refusal } from '../testing/harness';
 import {

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { bookingStatus, bookingTimeline } from '@rel/domain/bookingStages';
+import { bookingStatus, bookingTimeline } from '@rel/domain/rules/bookingStages';
 import {
   addBooking,
   addPaidInvoice,

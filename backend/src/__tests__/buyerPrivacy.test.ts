@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ROUTES } from '@rel/domain/api/contract';
-import { DAY, HOUR, istDay, later, MINUTE } from '@rel/domain/ist';
+import { DAY, HOUR, istDay, later, MINUTE } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import { addSignedBooking, deciding, fillInSettings, raise } from '../testing/bookings';
 import {

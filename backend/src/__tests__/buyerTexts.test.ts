@@ -1,4 +1,4 @@
-import { dateInWords, DAY, MINUTE } from '@rel/domain/ist';
+import { formatIstDate, DAY, MINUTE } from '@rel/domain/rules/ist';
 import { addAgent, addLockedLead, slotIn } from '../testing/fixtures';
 import { eventually, startTestService } from '../testing/harness';
 import { on, textsTo } from '../testing/leads';
@@ -26,7 +26,7 @@ test('after an outage of SMS, a buyer is not told of a visit that has since move
     return !(await service.db.selectFrom('deliveries').select('id').executeTakeFirst());
   });
   expect(textsTo(service, moved)).toMatchObject([
-    { text: expect.stringContaining(dateInWords(slot.visit_slot_start)) },
+    { text: expect.stringContaining(formatIstDate(slot.visit_slot_start)) },
   ]);
   expect(textsTo(service, lost)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { HOUR, MINUTE, SECOND } from '@rel/domain/ist';
+import { HOUR, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { standInSwitch } from '../demo/calls';
 import { giveUpOnCalls } from '../services/leads/calls';
 import { addAgent, addLockedLead, freshPhone } from '../testing/fixtures';

@@ -1,4 +1,4 @@
-import { DAY, HOUR, later, SECOND } from '@rel/domain/ist';
+import { DAY, HOUR, later, SECOND } from '@rel/domain/rules/ist';
 import { sendReminders } from '../services/leads/reminders';
 import { addAgent, addLockedLead, slotIn } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { addDays, istDay } from '@rel/domain/ist';
+import { addDays, istDay } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import {
   addBooking,

@@ -1,4 +1,4 @@
-import { MINUTE } from '@rel/domain/ist';
+import { MINUTE } from '@rel/domain/rules/ist';
 import {
   addSignedBooking,
   deciding,

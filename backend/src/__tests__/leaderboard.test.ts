@@ -1,5 +1,5 @@
-import { transact } from '../models/transaction';
-import { awardPoints } from '../services/points';
+import { transact } from '../database';
+import { awardPoints } from '../services/leaderboard/points';
 import { addAgent, addLockedLead } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
 
@@ -79,7 +79,7 @@ test('a repeated stage change earns nothing twice, however they race', async () 
   await Promise.allSettled(
     Array.from({ length: 8 }, () => move(agent, lead, { stage: 'booked', unit_value: 5_000_000 })),
   );
-  await transact(service.db, (trx) =>
+  await transact(service.ctx, (trx) =>
     awardPoints(trx, { agent_id: agent.id, lead_id: lead.id, event: 'booked' }),
   );
   expect(await board(agent)).toEqual([[1, 110, 1]]);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, later, MINUTE } from '@rel/domain/ist';
-import { LEAD_STAGES } from '@rel/domain/stages';
+import { DAY, HOUR, later, MINUTE } from '@rel/domain/rules/ist';
+import { LEAD_STAGES } from '@rel/domain/rules/stages';
 import { sql } from 'kysely';
 import { addAgent, addBuyer, addLockedLead, addProject, slotIn } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';

@@ -1,4 +1,4 @@
-import { addDays, HOUR, istDay, istInstant, later, MINUTE } from '@rel/domain/ist';
+import { addDays, HOUR, istDay, istInstant, later, MINUTE } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import { addBuyer, addLockedLead, addProject, addVisit, slotIn } from '../testing/fixtures';
 import { eventually, refusal } from '../testing/harness';

@@ -1,4 +1,4 @@
-import { HOUR } from '@rel/domain/ist';
+import { HOUR } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import {
   addAgent,

@@ -1,6 +1,6 @@
-import { distanceKm } from '@rel/domain/geo';
-import { estimateEarning } from '@rel/domain/money';
-import { PROJECT_SORTS } from '@rel/domain/projects';
+import { distanceKm } from '@rel/domain/rules/geo';
+import { estimateEarning } from '@rel/domain/rules/money';
+import { PROJECT_SORTS } from '@rel/domain/rules/projects';
 import fc from 'fast-check';
 import { addAgent, addProject, WHITEFIELD } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';

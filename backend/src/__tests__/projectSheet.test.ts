@@ -1,5 +1,5 @@
-import { DAY } from '@rel/domain/ist';
-import { SHEET_TEMPLATE } from '@rel/domain/projectSheet';
+import { DAY } from '@rel/domain/rules/ist';
+import { SHEET_TEMPLATE } from '@rel/domain/rules/projectSheet';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/node';
 import { addProject } from '../testing/fixtures';

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import { ROUTES } from '@rel/domain/api/contract';
 import { routeUrl } from '@rel/domain/client/http';
-import { DAY } from '@rel/domain/ist';
-import { smallPicture } from '@rel/domain/projects';
+import { DAY } from '@rel/domain/rules/ist';
+import { smallPicture } from '@rel/domain/rules/projects';
 import sharp from 'sharp';
 import {
   addAgent,

@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import { text } from 'node:stream/consumers';
-import { SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/rules/ist';
 import { readSettings } from '../config/settings';
 import { pushSender } from '../gateways/push';
 import { addAgent, addBuyer, addVisit, WHITEFIELD } from '../testing/fixtures';

@@ -1,9 +1,9 @@
-import { DAY, HOUR, istDay, istInstant, later, MINUTE } from '@rel/domain/ist';
+import { DAY, HOUR, istDay, istInstant, later, MINUTE } from '@rel/domain/rules/ist';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { viewQueue } from '../models/dispatches';
-import { transact } from '../models/transaction';
-import { forgetOldSkips } from '../services/expiry';
+import { transact } from '../database';
+import { viewQueue } from '../models/queue/dispatches';
+import { forgetOldSkips } from '../services/queue/expiry';
 import { addAgent, addBuyer, addLockedLead, addProject, slotIn, WHITEFIELD } from '../testing/fixtures';
 import { refusal } from '../testing/harness';
 import {
@@ -292,7 +292,7 @@ describe('a waiting lead', () => {
     await addQueuedAgent(service, kmAway(41));
     await queue.visit();
 
-    const { agents } = await transact(service.db, async (trx) => {
+    const { agents } = await transact(service.ctx, async (trx) => {
       await trx
         .updateTable('agents')
         .set({ last_lat: kmAway(39).lat })

@@ -1,4 +1,4 @@
-import { DAY, HOUR, later } from '@rel/domain/ist';
+import { DAY, HOUR, later } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import { startScratchPostgres } from '../../../scripts/postgres';
 import { inParallel, listenAs, seededRandom, seederFor, send } from '../testing/crowd';

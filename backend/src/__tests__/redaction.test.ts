@@ -1,4 +1,4 @@
-import { nameParts, redactor } from '../services/redaction';
+import { nameParts, redactor } from '../services/accounts/redaction';
 
 const redactorFor = (name, ...codes) => redactor({ phrases: [name, ...nameParts(name)], codes });
 

@@ -1,6 +1,6 @@
-import { addDays, DAY, istDay, istInstant, later, MINUTE } from '@rel/domain/ist';
-import { transact } from '../models/transaction';
-import { expireRegistrationsOf } from '../services/registrations';
+import { addDays, DAY, istDay, istInstant, later, MINUTE } from '@rel/domain/rules/ist';
+import { transact } from '../database';
+import { expireRegistrationsOf } from '../services/buyers/registrations';
 import { fillInSettings, PLATFORM } from '../testing/bookings';
 import { addAgent, addBuyer, addLockedLead, addProject, addVisit, freshPhone } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
@@ -191,7 +191,7 @@ test('a pending one expires by itself after 14 days, and then blocks nobody', as
 test("a pending one expires with its agent's deletion", async () => {
   const phone = freshPhone();
   await register(agent, phone);
-  await transact(service.db, (trx) => expireRegistrationsOf(trx, agent.id));
+  await transact(service.ctx, (trx) => expireRegistrationsOf(trx, agent.id));
   expect(await stateFor(rival, phone)).toBe('pending');
 });
 

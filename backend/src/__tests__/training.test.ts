@@ -1,6 +1,6 @@
 import fs from 'node:fs';
-import { DAY } from '@rel/domain/ist';
-import { scoreQuiz } from '@rel/domain/training';
+import { DAY } from '@rel/domain/rules/ist';
+import { scoreQuiz } from '@rel/domain/rules/training';
 import { addAgent } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
 

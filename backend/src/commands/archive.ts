@@ -4,24 +4,24 @@ import path from 'node:path';
 import * as tar from 'tar';
 import { z } from 'zod';
 import { createLog } from '../config/log';
-import { type Environment, readSettings, type Settings, StartRefused } from '../config/settings';
+import { type Environment, readSettings, type Settings, StartupError } from '../config/settings';
 import { createVault } from '../config/vault';
+import type { Db } from '../database';
 import {
   dataTables,
   dumpRows,
   loadRows,
-  refersToFiles,
   readSequences,
-  writeSequences,
+  refersToFiles,
   reloadTables,
   schemaVersion,
   storedKeyDigest,
+  writeSequences,
 } from '../database/dump';
+import { isKnownMigration, migrate, NEWER_DATA } from '../database/migrate';
 import { openEngine } from '../database/open';
 import { fileStore } from '../gateways/files';
-import { isKnownMigration, migrate, NEWER_DATA } from '../migrations';
-import type { Db } from '../models/tables';
-import { checkDataKey } from '../services/installation';
+import { checkDataKey } from '../services/accounts';
 
 const FORMAT = 1;
 const MANIFEST = 'manifest.json';
@@ -55,17 +55,17 @@ async function withDatabase(
 /** Other settings than the service's would make an archive that disappoints only when it is needed. */
 async function checkSource(db: Db, settings: Settings): Promise<void> {
   if (!(await storedKeyDigest(db)))
-    throw new StartRefused('There is nothing to back up. Check DATA_DIR and DATABASE_URL.');
+    throw new StartupError('There is nothing to back up. Check DATA_DIR and DATABASE_URL.');
   await checkDataKey({ db, vault: createVault(settings) });
   const { root } = fileStore(settings.DATA_DIR);
   if (!fs.existsSync(root) && (await refersToFiles(db)))
-    throw new StartRefused(`The stored files are not in ${root}. Check DATA_DIR.`);
+    throw new StartupError(`The stored files are not in ${root}. Check DATA_DIR.`);
 }
 
 export function backup(environment: Environment, archive: string): Promise<void> {
-  if (fs.existsSync(archive)) throw new StartRefused(`${archive} exists already. Choose another name.`);
+  if (fs.existsSync(archive)) throw new StartupError(`${archive} exists already. Choose another name.`);
   if (!fs.existsSync(path.dirname(archive)))
-    throw new StartRefused(`The folder ${path.dirname(archive)} does not exist.`);
+    throw new StartupError(`The folder ${path.dirname(archive)} does not exist.`);
   return withDatabase(environment, async (db, settings, scratch) => {
     await checkSource(db, settings);
     const unfinished = `${archive}.part`;
@@ -110,7 +110,7 @@ async function unpack(archive: string, scratch: string): Promise<z.output<typeof
     await tar.extract({ file: archive, cwd: scratch, strict: true, preserveOwner: false });
     return manifestSchema.parse(JSON.parse(fs.readFileSync(path.join(scratch, MANIFEST), 'utf8')));
   } catch (error) {
-    throw new StartRefused(`${archive} is not a whole backup: ${(error as Error).message}`);
+    throw new StartupError(`${archive} is not a whole backup: ${(error as Error).message}`);
   }
 }
 
@@ -127,9 +127,9 @@ async function* linesOf(file: string): AsyncGenerator<string> {
 export function restore(environment: Environment, archive: string): Promise<void> {
   return withDatabase(environment, async (db, settings, scratch) => {
     if (await storedKeyDigest(db))
-      throw new StartRefused('This database is in use. Restore into a new DATA_DIR or a new database.');
+      throw new StartupError('This database is in use. Restore into a new DATA_DIR or a new database.');
     const { format, schema, sequences } = await unpack(archive, scratch);
-    if (format > FORMAT || !isKnownMigration(schema)) throw new StartRefused(NEWER_DATA);
+    if (format > FORMAT || !isKnownMigration(schema)) throw new StartupError(NEWER_DATA);
     // The rows fit the schema that they were written with; later migrations then run over them.
     await migrate(db, schema);
     await db.transaction().execute(async (trx) => {

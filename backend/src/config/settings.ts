@@ -56,7 +56,7 @@ export type Settings = z.output<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
 
 /** A reason not to start that the operator can mend, so it is printed without a stack. */
-export class StartRefused extends Error {}
+export class StartupError extends Error {}
 
 export function readSettings<Name extends keyof Settings = never>(
   environment: Environment,
@@ -69,5 +69,5 @@ export function readSettings<Name extends keyof Settings = never>(
     ...alsoRequired.filter((name) => !given[name]).map((name) => `${name}: This is required`),
   ];
   if (parsed.data && !problems.length) return parsed.data as Settings & Required<Pick<Settings, Name>>;
-  throw new StartRefused(`Check these settings, in the environment or in .env:\n  ${problems.join('\n  ')}`);
+  throw new StartupError(`Check these settings, in the environment or in .env:\n  ${problems.join('\n  ')}`);
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db, Trx } from '../models/tables';
+import type { Db, Trx } from './tables';
 
 const BATCH_ROWS = 2000;
 // Transaction ids mean nothing to another database, so their columns and the outbox are left out.

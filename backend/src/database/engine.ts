@@ -1,6 +1,6 @@
 import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
-import { isLocal, watchPublished } from '../models/outbox';
-import type { Db, Tables } from '../models/tables';
+import { isLocal, watchPublished } from './outbox';
+import type { Db, Tables } from './tables';
 
 /** These only make a screen or a job look again, so those of a moment share one hint. */
 const UNHURRIED = ['data.stale', 'offers.changed', 'queue.moved'];

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/rules/ist';
 import lockfile from 'proper-lockfile';
-import { StartRefused } from '../config/settings';
+import { StartupError } from '../config/settings';
 
 const STALE_AFTER_MS = 5000;
 
@@ -26,7 +26,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
   const ownerFile = path.join(folder, 'owner.pid');
   const lockfilePath = path.join(folder, 'owner.lock');
-  const inUse = new StartRefused(
+  const inUse = new StartupError(
     `Another process is using ${folder}. Stop it first, or set DATABASE_URL to run several. If none is running, delete ${ownerFile}.`,
   );
   if (ownerIsAlive(ownerFile)) throw inUse;

@@ -7,7 +7,7 @@ const OUTBOX_CHANNEL = 'outbox';
 const POOL_SIZE = 12;
 const CONNECT_TIMEOUT_MS = 5000;
 const RELISTEN_MS = 500;
-const MOST_PREPARED = 600;
+const MAX_PREPARED = 600;
 const SESSION_OPTIONS = [
   'timezone=UTC',
   // Each takes longer to start than any statement here takes to run.
@@ -22,13 +22,13 @@ const SESSION_OPTIONS = [
   .join(' ');
 
 /** No connection could be had, whatever the driver's reason. */
-export class DatabaseAway extends Error {}
+export class DatabaseUnavailable extends Error {}
 
 const statementNames = new Map<string, string>();
 
 /** A named statement is parsed and planned once a connection, which is most of a small query's cost. */
 function statementName(text: string): string | undefined {
-  if (!statementNames.has(text) && statementNames.size < MOST_PREPARED)
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED)
     statementNames.set(text, `s${statementNames.size}`);
   return statementNames.get(text);
 }
@@ -44,7 +44,7 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
     } catch (error) {
       // Classes 08 and 57P are a broken connection and a server that is stopping.
       if (error instanceof pg.DatabaseError && !/^(08|57P)/.test(error.code ?? '')) throw error;
-      throw new DatabaseAway((error as Error).message);
+      throw new DatabaseUnavailable((error as Error).message);
     }
   };
   return { query, release: () => client.release() } as unknown as PostgresPoolClient;
@@ -73,7 +73,7 @@ export function openPostgres(connectionString: string, log: Log): Engine {
   const connections: PostgresPool = {
     connect: () =>
       pool.connect().then(preparing, (error: Error) => {
-        throw new DatabaseAway(error.message);
+        throw new DatabaseUnavailable(error.message);
       }),
     end: () => pool.end(),
   };

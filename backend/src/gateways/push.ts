@@ -1,8 +1,8 @@
 import { createHmac } from 'node:crypto';
-import { SECOND } from '@rel/domain/ist';
-import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND, type PushContent } from '@rel/domain/pushes';
+import { SECOND } from '@rel/domain/rules/ist';
+import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND, type PushContent } from '@rel/domain/rules/pushes';
 import type { Log } from '../config/log';
-import { type Settings, StartRefused } from '../config/settings';
+import { type Settings, StartupError } from '../config/settings';
 
 export type { PushContent };
 
@@ -24,7 +24,7 @@ const sign = (key: string, text: string): string => createHmac('sha256', key).up
 
 function relaySender(url: string, key: string): PushSender {
   const { username, password } = new URL(url);
-  if (username || password) throw new StartRefused('PUSH_URL: Leave out the password. Posts are signed.');
+  if (username || password) throw new StartupError('PUSH_URL: Leave out the password. Posts are signed.');
   return {
     async send(push): Promise<void> {
       const urgent = push.type === OFFER_PUSH;

@@ -1,8 +1,6 @@
-import { MINUTE, SECOND } from '@rel/domain/ist';
-import { pruneOutbox } from '../models/outbox';
-import { forgetOldCodes } from '../services/codes';
-import { sendDueDeliveries } from '../services/deliveries';
-import { endIdleSessions } from '../services/sessions';
+import { MINUTE, SECOND } from '@rel/domain/rules/ist';
+import { pruneOutbox } from '../database';
+import { endIdleSessions, forgetOldCodes, sendDueDeliveries } from '../services/accounts';
 import type { Job } from './loop';
 
 /** A loop for each channel, so that a slow SMS server holds up no offer's push. */

@@ -1,6 +1,5 @@
-import { SECOND } from '@rel/domain/ist';
-import { giveUpOnCalls } from '../services/leads/calls';
-import { sendReminders } from '../services/leads/reminders';
+import { SECOND } from '@rel/domain/rules/ist';
+import { giveUpOnCalls, sendReminders } from '../services/leads';
 import type { Job } from './loop';
 
 export const leadJobs: Job[] = [

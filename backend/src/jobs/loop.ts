@@ -1,6 +1,6 @@
 import { describeError } from '../config/log';
 import type { Context } from '../context';
-import type { Signal } from '../models/outbox';
+import type { Signal } from '../database';
 
 const RETRY_MS = 500;
 const STUCK_AFTER_MS = 30_000;

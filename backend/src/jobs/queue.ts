@@ -1,9 +1,7 @@
-import { HOUR, SECOND } from '@rel/domain/ist';
+import { HOUR, SECOND } from '@rel/domain/rules/ist';
 import type { Context } from '../context';
-import { STAFF, stale } from '../models/outbox';
-import { dispatchLeads } from '../services/dispatcher';
-import { expireOffers, forgetOldSkips } from '../services/expiry';
-import { PlaceUpdates } from '../services/placeUpdates';
+import { STAFF, stale } from '../database';
+import { dispatchLeads, expireOffers, forgetOldSkips, PlaceUpdates } from '../services/queue';
 import type { Job } from './loop';
 
 /** Below the shortest offer, so that a deadline set by another process is seen before it passes. */

@@ -1,5 +1,5 @@
-import { MINUTE } from '@rel/domain/ist';
-import { sweepLapsedRegistrations } from '../services/claims';
+import { MINUTE } from '@rel/domain/rules/ist';
+import { sweepLapsedRegistrations } from '../services/buyers';
 import type { Job } from './loop';
 
 export const registrationJobs: Job[] = [

@@ -1,7 +1,7 @@
-import { SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/rules/ist';
 import type { Context } from '../context';
+import { isLocal, readOutbox, watchPublished } from '../database';
 import type { Engine } from '../database/engine';
-import { isLocal, readOutbox, watchPublished } from '../models/outbox';
 import { type Loop, startLoop } from './loop';
 
 /** Carries committed outbox entries to this process's hub: at once on a hint, and each second without one. */

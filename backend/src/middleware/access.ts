@@ -4,10 +4,8 @@ import { forbidden, unauthorized } from '@rel/domain/failure';
 import type { Request } from 'express';
 import { sameSecret } from '../config/vault';
 import type { Context } from '../context';
-import { describeAgent } from '../services/agents';
-import { identifyBuyer } from '../services/buyerLinks';
-import { checkLink } from '../services/signedLinks';
-import { identify } from '../services/tokens';
+import { checkLink, describeAgent, identify } from '../services/accounts';
+import { identifyBuyer } from '../services/leads';
 
 type SignedIn = Awaited<ReturnType<typeof identify>>;
 type AgentCaller = SignedIn & { agent_id: string };

@@ -1,12 +1,12 @@
 import { Failure, TooManyRequests, unavailable } from '@rel/domain/failure';
 import type { ErrorRequestHandler } from 'express';
 import { describeError, type Log } from '../config/log';
-import { DatabaseAway } from '../database/postgres';
+import { DatabaseUnavailable } from '../database/postgres';
 import { sendJson } from './replies';
 
 function toFailure(error: unknown): Failure | null {
   if (error instanceof Failure) return error;
-  if (error instanceof DatabaseAway)
+  if (error instanceof DatabaseUnavailable)
     return unavailable('DATABASE_UNAVAILABLE', 'The service is briefly unavailable. Try again');
   // Express's own refusals: a path that does not decode, a missing file, a bad range.
   const { status } = error as { status?: number };

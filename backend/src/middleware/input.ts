@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 const BODY_LIMIT_KB = 100;
 const MEGABYTE = 1024 * 1024;
-const MOST_PROBLEMS = 20;
+const MAX_PROBLEMS = 20;
 
 /** A temporary file, removed when the handler returns. */
 export interface Upload {
@@ -29,7 +29,7 @@ export function validate(schema: z.ZodType, input: unknown): unknown {
   const { data, error } = schema.safeParse(input);
   if (!error) return data;
   const details = error.issues
-    .slice(0, MOST_PROBLEMS)
+    .slice(0, MAX_PROBLEMS)
     .map(({ path, message }) => ({ field: path.join('.') || 'body', message }));
   throw new Failure(
     400,

@@ -1,5 +1,5 @@
 import { TooManyRequests } from '@rel/domain/failure';
-import { SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/rules/ist';
 import type { RequestHandler } from 'express';
 import { type AugmentedRequest, rateLimit } from 'express-rate-limit';
 

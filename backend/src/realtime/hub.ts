@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { WebSocket } from 'ws';
-import { type OutboxEntry, SERVICE, type Signal } from '../models/outbox';
+import { type OutboxEntry, SERVICE, type Signal } from '../database';
 
 /** Hands outbox entries to this process's own sockets and jobs. */
 export class Hub {

@@ -4,12 +4,12 @@ import { Failure } from '@rel/domain/failure';
 import { type RawData, type WebSocket, WebSocketServer } from 'ws';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { STAFF } from '../models/outbox';
-import { identify, sessionIdOf } from '../services/tokens';
+import { STAFF } from '../database';
+import { identify, sessionIdOf } from '../services/accounts';
 
 const MAX_FRAME_BYTES = 4096;
 const AUTH_WITHIN_MS = 5000;
-const MOST_UNAUTHENTICATED = 2000;
+const MAX_UNAUTHENTICATED = 2000;
 const REAP_EVERY_MS = 30_000;
 const [GOING_AWAY, BAD_FRAME, TRY_LATER] = [1001, 1008, 1013];
 
@@ -64,7 +64,7 @@ export function serveSockets(ctx: Context, server: Server): () => void {
 
   sockets.on('connection', (socket) => {
     socket.on('error', () => socket.terminate());
-    if (unauthenticated.size >= MOST_UNAUTHENTICATED) return socket.terminate();
+    if (unauthenticated.size >= MAX_UNAUTHENTICATED) return socket.terminate();
     unauthenticated.add(socket);
     const deadline = setTimeout(() => unauthenticated.has(socket) && socket.terminate(), AUTH_WITHIN_MS);
     socket.on('close', () => {

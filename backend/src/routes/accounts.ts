@@ -1,9 +1,29 @@
 import type { accountRoutes } from '@rel/domain/api/accounts';
 import { ipKeyGenerator } from 'express-rate-limit';
-import { describeAgent, onboardAgent } from '../services/agents';
-import { sendCode } from '../services/codes';
-import { describeInstallation } from '../services/installation';
-import { refreshSession, registerDevice, signIn, signOut } from '../services/sessions';
+import {
+  approveMember,
+  changeProfile,
+  createAgency,
+  declineRequest,
+  describeAgency,
+  describeAgent,
+  describeInstallation,
+  editAgency,
+  listAgencies,
+  listAgencyRequests,
+  listMemberLeads,
+  listMemberPayouts,
+  listNotices,
+  markNoticesRead,
+  onboardAgent,
+  refreshSession,
+  registerDevice,
+  removeMember,
+  sendCode,
+  signIn,
+  signOut,
+} from '../services/accounts';
+import { deleteAccount } from '../workflows/deleteAccount';
 import type { Handlers } from './handlers';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
@@ -20,4 +40,23 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
   'POST /me': ({ ctx, caller, body }) => onboardAgent(ctx, caller.phone, body),
   'GET /me': ({ ctx, caller }) => describeAgent(ctx, caller.agent_id),
   'PUT /me/push-token': ({ ctx, caller, body }) => registerDevice(ctx, caller.session_id, body),
+
+  'PATCH /me': ({ ctx, caller, body }) => changeProfile(ctx, caller.agent_id, body),
+  'DELETE /me': ({ ctx, caller, query }) => deleteAccount(ctx, caller.agent_id, query.forfeit === 'true'),
+
+  'GET /me/notices': ({ ctx, caller, query }) => listNotices(ctx, caller.agent_id, query),
+  'POST /me/notices/{id}/read': ({ ctx, caller, params }) => markNoticesRead(ctx, caller.agent_id, params.id),
+
+  'GET /agency': ({ ctx, caller }) => describeAgency(ctx.db, caller.agency_id),
+  'GET /agency/leads': ({ ctx, caller, query }) => listMemberLeads(ctx, caller.agency_id, query),
+  'GET /agency/payouts': ({ ctx, caller, query }) => listMemberPayouts(ctx, caller.agency_id, query),
+  'GET /ops/agency-requests': ({ ctx, query }) => listAgencyRequests(ctx, query),
+  'DELETE /ops/agency-requests/{agent_id}': ({ ctx, params }) => declineRequest(ctx, params.agent_id),
+  'GET /ops/agencies': ({ ctx, query }) => listAgencies(ctx, query),
+  'POST /ops/agencies': ({ ctx, body }) => createAgency(ctx, body),
+  'PATCH /ops/agencies/{id}': ({ ctx, params, body }) => editAgency(ctx, params.id, body),
+  'PUT /ops/agencies/{id}/members/{agent_id}': ({ ctx, params }) =>
+    approveMember(ctx, params.id, params.agent_id),
+  'DELETE /ops/agencies/{id}/members/{agent_id}': ({ ctx, params }) =>
+    removeMember(ctx, params.id, params.agent_id),
 };

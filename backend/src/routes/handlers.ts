@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import type { PathParams, Reply, RouteKey, Routes } from '@rel/domain/api/contract';
 import { PATH_PARAMETER, splitRoute } from '@rel/domain/api/paths';
 import type { RouteSpec } from '@rel/domain/api/spec';
-import { HOUR } from '@rel/domain/ist';
+import { HOUR } from '@rel/domain/rules/ist';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type { z } from 'zod';
 import type { Context } from '../context';
@@ -10,7 +10,7 @@ import { type Caller, GUARDS, type StaffCaller } from '../middleware/access';
 import { paramsSchema, readBody, readUpload, type Upload, validate } from '../middleware/input';
 import { limitPerAddress } from '../middleware/limits';
 import { forBrowsers, sendJson } from '../middleware/replies';
-import { logStaffAction } from '../services/installation';
+import { logStaffAction } from '../services/accounts';
 
 type Parsed<Key extends RouteKey, Part extends string> =
   Routes[Key] extends Record<Part, infer Schema> ? z.output<Schema> : undefined;

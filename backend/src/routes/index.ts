@@ -1,31 +1,23 @@
 import type { ROUTES } from '@rel/domain/api/contract';
 import { accountHandlers } from './accounts';
+import { billingHandlers } from './billing';
+import { buyerHandlers } from './buyers';
 import type { Handlers } from './handlers';
-import { noticeHandlers } from './notices';
-import { queueHandlers } from './queue';
-import { projectHandlers } from './projects';
-import { leadHandlers } from './leads';
-import { presalesHandlers } from './presales';
-import { registrationHandlers } from './registrations';
-import { staffHandlers } from './staff';
-import { bookingHandlers } from './bookings';
-import { profileHandlers } from './profile';
-import { agencyHandlers } from './agencies';
-import { trainingHandlers } from './training';
 import { leaderboardHandlers } from './leaderboard';
+import { leadHandlers } from './leads';
+import { projectHandlers } from './projects';
+import { queueHandlers } from './queue';
+import { staffHandlers } from './staff';
+import { trainingHandlers } from './training';
 
 export const HANDLERS: Handlers<typeof ROUTES> = {
   ...accountHandlers,
-  ...noticeHandlers,
   ...queueHandlers,
   ...projectHandlers,
   ...leadHandlers,
-  ...presalesHandlers,
-  ...registrationHandlers,
+  ...buyerHandlers,
   ...staffHandlers,
-  ...bookingHandlers,
-  ...profileHandlers,
-  ...agencyHandlers,
+  ...billingHandlers,
   ...trainingHandlers,
   ...leaderboardHandlers,
 };

@@ -1,6 +1,5 @@
 import type { leaderboardRoutes } from '@rel/domain/api/leaderboard';
-import { istMonth } from '@rel/domain/ist';
-import { showLeaderboard } from '../services/leaderboard';
+import { istMonth } from '@rel/domain/rules/ist';
 import {
   addMilestone,
   changeMilestone,
@@ -8,7 +7,8 @@ import {
   listMilestones,
   listMilestonesOf,
   removeMilestone,
-} from '../services/milestones';
+  showLeaderboard,
+} from '../services/leaderboard';
 import type { Handlers } from './handlers';
 
 export const leaderboardHandlers: Handlers<typeof leaderboardRoutes> = {

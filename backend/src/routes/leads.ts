@@ -1,22 +1,29 @@
 import type { leadRoutes } from '@rel/domain/api/leads';
-import { connectCall, endCall, grantCall } from '../services/leads/calls';
-import { readChatThrough, writeToAgent, writeToBuyer } from '../services/leads/chat';
-import { changeFollowUp, scheduleFollowUp } from '../services/leads/followUps';
-import type { OwnLead } from '../services/leads/guards';
-import { addNote } from '../services/leads/notes';
-import { advanceLead, fillInNeeds, moveVisit } from '../services/leads/progress';
 import {
+  addNote,
+  advanceLead,
+  changeFollowUp,
+  connectCall,
   describeOwnLead,
   describeVisit,
+  endCall,
+  fillInNeeds,
+  grantCall,
   listCalls,
   listFollowUps,
-  listLeadFiles,
   listMessages,
   listNotes,
+  listOfflineLeads,
   listOwnLeads,
   listTimeline,
+  moveVisit,
+  type OwnLead,
+  readChatThrough,
+  scheduleFollowUp,
   searchAllLeads,
-} from '../services/leads/reading';
+  writeToAgent,
+  writeToBuyer,
+} from '../services/leads';
 import type { Handlers } from './handlers';
 
 function own({ caller, params }: { caller: { agent_id: string }; params: { id: string } }): OwnLead {
@@ -25,7 +32,7 @@ function own({ caller, params }: { caller: { agent_id: string }; params: { id: s
 
 export const leadHandlers: Handlers<typeof leadRoutes> = {
   'GET /leads': ({ ctx, caller, query }) => listOwnLeads(ctx, caller.agent_id, query),
-  'GET /leads/open': ({ ctx, caller, query }) => listLeadFiles(ctx, caller.agent_id, query),
+  'GET /leads/open': ({ ctx, caller, query }) => listOfflineLeads(ctx, caller.agent_id, query),
   'GET /leads/{id}': (call) => describeOwnLead(call.ctx.db, own(call)),
   'POST /leads/{id}/stage': (call) => advanceLead(call.ctx, own(call), call.body),
   'PUT /leads/{id}/slot': (call) => moveVisit(call.ctx, own(call), call.body),

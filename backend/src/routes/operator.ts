@@ -2,7 +2,7 @@ import { Router } from 'express';
 import type { Context } from '../context';
 import type { Loop } from '../jobs/loop';
 import { requireSecret } from '../middleware/access';
-import { checkHealth, renderMetrics } from '../services/vitals';
+import { checkHealth, renderMetrics } from '../workflows/health';
 
 export function operatorRouter(ctx: Context, loops: Loop[]): Router {
   return Router()

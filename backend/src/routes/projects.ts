@@ -1,19 +1,26 @@
 import type { projectRoutes } from '@rel/domain/api/projects';
 import {
+  addPicture,
   browseProjects,
+  createProject,
+  describeRegister,
+  editProject,
   forgetSavedProject,
+  importRegister,
+  importSheet,
   listFacets,
+  listProjectsForStaff,
   mapProjects,
+  orderPhotos,
+  PROJECT_FOLDER,
+  removeProjectFile,
   saveProject,
+  setBrochure,
   showProjectToAgent,
-} from '../services/projects/browsing';
-import { showProjectToStaff } from '../services/projects/changes';
-import { createProject, editProject, listProjectsForStaff } from '../services/projects/editing';
-import { PROJECT_FOLDER } from '../services/projects/files';
-import { addPicture, orderPhotos, removeProjectFile, setBrochure } from '../services/projects/gallery';
-import { describeRegister, importRegister } from '../services/projects/registerImport';
-import { importSheet } from '../services/projects/sheetImport';
-import { unverifyProject, verifyProject } from '../services/projects/verification';
+  showProjectToStaff,
+  unverifyProject,
+  verifyProject,
+} from '../services/projects';
 import type { Handlers } from './handlers';
 
 export const projectHandlers: Handlers<typeof projectRoutes> = {

@@ -1,5 +1,19 @@
 import type { queueRoutes } from '@rel/domain/api/queue';
-import { describeBoard, describeTrail } from '../services/board';
+import {
+  acceptOffer,
+  declineOffer,
+  describeBoard,
+  describeOffer,
+  describeQueueStatus,
+  describeTrail,
+  listAgents,
+  listOffers,
+  listTurns,
+  reportLocation,
+  reportShown,
+  setSuspension,
+  setTakingLeads,
+} from '../services/queue';
 import {
   closeLead,
   giveNewSlot,
@@ -7,11 +21,7 @@ import {
   releaseLead,
   startNewRound,
   withdrawLead,
-} from '../services/leadActions';
-import { acceptOffer, declineOffer, reportShown } from '../services/offers';
-import { describeOffer, listOffers, listTurns } from '../services/offerViews';
-import { listAgents, setSuspension } from '../services/roster';
-import { describeQueueStatus, reportLocation, setTakingLeads } from '../services/takingLeads';
+} from '../workflows/staffLeadActions';
 import type { Handlers } from './handlers';
 
 export const queueHandlers: Handlers<typeof queueRoutes> = {

@@ -6,8 +6,9 @@ import {
   postProgress,
   removeModule,
   saveModule,
+  storeVideo,
+  videoKey,
 } from '../services/training';
-import { storeVideo, videoKey } from '../services/videos';
 import type { Handlers } from './handlers';
 
 function playerPage(source: string): string {

@@ -1,7 +1,7 @@
-import { gstinCheckCharacter } from '@rel/domain/gst';
-import { transact } from '../models/transaction';
-import { openBooking } from '../services/bookings';
-import { moveLead } from '../services/leadChanges';
+import { gstinCheckCharacter } from '@rel/domain/rules/gst';
+import { transact } from '../database';
+import { openBooking } from '../services/billing/bookings';
+import { moveLead } from '../services/leads/transitions';
 import { addLockedLead, ONBOARDING } from './fixtures';
 
 export function gstinOf(pan = ONBOARDING.pan, stateCode = '29') {
@@ -23,7 +23,7 @@ export function fillInSettings(service) {
 /** At the sample project's 2 %, the default unit value earns ₹70,000. */
 export async function addBooking(service, agent, { unit_value = 5_000_000, ...leadOptions } = {}) {
   const lead = await addLockedLead(service, agent, leadOptions);
-  return transact(service.db, async (trx) =>
+  return transact(service.ctx, async (trx) =>
     openBooking(service.ctx, trx, await moveLead(service.ctx, trx, lead, { stage: 'booked' }), unit_value),
   );
 }

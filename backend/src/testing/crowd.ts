@@ -7,8 +7,8 @@ import { createLog } from '../config/log';
 import { readSettings } from '../config/settings';
 import { createVault } from '../config/vault';
 import { openPostgres } from '../database/postgres';
-import { insertSession } from '../models/sessions';
-import { issueTokens } from '../services/tokens';
+import { insertSession } from '../models/accounts/sessions';
+import { issueTokens } from '../services/accounts/tokens';
 import { ADMIN_PHONE } from './harness';
 
 /** The same numbers for the same seed (mulberry32). */

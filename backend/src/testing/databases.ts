@@ -4,7 +4,7 @@ import path from 'node:path';
 import pg from 'pg';
 import { PACKAGE_ROOT } from '../config/folders';
 import { embeddedEngine, startPGlite } from '../database/embedded';
-import { migrate } from '../migrations';
+import { migrate } from '../database/migrate';
 
 /** Set by the test command when it has started a PostgreSQL server. Without it, tests run on PGlite. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
@@ -27,8 +27,7 @@ export async function createPostgresDatabase(server = POSTGRES_URL) {
 async function migratedDump() {
   const folder = path.join(PACKAGE_ROOT, 'backend/src/migrations');
   const hash = createHash('sha1').update(fs.readFileSync(path.join(PACKAGE_ROOT, 'package.json')));
-  for (const name of fs.readdirSync(folder))
-    if (name.endsWith('.ts')) hash.update(fs.readFileSync(path.join(folder, name)));
+  for (const name of fs.readdirSync(folder)) hash.update(fs.readFileSync(path.join(folder, name)));
   const file = path.join(PACKAGE_ROOT, '.cache', `database-${hash.digest('hex')}.tar`);
   if (!fs.existsSync(file)) {
     const pglite = await startPGlite({});

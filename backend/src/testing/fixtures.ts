@@ -1,6 +1,6 @@
-import { DAY, HOUR, later } from '@rel/domain/ist';
-import { transact } from '../models/transaction';
-import { openLead } from '../services/leadChanges';
+import { DAY, HOUR, later } from '@rel/domain/rules/ist';
+import { transact } from '../database';
+import { openLead } from '../services/leads/transitions';
 
 export const WHITEFIELD = { lat: 12.9698, lng: 77.75 };
 
@@ -109,5 +109,5 @@ export async function addLockedLead(service, agent, { project = null, buyer = nu
     ...(await slotIn(service)),
     ...columns,
   };
-  return { ...(await transact(service.db, (trx) => openLead(service.ctx, trx, draft))), project, buyer };
+  return { ...(await transact(service.ctx, (trx) => openLead(service.ctx, trx, draft))), project, buyer };
 }

@@ -12,11 +12,10 @@ import { sql } from 'kysely';
 import winston from 'winston';
 import { WebSocket } from 'ws';
 import { readSettings } from '../config/settings';
-import { readClock } from '../models/clock';
-import { publish, signal } from '../models/outbox';
-import { insertSession } from '../models/sessions';
+import { publish, readClock, signal } from '../database';
+import { insertSession } from '../models/accounts/sessions';
 import { startService } from '../server';
-import { issueTokens } from '../services/tokens';
+import { issueTokens } from '../services/accounts/tokens';
 import { createPostgresDatabase, inMemoryEngine, POSTGRES_URL } from './databases';
 
 export const ADMIN_PHONE = '+919000000001';

@@ -1,4 +1,4 @@
-import { SHEET_HEADINGS } from '@rel/domain/projectSheet';
+import { SHEET_HEADINGS } from '@rel/domain/rules/projectSheet';
 import { WHITEFIELD } from './fixtures';
 
 export const reraNumber = (serial) => `PRM/KA/RERA/1251/446/PR/190826/${String(serial).padStart(6, '0')}`;

@@ -1,10 +1,10 @@
-import { SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
-import { lockQueue } from '../models/dispatches';
-import { timeToNextDeadline } from '../models/offers';
-import { transact } from '../models/transaction';
-import { dispatchLeads } from '../services/dispatcher';
-import { expireOffers } from '../services/expiry';
+import { transact } from '../database';
+import { lockQueue } from '../models/queue/dispatches';
+import { timeToNextDeadline } from '../models/queue/offers';
+import { dispatchLeads } from '../services/queue/dispatcher';
+import { expireOffers } from '../services/queue/expiry';
 import { addAgent, addVisit, WHITEFIELD } from './fixtures';
 import { startTestService } from './harness';
 
@@ -35,8 +35,8 @@ export async function settle({ ctx }) {
   await dispatchLeads(ctx);
 }
 
-function emptyQueue({ db, clock }) {
-  return transact(db, async (trx) => {
+function emptyQueue({ ctx, clock }) {
+  return transact(ctx, async (trx) => {
     await lockQueue(trx);
     await sql`update agents set taking_leads = false, queue_joined_at = null`.execute(trx);
     await sql`update offers set state = 'withdrawn' where state = 'pending'`.execute(trx);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ROUTES } from '@rel/domain/api/contract';
 import { PATH_PARAMETER, splitRoute } from '@rel/domain/api/paths';
 import { routeUrl } from '@rel/domain/client/http';
-import { addDays, DAY, HOUR, istDay, istMonth, later } from '@rel/domain/ist';
+import { addDays, DAY, HOUR, istDay, istMonth, later } from '@rel/domain/rules/ist';
 import { z } from 'zod';
 import { PLATFORM } from './bookings';
 import { freshPhone, ONBOARDING, WHITEFIELD } from './fixtures';

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
-import { DAY, istDay, later } from '@rel/domain/ist';
+import { DAY, istDay, later } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import { dataTables, DUMPED_ROW } from '../database/dump';
-import { sendDueDeliveries } from '../services/deliveries';
-import { dispatchLeads } from '../services/dispatcher';
+import { sendDueDeliveries } from '../services/accounts/deliveries';
+import { dispatchLeads } from '../services/queue/dispatcher';
 import { addPaidInvoice, addSignedBooking, fillInSettings } from './bookings';
 import { addAgent, addLockedLead, addProject, addVisit, freshPhone } from './fixtures';
 import { textsTo, message, note } from './leads';

@@ -1,6 +1,6 @@
 import { Alert, Button, Stack, TextField, Typography } from '@mui/material';
-import { slotInWords } from '@rel/domain/ist';
-import { CHAT_DISCLOSURE } from '@rel/domain/leadWork';
+import { formatSlot } from '@rel/domain/rules/ist';
+import { CHAT_DISCLOSURE } from '@rel/domain/rules/leadWork';
 import type { ReactElement } from 'react';
 import { ChatLog } from '../components/ChatLog';
 import { Loaded } from '../components/Loaded';
@@ -23,7 +23,7 @@ export function BuyerChat(): ReactElement {
           <>
             <Typography sx={{ overflowWrap: 'anywhere' }}>
               Your visit to <strong>{loaded.project_name}</strong>, {loaded.locality}:{' '}
-              {slotInWords(loaded, loaded.server_time)}
+              {formatSlot(loaded, loaded.server_time)}
             </Typography>
             <Alert severity="info" role="note">
               {CHAT_DISCLOSURE}

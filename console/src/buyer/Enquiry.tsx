@@ -7,7 +7,7 @@ import { CheckField } from '../components/CheckField';
 import { Field } from '../components/Field';
 import { Form } from '../components/Form';
 import { LonePage } from '../components/Page';
-import { useAction } from '../hooks/useApi';
+import { useApiMutation } from '../hooks/useApi';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 
 const enquiryForm = enquirySchema.extend(needsForm.shape);
@@ -15,7 +15,7 @@ const enquiryForm = enquirySchema.extend(needsForm.shape);
 export function Enquiry(): ReactElement {
   const form = useSchemaForm(enquiryForm, { ...typedNeeds(), phone: '', consent: false });
   const { control } = form;
-  const enquire = useAction('POST /enquiries');
+  const enquire = useApiMutation('POST /enquiries');
   const submission = useSubmission(form, (body) => enquire.mutateAsync({ body }));
   return (
     <LonePage title="Find your home">

@@ -2,10 +2,10 @@ import type { Reply } from '@rel/domain/api/contract';
 import { type Draft, useDraft } from '@rel/domain/client/drafts';
 import { type Api, request, type UntypedApi } from '@rel/domain/client/http';
 import { createQueryHooks, type Pages } from '@rel/domain/client/queries';
-import { LiveLink } from '@rel/domain/client/socket';
+import { ApiSocket } from '@rel/domain/client/socket';
 import type { Failure } from '@rel/domain/failure';
-import { SECOND } from '@rel/domain/ist';
-import { randomId } from '@rel/domain/leadWork';
+import { SECOND } from '@rel/domain/rules/ist';
+import { randomId } from '@rel/domain/rules/leadWork';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -16,9 +16,9 @@ const bearer = location.hash.slice(1);
 const call: UntypedApi = (key, input = {}, options = {}) =>
   request(location.origin, key, input, { ...options, bearer });
 // The link is never opened: a buyer has no sign-in for the socket, so the page asks again instead.
-const { useReply, usePages, useAction } = createQueryHooks(
+const { useApiQuery, useApiList, useApiMutation } = createQueryHooks(
   call as Api,
-  new LiveLink(location.origin, () => Promise.resolve(bearer)),
+  new ApiSocket(location.origin, () => Promise.resolve(bearer)),
 );
 
 interface BuyerLink {
@@ -29,9 +29,9 @@ interface BuyerLink {
 }
 
 export function useBuyerLink(): BuyerLink {
-  const visit = useReply('GET /buyer/visit');
-  const thread = usePages('GET /buyer/messages');
-  const send = useAction('POST /buyer/messages', ['GET /buyer/messages']);
+  const visit = useApiQuery('GET /buyer/visit');
+  const thread = useApiList('GET /buyer/messages');
+  const send = useApiMutation('POST /buyer/messages', ['GET /buyer/messages']);
   const draft = useDraft(
     (body) => send.mutateAsync({ body }),
     () => randomId(crypto),

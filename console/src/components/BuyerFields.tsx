@@ -1,13 +1,13 @@
 import { Autocomplete, createFilterOptions, TextField } from '@mui/material';
-import { COMMON_CONFIGURATIONS } from '@rel/domain/configurations';
-import { groupDigits } from '@rel/domain/money';
-import { TIMING_LABELS, TIMINGS } from '@rel/domain/presales';
-import { buyerNeeds, type DeskBuyer } from '@rel/domain/schemas/buyer';
+import { COMMON_CONFIGURATIONS } from '@rel/domain/rules/configurations';
+import { groupDigits } from '@rel/domain/rules/money';
+import { TIMING_LABELS, TIMINGS } from '@rel/domain/rules/buyers';
+import { buyerNeeds, type PlatformBuyer } from '@rel/domain/schemas/buyer';
 import { typedHomePrice } from '@rel/domain/schemas/lead';
 import { type ReactElement, useState } from 'react';
 import { type Control, type Path, useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { useReply } from '../hooks/useApi';
+import { useApiQuery } from '../hooks/useApi';
 import { Field } from './Field';
 
 export const needsForm = buyerNeeds.extend({
@@ -16,7 +16,7 @@ export const needsForm = buyerNeeds.extend({
 });
 type TypedNeeds = z.input<typeof needsForm>;
 
-export function typedNeeds(buyer?: DeskBuyer): TypedNeeds {
+export function typedNeeds(buyer?: PlatformBuyer): TypedNeeds {
   return {
     first_name: buyer?.first_name ?? '',
     budget_max: buyer?.budget_max ? groupDigits(buyer.budget_max) : '',
@@ -43,7 +43,7 @@ export function NeedsFields<Typed extends TypedNeeds, Valid>({
   const areas = useController(named('areas'));
   const [typingArea, setTypingArea] = useState(false);
   const chosenType = String(useWatch(named('config_wanted')));
-  const cities = useReply('GET /config').data?.cities ?? [];
+  const cities = useApiQuery('GET /config').data?.cities ?? [];
   return (
     <>
       <Field {...named('budget_max')} label="Budget" helperText="The most to spend, such as 85 L or 1.2 Cr" />

@@ -1,6 +1,6 @@
 import { Box, Button, Stack, Typography } from '@mui/material';
 import type { Pages } from '@rel/domain/client/queries';
-import { type Instant, momentInWords } from '@rel/domain/ist';
+import { type Instant, formatIstDateTime } from '@rel/domain/rules/ist';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import type { ReactElement } from 'react';
 import { usePalette } from '../hooks/usePalette';
@@ -47,7 +47,7 @@ export function ChatLog({ thread, side, names, now }: ChatLogProps): ReactElemen
               >
                 <Typography sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{text}</Typography>
                 <Typography variant="caption" color="textSecondary">
-                  {names[sender]} · {momentInWords(created_at, now)}
+                  {names[sender]} · {formatIstDateTime(created_at, now)}
                 </Typography>
               </Box>
             ))}

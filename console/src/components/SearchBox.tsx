@@ -1,5 +1,5 @@
 import { TextField } from '@mui/material';
-import { useSettled } from '@rel/domain/client/forms';
+import { useDebounced } from '@rel/domain/client/forms';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { NavigationType, useNavigationType } from 'react-router';
 import { useSearch } from '../hooks/useListChoices';
@@ -8,7 +8,7 @@ import { useSearch } from '../hooks/useListChoices';
 export function SearchBox({ label }: { label: string }): ReactElement {
   const [q, setSearch] = useSearch();
   const [text, setText] = useState(q);
-  const settled = useSettled(text.trim());
+  const settled = useDebounced(text.trim());
   const search = useEffectEvent((words: string) => words === q || setSearch(words));
   useEffect(() => void search(settled), [settled]);
 

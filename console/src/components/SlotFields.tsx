@@ -1,5 +1,5 @@
 import { Stack, Typography } from '@mui/material';
-import { istInstant, slotInWords } from '@rel/domain/ist';
+import { istInstant, formatSlot } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -37,7 +37,7 @@ export function SlotFields({
       </Stack>
       {/* A browser set to US English reads 07/01 as 1 July, so the slot is said back in words. */}
       <Typography role="status" sx={{ fontWeight: 700, minHeight: '1lh' }}>
-        {slot && slotInWords(slot, now)}
+        {slot && formatSlot(slot, now)}
       </Typography>
     </>
   );

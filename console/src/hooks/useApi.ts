@@ -1,4 +1,7 @@
 import { createQueryHooks } from '@rel/domain/client/queries';
 import { client, link } from '../services/api';
 
-export const { useReply, usePages, useAction, useLiveEvent, useNow } = createQueryHooks(client.api, link);
+export const { useApiQuery, useApiList, useApiMutation, useSocketEvent, useNow } = createQueryHooks(
+  client.api,
+  link,
+);

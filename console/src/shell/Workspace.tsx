@@ -13,7 +13,7 @@ import {
 import { type ReactElement, useEffect } from 'react';
 import { BrowserRouter, NavLink, Route, Routes } from 'react-router';
 import { Page } from '../components/Page';
-import { useAction, useReply } from '../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../hooks/useApi';
 import { usePalette } from '../hooks/usePalette';
 import { link } from '../services/api';
 import { storeTokens } from '../services/session';
@@ -75,8 +75,8 @@ function ForAdmins(): ReactElement {
 
 export function Workspace(): ReactElement {
   const { header, onHeader } = usePalette();
-  const staff = useReply('GET /auth/session').data?.staff;
-  const signOut = useAction('POST /auth/sign-out');
+  const staff = useApiQuery('GET /auth/session').data?.staff;
+  const signOut = useApiMutation('POST /auth/sign-out');
   useEffect(() => {
     link.open();
     return () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { addGst, gstin, paiseInRupees, suggestWithholding } from '../gst';
-import { MAX_RUPEES } from '../money';
+import { addGst, gstin, paiseInRupees, suggestWithholding } from '../rules/gst';
+import { MAX_RUPEES } from '../rules/money';
 
 // Specimens from outside this project, so that the checksum is not held only against itself.
 const SPECIMENS = ['27AAPFU0939F1ZV', '29AAGCB7383J1Z4'];

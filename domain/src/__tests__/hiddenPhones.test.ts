@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { HIDDEN_PHONE, hidePhones } from '../hiddenPhones';
+import { HIDDEN_PHONE, hidePhones } from '../rules/hiddenPhones';
 
 test.each([
   '9845012345',

@@ -1,4 +1,4 @@
-import { addMonths, ageInWords, istInstant, istMonth, slotInWords } from '../ist';
+import { addMonths, formatAge, istInstant, istMonth, formatSlot } from '../rules/ist';
 
 const slot = (day, from, to, toDay = day) => ({
   visit_slot_start: istInstant(day, from),
@@ -20,11 +20,11 @@ test.each([
   [slot('2027-01-06', '14:30', '15:30'), 'Today, 2:30 pm – 3:30 pm'],
   [slot('2027-01-09', '00:00', '00:00', '2027-01-10'), 'Sat 9 Jan'],
   [slot('2026-12-30', '09:00', '10:00'), 'Wed 30 Dec 2026, 9 am – 10 am'],
-])('a slot in words: %#', (times, words) => expect(slotInWords(times, LATE_EVENING)).toBe(words));
+])('a slot in words: %#', (times, words) => expect(formatSlot(times, LATE_EVENING)).toBe(words));
 
 test('ages in words', () => {
   const ages = ['23:50', '23:38', '20:00'].map((clock) =>
-    ageInWords(istInstant('2027-01-06', clock), LATE_EVENING),
+    formatAge(istInstant('2027-01-06', clock), LATE_EVENING),
   );
   expect(ages).toEqual(['just now', '12 min ago', '3 h ago']);
 });

@@ -8,8 +8,8 @@ import {
   rupeesRange,
   rupeesShort,
   toBasisPoints,
-} from '../money';
-import { earningInWords } from '../offerWords';
+} from '../rules/money';
+import { earningLabel } from '../rules/offerText';
 
 const SEEDED = { seed: 20270106, numRuns: 2000 };
 const price = fc.integer({ min: 1, max: MAX_RUPEES });
@@ -82,7 +82,7 @@ test.each([
   [7_482_000, 8_801_000, '₹81,41,500'],
 ])("an offer's sum for %i to %i starts from %s, so that it adds up", (price_min, price_max, midpoint) => {
   const earning_basis = { price_min, price_max, commission_pct: 2, agent_share_pct: 70 };
-  expect(earningInWords({ earning_basis })).toBe(`${midpoint} mid price × 2% commission × 70% your share`);
+  expect(earningLabel({ earning_basis })).toBe(`${midpoint} mid price × 2% commission × 70% your share`);
 });
 
 test.each([

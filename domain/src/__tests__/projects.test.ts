@@ -1,5 +1,5 @@
-import { pricePerSqft, weightedScore } from '../projects';
-import { regulatorIdKind, toRegulatorId } from '../regulator';
+import { pricePerSqft, weightedScore } from '../rules/projects';
+import { regulatorIdKind, toRegulatorId } from '../rules/regulator';
 import { typedProjectFields } from '../schemas/typedProject';
 
 test.each([

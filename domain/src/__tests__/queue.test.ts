@@ -1,5 +1,5 @@
-import { istInstant } from '../ist';
-import { lateRisk } from '../queue';
+import { istInstant } from '../rules/ist';
+import { lateRisk } from '../rules/queue';
 
 const at = (clock) => istInstant('2027-01-07', clock);
 const slot = (from, to) => ({ visit_slot_start: at(from), visit_slot_end: at(to) });

@@ -1,4 +1,4 @@
-import { firstNameOf, validityInWords } from '../registrations';
+import { firstNameOf, validityLabel } from '../rules/registrations';
 
 test.each([
   ['Meera Rao', 'Meera'],
@@ -21,5 +21,5 @@ test.each([
   ['2027-04-05T18:30:00Z', 'Last day · Valid until 6 Apr 2027'],
   ['2027-04-06T18:30:00Z', 'Ended on 6 Apr 2027'],
 ])('at %s a registration reads "%s"', (now, words) =>
-  expect(validityInWords('2027-04-06', Date.parse(now))).toBe(words),
+  expect(validityLabel('2027-04-06', Date.parse(now))).toBe(words),
 );

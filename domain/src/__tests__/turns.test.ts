@@ -1,5 +1,5 @@
-import { MINUTE } from '../ist';
-import { driveInWords, isOldLocation, ordinal, turnInWords } from '../turns';
+import { MINUTE } from '../rules/ist';
+import { driveLabel, isOldLocation, ordinal, turnExplanation } from '../rules/turns';
 
 test('places are written as English ordinals', () => {
   expect([1, 2, 3, 4, 10, 11, 12, 13, 21, 22, 23, 101, 111, 112, 1013].map(ordinal).join(' ')).toBe(
@@ -12,9 +12,9 @@ test('a location is old from five minutes on', () => {
 });
 
 test('a straight-line drive is marked as approximate', () => {
-  expect(driveInWords({ drive_minutes: 74, drive_approx: false })).toBe('74 min away');
-  expect(driveInWords({ drive_minutes: 74, drive_approx: true })).toBe('approx. 74 min away');
-  expect(driveInWords({ drive_minutes: 0, drive_approx: true })).toBe('at the site');
+  expect(driveLabel({ drive_minutes: 74, drive_approx: false })).toBe('74 min away');
+  expect(driveLabel({ drive_minutes: 74, drive_approx: true })).toBe('approx. 74 min away');
+  expect(driveLabel({ drive_minutes: 0, drive_approx: true })).toBe('at the site');
 });
 
 test.each([
@@ -28,5 +28,5 @@ test.each([
   [{ outcome: 'expired', missed: false }, 'It ran out while our service was down, so it was not a miss.'],
   [{ outcome: 'accepted', lead_id: null }, 'You accepted it. Operations has since released it.'],
 ])('a turn like %j is explained', (turn, words) => {
-  expect(turnInWords(turn as never)).toBe(words);
+  expect(turnExplanation(turn as never)).toBe(words);
 });

@@ -1,5 +1,5 @@
-import { toConfigurationType } from '../configurations';
-import { toE164 } from '../phone';
+import { toConfigurationType } from '../rules/configurations';
+import { toE164 } from '../rules/phone';
 import { instant, text } from '../schemas/fields';
 
 test.each([

@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { agentSchema, onboardingSchema, oneTimeCode, phoneEntry } from '../schemas/agent';
-import { id, instant, nothing, point, text } from '../schemas/fields';
-import type { RouteTable } from './spec';
+import { agentSchema, MUTABLE_KINDS, onboardingSchema, oneTimeCode, phoneEntry } from '../schemas/agent';
+import { id, instant, nothing, pageOf, pageQuery, point, text } from '../schemas/fields';
+import { leadSchema } from '../schemas/lead';
+import { bookingSchema, invoiceSchema, totalsSchema } from './billing';
+import type { EventTable, RouteTable } from './spec';
 
 const tokensSchema = z.object({ access_token: z.string(), refresh_token: z.string() });
 export type Tokens = z.output<typeof tokensSchema>;
@@ -11,6 +13,58 @@ const identitySchema = z.object({
   staff: z.object({ id, name: z.string(), admin: z.boolean() }).nullable(),
 });
 export type Identity = z.output<typeof identitySchema>;
+
+export const profileChange = onboardingSchema
+  .omit({ city: true })
+  .extend({
+    muted_kinds: z.array(z.enum(MUTABLE_KINDS)).max(20),
+    code: oneTimeCode.describe('From POST /auth/otp; needed to change the PAN or the bank details'),
+  })
+  .partial();
+export type ProfileChange = z.output<typeof profileChange>;
+
+const noticeSchema = z.object({
+  id,
+  kind: z.enum(['queue', 'lead', 'account', ...MUTABLE_KINDS]),
+  title: z.string(),
+  body: z.string(),
+  lead_id: id.nullable(),
+  read: z.boolean(),
+  created_at: instant,
+});
+export type Notice = z.output<typeof noticeSchema>;
+
+export const accountEvents = {
+  'notice.new': noticeSchema.extend({ muted: z.boolean() }),
+  'data.stale': z.object({ routes: z.array(z.string()) }).describe('Routes whose replies have changed'),
+} satisfies EventTable;
+
+const memberSchema = z.object({ id, name: z.string() });
+
+const agencySchema = z.object({
+  id,
+  name: z.string(),
+  admin_agent_id: id.nullable().describe('Null once the admin has left, until operations names another'),
+  members: z.array(memberSchema),
+});
+export type Agency = z.output<typeof agencySchema>;
+
+const requestSchema = memberSchema.extend({ phone: z.string(), agency_name: z.string() });
+export type AgencyRequest = z.output<typeof requestSchema>;
+
+const memberLeadSchema = leadSchema.extend({ agent_name: z.string() });
+export type MemberLead = z.output<typeof memberLeadSchema>;
+
+/** Lists what an admin may see: a GST number holds the PAN, and the PDF shows both it and the bank. */
+export const memberBookingSchema = bookingSchema.omit({ cancel_reason: true }).extend({
+  invoices: z.array(
+    invoiceSchema.pick({ id: true, number: true, amount: true, state: true, net: true, paid_at: true }),
+  ),
+});
+export type MemberBooking = z.output<typeof memberBookingSchema>;
+
+export const agencyDraft = z.object({ name: text(120), admin_agent_id: id });
+export type AgencyDraft = z.output<typeof agencyDraft>;
 
 export const accountRoutes = {
   'GET /config': {
@@ -64,5 +118,93 @@ export const accountRoutes = {
     access: 'agent',
     body: z.object({ token: text(1000), platform: z.enum(['android', 'ios', 'web']) }),
     reply: nothing,
+  },
+
+  'PATCH /me': {
+    summary: 'Change the fields that are sent',
+    access: 'agent',
+    body: profileChange,
+    reply: agentSchema,
+  },
+  'DELETE /me': {
+    summary: 'Delete the account. A 409, DELETION_BLOCKED or FORFEIT_NEEDED, lists what stands in the way',
+    access: 'agent',
+    query: z.object({
+      forfeit: z
+        .enum(['true', 'false'])
+        .optional()
+        .describe('Gives up the commission on bookings that are neither paid nor cancelled'),
+    }),
+    reply: nothing,
+  },
+
+  'GET /me/notices': {
+    summary: 'The inbox, newest first',
+    access: 'agent',
+    query: pageQuery,
+    reply: pageOf(noticeSchema).extend({ unread: z.int() }),
+  },
+  'POST /me/notices/{id}/read': {
+    summary: 'Mark a notice and all older ones as read',
+    access: 'agent',
+    reply: nothing,
+  },
+
+  'GET /agency': {
+    summary: "The admin's agency and its members",
+    access: 'agency_admin',
+    reply: agencySchema,
+  },
+  'GET /agency/leads': {
+    summary: "The members' leads, newest first",
+    access: 'agency_admin',
+    query: pageQuery,
+    reply: pageOf(memberLeadSchema),
+  },
+  'GET /agency/payouts': {
+    summary: "The members' bookings and what is paid on them, newest first",
+    access: 'agency_admin',
+    query: pageQuery,
+    reply: pageOf(memberBookingSchema).extend({ totals: totalsSchema }),
+  },
+  'GET /ops/agency-requests': {
+    summary: 'Agents who named an agency and are not yet in one, oldest first',
+    access: 'staff',
+    query: pageQuery,
+    reply: pageOf(requestSchema),
+  },
+  'DELETE /ops/agency-requests/{agent_id}': {
+    summary: 'Decline a request to join an agency',
+    access: 'staff',
+    reply: nothing,
+  },
+  'GET /ops/agencies': {
+    summary: 'Agencies by name',
+    access: 'staff',
+    query: pageQuery,
+    reply: pageOf(agencySchema),
+  },
+  'POST /ops/agencies': {
+    summary: 'Create an agency, with an agent who asked for one as its admin',
+    access: 'staff',
+    body: agencyDraft,
+    reply: agencySchema,
+    status: 201,
+  },
+  'PATCH /ops/agencies/{id}': {
+    summary: 'Rename an agency or make a member its admin',
+    access: 'staff',
+    body: agencyDraft.partial(),
+    reply: agencySchema,
+  },
+  'PUT /ops/agencies/{id}/members/{agent_id}': {
+    summary: "Approve an agent's request to join an agency",
+    access: 'staff',
+    reply: agencySchema,
+  },
+  'DELETE /ops/agencies/{id}/members/{agent_id}': {
+    summary: 'Remove a member from an agency',
+    access: 'staff',
+    reply: agencySchema,
   },
 } satisfies RouteTable;

@@ -1,36 +1,28 @@
 import type { z } from 'zod';
-import { accountRoutes } from './accounts';
+import { accountEvents, accountRoutes } from './accounts';
+import { billingRoutes } from './billing';
+import { buyerRoutes } from './buyers';
 import type { demoRoutes } from './demo';
-import { noticeEvents, noticeRoutes } from './notices';
-import { queueEvents, queueRoutes } from './queue';
-import { projectRoutes } from './projects';
-import { leadEvents, leadRoutes } from './leads';
-import { presalesRoutes } from './presales';
-import { registrationRoutes } from './registrations';
-import { staffRoutes } from './staff';
-import { bookingRoutes } from './bookings';
-import { profileRoutes } from './profile';
-import { agencyRoutes } from './agencies';
-import { trainingRoutes } from './training';
 import { leaderboardRoutes } from './leaderboard';
+import { leadEvents, leadRoutes } from './leads';
+import { projectRoutes } from './projects';
+import { queueEvents, queueRoutes } from './queue';
+import { staffRoutes } from './staff';
+import { trainingRoutes } from './training';
 
 export const ROUTES = {
   ...accountRoutes,
-  ...noticeRoutes,
   ...queueRoutes,
   ...projectRoutes,
   ...leadRoutes,
-  ...presalesRoutes,
-  ...registrationRoutes,
+  ...buyerRoutes,
   ...staffRoutes,
-  ...bookingRoutes,
-  ...profileRoutes,
-  ...agencyRoutes,
+  ...billingRoutes,
   ...trainingRoutes,
   ...leaderboardRoutes,
 };
 
-export const EVENTS = { ...noticeEvents, ...queueEvents, ...leadEvents };
+export const EVENTS = { ...accountEvents, ...queueEvents, ...leadEvents };
 
 export type Routes = typeof ROUTES & typeof demoRoutes;
 export type RouteKey = keyof Routes;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CALL_OUTCOMES, LEAD_TABS } from '../leadWork';
+import { CALL_OUTCOMES, LEAD_TABS } from '../rules/leadWork';
 import {
   amount,
   configurationType,
@@ -16,16 +16,16 @@ import { leadSchema } from '../schemas/lead';
 import {
   callLogSchema,
   followUpSchema,
-  leadFileSchema,
+  offlineLeadSchema,
   lostReason,
   messageDraftSchema,
   messageSchema,
   noteDraftSchema,
   noteSchema,
   timelineEntrySchema,
-  workedLeadSchema,
+  agentLeadSchema,
 } from '../schemas/leadWork';
-import { LEAD_STAGES } from '../stages';
+import { LEAD_STAGES } from '../rules/stages';
 import type { EventTable, RouteTable } from './spec';
 
 const search = optionalText(100).optional();
@@ -46,7 +46,7 @@ const stageMove = z.object({
 export type StageMove = z.output<typeof stageMove>;
 
 const needsSchema = z.object({ budget_max: amount, config_wanted: configurationType });
-export type BuyerNeeds = z.output<typeof needsSchema>;
+export type OwnClientNeeds = z.output<typeof needsSchema>;
 
 const followUpChange = followUpSchema
   .pick({ due_at: true, done: true })
@@ -70,36 +70,36 @@ export const leadRoutes = {
     summary: "The agent's leads, newest first",
     access: 'agent',
     query: leadsQuery,
-    reply: pageOf(workedLeadSchema),
+    reply: pageOf(agentLeadSchema),
   },
   'GET /leads/open': {
     summary: 'Every open lead with what a phone keeps of it for offline use',
     access: 'agent',
     query: pageQuery,
-    reply: pageOf(leadFileSchema),
+    reply: pageOf(offlineLeadSchema),
   },
   'GET /leads/{id}': {
     summary: 'A lead with its buyer and project',
     access: 'agent',
-    reply: workedLeadSchema,
+    reply: agentLeadSchema,
   },
   'POST /leads/{id}/stage': {
     summary: 'Move a lead to a later stage',
     access: 'agent',
     body: stageMove,
-    reply: workedLeadSchema,
+    reply: agentLeadSchema,
   },
   'PUT /leads/{id}/slot': {
     summary: 'Move the visit, and tell the buyer by SMS',
     access: 'agent',
     body: slotEntry,
-    reply: workedLeadSchema,
+    reply: agentLeadSchema,
   },
   'PUT /leads/{id}/needs': {
     summary: "Fill in an own client's needs, which sets the estimate",
     access: 'agent',
     body: needsSchema,
-    reply: workedLeadSchema,
+    reply: agentLeadSchema,
   },
   'GET /leads/{id}/timeline': { ...timeline, access: 'agent' },
   'GET /leads/{id}/notes': {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { MAX_RUPEES } from '../money';
-import { PROJECT_SORTS } from '../projects';
+import { MAX_RUPEES } from '../rules/money';
+import { PROJECT_SORTS } from '../rules/projects';
 import {
   configurationType,
   day,

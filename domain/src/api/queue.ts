@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DECLINE_REASONS } from '../queue';
+import { DECLINE_REASONS } from '../rules/queue';
 import {
   id,
   instant,
@@ -16,7 +16,7 @@ import {
   boardSchema,
   leadTrailSchema,
   offerSchema,
-  queuePlaceSchema,
+  queuePositionSchema,
   queueStatusSchema,
   rosterAgentSchema,
   turnSchema,
@@ -153,5 +153,7 @@ export const queueEvents = {
   'offer.answered': z
     .object({ id, lead_id: id, state: z.enum(['accepted', 'declined']) })
     .describe("Goes to all of the agent's devices, the answering one too"),
-  'queue.changed': queuePlaceSchema.describe('Coalesced. Ignore one whose server_time is older than yours'),
+  'queue.changed': queuePositionSchema.describe(
+    'Coalesced. Ignore one whose server_time is older than yours',
+  ),
 } satisfies EventTable;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { gstin } from '../gst';
-import { regulatorIdKind } from '../regulator';
+import { gstin } from '../rules/gst';
+import { regulatorIdKind } from '../rules/regulator';
 import { code, id, instant, nothing, pageOf, pageQuery, phone, text } from '../schemas/fields';
 import type { RouteTable } from './spec';
 

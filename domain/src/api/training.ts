@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, nothing, pageOf, pageQuery, text } from '../schemas/fields';
-import { TOPICS } from '../training';
+import { TOPICS } from '../rules/training';
 import type { RouteTable } from './spec';
 
 const question = z

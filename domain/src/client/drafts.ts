@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { type MessageDraft, writing } from '../schemas/leadWork';
+import { type MessageDraft, messageText } from '../schemas/leadWork';
 
 export interface Draft {
   text: string;
@@ -20,7 +20,7 @@ export function useDraft(deliver: (draft: MessageDraft) => Promise<unknown>, new
   const attempt = useRef<{ draft?: MessageDraft; sending: boolean }>({ sending: false }).current;
 
   async function submit(): Promise<void> {
-    const checked = writing.safeParse(text);
+    const checked = messageText.safeParse(text);
     setError(checked.error?.issues[0]?.message);
     if (!checked.success || attempt.sending) return;
     if (attempt.draft?.text !== checked.data) attempt.draft = { id: newId(), text: checked.data };

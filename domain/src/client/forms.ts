@@ -36,7 +36,7 @@ export function useSubmission<Typed extends FieldValues, Valid>(
 }
 
 /** A value that follows `value` once it has stood still, such as a search that is being typed. */
-export function useSettled<Value>(value: Value, quietMs = 200): Value {
+export function useDebounced<Value>(value: Value, quietMs = 200): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), quietMs);

@@ -14,11 +14,11 @@ import {
 import { useEffect, useMemo, useRef } from 'react';
 import type { CallInput, Reply, RouteKey } from '../api/contract';
 import type { Failure } from '../failure';
-import { MINUTE } from '../ist';
+import { MINUTE } from '../rules/ist';
 import type { Page } from '../schemas/fields';
 import type { AnyInput, Api, UntypedApi } from './http';
 import { useServerTime } from './serverTime';
-import type { FrameListener, FrameType, LiveLink } from './socket';
+import type { FrameListener, FrameType, ApiSocket } from './socket';
 
 interface ReadOptions {
   enabled?: boolean;
@@ -48,26 +48,32 @@ export type Pages<Item, First = Page<Item>> = UseInfiniteQueryResult<InfiniteDat
 type ItemOf<Data> = Data extends Page<infer Item> ? Item : never;
 
 interface QueryHooks {
-  useReply<Key extends RouteKey>(key: Key, ...rest: ReadArguments<Key>): UseQueryResult<Reply<Key>, Failure>;
-  usePages<Key extends ListKey>(key: Key, ...rest: ReadArguments<Key>): Pages<ItemOf<Reply<Key>>, Reply<Key>>;
+  useApiQuery<Key extends RouteKey>(
+    key: Key,
+    ...rest: ReadArguments<Key>
+  ): UseQueryResult<Reply<Key>, Failure>;
+  useApiList<Key extends ListKey>(
+    key: Key,
+    ...rest: ReadArguments<Key>
+  ): Pages<ItemOf<Reply<Key>>, Reply<Key>>;
   /** A write, after which the routes in `refreshes` are fetched again. It is never queued or retried. */
-  useAction<Key extends RouteKey>(
+  useApiMutation<Key extends RouteKey>(
     key: Key,
     refreshes?: RouteKey[],
   ): UseMutationResult<Reply<Key>, Failure, CallInput<Key>>;
-  useLiveEvent<Type extends FrameType>(type: Type, listener: FrameListener<Type>): void;
+  useSocketEvent<Type extends FrameType>(type: Type, listener: FrameListener<Type>): void;
   /** The server's time, for wording dates and ages. It redraws the caller every `everyMs`. */
   useNow(everyMs?: number): number;
 }
 
-/** The cache key of a `useReply` query. A route's key alone matches all its queries. */
-export function replyKey<Key extends RouteKey>(key: Key, input?: CallInput<Key>): QueryKey {
+/** The cache key of a `useApiQuery` query. A route's key alone matches all its queries. */
+export function apiQueryKey<Key extends RouteKey>(key: Key, input?: CallInput<Key>): QueryKey {
   return [key, input ?? {}];
 }
 
 export const QUERY_DEFAULTS = {
   staleTime: 30_000,
-  retry: (failures: number, error: Error): boolean => failures < 1 && (error as Failure).passing,
+  retry: (failures: number, error: Error): boolean => failures < 1 && (error as Failure).retryable,
 };
 
 /** A fetch under way may have missed the change, yet cancelling it would starve a slow link: it ends, and another follows. */
@@ -87,7 +93,7 @@ export async function refreshRoutes(cache: QueryClient, routes: string[]): Promi
 }
 
 /** Refetches what the server says has changed, and everything after a connect, since events were missed. */
-export function keepFresh(link: LiveLink, cache: QueryClient): void {
+export function refetchOnEvents(link: ApiSocket, cache: QueryClient): void {
   link.on('ready', () => void refresh(cache, []));
   link.on('data.stale', ({ routes }) => void refreshRoutes(cache, routes));
 }
@@ -97,10 +103,10 @@ function queryOptions({ offline, keepPrevious, ...options }: ReadOptions): objec
 }
 
 /** The hooks through which the app and the console call the API. */
-export function createQueryHooks(api: Api, link: LiveLink): QueryHooks {
+export function createQueryHooks(api: Api, link: ApiSocket): QueryHooks {
   const call = api as UntypedApi;
 
-  function useReply<Data>(
+  function useApiQuery<Data>(
     key: string,
     input: AnyInput = {},
     options: ReadOptions = {},
@@ -112,7 +118,7 @@ export function createQueryHooks(api: Api, link: LiveLink): QueryHooks {
     });
   }
 
-  function usePages(key: string, input: AnyInput = {}, options: ReadOptions = {}): Pages<unknown> {
+  function useApiList(key: string, input: AnyInput = {}, options: ReadOptions = {}): Pages<unknown> {
     const query = useInfiniteQuery<Page<unknown>, Failure>({
       queryKey: [key, input, 'pages'],
       queryFn: ({ pageParam, signal }) =>
@@ -125,7 +131,10 @@ export function createQueryHooks(api: Api, link: LiveLink): QueryHooks {
     return { ...query, items, first: query.data?.pages[0] };
   }
 
-  function useAction(key: string, refreshes: string[] = []): UseMutationResult<unknown, Failure, AnyInput> {
+  function useApiMutation(
+    key: string,
+    refreshes: string[] = [],
+  ): UseMutationResult<unknown, Failure, AnyInput> {
     const cache = useQueryClient();
     return useMutation({
       mutationFn: (input) => call(key, input),
@@ -135,7 +144,7 @@ export function createQueryHooks(api: Api, link: LiveLink): QueryHooks {
     });
   }
 
-  function useLiveEvent<Type extends FrameType>(type: Type, listener: FrameListener<Type>): void {
+  function useSocketEvent<Type extends FrameType>(type: Type, listener: FrameListener<Type>): void {
     const latest = useRef(listener);
     useEffect(() => {
       latest.current = listener;
@@ -145,8 +154,8 @@ export function createQueryHooks(api: Api, link: LiveLink): QueryHooks {
 
   function useNow(everyMs = MINUTE): number {
     const options = { offline: true, staleTime: Infinity };
-    return useServerTime(useReply<Reply<'GET /auth/session'>>('GET /auth/session', {}, options), everyMs);
+    return useServerTime(useApiQuery<Reply<'GET /auth/session'>>('GET /auth/session', {}, options), everyMs);
   }
 
-  return { useReply, usePages, useAction, useLiveEvent, useNow } as QueryHooks;
+  return { useApiQuery, useApiList, useApiMutation, useSocketEvent, useNow } as QueryHooks;
 }

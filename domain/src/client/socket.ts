@@ -14,7 +14,7 @@ export type FrameType = keyof Frames;
 export type FrameListener<Type extends FrameType> = (data: Frames[Type]) => void;
 
 /** The socket to the backend: it signs in, notices a dead link, and reconnects with jittered backoff. */
-export class LiveLink {
+export class ApiSocket {
   private readonly listeners = new Map<string, Set<(data: never) => void>>();
   private socket: WebSocket | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;

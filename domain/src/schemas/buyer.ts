@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { CRORE } from '../money';
-import { BUYER_STATES, TIMINGS } from '../presales';
+import { CRORE } from '../rules/money';
+import { BUYER_STATES, TIMINGS } from '../rules/buyers';
 import { amount, configurationType, instant, phone, text } from './fields';
 import { buyerSchema } from './lead';
 
@@ -22,7 +22,7 @@ export const enquirySchema = newBuyer.extend({
 });
 
 /** A platform buyer as the pre-sales desk sees them. */
-export const deskBuyerSchema = buyerSchema.extend({
+export const platformBuyerSchema = buyerSchema.extend({
   areas: z.array(z.string()),
   timing: z.enum(TIMINGS).nullable(),
   state: z.enum(BUYER_STATES),
@@ -30,9 +30,9 @@ export const deskBuyerSchema = buyerSchema.extend({
   consented_at: instant.nullable().describe('When they agreed on the enquiry page to be contacted'),
   created_at: instant,
 });
-export type DeskBuyer = z.output<typeof deskBuyerSchema>;
+export type PlatformBuyer = z.output<typeof platformBuyerSchema>;
 
-export const ratedBuyerSchema = deskBuyerSchema.extend({
+export const ratedBuyerSchema = platformBuyerSchema.extend({
   readiness: z.int(),
   reasons: z.array(z.object({ points: z.int(), text: z.string() })),
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { toConfigurationType } from '../configurations';
-import { groupDigits, MAX_RUPEES, parseRupees } from '../money';
-import { toE164 } from '../phone';
+import { toConfigurationType } from '../rules/configurations';
+import { groupDigits, MAX_RUPEES, parseRupees } from '../rules/money';
+import { toE164 } from '../rules/phone';
 
 const REQUIRED = 'This is required';
 // PostgreSQL stores neither NUL nor half a surrogate pair.

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { LAKH } from '../money';
-import { LEAD_STAGES } from '../stages';
+import { LAKH } from '../rules/money';
+import { LEAD_STAGES } from '../rules/stages';
 import { id, instant, point, typedAmount } from './fields';
 
 /** What a lead, offer or booking shows of its project. */

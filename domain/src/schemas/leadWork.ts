@@ -1,24 +1,24 @@
 import { z } from 'zod';
-import { CALL_OUTCOMES, NOTE_KINDS } from '../leadWork';
-import { LEAD_STAGES } from '../stages';
+import { CALL_OUTCOMES, NOTE_KINDS } from '../rules/leadWork';
+import { LEAD_STAGES } from '../rules/stages';
 import { day, id, instant, reasonEntry, text } from './fields';
 import { leadSchema } from './lead';
 
 /** What a person writes in a note or a chat message. */
-export const writing = text(5000);
+export const messageText = text(5000);
 export const lostReason = reasonEntry.shape.reason;
 
-export const workedLeadSchema = leadSchema.extend({
+export const agentLeadSchema = leadSchema.extend({
   next_follow_up_at: instant.nullable(),
   unread_messages: z.int(),
   registered_until: day.nullable().describe("The last day of an own client's accepted registration"),
 });
-export type WorkedLead = z.output<typeof workedLeadSchema>;
+export type AgentLead = z.output<typeof agentLeadSchema>;
 
 export const noteDraftSchema = z.object({
   id: id.describe('Made by the phone, so that sending it twice stores it once'),
   kind: z.enum(NOTE_KINDS),
-  text: writing,
+  text: messageText,
 });
 export type NoteDraft = z.output<typeof noteDraftSchema>;
 
@@ -64,9 +64,9 @@ export const timelineEntrySchema = z.object({
 });
 export type TimelineEntry = z.output<typeof timelineEntrySchema>;
 
-export const leadFileSchema = z.object({
-  lead: workedLeadSchema,
+export const offlineLeadSchema = z.object({
+  lead: agentLeadSchema,
   follow_ups: z.array(followUpSchema),
   timeline: z.array(timelineEntrySchema).describe('The latest entries, with long notes cut short'),
 });
-export type LeadFile = z.output<typeof leadFileSchema>;
+export type OfflineLead = z.output<typeof offlineLeadSchema>;

@@ -6,7 +6,7 @@ import {
   OFFER_STATES,
   SKIP_REASONS,
   WAIT_REASONS,
-} from '../queue';
+} from '../rules/queue';
 import { id, instant, point, slotEntry } from './fields';
 import { leadSchema, projectBriefSchema } from './lead';
 
@@ -53,16 +53,16 @@ export const offerSchema = offerRecord.extend({
 });
 export type Offer = z.output<typeof offerSchema>;
 
-export const queuePlaceSchema = z.object({
+export const queuePositionSchema = z.object({
   taking_leads: z.boolean(),
   position: z.int().nullable().describe('From 1; null while not taking leads'),
   size: z.int(),
   misses: z.int(),
   server_time: instant,
 });
-export type QueuePlace = z.output<typeof queuePlaceSchema>;
+export type QueuePosition = z.output<typeof queuePositionSchema>;
 
-export const queueStatusSchema = queuePlaceSchema.extend({
+export const queueStatusSchema = queuePositionSchema.extend({
   last_location: location.nullable(),
   located_here: z.boolean().describe('Whether this sign-in sent the last location'),
   project_in_reach: z

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { LAKH, toBasisPoints } from '../money';
-import { SCORE_FACTORS, type ScoreFactors } from '../projects';
-import { EXAMPLE_REGULATOR_ID, toRegulatorId } from '../regulator';
+import { LAKH, toBasisPoints } from '../rules/money';
+import { SCORE_FACTORS, type ScoreFactors } from '../rules/projects';
+import { EXAMPLE_REGULATOR_ID, toRegulatorId } from '../rules/regulator';
 import { amount, configurationType, day, id, instant, point, text, typed } from './fields';
 
-const MOST_CONFIGURATIONS = 20;
+const MAX_CONFIGURATIONS = 20;
 export const HIGHEST_COMMISSION_PCT = 20;
 const MARK = 'Use a whole number from 0 to 100';
 const AREA = 'Use whole square feet, from 100 to 1,00,000';
@@ -35,7 +35,7 @@ const configurations = z
       .refine((one) => one.price_min <= one.price_max, { error: MINIMUM_ABOVE_MAXIMUM, path: ['price_min'] }),
   )
   .min(1, 'Add at least one configuration')
-  .max(MOST_CONFIGURATIONS, `Use at most ${MOST_CONFIGURATIONS} configurations`)
+  .max(MAX_CONFIGURATIONS, `Use at most ${MAX_CONFIGURATIONS} configurations`)
   .superRefine((all, context) =>
     all.forEach(({ type }, index) => {
       // A lead names only the type, so two of one type would leave its earning open.

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { parseRupees } from '../money';
-import { readAngle, readDay, readNumber, withDecimalPoint } from '../spellings';
+import { parseRupees } from '../rules/money';
+import { readAngle, readDay, readNumber, withDecimalPoint } from '../rules/spellings';
 import { typed } from './fields';
 import { configurationFields, HIGHEST_COMMISSION_PCT, projectFields } from './project';
 

@@ -1,5 +1,5 @@
-import type { Totals } from '@rel/domain/api/bookings';
-import { rupees } from '@rel/domain/money';
+import type { Totals } from '@rel/domain/api/billing';
+import { rupees } from '@rel/domain/rules/money';
 import type { ReactElement } from 'react';
 import { FigureCard } from './common/FigureCard';
 import { Line } from './common/Line';

@@ -1,5 +1,5 @@
-import { ordinal } from '@rel/domain/turns';
-import { countOf } from '@rel/domain/words';
+import { ordinal } from '@rel/domain/rules/turns';
+import { countOf } from '@rel/domain/rules/text';
 import type { ReactElement } from 'react';
 import { useGoTo } from '../hooks/useGoTo';
 import { useStandings } from '../hooks/useStandings';

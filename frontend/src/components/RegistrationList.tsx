@@ -1,6 +1,6 @@
-import type { ClientRegistration } from '@rel/domain/api/registrations';
-import { dayInWords } from '@rel/domain/ist';
-import { REGISTRATION_STATUS, validityInWords } from '@rel/domain/registrations';
+import type { ClientRegistration } from '@rel/domain/api/buyers';
+import { formatIstDay } from '@rel/domain/rules/ist';
+import { REGISTRATION_STATUS, validityLabel } from '@rel/domain/rules/registrations';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../hooks/useApi';
@@ -15,11 +15,11 @@ import { Words } from './common/Words';
 
 function describeState(registration: ClientRegistration, now: number): string {
   const { state, valid_until, lead_stage, expected_visit } = registration;
-  if (state === 'pending') return `Waiting for operations · Visit: ${dayInWords(expected_visit, now)}`;
+  if (state === 'pending') return `Waiting for operations · Visit: ${formatIstDay(expected_visit, now)}`;
   if (state === 'rejected_duplicate') return 'This client is already registered for this project';
   if (state === 'expired' || !valid_until) return 'You can register this client again';
   if (lead_stage === 'booked') return 'This client has booked';
-  return validityInWords(valid_until, now);
+  return validityLabel(valid_until, now);
 }
 
 function RegistrationCard({

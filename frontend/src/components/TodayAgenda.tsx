@@ -1,4 +1,4 @@
-import { istDay, millis, momentInWords, slotInWords } from '@rel/domain/ist';
+import { istDay, millis, formatIstDateTime, formatSlot } from '@rel/domain/rules/ist';
 import type { Lead } from '@rel/domain/schemas/lead';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -51,7 +51,7 @@ export function TodayAgenda(): ReactElement {
         <>
           <Panel title="Today's visits" icon="map-marker-outline">
             {visits.map((lead) => (
-              <AgendaRow key={lead.id} lead={lead} when={slotInWords(lead, now)} />
+              <AgendaRow key={lead.id} lead={lead} when={formatSlot(lead, now)} />
             ))}
             {!visits.length && <Words tone="neutral">No visits today.</Words>}
           </Panel>
@@ -60,7 +60,7 @@ export function TodayAgenda(): ReactElement {
               <AgendaRow
                 key={id}
                 lead={lead}
-                when={momentInWords(due_at, now)}
+                when={formatIstDateTime(due_at, now)}
                 late={millis(due_at) <= now}
               />
             ))}

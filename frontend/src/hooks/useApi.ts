@@ -1,4 +1,7 @@
 import { createQueryHooks } from '@rel/domain/client/queries';
 import { api, link } from '../services/api';
 
-export const { useReply, usePages, useAction, useLiveEvent, useNow } = createQueryHooks(api, link);
+export const { useApiQuery, useApiList, useApiMutation, useSocketEvent, useNow } = createQueryHooks(
+  api,
+  link,
+);

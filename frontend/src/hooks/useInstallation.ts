@@ -1,7 +1,7 @@
 import type { Reply } from '@rel/domain/api/contract';
-import { HOUR } from '@rel/domain/ist';
-import { useReply } from './useApi';
+import { HOUR } from '@rel/domain/rules/ist';
+import { useApiQuery } from './useApi';
 
 export function useInstallation(): Reply<'GET /config'> | undefined {
-  return useReply('GET /config', {}, { offline: true, staleTime: HOUR }).data;
+  return useApiQuery('GET /config', {}, { offline: true, staleTime: HOUR }).data;
 }

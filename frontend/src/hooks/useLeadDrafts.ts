@@ -1,10 +1,10 @@
 import { type Draft, useDraft } from '@rel/domain/client/drafts';
-import { type NoteKind, randomId } from '@rel/domain/leadWork';
+import { type NoteKind, randomId } from '@rel/domain/rules/leadWork';
 import type { Lead } from '@rel/domain/schemas/lead';
 import * as Crypto from 'expo-crypto';
 import { queueNote } from '../services/noteOutbox';
 import { useSession } from '../stores/session';
-import { useAction } from './useApi';
+import { useApiMutation } from './useApi';
 
 const newId = (): string => randomId(Crypto);
 
@@ -15,6 +15,6 @@ export function useNoteDraft({ id, buyer, project }: Lead, kind: NoteKind): Draf
 }
 
 export function useMessageDraft(id: string): Draft {
-  const { mutateAsync } = useAction('POST /leads/{id}/messages', ['GET /leads/{id}/messages']);
+  const { mutateAsync } = useApiMutation('POST /leads/{id}/messages', ['GET /leads/{id}/messages']);
   return useDraft((body) => mutateAsync({ params: { id }, body }), newId);
 }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { keepForgettingGoneLeads } from '../services/goneLeads';
 import { keepSendingNotes } from '../services/noteOutbox';
 import { useSession } from '../stores/session';
-import { useLiveEvent } from './useApi';
+import { useSocketEvent } from './useApi';
 import { useLeadsIn, useOpenLeads, useRegistrations } from './useLeads';
 
 /** Mounted once while an agent is signed in: sends their notes, and keeps their leads ready for offline use. */
@@ -22,5 +22,5 @@ export function useLeadSync(): void {
   useLeadsIn('closed', '');
   useRegistrations('');
 
-  useLiveEvent('message.new', () => void refreshRoutes(cache, ['GET /leads/{id}/messages']));
+  useSocketEvent('message.new', () => void refreshRoutes(cache, ['GET /leads/{id}/messages']));
 }

@@ -1,9 +1,9 @@
-import type { ClientRegistration } from '@rel/domain/api/registrations';
+import type { ClientRegistration } from '@rel/domain/api/buyers';
 import type { Pages } from '@rel/domain/client/queries';
 import type { Failure } from '@rel/domain/failure';
-import type { LeadTab } from '@rel/domain/leadWork';
-import type { FollowUp, LeadFile, TimelineEntry, WorkedLead } from '@rel/domain/schemas/leadWork';
-import { usePages, useReply } from './useApi';
+import type { LeadTab } from '@rel/domain/rules/leadWork';
+import type { FollowUp, OfflineLead, TimelineEntry, AgentLead } from '@rel/domain/schemas/leadWork';
+import { useApiList, useApiQuery } from './useApi';
 
 const KEPT = { offline: true };
 const LARGEST_PAGE = { limit: 100 };
@@ -28,12 +28,12 @@ export interface Held<Data> {
 type Fetched = Held<unknown> & { dataUpdatedAt: number };
 
 /** The phone's copy of every open lead, whether or not the agent has looked at it. */
-export function useOpenLeads(): Pages<LeadFile> {
-  return usePages('GET /leads/open', { query: LARGEST_PAGE }, KEPT);
+export function useOpenLeads(): Pages<OfflineLead> {
+  return useApiList('GET /leads/open', { query: LARGEST_PAGE }, KEPT);
 }
 
 function isOutOfReach({ isPaused, error }: Fetched): boolean {
-  return isPaused || Boolean(error?.passing);
+  return isPaused || Boolean(error?.retryable);
 }
 
 function prefersCopy(own: Fetched, copy: Fetched): boolean {
@@ -41,7 +41,7 @@ function prefersCopy(own: Fetched, copy: Fetched): boolean {
 }
 
 /** The lead's part of the copy, while `own` has nothing, or has something older that it cannot renew. */
-function useCopyOf(id: string, own: Fetched): LeadFile | undefined {
+function useCopyOf(id: string, own: Fetched): OfflineLead | undefined {
   const copy = useOpenLeads();
   return prefersCopy(own, copy) ? copy.items.find(({ lead }) => lead.id === id) : undefined;
 }
@@ -50,9 +50,9 @@ function matches(q: string, ...names: string[]): boolean {
   return names.join(' ').toLowerCase().includes(q.toLowerCase());
 }
 
-export function useLeadsIn(tab: LeadTab, q: string): Pages<WorkedLead, unknown> {
+export function useLeadsIn(tab: LeadTab, q: string): Pages<AgentLead, unknown> {
   const copy = useOpenLeads();
-  const own = usePages('GET /leads', { query: { tab, q } }, { offline: !q && tab === 'closed' });
+  const own = useApiList('GET /leads', { query: { tab, q } }, { offline: !q && tab === 'closed' });
   if (tab === 'closed' || !copy.data || !(isOutOfReach(own) || own.data === undefined)) return own;
   const items = copy.items
     .map(({ lead }) => lead)
@@ -62,8 +62,8 @@ export function useLeadsIn(tab: LeadTab, q: string): Pages<WorkedLead, unknown> 
 }
 
 export function useRegistrations(q: string): Pages<ClientRegistration> {
-  const kept = usePages('GET /registrations', { query: FEW }, KEPT);
-  const found = usePages('GET /registrations', { query: { ...FEW, q } }, { enabled: q !== '' });
+  const kept = useApiList('GET /registrations', { query: FEW }, KEPT);
+  const found = useApiList('GET /registrations', { query: { ...FEW, q } }, { enabled: q !== '' });
   if (!q) return kept;
   if (found.data) return found;
   return {
@@ -72,18 +72,18 @@ export function useRegistrations(q: string): Pages<ClientRegistration> {
   };
 }
 
-export function useLead(id: string): Held<WorkedLead> {
-  const own = useReply('GET /leads/{id}', { params: { id } }, KEPT);
+export function useLead(id: string): Held<AgentLead> {
+  const own = useApiQuery('GET /leads/{id}', { params: { id } }, KEPT);
   return { ...own, data: useCopyOf(id, own)?.lead ?? own.data };
 }
 
 export function useFollowUps(id: string): Held<FollowUp[]> {
-  const own = useReply('GET /leads/{id}/follow-ups', { params: { id }, query: LARGEST_PAGE }, KEPT);
+  const own = useApiQuery('GET /leads/{id}/follow-ups', { params: { id }, query: LARGEST_PAGE }, KEPT);
   return { ...own, data: useCopyOf(id, own)?.follow_ups ?? own.data?.items };
 }
 
 export function useTimeline(id: string): Held<TimelineEntry[]> & { showOlder?: () => void; busy: boolean } {
-  const own = usePages('GET /leads/{id}/timeline', { params: { id } }, KEPT);
+  const own = useApiList('GET /leads/{id}/timeline', { params: { id } }, KEPT);
   const copy = useCopyOf(id, own);
   return {
     ...own,

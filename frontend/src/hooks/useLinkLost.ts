@@ -1,4 +1,4 @@
-import { SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/rules/ist';
 import { useEffect, useState } from 'react';
 import { useConnection } from '../stores/connection';
 

@@ -1,17 +1,17 @@
 import type { CallInput } from '@rel/domain/api/contract';
-import { replyKey } from '@rel/domain/client/queries';
+import { apiQueryKey } from '@rel/domain/client/queries';
 import type { Failure } from '@rel/domain/failure';
 import { useQueryClient } from '@tanstack/react-query';
 import { eraseAccount } from '../services/accountStorage';
 import { forgetSession } from '../services/session';
 import { say } from '../stores/snacks';
-import { useAction } from './useApi';
+import { useApiMutation } from './useApi';
 
 /** Saves, and shows the reply at once on every screen. */
 export function useSaveProfile(): (body: NonNullable<CallInput<'PATCH /me'>['body']>) => Promise<void> {
   const cache = useQueryClient();
-  const { mutateAsync } = useAction('PATCH /me', ['GET /me']);
-  return async (body) => void cache.setQueryData(replyKey('GET /me'), await mutateAsync({ body }));
+  const { mutateAsync } = useApiMutation('PATCH /me', ['GET /me']);
+  return async (body) => void cache.setQueryData(apiQueryKey('GET /me'), await mutateAsync({ body }));
 }
 
 export function useDeletion(agentId: string): {
@@ -19,7 +19,7 @@ export function useDeletion(agentId: string): {
   busy: boolean;
   failure: Failure | null;
 } {
-  const { mutateAsync, isPending, error } = useAction('DELETE /me');
+  const { mutateAsync, isPending, error } = useApiMutation('DELETE /me');
   async function forget(): Promise<void> {
     await forgetSession();
     // The closing socket may have signed the app out first, which keeps unsent notes.

@@ -10,7 +10,7 @@ import {
 import { api } from '../services/api';
 import { OFFLINE_MESSAGE, useConnection } from '../stores/connection';
 import { say } from '../stores/snacks';
-import { useReply } from './useApi';
+import { useApiQuery } from './useApi';
 
 type Listing = { items: ListedProject[] };
 type ProjectReply = Listing | InfiniteData<Listing> | AgentProject;
@@ -49,7 +49,7 @@ function projectsIn(reply: ProjectReply): KnownProject[] {
 /** Until its own reply comes, and offline, a project is shown from the list that it was opened from. */
 export function useProject(id: string | undefined): ProjectQuery {
   const cache = useQueryClient();
-  const { data, dataUpdatedAt, error, isPaused, refetch } = useReply(
+  const { data, dataUpdatedAt, error, isPaused, refetch } = useApiQuery(
     'GET /projects/{id}',
     { params: { id: id ?? '' } },
     { offline: true, enabled: Boolean(id) },

@@ -1,4 +1,4 @@
-import { OFFER_PUSH } from '@rel/domain/pushes';
+import { OFFER_PUSH } from '@rel/domain/rules/pushes';
 import { useEffect } from 'react';
 import { inForeground } from '../services/foreground';
 import type { OfferFlow } from '../services/offers/OfferFlow';
@@ -8,7 +8,7 @@ import type { PushMessage } from '../services/push/contract';
 import { pushGateway } from '../services/push/gateway';
 import { clearNotifications, raiseNotification } from '../services/push/tray';
 import { mention } from '../stores/snacks';
-import { useLiveEvent } from './useApi';
+import { useSocketEvent } from './useApi';
 import { useInstallation } from './useInstallation';
 import { useMe } from './useMe';
 
@@ -42,13 +42,13 @@ export function usePushes(flow: OfferFlow | null): void {
   useEffect(() => (flow ? pushGateway.onMessage((message) => follow(message, flow)) : undefined), [flow]);
   useEffect(() => () => clearNotifications(() => true), []);
 
-  useLiveEvent('notice.new', ({ id, title, muted }) => {
+  useSocketEvent('notice.new', ({ id, title, muted }) => {
     if (muted) return;
     if (inForeground()) mention(title);
     else raiseNotification({ type: 'notice.new', title, body: 'Open the app to read more', data: { id } });
   });
 
-  useLiveEvent('message.new', ({ lead_id, sender }) => {
+  useSocketEvent('message.new', ({ lead_id, sender }) => {
     if (sender !== 'buyer' || chatMuted || inForeground()) return;
     const words = { title: 'New message from a buyer', body: 'Open the chat to reply' };
     raiseNotification({ type: 'message.new', ...words, data: { id: lead_id } });

@@ -1,9 +1,9 @@
 import type { Failure } from '@rel/domain/failure';
 import type { QueueStatus } from '@rel/domain/schemas/offer';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useReply } from './useApi';
+import { useApiQuery } from './useApi';
 
 /** The agent's place in the queue, which `useQueueUpkeep` keeps live. */
 export function useQueueStatus(): UseQueryResult<QueueStatus, Failure> {
-  return useReply('GET /me/queue', {}, { offline: true });
+  return useApiQuery('GET /me/queue', {}, { offline: true });
 }

@@ -1,5 +1,5 @@
 import { refreshRoutes } from '@rel/domain/client/queries';
-import { millis, MINUTE, SECOND } from '@rel/domain/ist';
+import { millis, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import type { QueueStatus } from '@rel/domain/schemas/offer';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -12,7 +12,7 @@ import { useConnection } from '../stores/connection';
 import { useDevice } from '../stores/device';
 import { useSession } from '../stores/session';
 import { say } from '../stores/snacks';
-import { useLiveEvent } from './useApi';
+import { useSocketEvent } from './useApi';
 import { useQueueStatus } from './useQueueStatus';
 
 const OVERDUE_AFTER = MINUTE + 15 * SECOND;
@@ -92,6 +92,6 @@ export function useQueueUpkeep(): void {
   const returns = useDeviceWatch();
   useLocationUpdates(status, returns);
   useRevocation(isReporting(status), returns);
-  useLiveEvent('queue.changed', mergePlace);
-  useLiveEvent('notice.new', () => void refreshRoutes(queryCache, ['GET /me/notices']));
+  useSocketEvent('queue.changed', mergePlace);
+  useSocketEvent('notice.new', () => void refreshRoutes(queryCache, ['GET /me/notices']));
 }

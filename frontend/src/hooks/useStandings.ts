@@ -1,8 +1,8 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { Score } from '@rel/domain/api/leaderboard';
 import type { Pages } from '@rel/domain/client/queries';
-import { addMonths, istMonth } from '@rel/domain/ist';
-import { useNow, usePages } from './useApi';
+import { addMonths, istMonth } from '@rel/domain/rules/ist';
+import { useNow, useApiList } from './useApi';
 
 /** The board of the month that is `monthsBack` before the server's. It turns over by itself at midnight IST. */
 export function useStandings(monthsBack = 0): {
@@ -10,5 +10,5 @@ export function useStandings(monthsBack = 0): {
   board: Pages<Score, Reply<'GET /leaderboard'>>;
 } {
   const month = addMonths(istMonth(useNow()), -monthsBack);
-  return { month, board: usePages('GET /leaderboard', { query: { month } }, { offline: true }) };
+  return { month, board: useApiList('GET /leaderboard', { query: { month } }, { offline: true }) };
 }

@@ -1,4 +1,4 @@
-import { SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/rules/ist';
 import { useEffect, useRef, useState } from 'react';
 import { readDevice } from '../services/device';
 import { locator } from '../services/locator';

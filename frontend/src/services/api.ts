@@ -1,6 +1,6 @@
 import { createClient } from '@rel/domain/client/http';
-import { keepFresh } from '@rel/domain/client/queries';
-import { LiveLink } from '@rel/domain/client/socket';
+import { refetchOnEvents } from '@rel/domain/client/queries';
+import { ApiSocket } from '@rel/domain/client/socket';
 import { ORIGIN } from './origin';
 import { queryCache } from './queryCache';
 import { tokenStore } from './session';
@@ -8,6 +8,6 @@ import { tokenStore } from './session';
 const client = createClient(ORIGIN, tokenStore);
 
 export const { api } = client;
-export const link = new LiveLink(ORIGIN, client.accessToken);
+export const link = new ApiSocket(ORIGIN, client.accessToken);
 
-keepFresh(link, queryCache);
+refetchOnEvents(link, queryCache);

@@ -1,4 +1,4 @@
-import type { Point } from '@rel/domain/geo';
+import type { Point } from '@rel/domain/rules/geo';
 import { Linking, Platform } from 'react-native';
 import { say } from '../stores/snacks';
 

@@ -1,11 +1,11 @@
 import type { Failure } from '@rel/domain/failure';
 import type { Page } from '@rel/domain/schemas/fields';
-import type { LeadFile, WorkedLead } from '@rel/domain/schemas/leadWork';
-import { isHeld } from '@rel/domain/stages';
+import type { OfflineLead, AgentLead } from '@rel/domain/schemas/leadWork';
+import { isHeld } from '@rel/domain/rules/stages';
 import type { InfiniteData, Query } from '@tanstack/react-query';
 import { queryCache } from './queryCache';
 
-type Copy = InfiniteData<Page<LeadFile>>;
+type Copy = InfiniteData<Page<OfflineLead>>;
 
 const COPY = 'GET /leads/open';
 const DETAIL = 'GET /leads/{id}';
@@ -36,7 +36,7 @@ function forgetMissingFrom({ pages }: Copy): void {
   if (pages.at(-1)?.next_cursor) return;
   const open = pages.flatMap(({ items }) => items.map(({ lead }) => lead.id));
   const closed = queryCache
-    .getQueriesData<WorkedLead>({ queryKey: [DETAIL] })
+    .getQueriesData<AgentLead>({ queryKey: [DETAIL] })
     .flatMap(([, lead]) => (lead && !isHeld(lead.stage) ? lead.id : []));
   const kept = new Set([...open, ...closed]);
   queryCache.removeQueries({

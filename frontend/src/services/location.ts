@@ -1,4 +1,4 @@
-import type { Point } from '@rel/domain/geo';
+import type { Point } from '@rel/domain/rules/geo';
 import { useDevice } from '../stores/device';
 import { locator } from './locator';
 

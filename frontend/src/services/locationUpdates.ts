@@ -1,6 +1,6 @@
 import type { Failure } from '@rel/domain/failure';
-import { distanceKm, type Point } from '@rel/domain/geo';
-import { SECOND } from '@rel/domain/ist';
+import { distanceKm, type Point } from '@rel/domain/rules/geo';
+import { SECOND } from '@rel/domain/rules/ist';
 import { useDevice } from '../stores/device';
 import { api, link } from './api';
 import { readDevice } from './device';
@@ -29,7 +29,7 @@ export async function sendPosition({ lat, lng }: Point, routine = false): Promis
     if (reachCheckedAt && distanceKm(reachCheckedAt, last_location) < RECHECK_REACH_KM) return;
     reachCheckedAt = last_location;
   } catch (error) {
-    if ((error as Failure).passing) throw error;
+    if ((error as Failure).retryable) throw error;
     // Switched off, signed out or taken over, perhaps on another device while this one slept.
     await locator.stopPocketUpdates();
   }

@@ -1,5 +1,5 @@
-import type { Point } from '@rel/domain/geo';
-import { MINUTE, SECOND } from '@rel/domain/ist';
+import type { Point } from '@rel/domain/rules/geo';
+import { MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { LIGHT } from '@rel/domain/palette';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';

@@ -1,5 +1,5 @@
-import type { Point } from '@rel/domain/geo';
-import { SECOND } from '@rel/domain/ist';
+import type { Point } from '@rel/domain/rules/geo';
+import { SECOND } from '@rel/domain/rules/ist';
 import type { LocationAccess, Locator } from './locator';
 
 const FIX_OPTIONS = { maximumAge: 0, timeout: 15 * SECOND };

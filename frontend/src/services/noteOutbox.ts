@@ -1,5 +1,5 @@
 import { Failure } from '@rel/domain/failure';
-import { SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/rules/ist';
 import type { Page } from '@rel/domain/schemas/fields';
 import type { Note, TimelineEntry } from '@rel/domain/schemas/leadWork';
 import type { InfiniteData } from '@tanstack/react-query';
@@ -76,7 +76,7 @@ async function deliver(agentId: string, { id, lead_id, kind, text }: QueuedNote)
     await discardNote(agentId, id);
   } catch (error) {
     // A sign-in that has ended says nothing about the note.
-    if (!(error instanceof Failure) || error.passing || error.status === 401) throw error;
+    if (!(error instanceof Failure) || error.retryable || error.status === 401) throw error;
     const refusal = error.status === 404 ? NOT_YOURS : error.message;
     await edit(agentId, (notes) => notes.map((note) => (note.id === id ? { ...note, refusal } : note)));
   }

@@ -1,5 +1,5 @@
 import { QUERY_DEFAULTS } from '@rel/domain/client/queries';
-import { DAY } from '@rel/domain/ist';
+import { DAY } from '@rel/domain/rules/ist';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';

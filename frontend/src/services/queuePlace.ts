@@ -1,10 +1,10 @@
 import type { CallInput } from '@rel/domain/api/contract';
-import { refreshRoutes, replyKey } from '@rel/domain/client/queries';
-import type { QueuePlace, QueueStatus } from '@rel/domain/schemas/offer';
+import { refreshRoutes, apiQueryKey } from '@rel/domain/client/queries';
+import type { QueuePosition, QueueStatus } from '@rel/domain/schemas/offer';
 import { api } from './api';
 import { queryCache } from './queryCache';
 
-const STATUS_KEY = replyKey('GET /me/queue');
+const STATUS_KEY = apiQueryKey('GET /me/queue');
 
 export function changeQueueStatus(change: (held: QueueStatus) => QueueStatus): void {
   queryCache.setQueryData<QueueStatus>(STATUS_KEY, (held) => held && change(held));
@@ -15,7 +15,7 @@ export function refreshQueueStatus(): Promise<void> {
 }
 
 /** Events and replies overtake one another, so the server's time decides between them. */
-export function mergePlace(place: QueuePlace): void {
+export function mergePlace(place: QueuePosition): void {
   const merge = (): void =>
     changeQueueStatus((held) => (held.server_time > place.server_time ? held : { ...held, ...place }));
   merge();

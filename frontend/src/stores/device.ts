@@ -1,4 +1,4 @@
-import type { Point } from '@rel/domain/geo';
+import type { Point } from '@rel/domain/rules/geo';
 import { create } from 'zustand';
 import type { LocationAccess } from '../services/locator';
 import type { PushPermission } from '../services/push/contract';

@@ -1,23 +1,20 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { CallReport } from '@rel/domain/api/leads';
 import { conflict, notFound, orNotFound } from '@rel/domain/failure';
-import { HOUR, later, MINUTE } from '@rel/domain/ist';
-import { DIAL_WITHIN_MINUTES } from '@rel/domain/leadWork';
-import { toE164 } from '@rel/domain/phone';
+import { HOUR, later, MINUTE } from '@rel/domain/rules/ist';
+import { DIAL_WITHIN_MINUTES } from '@rel/domain/rules/leadWork';
+import { toE164 } from '@rel/domain/rules/phone';
 import type { Context } from '../../context';
-import { findAgentByPhone, lockAgent } from '../../models/agents';
+import { publish, readClock, transact } from '../../database';
 import {
   claimWaitingCall,
   failOverdueCalls,
   lockConnectedCall,
   replaceWaitingCall,
   writeCallReport,
-} from '../../models/calls';
-import { readClock } from '../../models/clock';
-import { publish } from '../../models/outbox';
-import { transact } from '../../models/transaction';
-import { openBuyerPhone } from '../buyerLinks';
-import { nationalNumber } from '../redaction';
+} from '../../models/leads/calls';
+import { findAgentByPhone, lockAgent, nationalNumber } from '../accounts';
+import { openBuyerPhone } from './buyerLinks';
 import { lockOwnLead, type OwnLead, requireReachable } from './guards';
 import { timelineChanged } from './news';
 
@@ -27,7 +24,7 @@ const REPORT_WITHIN = 3 * HOUR;
 
 export function grantCall(ctx: Context, own: OwnLead): Promise<Reply<'POST /leads/{id}/call'>> {
   const { CALL_NUMBERS: numbers = [], CALL_SECRET } = ctx.settings;
-  return transact(ctx.db, async (trx) => {
+  return transact(ctx, async (trx) => {
     await lockAgent(trx, own.agent_id);
     requireReachable(await lockOwnLead(trx, own));
     // By the lead, so that its buyer always sees the same number ring.
@@ -62,7 +59,7 @@ export async function connectCall(
 
 /** The first report stands, so the switch may repeat it. */
 export function endCall(ctx: Context, id: string, { outcome, duration_s }: CallReport): Promise<void> {
-  return transact(ctx.db, async (trx) => {
+  return transact(ctx, async (trx) => {
     const call = orNotFound(await lockConnectedCall(trx, id), 'Call');
     if (call.outcome) return;
     await writeCallReport(trx, id, { outcome, duration_s: outcome === 'answered' ? duration_s : 0 });
@@ -71,7 +68,7 @@ export function endCall(ctx: Context, id: string, { outcome, duration_s }: CallR
 }
 
 export function giveUpOnCalls(ctx: Context): Promise<void> {
-  return transact(ctx.db, async (trx) => {
+  return transact(ctx, async (trx) => {
     const now = await readClock(trx);
     const before = { dialled: later(now, -DIAL_WITHIN), reported: later(now, -REPORT_WITHIN) };
     const failed = await failOverdueCalls(trx, before);

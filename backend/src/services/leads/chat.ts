@@ -1,17 +1,13 @@
 import { conflict, orNotFound, unauthorized } from '@rel/domain/failure';
-import { hidePhones } from '@rel/domain/hiddenPhones';
-import { HOUR, later, SECOND } from '@rel/domain/ist';
+import { hidePhones } from '@rel/domain/rules/hiddenPhones';
+import { HOUR, later, SECOND } from '@rel/domain/rules/ist';
 import type { Message, MessageDraft } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
-import { findAgent } from '../../models/agents';
-import { readClock } from '../../models/clock';
-import { type LeadRow, lockLead } from '../../models/leadRows';
-import { findMessage, findSendingTime, insertMessage, markMessagesRead } from '../../models/messages';
-import { event, publish, STAFF } from '../../models/outbox';
-import type { Trx } from '../../models/tables';
-import { transact } from '../../models/transaction';
-import { requireAllowance } from '../allowances';
-import { openBuyerPhone, remindBuyerOfChat } from '../buyerLinks';
+import { event, publish, readClock, STAFF, transact, type Trx } from '../../database';
+import { type LeadRow, lockLead } from '../../models/leads/leads';
+import { findMessage, findSendingTime, insertMessage, markMessagesRead } from '../../models/leads/messages';
+import { enforceRateLimit, findAgent } from '../accounts';
+import { openBuyerPhone, remindBuyerOfChat } from './buyerLinks';
 import { lockOwnLead, type OwnLead, requireReachable } from './guards';
 import { unreadChanged } from './news';
 
@@ -36,7 +32,7 @@ async function post(
   requireReachable(lead);
   const [now, author, unread] = [await readClock(trx), { lead_id: lead.id, sender }, sender === 'buyer'];
   const oldestCounted = await findSendingTime(trx, author, MESSAGES_PER_HOUR);
-  requireAllowance(oldestCounted, HOUR, now, 'Too many messages in this hour');
+  enforceRateLimit(oldestCounted, HOUR, now, 'Too many messages in this hour');
   const message = await insertMessage(trx, {
     ...author,
     id,
@@ -51,7 +47,7 @@ async function post(
 }
 
 export function writeToBuyer(ctx: Context, own: OwnLead, draft: MessageDraft): Promise<Message> {
-  return transact(ctx.db, async (trx) => {
+  return transact(ctx, async (trx) => {
     const lead = await lockOwnLead(trx, own);
     const phone = (await findAgent(trx, own.agent_id))?.phone ?? undefined;
     return post(ctx, trx, { ...lead, ...own }, { ...draft, sender: 'agent', phone });
@@ -59,7 +55,7 @@ export function writeToBuyer(ctx: Context, own: OwnLead, draft: MessageDraft): P
 }
 
 export function writeToAgent(ctx: Context, leadId: string, draft: MessageDraft): Promise<Message> {
-  return transact(ctx.db, async (trx) => {
+  return transact(ctx, async (trx) => {
     const lead = await lockLead(trx, leadId);
     if (!lead?.agent_id) throw unauthorized('This link no longer works');
     const phone = await openBuyerPhone(ctx, trx, leadId);
@@ -68,7 +64,7 @@ export function writeToAgent(ctx: Context, leadId: string, draft: MessageDraft):
 }
 
 export function readChatThrough(ctx: Context, own: OwnLead, messageId: string): Promise<void> {
-  return transact(ctx.db, async (trx) => {
+  return transact(ctx, async (trx) => {
     await lockOwnLead(trx, own);
     const message = orNotFound(await findMessage(trx, own.id, messageId), 'Message');
     await markMessagesRead(trx, message);

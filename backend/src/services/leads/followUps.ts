@@ -2,26 +2,29 @@ import type { FollowUpChange } from '@rel/domain/api/leads';
 import { conflict, orNotFound } from '@rel/domain/failure';
 import type { FollowUp } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
-import { readClock } from '../../models/clock';
-import { findFollowUp, findPendingFollowUps, insertFollowUp, writeFollowUp } from '../../models/followUps';
-import { publish } from '../../models/outbox';
-import { transact } from '../../models/transaction';
+import { publish, readClock, transact } from '../../database';
+import {
+  findFollowUp,
+  findPendingFollowUps,
+  insertFollowUp,
+  writeFollowUp,
+} from '../../models/leads/followUps';
 import { lockOpenLead, type OwnLead, requireUpcoming } from './guards';
 import { leadsChanged } from './news';
 
-const MOST_PENDING = 20;
+const MAX_PENDING = 20;
 
 export function scheduleFollowUp(ctx: Context, own: OwnLead, dueAt: string): Promise<FollowUp> {
-  return transact(ctx.db, async (trx) => {
+  return transact(ctx, async (trx) => {
     await lockOpenLead(trx, own);
     requireUpcoming('due_at', dueAt, await readClock(trx));
     const pending = await findPendingFollowUps(trx, [own.id]);
     const same = pending.find(({ due_at }) => due_at === dueAt);
     if (same) return same;
-    if (pending.length >= MOST_PENDING)
+    if (pending.length >= MAX_PENDING)
       throw conflict(
         'TOO_MANY_FOLLOW_UPS',
-        `A lead holds ${MOST_PENDING} pending follow-ups. Finish one first`,
+        `A lead holds ${MAX_PENDING} pending follow-ups. Finish one first`,
       );
     await publish(trx, leadsChanged(own.agent_id));
     return insertFollowUp(trx, own.id, dueAt);
@@ -34,7 +37,7 @@ export function changeFollowUp(
   id: string,
   change: FollowUpChange,
 ): Promise<FollowUp> {
-  return transact(ctx.db, async (trx) => {
+  return transact(ctx, async (trx) => {
     await lockOpenLead(trx, own);
     const followUp = orNotFound(await findFollowUp(trx, own.id, id), 'Follow-up');
     if (followUp.done) {

@@ -1,9 +1,9 @@
 import { conflict, invalid, orNotFound } from '@rel/domain/failure';
-import { DAY, later } from '@rel/domain/ist';
-import { LEAD_CLOSED_MESSAGE } from '@rel/domain/leadWork';
-import { isHeld } from '@rel/domain/stages';
-import { type LeadRow, lockLead } from '../../models/leadRows';
-import type { Trx } from '../../models/tables';
+import { DAY, later } from '@rel/domain/rules/ist';
+import { LEAD_CLOSED_MESSAGE } from '@rel/domain/rules/leadWork';
+import { isHeld } from '@rel/domain/rules/stages';
+import type { Trx } from '../../database';
+import { type LeadRow, lockLead } from '../../models/leads/leads';
 
 /** A lead as one agent asks for it: anyone else's is not found. */
 export interface OwnLead {

@@ -1,4 +1,4 @@
-import { type OutboxEntry, STAFF, stale } from '../../models/outbox';
+import { type OutboxEntry, STAFF, stale } from '../../database';
 
 /** Refreshes whatever shows this agent's leads, on their phones and in the console. */
 export function leadsChanged(agentId: string | null): OutboxEntry[] {

@@ -1,9 +1,8 @@
-import { hidePhones } from '@rel/domain/hiddenPhones';
+import { hidePhones } from '@rel/domain/rules/hiddenPhones';
 import type { Note, NoteDraft } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
-import { publish } from '../../models/outbox';
-import { insertNoteOnce } from '../../models/timeline';
-import { transact } from '../../models/transaction';
+import { publish, transact } from '../../database';
+import { insertNoteOnce } from '../../models/leads/timeline';
 import { lockOwnLead, type OwnLead } from './guards';
 import { timelineChanged } from './news';
 
@@ -11,7 +10,7 @@ import { timelineChanged } from './news';
 export function addNote(ctx: Context, own: OwnLead, draft: NoteDraft): Promise<Note> {
   // Notes pass to the lead's next agent, and a buyer's number must not pass with them.
   const text = hidePhones(draft.text);
-  return transact(ctx.db, async (trx) => {
+  return transact(ctx, async (trx) => {
     await lockOwnLead(trx, own);
     const note = await insertNoteOnce(trx, { ...draft, text, lead_id: own.id, author_id: own.agent_id });
     await publish(trx, timelineChanged(own.agent_id));

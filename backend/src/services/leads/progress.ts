@@ -1,28 +1,24 @@
-import type { BuyerNeeds, StageMove } from '@rel/domain/api/leads';
+import type { OwnClientNeeds, StageMove } from '@rel/domain/api/leads';
 import { conflict, invalid } from '@rel/domain/failure';
-import { DAY, HOUR, millis } from '@rel/domain/ist';
-import type { Slot } from '@rel/domain/queue';
-import type { WorkedLead } from '@rel/domain/schemas/leadWork';
-import { LEAD_STATUS, NEXT_STAGES } from '@rel/domain/stages';
+import { DAY, HOUR, millis } from '@rel/domain/rules/ist';
+import type { Slot } from '@rel/domain/rules/queue';
+import { LEAD_STATUS, NEXT_STAGES } from '@rel/domain/rules/stages';
+import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
-import { lockAgent } from '../../models/agents';
-import { readClock } from '../../models/clock';
-import type { LeadRow } from '../../models/leadRows';
-import { publish, signal } from '../../models/outbox';
-import type { Trx } from '../../models/tables';
-import { transact } from '../../models/transaction';
-import { amendLead, writeNeeds } from '../../models/workedLeads';
-import { requireAllowance } from '../allowances';
-import { openBooking } from '../bookings';
-import { linkSentAt, sendBuyerLink } from '../buyerLinks';
-import { fixEstimate } from '../claims';
-import { moveLead } from '../leadChanges';
-import { awardPoints } from '../points';
-import { requireProjectRow } from '../projects/views';
-import { checkSlot } from '../slots';
+import { publish, readClock, signal, transact, type Trx } from '../../database';
+import { amendLead, writeNeeds } from '../../models/leads/agentLeads';
+import type { LeadRow } from '../../models/leads/leads';
+import { enforceRateLimit, lockAgent } from '../accounts';
+import { openBooking } from '../billing';
+import { fixEstimate } from '../buyers';
+import { awardPoints } from '../leaderboard';
+import { requireProjectRow } from '../projects';
+import { linkSentAt, sendBuyerLink } from './buyerLinks';
 import { lockOpenLead, type OwnLead, requireUpcoming } from './guards';
 import { leadsChanged } from './news';
 import { describeOwnLead } from './reading';
+import { checkSlot } from './slots';
+import { moveLead } from './transitions';
 
 const LONGEST_VISIT_HOURS = 12;
 const TEXTS_PER_DAY = 6;
@@ -31,15 +27,15 @@ function changeOpenLead(
   ctx: Context,
   own: OwnLead,
   change: (trx: Trx, lead: LeadRow) => Promise<void>,
-): Promise<WorkedLead> {
-  return transact(ctx.db, async (trx) => {
+): Promise<AgentLead> {
+  return transact(ctx, async (trx) => {
     await lockAgent(trx, own.agent_id);
     await change(trx, await lockOpenLead(trx, own));
     return describeOwnLead(trx, own);
   });
 }
 
-export function advanceLead(ctx: Context, own: OwnLead, move: StageMove): Promise<WorkedLead> {
+export function advanceLead(ctx: Context, own: OwnLead, move: StageMove): Promise<AgentLead> {
   const { stage, unit_value, reason } = move;
   return changeOpenLead(ctx, own, async (trx, lead) => {
     if (!NEXT_STAGES[lead.stage].includes(stage)) {
@@ -57,7 +53,7 @@ export function advanceLead(ctx: Context, own: OwnLead, move: StageMove): Promis
   });
 }
 
-export function moveVisit(ctx: Context, own: OwnLead, slot: Slot): Promise<WorkedLead> {
+export function moveVisit(ctx: Context, own: OwnLead, slot: Slot): Promise<AgentLead> {
   const { visit_slot_start: start, visit_slot_end: end } = slot;
   return changeOpenLead(ctx, own, async (trx, lead) => {
     if (start === lead.visit_slot_start && end === lead.visit_slot_end) return;
@@ -67,13 +63,13 @@ export function moveVisit(ctx: Context, own: OwnLead, slot: Slot): Promise<Worke
     if (millis(end) - millis(start) > LONGEST_VISIT_HOURS * HOUR)
       throw invalid('visit_slot_end', `A visit lasts at most ${LONGEST_VISIT_HOURS} hours`);
     const tooOften = 'The buyer has had too many texts about this visit';
-    requireAllowance(await linkSentAt(trx, lead.id, TEXTS_PER_DAY), DAY, now, tooOften);
+    enforceRateLimit(await linkSentAt(trx, lead.id, TEXTS_PER_DAY), DAY, now, tooOften);
     await sendBuyerLink(ctx, trx, await amendLead(trx, lead.id, slot));
     await publish(trx, [...leadsChanged(own.agent_id), signal('dispatch.wanted')]);
   });
 }
 
-export function fillInNeeds(ctx: Context, own: OwnLead, needs: BuyerNeeds): Promise<WorkedLead> {
+export function fillInNeeds(ctx: Context, own: OwnLead, needs: OwnClientNeeds): Promise<AgentLead> {
   return changeOpenLead(ctx, own, async (trx, lead) => {
     if (lead.source !== 'agent_own')
       throw conflict('NOT_OWN_CLIENT', "Only an own client's needs can be changed");

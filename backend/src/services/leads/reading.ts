@@ -1,21 +1,20 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { LeadsQuery, StaffLeadsQuery } from '@rel/domain/api/leads';
 import { notFound, orNotFound } from '@rel/domain/failure';
-import { toE164 } from '@rel/domain/phone';
+import { toE164 } from '@rel/domain/rules/phone';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import type { LeadFile, WorkedLead } from '@rel/domain/schemas/leadWork';
+import type { AgentLead, OfflineLead } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
-import { pageCalls } from '../../models/calls';
-import { readClock } from '../../models/clock';
-import { findPendingFollowUps, pageFollowUps } from '../../models/followUps';
-import { FEW_PROJECTS, pageAllLeads } from '../../models/leadSearch';
-import { pageMessages } from '../../models/messages';
-import type { Db } from '../../models/tables';
-import { findLatestEntries, pageNotes, pageTimeline } from '../../models/timeline';
-import { findWorkedLead, leadExists, pageHeldLeads, pageWorkedLeads } from '../../models/workedLeads';
-import { directoryOf } from '../directory';
-import { describeLead } from '../leadChanges';
+import { type Db, readClock } from '../../database';
+import { findAgentLead, leadExists, pageAgentLeads, pageHeldLeads } from '../../models/leads/agentLeads';
+import { pageCalls } from '../../models/leads/calls';
+import { findPendingFollowUps, pageFollowUps } from '../../models/leads/followUps';
+import { pageMessages } from '../../models/leads/messages';
+import { FEW_PROJECTS, pageAllLeads } from '../../models/leads/search';
+import { findLatestEntries, pageNotes, pageTimeline } from '../../models/leads/timeline';
+import { directoryOf } from '../projects';
 import type { OwnLead } from './guards';
+import { describeLead } from './transitions';
 
 /** Without `agent_id`, the caller's right to the lead is already settled. */
 type LeadList<Item> = (
@@ -39,19 +38,19 @@ export const listFollowUps = listOfLead(pageFollowUps);
 export const listMessages = listOfLead(pageMessages);
 export const listCalls = listOfLead(pageCalls);
 
-export async function describeOwnLead(db: Db, { id, agent_id }: OwnLead): Promise<WorkedLead> {
-  return orNotFound(await findWorkedLead(db, agent_id, id), 'Lead');
+export async function describeOwnLead(db: Db, { id, agent_id }: OwnLead): Promise<AgentLead> {
+  return orNotFound(await findAgentLead(db, agent_id, id), 'Lead');
 }
 
-export function listOwnLeads(ctx: Context, agentId: string, query: LeadsQuery): Promise<Page<WorkedLead>> {
-  return pageWorkedLeads(ctx.db, agentId, query);
+export function listOwnLeads(ctx: Context, agentId: string, query: LeadsQuery): Promise<Page<AgentLead>> {
+  return pageAgentLeads(ctx.db, agentId, query);
 }
 
-export async function listLeadFiles(
+export async function listOfflineLeads(
   { db }: Context,
   agentId: string,
   page: PageQuery,
-): Promise<Page<LeadFile>> {
+): Promise<Page<OfflineLead>> {
   const { items: leads, next_cursor } = await pageHeldLeads(db, agentId, page);
   const ids = leads.map(({ id }) => id);
   const [followUps, entries] = await Promise.all([findPendingFollowUps(db, ids), findLatestEntries(db, ids)]);

@@ -1,10 +1,10 @@
 import type { Context } from '../../context';
-import { claimDueFollowUps, findDueFollowUps } from '../../models/followUps';
-import { lockLead } from '../../models/leadRows';
-import { claimUnseenMessages, findUnseenMessages } from '../../models/messages';
-import { transact } from '../../models/transaction';
-import { describeLead } from '../leadChanges';
-import { notify } from '../notices';
+import { transact } from '../../database';
+import { claimDueFollowUps, findDueFollowUps } from '../../models/leads/followUps';
+import { lockLead } from '../../models/leads/leads';
+import { claimUnseenMessages, findUnseenMessages } from '../../models/leads/messages';
+import { notify } from '../accounts';
+import { describeLead } from './transitions';
 
 const BATCH = 50;
 
@@ -18,7 +18,7 @@ export async function sendReminders(ctx: Context, kind: keyof typeof REMINDERS):
   const { title, find, claim } = REMINDERS[kind];
   const due = await find(ctx.db, BATCH);
   for (const lead_id of new Set(due.map((one) => one.lead_id)))
-    await transact(ctx.db, async (trx) => {
+    await transact(ctx, async (trx) => {
       await lockLead(trx, lead_id);
       if (!(await claim(trx, lead_id))) return;
       const { agent_id, buyer, project } = await describeLead(trx, lead_id);

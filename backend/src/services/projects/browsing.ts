@@ -1,12 +1,13 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { BrowseQuery } from '@rel/domain/api/projects';
 import { invalid, notFound } from '@rel/domain/failure';
-import { distanceKm, type Point } from '@rel/domain/geo';
-import { smallPicture } from '@rel/domain/projects';
+import { distanceKm, type Point } from '@rel/domain/rules/geo';
+import { smallPicture } from '@rel/domain/rules/projects';
 import type { PageQuery } from '@rel/domain/schemas/fields';
 import { type AgentProject, type ListedProject, MINIMUM_ABOVE_MAXIMUM } from '@rel/domain/schemas/project';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { type Db, decodeCursor, encodeCursor } from '../../database';
 import {
   deleteSavedProject,
   findBrowsingAgent,
@@ -14,16 +15,14 @@ import {
   insertSavedProject,
   isOpenToAgent,
   listVerifiedProjects,
-} from '../../models/catalogue';
-import { decodeCursor, encodeCursor } from '../../models/paging';
-import type { ProjectCore } from '../../models/projects';
-import type { Db } from '../../models/tables';
+} from '../../models/projects/catalogue';
+import type { ProjectCore } from '../../models/projects/projects';
 import { type Hit, positionSchema, runSearch, type Search } from './search';
 import { readCity } from './searchIndex';
 import { countFacets, localityMedians } from './statistics';
 import { requireProjectRow, toFullProject, toProject } from './views';
 
-const MOST_PINS = 200;
+const MAX_PINS = 200;
 
 async function originOf(db: Db, agentId: string, { lat, lng, sort }: BrowseQuery): Promise<Point | null> {
   if (lat !== undefined && lng !== undefined) return { lat, lng };
@@ -74,7 +73,7 @@ export async function mapProjects(
   agentId: string,
   query: BrowseQuery,
 ): Promise<Reply<'GET /projects/map'>> {
-  const { items, total } = await browseProjects(ctx, agentId, { ...query, limit: MOST_PINS });
+  const { items, total } = await browseProjects(ctx, agentId, { ...query, limit: MAX_PINS });
   return { items, total };
 }
 

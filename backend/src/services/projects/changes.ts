@@ -1,13 +1,11 @@
-import { regulatorIdKind } from '@rel/domain/regulator';
+import { regulatorIdKind } from '@rel/domain/rules/regulator';
 import type { FullProject, StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
-import { publish, STAFF, stale } from '../../models/outbox';
-import { listVerifications, type ProjectRow } from '../../models/projects';
-import type { Db, Trx } from '../../models/tables';
-import { takeTurn, transact } from '../../models/transaction';
+import { advisoryLock, type Db, publish, STAFF, stale, transact, type Trx } from '../../database';
+import { listVerifications, type ProjectRow } from '../../models/projects/projects';
 import { requireProjectRow, toFullProject } from './views';
 
-export function verifyObstacle({ regulator_id, register }: FullProject): string | null {
+export function verifyBlocker({ regulator_id, register }: FullProject): string | null {
   const kind = regulatorIdKind(regulator_id);
   if (kind === 'agent') return "This is an agent's number, not a project's registration";
   if (kind !== 'registration') return 'This is the number of an application, not of a registration';
@@ -22,15 +20,15 @@ export async function showProjectToStaff({ db }: { db: Db }, id: string): Promis
   return {
     ...project,
     flagged: project.verified && project.register?.entry === null,
-    verify_obstacle: verifyObstacle(project),
+    verify_obstacle: verifyBlocker(project),
     verifications: await listVerifications(db, id),
   };
 }
 
 /** Writes to projects and the register take turns, so that no edit, verification or import acts on a stale reading. */
 export function changeCatalogue<Result>(ctx: Context, work: (trx: Trx) => Promise<Result>): Promise<Result> {
-  return transact(ctx.db, async (trx) => {
-    await takeTurn(trx, 'catalogue');
+  return transact(ctx, async (trx) => {
+    await advisoryLock(trx, 'catalogue');
     const result = await work(trx);
     await publish(trx, [stale(STAFF, 'GET /ops/projects', 'GET /ops/projects/{id}', 'GET /ops/register')]);
     return result;

@@ -1,6 +1,6 @@
-import { millis } from '@rel/domain/ist';
-import { localityKey } from '@rel/domain/projects';
-import type { IndexedRow } from '../../models/catalogue';
+import { millis } from '@rel/domain/rules/ist';
+import { localityKey } from '@rel/domain/rules/projects';
+import type { IndexedRow } from '../../models/projects/catalogue';
 import { Column, Numbering } from './columns';
 import { withFigures } from './views';
 import { toWords, Vocabulary } from './vocabulary';

@@ -2,18 +2,21 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Reply } from '@rel/domain/api/contract';
 import type { StaffProjectQuery } from '@rel/domain/api/projects';
 import { conflict, invalid } from '@rel/domain/failure';
-import { toBasisPoints } from '@rel/domain/money';
-import { weightedScore } from '@rel/domain/projects';
+import { toBasisPoints } from '@rel/domain/rules/money';
+import { weightedScore } from '@rel/domain/rules/projects';
 import type { NewProject, ProjectChange, StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
-import { readClock } from '../../models/clock';
-import { listOpenCities } from '../../models/installation';
-import { insertProject, listProjectsAmong, pageProjects, updateProject } from '../../models/projects';
-import type { Trx } from '../../models/tables';
-import { violates } from '../../models/transaction';
-import { directoryOf } from '../directory';
+import { readClock, type Trx, violates } from '../../database';
+import {
+  insertProject,
+  listProjectsAmong,
+  pageProjects,
+  updateProject,
+} from '../../models/projects/projects';
+import { listOpenCities } from '../accounts';
 import { changeCatalogue, changeProject, showProjectToStaff } from './changes';
-import { placer } from './places';
+import { directoryOf } from './directory';
+import { projectLocator } from './placement';
 import { clearVerification } from './verification';
 import { toProject } from './views';
 
@@ -50,7 +53,7 @@ async function place(
   trx: Trx,
   project: Pick<NewProject, 'lat' | 'lng' | 'locality'>,
 ): Promise<{ city: string; locality: string }> {
-  const placement = placer(await listOpenCities(trx))(project);
+  const placement = projectLocator(await listOpenCities(trx))(project);
   if ('problem' in placement) throw invalid(placement.problem.field, placement.problem.message);
   return placement;
 }

@@ -4,12 +4,17 @@ import { conflict, Failure, invalid, orNotFound } from '@rel/domain/failure';
 import type { StaffProject } from '@rel/domain/schemas/project';
 import sharp from 'sharp';
 import type { Context } from '../../context';
-import { isFileInUse, type ProjectRow, type ProjectUpdate, updateProject } from '../../models/projects';
+import {
+  isFileInUse,
+  type ProjectRow,
+  type ProjectUpdate,
+  updateProject,
+} from '../../models/projects/projects';
 import { changeProject } from './changes';
-import { removeFile, type Renditions, storeBrochure, storePicture, toRenditions } from './files';
+import { removeProjectMedia, type Renditions, storeBrochure, storePicture, toRenditions } from './pictures';
 
-const MOST_PICTURES = 30;
-const MOST_MEGAPIXELS = 64;
+const MAX_PICTURES = 30;
+const MAX_MEGAPIXELS = 64;
 const PICTURE_FORMATS = ['jpeg', 'png', 'webp'];
 
 const pathsOf = ({
@@ -39,7 +44,7 @@ async function changeFiles(
     doubtful = before.filter((path) => !pathsOf(project).includes(path));
     return project;
   } finally {
-    for (const path of doubtful) if (!(await isFileInUse(ctx.db, path))) await removeFile(ctx, path);
+    for (const path of doubtful) if (!(await isFileInUse(ctx.db, path))) await removeProjectMedia(ctx, path);
   }
 }
 
@@ -52,8 +57,8 @@ async function readPicture(upload: string): Promise<Renditions> {
   const picture = sharp(content, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
   const { format, width, height } = await picture.metadata().catch(unreadable);
   if (!PICTURE_FORMATS.includes(format)) unreadable();
-  if (width * height > MOST_MEGAPIXELS * 1e6)
-    throw new Failure(413, 'TOO_LARGE', `The picture has more than ${MOST_MEGAPIXELS} megapixels`);
+  if (width * height > MAX_MEGAPIXELS * 1e6)
+    throw new Failure(413, 'TOO_LARGE', `The picture has more than ${MAX_MEGAPIXELS} megapixels`);
   return toRenditions(picture).catch(unreadable);
 }
 
@@ -65,11 +70,8 @@ export async function addPicture(
 ): Promise<StaffProject> {
   const path = await storePicture(ctx, await readPicture(upload));
   return changeFiles(ctx, id, [path], ({ photos, floor_plans, configurations }) => {
-    if (photos.length + floor_plans.length >= MOST_PICTURES)
-      throw conflict(
-        'TOO_MANY_PICTURES',
-        `A project has at most ${MOST_PICTURES} pictures. Remove one first`,
-      );
+    if (photos.length + floor_plans.length >= MAX_PICTURES)
+      throw conflict('TOO_MANY_PICTURES', `A project has at most ${MAX_PICTURES} pictures. Remove one first`);
     if (!planOf) return { photos: [...photos, path] };
     if (!configurations.some(({ type }) => type === planOf))
       throw invalid('floor_plan', `This project has no ${planOf}`);

@@ -1,22 +1,21 @@
 import type { Reply } from '@rel/domain/api/contract';
 import { invalid } from '@rel/domain/failure';
-import { regulatorIdKind, toRegulatorId } from '@rel/domain/regulator';
+import { regulatorIdKind, toRegulatorId } from '@rel/domain/rules/regulator';
 import type { RegisterOutcome } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
+import { type Db, forEachYielding, inBatches } from '../../database';
 import {
   findRegisterImport,
   listVerifiedNumbers,
   type RegisterEntry,
   replaceRegister,
-} from '../../models/register';
-import type { Db } from '../../models/tables';
-import { forEachInTurn, inBatches } from '../batches';
-import { readTable } from '../spreadsheets/table';
+} from '../../models/projects/register';
+import { readTable } from '../../uploads/table';
 import { changeCatalogue } from './changes';
 import { clearVerification } from './verification';
 import { toWords } from './vocabulary';
 
-const MOST_SKIPPED_SHOWN = 100;
+const MAX_SKIPPED_SHOWN = 100;
 const HEADINGS = {
   number: ['rera_reg_no', 'RERA number', 'RERA no', 'Reg no', 'Registration no', 'Registration number'],
   name: ['project_name', 'Project', 'Name'],
@@ -31,7 +30,7 @@ async function readRegister(path: string): Promise<{ register: Register; rows: n
   const { rows, problems } = await readTable(path, HEADINGS);
   const register: Register = new Map();
   const skipped: number[] = [];
-  await forEachInTurn(rows, ({ row, cells: { number, name, promoter, status } }) => {
+  await forEachYielding(rows, ({ row, cells: { number, name, promoter, status } }) => {
     const regulator_id = toRegulatorId(number);
     if (!regulator_id) return void skipped.push(row);
     const approved = toWords(status).join(' ') === 'approved';
@@ -88,7 +87,7 @@ export async function importRegister(
   return {
     rows,
     registered,
-    skipped_rows: skipped.slice(0, MOST_SKIPPED_SHOWN),
+    skipped_rows: skipped.slice(0, MAX_SKIPPED_SHOWN),
     unverified: losing.length,
     flagged,
   };

@@ -1,7 +1,7 @@
 import type { BrowseQuery } from '@rel/domain/api/projects';
-import { distanceKm, type Point } from '@rel/domain/geo';
-import { millis } from '@rel/domain/ist';
-import type { ProjectSort } from '@rel/domain/projects';
+import { distanceKm, type Point } from '@rel/domain/rules/geo';
+import { millis } from '@rel/domain/rules/ist';
+import type { ProjectSort } from '@rel/domain/rules/projects';
 import { id as idSchema } from '@rel/domain/schemas/fields';
 import type { ListedProject } from '@rel/domain/schemas/project';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import type { CityIndex } from './cityIndex';
 import type { Column } from './columns';
 import { toWords } from './vocabulary';
 
-const MOST_SEARCH_WORDS = 8;
+const MAX_SEARCH_WORDS = 8;
 
 /** Above any difference in score. */
 const FAVOUR = 1000;
@@ -49,7 +49,7 @@ function within(column: Column, lowest = -Infinity, highest = Infinity): Test[] 
 function projectTests(index: CityIndex, search: Search): Test[] {
   const { q = '', possession_by } = search;
   const { score, possession, locality, lat, lng } = index.projects;
-  const words = toWords(q).slice(0, MOST_SEARCH_WORDS);
+  const words = toWords(q).slice(0, MAX_SEARCH_WORDS);
   if (q && !words.length) return [() => false];
   const inLocality = index.localities.among(search.locality);
   const saved = new Set([...search.savedIds].map((id) => index.slots.get(id)));

@@ -1,7 +1,7 @@
-import { type IndexedRow, readChangedProjects } from '../../models/catalogue';
-import type { Db } from '../../models/tables';
-import { mirror } from '../mirror';
+import type { Db } from '../../database';
+import { type IndexedRow, readChangedProjects } from '../../models/projects/catalogue';
 import { CityIndex } from './cityIndex';
+import { mirror } from './mirror';
 
 const SPARE_SLOTS = 100;
 
@@ -17,7 +17,7 @@ export const readCities = mirror<IndexedRow, Cities>({
   readChanges: readChangedProjects,
   empty: () => new Map(),
   apply: (cities, row) => indexOf(cities, row.city).apply(row),
-  isWorn: (cities) =>
+  needsRebuild: (cities) =>
     [...cities.values()].some(({ ids, slots }) => ids.length > 2 * slots.size + SPARE_SLOTS),
 });
 

@@ -1,21 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
-import { SHEET_HEADINGS, type SheetField } from '@rel/domain/projectSheet';
+import { SHEET_HEADINGS, type SheetField } from '@rel/domain/rules/projectSheet';
 import type { SheetOutcome } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
-import { listOpenCities } from '../../models/installation';
+import { type Db, inBatches } from '../../database';
 import {
   findByRegulatorIds,
   type ProjectCore,
   type SheetProject,
   upsertProjects,
-} from '../../models/projects';
-import type { Db } from '../../models/tables';
-import { inBatches } from '../batches';
+} from '../../models/projects/projects';
+import { listOpenCities } from '../accounts';
 import { changeCatalogue } from './changes';
 import { type Draft, readProjectSheet, SHARED_FIELDS } from './sheetRows';
 
-const MOST_ERRORS_SHOWN = 1000;
-const MOST_CHANGES_SHOWN = 200;
+const MAX_ERRORS_SHOWN = 1000;
+const MAX_CHANGES_SHOWN = 200;
 const UNIT_FIELDS = ['carpet_sqft', 'price_min', 'price_max'] as const;
 
 const noOutcome = (): SheetOutcome => ({
@@ -72,7 +71,7 @@ async function compare(
       if (fate === 'unchanged') continue;
       changed.push(merged);
       const columns = differing.map((field) => SHEET_HEADINGS[field][0]);
-      if (outcome.changes.length < MOST_CHANGES_SHOWN)
+      if (outcome.changes.length < MAX_CHANGES_SHOWN)
         outcome.changes.push({ row: draft.row, name: merged.name, created: !existing, columns });
     }
     if (changed.length) await save?.(changed);
@@ -87,7 +86,7 @@ export async function importSheet(
 ): Promise<SheetOutcome> {
   const { drafts, problems } = await readProjectSheet(path, await listOpenCities(ctx.db));
   if (problems.length)
-    return { ...noOutcome(), errors: problems.slice(0, MOST_ERRORS_SHOWN), error_count: problems.length };
+    return { ...noOutcome(), errors: problems.slice(0, MAX_ERRORS_SHOWN), error_count: problems.length };
   if (dry_run) return compare(ctx.db, drafts);
   return changeCatalogue(ctx, (trx) => compare(trx, drafts, (projects) => upsertProjects(trx, projects)));
 }

@@ -1,14 +1,14 @@
-import { toBasisPoints } from '@rel/domain/money';
-import { localityKey } from '@rel/domain/projects';
-import { SHEET_HEADINGS, type SheetField } from '@rel/domain/projectSheet';
+import { toBasisPoints } from '@rel/domain/rules/money';
+import { localityKey } from '@rel/domain/rules/projects';
+import { SHEET_HEADINGS, type SheetField } from '@rel/domain/rules/projectSheet';
 import { MINIMUM_ABOVE_MAXIMUM, projectFields, type SheetProblem } from '@rel/domain/schemas/project';
 import { typedProjectFields } from '@rel/domain/schemas/typedProject';
 import { z } from 'zod';
-import type { City } from '../../models/installation';
-import type { SheetProject } from '../../models/projects';
-import { forEachInTurn } from '../batches';
-import { readTable, type TableRow } from '../spreadsheets/table';
-import { placer } from './places';
+import { forEachYielding } from '../../database';
+import type { SheetProject } from '../../models/projects/projects';
+import { readTable, type TableRow } from '../../uploads/table';
+import type { City } from '../accounts';
+import { projectLocator } from './placement';
 
 const LONGEST_QUOTE = 40;
 const NAMES_NO_PROJECT =
@@ -91,9 +91,9 @@ export async function readProjectSheet(
   const { rows, problems } = await readTable(path, SHEET_HEADINGS);
   const report: Report = (row, field, message) =>
     void problems.push({ row, column: SHEET_HEADINGS[field][0], message });
-  const place = placer(cities);
+  const place = projectLocator(cities);
   const drafts = new Map<string, Draft>();
-  await forEachInTurn(rows, (tableRow) => {
+  await forEachYielding(rows, (tableRow) => {
     const values = readRow(tableRow, report);
     if (!values) return;
     const placement = place(values);

@@ -1,5 +1,5 @@
 import type { Reply } from '@rel/domain/api/contract';
-import type { EntryPrices } from '../../models/buyers';
+import type { EntryPrices } from '../buyers';
 import type { CityIndex } from './cityIndex';
 import type { Numbering } from './columns';
 import type { Cities } from './searchIndex';

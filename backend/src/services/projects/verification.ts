@@ -1,10 +1,10 @@
 import { conflict, invalid } from '@rel/domain/failure';
 import type { StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
-import { type VerificationNote, writeVerification } from '../../models/projects';
-import type { Trx } from '../../models/tables';
-import { pauseLeadsOfProject } from '../queueExits';
-import { changeProject, verifyObstacle } from './changes';
+import type { Trx } from '../../database';
+import { type VerificationNote, writeVerification } from '../../models/projects/projects';
+import { pauseLeadsOfProject } from '../queue';
+import { changeProject, verifyBlocker } from './changes';
 import { toFullProject } from './views';
 
 type Grounds = Omit<VerificationNote, 'verified'>;
@@ -17,7 +17,7 @@ export function verifyProject(
   return changeProject(ctx, id, async (trx, row) => {
     if (row.verified) return;
     const project = await toFullProject(trx, row);
-    const obstacle = verifyObstacle(project);
+    const obstacle = verifyBlocker(project);
     if (obstacle) throw conflict('NOT_VERIFIABLE', obstacle);
     if (!project.register && !checked_with_regulator)
       throw invalid('checked_with_regulator', 'Confirm that you checked this number with the regulator');

@@ -1,10 +1,10 @@
 import { orNotFound } from '@rel/domain/failure';
-import { estimateEarning } from '@rel/domain/money';
-import { pricePerSqft } from '@rel/domain/projects';
+import { estimateEarning } from '@rel/domain/rules/money';
+import { pricePerSqft } from '@rel/domain/rules/projects';
 import type { FullProject, Project } from '@rel/domain/schemas/project';
-import { findProjectRow, type ProjectCore, type ProjectRow } from '../../models/projects';
-import { lookUpInRegister } from '../../models/register';
-import type { Db } from '../../models/tables';
+import type { Db } from '../../database';
+import { findProjectRow, type ProjectCore, type ProjectRow } from '../../models/projects/projects';
+import { lookUpInRegister } from '../../models/projects/register';
 
 export function withFigures(
   row: Pick<ProjectCore, 'configurations' | 'commission_bp'>,

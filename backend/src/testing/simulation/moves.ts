@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
-import { HOUR, later, MINUTE, SECOND } from '@rel/domain/ist';
-import { lockLead } from '../../models/leadRows';
-import { transact } from '../../models/transaction';
-import * as ops from '../../services/leadActions';
-import { moveLead } from '../../services/leadChanges';
-import { acceptOffer, declineOffer } from '../../services/offers';
-import { setSuspension } from '../../services/roster';
-import { reportLocation, setTakingLeads } from '../../services/takingLeads';
+import { HOUR, later, MINUTE, SECOND } from '@rel/domain/rules/ist';
+import { transact } from '../../database';
+import { lockLead } from '../../models/leads/leads';
+import { moveLead } from '../../services/leads/transitions';
+import { acceptOffer, declineOffer } from '../../services/queue/offers';
+import { setSuspension } from '../../services/queue/roster';
+import { reportLocation, setTakingLeads } from '../../services/queue/takingLeads';
+import * as ops from '../../workflows/staffLeadActions';
 import { addLockedLead } from '../fixtures';
 
-const MOST_OPEN_LEADS = 14;
+const MAX_OPEN_LEADS = 14;
 
 const slotFields = ({ start, end }) => ({ visit_slot_start: later(start, 0), visit_slot_end: later(end, 0) });
 
@@ -57,7 +57,7 @@ export function movesOf(world) {
   return {
     visit: [
       14,
-      () => (book.leads.length < MOST_OPEN_LEADS ? world.projects : []),
+      () => (book.leads.length < MAX_OPEN_LEADS ? world.projects : []),
       async (project) => {
         const slot = freshSlot();
         const columns = { project, stage: 'offered', ...slotFields(slot) };
@@ -112,7 +112,7 @@ export function movesOf(world) {
       (lead) => {
         lead.visited = true;
         const { ctx } = world.service;
-        return transact(ctx.db, async (trx) =>
+        return transact(ctx, async (trx) =>
           moveLead(ctx, trx, await lockLead(trx, lead.id), { stage: 'visit_done' }),
         );
       },

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { millis } from '@rel/domain/ist';
+import { millis } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import { createLog } from '../../config/log';
 import { openPostgres } from '../../database/postgres';

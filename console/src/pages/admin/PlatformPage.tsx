@@ -7,7 +7,7 @@ import { Field } from '../../components/Field';
 import { Form } from '../../components/Form';
 import { Loaded } from '../../components/Loaded';
 import { Page, Section } from '../../components/Page';
-import { useAction, useReply } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { say } from '../../services/snacks';
 
@@ -16,7 +16,7 @@ const UNFILLED = { legal_name: '', address: '', gstin: '', regulator_agent_id: '
 function PlatformForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
   const form = useSchemaForm(platformSettingsSchema, settings ?? UNFILLED);
   const { control } = form;
-  const save = useAction('PUT /ops/settings', ['GET /ops/settings']);
+  const save = useApiMutation('PUT /ops/settings', ['GET /ops/settings']);
   const submission = useSubmission(form, async (body) => {
     form.reset(await save.mutateAsync({ body }));
     say('Settings saved');
@@ -46,7 +46,7 @@ export function PlatformPage(): ReactElement {
     <Page title="Settings">
       <Box sx={{ maxWidth: 640 }}>
         <Section title="The platform">
-          <Loaded query={useReply('GET /ops/settings')}>{(reply) => <PlatformForm {...reply} />}</Loaded>
+          <Loaded query={useApiQuery('GET /ops/settings')}>{(reply) => <PlatformForm {...reply} />}</Loaded>
         </Section>
       </Box>
     </Page>

@@ -1,10 +1,10 @@
 import { Link, Typography } from '@mui/material';
-import { dateInWords, timeInWords } from '@rel/domain/ist';
+import { formatIstDate, formatIstTime } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
-import { usePages } from '../../hooks/useApi';
+import { useApiList } from '../../hooks/useApi';
 
 const RECORD_WITH_A_PAGE = /^\/ops(\/(?:bookings|buyers|leads|projects)\/[\da-f-]{36})/;
 
@@ -24,12 +24,12 @@ export function StaffLogPage(): ReactElement {
     <Page title="Staff log">
       <PagedGrid
         label="Staff log"
-        pages={usePages('GET /ops/log', {}, { staleTime: 0 })}
+        pages={useApiList('GET /ops/log', {}, { staleTime: 0 })}
         empty="Each change that staff make shows here."
         columns={{
           'When (IST)': ({ created_at }) => (
             <Typography variant="body2" noWrap>
-              {dateInWords(created_at)}, {timeInWords(created_at)}
+              {formatIstDate(created_at)}, {formatIstTime(created_at)}
             </Typography>
           ),
           Who: ({ staff_name }) => staff_name,

@@ -1,6 +1,6 @@
 import { Stack, Typography } from '@mui/material';
 import { newStaffMember, staffChange, type StaffMember } from '@rel/domain/api/staff';
-import { dateInWords } from '@rel/domain/ist';
+import { formatIstDate } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { CheckField } from '../../components/CheckField';
@@ -8,12 +8,12 @@ import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
-import { useAction, usePages } from '../../hooks/useApi';
+import { useApiMutation, useApiList } from '../../hooks/useApi';
 
 const ADMIN_LABEL = 'Admin: manages staff and settings, and reads the log';
 
 function AddMember(): ReactElement {
-  const add = useAction('POST /ops/staff', ['GET /ops/staff']);
+  const add = useApiMutation('POST /ops/staff', ['GET /ops/staff']);
   return (
     <FormButton
       label="Add staff member"
@@ -35,8 +35,8 @@ function AddMember(): ReactElement {
 }
 
 function MemberActions({ id, name, admin }: StaffMember): ReactElement {
-  const edit = useAction('PUT /ops/staff/{id}', ['GET /ops/staff', 'GET /auth/session']);
-  const remove = useAction('DELETE /ops/staff/{id}', ['GET /ops/staff']);
+  const edit = useApiMutation('PUT /ops/staff/{id}', ['GET /ops/staff', 'GET /auth/session']);
+  const remove = useApiMutation('DELETE /ops/staff/{id}', ['GET /ops/staff']);
   return (
     <Stack direction="row" sx={{ gap: 1 }}>
       <FormButton
@@ -79,13 +79,13 @@ export function StaffPage(): ReactElement {
     <Page title="Staff" actions={<AddMember />}>
       <PagedGrid
         label="Staff"
-        pages={usePages('GET /ops/staff')}
+        pages={useApiList('GET /ops/staff')}
         empty="Nobody is on the staff list."
         columns={{
           Name: ({ name }) => name,
           Phone: ({ phone }) => phone,
           Role: ({ admin }) => (admin ? 'Admin' : 'Staff'),
-          Added: ({ created_at }) => dateInWords(created_at),
+          Added: ({ created_at }) => formatIstDate(created_at),
           Actions: (member) => <MemberActions {...member} />,
         }}
       />

@@ -1,16 +1,16 @@
 import { Typography } from '@mui/material';
-import type { Agency } from '@rel/domain/api/agencies';
+import type { Agency } from '@rel/domain/api/accounts';
 import { type ReactElement, useEffect } from 'react';
 import { PagedGrid } from '../../components/Grid';
 import { Loaded } from '../../components/Loaded';
 import { Page, Section } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
-import { usePages } from '../../hooks/useApi';
+import { useApiList } from '../../hooks/useApi';
 import { useSearch } from '../../hooks/useListChoices';
 import { AgencySection } from './AgencySection';
 import { RequestActions } from './RequestActions';
 
-const MOST_SHOWN = 10;
+const MAX_SHOWN = 10;
 
 function AgencyList({ agencies }: { agencies: Agency[] }): ReactElement {
   const sought = useSearch()[0].toLowerCase();
@@ -20,13 +20,13 @@ function AgencyList({ agencies }: { agencies: Agency[] }): ReactElement {
   return (
     <>
       <SearchBox label="Search by agency or member" />
-      {found.slice(0, MOST_SHOWN).map((agency) => (
+      {found.slice(0, MAX_SHOWN).map((agency) => (
         <AgencySection key={agency.id} agency={agency} />
       ))}
       {!found.length && <Typography color="textSecondary">No agency matches.</Typography>}
-      {found.length > MOST_SHOWN && (
+      {found.length > MAX_SHOWN && (
         <Typography color="textSecondary">
-          Showing {MOST_SHOWN} of {found.length}. Search to find the others.
+          Showing {MAX_SHOWN} of {found.length}. Search to find the others.
         </Typography>
       )}
     </>
@@ -34,8 +34,8 @@ function AgencyList({ agencies }: { agencies: Agency[] }): ReactElement {
 }
 
 export function AgenciesPage(): ReactElement {
-  const requests = usePages('GET /ops/agency-requests');
-  const agencies = usePages('GET /ops/agencies', { query: { limit: 100 } });
+  const requests = useApiList('GET /ops/agency-requests');
+  const agencies = useApiList('GET /ops/agencies', { query: { limit: 100 } });
   const { hasNextPage, isFetching, isError, fetchNextPage } = agencies;
   // A request may be for any agency, so all of them are loaded.
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { Typography } from '@mui/material';
-import { type Agency, agencyDraft } from '@rel/domain/api/agencies';
+import { type Agency, agencyDraft } from '@rel/domain/api/accounts';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { Pill } from '../../components/Facts';
@@ -7,7 +7,7 @@ import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
 import { Grid } from '../../components/Grid';
 import { Section } from '../../components/Page';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { AGENCY_ROUTES } from './refreshes';
 
 const agencyForm = agencyDraft.extend({
@@ -16,8 +16,8 @@ const agencyForm = agencyDraft.extend({
 
 export function AgencySection({ agency }: { agency: Agency }): ReactElement {
   const { id, name, admin_agent_id, members } = agency;
-  const edit = useAction('PATCH /ops/agencies/{id}', AGENCY_ROUTES);
-  const remove = useAction('DELETE /ops/agencies/{id}/members/{agent_id}', AGENCY_ROUTES);
+  const edit = useApiMutation('PATCH /ops/agencies/{id}', AGENCY_ROUTES);
+  const remove = useApiMutation('DELETE /ops/agencies/{id}/members/{agent_id}', AGENCY_ROUTES);
   const actions = (
     <>
       {!admin_agent_id && <Pill label="No admin" tone="warning" />}

@@ -1,11 +1,11 @@
 import { Stack } from '@mui/material';
-import { type Agency, agencyDraft, type AgencyRequest } from '@rel/domain/api/agencies';
+import { type Agency, agencyDraft, type AgencyRequest } from '@rel/domain/api/accounts';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { ActionButton } from '../../components/ActionButton';
 import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { AGENCY_ROUTES } from './refreshes';
 
 const choice = z.object({ id: z.string().min(1, 'Choose an agency') });
@@ -18,9 +18,9 @@ export function RequestActions({
   agencies: Agency[];
 }): ReactElement {
   const { id: agent_id, name, agency_name } = request;
-  const create = useAction('POST /ops/agencies', AGENCY_ROUTES);
-  const approve = useAction('PUT /ops/agencies/{id}/members/{agent_id}', AGENCY_ROUTES);
-  const decline = useAction('DELETE /ops/agency-requests/{agent_id}', AGENCY_ROUTES);
+  const create = useApiMutation('POST /ops/agencies', AGENCY_ROUTES);
+  const approve = useApiMutation('PUT /ops/agencies/{id}/members/{agent_id}', AGENCY_ROUTES);
+  const decline = useApiMutation('DELETE /ops/agency-requests/{agent_id}', AGENCY_ROUTES);
   const sameName = agencies.find((agency) => agency.name.toLowerCase() === agency_name.toLowerCase());
   return (
     <Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap' }}>

@@ -1,12 +1,12 @@
 import { Box, Typography } from '@mui/material';
-import { ageInWords } from '@rel/domain/ist';
+import { formatAge } from '@rel/domain/rules/ist';
 import type { RosterAgent } from '@rel/domain/schemas/offer';
-import { isOldLocation } from '@rel/domain/turns';
+import { isOldLocation } from '@rel/domain/rules/turns';
 import type { ReactElement, ReactNode } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { Pill } from '../../components/Facts';
 import { ReasonButton } from '../../components/ReasonButton';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 
 export function TwoLines({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
   return (
@@ -21,13 +21,13 @@ export function TwoLines({ first, second }: { first: ReactNode; second: ReactNod
 
 export function LocationAge({ at, now }: { at: string | null; now: number }): ReactNode {
   if (!at) return '–';
-  const age = ageInWords(at, now);
+  const age = formatAge(at, now);
   return isOldLocation(at, now) ? <Pill label={age} tone="warning" /> : age;
 }
 
 export function StandingButton({ agent }: { agent: RosterAgent }): ReactElement {
-  const suspend = useAction('POST /ops/agents/{id}/suspend', ['GET /ops/agents', 'GET /ops/board']);
-  const restore = useAction('POST /ops/agents/{id}/restore', ['GET /ops/agents']);
+  const suspend = useApiMutation('POST /ops/agents/{id}/suspend', ['GET /ops/agents', 'GET /ops/board']);
+  const restore = useApiMutation('POST /ops/agents/{id}/restore', ['GET /ops/agents']);
   const params = { id: agent.id };
   if (agent.status === 'suspended') {
     const done = `${agent.name} can sign in again`;

@@ -1,5 +1,5 @@
 import { Stack } from '@mui/material';
-import { dateInWords } from '@rel/domain/ist';
+import { formatIstDate } from '@rel/domain/rules/ist';
 import type { Status } from '@rel/domain/palette';
 import type { RosterAgent } from '@rel/domain/schemas/offer';
 import type { ReactElement } from 'react';
@@ -8,7 +8,7 @@ import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
-import { useNow, usePages } from '../../hooks/useApi';
+import { useNow, useApiList } from '../../hooks/useApi';
 import { useSearch, useView } from '../../hooks/useListChoices';
 import { LocationAge, StandingButton, TwoLines } from './AgentCells';
 
@@ -26,7 +26,7 @@ function standingOf({ status, taking_leads }: RosterAgent): Status {
 export function Agents(): ReactElement {
   const [q] = useSearch();
   const [show, setShow] = useView(VIEWS);
-  const pages = usePages('GET /ops/agents', { query: { q, show } }, { keepPrevious: true });
+  const pages = useApiList('GET /ops/agents', { query: { q, show } }, { keepPrevious: true });
   const now = useNow();
   return (
     <Page title="Agents">
@@ -47,7 +47,7 @@ export function Agents(): ReactElement {
             <LocationAge at={taking_leads ? located_at : null} now={now} />
           ),
           'Open leads': ({ open_leads }) => open_leads,
-          Joined: ({ created_at }) => dateInWords(created_at),
+          Joined: ({ created_at }) => formatIstDate(created_at),
           Actions: (agent) => <StandingButton agent={agent} />,
         }}
       />

@@ -1,13 +1,13 @@
 import { Stack, Typography } from '@mui/material';
 import type { RouteKey } from '@rel/domain/api/contract';
-import type { Slot } from '@rel/domain/queue';
+import type { Slot } from '@rel/domain/rules/queue';
 import type { Dispatch } from '@rel/domain/schemas/offer';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { FormButton } from '../../components/FormButton';
 import { ReasonButton } from '../../components/ReasonButton';
 import { SLOT_DEFAULTS, SlotFields, slotForm } from '../../components/SlotFields';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 
 const CHANGED: RouteKey[] = ['GET /ops/board', 'GET /ops/leads/{id}'];
 
@@ -34,12 +34,12 @@ const SLOT_STEPS = {
 };
 
 export function StepButton({ id, step }: { id: string; step: keyof typeof STEPS }): ReactElement {
-  const { mutateAsync } = useAction(`POST /ops/leads/{id}/${step}`, CHANGED);
+  const { mutateAsync } = useApiMutation(`POST /ops/leads/{id}/${step}`, CHANGED);
   return <ActionButton {...STEPS[step]} run={() => mutateAsync({ params: { id } })} />;
 }
 
 function SlotButton({ id, step }: { id: string; step: keyof typeof SLOT_STEPS }): ReactElement {
-  const { mutateAsync } = useAction(`POST /ops/leads/{id}/${step}`, CHANGED);
+  const { mutateAsync } = useApiMutation(`POST /ops/leads/{id}/${step}`, CHANGED);
   const { consequence, ...words } = SLOT_STEPS[step];
   const send = (body: Slot): Promise<unknown> => mutateAsync({ params: { id }, body });
   return (
@@ -63,7 +63,7 @@ interface LeadActionsProps {
 
 /** The steps that an open lead allows where it now stands. */
 export function LeadActions({ id, dispatch, releasable }: LeadActionsProps): ReactElement {
-  const close = useAction('POST /ops/leads/{id}/close', CHANGED);
+  const close = useApiMutation('POST /ops/leads/{id}/close', CHANGED);
   const state = dispatch?.state;
   const someoneHadIt = state === 'waiting' && dispatch?.reasons.includes('already_offered');
   return (

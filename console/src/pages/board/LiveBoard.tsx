@@ -1,17 +1,17 @@
 import { Button, Link, Stack, Typography } from '@mui/material';
-import { type Stamped, useServerTime } from '@rel/domain/client/serverTime';
-import { ageInWords, SECOND, slotInWords } from '@rel/domain/ist';
+import { type WithServerTime, useServerTime } from '@rel/domain/client/serverTime';
+import { formatAge, SECOND, formatSlot } from '@rel/domain/rules/ist';
 import type { Status } from '@rel/domain/palette';
-import { DISPATCH_STATUS, MISSES_TO_SWITCH_OFF, type Slot } from '@rel/domain/queue';
+import { DISPATCH_STATUS, MISSES_TO_SWITCH_OFF, type Slot } from '@rel/domain/rules/queue';
 import type { Board } from '@rel/domain/schemas/offer';
-import { driveInWords } from '@rel/domain/turns';
+import { driveLabel } from '@rel/domain/rules/turns';
 import { memo, type ReactElement, useState } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Facts';
 import { Grid, type GridProps } from '../../components/Grid';
 import { Loaded } from '../../components/Loaded';
 import { Page, Section } from '../../components/Page';
-import { useLiveEvent, useReply } from '../../hooks/useApi';
+import { useSocketEvent, useApiQuery } from '../../hooks/useApi';
 import { link } from '../../services/api';
 import { LocationAge, StandingButton, TwoLines } from './AgentCells';
 import { LeadActions, StepButton } from './LeadActions';
@@ -38,7 +38,7 @@ function Visit({ lead, now }: VisitProps): ReactElement {
       {lead.buyer_name} · {lead.project_name}
     </Link>
   );
-  return <TwoLines first={name} second={slotInWords(lead, now)} />;
+  return <TwoLines first={name} second={formatSlot(lead, now)} />;
 }
 
 /** A list that starts short, so that all three are within reach and an update draws little. */
@@ -61,7 +61,7 @@ function Part<Row extends object>({
   );
 }
 
-function Offers({ board, now, reply }: PartProps & { reply: Stamped }): ReactElement {
+function Offers({ board, now, reply }: PartProps & { reply: WithServerTime }): ReactElement {
   return (
     <Part
       total={board.offer_count}
@@ -70,7 +70,7 @@ function Offers({ board, now, reply }: PartProps & { reply: Stamped }): ReactEle
       rows={board.offers}
       columns={{
         Visit: (offer) => <Visit lead={offer} now={now} />,
-        'Offered to': (offer) => <TwoLines first={offer.agent_name} second={driveInWords(offer)} />,
+        'Offered to': (offer) => <TwoLines first={offer.agent_name} second={driveLabel(offer)} />,
         Delivery: (offer) => (
           <Pill label={deliveryInWords(offer)} tone={offer.shown_at ? 'success' : 'warning'} />
         ),
@@ -96,7 +96,7 @@ const Waiting = memo(function Waiting({ waiting, waiting_count, now }: WaitingPr
         Visit: (lead) => <Visit lead={lead} now={now} />,
         Since: ({ since }) => (
           <Typography variant="body2" noWrap>
-            {ageInWords(since, now)}
+            {formatAge(since, now)}
           </Typography>
         ),
         Cause: ({ state, cause }) => <TwoLines first={<Pill {...DISPATCH_STATUS[state]} />} second={cause} />,
@@ -116,7 +116,7 @@ function Queue({ board, now }: PartProps): ReactElement {
       columns={{
         Place: ({ position }) => <strong>{position}</strong>,
         Agent: ({ name, phone }) => <TwoLines first={name} second={phone} />,
-        'In line since': ({ queue_joined_at }) => queue_joined_at && ageInWords(queue_joined_at, now),
+        'In line since': ({ queue_joined_at }) => queue_joined_at && formatAge(queue_joined_at, now),
         Location: ({ located_at }) => <LocationAge at={located_at} now={now} />,
         State: ({ has_offer, misses }) => (
           <Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap' }}>
@@ -137,8 +137,8 @@ function Queue({ board, now }: PartProps): ReactElement {
 
 function LinkState({ held }: { held: boolean }): ReactElement {
   const [live, setLive] = useState(link.ready);
-  useLiveEvent('ready', () => setLive(true));
-  useLiveEvent('lost', () => setLive(false));
+  useSocketEvent('ready', () => setLive(true));
+  useSocketEvent('lost', () => setLive(false));
   const connected: Status = held
     ? { label: 'Held while you choose', tone: 'neutral' }
     : { label: 'Live', tone: 'success' };
@@ -148,7 +148,7 @@ function LinkState({ held }: { held: boolean }): ReactElement {
 }
 
 /** Redrawn by a new reply, and not each time that the board is held or let go. */
-const Lists = memo(function Lists(reply: Stamped & { data: Board }): ReactElement {
+const Lists = memo(function Lists(reply: WithServerTime & { data: Board }): ReactElement {
   const now = Math.floor(useServerTime(reply, TICK_MS) / TICK_MS) * TICK_MS;
   return (
     <>
@@ -161,7 +161,7 @@ const Lists = memo(function Lists(reply: Stamped & { data: Board }): ReactElemen
 
 export function LiveBoard(): ReactElement {
   const { held, pointerWatch } = useHold();
-  const reply = useReply('GET /ops/board', {}, { staleTime: 0, enabled: !held });
+  const reply = useApiQuery('GET /ops/board', {}, { staleTime: 0, enabled: !held });
   return (
     <Page title="Live board" actions={<LinkState held={held} />}>
       <Loaded query={reply}>

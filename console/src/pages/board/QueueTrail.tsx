@@ -1,15 +1,15 @@
 import { Button, Stack, Typography } from '@mui/material';
 import { useServerTime } from '@rel/domain/client/serverTime';
-import { ageInWords, MINUTE, momentInWords } from '@rel/domain/ist';
-import { DISPATCH_STATUS } from '@rel/domain/queue';
-import { HELD_STAGES } from '@rel/domain/stages';
-import { countOf } from '@rel/domain/words';
+import { formatAge, MINUTE, formatIstDateTime } from '@rel/domain/rules/ist';
+import { DISPATCH_STATUS } from '@rel/domain/rules/queue';
+import { HELD_STAGES } from '@rel/domain/rules/stages';
+import { countOf } from '@rel/domain/rules/text';
 import { type ReactElement, useState } from 'react';
 import { Pill } from '../../components/Facts';
 import { Grid } from '../../components/Grid';
 import { Loaded } from '../../components/Loaded';
 import { Section } from '../../components/Page';
-import { useReply } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/useApi';
 import { LeadActions } from './LeadActions';
 import { TimeLeft } from './TimeLeft';
 import { trailSteps } from './trailSteps';
@@ -19,7 +19,7 @@ const SKIPS_SHOWN = 10;
 
 /** Who was offered a lead, who was skipped and why, with the steps that staff can take. */
 export function QueueTrail({ leadId }: { leadId: string }): ReactElement {
-  const trail = useReply('GET /ops/leads/{id}', { params: { id: leadId } });
+  const trail = useApiQuery('GET /ops/leads/{id}', { params: { id: leadId } });
   const now = useServerTime(trail, MINUTE);
   const [unfolded, setUnfolded] = useState(false);
   const lead = trail.data;
@@ -38,7 +38,7 @@ export function QueueTrail({ leadId }: { leadId: string }): ReactElement {
                 <Pill {...DISPATCH_STATUS[loaded.dispatch.state]} />
                 <Typography variant="body2">{loaded.dispatch.cause}</Typography>
                 <Typography variant="body2" color="textSecondary">
-                  Entered the queue {ageInWords(loaded.dispatch.since, now)}
+                  Entered the queue {formatAge(loaded.dispatch.since, now)}
                 </Typography>
               </Stack>
             )}
@@ -47,7 +47,7 @@ export function QueueTrail({ leadId }: { leadId: string }): ReactElement {
               empty="Nobody has been offered this lead."
               rows={trailSteps(loaded).filter(({ offer }) => offer || unfolded || !foldable)}
               columns={{
-                When: ({ at }) => momentInWords(at, now),
+                When: ({ at }) => formatIstDateTime(at, now),
                 Agent: ({ agent_name }) => agent_name,
                 Outcome: ({ status, offer }) =>
                   offer?.state === 'pending' ? (

@@ -1,11 +1,11 @@
 import { LinearProgress, Stack, Typography } from '@mui/material';
-import { type Stamped, useServerTime } from '@rel/domain/client/serverTime';
-import { millis, SECOND } from '@rel/domain/ist';
+import { type WithServerTime, useServerTime } from '@rel/domain/client/serverTime';
+import { millis, SECOND } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 
 interface TimeLeftProps {
   offer: { sent_at: string; expires_at: string };
-  reply: Stamped;
+  reply: WithServerTime;
 }
 
 /** A pending offer's countdown. It keeps its own time, so a tick redraws nothing else. */

@@ -1,8 +1,8 @@
-import { millis, SECOND } from '@rel/domain/ist';
+import { millis, SECOND } from '@rel/domain/rules/ist';
 import type { Status } from '@rel/domain/palette';
-import { DECLINE_LABELS, OFFER_STATUS } from '@rel/domain/queue';
+import { DECLINE_LABELS, OFFER_STATUS } from '@rel/domain/rules/queue';
 import type { LeadTrail } from '@rel/domain/schemas/offer';
-import { driveInWords, SKIPPED } from '@rel/domain/turns';
+import { driveLabel, SKIPPED } from '@rel/domain/rules/turns';
 
 type TrailOffer = LeadTrail['offers'][number];
 type Skip = LeadTrail['skips'][number];
@@ -37,7 +37,7 @@ function offerStory(offer: TrailOffer): string {
 }
 
 function skipStory(skip: Skip): string {
-  if (skip.reason === 'too_far') return `Too far: ${driveInWords(skip)}`;
+  if (skip.reason === 'too_far') return `Too far: ${driveLabel(skip)}`;
   return skip.reason === 'clash' ? 'Has a visit elsewhere at that time' : 'Was answering another offer';
 }
 
@@ -49,7 +49,7 @@ export function trailSteps({ offers, skips }: LeadTrail): TrailStep[] {
       ...offer,
       at: offer.sent_at,
       status: OFFER_STATUS[offer.state],
-      story: `${offerStory(offer)} · ${driveInWords(offer)}`,
+      story: `${offerStory(offer)} · ${driveLabel(offer)}`,
       offer,
     })),
   ].sort((a, b) => millis(a.at) - millis(b.at));

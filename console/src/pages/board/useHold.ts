@@ -1,4 +1,4 @@
-import { SECOND } from '@rel/domain/ist';
+import { SECOND } from '@rel/domain/rules/ist';
 import { type DOMAttributes, useRef, useState } from 'react';
 import { useDialogOpen } from '../../services/dialogs';
 

@@ -1,7 +1,7 @@
 import { Typography } from '@mui/material';
-import type { OpsBooking } from '@rel/domain/api/bookings';
-import { FINAL_STAGES } from '@rel/domain/bookingStages';
-import { groupDigits, rupees } from '@rel/domain/money';
+import type { OpsBooking } from '@rel/domain/api/billing';
+import { FINAL_STAGES } from '@rel/domain/rules/bookingStages';
+import { groupDigits, rupees } from '@rel/domain/rules/money';
 import { typedHomePrice } from '@rel/domain/schemas/lead';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -9,15 +9,15 @@ import { FileButton } from '../../components/ActionButton';
 import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
 import { ReasonButton } from '../../components/ReasonButton';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { BOOKING_ROUTES } from './refreshes';
 
 export function BookingActions({ booking }: { booking: OpsBooking }): ReactElement {
   const params = { id: booking.id };
-  const correct = useAction('PATCH /ops/bookings/{id}', BOOKING_ROUTES);
-  const sign = useAction('POST /ops/bookings/{id}/agreement', BOOKING_ROUTES);
-  const attach = useAction('PUT /ops/bookings/{id}/document', BOOKING_ROUTES);
-  const cancel = useAction('POST /ops/bookings/{id}/cancel', BOOKING_ROUTES);
+  const correct = useApiMutation('PATCH /ops/bookings/{id}', BOOKING_ROUTES);
+  const sign = useApiMutation('POST /ops/bookings/{id}/agreement', BOOKING_ROUTES);
+  const attach = useApiMutation('PUT /ops/bookings/{id}/document', BOOKING_ROUTES);
+  const cancel = useApiMutation('POST /ops/bookings/{id}/cancel', BOOKING_ROUTES);
   return (
     <>
       {booking.stage === 'booked' && (

@@ -1,14 +1,14 @@
 import { Link } from '@mui/material';
-import type { OpsBooking } from '@rel/domain/api/bookings';
-import { bookingStatus, bookingTimeline } from '@rel/domain/bookingStages';
-import { dateInWords, MINUTE } from '@rel/domain/ist';
-import { AGENT_SHARE_PCT, rupees } from '@rel/domain/money';
+import type { OpsBooking } from '@rel/domain/api/billing';
+import { bookingStatus, bookingTimeline } from '@rel/domain/rules/bookingStages';
+import { formatIstDate, MINUTE } from '@rel/domain/rules/ist';
+import { AGENT_SHARE_PCT, rupees } from '@rel/domain/rules/money';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useParams } from 'react-router';
 import { Facts, Pill } from '../../components/Facts';
 import { Loaded } from '../../components/Loaded';
 import { Page, Section } from '../../components/Page';
-import { useReply } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/useApi';
 import { BookingActions } from './BookingActions';
 import { InvoiceSection } from './InvoiceSection';
 
@@ -17,7 +17,7 @@ const RENEW_LINKS_EVERY = 5 * MINUTE;
 
 function Details({ booking }: { booking: OpsBooking }): ReactElement {
   const { buyer, project, document_url } = booking;
-  const steps = bookingTimeline(booking).map(({ label, at }) => [label, at && dateInWords(at)]);
+  const steps = bookingTimeline(booking).map(({ label, at }) => [label, at && formatIstDate(at)]);
   return (
     <Page title={`${buyer.first_name} at ${project.name}`}>
       <Section title="Booking" actions={<BookingActions booking={booking} />}>
@@ -51,7 +51,7 @@ function Details({ booking }: { booking: OpsBooking }): ReactElement {
 
 export function BookingPage(): ReactElement {
   const { id = '' } = useParams();
-  const query = useReply(
+  const query = useApiQuery(
     'GET /ops/bookings/{id}',
     { params: { id } },
     { refetchInterval: RENEW_LINKS_EVERY },

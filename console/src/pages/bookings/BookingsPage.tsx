@@ -1,14 +1,14 @@
 import { Link } from '@mui/material';
-import { bookingStatus, standingInvoice } from '@rel/domain/bookingStages';
-import { dateInWords } from '@rel/domain/ist';
-import { rupees } from '@rel/domain/money';
+import { bookingStatus, currentInvoice } from '@rel/domain/rules/bookingStages';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import { rupees } from '@rel/domain/rules/money';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Facts';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { ViewToggle } from '../../components/ViewToggle';
-import { usePages } from '../../hooks/useApi';
+import { useApiList } from '../../hooks/useApi';
 import { useView } from '../../hooks/useListChoices';
 
 const VIEWS = {
@@ -24,7 +24,7 @@ const VIEWS = {
 
 export function BookingsPage(): ReactElement {
   const [view, setView] = useView(VIEWS);
-  const pages = usePages('GET /ops/bookings', { query: VIEWS[view].query });
+  const pages = useApiList('GET /ops/bookings', { query: VIEWS[view].query });
   return (
     <Page title="Bookings">
       <ViewToggle views={VIEWS} view={view} onChange={setView} />
@@ -39,10 +39,10 @@ export function BookingsPage(): ReactElement {
             </Link>
           ),
           Agent: ({ agent }) => agent.name,
-          Booked: ({ booked_at }) => dateInWords(booked_at),
+          Booked: ({ booked_at }) => formatIstDate(booked_at),
           'Unit value': ({ unit_value }) => rupees(unit_value),
           Commission: ({ commission }) => rupees(commission),
-          Invoice: (booking) => standingInvoice(booking)?.number,
+          Invoice: (booking) => currentInvoice(booking)?.number,
           Status: (booking) => <Pill {...bookingStatus(booking)} />,
         }}
       />

@@ -1,9 +1,9 @@
 import { Link } from '@mui/material';
-import { type Invoice, type Payee, payoutSchema } from '@rel/domain/api/bookings';
-import { INVOICE_STATUS, invoiceFigures, UNPAID_STATES } from '@rel/domain/bookingStages';
-import { suggestWithholding } from '@rel/domain/gst';
-import { dateInWords } from '@rel/domain/ist';
-import { groupDigits, parseRupees, rupees } from '@rel/domain/money';
+import { type Invoice, type Payee, payoutSchema } from '@rel/domain/api/billing';
+import { INVOICE_STATUS, invoiceFigures, UNPAID_STATES } from '@rel/domain/rules/bookingStages';
+import { suggestWithholding } from '@rel/domain/rules/gst';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import { groupDigits, parseRupees, rupees } from '@rel/domain/rules/money';
 import { typed } from '@rel/domain/schemas/fields';
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
@@ -14,7 +14,7 @@ import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
 import { ReasonButton } from '../../components/ReasonButton';
 import { Section } from '../../components/Page';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { BOOKING_ROUTES } from './refreshes';
 
 const payoutForm = payoutSchema.extend({ tax_withheld: typed(parseRupees, 'Enter whole rupees, or 0') });
@@ -53,11 +53,11 @@ function payeeFacts({ name, pan, bank_ifsc, bank_account }: Payee): Record<strin
 export function InvoiceSection({ invoice }: { invoice: Invoice }): ReactElement {
   const { state } = invoice;
   const params = { id: invoice.id };
-  const approve = useAction('POST /ops/invoices/{id}/approve', BOOKING_ROUTES);
-  const reject = useAction('POST /ops/invoices/{id}/reject', BOOKING_ROUTES);
-  const pay = useAction('POST /ops/invoices/{id}/pay', BOOKING_ROUTES);
+  const approve = useApiMutation('POST /ops/invoices/{id}/approve', BOOKING_ROUTES);
+  const reject = useApiMutation('POST /ops/invoices/{id}/reject', BOOKING_ROUTES);
+  const pay = useApiMutation('POST /ops/invoices/{id}/pay', BOOKING_ROUTES);
   // Not a query: every read is logged, so none may happen without a click.
-  const payee = useAction('GET /ops/invoices/{id}/payee');
+  const payee = useApiMutation('GET /ops/invoices/{id}/payee');
   const actions = (
     <>
       {state === 'submitted' && (
@@ -106,7 +106,7 @@ export function InvoiceSection({ invoice }: { invoice: Invoice }): ReactElement 
         facts={{
           Status: <Pill {...INVOICE_STATUS[state]} />,
           'Rejected because': invoice.reject_reason,
-          Raised: dateInWords(invoice.created_at),
+          Raised: formatIstDate(invoice.created_at),
           'GST number': invoice.gst_number,
           ...invoiceFigures(invoice),
           ...(state === 'approved' && payee.data && payeeFacts(payee.data)),

@@ -1,10 +1,10 @@
 import { Link } from '@mui/material';
 import type { RouteKey } from '@rel/domain/api/contract';
-import { dateInWords, slotInWords } from '@rel/domain/ist';
-import { rupees } from '@rel/domain/money';
-import { BUYER_STATUS, TIMING_LABELS } from '@rel/domain/presales';
-import type { DeskBuyer } from '@rel/domain/schemas/buyer';
-import { LEAD_STATUS } from '@rel/domain/stages';
+import { formatIstDate, formatSlot } from '@rel/domain/rules/ist';
+import { rupees } from '@rel/domain/rules/money';
+import { BUYER_STATUS, TIMING_LABELS } from '@rel/domain/rules/buyers';
+import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
+import { LEAD_STATUS } from '@rel/domain/rules/stages';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useParams } from 'react-router';
 import { ActionButton } from '../../components/ActionButton';
@@ -16,17 +16,17 @@ import { Grid } from '../../components/Grid';
 import { Loaded } from '../../components/Loaded';
 import { Page, Section } from '../../components/Page';
 import { ReasonButton } from '../../components/ReasonButton';
-import { useAction, useNow, useReply } from '../../hooks/useApi';
+import { useApiMutation, useNow, useApiQuery } from '../../hooks/useApi';
 import { Reasons } from './Reasons';
 import { Suggestions } from './Suggestions';
 
 const REFRESHES: RouteKey[] = ['GET /ops/buyers', 'GET /ops/buyers/{id}', 'GET /ops/buyers/{id}/suggestions'];
 
-function BuyerActions({ buyer }: { buyer: DeskBuyer }): ReactElement {
+function BuyerActions({ buyer }: { buyer: PlatformBuyer }): ReactElement {
   const params = { id: buyer.id };
-  const edit = useAction('PUT /ops/buyers/{id}', REFRESHES);
-  const qualify = useAction('POST /ops/buyers/{id}/qualify', REFRESHES);
-  const setAside = useAction('POST /ops/buyers/{id}/set-aside', REFRESHES);
+  const edit = useApiMutation('PUT /ops/buyers/{id}', REFRESHES);
+  const qualify = useApiMutation('POST /ops/buyers/{id}/qualify', REFRESHES);
+  const setAside = useApiMutation('POST /ops/buyers/{id}/set-aside', REFRESHES);
   return (
     <>
       {buyer.state !== 'set_aside' && (
@@ -67,7 +67,7 @@ function BuyerActions({ buyer }: { buyer: DeskBuyer }): ReactElement {
 
 export function BuyerPage(): ReactElement {
   const { id = '' } = useParams();
-  const query = useReply('GET /ops/buyers/{id}', { params: { id } });
+  const query = useApiQuery('GET /ops/buyers/{id}', { params: { id } });
   const now = useNow();
   return (
     <Page
@@ -85,7 +85,7 @@ export function BuyerPage(): ReactElement {
                   Wants: `${buyer.config_wanted} up to ${rupees(buyer.budget_max ?? 0)}`,
                   Areas: buyer.areas.join(', ') || null,
                   'Planning to buy': buyer.timing && TIMING_LABELS[buyer.timing],
-                  'Agreed to be contacted': buyer.consented_at && dateInWords(buyer.consented_at),
+                  'Agreed to be contacted': buyer.consented_at && formatIstDate(buyer.consented_at),
                   'Set aside because': buyer.set_aside_reason,
                 }}
               />
@@ -110,7 +110,7 @@ export function BuyerPage(): ReactElement {
                       {lead.project.name}
                     </Link>
                   ),
-                  Slot: (lead) => slotInWords(lead, now),
+                  Slot: (lead) => formatSlot(lead, now),
                   Stage: ({ stage }) => <Pill {...LEAD_STATUS[stage]} />,
                 }}
               />

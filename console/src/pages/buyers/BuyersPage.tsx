@@ -1,7 +1,7 @@
 import { Button, Link, Stack } from '@mui/material';
-import { ageInWords } from '@rel/domain/ist';
-import { rupeesShort } from '@rel/domain/money';
-import { BUYER_STATUS } from '@rel/domain/presales';
+import { formatAge } from '@rel/domain/rules/ist';
+import { rupeesShort } from '@rel/domain/rules/money';
+import { BUYER_STATUS } from '@rel/domain/rules/buyers';
 import { newBuyer } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useNavigate } from 'react-router';
@@ -13,14 +13,14 @@ import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
-import { useAction, useNow, usePages } from '../../hooks/useApi';
+import { useApiMutation, useNow, useApiList } from '../../hooks/useApi';
 import { useSearch, useView } from '../../hooks/useListChoices';
 import { Reasons } from './Reasons';
 
 const buyerForm = newBuyer.extend(needsForm.shape);
 
 function AddBuyer(): ReactElement {
-  const add = useAction('POST /ops/buyers', ['GET /ops/buyers']);
+  const add = useApiMutation('POST /ops/buyers', ['GET /ops/buyers']);
   const navigate = useNavigate();
   return (
     <FormButton
@@ -45,7 +45,7 @@ function AddBuyer(): ReactElement {
 export function BuyersPage(): ReactElement {
   const [state, setState] = useView(BUYER_STATUS);
   const [q] = useSearch();
-  const pages = usePages('GET /ops/buyers', { query: q ? { q } : { state } });
+  const pages = useApiList('GET /ops/buyers', { query: q ? { q } : { state } });
   const now = useNow();
   return (
     <Page
@@ -80,7 +80,7 @@ export function BuyersPage(): ReactElement {
           Wants: ({ config_wanted, budget_max }) => `${config_wanted} up to ${rupeesShort(budget_max ?? 0)}`,
           Readiness: ({ readiness }) => <strong>{readiness}</strong>,
           Why: ({ reasons }) => <Reasons reasons={reasons} />,
-          Added: ({ created_at }) => ageInWords(created_at, now),
+          Added: ({ created_at }) => formatAge(created_at, now),
           Status: (buyer) => <Pill {...BUYER_STATUS[buyer.state]} />,
         }}
       />

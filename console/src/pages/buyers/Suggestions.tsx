@@ -1,7 +1,7 @@
 import { Link } from '@mui/material';
-import { rupeesRange } from '@rel/domain/money';
-import { MOST_AGENTS_COUNTED } from '@rel/domain/presales';
-import type { DeskBuyer } from '@rel/domain/schemas/buyer';
+import { rupeesRange } from '@rel/domain/rules/money';
+import { MAX_AGENTS_COUNTED } from '@rel/domain/rules/buyers';
+import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { FormButton } from '../../components/FormButton';
@@ -9,7 +9,7 @@ import { PagedGrid } from '../../components/Grid';
 import { Section } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { SLOT_DEFAULTS, SlotFields, slotForm } from '../../components/SlotFields';
-import { useAction, usePages } from '../../hooks/useApi';
+import { useApiMutation, useApiList } from '../../hooks/useApi';
 import { useSearch } from '../../hooks/useListChoices';
 
 interface Named {
@@ -25,8 +25,8 @@ function projectLink({ id, name }: Named): ReactElement {
   );
 }
 
-function BookButton({ buyer, project }: { buyer: DeskBuyer; project: Named }): ReactElement {
-  const book = useAction('POST /ops/leads', ['GET /ops/buyers/{id}']);
+function BookButton({ buyer, project }: { buyer: PlatformBuyer; project: Named }): ReactElement {
+  const book = useApiMutation('POST /ops/leads', ['GET /ops/buyers/{id}']);
   return (
     <FormButton
       label="Book visit"
@@ -41,8 +41,8 @@ function BookButton({ buyer, project }: { buyer: DeskBuyer; project: Named }): R
   );
 }
 
-function Fitting({ buyer }: { buyer: DeskBuyer }): ReactElement {
-  const pages = usePages('GET /ops/buyers/{id}/suggestions', { params: { id: buyer.id } });
+function Fitting({ buyer }: { buyer: PlatformBuyer }): ReactElement {
+  const pages = useApiList('GET /ops/buyers/{id}/suggestions', { params: { id: buyer.id } });
   return (
     <PagedGrid
       label="Projects that fit"
@@ -55,7 +55,7 @@ function Fitting({ buyer }: { buyer: DeskBuyer }): ReactElement {
         Price: ({ price_min, price_max }) => rupeesRange(price_min, price_max),
         Score: ({ score }) => score,
         'Agents in reach (approx.)': ({ agents_in_reach }) =>
-          agents_in_reach < MOST_AGENTS_COUNTED ? agents_in_reach : `${MOST_AGENTS_COUNTED}+`,
+          agents_in_reach < MAX_AGENTS_COUNTED ? agents_in_reach : `${MAX_AGENTS_COUNTED}+`,
         Visit: (project) => <BookButton buyer={buyer} project={project} />,
       }}
     />
@@ -63,8 +63,8 @@ function Fitting({ buyer }: { buyer: DeskBuyer }): ReactElement {
 }
 
 /** For a buyer who asks for a project by name, whatever its price. */
-function Found({ buyer, q }: { buyer: DeskBuyer; q: string }): ReactElement {
-  const pages = usePages('GET /ops/projects', { query: { q, state: 'verified' } }, { keepPrevious: true });
+function Found({ buyer, q }: { buyer: PlatformBuyer; q: string }): ReactElement {
+  const pages = useApiList('GET /ops/projects', { query: { q, state: 'verified' } }, { keepPrevious: true });
   const items = pages.items.map((project) => ({
     ...project,
     unit: project.configurations.find(({ type, sold_out }) => type === buyer.config_wanted && !sold_out),
@@ -86,7 +86,7 @@ function Found({ buyer, q }: { buyer: DeskBuyer; q: string }): ReactElement {
   );
 }
 
-export function Suggestions({ buyer }: { buyer: DeskBuyer }): ReactElement {
+export function Suggestions({ buyer }: { buyer: PlatformBuyer }): ReactElement {
   const [q] = useSearch();
   return (
     <Section

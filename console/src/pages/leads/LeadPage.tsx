@@ -1,9 +1,9 @@
 import { Box, Link, Typography } from '@mui/material';
 import { refreshRoutes } from '@rel/domain/client/queries';
-import { momentInWords, slotInWords } from '@rel/domain/ist';
-import { entryTitle } from '@rel/domain/leadWork';
-import { rupees, rupeesShort } from '@rel/domain/money';
-import { LEAD_STATUS } from '@rel/domain/stages';
+import { formatIstDateTime, formatSlot } from '@rel/domain/rules/ist';
+import { entryTitle } from '@rel/domain/rules/leadWork';
+import { rupees, rupeesShort } from '@rel/domain/rules/money';
+import { LEAD_STATUS } from '@rel/domain/rules/stages';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useParams } from 'react-router';
@@ -12,17 +12,17 @@ import { Facts, Pill } from '../../components/Facts';
 import { PagedGrid } from '../../components/Grid';
 import { Loaded } from '../../components/Loaded';
 import { Page, Section } from '../../components/Page';
-import { useLiveEvent, useNow, usePages, useReply } from '../../hooks/useApi';
+import { useSocketEvent, useNow, useApiList, useApiQuery } from '../../hooks/useApi';
 import { QueueTrail } from '../board/QueueTrail';
 
 export function LeadPage(): ReactElement {
   const { id = '' } = useParams();
   const now = useNow();
   const cache = useQueryClient();
-  const query = useReply('GET /ops/leads/{id}', { params: { id } });
-  const timeline = usePages('GET /ops/leads/{id}/timeline', { params: { id } });
-  const thread = usePages('GET /ops/leads/{id}/messages', { params: { id } });
-  useLiveEvent(
+  const query = useApiQuery('GET /ops/leads/{id}', { params: { id } });
+  const timeline = useApiList('GET /ops/leads/{id}/timeline', { params: { id } });
+  const thread = useApiList('GET /ops/leads/{id}/messages', { params: { id } });
+  useSocketEvent(
     'message.new',
     ({ lead_id }) => lead_id === id && void refreshRoutes(cache, ['GET /ops/leads/{id}/messages']),
   );
@@ -49,7 +49,7 @@ export function LeadPage(): ReactElement {
                       {project.name}
                     </Link>
                   ),
-                  Visit: slotInWords(lead, now),
+                  Visit: formatSlot(lead, now),
                   Agent: lead.agent_name,
                   'Estimated earning': rupees(lead.est_earning),
                   'Lost because': lead.lost_reason,
@@ -66,7 +66,7 @@ export function LeadPage(): ReactElement {
                   pages={timeline}
                   empty="Nothing yet."
                   columns={{
-                    When: ({ created_at }) => momentInWords(created_at, now),
+                    When: ({ created_at }) => formatIstDateTime(created_at, now),
                     What: (entry) => (
                       <>
                         {entryTitle(entry)}

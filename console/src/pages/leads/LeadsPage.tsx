@@ -1,19 +1,19 @@
 import { Link } from '@mui/material';
-import { slotInWords } from '@rel/domain/ist';
-import { LEAD_STATUS } from '@rel/domain/stages';
+import { formatSlot } from '@rel/domain/rules/ist';
+import { LEAD_STATUS } from '@rel/domain/rules/stages';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Facts';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
-import { useNow, usePages } from '../../hooks/useApi';
+import { useNow, useApiList } from '../../hooks/useApi';
 import { useSearch } from '../../hooks/useListChoices';
 
 export function LeadsPage(): ReactElement {
   const [q] = useSearch();
   const now = useNow();
-  const leads = usePages('GET /ops/leads', { query: { q } }, { keepPrevious: true });
+  const leads = useApiList('GET /ops/leads', { query: { q } }, { keepPrevious: true });
   return (
     <Page title="Leads">
       <SearchBox label="Buyer, reference, phone or project" />
@@ -29,7 +29,7 @@ export function LeadsPage(): ReactElement {
           ),
           Reference: ({ buyer }) => buyer.masked_ref,
           Project: ({ project }) => project.name,
-          Visit: (lead) => slotInWords(lead, now),
+          Visit: (lead) => formatSlot(lead, now),
           Agent: ({ agent_name }) => agent_name,
           Stage: ({ stage }) => <Pill {...LEAD_STATUS[stage]} />,
         }}

@@ -1,12 +1,12 @@
 import { Alert, Box, Card, CardActionArea, Typography } from '@mui/material';
 import type { Waiting } from '@rel/domain/api/staff';
-import { SECOND } from '@rel/domain/ist';
-import { groupDigits } from '@rel/domain/money';
+import { SECOND } from '@rel/domain/rules/ist';
+import { groupDigits } from '@rel/domain/rules/money';
 import { type ReactElement, useEffect } from 'react';
 import { Link } from 'react-router';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
-import { useReply } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/useApi';
 
 const RECOUNT_EVERY = 30 * SECOND;
 
@@ -22,8 +22,8 @@ const AREAS: { count: keyof Waiting; label: string; to: string }[] = [
 ];
 
 export function WaitingPage(): ReactElement {
-  const query = useReply('GET /ops/waiting', {}, { staleTime: 0 });
-  const settings = useReply('GET /ops/settings').data?.settings;
+  const query = useApiQuery('GET /ops/waiting', {}, { staleTime: 0 });
+  const settings = useApiQuery('GET /ops/settings').data?.settings;
   const { refetch } = query;
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { FileButton } from '../../components/ActionButton';
 import { Problem } from '../../components/Loaded';
 import { Section } from '../../components/Page';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { PROJECT_READS } from './standing';
 
 type ImportRoute = 'POST /ops/projects/import' | 'POST /ops/register/import';
@@ -22,7 +22,7 @@ export function ImportSteps<Route extends ImportRoute>({
   ready,
   children,
 }: ImportStepsProps<Route>): ReactElement {
-  const send = useAction<ImportRoute>(route, PROJECT_READS);
+  const send = useApiMutation<ImportRoute>(route, PROJECT_READS);
   const [file, setFile] = useState<File>();
   const outcome = send.data as Reply<Route> | undefined;
   const saved = send.isSuccess && !send.variables.query?.dry_run;

@@ -1,12 +1,12 @@
 import { Box, DialogContentText, Link, Stack, Typography } from '@mui/material';
-import { smallPicture } from '@rel/domain/projects';
+import { smallPicture } from '@rel/domain/rules/projects';
 import type { StaffProject } from '@rel/domain/schemas/project';
 import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 import { ActionButton, FileButton } from '../../components/ActionButton';
 import { FormButton } from '../../components/FormButton';
 import { Section } from '../../components/Page';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { PROJECT_READS } from './standing';
 
 const PICTURE_TYPES = 'image/jpeg,image/png,image/webp';
@@ -18,7 +18,7 @@ interface ShownFile {
 }
 
 function RemoveButton({ projectId, path, caption }: ShownFile): ReactElement {
-  const remove = useAction('DELETE /ops/projects/{id}/files/{name}', PROJECT_READS);
+  const remove = useApiMutation('DELETE /ops/projects/{id}/files/{name}', PROJECT_READS);
   return (
     <FormButton
       label="Remove"
@@ -68,9 +68,9 @@ function Shelf({ empty, children }: { empty: string; children: ReactElement[] })
 export function PicturesSection({ project }: { project: StaffProject }): ReactElement {
   const { id, photos, floor_plans, brochure, configurations } = project;
   const params = { id };
-  const add = useAction('POST /ops/projects/{id}/pictures', PROJECT_READS);
-  const order = useAction('PUT /ops/projects/{id}/photo-order', PROJECT_READS);
-  const setBrochure = useAction('PUT /ops/projects/{id}/brochure', PROJECT_READS);
+  const add = useApiMutation('POST /ops/projects/{id}/pictures', PROJECT_READS);
+  const order = useApiMutation('PUT /ops/projects/{id}/photo-order', PROJECT_READS);
+  const setBrochure = useApiMutation('PUT /ops/projects/{id}/brochure', PROJECT_READS);
 
   const addButton = (label: string, floor_plan?: string): ReactElement => (
     <FileButton

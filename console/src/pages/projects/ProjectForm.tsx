@@ -1,6 +1,6 @@
 import { Box, Button, Checkbox, FormControlLabel, FormHelperText, Stack } from '@mui/material';
-import { groupDigits } from '@rel/domain/money';
-import { EXAMPLE_REGULATOR_ID } from '@rel/domain/regulator';
+import { groupDigits } from '@rel/domain/rules/money';
+import { EXAMPLE_REGULATOR_ID } from '@rel/domain/rules/regulator';
 import { projectFields, type StaffProject } from '@rel/domain/schemas/project';
 import { typedProjectFields } from '@rel/domain/schemas/typedProject';
 import type { ReactElement } from 'react';
@@ -9,7 +9,7 @@ import { useNavigate } from 'react-router';
 import { z } from 'zod';
 import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { PROJECT_READS } from './standing';
 
 const { type, carpet_sqft, price_min, price_max, ...shared } = typedProjectFields;
@@ -147,7 +147,7 @@ function ProjectFields({ control, project }: { control: FormControl; project?: S
 }
 
 export function NewProjectButton(): ReactElement {
-  const create = useAction('POST /ops/projects', PROJECT_READS);
+  const create = useApiMutation('POST /ops/projects', PROJECT_READS);
   const navigate = useNavigate();
   return (
     <FormButton
@@ -165,7 +165,7 @@ export function NewProjectButton(): ReactElement {
 }
 
 export function EditProjectButton({ project }: { project: StaffProject }): ReactElement {
-  const edit = useAction('PATCH /ops/projects/{id}', PROJECT_READS);
+  const edit = useApiMutation('PATCH /ops/projects/{id}', PROJECT_READS);
   return (
     <FormButton
       label="Edit"

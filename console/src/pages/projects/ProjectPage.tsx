@@ -1,6 +1,6 @@
 import { Box } from '@mui/material';
-import { dateInWords } from '@rel/domain/ist';
-import { groupDigits, rupees, rupeesRange } from '@rel/domain/money';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import { groupDigits, rupees, rupeesRange } from '@rel/domain/rules/money';
 import type { StaffProject } from '@rel/domain/schemas/project';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
@@ -8,7 +8,7 @@ import { Facts, Pill } from '../../components/Facts';
 import { Grid } from '../../components/Grid';
 import { Loaded } from '../../components/Loaded';
 import { Page, Section } from '../../components/Page';
-import { useReply } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/useApi';
 import { PicturesSection } from './PicturesSection';
 import { EditProjectButton } from './ProjectForm';
 import { RatingSection } from './RatingSection';
@@ -26,9 +26,9 @@ function Details({ project }: { project: StaffProject }): ReactElement {
               'RERA number': project.regulator_id,
               Locality: project.locality,
               Coordinates: `${project.lat}, ${project.lng}`,
-              Possession: dateInWords(project.possession),
+              Possession: formatIstDate(project.possession),
               Commission: `${project.commission_pct} %`,
-              'Prices as of': dateInWords(project.priced_at),
+              'Prices as of': formatIstDate(project.priced_at),
             }}
           />
         </Section>
@@ -55,6 +55,6 @@ function Details({ project }: { project: StaffProject }): ReactElement {
 
 export function ProjectPage(): ReactElement {
   const { id = '' } = useParams();
-  const query = useReply('GET /ops/projects/{id}', { params: { id } });
+  const query = useApiQuery('GET /ops/projects/{id}', { params: { id } });
   return <Loaded query={query}>{(project) => <Details project={project} />}</Loaded>;
 }

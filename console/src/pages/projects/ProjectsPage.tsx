@@ -1,6 +1,6 @@
 import { Button, Link, Stack, Typography } from '@mui/material';
 import type { StaffProjectQuery } from '@rel/domain/api/projects';
-import { monthInWords } from '@rel/domain/ist';
+import { formatIstMonth } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Facts';
@@ -8,7 +8,7 @@ import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
-import { usePages } from '../../hooks/useApi';
+import { useApiList } from '../../hooks/useApi';
 import { useSearch, useView } from '../../hooks/useListChoices';
 import { NewProjectButton } from './ProjectForm';
 import { standingOf } from './standing';
@@ -25,7 +25,7 @@ const STATES: Record<State, { label: string }> = {
 export function ProjectsPage(): ReactElement {
   const [q] = useSearch();
   const [state, setState] = useView(STATES);
-  const pages = usePages('GET /ops/projects', { query: { q, state } }, { keepPrevious: true });
+  const pages = useApiList('GET /ops/projects', { query: { q, state } }, { keepPrevious: true });
   return (
     <Page
       title="Projects"
@@ -64,7 +64,7 @@ export function ProjectsPage(): ReactElement {
           ),
           Locality: (project) => project.locality,
           Configurations: (project) => project.configurations.map(({ type }) => type).join(', '),
-          Possession: (project) => monthInWords(project.possession),
+          Possession: (project) => formatIstMonth(project.possession),
           Commission: (project) => `${project.commission_pct} %`,
           Score: (project) => project.score,
           Status: (project) => <Pill {...standingOf(project)} />,

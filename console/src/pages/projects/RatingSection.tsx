@@ -1,6 +1,6 @@
 import { Typography } from '@mui/material';
-import { dateInWords } from '@rel/domain/ist';
-import { SCORE_FACTORS, type ScoreFactors, weightedScore } from '@rel/domain/projects';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import { SCORE_FACTORS, type ScoreFactors, weightedScore } from '@rel/domain/rules/projects';
 import type { StaffProject } from '@rel/domain/schemas/project';
 import { typedProjectFields } from '@rel/domain/schemas/typedProject';
 import type { ReactElement } from 'react';
@@ -10,7 +10,7 @@ import { Facts } from '../../components/Facts';
 import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
 import { Section } from '../../components/Page';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { PROJECT_READS } from './standing';
 
 type Factor = keyof ScoreFactors;
@@ -37,7 +37,7 @@ function FactorFields({
 
 export function RatingSection({ project }: { project: StaffProject }): ReactElement {
   const { id, score, score_factors: factors, rated_at } = project;
-  const edit = useAction('PATCH /ops/projects/{id}', PROJECT_READS);
+  const edit = useApiMutation('PATCH /ops/projects/{id}', PROJECT_READS);
   const rate = (
     <FormButton
       label="Rate"
@@ -58,7 +58,7 @@ export function RatingSection({ project }: { project: StaffProject }): ReactElem
           Score: <strong>{score} of 100</strong>,
           ...Object.fromEntries(SCORE_FACTORS.map(({ key, label }) => [label, factors?.[key]])),
           Factors: factors ? null : 'Not rated, so agents see no breakdown',
-          'Rated on': dateInWords(rated_at),
+          'Rated on': formatIstDate(rated_at),
         }}
       />
     </Section>

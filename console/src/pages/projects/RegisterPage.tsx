@@ -1,12 +1,12 @@
 import { Alert, Typography } from '@mui/material';
-import { dateInWords } from '@rel/domain/ist';
-import { groupDigits } from '@rel/domain/money';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import { groupDigits } from '@rel/domain/rules/money';
 import type { RegisterOutcome } from '@rel/domain/schemas/project';
 import type { ReactElement } from 'react';
 import { Facts } from '../../components/Facts';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
-import { useReply } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/useApi';
 import { ImportSteps } from './ImportSteps';
 
 function Effects({ saved, ...outcome }: RegisterOutcome & { saved: boolean }): ReactElement {
@@ -35,14 +35,14 @@ function Effects({ saved, ...outcome }: RegisterOutcome & { saved: boolean }): R
 }
 
 export function RegisterPage(): ReactElement {
-  const query = useReply('GET /ops/register');
+  const query = useApiQuery('GET /ops/register');
   return (
     <Page title="Regulator's register">
       <Loaded query={query}>
         {({ latest }) => (
           <Typography>
             {latest
-              ? `Imported on ${dateInWords(latest.imported_at)}, with ${groupDigits(latest.registered)} registered.`
+              ? `Imported on ${formatIstDate(latest.imported_at)}, with ${groupDigits(latest.registered)} registered.`
               : 'No register has been imported, so staff check each number with the regulator.'}
           </Typography>
         )}

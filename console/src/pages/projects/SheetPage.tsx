@@ -1,7 +1,7 @@
 import { Alert, Button, Typography } from '@mui/material';
-import { SHEET_TEMPLATE } from '@rel/domain/projectSheet';
+import { SHEET_TEMPLATE } from '@rel/domain/rules/projectSheet';
 import type { SheetOutcome } from '@rel/domain/schemas/project';
-import { countOf } from '@rel/domain/words';
+import { countOf } from '@rel/domain/rules/text';
 import type { ReactElement } from 'react';
 import { Grid } from '../../components/Grid';
 import { Page } from '../../components/Page';

@@ -1,6 +1,6 @@
 import { Alert, DialogContentText, Typography } from '@mui/material';
 import { projectRoutes } from '@rel/domain/api/projects';
-import { dateInWords, timeInWords } from '@rel/domain/ist';
+import { formatIstDate, formatIstTime } from '@rel/domain/rules/ist';
 import type { StaffProject } from '@rel/domain/schemas/project';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
 import { Grid } from '../../components/Grid';
 import { Section } from '../../components/Page';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { PROJECT_READS, standingOf } from './standing';
 
 interface OfProject {
@@ -24,7 +24,7 @@ function RegisterComparison({ project }: OfProject): ReactElement {
   if (!entry)
     return (
       <Typography color="textSecondary">
-        The register imported on {dateInWords(register.imported_at)} does not list this number.
+        The register imported on {formatIstDate(register.imported_at)} does not list this number.
       </Typography>
     );
   const status = <Pill label={entry.status} tone={entry.approved ? 'success' : 'error'} />;
@@ -40,14 +40,14 @@ function RegisterComparison({ project }: OfProject): ReactElement {
       columns={{
         Detail: (row) => row.detail,
         Ours: (row) => row.ours,
-        [`Register of ${dateInWords(register.imported_at)}`]: (row) => row.theirs,
+        [`Register of ${formatIstDate(register.imported_at)}`]: (row) => row.theirs,
       }}
     />
   );
 }
 
 function VerifyButton({ project }: OfProject): ReactElement {
-  const verify = useAction('POST /ops/projects/{id}/verify', PROJECT_READS);
+  const verify = useApiMutation('POST /ops/projects/{id}/verify', PROJECT_READS);
   const byHand = !project.register;
   return (
     <FormButton
@@ -77,7 +77,7 @@ function VerifyButton({ project }: OfProject): ReactElement {
 }
 
 function TakeBackButton({ project: { id } }: OfProject): ReactElement {
-  const unverify = useAction('POST /ops/projects/{id}/unverify', PROJECT_READS);
+  const unverify = useApiMutation('POST /ops/projects/{id}/unverify', PROJECT_READS);
   return (
     <FormButton
       label="Take back"
@@ -115,7 +115,7 @@ export function VerificationSection({ project }: OfProject): ReactElement {
           rows={verifications}
           empty=""
           columns={{
-            When: ({ created_at }) => `${dateInWords(created_at)}, ${timeInWords(created_at)}`,
+            When: ({ created_at }) => `${formatIstDate(created_at)}, ${formatIstTime(created_at)}`,
             What: (change) => (change.verified ? 'Verified' : 'Taken back'),
             Who: (change) => change.staff_name,
             Why: (change) => change.reason,

@@ -1,7 +1,7 @@
 import { Link, Stack, Typography } from '@mui/material';
-import type { DeskRegistration } from '@rel/domain/api/registrations';
-import { dateInWords } from '@rel/domain/ist';
-import { REGISTRATION_STATUS } from '@rel/domain/registrations';
+import type { StaffRegistration } from '@rel/domain/api/buyers';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import { REGISTRATION_STATUS } from '@rel/domain/rules/registrations';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { z } from 'zod';
@@ -11,13 +11,13 @@ import { FormButton } from '../../components/FormButton';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
 import { ViewToggle } from '../../components/ViewToggle';
-import { useAction, usePages } from '../../hooks/useApi';
+import { useApiMutation, useApiList } from '../../hooks/useApi';
 import { useView } from '../../hooks/useListChoices';
 import { say } from '../../services/snacks';
 
-function Decision({ id, buyer_name, project }: DeskRegistration): ReactElement {
-  const accept = useAction('POST /ops/registrations/{id}/accept', ['GET /ops/registrations']);
-  const reject = useAction('POST /ops/registrations/{id}/reject', ['GET /ops/registrations']);
+function Decision({ id, buyer_name, project }: StaffRegistration): ReactElement {
+  const accept = useApiMutation('POST /ops/registrations/{id}/accept', ['GET /ops/registrations']);
+  const reject = useApiMutation('POST /ops/registrations/{id}/reject', ['GET /ops/registrations']);
 
   async function acceptAndSay(): Promise<void> {
     const { state } = await accept.mutateAsync({ params: { id } });
@@ -51,18 +51,18 @@ function Decision({ id, buyer_name, project }: DeskRegistration): ReactElement {
   );
 }
 
-function Outcome({ state, lead_id, valid_until }: DeskRegistration): ReactElement {
+function Outcome({ state, lead_id, valid_until }: StaffRegistration): ReactElement {
   if (!lead_id || !valid_until) return <Pill {...REGISTRATION_STATUS[state]} />;
   return (
     <Link component={RouterLink} to={`/leads/${lead_id}`}>
-      Lead, valid until {dateInWords(valid_until)}
+      Lead, valid until {formatIstDate(valid_until)}
     </Link>
   );
 }
 
 export function RegistrationsPage(): ReactElement {
   const [state, setState] = useView(REGISTRATION_STATUS);
-  const pages = usePages('GET /ops/registrations', { query: { state } });
+  const pages = useApiList('GET /ops/registrations', { query: { state } });
   return (
     <Page title="Own clients">
       <ViewToggle views={REGISTRATION_STATUS} view={state} onChange={setState} />
@@ -75,8 +75,8 @@ export function RegistrationsPage(): ReactElement {
           Phone: ({ buyer_phone }) => buyer_phone,
           Project: ({ project }) => `${project.name}, ${project.developer}`,
           Agent: ({ agent_name }) => agent_name,
-          Submitted: ({ created_at }) => dateInWords(created_at),
-          'Expected visit': ({ expected_visit }) => dateInWords(expected_visit),
+          Submitted: ({ created_at }) => formatIstDate(created_at),
+          'Expected visit': ({ expected_visit }) => formatIstDate(expected_visit),
           Decision: (row) => (row.state === 'pending' ? <Decision {...row} /> : <Outcome {...row} />),
         }}
       />

@@ -6,7 +6,7 @@ import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
-import { useAction, usePages } from '../../hooks/useApi';
+import { useApiMutation, useApiList } from '../../hooks/useApi';
 import { DeleteButton } from './DeleteButton';
 
 const milestoneForm = milestoneEntry.extend({
@@ -14,8 +14,11 @@ const milestoneForm = milestoneEntry.extend({
 });
 
 function MilestoneButton({ milestone }: { milestone?: Milestone }): ReactElement {
-  const add = useAction('POST /ops/milestones', ['GET /ops/milestones']);
-  const change = useAction('PUT /ops/milestones/{id}', ['GET /ops/milestones', 'GET /ops/milestones/{id}']);
+  const add = useApiMutation('POST /ops/milestones', ['GET /ops/milestones']);
+  const change = useApiMutation('PUT /ops/milestones/{id}', [
+    'GET /ops/milestones',
+    'GET /ops/milestones/{id}',
+  ]);
   return (
     <FormButton
       label={milestone ? 'Edit' : 'Add milestone'}
@@ -43,7 +46,7 @@ function MilestoneButton({ milestone }: { milestone?: Milestone }): ReactElement
 
 function UnlockedBy({ id }: { id: string }): ReactElement {
   const [asked, setAsked] = useState(false);
-  const closers = usePages('GET /ops/milestones/{id}', { params: { id } }, { enabled: asked });
+  const closers = useApiList('GET /ops/milestones/{id}', { params: { id } }, { enabled: asked });
   if (!asked)
     return (
       <Button size="small" onClick={() => setAsked(true)}>
@@ -61,12 +64,12 @@ function UnlockedBy({ id }: { id: string }): ReactElement {
 }
 
 export function Milestones(): ReactElement {
-  const remove = useAction('DELETE /ops/milestones/{id}', ['GET /ops/milestones']);
+  const remove = useApiMutation('DELETE /ops/milestones/{id}', ['GET /ops/milestones']);
   return (
     <Page title="Milestones" actions={<MilestoneButton />}>
       <PagedGrid
         label="Milestones"
-        pages={usePages('GET /ops/milestones')}
+        pages={useApiList('GET /ops/milestones')}
         empty="No milestones yet."
         columns={{
           'Closings needed': ({ closings_needed }) => closings_needed,

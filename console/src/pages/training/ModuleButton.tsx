@@ -1,6 +1,6 @@
 import { Button, Stack, Typography } from '@mui/material';
 import { type ModuleEntry, moduleEntry, type TrainingModule } from '@rel/domain/api/training';
-import { TOPIC_NAMES, TOPICS } from '@rel/domain/training';
+import { TOPIC_NAMES, TOPICS } from '@rel/domain/rules/training';
 import type { ReactElement } from 'react';
 import { type Control, useController, useFieldArray } from 'react-hook-form';
 import { z } from 'zod';
@@ -8,7 +8,7 @@ import { FileButton } from '../../components/ActionButton';
 import { Field } from '../../components/Field';
 import { FormButton } from '../../components/FormButton';
 import { Section } from '../../components/Page';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 
 const MAX_OPTIONS = 6;
 const BLANK_QUESTION = { q: '', options: '', answer: '' };
@@ -29,7 +29,7 @@ function ModuleFields({
 }: {
   control: Control<z.input<typeof moduleForm>, unknown, ModuleEntry>;
 }): ReactElement {
-  const upload = useAction('POST /ops/videos');
+  const upload = useApiMutation('POST /ops/videos');
   const { field: video, fieldState } = useController({ control, name: 'video_id' });
   const quiz = useFieldArray({ control, name: 'quiz' });
 
@@ -88,8 +88,8 @@ function ModuleFields({
 }
 
 export function ModuleButton({ module }: { module?: TrainingModule }): ReactElement {
-  const create = useAction('POST /ops/training', ['GET /ops/training']);
-  const change = useAction('PUT /ops/training/{id}', ['GET /ops/training']);
+  const create = useApiMutation('POST /ops/training', ['GET /ops/training']);
+  const change = useApiMutation('PUT /ops/training/{id}', ['GET /ops/training']);
   const quiz = module?.quiz.map(({ q, options, answer }) => ({
     q,
     options: options.join('\n'),

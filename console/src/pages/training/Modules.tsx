@@ -1,19 +1,19 @@
 import { Link, Stack } from '@mui/material';
-import { TOPIC_NAMES } from '@rel/domain/training';
+import { TOPIC_NAMES } from '@rel/domain/rules/training';
 import type { ReactElement } from 'react';
 import { PagedGrid } from '../../components/Grid';
 import { Page } from '../../components/Page';
-import { useAction, usePages } from '../../hooks/useApi';
+import { useApiMutation, useApiList } from '../../hooks/useApi';
 import { DeleteButton } from './DeleteButton';
 import { ModuleButton } from './ModuleButton';
 
 export function Modules(): ReactElement {
-  const remove = useAction('DELETE /ops/training/{id}', ['GET /ops/training']);
+  const remove = useApiMutation('DELETE /ops/training/{id}', ['GET /ops/training']);
   return (
     <Page title="Training" actions={<ModuleButton />}>
       <PagedGrid
         label="Modules"
-        pages={usePages('GET /ops/training')}
+        pages={useApiList('GET /ops/training')}
         empty="No modules yet."
         columns={{
           Module: ({ title }) => title,

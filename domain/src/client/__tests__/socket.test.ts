@@ -1,6 +1,6 @@
 import { jest } from '@jest/globals';
 import { SOCKET_REFUSED } from '../../api/paths';
-import { LiveLink } from '../socket';
+import { ApiSocket } from '../socket';
 
 let sockets, link, events;
 
@@ -34,7 +34,7 @@ beforeEach(async () => {
   globalThis.WebSocket = FakeSocket;
   [sockets, events] = [[], []];
   let token = 1;
-  link = new LiveLink(
+  link = new ApiSocket(
     'http://127.0.0.1:1',
     async (refused) => `t${refused === `t${token}` ? ++token : token}`,
   );

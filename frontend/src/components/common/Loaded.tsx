@@ -21,7 +21,7 @@ interface LoadedProps<Data> {
 /** Shows a query's data, or why there is none. A kept reply outlives a network fault, but not a refusal. */
 export function Loaded<Data>({ query, children, skeleton = <Bones /> }: LoadedProps<Data>): ReactElement {
   const { data, error, isPaused, refetch } = query;
-  if (data !== undefined && (!error || error.passing)) return <>{children(data)}</>;
+  if (data !== undefined && (!error || error.retryable)) return <>{children(data)}</>;
   if (error) return <FailureCard failure={error} onRetry={refetch} />;
   if (isPaused)
     return <Empty icon="wifi-off" title={OFFLINE_MESSAGE} hint="This will load when you are back online." />;

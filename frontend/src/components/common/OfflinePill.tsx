@@ -1,4 +1,4 @@
-import { countOf } from '@rel/domain/words';
+import { countOf } from '@rel/domain/rules/text';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

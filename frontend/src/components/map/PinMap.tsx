@@ -1,4 +1,4 @@
-import type { Point } from '@rel/domain/geo';
+import type { Point } from '@rel/domain/rules/geo';
 import { DARK } from '@rel/domain/palette';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Point } from '@rel/domain/geo';
+import type { Point } from '@rel/domain/rules/geo';
 import { divIcon, layerGroup, type Map as Leaflet, marker, type Marker } from 'leaflet';
 import { type Landmark, type Pin, type Spot, withRoomForLabel } from './pins';
 

@@ -1,4 +1,4 @@
-import type { Point } from '@rel/domain/geo';
+import type { Point } from '@rel/domain/rules/geo';
 import type { Palette } from '@rel/domain/palette';
 
 export interface Pin extends Point {

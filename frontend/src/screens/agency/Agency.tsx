@@ -4,16 +4,16 @@ import { OneOf } from '../../components/common/Choice';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
 import { PayoutTotals } from '../../components/PayoutTotals';
-import { usePages, useReply } from '../../hooks/useApi';
+import { useApiList, useApiQuery } from '../../hooks/useApi';
 import { MemberLeadCard, MemberPayoutCard } from './MemberCards';
 
 const VIEWS = ['Leads', 'Payouts'] as const;
 
 export default function Agency(): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]>('Leads');
-  const agency = useReply('GET /agency').data;
-  const leads = usePages('GET /agency/leads', {}, { enabled: view === 'Leads' });
-  const payouts = usePages('GET /agency/payouts', {}, { enabled: view === 'Payouts' });
+  const agency = useApiQuery('GET /agency').data;
+  const leads = useApiList('GET /agency/leads', {}, { enabled: view === 'Leads' });
+  const payouts = useApiList('GET /agency/payouts', {}, { enabled: view === 'Payouts' });
   const header = (
     <>
       {agency && (

@@ -1,9 +1,9 @@
-import type { MemberBooking, MemberLead } from '@rel/domain/api/agencies';
-import { bookingStatus, standingInvoice } from '@rel/domain/bookingStages';
-import { dateInWords } from '@rel/domain/ist';
-import { rupees } from '@rel/domain/money';
+import type { MemberBooking, MemberLead } from '@rel/domain/api/accounts';
+import { bookingStatus, currentInvoice } from '@rel/domain/rules/bookingStages';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import { rupees } from '@rel/domain/rules/money';
 import type { Status } from '@rel/domain/palette';
-import { LEAD_STATUS } from '@rel/domain/stages';
+import { LEAD_STATUS } from '@rel/domain/rules/stages';
 import type { ReactElement, ReactNode } from 'react';
 import { Fact } from '../../components/common/Fact';
 import { Line } from '../../components/common/Line';
@@ -29,7 +29,7 @@ function MemberCard({ member, about, status, at, children }: MemberCardProps): R
       <Line spread wrap>
         <Pill {...status} />
         <Words variant="bodySmall" tone="neutral">
-          {dateInWords(at)}
+          {formatIstDate(at)}
         </Words>
       </Line>
     </Panel>
@@ -39,14 +39,14 @@ function MemberCard({ member, about, status, at, children }: MemberCardProps): R
 export function MemberLeadCard({ lead }: { lead: MemberLead }): ReactElement {
   return (
     <MemberCard member={lead.agent_name} about={lead} status={LEAD_STATUS[lead.stage]} at={lead.created_at}>
-      <Fact label="Visit">{dateInWords(lead.visit_slot_start)}</Fact>
+      <Fact label="Visit">{formatIstDate(lead.visit_slot_start)}</Fact>
       <Fact label="Estimated earning">{rupees(lead.est_earning)}</Fact>
     </MemberCard>
   );
 }
 
 export function MemberPayoutCard({ booking }: { booking: MemberBooking }): ReactElement {
-  const invoice = standingInvoice(booking);
+  const invoice = currentInvoice(booking);
   return (
     <MemberCard
       member={booking.agent.name}

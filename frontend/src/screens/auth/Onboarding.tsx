@@ -11,7 +11,7 @@ import { Field } from '../../components/common/Field';
 import { Loaded } from '../../components/common/Loaded';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
-import { useAction, useReply } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSignOut } from '../../hooks/useSignOut';
 import { finishOnboarding } from '../../services/session';
@@ -28,7 +28,7 @@ function Details({ cities }: Pick<Reply<'GET /config'>, 'cities'>): ReactElement
     bank_account: '',
     areas: [],
   });
-  const create = useAction('POST /me', ['GET /auth/session']);
+  const create = useApiMutation('POST /me', ['GET /auth/session']);
   const { submit, busy, failure } = useSubmission(form, (body) =>
     create.mutateAsync({ body }).then(({ id }) => finishOnboarding(id)),
   );
@@ -60,17 +60,17 @@ function Details({ cities }: Pick<Reply<'GET /config'>, 'cities'>): ReactElement
         <Words tone="neutral">These narrow your project searches. Offers depend on where you are.</Words>
         <AreasPicker city={city} value={areas} onChange={(chosen) => form.setValue('areas', chosen)} />
       </Panel>
-      <FailureCard failure={failure} onRetry={failure?.passing ? submit : undefined} />
+      <FailureCard failure={failure} onRetry={failure?.retryable ? submit : undefined} />
       <Action label="Save and continue" busy={busy} onPress={submit} />
     </>
   );
 }
 
 export default function Onboarding(): ReactElement {
-  const installation = useReply('GET /config');
+  const installation = useApiQuery('GET /config');
   const { signOut, busy } = useSignOut();
   // The record may exist already: its reply was lost, or another device made it.
-  const agentId = useReply('GET /auth/session', {}, { staleTime: 0 }).data?.agent_id;
+  const agentId = useApiQuery('GET /auth/session', {}, { staleTime: 0 }).data?.agent_id;
   useEffect(() => {
     if (agentId) finishOnboarding(agentId);
   }, [agentId]);

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Callout } from '../../components/common/Callout';
 import { Panel } from '../../components/common/Panel';
-import { useAction, useReply } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useInstallation } from '../../hooks/useInstallation';
 import { Question } from './Question';
 
@@ -13,8 +13,9 @@ export function PhoneStep({
   onSent(phone: string): void;
 }): ReactElement {
   const [typed, setTyped] = useState(initial);
-  const sendCode = useAction('POST /auth/otp');
-  const sample = useReply('GET /demo/phones', {}, { enabled: useInstallation()?.demo === true }).data?.agent;
+  const sendCode = useApiMutation('POST /auth/otp');
+  const sample = useApiQuery('GET /demo/phones', {}, { enabled: useInstallation()?.demo === true }).data
+    ?.agent;
   const send = (phone: string): void =>
     sendCode.mutate({ body: { phone } }, { onSuccess: () => onSent(phone) });
   return (

@@ -21,7 +21,7 @@ export function Question({
   return (
     <>
       <TextBox {...box} error={inline} onSubmitEditing={isPending ? undefined : onSubmit} />
-      {!inline && <FailureCard failure={error} onRetry={error?.passing ? onSubmit : undefined} />}
+      {!inline && <FailureCard failure={error} onRetry={error?.retryable ? onSubmit : undefined} />}
       <Action label={submitLabel} busy={isPending} onPress={onSubmit} />
     </>
   );

@@ -1,5 +1,5 @@
-import type { Booking } from '@rel/domain/api/bookings';
-import { bookingStatus, invoiceObstacle, standingInvoice } from '@rel/domain/bookingStages';
+import type { Booking } from '@rel/domain/api/billing';
+import { bookingStatus, invoiceBlocker, currentInvoice } from '@rel/domain/rules/bookingStages';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action } from '../../components/common/Action';
@@ -16,7 +16,7 @@ import { Timeline } from './Timeline';
 export function BookingCard({ booking }: { booking: Booking }): ReactElement {
   const { navigate } = useGoTo();
   const { id, project, buyer, cancel_reason, invoices } = booking;
-  const obstacle = invoiceObstacle(booking);
+  const obstacle = invoiceBlocker(booking);
   return (
     <Panel title={project.name}>
       <Line spread wrap>
@@ -34,7 +34,7 @@ export function BookingCard({ booking }: { booking: Booking }): ReactElement {
       {invoices.map((invoice) => (
         <InvoiceLines key={invoice.id} invoice={invoice} />
       ))}
-      {!cancel_reason && !standingInvoice(booking) && (
+      {!cancel_reason && !currentInvoice(booking) && (
         <>
           <Action
             label="Raise invoice"

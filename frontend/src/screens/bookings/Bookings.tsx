@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { CardList } from '../../components/common/CardList';
 import { PayoutTotals } from '../../components/PayoutTotals';
-import { usePages } from '../../hooks/useApi';
+import { useApiList } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/params';
 import { BookingCard } from './BookingCard';
 
 export default function Bookings({ navigation }: ScreenProps<'Bookings'>): ReactElement {
-  const pages = usePages('GET /bookings', {}, { offline: true });
+  const pages = useApiList('GET /bookings', {}, { offline: true });
   return (
     <CardList
       pages={pages}

@@ -1,5 +1,5 @@
-import type { Booking } from '@rel/domain/api/bookings';
-import { AGENT_SHARE_PCT, rupees } from '@rel/domain/money';
+import type { Booking } from '@rel/domain/api/billing';
+import { AGENT_SHARE_PCT, rupees } from '@rel/domain/rules/money';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Words } from '../../components/common/Words';

@@ -1,7 +1,7 @@
-import { type Booking, invoiceRequest, overCommission } from '@rel/domain/api/bookings';
-import { invoiceObstacle } from '@rel/domain/bookingStages';
+import { type Booking, invoiceRequest, overCommission } from '@rel/domain/api/billing';
+import { invoiceBlocker } from '@rel/domain/rules/bookingStages';
 import { useSubmission } from '@rel/domain/client/forms';
-import { groupDigits } from '@rel/domain/money';
+import { groupDigits } from '@rel/domain/rules/money';
 import { typedAmount } from '@rel/domain/schemas/fields';
 import type { ReactElement } from 'react';
 import { Action } from '../../components/common/Action';
@@ -12,7 +12,7 @@ import { Loaded } from '../../components/common/Loaded';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
 import { LeaveGuard } from '../../components/LeaveGuard';
-import { useAction, useReply } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useMe } from '../../hooks/useMe';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/params';
@@ -30,7 +30,7 @@ function Form({ booking, onRaised }: { booking: Booking; onRaised(): void }): Re
     gst_number: invoices[0]?.gst_number ?? '',
     address: invoices[0]?.address ?? '',
   });
-  const raise = useAction('POST /bookings/{id}/invoices', ['GET /bookings', 'GET /bookings/{id}']);
+  const raise = useApiMutation('POST /bookings/{id}/invoices', ['GET /bookings', 'GET /bookings/{id}']);
   const { submit, busy, failure } = useSubmission(form, async ({ address, ...body }) => {
     const { number } = await raise.mutateAsync({
       params: { id },
@@ -40,7 +40,7 @@ function Form({ booking, onRaised }: { booking: Booking; onRaised(): void }): Re
     onRaised();
   });
   const { control } = form;
-  const obstacle = invoiceObstacle(booking);
+  const obstacle = invoiceBlocker(booking);
   return (
     <>
       <Panel title={project.name} icon="office-building-outline">
@@ -84,7 +84,7 @@ function prefillOf({ commission, invoices }: Booking): string {
 }
 
 export default function InvoiceForm({ route, navigation }: ScreenProps<'InvoiceForm'>): ReactElement {
-  const query = useReply('GET /bookings/{id}', { params: { id: route.params.booking_id } });
+  const query = useApiQuery('GET /bookings/{id}', { params: { id: route.params.booking_id } });
   return (
     <Page>
       <Loaded query={query}>

@@ -1,5 +1,5 @@
-import type { Invoice } from '@rel/domain/api/bookings';
-import { INVOICE_STATUS, invoiceFigures } from '@rel/domain/bookingStages';
+import type { Invoice } from '@rel/domain/api/billing';
+import { INVOICE_STATUS, invoiceFigures } from '@rel/domain/rules/bookingStages';
 import type { ReactElement } from 'react';
 import { Action } from '../../components/common/Action';
 import { Callout } from '../../components/common/Callout';

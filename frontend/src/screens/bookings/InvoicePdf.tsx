@@ -4,7 +4,7 @@ import { Action } from '../../components/common/Action';
 import { Loaded } from '../../components/common/Loaded';
 import { Page } from '../../components/common/Page';
 import { WebFrame } from '../../components/common/WebFrame';
-import { useReply } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/params';
 import { say } from '../../stores/snacks';
 import { SPACE } from '../../styles/theme';
@@ -17,7 +17,7 @@ function Viewer({ pdfUrl }: { pdfUrl: string }): ReactElement {
 }
 
 export default function InvoicePdf({ route }: ScreenProps<'InvoicePdf'>): ReactElement {
-  const query = useReply('GET /invoices/{id}', { params: { id: route.params.id } }, { staleTime: 0 });
+  const query = useApiQuery('GET /invoices/{id}', { params: { id: route.params.id } }, { staleTime: 0 });
   // Links expire, so one kept from an earlier visit is never used.
   const invoice = query.isFetchedAfterMount && !query.error ? query.data : undefined;
 

@@ -1,6 +1,6 @@
-import type { Booking } from '@rel/domain/api/bookings';
-import { bookingTimeline } from '@rel/domain/bookingStages';
-import { dateInWords } from '@rel/domain/ist';
+import type { Booking } from '@rel/domain/api/billing';
+import { bookingTimeline } from '@rel/domain/rules/bookingStages';
+import { formatIstDate } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/common/Icon';
@@ -18,7 +18,7 @@ export function Timeline({ booking }: { booking: Booking }): ReactElement {
           key={label}
           role="listitem"
           accessible
-          aria-label={`${label}: ${at ? dateInWords(at) : 'not yet'}`}
+          aria-label={`${label}: ${at ? formatIstDate(at) : 'not yet'}`}
         >
           <Icon
             name={at ? 'check-circle' : 'circle-outline'}
@@ -30,7 +30,7 @@ export function Timeline({ booking }: { booking: Booking }): ReactElement {
           </Words>
           {at && (
             <Words variant="bodySmall" tone="neutral">
-              {dateInWords(at)}
+              {formatIstDate(at)}
             </Words>
           )}
         </Line>

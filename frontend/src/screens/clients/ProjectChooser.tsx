@@ -1,4 +1,4 @@
-import { useSettled } from '@rel/domain/client/forms';
+import { useDebounced } from '@rel/domain/client/forms';
 import { type ReactElement, useState } from 'react';
 import { Action } from '../../components/common/Action';
 import { Bones } from '../../components/common/Bones';
@@ -6,7 +6,7 @@ import { Choice } from '../../components/common/Choice';
 import { Loaded } from '../../components/common/Loaded';
 import { SearchField } from '../../components/common/SearchField';
 import { Words } from '../../components/common/Words';
-import { useReply } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/useApi';
 
 const MATCHES_SHOWN = 4;
 
@@ -18,8 +18,8 @@ interface ChooserProps {
 
 function ProjectSearch({ onChange }: Pick<ChooserProps, 'onChange'>): ReactElement {
   const [typed, setTyped] = useState('');
-  const query = { q: useSettled(typed.trim()), limit: MATCHES_SHOWN };
-  const matches = useReply('GET /projects', { query }, { keepPrevious: true });
+  const query = { q: useDebounced(typed.trim()), limit: MATCHES_SHOWN };
+  const matches = useApiQuery('GET /projects', { query }, { keepPrevious: true });
   return (
     <>
       <SearchField label="Search verified projects" value={typed} onChange={setTyped} />
@@ -45,7 +45,7 @@ function ProjectSearch({ onChange }: Pick<ChooserProps, 'onChange'>): ReactEleme
 }
 
 function ChosenProject({ projectId, onChange }: ChooserProps): ReactElement {
-  const project = useReply('GET /projects/{id}', { params: { id: projectId } });
+  const project = useApiQuery('GET /projects/{id}', { params: { id: projectId } });
   return (
     <>
       <Loaded query={project} skeleton={<Bones count={1} />}>

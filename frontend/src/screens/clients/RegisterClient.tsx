@@ -1,6 +1,6 @@
-import { newRegistration } from '@rel/domain/api/registrations';
+import { newRegistration } from '@rel/domain/api/buyers';
 import { useSubmission } from '@rel/domain/client/forms';
-import { istDay } from '@rel/domain/ist';
+import { istDay } from '@rel/domain/rules/ist';
 import { type ReactElement, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
 import { LeaveGuard } from '../../components/LeaveGuard';
-import { useAction, useNow } from '../../hooks/useApi';
+import { useApiMutation, useNow } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/params';
 import { say } from '../../stores/snacks';
@@ -34,7 +34,7 @@ export default function RegisterClient({ navigation, route }: ScreenProps<'Regis
   const { control } = form;
   const project = useController({ control, name: 'project_id' });
   const visit = useController({ control, name: 'expected_visit' });
-  const register = useAction('POST /registrations', ['GET /registrations']);
+  const register = useApiMutation('POST /registrations', ['GET /registrations']);
   const { submit, busy, failure } = useSubmission(form, (body) => register.mutateAsync({ body }));
   const now = useNow();
   const outcome = register.data?.state;

@@ -1,4 +1,4 @@
-import { MAX_DRIVE_MINUTES } from '@rel/domain/queue';
+import { MAX_DRIVE_MINUTES } from '@rel/domain/rules/queue';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../components/common/Icon';

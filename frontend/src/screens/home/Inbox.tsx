@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { Notice } from '@rel/domain/api/notices';
-import { momentInWords } from '@rel/domain/ist';
+import type { Notice } from '@rel/domain/api/accounts';
+import { formatIstDateTime } from '@rel/domain/rules/ist';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../components/common/CardList';
@@ -9,7 +9,7 @@ import { Line } from '../../components/common/Line';
 import { Panel } from '../../components/common/Panel';
 import { Pill } from '../../components/common/Pill';
 import { Words } from '../../components/common/Words';
-import { useAction, useNow } from '../../hooks/useApi';
+import { useApiMutation, useNow } from '../../hooks/useApi';
 import { useGoTo } from '../../hooks/useGoTo';
 import { useNotices } from '../../hooks/useNotices';
 import { usePalette } from '../../hooks/usePalette';
@@ -50,7 +50,7 @@ function NoticeCard({ notice, fresh, now }: { notice: Notice; fresh: boolean; no
           <Words tone="neutral">{notice.body}</Words>
           <Line spread wrap>
             <Words variant="bodySmall" tone="neutral">
-              {momentInWords(notice.created_at, now)}
+              {formatIstDateTime(notice.created_at, now)}
             </Words>
             {fresh && <Pill label="New" tone="primary" />}
           </Line>
@@ -65,7 +65,7 @@ function NoticeCard({ notice, fresh, now }: { notice: Notice; fresh: boolean; no
 export default function Inbox(): ReactElement {
   const notices = useNotices();
   const now = useNow();
-  const { mutate: markRead } = useAction('POST /me/notices/{id}/read', ['GET /me/notices']);
+  const { mutate: markRead } = useApiMutation('POST /me/notices/{id}/read', ['GET /me/notices']);
   const [freshIds] = useState(() => new Set<string>());
   const focused = useIsFocused();
   const online = useConnection((connection) => connection.online);

@@ -7,7 +7,7 @@ import { useNotices } from '../../hooks/useNotices';
 import { usePalette } from '../../hooks/usePalette';
 import { RADIUS, SPACE, TOUCH } from '../../styles/theme';
 
-const MOST_COUNTED = 9;
+const MAX_COUNTED = 9;
 
 export function InboxBell(): ReactElement {
   const { onHeader, warning, onWarning } = usePalette();
@@ -24,7 +24,7 @@ export function InboxBell(): ReactElement {
       {unread > 0 && (
         <View style={[styles.badge, { backgroundColor: warning }]}>
           <Words variant="labelSmall" bold maxFontSizeMultiplier={1.3} style={{ color: onWarning }}>
-            {unread > MOST_COUNTED ? `${MOST_COUNTED}+` : unread}
+            {unread > MAX_COUNTED ? `${MAX_COUNTED}+` : unread}
           </Words>
         </View>
       )}

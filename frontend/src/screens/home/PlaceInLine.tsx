@@ -1,5 +1,5 @@
-import { ordinal } from '@rel/domain/turns';
-import { countOf } from '@rel/domain/words';
+import { ordinal } from '@rel/domain/rules/turns';
+import { countOf } from '@rel/domain/rules/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line } from '../../components/common/Line';
@@ -8,7 +8,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { SPACE } from '../../styles/theme';
 
 /** A longer queue is drawn to scale. */
-const MOST_MARKS = 24;
+const MAX_MARKS = 24;
 
 interface PlaceProps {
   position: number;
@@ -18,7 +18,7 @@ interface PlaceProps {
 /** The queue as a row of marks, with its front at the left. */
 function Marks({ position, size }: PlaceProps): ReactElement {
   const { primary, fieldOutline, outline } = usePalette();
-  const count = Math.min(size, MOST_MARKS);
+  const count = Math.min(size, MAX_MARKS);
   const mine = Math.ceil(((position - 1) * (count - 1)) / (size - 1));
   return (
     <Line aria-hidden style={styles.marks}>

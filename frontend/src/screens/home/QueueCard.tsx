@@ -1,6 +1,6 @@
-import { ageInWords, SECOND } from '@rel/domain/ist';
+import { formatAge, SECOND } from '@rel/domain/rules/ist';
 import type { QueueStatus } from '@rel/domain/schemas/offer';
-import { countOf } from '@rel/domain/words';
+import { countOf } from '@rel/domain/rules/text';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { FailureCard } from '../../components/common/Callout';
@@ -28,7 +28,7 @@ function LocationLine({ at }: { at: string }): ReactElement {
     <Line style={styles.location}>
       <Icon name="crosshairs-gps" size={16} />
       <Words variant="bodySmall" tone="neutral" style={styles.fill}>
-        Location updated {ageInWords(at, now)}
+        Location updated {formatAge(at, now)}
       </Words>
     </Line>
   );

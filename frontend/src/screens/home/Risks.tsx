@@ -1,6 +1,6 @@
-import { MINUTE, SECOND } from '@rel/domain/ist';
+import { MINUTE, SECOND } from '@rel/domain/rules/ist';
 import type { QueueStatus } from '@rel/domain/schemas/offer';
-import { isOldLocation } from '@rel/domain/turns';
+import { isOldLocation } from '@rel/domain/rules/turns';
 import { type ReactElement, useEffect } from 'react';
 import { Callout } from '../../components/common/Callout';
 import { useNow } from '../../hooks/useApi';

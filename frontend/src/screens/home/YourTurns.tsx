@@ -1,8 +1,8 @@
-import { momentInWords, slotInWords } from '@rel/domain/ist';
-import { rupees } from '@rel/domain/money';
-import { MAX_DRIVE_MINUTES, MISSES_TO_SWITCH_OFF } from '@rel/domain/queue';
+import { formatIstDateTime, formatSlot } from '@rel/domain/rules/ist';
+import { rupees } from '@rel/domain/rules/money';
+import { MAX_DRIVE_MINUTES, MISSES_TO_SWITCH_OFF } from '@rel/domain/rules/queue';
 import type { Turn } from '@rel/domain/schemas/offer';
-import { turnInWords, turnStatus } from '@rel/domain/turns';
+import { turnExplanation, turnStatus } from '@rel/domain/rules/turns';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/common/Action';
@@ -13,7 +13,7 @@ import { Panel } from '../../components/common/Panel';
 import { Pill } from '../../components/common/Pill';
 import { Prompt } from '../../components/common/Prompt';
 import { Words } from '../../components/common/Words';
-import { useNow, usePages } from '../../hooks/useApi';
+import { useNow, useApiList } from '../../hooks/useApi';
 import { useGoTo } from '../../hooks/useGoTo';
 
 const RULES = {
@@ -63,7 +63,7 @@ function TurnCard({ turn, now }: { turn: Turn; now: number }): ReactElement {
             {turn.project_name}
           </Words>
           <Words variant="bodySmall" tone="neutral">
-            {turn.locality} · {slotInWords(turn, now)}
+            {turn.locality} · {formatSlot(turn, now)}
           </Words>
         </View>
         <Words variant="titleMedium" tone={id ? 'success' : 'neutral'}>
@@ -71,13 +71,13 @@ function TurnCard({ turn, now }: { turn: Turn; now: number }): ReactElement {
         </Words>
       </Line>
       <Line>
-        <Words style={styles.fill}>{turnInWords(turn)}</Words>
+        <Words style={styles.fill}>{turnExplanation(turn)}</Words>
         {id ? <Icon name="chevron-right" size={20} /> : null}
       </Line>
       <Line spread wrap>
         <Pill {...turnStatus(turn)} />
         <Words variant="bodySmall" tone="neutral">
-          {momentInWords(turn.at, now)}
+          {formatIstDateTime(turn.at, now)}
         </Words>
       </Line>
     </Panel>
@@ -85,7 +85,7 @@ function TurnCard({ turn, now }: { turn: Turn; now: number }): ReactElement {
 }
 
 export default function YourTurns(): ReactElement {
-  const turns = usePages('GET /me/turns', {}, { offline: true, staleTime: 0 });
+  const turns = useApiList('GET /me/turns', {}, { offline: true, staleTime: 0 });
   const now = useNow();
   return (
     <CardList

@@ -1,8 +1,8 @@
-import { ageInWords } from '@rel/domain/ist';
+import { formatAge } from '@rel/domain/rules/ist';
 import type { Tone } from '@rel/domain/palette';
-import { MAX_DRIVE_MINUTES, MISSES_TO_SWITCH_OFF, type OffReason } from '@rel/domain/queue';
+import { MAX_DRIVE_MINUTES, MISSES_TO_SWITCH_OFF, type OffReason } from '@rel/domain/rules/queue';
 import type { QueueStatus } from '@rel/domain/schemas/offer';
-import { isOldLocation } from '@rel/domain/turns';
+import { isOldLocation } from '@rel/domain/rules/turns';
 import type { IconName } from '../../components/common/Icon';
 import { CAN_OPEN_SETTINGS, type Remedy } from '../../hooks/useRemedies';
 import type { Device } from '../../stores/device';
@@ -30,7 +30,7 @@ const OFF_CAUSES: Record<Exclude<OffReason, 'by_agent'>, string> = {
 
 function switchedOff({ status: { off_reason, off_at }, now }: Situation): RiskLine | null {
   if (!off_reason || !off_at || off_reason === 'by_agent') return null;
-  const text = `Switched off ${ageInWords(off_at, now)}, because ${OFF_CAUSES[off_reason]}.`;
+  const text = `Switched off ${formatAge(off_at, now)}, because ${OFF_CAUSES[off_reason]}.`;
   return { tone: 'warning', icon: 'power-plug-off-outline', text };
 }
 
@@ -77,7 +77,7 @@ function doubtfulLocation({
 }: Situation): RiskLine | null {
   if (linkLost || !last_location) return null;
   if (isOldLocation(last_location.at, now)) {
-    const text = `Your location is old, so offers go by where you were ${ageInWords(last_location.at, now)}.`;
+    const text = `Your location is old, so offers go by where you were ${formatAge(last_location.at, now)}.`;
     return { tone: 'warning', icon: 'map-marker-alert-outline', text, remedy: 'Update now' };
   }
   if (located_here) return null;

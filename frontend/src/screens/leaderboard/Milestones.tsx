@@ -1,4 +1,4 @@
-import { countOf } from '@rel/domain/words';
+import { countOf } from '@rel/domain/rules/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../components/common/CardList';
@@ -6,11 +6,11 @@ import { Line } from '../../components/common/Line';
 import { Panel } from '../../components/common/Panel';
 import { Pill } from '../../components/common/Pill';
 import { Words } from '../../components/common/Words';
-import { usePages } from '../../hooks/useApi';
+import { useApiList } from '../../hooks/useApi';
 import { usePalette } from '../../hooks/usePalette';
 
 export function Milestones(): ReactElement {
-  const milestones = usePages('GET /milestones', {}, { offline: true });
+  const milestones = useApiList('GET /milestones', {}, { offline: true });
   const { outline, primary } = usePalette();
   const closings = milestones.first?.closings ?? 0;
   return (

@@ -1,6 +1,6 @@
 import type { Score } from '@rel/domain/api/leaderboard';
-import { monthInWords } from '@rel/domain/ist';
-import { countOf } from '@rel/domain/words';
+import { formatIstMonth } from '@rel/domain/rules/ist';
+import { countOf } from '@rel/domain/rules/text';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/common/Action';
@@ -48,7 +48,7 @@ export function Ranking(): ReactElement {
           onPress={() => setMonthsBack(monthsBack + 1)}
         />
         <Words variant="titleMedium" bold>
-          {monthInWords(month)}
+          {formatIstMonth(month)}
         </Words>
         <Action
           mode="text"

@@ -1,7 +1,7 @@
-import { rupees, rupeesShort } from '@rel/domain/money';
-import { validityInWords } from '@rel/domain/registrations';
-import type { WorkedLead } from '@rel/domain/schemas/leadWork';
-import { isHeld, LEAD_STATUS } from '@rel/domain/stages';
+import { rupees, rupeesShort } from '@rel/domain/rules/money';
+import { validityLabel } from '@rel/domain/rules/registrations';
+import type { AgentLead } from '@rel/domain/schemas/leadWork';
+import { isHeld, LEAD_STATUS } from '@rel/domain/rules/stages';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/common/Action';
@@ -17,7 +17,7 @@ import { NeedsPrompt } from './NeedsPrompt';
 
 const UNKNOWN = 'Not filled in';
 
-export function BuyerPanel({ lead }: { lead: WorkedLead }): ReactElement {
+export function BuyerPanel({ lead }: { lead: AgentLead }): ReactElement {
   const { buyer, stage, registered_until } = lead;
   const now = useNow();
   const { navigate } = useGoTo();
@@ -41,7 +41,7 @@ export function BuyerPanel({ lead }: { lead: WorkedLead }): ReactElement {
       <Fact label="Looking for">{buyer.config_wanted ?? UNKNOWN}</Fact>
       <Fact label="Estimated earning">{rupees(lead.est_earning)}</Fact>
       {registered_until && isHeld(stage) ? (
-        <Fact label="Registration">{validityInWords(registered_until, now)}</Fact>
+        <Fact label="Registration">{validityLabel(registered_until, now)}</Fact>
       ) : null}
       {lead.lost_reason ? <Fact label="Lost because">{lead.lost_reason}</Fact> : null}
       {ownClient && isHeld(stage) && (

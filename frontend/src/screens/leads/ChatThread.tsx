@@ -1,7 +1,7 @@
 import { Chat, defaultTheme, type MessageType, type Theme } from '@flyerhq/react-native-chat-ui';
 import { useIsFocused } from '@react-navigation/native';
-import { millis, momentInWords } from '@rel/domain/ist';
-import { CHAT_DISCLOSURE } from '@rel/domain/leadWork';
+import { millis, formatIstDateTime } from '@rel/domain/rules/ist';
+import { CHAT_DISCLOSURE } from '@rel/domain/rules/leadWork';
 import type { Palette } from '@rel/domain/palette';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import { type ReactElement, useEffect } from 'react';
@@ -11,7 +11,7 @@ import { Loaded } from '../../components/common/Loaded';
 import { AboveKeyboard } from '../../components/common/Page';
 import { ShowEarlier } from '../../components/common/ShowEarlier';
 import { Words } from '../../components/common/Words';
-import { useAction, useNow, usePages } from '../../hooks/useApi';
+import { useApiMutation, useNow, useApiList } from '../../hooks/useApi';
 import { useForeground } from '../../hooks/useForeground';
 import { useLead } from '../../hooks/useLeads';
 import { usePalette } from '../../hooks/usePalette';
@@ -53,8 +53,8 @@ export default function ChatThread({ navigation, route, composer: Writing }: Thr
   const palette = usePalette();
   const now = useNow();
   const lead = useLead(id).data;
-  const thread = usePages('GET /leads/{id}/messages', { params: { id } }, { offline: true });
-  const { mutate: markRead } = useAction('POST /leads/{id}/messages/{message_id}/read');
+  const thread = useApiList('GET /leads/{id}/messages', { params: { id } }, { offline: true });
+  const { mutate: markRead } = useApiMutation('POST /leads/{id}/messages/{message_id}/read');
 
   const name = lead?.buyer.first_name;
   useEffect(() => {
@@ -91,7 +91,7 @@ export default function ChatThread({ navigation, route, composer: Writing }: Thr
               messages={thread.items.map(toBubble)}
               theme={chatTheme(palette)}
               usePreviewData={false}
-              customDateHeaderText={(at) => momentInWords(at, now)}
+              customDateHeaderText={(at) => formatIstDateTime(at, now)}
               // Not `onEndReached`: the library ignores it for good when a fast scroll lands on the very end.
               flatListProps={{ ListFooterComponent: earlier, ListEmptyComponent: nothingYet }}
               // The library's own box empties itself before the server has the message, so ours stands below.

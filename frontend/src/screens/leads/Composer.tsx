@@ -1,4 +1,4 @@
-import { LEAD_CLOSED_MESSAGE } from '@rel/domain/leadWork';
+import { LEAD_CLOSED_MESSAGE } from '@rel/domain/rules/leadWork';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/common/Action';

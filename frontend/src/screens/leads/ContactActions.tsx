@@ -1,21 +1,21 @@
-import { DIAL_WITHIN_MINUTES } from '@rel/domain/leadWork';
-import type { WorkedLead } from '@rel/domain/schemas/leadWork';
+import { DIAL_WITHIN_MINUTES } from '@rel/domain/rules/leadWork';
+import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Action } from '../../components/common/Action';
 import { Callout, FailureCard } from '../../components/common/Callout';
 import { Line } from '../../components/common/Line';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { useGoTo } from '../../hooks/useGoTo';
 import { useInstallation } from '../../hooks/useInstallation';
 import { say } from '../../stores/snacks';
 import { SPACE } from '../../styles/theme';
 
-export function ContactActions({ lead }: { lead: WorkedLead }): ReactElement {
+export function ContactActions({ lead }: { lead: AgentLead }): ReactElement {
   const { id, stage, unread_messages: unread } = lead;
   const { navigate } = useGoTo();
   const demo = useInstallation()?.demo;
-  const call = useAction('POST /leads/{id}/call', ['GET /leads/{id}/timeline']);
+  const call = useApiMutation('POST /leads/{id}/call', ['GET /leads/{id}/timeline']);
 
   function dial({ dial_target }: { dial_target: string }): void {
     if (!demo)

@@ -1,4 +1,4 @@
-import { addDays, istDay, istInstant, millis, momentInWords } from '@rel/domain/ist';
+import { addDays, istDay, istInstant, millis, formatIstDateTime } from '@rel/domain/rules/ist';
 import type { FollowUp } from '@rel/domain/schemas/leadWork';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +9,7 @@ import { Line } from '../../components/common/Line';
 import { Loaded } from '../../components/common/Loaded';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
-import { useAction, useNow } from '../../hooks/useApi';
+import { useApiMutation, useNow } from '../../hooks/useApi';
 import { LEAD_ROUTES, useFollowUps } from '../../hooks/useLeads';
 import { MomentPrompt } from './MomentPrompt';
 
@@ -17,9 +17,9 @@ const CHANGE = 'PATCH /leads/{id}/follow-ups/{follow_up_id}';
 
 function FollowUpRow({ followUp, now }: { followUp: FollowUp; now: number }): ReactElement {
   const [moving, setMoving] = useState(false);
-  const [move, finish] = [useAction(CHANGE, [...LEAD_ROUTES]), useAction(CHANGE, [...LEAD_ROUTES])];
+  const [move, finish] = [useApiMutation(CHANGE, [...LEAD_ROUTES]), useApiMutation(CHANGE, [...LEAD_ROUTES])];
   const params = { id: followUp.lead_id, follow_up_id: followUp.id };
-  const when = momentInWords(followUp.due_at, now);
+  const when = formatIstDateTime(followUp.due_at, now);
   const late = millis(followUp.due_at) <= now;
   return (
     <>
@@ -57,7 +57,7 @@ function FollowUpRow({ followUp, now }: { followUp: FollowUp; now: number }): Re
 export function FollowUpsPanel({ leadId }: { leadId: string }): ReactElement {
   const now = useNow();
   const [adding, setAdding] = useState(false);
-  const add = useAction('POST /leads/{id}/follow-ups', [...LEAD_ROUTES]);
+  const add = useApiMutation('POST /leads/{id}/follow-ups', [...LEAD_ROUTES]);
   return (
     <Panel title="Follow-ups" icon="bell-outline">
       <Loaded query={useFollowUps(leadId)} skeleton={<Bones count={1} />}>

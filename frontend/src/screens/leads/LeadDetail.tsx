@@ -1,5 +1,5 @@
 import { refreshRoutes } from '@rel/domain/client/queries';
-import { isHeld } from '@rel/domain/stages';
+import { isHeld } from '@rel/domain/rules/stages';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Loaded } from '../../components/common/Loaded';

@@ -1,6 +1,6 @@
-import { millis, momentInWords, slotInWords } from '@rel/domain/ist';
-import type { WorkedLead } from '@rel/domain/schemas/leadWork';
-import { isHeld, LEAD_STATUS } from '@rel/domain/stages';
+import { millis, formatIstDateTime, formatSlot } from '@rel/domain/rules/ist';
+import type { AgentLead } from '@rel/domain/schemas/leadWork';
+import { isHeld, LEAD_STATUS } from '@rel/domain/rules/stages';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line } from '../../components/common/Line';
@@ -13,7 +13,7 @@ export function LeadRow({
   now,
   onPress,
 }: {
-  lead: WorkedLead;
+  lead: AgentLead;
   now: number;
   onPress(): void;
 }): ReactElement {
@@ -31,12 +31,12 @@ export function LeadRow({
           {project.name} · {project.locality}
         </Words>
       </View>
-      {stage === 'locked' && <Words>Visit: {slotInWords(lead, now)}</Words>}
+      {stage === 'locked' && <Words>Visit: {formatSlot(lead, now)}</Words>}
       <Line spread wrap>
         <Pill {...LEAD_STATUS[stage]} />
         {isHeld(stage) && (
           <Words variant="bodySmall" tone={due && millis(due) <= now ? 'error' : 'neutral'}>
-            {due ? `Follow up: ${momentInWords(due, now)}` : 'No follow-up set'}
+            {due ? `Follow up: ${formatIstDateTime(due, now)}` : 'No follow-up set'}
           </Words>
         )}
       </Line>

@@ -1,5 +1,5 @@
-import { useSettled } from '@rel/domain/client/forms';
-import { LEAD_TABS, type LeadTab } from '@rel/domain/leadWork';
+import { useDebounced } from '@rel/domain/client/forms';
+import { LEAD_TABS, type LeadTab } from '@rel/domain/rules/leadWork';
 import { type ReactElement, useState } from 'react';
 import { Action } from '../../components/common/Action';
 import { CardList } from '../../components/common/CardList';
@@ -19,7 +19,7 @@ const TAB_NAMES: Record<LeadTab, string> = { active: 'Active', own: 'Own clients
 export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'>): ReactElement {
   const tab = LEAD_TABS.find((known) => known === route.params?.tab) ?? 'active';
   const [typed, setTyped] = useState('');
-  const q = useSettled(typed.trim());
+  const q = useDebounced(typed.trim());
   const leads = useLeadsIn(tab, q);
   const refused = useOutbox().notes.filter(({ refusal }) => refusal);
   const now = useNow();

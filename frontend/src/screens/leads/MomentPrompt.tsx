@@ -1,5 +1,5 @@
 import type { Failure } from '@rel/domain/failure';
-import { istClock, istDay, istInstant, momentInWords, timeInWords } from '@rel/domain/ist';
+import { istClock, istDay, istInstant, formatIstDateTime, formatIstTime } from '@rel/domain/rules/ist';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { OneOf } from '../../components/common/Choice';
@@ -47,7 +47,7 @@ export function MomentPrompt({ title, initial, hint = '', save, onClose }: Momen
       confirm={{ label: 'Save', onPress: confirm, busy, needsNetwork: true }}
     >
       <View>
-        <FieldNote hint={`${momentInWords(chosen, now)}. ${hint}`} />
+        <FieldNote hint={`${formatIstDateTime(chosen, now)}. ${hint}`} />
         <FieldNote error={error} />
         <DayPicker day={day} firstDay={today} onChange={setDay} />
         <OneOf<string>
@@ -55,7 +55,7 @@ export function MomentPrompt({ title, initial, hint = '', save, onClose }: Momen
           options={HOURS}
           value={hour}
           onChange={setHour}
-          nameOf={(one) => timeInWords(istInstant(day, `${one}:00`))}
+          nameOf={(one) => formatIstTime(istInstant(day, `${one}:00`))}
         />
         <OneOf<string>
           label="Minutes"

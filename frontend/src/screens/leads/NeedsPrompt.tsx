@@ -1,5 +1,5 @@
 import { useSubmission } from '@rel/domain/client/forms';
-import { groupDigits } from '@rel/domain/money';
+import { groupDigits } from '@rel/domain/rules/money';
 import { configurationType } from '@rel/domain/schemas/fields';
 import { type Lead, typedHomePrice } from '@rel/domain/schemas/lead';
 import type { ReactElement } from 'react';
@@ -12,7 +12,7 @@ import { Field } from '../../components/common/Field';
 import { FieldNote } from '../../components/common/TextBox';
 import { Loaded } from '../../components/common/Loaded';
 import { Prompt } from '../../components/common/Prompt';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { LEAD_ROUTES } from '../../hooks/useLeads';
 import { useProject } from '../../hooks/useProject';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -22,7 +22,7 @@ const needsForm = z.object({ budget_max: typedHomePrice, config_wanted: configur
 export function NeedsPrompt({ lead, onClose }: { lead: Lead; onClose(): void }): ReactElement {
   const { budget_max, config_wanted } = lead.buyer;
   const project = useProject(lead.project_id);
-  const save = useAction('PUT /leads/{id}/needs', [...LEAD_ROUTES]);
+  const save = useApiMutation('PUT /leads/{id}/needs', [...LEAD_ROUTES]);
   const form = useSchemaForm(needsForm, {
     budget_max: budget_max ? groupDigits(budget_max) : '',
     config_wanted: config_wanted ?? '',

@@ -1,4 +1,4 @@
-import { NOTE_KINDS, type NoteKind } from '@rel/domain/leadWork';
+import { NOTE_KINDS, type NoteKind } from '@rel/domain/rules/leadWork';
 import type { Lead } from '@rel/domain/schemas/lead';
 import { type ReactElement, useState } from 'react';
 import { Action } from '../../components/common/Action';

@@ -1,9 +1,9 @@
 import type { StageMove } from '@rel/domain/api/leads';
 import { useSubmission } from '@rel/domain/client/forms';
-import { parseRupees, rupees, rupeesShort } from '@rel/domain/money';
+import { parseRupees, rupees, rupeesShort } from '@rel/domain/rules/money';
 import { type Lead, typedHomePrice } from '@rel/domain/schemas/lead';
 import { lostReason } from '@rel/domain/schemas/leadWork';
-import { LEAD_STATUS, type LeadStage, NEXT_STAGES } from '@rel/domain/stages';
+import { LEAD_STATUS, type LeadStage, NEXT_STAGES } from '@rel/domain/rules/stages';
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 import { Action } from '../../components/common/Action';
@@ -12,7 +12,7 @@ import { Field } from '../../components/common/Field';
 import { Panel } from '../../components/common/Panel';
 import { Prompt } from '../../components/common/Prompt';
 import { Words } from '../../components/common/Words';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { LEAD_ROUTES } from '../../hooks/useLeads';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { say } from '../../stores/snacks';
@@ -35,7 +35,7 @@ function StagePrompt({
   stage: LeadStage;
   onClose(): void;
 }): ReactElement {
-  const move = useAction('POST /leads/{id}/stage', [...LEAD_ROUTES, 'GET /bookings']);
+  const move = useApiMutation('POST /leads/{id}/stage', [...LEAD_ROUTES, 'GET /bookings']);
   const form = useSchemaForm(DETAILS[stage] ?? z.object({}), { unit_value: '', reason: '' });
   const { submit, busy, failure } = useSubmission(form, async (details) => {
     await move.mutateAsync({ params: { id }, body: { ...details, stage } });

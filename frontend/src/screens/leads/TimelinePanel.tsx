@@ -1,5 +1,5 @@
-import { momentInWords } from '@rel/domain/ist';
-import { entryTitle, NOTE_TITLES } from '@rel/domain/leadWork';
+import { formatIstDateTime } from '@rel/domain/rules/ist';
+import { entryTitle, NOTE_TITLES } from '@rel/domain/rules/leadWork';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/common/Action';
@@ -59,7 +59,7 @@ export function TimelinePanel({ leadId, pending }: { leadId: string; pending: Qu
               title={entryTitle(entry)}
               aside={
                 <Words variant="bodySmall" tone="neutral">
-                  {momentInWords(entry.created_at, now)}
+                  {formatIstDateTime(entry.created_at, now)}
                 </Words>
               }
             >

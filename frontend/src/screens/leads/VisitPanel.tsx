@@ -1,13 +1,13 @@
-import { DAY, HOUR, later, millis, slotInWords } from '@rel/domain/ist';
+import { DAY, HOUR, later, millis, formatSlot } from '@rel/domain/rules/ist';
 import type { Lead } from '@rel/domain/schemas/lead';
-import { isHeld } from '@rel/domain/stages';
+import { isHeld } from '@rel/domain/rules/stages';
 import { type ReactElement, useState } from 'react';
 import { Action } from '../../components/common/Action';
 import { Line } from '../../components/common/Line';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
 import { PlaceMap } from '../../components/map/PinMap';
-import { useAction, useNow } from '../../hooks/useApi';
+import { useApiMutation, useNow } from '../../hooks/useApi';
 import { useGoTo } from '../../hooks/useGoTo';
 import { LEAD_ROUTES } from '../../hooks/useLeads';
 import { openDirections } from '../../services/directions';
@@ -19,7 +19,7 @@ export function VisitPanel({ lead }: { lead: Lead }): ReactElement {
   const now = useNow();
   const { navigate } = useGoTo();
   const [moving, setMoving] = useState(false);
-  const move = useAction('PUT /leads/{id}/slot', [...LEAD_ROUTES]);
+  const move = useApiMutation('PUT /leads/{id}/slot', [...LEAD_ROUTES]);
 
   async function moveTo(start: string): Promise<void> {
     const length = millis(visit_slot_end) - millis(visit_slot_start);
@@ -31,7 +31,7 @@ export function VisitPanel({ lead }: { lead: Lead }): ReactElement {
 
   return (
     <Panel title="Site visit" icon="map-marker-outline">
-      <Words variant="titleMedium">{slotInWords(lead, now)}</Words>
+      <Words variant="titleMedium">{formatSlot(lead, now)}</Words>
       <Words tone="neutral">
         {project.name} · {project.locality}
       </Words>

@@ -1,4 +1,4 @@
-import type { LeadTab } from '@rel/domain/leadWork';
+import type { LeadTab } from '@rel/domain/rules/leadWork';
 import { deferred } from '../../navigation/deferred';
 import type { Screens } from '../../navigation/params';
 

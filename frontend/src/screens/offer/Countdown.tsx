@@ -1,7 +1,7 @@
-import { millis, SECOND } from '@rel/domain/ist';
-import { offerAloud } from '@rel/domain/offerWords';
+import { millis, SECOND } from '@rel/domain/rules/ist';
+import { offerAnnouncement } from '@rel/domain/rules/offerText';
 import type { Offer } from '@rel/domain/schemas/offer';
-import { countOf } from '@rel/domain/words';
+import { countOf } from '@rel/domain/rules/text';
 import { type ReactElement, useEffect, useReducer, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -66,7 +66,7 @@ export function Countdown({ offer, deadline }: { offer: Offer; deadline: Deadlin
           {seconds}
         </Words>
       </View>
-      <Announcement text={passed ? `${passed} seconds left` : offerAloud(offer, openedWith)} />
+      <Announcement text={passed ? `${passed} seconds left` : offerAnnouncement(offer, openedWith)} />
     </>
   );
 }

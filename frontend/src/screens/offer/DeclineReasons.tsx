@@ -1,4 +1,4 @@
-import { DECLINE_LABELS, DECLINE_REASONS, type DeclineReason } from '@rel/domain/queue';
+import { DECLINE_LABELS, DECLINE_REASONS, type DeclineReason } from '@rel/domain/rules/queue';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from 'react-native-paper';
@@ -7,7 +7,7 @@ import { Choice } from '../../components/common/Choice';
 import { Line } from '../../components/common/Line';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
-import { useAction } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/useApi';
 import { usePalette } from '../../hooks/usePalette';
 import { useOfferSheet } from '../../stores/offerSheet';
 import { say } from '../../stores/snacks';
@@ -23,7 +23,7 @@ const dismiss = (): void => useOfferSheet.setState({ declinedId: null });
 export function DeclineReasons({ offerId }: { offerId: string }): ReactElement {
   const { scrim } = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const { mutateAsync, variables, isPending } = useAction('POST /offers/{id}/decline');
+  const { mutateAsync, variables, isPending } = useApiMutation('POST /offers/{id}/decline');
   useEffect(() => {
     const timer = setTimeout(dismiss, ASKED_FOR_MS);
     return () => clearTimeout(timer);

@@ -1,4 +1,4 @@
-import { smallPicture } from '@rel/domain/projects';
+import { smallPicture } from '@rel/domain/rules/projects';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

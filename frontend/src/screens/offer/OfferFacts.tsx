@@ -1,6 +1,6 @@
-import { slotInWords, timeInWords } from '@rel/domain/ist';
-import { rupees, rupeesShort } from '@rel/domain/money';
-import { earningInWords, lateRiskInWords } from '@rel/domain/offerWords';
+import { formatSlot, formatIstTime } from '@rel/domain/rules/ist';
+import { rupees, rupeesShort } from '@rel/domain/rules/money';
+import { earningLabel, lateRiskLabel } from '@rel/domain/rules/offerText';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -37,16 +37,16 @@ function Slot({ offer, roomy }: { offer: Offer; roomy: boolean }): ReactElement 
       />
       <View style={styles.slotWords}>
         <Words variant={roomy ? 'titleLarge' : 'titleMedium'} bold>
-          {slotInWords(offer, offer.server_time)}
+          {formatSlot(offer, offer.server_time)}
         </Words>
         {late_risk && (
           <Words tone="warning" bold>
-            {lateRiskInWords(late_risk)}
+            {lateRiskLabel(late_risk)}
           </Words>
         )}
         {other_visits.map((visit, index) => (
           <Words key={index} tone="neutral">
-            Also {timeInWords(visit.visit_slot_start)} – {timeInWords(visit.visit_slot_end)} at{' '}
+            Also {formatIstTime(visit.visit_slot_start)} – {formatIstTime(visit.visit_slot_end)} at{' '}
             {visit.project_name}
           </Words>
         ))}
@@ -82,7 +82,7 @@ export const OfferFacts = memo(function OfferFacts({ offer }: { offer: Offer }):
           {earning}
         </Words>
         <Words variant={roomy ? 'bodyMedium' : 'bodySmall'} tone="neutral" style={styles.sum}>
-          {earningInWords(offer)}
+          {earningLabel(offer)}
         </Words>
       </View>
       <View style={styles.project}>

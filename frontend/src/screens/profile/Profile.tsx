@@ -5,7 +5,7 @@ import { Fact } from '../../components/common/Fact';
 import { Loaded } from '../../components/common/Loaded';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
-import { useReply } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/useApi';
 import { useMe } from '../../hooks/useMe';
 import { usePalette } from '../../hooks/usePalette';
 import { DeleteAccount } from './DeleteAccount';
@@ -39,7 +39,7 @@ function agencyInWords({ agency_id, agency_name, agency_admin }: Agent): string 
 
 export default function Profile(): ReactElement {
   const query = useMe();
-  const regulatorId = useReply('GET /platform', {}, { offline: true }).data?.regulator_agent_id;
+  const regulatorId = useApiQuery('GET /platform', {}, { offline: true }).data?.regulator_agent_id;
   const { errorText } = usePalette();
   return (
     <Page onRefresh={query.refetch}>

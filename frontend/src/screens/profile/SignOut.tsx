@@ -1,4 +1,4 @@
-import { countOf } from '@rel/domain/words';
+import { countOf } from '@rel/domain/rules/text';
 import { type ReactElement, useState } from 'react';
 import { Action } from '../../components/common/Action';
 import { Prompt } from '../../components/common/Prompt';

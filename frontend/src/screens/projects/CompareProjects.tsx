@@ -1,4 +1,4 @@
-import { smallPicture } from '@rel/domain/projects';
+import { smallPicture } from '@rel/domain/rules/projects';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/common/Callout';
@@ -76,7 +76,7 @@ export default function CompareProjects({
 }: ScreenProps<'CompareProjects'>): ReactElement {
   const ids = [...new Set(params?.ids?.split(',').filter(Boolean))];
   const asked = [useProject(ids[0]), useProject(ids[1]), useProject(ids[2])].slice(0, ids.length);
-  const listed = asked.filter(({ error }) => error?.passing !== false);
+  const listed = asked.filter(({ error }) => error?.retryable !== false);
   const awaited = listed.find(({ data }) => !data);
   const projects = listed.flatMap(({ data }) => data ?? []);
   const [oldest] = [...listed].sort((a, b) => a.dataUpdatedAt - b.dataUpdatedAt);

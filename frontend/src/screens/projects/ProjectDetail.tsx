@@ -69,7 +69,7 @@ export default function ProjectDetail({
   const { onHeader } = usePalette();
   const query = useProject(params.id);
   const comparing = useIsShortlisted(params.id);
-  const refused = query.error?.passing === false;
+  const refused = query.error?.retryable === false;
   const project = refused ? undefined : query.data;
 
   useLayoutEffect(() => {

@@ -1,8 +1,8 @@
-import { millis, monthInWords } from '@rel/domain/ist';
-import { rupees } from '@rel/domain/money';
-import { SCORE_FACTORS } from '@rel/domain/projects';
+import { millis, formatIstMonth } from '@rel/domain/rules/ist';
+import { rupees } from '@rel/domain/rules/money';
+import { SCORE_FACTORS } from '@rel/domain/rules/projects';
 import type { KnownProject, KnownUnit } from '../../hooks/useProject';
-import { earningInWords, isSoldOut, pricesInWords, spanOf, squareFeet } from './wording';
+import { earningLabel, isSoldOut, pricesInWords, spanOf, squareFeet } from './wording';
 
 /** `merit` is higher for the better value, and absent where nothing can be ranked. */
 interface Value {
@@ -76,11 +76,11 @@ export function compare(projects: KnownProject[]): { title: string; rows: Compar
         ),
         across(
           'You earn',
-          onSale((span) => ({ text: earningInWords(span), merit: span.earning_max })),
+          onSale((span) => ({ text: earningLabel(span), merit: span.earning_max })),
         ),
         across('Commission', ({ commission_pct }) => ({ text: `${commission_pct}%`, merit: commission_pct })),
         across('Possession', ({ possession }) => ({
-          text: monthInWords(possession),
+          text: formatIstMonth(possession),
           merit: -millis(possession.slice(0, 7)),
         })),
         across('Locality', ({ locality }) => ({ text: locality })),

@@ -3,7 +3,7 @@ import type { KnownProject } from '../../hooks/useProject';
 import { useSession } from '../../stores/session';
 import { say } from '../../stores/snacks';
 
-const MOST_COMPARED = 3;
+const MAX_COMPARED = 3;
 
 export type Shortlisted = Pick<KnownProject, 'id' | 'name' | 'photos'>;
 
@@ -27,7 +27,6 @@ export function dropFromShortlist(id: string): void {
 export function toggleShortlisted({ id, name, photos }: Shortlisted): void {
   const { picked } = useShortlist.getState();
   if (picked.some((project) => project.id === id)) dropFromShortlist(id);
-  else if (picked.length < MOST_COMPARED)
-    useShortlist.setState({ picked: [...picked, { id, name, photos }] });
-  else say(`Compare up to ${MOST_COMPARED} projects. Remove one first`);
+  else if (picked.length < MAX_COMPARED) useShortlist.setState({ picked: [...picked, { id, name, photos }] });
+  else say(`Compare up to ${MAX_COMPARED} projects. Remove one first`);
 }

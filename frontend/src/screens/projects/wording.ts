@@ -1,5 +1,5 @@
-import { monthInWords } from '@rel/domain/ist';
-import { groupDigits, rupees, rupeesRange } from '@rel/domain/money';
+import { formatIstMonth } from '@rel/domain/rules/ist';
+import { groupDigits, rupees, rupeesRange } from '@rel/domain/rules/money';
 import type { ListedProject } from '@rel/domain/schemas/project';
 import type { KnownProject, KnownUnit } from '../../hooks/useProject';
 import { placeLink } from '../../services/directions';
@@ -52,7 +52,7 @@ export function pricesInWords({ price_min, price_max }: Pick<Span, 'price_min' |
 }
 
 /** One figure is exact; only a range is shortened. */
-export function earningInWords({ earning_min, earning_max }: Span): string {
+export function earningLabel({ earning_min, earning_max }: Span): string {
   return earning_min === earning_max ? rupees(earning_max) : unbrokenRange(earning_min, earning_max);
 }
 
@@ -71,7 +71,7 @@ export function buyerSummary(project: KnownProject): string {
     [project.name, `${project.locality}, by ${project.developer}`],
     units,
     [
-      `Possession: ${monthInWords(project.possession)}`,
+      `Possession: ${formatIstMonth(project.possession)}`,
       project.verified && `RERA number: ${project.regulator_id}`,
       `Location: ${placeLink(project)}`,
       project.brochure && `Brochure: ${serverUrl(project.brochure)}`,

@@ -1,5 +1,5 @@
 import type { Course } from '@rel/domain/api/training';
-import { PASS_MARK, scoreQuiz } from '@rel/domain/training';
+import { PASS_MARK, scoreQuiz } from '@rel/domain/rules/training';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/common/Action';
@@ -10,7 +10,7 @@ import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
 import { WebFrame } from '../../components/common/WebFrame';
 import { Words } from '../../components/common/Words';
-import { useAction, useReply } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/params';
 import { RADIUS } from '../../styles/theme';
 import { reachable } from '../../utils/reachable';
@@ -18,7 +18,7 @@ import { Progress } from './Progress';
 
 function Quiz({ course: { id, quiz } }: { course: Course }): ReactElement {
   const [chosen, setChosen] = useState<(number | undefined)[]>(quiz.map(() => undefined));
-  const post = useAction('POST /training/{id}/progress', ['GET /training', 'GET /training/{id}']);
+  const post = useApiMutation('POST /training/{id}/progress', ['GET /training', 'GET /training/{id}']);
   const percent = scoreQuiz(quiz, chosen);
   const passed = percent >= PASS_MARK;
 
@@ -63,7 +63,7 @@ function Quiz({ course: { id, quiz } }: { course: Course }): ReactElement {
 export default function Lesson({ route }: ScreenProps<'Lesson'>): ReactElement {
   return (
     <Page>
-      <Loaded query={useReply('GET /training/{id}', { params: { id: route.params.id } })}>
+      <Loaded query={useApiQuery('GET /training/{id}', { params: { id: route.params.id } })}>
         {(course) => (
           <>
             <Panel title={course.title}>

@@ -1,5 +1,5 @@
 import type { Course } from '@rel/domain/api/training';
-import { TOPIC_NAMES } from '@rel/domain/training';
+import { TOPIC_NAMES } from '@rel/domain/rules/training';
 import type { ReactElement } from 'react';
 import { Line } from '../../components/common/Line';
 import { Pill } from '../../components/common/Pill';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { CardList } from '../../components/common/CardList';
 import { Panel } from '../../components/common/Panel';
-import { usePages } from '../../hooks/useApi';
+import { useApiList } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/params';
 import { Progress } from './Progress';
 
 export default function Training({ navigation }: ScreenProps<'Training'>): ReactElement {
   return (
     <CardList
-      pages={usePages('GET /training', {}, { offline: true })}
+      pages={useApiList('GET /training', {}, { offline: true })}
       empty={{ icon: 'school-outline', title: 'No modules yet', hint: 'Operations adds them here.' }}
       renderCard={(course) => (
         <Panel

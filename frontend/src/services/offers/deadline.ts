@@ -1,4 +1,4 @@
-import { millis, SECOND } from '@rel/domain/ist';
+import { millis, SECOND } from '@rel/domain/rules/ist';
 import type { Offer } from '@rel/domain/schemas/offer';
 
 /** The time that was left at one moment. Only durations are taken from the phone, so its clock may be wrong. */

@@ -1,5 +1,5 @@
-import { offerPush } from '@rel/domain/offerWords';
-import { collapseKey, OFFER_PUSH } from '@rel/domain/pushes';
+import { offerPush } from '@rel/domain/rules/offerText';
+import { collapseKey, OFFER_PUSH } from '@rel/domain/rules/pushes';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { useConnection } from '../../stores/connection';
 import { useOfferSheet } from '../../stores/offerSheet';

@@ -1,4 +1,4 @@
-import type { OfferState } from '@rel/domain/queue';
+import type { OfferState } from '@rel/domain/rules/queue';
 import type { Answer } from '../../stores/offerSheet';
 
 export type EndState = Exclude<OfferState, 'pending'>;

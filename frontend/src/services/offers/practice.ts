@@ -1,5 +1,5 @@
-import { addDays, HOUR, istDay, istInstant, later, SECOND } from '@rel/domain/ist';
-import { AGENT_SHARE_PCT, estimateEarning, LAKH, toBasisPoints } from '@rel/domain/money';
+import { addDays, HOUR, istDay, istInstant, later, SECOND } from '@rel/domain/rules/ist';
+import { AGENT_SHARE_PCT, estimateEarning, LAKH, toBasisPoints } from '@rel/domain/rules/money';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { type Answer, closeSheet, openOffer, useOfferSheet } from '../../stores/offerSheet';
 import { say } from '../../stores/snacks';

@@ -25,7 +25,7 @@ export async function resend<Reply>(
     try {
       return await send({ timeoutMs: Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * growth) });
     } catch (error) {
-      if (!(error instanceof Failure && error.passing)) throw error;
+      if (!(error instanceof Failure && error.retryable)) throw error;
     }
     if (!stillWanted(tries)) return undefined;
     onTrouble?.();

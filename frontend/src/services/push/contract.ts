@@ -1,4 +1,4 @@
-import type { PushContent } from '@rel/domain/pushes';
+import type { PushContent } from '@rel/domain/rules/pushes';
 import { Platform } from 'react-native';
 import { api } from '../api';
 

@@ -1,4 +1,4 @@
-import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND } from '@rel/domain/pushes';
+import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND } from '@rel/domain/rules/pushes';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { inForeground } from '../foreground';

@@ -1,4 +1,4 @@
-import { collapseKey, OFFER_PUSH } from '@rel/domain/pushes';
+import { collapseKey, OFFER_PUSH } from '@rel/domain/rules/pushes';
 import { type PushGateway, type PushMessage, type PushPermission, registerToken } from './contract';
 
 const handlers = new Set<(message: PushMessage) => void>();

@@ -1,4 +1,4 @@
-import { collapseKey, type PushContent } from '@rel/domain/pushes';
+import { collapseKey, type PushContent } from '@rel/domain/rules/pushes';
 import { type PushGateway, type PushMessage, type PushPermission, registerToken } from './contract';
 
 interface Script {

@@ -1,4 +1,4 @@
-import type { PushContent } from '@rel/domain/pushes';
+import type { PushContent } from '@rel/domain/rules/pushes';
 import { pushGateway } from './gateway';
 
 let latest: Promise<void> = Promise.resolve();

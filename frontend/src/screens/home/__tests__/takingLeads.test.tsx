@@ -1,5 +1,5 @@
 import { conflict, Failure } from '@rel/domain/failure';
-import { later, MINUTE, SECOND } from '@rel/domain/ist';
+import { later, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';

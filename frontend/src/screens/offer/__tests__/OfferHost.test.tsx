@@ -1,5 +1,5 @@
 import { conflict } from '@rel/domain/failure';
-import { later, MINUTE, SECOND } from '@rel/domain/ist';
+import { later, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';

@@ -1,4 +1,4 @@
-import { AGENT_SHARE_PCT, computeCommission, rupees, toBasisPoints } from '@rel/domain/money';
+import { AGENT_SHARE_PCT, computeCommission, rupees, toBasisPoints } from '@rel/domain/rules/money';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OneOf } from '../../../components/common/Choice';

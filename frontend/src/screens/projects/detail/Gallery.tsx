@@ -1,4 +1,4 @@
-import { smallPicture } from '@rel/domain/projects';
+import { smallPicture } from '@rel/domain/rules/projects';
 import { Image } from 'expo-image';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';

@@ -1,4 +1,4 @@
-import { monthInWords } from '@rel/domain/ist';
+import { formatIstMonth } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Line } from '../../../components/common/Line';
@@ -66,7 +66,7 @@ export function Identity({ project }: { project: KnownProject }): ReactElement {
             Possession
           </Words>
           <Words variant="titleMedium" bold>
-            {monthInWords(project.possession)}
+            {formatIstMonth(project.possession)}
           </Words>
         </View>
       </Line>

@@ -1,5 +1,5 @@
-import { dateInWords } from '@rel/domain/ist';
-import { rupees } from '@rel/domain/money';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import { rupees } from '@rel/domain/rules/money';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/common/Icon';
@@ -73,7 +73,7 @@ export function PriceList({ project }: { project: KnownProject }): ReactElement 
     <Panel title="Configurations and prices" icon="home-city-outline" style={styles.panel}>
       {project.priced_at ? (
         <Words variant="bodySmall" tone="neutral">
-          Prices as of {dateInWords(project.priced_at)}
+          Prices as of {formatIstDate(project.priced_at)}
         </Words>
       ) : null}
       {project.configurations.map((unit) => (

@@ -1,4 +1,4 @@
-import { dateInWords } from '@rel/domain/ist';
+import { formatIstDate } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Callout } from '../../../components/common/Callout';
@@ -18,7 +18,7 @@ const BEFORE_LAST_GROUPS = /(?=PR\/)/;
 function RegisterSays({ project: { register, verified } }: { project: KnownProject }): ReactElement | null {
   if (register === undefined) return null;
   if (!register) return verified ? <Fact label="Checked">By our staff, with the regulator</Fact> : null;
-  const [{ entry }, dated] = [register, dateInWords(register.imported_at)];
+  const [{ entry }, dated] = [register, formatIstDate(register.imported_at)];
   if (!entry)
     return (
       <Callout
@@ -61,9 +61,9 @@ export function Registration({ project }: { project: KnownProject }): ReactEleme
           onPress={() => void copy(regulator_id, 'RERA number')}
         />
       </Line>
-      {verified && verified_at ? <Fact label="Verified on">{dateInWords(verified_at)}</Fact> : null}
+      {verified && verified_at ? <Fact label="Verified on">{formatIstDate(verified_at)}</Fact> : null}
       <RegisterSays project={project} />
-      <Fact label="Possession date">{dateInWords(possession)}</Fact>
+      <Fact label="Possession date">{formatIstDate(possession)}</Fact>
     </Panel>
   );
 }

@@ -1,5 +1,5 @@
-import { dateInWords } from '@rel/domain/ist';
-import { SCORE_FACTORS } from '@rel/domain/projects';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import { SCORE_FACTORS } from '@rel/domain/rules/projects';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line } from '../../../components/common/Line';
@@ -44,7 +44,7 @@ export function ScoreFactors({ project }: { project: KnownProject }): ReactEleme
             {' of 100'}
           </Words>
         </Words>
-        {rated_at ? <Words tone="neutral">Rated {dateInWords(rated_at)}</Words> : null}
+        {rated_at ? <Words tone="neutral">Rated {formatIstDate(rated_at)}</Words> : null}
       </Line>
       {factors &&
         SCORE_FACTORS.map(({ key, ...factor }) => <Factor key={key} {...factor} mark={factors[key]} />)}

@@ -1,4 +1,4 @@
-import { istDay } from '@rel/domain/ist';
+import { istDay } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Choice } from '../../../components/common/Choice';

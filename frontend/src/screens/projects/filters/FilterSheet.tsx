@@ -1,4 +1,4 @@
-import { istDay } from '@rel/domain/ist';
+import { istDay } from '@rel/domain/rules/ist';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../../components/common/Action';

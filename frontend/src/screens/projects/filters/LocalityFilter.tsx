@@ -1,4 +1,4 @@
-import { localityKey } from '@rel/domain/projects';
+import { localityKey } from '@rel/domain/rules/projects';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Choice } from '../../../components/common/Choice';
@@ -8,7 +8,7 @@ import { Words } from '../../../components/common/Words';
 import { useMe } from '../../../hooks/useMe';
 import { asChoice, type CriteriaProps, sameLocalities } from './criteria';
 
-const MOST_SHOWN = 16;
+const MAX_SHOWN = 16;
 
 /** Absent for an agent whose profile names no areas. */
 export function MyAreasChoice({ criteria, onChange }: CriteriaProps): ReactElement | null {
@@ -34,12 +34,12 @@ export function LocalityFilter(
   const busiest = known
     .filter(({ name }) => localityKey(name).includes(localityKey(sought)))
     .sort((a, b) => b.count - a.count)
-    .slice(0, MOST_SHOWN)
+    .slice(0, MAX_SHOWN)
     .map(({ name }) => name);
   const shown = [...new Map([...chosen, ...busiest].map((name) => [localityKey(name), name]))].sort();
   return (
     <>
-      {known.length > MOST_SHOWN && (
+      {known.length > MAX_SHOWN && (
         <SearchField label={`Find among ${known.length} localities`} value={sought} onChange={setSought} />
       )}
       <Line wrap role="group" aria-label="Localities" style={styles.choices}>

@@ -1,5 +1,5 @@
-import { useSettled } from '@rel/domain/client/forms';
-import { CRORE, LAKH } from '@rel/domain/money';
+import { useDebounced } from '@rel/domain/client/forms';
+import { CRORE, LAKH } from '@rel/domain/rules/money';
 import { type ReactElement, useState } from 'react';
 import { AnyOf } from '../../../components/common/Choice';
 import { PriceField } from '../parts/PriceField';
@@ -35,7 +35,7 @@ function readBudget(typed: Typed): { budget: Budget; min?: string; max?: string 
 export function PriceFilter({ criteria, onChange }: CriteriaProps): ReactElement {
   const [typed, setTyped] = useState(() => toTyped(criteria));
   const errors = readBudget(typed);
-  const paused = useSettled(typed, PAUSE_MS) === typed;
+  const paused = useDebounced(typed, PAUSE_MS) === typed;
 
   function enter(next: Typed): void {
     setTyped(next);

@@ -1,8 +1,8 @@
 import type { CallInput } from '@rel/domain/api/contract';
-import type { Point } from '@rel/domain/geo';
-import { monthInWords } from '@rel/domain/ist';
-import { rupeesRange, rupeesShort } from '@rel/domain/money';
-import { localityKey, type ProjectSort } from '@rel/domain/projects';
+import type { Point } from '@rel/domain/rules/geo';
+import { formatIstMonth } from '@rel/domain/rules/ist';
+import { rupeesRange, rupeesShort } from '@rel/domain/rules/money';
+import { localityKey, type ProjectSort } from '@rel/domain/rules/projects';
 import { typesInWords } from '../wording';
 
 export interface Criteria {
@@ -35,7 +35,7 @@ export function budgetInWords({ price_min, price_max }: Budget): string | undefi
 }
 
 export function possessionInWords(by: string, today: string): string {
-  return by <= today ? 'Now' : `By ${monthInWords(by)}`;
+  return by <= today ? 'Now' : `By ${formatIstMonth(by)}`;
 }
 
 interface Facet {

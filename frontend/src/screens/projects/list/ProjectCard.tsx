@@ -1,4 +1,4 @@
-import { monthInWords } from '@rel/domain/ist';
+import { formatIstMonth } from '@rel/domain/rules/ist';
 import type { ListedProject } from '@rel/domain/schemas/project';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -70,7 +70,7 @@ function Particulars({ project, compact }: CardProps): ReactElement {
         {pricesInWords(matching)}
       </Words>
       <Words tone="neutral" variant={compact ? 'bodySmall' : 'bodyMedium'}>
-        {typesInWords(matching.types)} · Possession {monthInWords(possession).replace(' ', '\u00a0')}
+        {typesInWords(matching.types)} · Possession {formatIstMonth(possession).replace(' ', '\u00a0')}
       </Words>
     </View>
   );

@@ -1,5 +1,5 @@
-import { useSettled } from '@rel/domain/client/forms';
-import { rupeesShort } from '@rel/domain/money';
+import { useDebounced } from '@rel/domain/client/forms';
+import { rupeesShort } from '@rel/domain/rules/money';
 import type { ListedProject } from '@rel/domain/schemas/project';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -9,10 +9,10 @@ import { Loaded } from '../../../components/common/Loaded';
 import { Words } from '../../../components/common/Words';
 import { PinMap } from '../../../components/map/PinMap';
 import type { Bounds, Pin } from '../../../components/map/pins';
-import { useReply } from '../../../hooks/useApi';
+import { useApiQuery } from '../../../hooks/useApi';
 import { SPACE } from '../../../styles/theme';
 import { LoadedAgo } from '../parts/LoadedAgo';
-import { earningInWords, isSoldOut, projectCount } from '../wording';
+import { earningLabel, isSoldOut, projectCount } from '../wording';
 import { explainEmptiness } from './emptiness';
 import { ProjectCard } from './ProjectCard';
 import type { Results } from './useResults';
@@ -27,7 +27,7 @@ function toPin(project: ListedProject): Pin {
     lat,
     lng,
     label: rupeesShort(matching.earning_max),
-    spoken: `${name}, earn ${earningInWords(matching)}`,
+    spoken: `${name}, earn ${earningLabel(matching)}`,
   };
 }
 
@@ -36,10 +36,10 @@ export function ResultsMap({ results }: { results: Results }): ReactElement {
   const { query, pages, unreachable } = results;
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [view, setView] = useState<Bounds>();
-  const [wanted, bounds] = [JSON.stringify(query), useSettled(view)];
-  const everywhere = useReply('GET /projects/map', { query }, { keepPrevious: true });
+  const [wanted, bounds] = [JSON.stringify(query), useDebounced(view)];
+  const everywhere = useApiQuery('GET /projects/map', { query }, { keepPrevious: true });
   const crowded = Boolean(bounds && everywhere.data && everywhere.data.total > everywhere.data.items.length);
-  const inView = useReply(
+  const inView = useApiQuery(
     'GET /projects/map',
     { query: { ...query, ...bounds } },
     { enabled: crowded, keepPrevious: true },

@@ -1,4 +1,4 @@
-import { PROJECT_SORTS, type ProjectSort } from '@rel/domain/projects';
+import { PROJECT_SORTS, type ProjectSort } from '@rel/domain/rules/projects';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';

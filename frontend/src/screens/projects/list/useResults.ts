@@ -1,11 +1,11 @@
 import type { Reply } from '@rel/domain/api/contract';
-import { useSettled } from '@rel/domain/client/forms';
+import { useDebounced } from '@rel/domain/client/forms';
 import type { Pages } from '@rel/domain/client/queries';
 import type { Failure } from '@rel/domain/failure';
 import type { ListedProject } from '@rel/domain/schemas/project';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { usePages, useReply } from '../../../hooks/useApi';
+import { useApiList, useApiQuery } from '../../../hooks/useApi';
 import { type Criteria, FACET_KEYS, isOn, type Order, type ResultsQuery } from '../filters/criteria';
 
 export interface Results {
@@ -29,7 +29,7 @@ export interface Results {
 }
 
 export function useFacets(): UseQueryResult<Reply<'GET /projects/facets'>, Failure> {
-  return useReply('GET /projects/facets', {}, { offline: true });
+  return useApiQuery('GET /projects/facets', {}, { offline: true });
 }
 
 /** What the agent is looking for, and the projects that fit it. */
@@ -38,11 +38,11 @@ export function useResults(): Results {
   const [criteria, setCriteria] = useState<Criteria>({});
   const [onlySaved, setOnlySaved] = useState(false);
   const [order, setOrder] = useState<Order>({ sort: 'score' });
-  const settled = useSettled(search.trim());
+  const settled = useDebounced(search.trim());
   const q = (search && settled) || undefined;
   const query = { ...criteria, q, saved: onlySaved ? 'true' : undefined, sort: order.sort, ...order.from };
   // A query is stored with its reply, and neither a search nor a position is to be stored.
-  const pages = usePages('GET /projects', { query }, { offline: !q && !order.from, keepPrevious: true });
+  const pages = useApiList('GET /projects', { query }, { offline: !q && !order.from, keepPrevious: true });
   return {
     search,
     setSearch,

@@ -1,4 +1,4 @@
-import { smallPicture } from '@rel/domain/projects';
+import { smallPicture } from '@rel/domain/rules/projects';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../../components/common/Action';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Words } from '../../../components/common/Words';
 import type { KnownProject } from '../../../hooks/useProject';
-import { earningInWords, isSoldOut, type Span } from '../wording';
+import { earningLabel, isSoldOut, type Span } from '../wording';
 
 export function EarningLine({ project, span }: { project: KnownProject; span: Span }): ReactElement {
   const soldOut = isSoldOut(project);
@@ -12,7 +12,7 @@ export function EarningLine({ project, span }: { project: KnownProject; span: Sp
         {soldOut ? 'Nothing is on sale' : 'You earn about'}
       </Words>
       <Words variant="titleMedium" bold tone={soldOut ? 'error' : 'success'}>
-        {soldOut ? 'Sold out' : earningInWords(span)}
+        {soldOut ? 'Sold out' : earningLabel(span)}
       </Words>
     </View>
   );

@@ -1,4 +1,4 @@
-import { ageInWords } from '@rel/domain/ist';
+import { formatAge } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { Callout } from '../../../components/common/Callout';
 import { useNow } from '../../../hooks/useApi';
@@ -17,7 +17,7 @@ export function LoadedAgo({
   // Only for its redraw each minute: the reply's time is by the phone's own clock.
   useNow();
   if (!dataUpdatedAt || (online && !error)) return null;
-  const age = `Last updated ${ageInWords(dataUpdatedAt, Date.now())}`;
+  const age = `Last updated ${formatAge(dataUpdatedAt, Date.now())}`;
   if (!online) return <Callout tone="warning" icon="history" text={age} />;
   const action = { label: 'Retry', onPress: () => void refetch() };
   return <Callout tone="warning" icon="history" text={`${age}. ${error?.message}`} action={action} />;

@@ -1,4 +1,4 @@
-import { CRORE, LAKH, MAX_RUPEES, parseRupees } from '@rel/domain/money';
+import { CRORE, LAKH, MAX_RUPEES, parseRupees } from '@rel/domain/rules/money';
 
 export const PRICE_UNITS = ['Lakh', 'Crore'] as const;
 

@@ -1,4 +1,4 @@
-import { later, MINUTE } from '@rel/domain/ist';
+import { later, MINUTE } from '@rel/domain/rules/ist';
 import { deadlineFrom, deadlineIn, msLeft } from '../deadline';
 
 const SENT = '2027-01-06T08:00:00.000Z';

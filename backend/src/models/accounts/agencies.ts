@@ -1,0 +1,91 @@
+import type { Agency, AgencyDraft, AgencyRequest, MemberLead } from '@rel/domain/api/accounts';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import { type NotNull, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { type Db, fetchPage, type Tables, type Trx } from '../../database';
+import { selectLeads } from '../leads';
+
+/** For a table that has `agent_id`. */
+export function ofMembers(agencyId: string): RawBuilder<boolean> {
+  return sql`agent_id = any(array(select id from agents where agency_id = ${agencyId}))`;
+}
+
+function selectAgencies(db: Db): SelectQueryBuilder<Tables, 'agencies', Agency> {
+  return db
+    .selectFrom('agencies')
+    .select(({ selectFrom }) => [
+      'id',
+      'name',
+      'admin_agent_id',
+      jsonArrayFrom(
+        selectFrom('agents')
+          .select(['agents.id', 'agents.name'])
+          .whereRef('agency_id', '=', 'agencies.id')
+          .orderBy('agents.name'),
+      ).as('members'),
+    ]);
+}
+
+export function findAgency(db: Db, id: string): Promise<Agency | undefined> {
+  return selectAgencies(db).where('id', '=', id).executeTakeFirst();
+}
+
+export function pageAgencies(db: Db, page: PageQuery): Promise<Page<Agency>> {
+  return fetchPage(selectAgencies(db), { keys: [sql`lower(name)`], direction: 'asc' }, page);
+}
+
+export function pageAgencyRequests(db: Db, page: PageQuery): Promise<Page<AgencyRequest>> {
+  const requests = db
+    .selectFrom('agents')
+    .select(['id', 'name', 'phone', 'agency_name'])
+    .where('agency_id', 'is', null)
+    .where('agency_name', 'is not', null)
+    .$narrowType<{ phone: NotNull; agency_name: NotNull }>();
+  return fetchPage(requests, { keys: ['created_at', 'id'], direction: 'asc' }, page);
+}
+
+export async function pageMemberLeads(db: Db, agencyId: string, page: PageQuery): Promise<Page<MemberLead>> {
+  // Materialized, or the planner walks everyone's leads by age in search of a small agency's few.
+  const theirs = db
+    .with(
+      (cte) => cte('theirs').materialized(),
+      (query) => query.selectFrom('leads').select(['id', 'created_at']).where(ofMembers(agencyId)),
+    )
+    .selectFrom('theirs')
+    .select('id');
+  const { items, next_cursor } = await fetchPage(
+    theirs,
+    { keys: ['created_at', 'id'], direction: 'desc' },
+    page,
+  );
+  const leads = selectLeads(db)
+    .innerJoin('agents', 'agents.id', 'leads.agent_id')
+    .select('agents.name as agent_name')
+    .where(sql<boolean>`leads.id = any(${items.map(({ id }) => id)}::uuid[])`)
+    .where('agents.agency_id', '=', agencyId)
+    .orderBy('leads.created_at', 'desc')
+    .orderBy('leads.id', 'desc');
+  return { items: await leads.execute(), next_cursor };
+}
+
+export function insertAgency(trx: Trx, draft: AgencyDraft): Promise<{ id: string; name: string }> {
+  return trx.insertInto('agencies').values(draft).returning(['id', 'name']).executeTakeFirstOrThrow();
+}
+
+/** Members carry their agency's name too. */
+export async function updateAgency(
+  trx: Trx,
+  { id, name, admin_agent_id }: Omit<Agency, 'members'>,
+): Promise<void> {
+  await trx.updateTable('agencies').set({ name, admin_agent_id }).where('id', '=', id).execute();
+  await trx
+    .updateTable('agents')
+    .set({ agency_name: name })
+    .where('agency_id', '=', id)
+    .where('agency_name', '<>', name)
+    .execute();
+}
+
+export async function deleteAgency(trx: Trx, id: string): Promise<void> {
+  await trx.deleteFrom('agencies').where('id', '=', id).execute();
+}

@@ -1,0 +1,3 @@
+export { ofMembers } from './agencies';
+export type { AgentRow } from './agents';
+export type { PlatformSettings } from './installation';

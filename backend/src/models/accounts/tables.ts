@@ -1,0 +1,70 @@
+import type { Notice } from '@rel/domain/api/accounts';
+import type { Agent, MutableKind } from '@rel/domain/schemas/agent';
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  key_check: { digest: string };
+  cities: { name: string; lat: number; lng: number; gst_state_code: string; open: boolean };
+  localities: { city: string; name: string; lat: number; lng: number };
+  agencies: { id: Generated<string>; name: string; admin_agent_id: string | null };
+  agents: {
+    id: Generated<string>;
+    phone: string | null;
+    name: string;
+    city: string;
+    agency_id: string | null;
+    agency_name: string | null;
+    pan_sealed: string;
+    bank_ifsc: string;
+    bank_account_sealed: string;
+    areas: string[];
+    muted_kinds: Generated<MutableKind[]>;
+    taking_leads: Generated<boolean>;
+    queue_joined_at: string | null;
+    last_lat: number | null;
+    last_lng: number | null;
+    last_located_at: string | null;
+    located_by: string | null;
+    status: Generated<Agent['status']>;
+    created_at: Generated<string>;
+  };
+  sign_in_codes: {
+    id: Generated<number>;
+    phone_digest: string;
+    address_digest: string;
+    code_digest: string;
+    tries: Generated<number>;
+    used: Generated<boolean>;
+    created_at: Generated<string>;
+  };
+  sessions: {
+    id: Generated<string>;
+    phone: string;
+    generation: Generated<number>;
+    rotated_at: Generated<string>;
+    push_token: string | null;
+    push_platform: string | null;
+  };
+  deliveries: {
+    id: Generated<number>;
+    channel: 'sms' | 'push';
+    session_id: string | null;
+    lead_id: string | null;
+    payload_sealed: string;
+    attempts: Generated<number>;
+    due_at: Generated<string>;
+    expires_at: string;
+    created_at: Generated<string>;
+  };
+  notices: {
+    id: Generated<string>;
+    seq: Generated<number>;
+    agent_id: string;
+    kind: Notice['kind'];
+    title: string;
+    body: string;
+    lead_id: string | null;
+    read: Generated<boolean>;
+    created_at: Generated<string>;
+  };
+}

@@ -1,0 +1,139 @@
+import type { Booking, OpsBookingQuery, Totals } from '@rel/domain/api/billing';
+import { FINAL_STAGES } from '@rel/domain/rules/bookingStages';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import {
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+  type Updateable,
+} from 'kysely';
+import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
+import { ofMembers } from '../accounts';
+import { PROJECT_BRIEF } from '../leads';
+
+export type BookingRow = Selectable<Tables['bookings']>;
+export type BookingChange = Updateable<Tables['bookings']>;
+export type JoinedBooking = BookingRow & Pick<Booking, 'agent' | 'buyer' | 'project'>;
+
+/** Whose bookings: one agent's, an agency's or, with neither, everyone's. */
+export interface BookingScope extends Pick<OpsBookingQuery, 'stage' | 'invoice'> {
+  agent_id?: string;
+  agency_id?: string;
+}
+
+function within({ agent_id, agency_id, stage, invoice }: BookingScope): RawBuilder<boolean> {
+  const conditions = [sql`true`];
+  if (agent_id) conditions.push(sql`bookings.agent_id = ${agent_id}`);
+  // An array, or the planner walks everyone's bookings by age in search of a small agency's few.
+  if (agency_id)
+    conditions.push(sql`bookings.id = any(array(
+      select id from bookings where ${ofMembers(agency_id)}))`);
+  if (stage) conditions.push(sql`bookings.stage = ${stage}`);
+  // Written into the statement, so that its plan can use the partial index.
+  if (invoice)
+    conditions.push(sql`bookings.id in (select booking_id from invoices where state = ${sql.lit(invoice)})`);
+  return sql<boolean>`${sql.join(conditions, sql` and `)}`;
+}
+
+function selectBookings(db: Db, scope: BookingScope): SelectQueryBuilder<Tables, 'bookings', JoinedBooking> {
+  return db
+    .selectFrom('bookings')
+    .innerJoin('agents', 'agents.id', 'bookings.agent_id')
+    .innerJoin('leads', 'leads.id', 'bookings.lead_id')
+    .innerJoin('buyers', 'buyers.id', 'leads.buyer_id')
+    .innerJoin('projects', 'projects.id', 'leads.project_id')
+    .selectAll('bookings')
+    .select([
+      sql<Booking['agent']>`json_build_object('id', agents.id, 'name', agents.name)`.as('agent'),
+      sql<
+        Booking['buyer']
+      >`json_build_object('first_name', buyers.first_name, 'masked_ref', buyers.masked_ref)`.as('buyer'),
+      PROJECT_BRIEF.as('project'),
+    ])
+    .where(within(scope));
+}
+
+export function findBooking(
+  db: Db,
+  id: string,
+  scope: BookingScope = {},
+): Promise<JoinedBooking | undefined> {
+  return selectBookings(db, scope).where('bookings.id', '=', id).executeTakeFirst();
+}
+
+export function pageBookings(db: Db, scope: BookingScope, page: PageQuery): Promise<Page<JoinedBooking>> {
+  return fetchPage(
+    selectBookings(db, scope),
+    { keys: ['bookings.booked_at', 'bookings.id'], direction: 'desc' },
+    page,
+  );
+}
+
+export function listUnsettledBookings(db: Db, agentId: string): Promise<JoinedBooking[]> {
+  return selectBookings(db, { agent_id: agentId })
+    .where(sql<boolean>`bookings.stage <> all(${FINAL_STAGES})`)
+    .orderBy('bookings.booked_at')
+    .execute();
+}
+
+/** Sums over the bookings that are not cancelled: all of them, or those made within `period`. */
+export function sumBookings(
+  db: Db,
+  scope: BookingScope,
+  period?: { from: string; before: string },
+): Promise<Totals & { commission: number }> {
+  let query = db
+    .selectFrom('bookings')
+    .leftJoin('invoices', (join) =>
+      join.onRef('invoices.booking_id', '=', 'bookings.id').on(sql<boolean>`invoices.state <> 'rejected'`),
+    )
+    .select([
+      sql<number>`coalesce(sum(commission), 0)::bigint`.as('commission'),
+      sql<number>`coalesce(sum(coalesce(amount, commission)) filter (where stage <> 'paid'), 0)::bigint`.as(
+        'due',
+      ),
+      sql<number>`coalesce(sum(amount) filter (where stage = 'paid'), 0)::bigint`.as('paid'),
+    ])
+    .where(within(scope))
+    .where('stage', '<>', 'cancelled');
+  if (period) query = query.where('booked_at', '>=', period.from).where('booked_at', '<', period.before);
+  return query.executeTakeFirstOrThrow();
+}
+
+export function insertBooking(trx: Trx, booking: Insertable<Tables['bookings']>): Promise<BookingRow> {
+  return trx.insertInto('bookings').values(booking).returningAll().executeTakeFirstOrThrow();
+}
+
+/**
+ * Locks the booking's agent and then the booking. So everything about one agent's money takes turns:
+ * invoice numbers, payouts, and the deletion of their account.
+ */
+export async function lockBooking(
+  trx: Trx,
+  id: string,
+  scope: BookingScope = {},
+): Promise<BookingRow | undefined> {
+  const booking = trx.selectFrom('bookings').where('bookings.id', '=', id).where(within(scope));
+  await trx
+    .selectFrom('agents')
+    .select('id')
+    .where('id', '=', booking.select('agent_id'))
+    .forNoKeyUpdate()
+    .execute();
+  return booking.selectAll().forNoKeyUpdate().executeTakeFirst();
+}
+
+export async function updateBooking(trx: Trx, id: string, change: BookingChange): Promise<void> {
+  await trx
+    .updateTable('bookings')
+    .set({ ...change, updated_at: NOW })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function readCommissionRate(trx: Trx, projectId: string): Promise<number> {
+  const project = trx.selectFrom('projects').select('commission_bp').where('id', '=', projectId);
+  return (await project.executeTakeFirstOrThrow()).commission_bp;
+}

@@ -1,0 +1,163 @@
+import type {
+  ClientRegistration,
+  OwnRegistrationQuery,
+  RegistrationQuery,
+  StaffRegistration,
+} from '@rel/domain/api/buyers';
+import type { Page } from '@rel/domain/schemas/fields';
+import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import { contains, type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
+import { PROJECT_BRIEF } from '../leads';
+import type { ProjectRow } from '../projects';
+
+export type RegistrationRow = Selectable<Tables['registrations']>;
+/** One phone at one project: what a lead or a registration holds. */
+export type Claim = Pick<RegistrationRow, 'phone_digest' | 'project_id'>;
+/** With `buyer_phone` still sealed. */
+export type SealedRegistration = StaffRegistration;
+export type ProjectTerms = Pick<ProjectRow, 'id' | 'name' | 'verified' | 'configurations' | 'commission_bp'>;
+
+function selectRegistrations(db: Db): SelectQueryBuilder<Tables, 'registrations', SealedRegistration> {
+  const ofLead = sql<ClientRegistration['lead_stage']>`(select stage from leads where id = lead_id)`;
+  const platformNumber = sql<
+    string | null
+  >`(select regulator_agent_id from platform_settings where state = 'accepted')`;
+  return db
+    .selectFrom('registrations')
+    .select([
+      'id',
+      'agent_id',
+      'buyer_name',
+      'phone_sealed as buyer_phone',
+      'project_id',
+      'expected_visit',
+      'state',
+      'valid_until',
+      'lead_id',
+      'created_at',
+      ofLead.as('lead_stage'),
+      platformNumber.as('regulator_agent_id'),
+      sql<string>`(select name from agents where id = agent_id)`.as('agent_name'),
+      sql<ClientRegistration['project']>`(select ${PROJECT_BRIEF} from projects where id = project_id)`.as(
+        'project',
+      ),
+    ]);
+}
+
+export function readRegistration(db: Db, id: string): Promise<SealedRegistration> {
+  return selectRegistrations(db).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+export function pageRegistrationsOf(
+  db: Db,
+  agentId: string,
+  { q, ...page }: OwnRegistrationQuery,
+): Promise<Page<SealedRegistration>> {
+  const own = selectRegistrations(db).where('agent_id', '=', agentId);
+  const names = sql`concat_ws(' ', buyer_name, (select name from projects where id = project_id and verified))`;
+  const query = q ? own.where(contains(names, q)) : own;
+  return fetchPage(query, { keys: ['seq'], direction: 'desc' }, page);
+}
+
+export function pageRegistrations(
+  db: Db,
+  { state, ...page }: RegistrationQuery,
+): Promise<Page<SealedRegistration>> {
+  const all = selectRegistrations(db);
+  const query = state ? all.where('state', '=', sql.lit(state)) : all;
+  return fetchPage(query, { keys: ['seq'], direction: state === 'pending' ? 'asc' : 'desc' }, page);
+}
+
+export function findRegistrationRow(db: Db, id: string): Promise<RegistrationRow | undefined> {
+  return db.selectFrom('registrations').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** The pending or valid registration of a claim, if there is one. */
+export function lockHolder(trx: Trx, claim: Claim): Promise<RegistrationRow | undefined> {
+  return trx
+    .selectFrom('registrations')
+    .selectAll()
+    .where('phone_digest', '=', claim.phone_digest)
+    .where('project_id', '=', claim.project_id)
+    .where('lapses_at', 'is not', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+/** Shared, so that the project cannot lose its verification before the transaction ends. */
+export function holdProject(trx: Trx, id: string): Promise<ProjectTerms | undefined> {
+  return trx
+    .selectFrom('projects')
+    .select(['id', 'name', 'verified', 'configurations', 'commission_bp'])
+    .where('id', '=', id)
+    .forShare()
+    .executeTakeFirst();
+}
+
+/** An open lead of any age, or a platform lead made since `since`. */
+export async function hasRivalLead(db: Db, claim: Claim, since: string): Promise<boolean> {
+  const rival = await db
+    .selectFrom('leads')
+    .select('id')
+    .where('phone_digest', '=', claim.phone_digest)
+    .where('project_id', '=', claim.project_id)
+    .where(
+      sql<boolean>`(stage not in ('booked', 'lost') or (source = 'platform' and created_at >= ${since}))`,
+    )
+    .executeTakeFirst();
+  return Boolean(rival);
+}
+
+export async function hasStandingBooking(db: Db, leadId: string): Promise<boolean> {
+  const booking = await db
+    .selectFrom('bookings')
+    .select('id')
+    .where('lead_id', '=', leadId)
+    .where('stage', '<>', 'cancelled')
+    .executeTakeFirst();
+  return Boolean(booking);
+}
+
+export async function countRegistrationsSince(db: Db, agentId: string, since: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('registrations')
+    .select(sql<number>`count(*)`.as('count'))
+    .where('agent_id', '=', agentId)
+    .where('created_at', '>=', since)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export function insertRegistration(
+  trx: Trx,
+  row: Insertable<Tables['registrations']>,
+): Promise<{ id: string }> {
+  return trx.insertInto('registrations').values(row).returning('id').executeTakeFirstOrThrow();
+}
+
+export async function updateRegistration(
+  trx: Trx,
+  id: string,
+  change: Updateable<Tables['registrations']>,
+): Promise<void> {
+  await trx.updateTable('registrations').set(change).where('id', '=', id).execute();
+}
+
+export async function expirePendingOf(trx: Trx, agentId: string): Promise<void> {
+  await trx
+    .updateTable('registrations')
+    .set({ state: 'expired', lapses_at: null })
+    .where('agent_id', '=', agentId)
+    .where('state', '=', 'pending')
+    .execute();
+}
+
+export function listLapsedClaims(db: Db, limit: number): Promise<Claim[]> {
+  return db
+    .selectFrom('registrations')
+    .select(['phone_digest', 'project_id'])
+    .where('lapses_at', '<=', NOW)
+    .orderBy('lapses_at')
+    .limit(limit)
+    .execute();
+}

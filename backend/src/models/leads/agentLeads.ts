@@ -1,0 +1,73 @@
+import type { LeadsQuery, OwnClientNeeds } from '@rel/domain/api/leads';
+import type { LeadTab } from '@rel/domain/rules/leadWork';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { AgentLead } from '@rel/domain/schemas/leadWork';
+import { type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import { compiledOnce, contains, type Db, fetchPage, type Tables, type Trx } from '../../database';
+import { type LeadRow, selectLeads } from './leads';
+
+export const NEWEST_LEADS_FIRST = { keys: ['leads.created_at', 'leads.id'], direction: 'desc' as const };
+
+// Written out, not bound, so that a prepared statement can use the partial index.
+export const HELD = sql<boolean>`leads.stage in ('locked', 'visit_done', 'follow_up')`;
+const IN_TAB = {
+  active: sql<boolean>`${HELD} and leads.source = 'platform'`,
+  own: sql<boolean>`${HELD} and leads.source = 'agent_own'`,
+  closed: sql<boolean>`leads.stage in ('booked', 'lost')`,
+} satisfies Record<LeadTab, unknown>;
+
+const WORK = [
+  sql<string | null>`(select min(due_at) from follow_ups where lead_id = leads.id and done_at is null)`.as(
+    'next_follow_up_at',
+  ),
+  sql<number>`(select count(*) from messages where lead_id = leads.id and unread)`.as('unread_messages'),
+  sql<string | null>`case when leads.source = 'agent_own'
+    then (select valid_until from registrations where lead_id = leads.id and state = 'accepted') end`.as(
+    'registered_until',
+  ),
+];
+
+function leadsOf(
+  db: Db,
+  agentId: string,
+): SelectQueryBuilder<Tables, 'leads' | 'buyers' | 'projects', AgentLead> {
+  return selectLeads(db).select(WORK).where('leads.agent_id', '=', agentId);
+}
+
+const selectWorkedLead = compiledOnce((db, { agentId, id }: { agentId: string; id: string }) =>
+  leadsOf(db, agentId).where('leads.id', '=', id),
+);
+
+export async function findAgentLead(db: Db, agentId: string, id: string): Promise<AgentLead | undefined> {
+  return (await selectWorkedLead(db, { agentId, id }))[0];
+}
+
+export function pageAgentLeads(db: Db, agentId: string, query: LeadsQuery): Promise<Page<AgentLead>> {
+  const inTab = leadsOf(db, agentId).where(IN_TAB[query.tab]);
+  const fullName = sql`(select buyer_name from registrations where lead_id = leads.id)`;
+  const names = sql`concat_ws(' ', buyers.first_name, buyers.masked_ref, projects.name, ${fullName})`;
+  const matching = query.q ? inTab.where(contains(names, query.q)) : inTab;
+  return fetchPage(matching, NEWEST_LEADS_FIRST, query);
+}
+
+export function pageHeldLeads(db: Db, agentId: string, page: PageQuery): Promise<Page<AgentLead>> {
+  return fetchPage(leadsOf(db, agentId).where(HELD), NEWEST_LEADS_FIRST, page);
+}
+
+/** With `agentId`, true only if the lead is theirs. */
+export async function leadExists(db: Db, id: string, agentId?: string): Promise<boolean> {
+  const lead = db.selectFrom('leads').select('id').where('id', '=', id);
+  return Boolean(await (agentId ? lead.where('agent_id', '=', agentId) : lead).executeTakeFirst());
+}
+
+export function amendLead(
+  trx: Trx,
+  id: string,
+  change: Omit<Updateable<Tables['leads']>, 'stage' | 'agent_id'>,
+): Promise<LeadRow> {
+  return trx.updateTable('leads').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}
+
+export async function writeNeeds(trx: Trx, buyerId: string, needs: OwnClientNeeds): Promise<void> {
+  await trx.updateTable('buyers').set(needs).where('id', '=', buyerId).execute();
+}

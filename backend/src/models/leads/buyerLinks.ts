@@ -1,0 +1,38 @@
+import type { Insertable } from 'kysely';
+import { type Db, NOW, type Tables } from '../../database';
+
+export async function insertBuyerLink(db: Db, link: Insertable<Tables['buyer_links']>): Promise<void> {
+  await db.insertInto('buyer_links').values(link).execute();
+}
+
+export function findBuyerLink(db: Db, tokenDigest: string): Promise<{ lead_id: string } | undefined> {
+  return db
+    .selectFrom('buyer_links')
+    .select('lead_id')
+    .where('token_digest', '=', tokenDigest)
+    .where('expires_at', '>=', NOW)
+    .executeTakeFirst();
+}
+
+export async function deleteBuyerLinks(db: Db, leadId: string): Promise<void> {
+  await db.deleteFrom('buyer_links').where('lead_id', '=', leadId).execute();
+}
+
+export function findBuyerContact(
+  db: Db,
+  leadId: string,
+): Promise<{ phone_sealed: string; project_name: string }> {
+  return db
+    .selectFrom('leads')
+    .innerJoin('buyers', 'buyers.id', 'leads.buyer_id')
+    .innerJoin('projects', 'projects.id', 'leads.project_id')
+    .select(['buyers.phone_sealed', 'projects.name as project_name'])
+    .where('leads.id', '=', leadId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Latest first. */
+export async function findLinkExpiries(db: Db, leadId: string, limit: number): Promise<string[]> {
+  const links = db.selectFrom('buyer_links').select('expires_at').where('lead_id', '=', leadId);
+  return (await links.orderBy('expires_at', 'desc').limit(limit).execute()).map((link) => link.expires_at);
+}

@@ -1,0 +1,73 @@
+import type { CallReport } from '@rel/domain/api/leads';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { CallLog } from '@rel/domain/schemas/leadWork';
+import { type Insertable, type Selectable, sql } from 'kysely';
+import { type Db, fetchPage, type Tables, type Trx } from '../../database';
+import { NEWEST_FIRST } from './timeline';
+
+export type CallRow = Selectable<Tables['call_logs']>;
+
+const WAITING = sql<boolean>`outcome is null and not reached_switch`;
+
+export function pageCalls(db: Db, leadId: string, page: PageQuery): Promise<Page<CallLog>> {
+  const calls = db.selectFrom('call_logs').select(['id', 'lead_id', 'started_at', 'duration_s', 'outcome']);
+  return fetchPage(calls.where('lead_id', '=', leadId), NEWEST_FIRST, page);
+}
+
+/** The agent's earlier dial target, if still unused, fails. */
+export async function replaceWaitingCall(trx: Trx, call: Insertable<Tables['call_logs']>): Promise<void> {
+  await trx
+    .updateTable('call_logs')
+    .set({ outcome: 'failed' })
+    .where('agent_id', '=', call.agent_id)
+    .where(WAITING)
+    .execute();
+  await trx.insertInto('call_logs').values(call).execute();
+}
+
+export function findWaitingCalls(db: Db): Promise<CallRow[]> {
+  return db.selectFrom('call_logs').selectAll().where(WAITING).execute();
+}
+
+export function claimWaitingCall(
+  db: Db,
+  dialled: Pick<CallRow, 'agent_id' | 'dial_target'>,
+  grantedSince: string,
+): Promise<CallRow | undefined> {
+  return db
+    .updateTable('call_logs')
+    .set({ reached_switch: true })
+    .where((call) => call.and(dialled))
+    .where('started_at', '>=', grantedSince)
+    .where(WAITING)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function lockConnectedCall(trx: Trx, id: string): Promise<CallRow | undefined> {
+  return trx
+    .selectFrom('call_logs')
+    .selectAll()
+    .where('id', '=', id)
+    .where('reached_switch', '=', true)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export async function writeCallReport(trx: Trx, id: string, report: CallReport): Promise<void> {
+  await trx.updateTable('call_logs').set(report).where('id', '=', id).execute();
+}
+
+export function failOverdueCalls(
+  trx: Trx,
+  before: { dialled: string; reported: string },
+): Promise<CallRow[]> {
+  return trx
+    .updateTable('call_logs')
+    .set({ outcome: 'failed' })
+    .where('outcome', 'is', null)
+    .where('started_at', '<', before.dialled)
+    .where(sql<boolean>`(not reached_switch or started_at < ${before.reported})`)
+    .returningAll()
+    .execute();
+}

@@ -1,0 +1,79 @@
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Message } from '@rel/domain/schemas/leadWork';
+import type { Insertable } from 'kysely';
+import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
+import { NEWEST_FIRST } from './timeline';
+
+const MESSAGE = ['id', 'lead_id', 'sender', 'text', 'created_at'] as const;
+
+export function pageMessages(db: Db, leadId: string, page: PageQuery): Promise<Page<Message>> {
+  return fetchPage(
+    db.selectFrom('messages').select(MESSAGE).where('lead_id', '=', leadId),
+    NEWEST_FIRST,
+    page,
+  );
+}
+
+export function findMessage(db: Db, leadId: string, id: string): Promise<Message | undefined> {
+  return db
+    .selectFrom('messages')
+    .select(MESSAGE)
+    .where('lead_id', '=', leadId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+export function insertMessage(trx: Trx, message: Insertable<Tables['messages']>): Promise<Message> {
+  return trx.insertInto('messages').values(message).returning(MESSAGE).executeTakeFirstOrThrow();
+}
+
+/** When the sender wrote their `nth` latest message. */
+export async function findSendingTime(
+  db: Db,
+  { lead_id, sender }: Pick<Message, 'lead_id' | 'sender'>,
+  nth: number,
+): Promise<string | undefined> {
+  const sent = db
+    .selectFrom('messages')
+    .select('created_at')
+    .where('lead_id', '=', lead_id)
+    .where('sender', '=', sender);
+  return (
+    await sent
+      .orderBy('seq', 'desc')
+      .offset(nth - 1)
+      .limit(1)
+      .executeTakeFirst()
+  )?.created_at;
+}
+
+export async function markMessagesRead(trx: Trx, { lead_id, id }: Message): Promise<void> {
+  const last = trx.selectFrom('messages').select('seq').where('lead_id', '=', lead_id).where('id', '=', id);
+  await trx
+    .updateTable('messages')
+    .set({ unread: false, alert_at: null })
+    .where('lead_id', '=', lead_id)
+    .where('unread', '=', true)
+    .where('seq', '<=', last)
+    .execute();
+}
+
+export function findUnseenMessages(db: Db, limit: number): Promise<{ lead_id: string }[]> {
+  return db
+    .selectFrom('messages')
+    .select('lead_id')
+    .where('alert_at', '<=', NOW)
+    .orderBy('alert_at')
+    .limit(limit)
+    .execute();
+}
+
+/** False when they were read or claimed in the meantime. */
+export async function claimUnseenMessages(trx: Trx, leadId: string): Promise<boolean> {
+  const unseen = trx
+    .updateTable('messages')
+    .set({ alert_at: null })
+    .where('lead_id', '=', leadId)
+    .where('alert_at', 'is not', null);
+  return (await unseen.returning('id').execute()).length > 0;
+}

@@ -1,0 +1,55 @@
+import type { Reply } from '@rel/domain/api/contract';
+import type { PageQuery } from '@rel/domain/schemas/fields';
+import { type RawBuilder, sql } from 'kysely';
+import { contains, type Db, decodePlace, fetchPage } from '../../database';
+import { NEWEST_LEADS_FIRST } from './agentLeads';
+import { selectLeads } from './leads';
+
+const FEW_LEADS = 2000;
+export const FEW_PROJECTS = 50;
+
+/** `project_ids` has those with the words in their name. */
+export type LeadFilter = { phone_digest: string } | { words: string; project_ids: string[] };
+
+/**
+ * The ids among which this page's leads are. A few matches are looked up and sorted. Many are so common
+ * that walking back from the newest lead fills a page sooner. Left to choose, the planner walks for a
+ * rare match too.
+ */
+function candidates(words: string, projectIds: string[], { cursor, limit }: PageQuery): RawBuilder<string> {
+  const after = cursor && decodePlace(cursor, NEWEST_LEADS_FIRST.keys.length)[1];
+  const next = sql`${after ? sql`(created_at, id) < (${sql.join(after)})` : sql`true`}
+    order by created_at desc, id desc limit ${limit + 1}`;
+  const named = sql`starts_with(buyer_name, lower(${words}))`;
+  const fewProjects = projectIds.length < FEW_PROJECTS;
+  return sql`
+    with few as materialized (
+      select id, created_at from leads
+      where buyer_name >= lower(${words}) and buyer_name < lower(${words}) || chr(1114111)
+      order by buyer_name limit ${sql.lit(FEW_LEADS)})
+    (select id from few where (select count(*) from few) < ${sql.lit(FEW_LEADS)} and ${next})
+    union all (select id from leads where (select count(*) from few) = ${sql.lit(FEW_LEADS)} and (${named}) is true and ${next})
+    union all select leads.id from buyers join leads on buyer_id = buyers.id where masked_ref = upper(${words})
+    union all ${
+      fewProjects
+        ? sql`select next.id from unnest(${projectIds}::uuid[]) as project (id),
+            lateral (select id from leads where project_id = project.id and ${next}) as next`
+        : sql`(select id from leads where (select ${contains(sql`name`, words)} from projects where id = project_id) and ${next})`
+    }`;
+}
+
+export function pageAllLeads(
+  db: Db,
+  filter: LeadFilter | null,
+  page: PageQuery,
+): Promise<Reply<'GET /ops/leads'>> {
+  let leads = selectLeads(db).select(
+    sql<string | null>`(select name from agents where id = leads.agent_id)`.as('agent_name'),
+  );
+  if (filter && 'phone_digest' in filter) leads = leads.where('leads.phone_digest', '=', filter.phone_digest);
+  else if (filter)
+    leads = leads.where(
+      sql<boolean>`leads.id = any(array(${candidates(filter.words, filter.project_ids, page)}))`,
+    );
+  return fetchPage(leads, NEWEST_LEADS_FIRST, page);
+}

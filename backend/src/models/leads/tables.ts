@@ -1,0 +1,72 @@
+import type { CallOutcome, NoteKind } from '@rel/domain/rules/leadWork';
+import type { LeadStage } from '@rel/domain/rules/stages';
+import type { Buyer } from '@rel/domain/schemas/lead';
+import type { Message } from '@rel/domain/schemas/leadWork';
+import type { Generated, JSONColumnType } from 'kysely';
+
+interface OfLead {
+  lead_id: string;
+  seq: Generated<number>;
+}
+
+export interface LeadTables {
+  leads: {
+    id: Generated<string>;
+    buyer_id: string;
+    project_id: string;
+    agent_id: string | null;
+    phone_digest: string;
+    source: Buyer['source'];
+    visit_slot_start: string;
+    visit_slot_end: string;
+    est_earning: number;
+    /** What the estimate was worked out from, since prices and rates change later. */
+    earning_basis: JSONColumnType<{
+      type: string;
+      price_min: number;
+      price_max: number;
+      commission_bp: number;
+    }>;
+    stage: LeadStage;
+    lost_reason: string | null;
+    created_at: Generated<string>;
+  };
+  stage_changes: {
+    id: Generated<number>;
+    lead_id: string;
+    agent_id: string | null;
+    stage: LeadStage;
+    created_at: Generated<string>;
+  };
+  buyer_links: { token_digest: string; lead_id: string; expires_at: string };
+  notes: OfLead & {
+    id: string;
+    author_id: string;
+    kind: NoteKind;
+    text: string;
+    created_at: Generated<string>;
+  };
+  follow_ups: OfLead & {
+    id: Generated<string>;
+    due_at: string;
+    reminded: Generated<boolean>;
+    done_at: string | null;
+  };
+  messages: OfLead & {
+    id: string;
+    sender: Message['sender'];
+    text: string;
+    unread: boolean;
+    alert_at: string | null;
+    created_at: Generated<string>;
+  };
+  call_logs: OfLead & {
+    id: Generated<string>;
+    agent_id: string;
+    dial_target: string;
+    started_at: Generated<string>;
+    reached_switch: Generated<boolean>;
+    duration_s: Generated<number>;
+    outcome: CallOutcome | null;
+  };
+}

@@ -1,0 +1,64 @@
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Note, TimelineEntry } from '@rel/domain/schemas/leadWork';
+import { type RawBuilder, sql } from 'kysely';
+import { compiledOnce, type Db, fetchPage } from '../../database';
+
+const NOTE = ['id', 'lead_id', 'author_id', 'kind', 'text', 'created_at'] as const;
+const KEPT_ENTRIES = 10;
+const KEPT_CHARACTERS = 1000;
+
+type NewNote = Omit<Note, 'created_at'>;
+
+export const NEWEST_FIRST = { keys: ['seq'], direction: 'desc' as const };
+
+function entriesOf(leadId: unknown, noteText = sql`text`): RawBuilder<TimelineEntry & { seq: number }> {
+  return sql`(
+    select id::text, seq, created_at, json_build_object('type', 'note', 'kind', kind, 'text', ${noteText}) as event
+    from notes where lead_id = ${leadId}
+    union all
+    select id::text, seq, started_at, json_build_object('type', 'call', 'outcome', outcome, 'duration_s', duration_s)
+    from call_logs where lead_id = ${leadId}
+    union all
+    select id::text, seq, created_at, json_build_object('type', 'stage', 'stage', stage)
+    from stage_changes where lead_id = ${leadId}
+    union all
+    select id::text, seq, done_at, json_build_object('type', 'follow_up')
+    from follow_ups where lead_id = ${leadId} and done_at is not null)`;
+}
+
+export function pageTimeline(db: Db, leadId: string, page: PageQuery): Promise<Page<TimelineEntry>> {
+  const entries = db.selectFrom(entriesOf(leadId).as('entries')).select(['id', 'created_at', 'event']);
+  return fetchPage(entries, NEWEST_FIRST, page);
+}
+
+/** Bounded in number and length, because a phone stores these for all its open leads in one piece. */
+export async function findLatestEntries(
+  db: Db,
+  leadIds: string[],
+): Promise<(TimelineEntry & { lead_id: string })[]> {
+  const shortened = sql`left(text, ${KEPT_CHARACTERS}) || case when length(text) > ${KEPT_CHARACTERS} then '…' else '' end`;
+  const { rows } = await sql<TimelineEntry & { lead_id: string }>`
+    select wanted.lead_id, latest.id, latest.created_at, latest.event
+    from unnest(${leadIds}::uuid[]) as wanted (lead_id), lateral (
+      select * from ${entriesOf(sql`wanted.lead_id`, shortened)} as entries order by seq desc limit ${KEPT_ENTRIES}
+    ) as latest
+    order by latest.seq desc`.execute(db);
+  return rows;
+}
+
+const insertNote = compiledOnce((db, { lead_id, id, author_id, kind, text }: NewNote) =>
+  db
+    .insertInto('notes')
+    .values({ lead_id, id, author_id, kind, text })
+    .onConflict((repeat) => repeat.columns(['lead_id', 'id']).doUpdateSet({ id }))
+    .returning(NOTE),
+);
+
+/** A repeated id returns the note as it was first stored. */
+export async function insertNoteOnce(db: Db, note: NewNote): Promise<Note> {
+  return (await insertNote(db, note))[0] as Note;
+}
+
+export function pageNotes(db: Db, leadId: string, page: PageQuery): Promise<Page<Note>> {
+  return fetchPage(db.selectFrom('notes').select(NOTE).where('lead_id', '=', leadId), NEWEST_FIRST, page);
+}

@@ -1,0 +1,80 @@
+import type { Point } from '@rel/domain/rules/geo';
+import { type RawBuilder, sql } from 'kysely';
+import { type Changes, type Db, idList, readChanges } from '../../database';
+import { PROJECT_COLUMNS, type ProjectCore } from './projects';
+
+export type IndexedRow = Omit<ProjectCore, 'regulator_id' | 'photos'> & { city: string };
+
+export function readChangedProjects(db: Db, since: string | null): Promise<Changes<IndexedRow>> {
+  return readChanges(db, 'projects', since, (changed) =>
+    db
+      .selectFrom('projects')
+      .select(['id', 'city', 'name', 'developer', 'locality', 'verified', 'score', 'lat', 'lng'])
+      .select(['configurations', 'possession', 'commission_bp'])
+      .where(changed)
+      .execute(),
+  );
+}
+
+export function findBrowsingAgent(db: Db, agentId: string): Promise<{ city: string; saved: string[] }> {
+  return db
+    .selectFrom('agents')
+    .select([
+      'city',
+      sql<string[]>`array(select project_id::text from saved_projects where agent_id = agents.id)`.as(
+        'saved',
+      ),
+    ])
+    .where('id', '=', agentId)
+    .executeTakeFirstOrThrow();
+}
+
+/** The agent's last location or, while they share none, the centre of their city. */
+export function findWhereabouts(db: Db, agentId: string): Promise<Point> {
+  return db
+    .selectFrom('agents')
+    .innerJoin('cities', 'cities.name', 'agents.city')
+    .select(({ fn }) => [fn.coalesce('last_lat', 'lat').as('lat'), fn.coalesce('last_lng', 'lng').as('lng')])
+    .where('id', '=', agentId)
+    .executeTakeFirstOrThrow();
+}
+
+export function listVerifiedProjects(db: Db, ids: string[]): Promise<ProjectCore[]> {
+  return db
+    .selectFrom('projects')
+    .select(PROJECT_COLUMNS)
+    .where(sql<boolean>`id = any(${idList(ids)}) and verified`)
+    .execute();
+}
+
+/** For a query on `projects`. Agents see verified ones, and others only through a lead of their own. */
+export function openToAgent(agentId: string): RawBuilder<boolean> {
+  return sql`(projects.verified or exists (
+    select from leads own where own.project_id = projects.id and own.agent_id = ${agentId} offset 0))`;
+}
+
+export async function isOpenToAgent(db: Db, projectId: string, agentId: string): Promise<boolean> {
+  const found = await db
+    .selectFrom('projects')
+    .select('id')
+    .where('id', '=', projectId)
+    .where(openToAgent(agentId))
+    .executeTakeFirst();
+  return Boolean(found);
+}
+
+export async function insertSavedProject(db: Db, agent_id: string, project_id: string): Promise<void> {
+  await db
+    .insertInto('saved_projects')
+    .values({ agent_id, project_id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteSavedProject(db: Db, agentId: string, projectId: string): Promise<void> {
+  await db
+    .deleteFrom('saved_projects')
+    .where('agent_id', '=', agentId)
+    .where('project_id', '=', projectId)
+    .execute();
+}

@@ -1,0 +1,2 @@
+export { openToAgent } from './catalogue';
+export type { ProjectRow } from './projects';

@@ -1,0 +1,58 @@
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { RosterAgent } from '@rel/domain/schemas/offer';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Db, fetchPage, type Tables, type Trx } from '../../database';
+import { HELD } from '../leads';
+import { HAS_OFFER } from './dispatches';
+
+export type RosterShow = 'all' | 'taking_leads' | 'suspended';
+
+const SHOWN = {
+  all: sql<boolean>`true`,
+  taking_leads: sql<boolean>`taking_leads`,
+  suspended: sql<boolean>`status = 'suspended'`,
+};
+
+function selectRoster(db: Db, show: RosterShow = 'all'): SelectQueryBuilder<Tables, 'agents', RosterAgent> {
+  const openLeads = sql<number>`(select count(*) from leads where agent_id = agents.id and ${HELD})`;
+  return db
+    .selectFrom('agents')
+    .select(['id', 'name', 'phone', 'city', 'status', 'suspended_reason', 'taking_leads', 'queue_joined_at'])
+    .select(['last_located_at as located_at', 'misses', 'created_at'])
+    .select([HAS_OFFER.as('has_offer'), openLeads.as('open_leads')])
+    .where('status', '<>', 'deleted')
+    .where(SHOWN[show])
+    .$narrowType<Pick<RosterAgent, 'phone' | 'status'>>();
+}
+
+export function findRosterAgent(db: Db, id: string): Promise<RosterAgent | undefined> {
+  return selectRoster(db).where('id', '=', id).executeTakeFirst();
+}
+
+export function pageRoster(db: Db, show: RosterShow, page: PageQuery): Promise<Page<RosterAgent>> {
+  return fetchPage(selectRoster(db, show), { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
+}
+
+export function listRosterAmong(db: Db, show: RosterShow, ids: string[]): Promise<RosterAgent[]> {
+  return selectRoster(db, show)
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .execute();
+}
+
+export function listFrontOfQueue(db: Db, limit: number): Promise<RosterAgent[]> {
+  return selectRoster(db, 'taking_leads')
+    .orderBy('city')
+    .orderBy('queue_joined_at')
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+}
+
+/** A reason suspends, and null restores. */
+export async function writeSuspension(trx: Trx, id: string, reason: string | null): Promise<void> {
+  await trx
+    .updateTable('agents')
+    .set({ status: reason === null ? 'active' : 'suspended', suspended_reason: reason })
+    .where('id', '=', id)
+    .execute();
+}

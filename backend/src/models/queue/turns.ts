@@ -1,0 +1,65 @@
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { LeadTrail, Turn } from '@rel/domain/schemas/offer';
+import { sql } from 'kysely';
+import { type Db, fetchPage } from '../../database';
+import { openToAgent } from '../projects';
+import { OFFER_RECORD } from './offers';
+
+const MAX_SKIPS_SHOWN = 500;
+
+type TurnRow = Pick<
+  Turn,
+  'id' | 'at' | 'outcome' | 'skip_reason' | 'missed' | 'drive_minutes' | 'drive_approx'
+> & { seq: number; lead_id: string; agent_id: string };
+
+const TURNS = sql<TurnRow>`(
+  select id, seq, lead_id, agent_id, sent_at as at, state as outcome, null::text as skip_reason, missed, drive_minutes, drive_approx
+  from offers
+  union all
+  select id, seq, lead_id, agent_id, created_at, 'skipped', reason, false, drive_minutes, drive_approx from skips)`;
+
+export function pageTurns(db: Db, agentId: string, page: PageQuery): Promise<Page<Turn>> {
+  const turns = db
+    .selectFrom(TURNS.as('turns'))
+    .innerJoin('leads', 'leads.id', 'turns.lead_id')
+    .innerJoin('projects', 'projects.id', 'leads.project_id')
+    .select(['turns.id', 'at', 'outcome', 'skip_reason', 'missed', 'drive_minutes', 'drive_approx'])
+    .select([
+      'visit_slot_start',
+      'visit_slot_end',
+      'est_earning',
+      'projects.name as project_name',
+      'locality',
+    ])
+    .select(
+      sql<
+        string | null
+      >`case when outcome = 'accepted' and leads.agent_id = turns.agent_id then leads.id end`.as('lead_id'),
+    )
+    .where('turns.agent_id', '=', agentId)
+    .where(openToAgent(agentId));
+  return fetchPage(turns, { keys: ['turns.seq'], direction: 'desc' }, page);
+}
+
+export function listOffersOfLead(db: Db, leadId: string): Promise<LeadTrail['offers']> {
+  return db
+    .selectFrom('offers')
+    .innerJoin('agents', 'agents.id', 'offers.agent_id')
+    .select([...OFFER_RECORD, 'agents.name as agent_name'])
+    .where('lead_id', '=', leadId)
+    .orderBy('seq')
+    .execute();
+}
+
+export async function listSkipsOfLead(db: Db, leadId: string): Promise<LeadTrail['skips']> {
+  const newest = await db
+    .selectFrom('skips')
+    .innerJoin('agents', 'agents.id', 'skips.agent_id')
+    .select(['skips.id', 'agent_id', 'agents.name as agent_name', 'reason', 'drive_minutes', 'drive_approx'])
+    .select('skips.created_at as at')
+    .where('lead_id', '=', leadId)
+    .orderBy('seq', 'desc')
+    .limit(MAX_SKIPS_SHOWN)
+    .execute();
+  return newest.reverse();
+}

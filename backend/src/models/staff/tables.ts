@@ -1,0 +1,26 @@
+import type { Generated } from 'kysely';
+
+export interface StaffTables {
+  staff: {
+    id: Generated<string>;
+    phone: string;
+    name: string;
+    admin: Generated<boolean>;
+    active: Generated<boolean>;
+    created_at: Generated<string>;
+  };
+  staff_log: {
+    id: Generated<number>;
+    staff_id: string;
+    action: string;
+    path: string;
+    created_at: Generated<string>;
+  };
+  platform_settings: {
+    only_row: Generated<boolean>;
+    legal_name: string;
+    address: string;
+    gstin: string;
+    regulator_agent_id: string;
+  };
+}

@@ -1,0 +1,36 @@
+import type { buyerRoutes } from '@rel/domain/api/buyers';
+import {
+  acceptRegistration,
+  addBuyer,
+  editBuyer,
+  listBuyers,
+  listOwnRegistrations,
+  listRegistrations,
+  qualifyBuyer,
+  receiveEnquiry,
+  registerClient,
+  rejectRegistration,
+  setBuyerAside,
+  showBuyer,
+  suggestProjects,
+} from '../services/buyers';
+import { bookVisit } from '../workflows/bookVisit';
+import type { Handlers } from './handlers';
+
+export const buyerHandlers: Handlers<typeof buyerRoutes> = {
+  'POST /enquiries': ({ ctx, body }) => receiveEnquiry(ctx, body),
+  'GET /ops/buyers': ({ ctx, query }) => listBuyers(ctx, query),
+  'POST /ops/buyers': ({ ctx, body }) => addBuyer(ctx, body),
+  'GET /ops/buyers/{id}': ({ ctx, params }) => showBuyer(ctx, params.id),
+  'PUT /ops/buyers/{id}': ({ ctx, params, body }) => editBuyer(ctx, params.id, body),
+  'POST /ops/buyers/{id}/qualify': ({ ctx, params }) => qualifyBuyer(ctx, params.id),
+  'POST /ops/buyers/{id}/set-aside': ({ ctx, params, body }) => setBuyerAside(ctx, params.id, body.reason),
+  'GET /ops/buyers/{id}/suggestions': ({ ctx, params, query }) => suggestProjects(ctx, params.id, query),
+  'POST /ops/leads': ({ ctx, body }) => bookVisit(ctx, body),
+
+  'GET /registrations': ({ ctx, caller, query }) => listOwnRegistrations(ctx, caller.agent_id, query),
+  'POST /registrations': ({ ctx, caller, body }) => registerClient(ctx, caller.agent_id, body),
+  'GET /ops/registrations': ({ ctx, query }) => listRegistrations(ctx, query),
+  'POST /ops/registrations/{id}/accept': ({ ctx, params }) => acceptRegistration(ctx, params.id),
+  'POST /ops/registrations/{id}/reject': ({ ctx, params }) => rejectRegistration(ctx, params.id),
+};

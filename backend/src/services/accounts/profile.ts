@@ -1,0 +1,71 @@
+import type { ProfileChange } from '@rel/domain/api/accounts';
+import { conflict, invalid, notFound } from '@rel/domain/failure';
+import type { Agent } from '@rel/domain/schemas/agent';
+import type { Context } from '../../context';
+import { publish, STAFF, stale, transact } from '../../database';
+import {
+  type AgentChange,
+  type AgentRow,
+  findAgent,
+  lockAgent,
+  updateAgent,
+} from '../../models/accounts/agents';
+import { describeAgent } from './agents';
+import { redeemCode } from './codes';
+import { notify } from './notices';
+
+function check(agent: AgentRow | undefined, { agency_name }: ProfileChange): AgentRow & { phone: string } {
+  if (!agent?.phone) throw notFound('Agent');
+  if (agent.agency_id && agency_name !== undefined && agency_name !== agent.agency_name)
+    throw conflict(
+      'ALREADY_MEMBER',
+      'You are a member of an agency. Ask operations to take you out of it first',
+    );
+  return { ...agent, phone: agent.phone };
+}
+
+/** A PAN or account that is sent always counts as a change, so that no reply confirms a guess of one. */
+function payeeColumns(
+  ctx: Context,
+  agent: AgentRow,
+  { pan, bank_ifsc, bank_account }: ProfileChange,
+): AgentChange {
+  return {
+    ...(pan && { pan_sealed: ctx.vault.seal(pan) }),
+    ...(bank_account && { bank_account_sealed: ctx.vault.seal(bank_account) }),
+    ...(bank_ifsc && bank_ifsc !== agent.bank_ifsc && { bank_ifsc }),
+  };
+}
+
+function personalColumns({ name, agency_name, areas, muted_kinds }: ProfileChange): AgentChange {
+  return {
+    ...(name && { name }),
+    ...(agency_name !== undefined && { agency_name: agency_name || null }),
+    ...(areas && { areas: [...new Set(areas)] }),
+    ...(muted_kinds && { muted_kinds: [...new Set(muted_kinds)] }),
+  };
+}
+
+export async function changeProfile(ctx: Context, agentId: string, change: ProfileChange): Promise<Agent> {
+  const agent = check(await findAgent(ctx.db, agentId), change);
+  const payee = payeeColumns(ctx, agent, change);
+  const changesPayee = Object.keys(payee).length > 0;
+  if (changesPayee) {
+    if (!change.code) throw invalid('code', 'Changing your PAN or bank details needs a fresh one-time code');
+    await redeemCode(ctx, agent.phone, change.code);
+  }
+  await transact(ctx, async (trx) => {
+    const { name } = check(await lockAgent(trx, agentId), change);
+    await updateAgent(trx, agentId, { name, ...personalColumns(change), ...payee });
+    await publish(trx, [stale(agentId, 'GET /me')]);
+    if (change.agency_name !== undefined) await publish(trx, [stale(STAFF, 'GET /ops/agency-requests')]);
+    if (!changesPayee) return;
+    await notify(ctx, trx, {
+      agent_id: agentId,
+      kind: 'account',
+      title: 'Your payout details changed',
+      body: 'New invoices use them. Invoices that you already raised keep the old details.',
+    });
+  });
+  return describeAgent(ctx, agentId);
+}

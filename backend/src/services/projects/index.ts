@@ -1,0 +1,24 @@
+export { insertProject, type ProjectRow } from '../../models/projects/projects';
+export type { StoredConfiguration } from '../../models/projects/tables';
+export {
+  browseProjects,
+  forgetSavedProject,
+  listFacets,
+  mapProjects,
+  saveProject,
+  showProjectToAgent,
+} from './browsing';
+export { showProjectToStaff } from './changes';
+export { directoryOf } from './directory';
+export { createProject, editProject, listProjectsForStaff } from './editing';
+export { addPicture, orderPhotos, removeProjectFile, setBrochure } from './gallery';
+export { mirror } from './mirror';
+export { PROJECT_FOLDER, storeBrochure, storePicture, toRenditions } from './pictures';
+export { describeRegister, importRegister } from './registerImport';
+export { inRankOrder, positionSchema, runSearch, type Search } from './search';
+export { readCities } from './searchIndex';
+export { importSheet } from './sheetImport';
+export { entryPrices } from './statistics';
+export { hideUnverifiedDetails } from './unverified';
+export { unverifyProject, verifyProject } from './verification';
+export { requireProjectRow } from './views';

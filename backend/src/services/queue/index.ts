@@ -1,0 +1,12 @@
+export { readVitals } from '../../models/queue/board';
+export { findDispatch, lockQueue, setDispatchState } from '../../models/queue/dispatches';
+export { liftBars, markReleased, updateOffer } from '../../models/queue/offers';
+export { describeBoard, describeTrail, readTrail } from './board';
+export { dispatchLeads } from './dispatcher';
+export { pauseLeadsOfProject, removeFromQueue, withdrawOfferOfLead } from './exits';
+export { expireOffers, forgetOldSkips } from './expiry';
+export { describeOffer, listOffers, listTurns } from './offerViews';
+export { acceptOffer, declineOffer, QUEUE_MOVED, reportShown } from './offers';
+export { PlaceUpdates } from './positionUpdates';
+export { listAgents, setSuspension } from './roster';
+export { describeQueueStatus, reportLocation, setTakingLeads } from './takingLeads';

@@ -1,0 +1,107 @@
+import { conflict, type Failure, invalid, unauthorized } from '@rel/domain/failure';
+import { approxDriveMinutes, type Point } from '@rel/domain/rules/geo';
+import { MAX_DRIVE_MINUTES } from '@rel/domain/rules/queue';
+import type { QueueStatus } from '@rel/domain/schemas/offer';
+import type { Context } from '../../context';
+import { publish, signal, transact, type Trx } from '../../database';
+import { findPendingOffer } from '../../models/queue/offers';
+import {
+  joinQueue,
+  leaveQueue,
+  nearestVerifiedProject,
+  readSwitch,
+  writeLocation,
+} from '../../models/queue/positions';
+import { hasSession, lockAgent } from '../accounts';
+import { DriveTimes } from './driveTimes';
+import { passOn, QUEUE_MOVED, standingChanged, stateNow } from './offers';
+import { readPlace } from './positions';
+
+/** An agent on one of their devices. */
+interface Sender {
+  agent_id: string;
+  session_id: string;
+}
+
+interface SwitchRequest {
+  taking_leads: boolean;
+  location?: Point;
+  reason?: 'location_revoked';
+}
+
+const notReporting = (): Failure => conflict('NOT_REPORTING', 'This device does not report your location');
+
+/** The router is asked only where the straight line says no, since roads can be faster than 25 km/h. */
+async function hasProjectInReach(ctx: Context, city: string, from: Point): Promise<boolean> {
+  const to = await nearestVerifiedProject(ctx.db, city, from);
+  if (!to) return false;
+  if (approxDriveMinutes(from, to) <= MAX_DRIVE_MINUTES) return true;
+  const times = new DriveTimes(ctx.routing);
+  if (!times.lookUp({ from, to })) await times.learn([{ from, to }]);
+  return (times.lookUp({ from, to })?.drive_minutes ?? Infinity) <= MAX_DRIVE_MINUTES;
+}
+
+export async function describeQueueStatus(ctx: Context, sender: Sender): Promise<QueueStatus> {
+  const [place, { city, last_lat: lat, last_lng: lng, last_located_at: at, located_by, ...off }] =
+    await Promise.all([readPlace(ctx.db, sender.agent_id), readSwitch(ctx.db, sender.agent_id)]);
+  const last_location = lat !== null && lng !== null && at ? { lat, lng, at } : null;
+  const project_in_reach = last_location && (await hasProjectInReach(ctx, city, last_location));
+  return {
+    ...place,
+    ...off,
+    last_location,
+    located_here: located_by === sender.session_id,
+    project_in_reach,
+  };
+}
+
+async function switchOn(
+  trx: Trx,
+  { agent_id: agentId, session_id }: Sender,
+  { location }: SwitchRequest,
+): Promise<void> {
+  const agent = await lockAgent(trx, agentId);
+  // A suspension or sign-out may have overtaken this request.
+  if (agent?.status !== 'active' || !agent.phone || !(await hasSession(trx, agent.phone)))
+    throw unauthorized();
+  if (!location && !agent.taking_leads) throw invalid('location', 'Share your location to take leads');
+  await joinQueue(trx, agentId, location && { ...location, session_id });
+}
+
+async function switchOff(
+  trx: Trx,
+  { agent_id: agentId, session_id }: Sender,
+  { reason }: SwitchRequest,
+): Promise<void> {
+  const agent = await lockAgent(trx, agentId);
+  // A device that slept through a takeover still believes that it reports.
+  if (reason === 'location_revoked' && agent?.located_by !== session_id) throw notReporting();
+  const offer = await findPendingOffer(trx, 'agent_id', agentId);
+  if (offer && stateNow(offer) === 'pending') await passOn(trx, offer, 'switched_off');
+  await leaveQueue(trx, agentId, reason ?? 'by_agent');
+}
+
+export async function setTakingLeads(
+  ctx: Context,
+  sender: Sender,
+  request: SwitchRequest,
+): Promise<QueueStatus> {
+  await transact(ctx, async (trx) => {
+    await (request.taking_leads ? switchOn : switchOff)(trx, sender, request);
+    await publish(trx, [standingChanged(sender.agent_id), ...QUEUE_MOVED]);
+  });
+  return describeQueueStatus(ctx, sender);
+}
+
+export async function reportLocation(
+  ctx: Context,
+  { agent_id, session_id }: Sender,
+  { routine = false, ...point }: Point & { routine?: boolean },
+): Promise<Point & { at: string }> {
+  const written = await writeLocation(ctx.db, agent_id, { ...point, session_id }, routine);
+  if (!written && routine) throw notReporting();
+  if (!written) throw conflict('NOT_TAKING_LEADS', 'A location is kept only while you are taking leads');
+  if (written.taken_over) await publish(ctx.db, [standingChanged(agent_id)]);
+  if (written.any_lead_waiting) await publish(ctx.db, [signal('dispatch.wanted')]);
+  return { ...point, at: written.at };
+}

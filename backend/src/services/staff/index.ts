@@ -1,0 +1,11 @@
+export {
+  addStaffMember,
+  editStaffMember,
+  listStaff,
+  listStaffLog,
+  removeStaffMember,
+  savePlatformSettings,
+  showPlatformSettings,
+  showPlatformToAgent,
+  showWaiting,
+} from './members';

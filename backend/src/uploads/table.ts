@@ -1,0 +1,127 @@
+import fs from 'node:fs/promises';
+import { invalid } from '@rel/domain/failure';
+import { MAX_SHEET_ROWS } from '@rel/domain/rules/projectSheet';
+import type { SheetProblem } from '@rel/domain/schemas/project';
+import { decodeHTMLStrict } from 'entities';
+import { forEachYielding } from '../database';
+import { DELIMITERS, readCsv, readCsvTop } from './csv';
+import { HEADER_SEARCH_ROWS, tooManyRows } from './limits';
+import { readXlsx } from './xlsx';
+
+const ZIP_SIGNATURE = '504b0304';
+const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
+/** With fewer known headings than this, a row is not taken for a header that lacks some. */
+const FEWEST_HEADINGS = 2;
+
+/** Each field's heading, then the others that are accepted for it. */
+type Headings<Field extends string> = Record<Field, readonly [string, ...string[]]>;
+
+export interface TableRow<Field extends string> {
+  /** As a spreadsheet program numbers it. */
+  row: number;
+  cells: Record<Field, string>;
+}
+
+interface Header<Field extends string> {
+  index: number;
+  /** The field in each column. */
+  fields: (Field | undefined)[];
+  known: number;
+}
+
+const headingKey = (heading: string): string =>
+  heading.toLowerCase().replace(/\((₹|rs\.?|inr)\)|[^a-z\d]/g, '');
+
+function clean(cell = ''): string {
+  return decodeHTMLStrict(cell)
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
+}
+
+function findHeader<Field extends string>(rows: string[][], headings: Headings<Field>): Header<Field> {
+  const fieldOf = new Map(
+    (Object.keys(headings) as Field[]).flatMap((field) =>
+      headings[field].map((name) => [headingKey(name), field]),
+    ),
+  );
+  let best: Header<Field> = { index: 0, fields: [], known: 0 };
+  for (const [index, row] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
+    const fields = row.map((cell) => fieldOf.get(headingKey(cell)));
+    const known = new Set(fields.filter(Boolean)).size;
+    if (known > best.known) best = { index, fields, known };
+  }
+  return best;
+}
+
+/** The rows of the tab, or under the delimiter, that shows most of the headings. */
+async function readRows(content: Buffer, headings: Headings<string>): Promise<string[][]> {
+  const known = (rows: string[][]): number => findHeader(rows, headings).known;
+  const signature = content.toString('hex', 0, 4);
+  if (signature === OLD_OFFICE_SIGNATURE)
+    throw invalid('file', 'This is an .xls file, or it has a password. Save it as .xlsx or CSV, without one');
+  if (signature !== ZIP_SIGNATURE) {
+    const tried = DELIMITERS.map((delimiter) => ({
+      delimiter,
+      known: known(readCsvTop(content, delimiter)),
+    }));
+    const [best] = tried.sort((a, b) => b.known - a.known);
+    return best?.known ? readCsv(content, best.delimiter) : [];
+  }
+  const [first, second] = (await readXlsx(content)).sort((a, b) => known(b.rows) - known(a.rows));
+  if (first && second && known(second.rows) === Object.keys(headings).length)
+    throw invalid('file', `The tabs “${first.name}” and “${second.name}” both have these columns. Keep one`);
+  return first?.rows ?? [];
+}
+
+function headerProblems<Field extends string>(
+  header: Header<Field>,
+  headings: Headings<Field>,
+): SheetProblem[] {
+  return (Object.keys(headings) as Field[]).flatMap((field) => {
+    const count = header.fields.filter((found) => found === field).length;
+    const [column] = headings[field];
+    const message = count ? `There is more than one ${column} column` : `The ${column} column is missing`;
+    return count === 1 ? [] : [{ row: header.index + 1, column, message }];
+  });
+}
+
+/** Reads a CSV or xlsx file as it was saved: under any title, with its columns in any order. */
+export async function readTable<Field extends string>(
+  path: string,
+  headings: Headings<Field>,
+): Promise<{ rows: TableRow<Field>[]; problems: SheetProblem[] }> {
+  const all = await readRows(await fs.readFile(path), headings);
+  const header = findHeader(all, headings);
+  const fields = Object.keys(headings) as Field[];
+  const names = fields.map((field) => headings[field][0]).join(', ');
+  if (header.known < FEWEST_HEADINGS)
+    throw invalid('file', `No header row was found. Use a CSV or xlsx file with the columns ${names}`);
+  const problems = headerProblems(header, headings);
+  const rows: TableRow<Field>[] = [];
+  if (problems.length) return { rows, problems };
+
+  const titles = (all[header.index] ?? []).map(clean);
+  let row = header.index + 1;
+  await forEachYielding(all.slice(row), (raw) => {
+    row++;
+    const texts = raw.map(clean);
+    const cells = {} as Record<Field, string>;
+    for (const [index, field] of header.fields.entries()) if (field) cells[field] = texts[index] ?? '';
+    const garbled = fields.find((field) => cells[field].includes('\ufffd'));
+    if (fields.every((field) => !cells[field]) || titles.every((title, index) => title === texts[index]))
+      return;
+    if (texts.slice(titles.length).some(Boolean)) {
+      const message =
+        'This row has more cells than the header. Put a value that holds a comma in quotation marks';
+      problems.push({ row, column: titles.at(-1) ?? '', message });
+    } else if (garbled) {
+      const message = 'This holds a character that cannot be read. Save the file as “CSV UTF-8” or as .xlsx';
+      problems.push({ row, column: headings[garbled][0], message });
+    } else rows.push({ row, cells });
+  });
+  if (rows.length + problems.length > MAX_SHEET_ROWS) throw tooManyRows();
+  if (!rows.length && !problems.length) throw invalid('file', 'There are no rows under the header');
+  return { rows, problems };
+}

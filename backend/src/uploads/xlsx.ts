@@ -1,0 +1,103 @@
+import { Failure, invalid } from '@rel/domain/failure';
+import { DAY, formatIstMonth, later } from '@rel/domain/rules/ist';
+import { decodeXML } from 'entities';
+import { unzip, type Unzipped, zipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/node';
+import { forEachYielding } from '../database';
+import { MAX_FILLED_ROWS, tooManyRows } from './limits';
+
+const MAX_UNPACKED_MB = 120;
+const BUILT_IN_FORMATS: Record<string, string> = { 9: '0%', 10: '0.00%', 17: 'mmm-yy' };
+const CELL = /<c\s([^<>]*[^<>/])>((?:(?!<c\s).)*?)<\/c>/gs;
+/** The library pads every row to the widest and fills every gap, so a stray far cell would cost gigabytes. */
+const NEAR_COLUMN = /^[A-C]?[A-Z]\d/;
+const FARTHEST_ROW = 2 * MAX_FILLED_ROWS;
+
+/** Gives the text that a number stands for under some format. */
+type Spelling = (value: number) => string;
+
+function attribute(tag: string, name: string): string {
+  const start = ` ${tag}`.indexOf(` ${name}="`);
+  return start < 0 ? '' : tag.slice(start + name.length + 2, tag.indexOf('"', start + name.length + 2));
+}
+
+const textOf = (part?: Uint8Array): string => new TextDecoder().decode(part);
+
+function unpack(content: Buffer): Promise<Unzipped> {
+  let bytes = 0;
+  const fits = (): boolean => bytes <= MAX_UNPACKED_MB * 1024 * 1024;
+  const filter = ({ name, originalSize }: { name: string; originalSize: number }): boolean => {
+    if (!/\.(xml|rels)$/.test(name)) return false;
+    bytes += originalSize;
+    return fits();
+  };
+  return new Promise((resolve, reject) =>
+    unzip(content, { filter }, (error, parts) => {
+      if (!fits())
+        reject(new Failure(413, 'TOO_LARGE', `The workbook unpacks to more than ${MAX_UNPACKED_MB} MB`));
+      else if (error) reject(error);
+      else resolve(parts);
+    }),
+  );
+}
+
+/** Drops the last binary digits that a formula leaves, as in 8500000.000000001. */
+function tidy(value: number): number {
+  const rounded = Number(value.toPrecision(12));
+  return Math.abs(rounded - value) <= 4 * Number.EPSILON * Math.abs(value) ? rounded : value;
+}
+
+/** By style number, for the two formats that change a number's meaning: 0.02 as 2 %, and 1 December as December. */
+function spellingsOf(parts: Unzipped): (Spelling | undefined)[] {
+  const styles = textOf(parts['xl/styles.xml']);
+  const dayZero = /date1904="(1|true)"/.test(textOf(parts['xl/workbook.xml'])) ? '1904-01-01' : '1899-12-30';
+  const formats = { ...BUILT_IN_FORMATS };
+  for (const [tag] of styles.matchAll(/<numFmt\s[^<>]*>/g))
+    formats[attribute(tag, 'numFmtId')] = decodeXML(attribute(tag, 'formatCode'));
+  const cellStyles = styles.slice(styles.indexOf('<cellXfs'), styles.indexOf('</cellXfs>'));
+  return [...cellStyles.matchAll(/<xf\b[^<>]*>/g)].map(([tag]) => {
+    const format = (formats[attribute(tag, 'numFmtId')] ?? '').replace(/"[^"]*"|\\.|\[[^\]]*\]/g, '');
+    if (format.includes('%')) return (value) => `${tidy(value * 100)}%`;
+    if (/^(?=.*m)(?=.*y)[^d]*$/i.test(format)) return (value) => formatIstMonth(later(dayZero, value * DAY));
+    return undefined;
+  });
+}
+
+/** The library gives no formats and has no limits, so both are applied to a worksheet before it reads it. */
+async function prepareWorksheet(xml: string, spellings: (Spelling | undefined)[]): Promise<string> {
+  const rows = xml.split('</row>');
+  const filled = rows.filter((row) => row.includes('</v>') || row.includes('</is>'));
+  const lastRow = /<c\s[^<>]*\br="[A-Z]+(\d+)"/.exec(filled.at(-1)?.split('<row').at(-1) ?? '')?.[1];
+  if (filled.length > MAX_FILLED_ROWS || Number(lastRow) > FARTHEST_ROW) throw tooManyRows();
+  const prepareCell = (cell: string, tag: string, inner: string): string => {
+    const address = attribute(tag, 'r');
+    if (!NEAR_COLUMN.test(address)) return '';
+    const spell = spellings[Number(attribute(tag, 's'))];
+    const value = spell && ['', 'n'].includes(attribute(tag, 't')) && /<v>([^<]+)</.exec(inner)?.[1];
+    return value ? `<c r="${address}" t="str"><v>${spell(Number(value))}</v></c>` : cell;
+  };
+  const prepared: string[] = [];
+  await forEachYielding(rows, (row) => prepared.push(row.replace(CELL, prepareCell)));
+  return prepared.join('</row>');
+}
+
+function cellText(cell: unknown): string {
+  if (cell instanceof Date) return cell.toISOString().slice(0, 10);
+  return String(typeof cell === 'number' ? tidy(cell) : (cell ?? ''));
+}
+
+/** Every tab of a workbook, with its cells as text. */
+export async function readXlsx(content: Buffer): Promise<{ name: string; rows: string[][] }[]> {
+  try {
+    const parts = await unpack(content);
+    const spellings = spellingsOf(parts);
+    for (const [name, part] of Object.entries(parts))
+      if (/^xl\/worksheets\/[^/]+\.xml$/.test(name))
+        parts[name] = Buffer.from(await prepareWorksheet(textOf(part), spellings));
+    const tabs = await readWorkbook(Buffer.from(zipSync(parts, { level: 0 })));
+    return tabs.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellText)) }));
+  } catch (error) {
+    if (error instanceof Failure) throw error;
+    throw invalid('file', 'This is not an Excel workbook, or it is damaged. Save it again as .xlsx or CSV');
+  }
+}

@@ -1,0 +1,192 @@
+import { z } from 'zod';
+import { BOOKING_STAGES, INVOICE_STATES } from '../rules/bookingStages';
+import { gstin } from '../rules/gst';
+import { MAX_RUPEES, rupees } from '../rules/money';
+import { amount, id, instant, optionalText, pageOf, pageQuery, reasonEntry, text } from '../schemas/fields';
+import { projectBriefSchema } from '../schemas/lead';
+import type { RouteTable } from './spec';
+
+export const invoiceSchema = z.object({
+  id,
+  booking_id: id,
+  number: z.string(),
+  amount: z.int().describe('Before tax'),
+  gst_number: z.string().nullable(),
+  address: z.string().nullable(),
+  taxes: z.array(z.object({ name: z.enum(['CGST', 'SGST', 'IGST']), pct: z.int(), paise: z.int() })),
+  total: z.int().describe('Amount plus tax, to the nearest rupee'),
+  pdf_url: z.string().describe('Works for ten minutes, without a token'),
+  state: z.enum(INVOICE_STATES),
+  reject_reason: z.string().nullable(),
+  paid_ref: z.string().nullable(),
+  tax_withheld: z.int().nullable(),
+  net: z.int().nullable().describe('Total less the tax withheld, once paid'),
+  created_at: instant,
+  approved_at: instant.nullable(),
+  paid_at: instant.nullable(),
+});
+export type Invoice = z.output<typeof invoiceSchema>;
+
+export const bookingSchema = z.object({
+  id,
+  lead_id: id,
+  unit_value: z.int(),
+  commission_pct: z.number().describe("The project's rate on the day of booking"),
+  commission: z.int(),
+  stage: z.enum(BOOKING_STAGES),
+  cancel_reason: z.string().nullable(),
+  booked_at: instant,
+  agreement_signed_at: instant.nullable(),
+  updated_at: instant,
+  agent: z.object({ id, name: z.string() }),
+  buyer: z.object({ first_name: z.string(), masked_ref: z.string() }),
+  project: projectBriefSchema,
+  invoices: z.array(invoiceSchema).describe('Newest first'),
+});
+export type Booking = z.output<typeof bookingSchema>;
+
+const opsBookingSchema = bookingSchema.extend({
+  document_url: z.string().nullable().describe('The signed agreement; works for ten minutes'),
+});
+export type OpsBooking = z.output<typeof opsBookingSchema>;
+
+export const totalsSchema = z.object({
+  due: z.int().describe('Before tax: the invoiced amount, or the commission where there is no invoice'),
+  paid: z.int().describe('Before tax'),
+});
+export type Totals = z.output<typeof totalsSchema>;
+
+const payeeSchema = z.object({
+  name: z.string(),
+  pan: z.string(),
+  bank_ifsc: z.string(),
+  bank_account: z.string(),
+  gst_number: z.string().nullable(),
+  address: z.string().nullable(),
+});
+export type Payee = z.output<typeof payeeSchema>;
+
+/** A form's empty field means that the agent has no GST number. */
+const optionalGstin = z
+  .string()
+  .transform((typed) => typed.trim() || null)
+  .pipe(gstin.nullable());
+
+export const invoiceRequest = z.object({
+  amount,
+  gst_number: optionalGstin.nullish(),
+  address: optionalText(300).nullish(),
+});
+export type InvoiceRequest = z.output<typeof invoiceRequest>;
+
+export function overCommission(commission: number): string {
+  return `The amount cannot be more than your commission of ${rupees(commission)}`;
+}
+
+export const payoutSchema = z.object({
+  paid_ref: text(100),
+  tax_withheld: z
+    .int('Use whole rupees')
+    .min(0, 'Use zero or more')
+    .max(MAX_RUPEES, 'This amount is too large'),
+});
+export type Payout = z.output<typeof payoutSchema>;
+
+const opsBookingQuery = pageQuery.extend({
+  stage: z.enum(BOOKING_STAGES).optional(),
+  invoice: z
+    .enum(['submitted', 'approved'])
+    .optional()
+    .describe('Only bookings with an invoice in this state'),
+});
+export type OpsBookingQuery = z.output<typeof opsBookingQuery>;
+
+export const billingRoutes = {
+  'GET /bookings': {
+    summary: "The agent's bookings, newest first",
+    access: 'agent',
+    query: pageQuery,
+    reply: pageOf(bookingSchema).extend({ totals: totalsSchema }),
+  },
+  'GET /bookings/{id}': { summary: 'A booking', access: 'agent', reply: bookingSchema },
+  'POST /bookings/{id}/invoices': {
+    summary: 'Raise an invoice',
+    access: 'agent',
+    body: invoiceRequest,
+    reply: invoiceSchema,
+    status: 201,
+  },
+  'GET /invoices/{id}': {
+    summary: 'An invoice, with a fresh link to its PDF',
+    access: 'agent',
+    reply: invoiceSchema,
+  },
+  'GET /invoices/{id}/pdf': {
+    summary: "An invoice's PDF, as pdf_url links to it",
+    access: 'signed_link',
+    query: z.object({
+      view: z.literal('page').optional().describe('A web page that draws the PDF, for webviews'),
+    }),
+    reply: 'raw',
+  },
+  'GET /pdf-viewer/{name}': { summary: 'A script of the PDF page', access: 'public', reply: 'raw' },
+  'GET /me/earnings': {
+    summary: "The commission on this month's bookings, less cancelled ones",
+    access: 'agent',
+    reply: z.object({ month: z.string(), commission: z.int(), paid: z.int() }),
+  },
+  'GET /ops/bookings': {
+    summary: 'All bookings, newest first',
+    access: 'staff',
+    query: opsBookingQuery,
+    reply: pageOf(opsBookingSchema),
+  },
+  'GET /ops/bookings/{id}': { summary: 'A booking', access: 'staff', reply: opsBookingSchema },
+  'PATCH /ops/bookings/{id}': {
+    summary: "Correct a booking's unit value",
+    access: 'staff',
+    body: z.object({ unit_value: amount }),
+    reply: opsBookingSchema,
+  },
+  'POST /ops/bookings/{id}/agreement': {
+    summary: 'Record the signed agreement',
+    access: 'staff',
+    reply: opsBookingSchema,
+  },
+  'PUT /ops/bookings/{id}/document': {
+    summary: 'Attach the signed agreement as a PDF, JPEG or PNG',
+    access: 'staff',
+    uploadMb: 20,
+    reply: opsBookingSchema,
+  },
+  'GET /agreements/{id}': {
+    summary: "A booking's signed agreement, as document_url links to it",
+    access: 'signed_link',
+    reply: 'raw',
+  },
+  'POST /ops/bookings/{id}/cancel': {
+    summary: 'Cancel a booking',
+    access: 'staff',
+    body: reasonEntry,
+    reply: opsBookingSchema,
+  },
+  'POST /ops/invoices/{id}/approve': { summary: 'Approve an invoice', access: 'staff', reply: invoiceSchema },
+  'POST /ops/invoices/{id}/reject': {
+    summary: 'Reject an invoice',
+    access: 'staff',
+    body: reasonEntry,
+    reply: invoiceSchema,
+  },
+  'GET /ops/invoices/{id}/payee': {
+    summary: "See an approved invoice's payee and bank details",
+    access: 'staff',
+    logged: true,
+    reply: payeeSchema,
+  },
+  'POST /ops/invoices/{id}/pay': {
+    summary: 'Record a payout',
+    access: 'staff',
+    body: payoutSchema,
+    reply: invoiceSchema,
+  },
+} satisfies RouteTable;
