@@ -18,6 +18,8 @@ const SHARED_SOURCES = [
 const NOT_SOURCE = /(^|[\\/])(__tests__|testing)[\\/]/;
 // On two cores Metro would use only one.
 const METRO_WORKERS = Math.min(os.availableParallelism(), 8);
+// The legacy build runs in the older webviews of cheap phones.
+const PDFJS_FILES = ['legacy/build/pdf.min.mjs', 'legacy/build/pdf.worker.min.mjs', 'LICENSE'];
 
 interface Part {
   sources: string[];
@@ -44,8 +46,8 @@ async function npx(cwd: string, command: string): Promise<void> {
 const PARTS: Record<string, Part> = {
   server: {
     sources: workspace('backend'),
-    make: (outdir) =>
-      bundle({
+    async make(outdir): Promise<void> {
+      await bundle({
         entryPoints: ['backend/src/cli.ts'],
         outdir,
         bundle: true,
@@ -54,7 +56,10 @@ const PARTS: Record<string, Part> = {
         platform: 'node',
         packages: 'external',
         alias: { '@rel/domain': './domain/src' },
-      }),
+      });
+      for (const file of PDFJS_FILES)
+        fs.cpSync(`node_modules/pdfjs-dist/${file}`, path.join(outdir, 'pdfjs', path.basename(file)));
+    },
   },
   console: {
     sources: workspace('console', 'index.html', 'buyer.html', 'vite.config.ts'),

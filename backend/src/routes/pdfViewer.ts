@@ -1,11 +1,11 @@
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { API_PREFIX } from '@rel/domain/api/paths';
-import { notFound } from '@rel/domain/failure';
 import { LIGHT } from '@rel/domain/palette';
 import type { Response } from 'express';
+import { PACKAGE_ROOT } from '../config/folders';
 
-const LIBRARY_FILES = ['pdf.min.mjs', 'pdf.worker.min.mjs'];
+/** The build copies pdf.js here. */
+const LIBRARY = path.join(PACKAGE_ROOT, 'dist/server/pdfjs');
 
 /** Android's webview shows no PDFs, so this page draws the PDF at its own address with pdf.js. */
 export const VIEWER_PAGE = `<!doctype html>
@@ -47,10 +47,7 @@ try {
 }`;
 
 export function sendViewerScript(response: Response, name: string): void {
-  if (name !== 'viewer.mjs' && !LIBRARY_FILES.includes(name)) throw notFound('File');
   response.set('Cache-Control', 'no-cache');
-  if (name === 'viewer.mjs') return void response.type('js').send(VIEWER_SCRIPT);
-  // The legacy build runs in the older webviews of cheap phones.
-  const library = createRequire(import.meta.url).resolve('pdfjs-dist/legacy/build/pdf.min.mjs');
-  response.sendFile(name, { root: path.dirname(library) });
+  if (name === 'viewer.mjs') response.type('js').send(VIEWER_SCRIPT);
+  else response.sendFile(name, { root: LIBRARY });
 }
