@@ -1,15 +1,15 @@
 import { refetchOnEvents } from '@rel/domain/client/queries';
 import type { ReactElement } from 'react';
-import { link } from './services/api';
+import { socket } from './services/api';
 import { useSignedIn } from './services/session';
-import { mount, queryCache } from './shell/mount';
+import { mount, queryClient } from './shell/mount';
 import { SignIn } from './shell/SignIn';
-import { Workspace } from './shell/Workspace';
+import { ConsoleLayout } from './shell/ConsoleLayout';
 
 function Console(): ReactElement {
-  return useSignedIn() ? <Workspace /> : <SignIn />;
+  return useSignedIn() ? <ConsoleLayout /> : <SignIn />;
 }
 
-refetchOnEvents(link, queryCache);
-addEventListener('online', () => link.check());
+refetchOnEvents(socket, queryClient);
+addEventListener('online', () => socket.check());
 mount(<Console />);

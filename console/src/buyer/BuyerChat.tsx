@@ -3,22 +3,22 @@ import { formatSlot } from '@rel/domain/rules/ist';
 import { CHAT_DISCLOSURE } from '@rel/domain/rules/leadWork';
 import type { ReactElement } from 'react';
 import { ChatLog } from '../components/ChatLog';
-import { Loaded } from '../components/Loaded';
-import { LonePage } from '../components/Page';
-import { useBuyerLink } from './useBuyerLink';
+import { QueryState } from '../components/QueryState';
+import { StandalonePage } from '../components/Page';
+import { useBuyerChat } from './useBuyerChat';
 
 export function BuyerChat(): ReactElement {
-  const { visit, thread, draft, ended } = useBuyerLink();
-  if (ended)
+  const { visit, thread, draft, expired } = useBuyerChat();
+  if (expired)
     return (
-      <LonePage title="This link no longer works">
+      <StandalonePage title="This link no longer works">
         <Typography>If your visit is still on, use the link in our latest SMS.</Typography>
-      </LonePage>
+      </StandalonePage>
     );
   return (
-    <LonePage title="Chat with your agent">
-      {/* Once the thread is shown, it reports a lost connection for both. */}
-      <Loaded query={visit.data ? { ...visit, error: null } : visit}>
+    <StandalonePage title="Chat with your agent">
+      {/* The message list already shows a connection error, so this one is hidden. */}
+      <QueryState query={visit.data ? { ...visit, error: null } : visit}>
         {(loaded) => (
           <>
             <Typography sx={{ overflowWrap: 'anywhere' }}>
@@ -56,7 +56,7 @@ export function BuyerChat(): ReactElement {
             </Stack>
           </>
         )}
-      </Loaded>
-    </LonePage>
+      </QueryState>
+    </StandalonePage>
   );
 }

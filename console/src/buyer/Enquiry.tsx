@@ -2,23 +2,23 @@ import { Alert, Typography } from '@mui/material';
 import { useSubmission } from '@rel/domain/client/forms';
 import { enquirySchema } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
-import { NeedsFields, needsForm, typedNeeds } from '../components/BuyerFields';
-import { CheckField } from '../components/CheckField';
+import { NeedsFields, needsForm, toNeedsInput } from '../components/BuyerFields';
+import { CheckboxField } from '../components/CheckboxField';
 import { Field } from '../components/Field';
 import { Form } from '../components/Form';
-import { LonePage } from '../components/Page';
+import { StandalonePage } from '../components/Page';
 import { useApiMutation } from '../hooks/useApi';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 
 const enquiryForm = enquirySchema.extend(needsForm.shape);
 
 export function Enquiry(): ReactElement {
-  const form = useSchemaForm(enquiryForm, { ...typedNeeds(), phone: '', consent: false });
+  const form = useSchemaForm(enquiryForm, { ...toNeedsInput(), phone: '', consent: false });
   const { control } = form;
   const enquire = useApiMutation('POST /enquiries');
   const submission = useSubmission(form, (body) => enquire.mutateAsync({ body }));
   return (
-    <LonePage title="Find your home">
+    <StandalonePage title="Find your home">
       {enquire.isSuccess ? (
         <Alert severity="success">Thank you. We have your enquiry.</Alert>
       ) : (
@@ -30,13 +30,13 @@ export function Enquiry(): ReactElement {
           <Field control={control} name="first_name" label="First name" autoComplete="given-name" />
           <Field control={control} name="phone" label="Mobile number" type="tel" autoComplete="tel" />
           <NeedsFields control={control} />
-          <CheckField
+          <CheckboxField
             control={control}
             name="consent"
             label="You may contact me by phone and SMS about this enquiry"
           />
         </Form>
       )}
-    </LonePage>
+    </StandalonePage>
   );
 }

@@ -1,34 +1,34 @@
 import { Button, type ButtonProps } from '@mui/material';
 import { type ChangeEvent, type ReactElement, useRef, useState } from 'react';
-import { say } from '../services/snacks';
+import { showSnackbar } from '../services/snackbar';
 
 type ActionProps<Input> = Omit<ButtonProps, 'onClick' | 'action'> & {
   label: string;
-  /** Said in the snackbar afterwards. A failure is said there instead. */
-  done?: string;
+  /** Shown in the snackbar on success. An error is shown there instead. */
+  successMessage?: string;
   run(input: Input): Promise<unknown>;
 };
 
-function useRun<Input>(
+function useAction<Input>(
   run: (input: Input) => Promise<unknown>,
-  done?: string,
+  successMessage?: string,
 ): [boolean, (input: Input) => void] {
   const [busy, setBusy] = useState(false);
   function start(input: Input): void {
     setBusy(true);
     void run(input)
       .then(
-        () => done && say(done),
-        (error: Error) => say(error.message),
+        () => successMessage && showSnackbar(successMessage),
+        (error: Error) => showSnackbar(error.message),
       )
       .finally(() => setBusy(false));
   }
   return [busy, start];
 }
 
-/** One click, one write. */
-export function ActionButton({ label, done, run, ...button }: ActionProps<void>): ReactElement {
-  const [busy, start] = useRun(run, done);
+/** A button that runs one request and reports its result in the snackbar. */
+export function ActionButton({ label, successMessage, run, ...button }: ActionProps<void>): ReactElement {
+  const [busy, start] = useAction(run, successMessage);
   return (
     <Button variant="outlined" size="small" {...button} loading={busy} onClick={() => start()}>
       {label}
@@ -38,17 +38,17 @@ export function ActionButton({ label, done, run, ...button }: ActionProps<void>)
 
 export function FileButton({
   label,
-  done,
+  successMessage,
   run,
   accept,
   ...button
 }: ActionProps<File> & { accept: string }): ReactElement {
-  const [busy, start] = useRun(run, done);
+  const [busy, start] = useAction(run, successMessage);
   const input = useRef<HTMLInputElement>(null);
   function choose({ target }: ChangeEvent<HTMLInputElement>): void {
     const file = target.files?.[0];
     if (file) start(file);
-    // So that the same file, once mended, can be chosen again.
+    // Reset, or choosing the same file again would fire no change event.
     target.value = '';
   }
   return (

@@ -14,9 +14,9 @@ export const needsForm = buyerNeeds.extend({
   budget_max: typedHomePrice,
   timing: z.enum(['', ...TIMINGS]).transform((timing) => timing || null),
 });
-type TypedNeeds = z.input<typeof needsForm>;
+type NeedsInput = z.input<typeof needsForm>;
 
-export function typedNeeds(buyer?: PlatformBuyer): TypedNeeds {
+export function toNeedsInput(buyer?: PlatformBuyer): NeedsInput {
   return {
     first_name: buyer?.first_name ?? '',
     budget_max: buyer?.budget_max ? groupDigits(buyer.budget_max) : '',
@@ -27,18 +27,18 @@ export function typedNeeds(buyer?: PlatformBuyer): TypedNeeds {
 }
 
 const TIMING_OPTIONS = TIMINGS.map((value) => ({ value, label: TIMING_LABELS[value] }));
-// A phone's keyboard puts a space after a word that it completes.
+// Phone keyboards add a space after an autocompleted word.
 const matchAreas = createFilterOptions<string>({ trim: true });
 
-/** What a buyer is looking for, asked the same way on the enquiry page and at the desk. */
-export function NeedsFields<Typed extends TypedNeeds, Valid>({
+/** What a buyer is looking for, on the enquiry page and in the console. */
+export function NeedsFields<Input extends NeedsInput, Output>({
   control,
 }: {
-  control: Control<Typed, unknown, Valid>;
+  control: Control<Input, unknown, Output>;
 }): ReactElement {
-  const named = (name: keyof TypedNeeds): { control: typeof control; name: Path<Typed> } => ({
+  const named = (name: keyof NeedsInput): { control: typeof control; name: Path<Input> } => ({
     control,
-    name: name as Path<Typed>,
+    name: name as Path<Input>,
   });
   const areas = useController(named('areas'));
   const [typingArea, setTypingArea] = useState(false);

@@ -4,11 +4,11 @@ import { type Instant, formatIstDateTime } from '@rel/domain/rules/ist';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import type { ReactElement } from 'react';
 import { usePalette } from '../hooks/usePalette';
-import { Loaded } from './Loaded';
+import { QueryState } from './QueryState';
 
 interface ChatLogProps {
   thread: Pages<Message>;
-  /** Whose messages stand on the right. */
+  /** Whose messages are aligned to the right. */
   side: Message['sender'];
   names: Record<Message['sender'], string>;
   now: Instant;
@@ -17,7 +17,7 @@ interface ChatLogProps {
 export function ChatLog({ thread, side, names, now }: ChatLogProps): ReactElement {
   const { primaryTint, variant } = usePalette();
   return (
-    <Loaded query={thread}>
+    <QueryState query={thread}>
       {() => (
         // Reversed, so that it opens at the newest message and stays there as more arrive.
         <Box
@@ -54,6 +54,6 @@ export function ChatLog({ thread, side, names, now }: ChatLogProps): ReactElemen
           </Stack>
         </Box>
       )}
-    </Loaded>
+    </QueryState>
   );
 }

@@ -2,27 +2,27 @@ import { TextField, type TextFieldProps } from '@mui/material';
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 
-type FieldProps<Typed extends FieldValues, Valid> = Omit<TextFieldProps, 'name' | 'variant'> & {
-  control: Control<Typed, unknown, Valid>;
-  name: Path<Typed>;
+type FieldProps<Input extends FieldValues, Output> = Omit<TextFieldProps, 'name' | 'variant'> & {
+  control: Control<Input, unknown, Output>;
+  name: Path<Input>;
   label: string;
   /** Makes it a drop-down: values, or values with their labels. */
   options?: readonly (string | { value: string; label: string })[];
 };
 
 /** A form's field with its error beside it. Its value is always text. */
-export function Field<Typed extends FieldValues, Valid>({
+export function Field<Input extends FieldValues, Output>({
   control,
   name,
   options,
   helperText,
   ...props
-}: FieldProps<Typed, Valid>): ReactElement {
+}: FieldProps<Input, Output>): ReactElement {
   const {
     field: { ref, value, ...field },
     fieldState,
   } = useController({ control, name });
-  const showsOwnText = Boolean(options) || /date|time|month/.test(props.type ?? '');
+  const hasPlaceholder = Boolean(options) || /date|time|month/.test(props.type ?? '');
   return (
     <TextField
       size="small"
@@ -34,7 +34,7 @@ export function Field<Typed extends FieldValues, Valid>({
       error={fieldState.invalid}
       helperText={fieldState.error?.message ?? helperText}
       select={Boolean(options)}
-      slotProps={{ select: { native: true }, inputLabel: showsOwnText ? { shrink: true } : {} }}
+      slotProps={{ select: { native: true }, inputLabel: hasPlaceholder ? { shrink: true } : {} }}
     >
       {options &&
         [

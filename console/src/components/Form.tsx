@@ -1,7 +1,7 @@
 import { Button, type ButtonProps, Stack } from '@mui/material';
 import type { Submission } from '@rel/domain/client/forms';
 import type { FormEvent, ReactElement, ReactNode } from 'react';
-import { Problem } from './Loaded';
+import { ErrorAlert } from './QueryState';
 
 interface FormProps {
   submission: Submission;
@@ -21,7 +21,7 @@ export function Form({ submission, submitLabel, submitColor, onCancel, children 
   return (
     <Stack component="form" noValidate onSubmit={handle} sx={{ gap: 2, pt: 1 }}>
       {children}
-      <Problem failure={submission.failure} />
+      <ErrorAlert failure={submission.failure} />
       <Stack direction="row" sx={{ gap: 1, justifyContent: 'flex-end' }}>
         {onCancel && <Button onClick={onCancel}>Cancel</Button>}
         <Button type="submit" variant="contained" color={submitColor} loading={submission.busy}>

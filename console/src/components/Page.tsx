@@ -1,14 +1,18 @@
 import { Card, Container, Stack, Typography } from '@mui/material';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
-interface Headed {
+interface HeadingProps {
   title: string;
   /** Buttons beside the title. */
   actions?: ReactNode;
   children: ReactNode;
 }
 
-function Heading({ level, title, actions }: Omit<Headed, 'children'> & { level: 'h1' | 'h2' }): ReactElement {
+function Heading({
+  level,
+  title,
+  actions,
+}: Omit<HeadingProps, 'children'> & { level: 'h1' | 'h2' }): ReactElement {
   return (
     <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1 }}>
       <Typography
@@ -23,7 +27,7 @@ function Heading({ level, title, actions }: Omit<Headed, 'children'> & { level: 
   );
 }
 
-export function Page({ children, ...heading }: Headed): ReactElement {
+export function Page({ children, ...heading }: HeadingProps): ReactElement {
   useEffect(() => {
     document.title = heading.title;
   }, [heading.title]);
@@ -36,7 +40,7 @@ export function Page({ children, ...heading }: Headed): ReactElement {
 }
 
 /** A titled card. */
-export function Section({ children, ...heading }: Headed): ReactElement {
+export function Section({ children, ...heading }: HeadingProps): ReactElement {
   return (
     <Card component="section" aria-label={heading.title} sx={{ p: 2 }}>
       <Stack sx={{ gap: 1.5 }}>
@@ -48,7 +52,7 @@ export function Section({ children, ...heading }: Headed): ReactElement {
 }
 
 /** A narrow page with no menu: sign-in, and the buyer's pages. */
-export function LonePage(props: Headed): ReactElement {
+export function StandalonePage(props: HeadingProps): ReactElement {
   return (
     <Container component="main" maxWidth="sm" sx={{ py: { xs: 2, sm: 8 } }}>
       <Card sx={{ p: { xs: 2, sm: 3 } }}>

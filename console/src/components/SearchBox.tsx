@@ -2,22 +2,22 @@ import { TextField } from '@mui/material';
 import { useDebounced } from '@rel/domain/client/forms';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { NavigationType, useNavigationType } from 'react-router';
-import { useSearch } from '../hooks/useListChoices';
+import { useSearch } from '../hooks/useListParams';
 
 /** Sets the page's search, which `useSearch` gives, once typing pauses. */
 export function SearchBox({ label }: { label: string }): ReactElement {
   const [q, setSearch] = useSearch();
   const [text, setText] = useState(q);
-  const settled = useDebounced(text.trim());
-  const search = useEffectEvent((words: string) => words === q || setSearch(words));
-  useEffect(() => void search(settled), [settled]);
+  const debounced = useDebounced(text.trim());
+  const search = useEffectEvent((value: string) => value === q || setSearch(value));
+  useEffect(() => void search(debounced), [debounced]);
 
-  // Typing replaces the address. Any other change, as by the menu or Back, overrules what was typed.
-  const typed = useNavigationType() === NavigationType.Replace;
+  // Typing replaces the URL. Any other navigation, such as the menu or Back, resets the text.
+  const fromTyping = useNavigationType() === NavigationType.Replace;
   const [lastQ, setLastQ] = useState(q);
   if (q !== lastQ) {
     setLastQ(q);
-    if (!typed) setText(q);
+    if (!fromTyping) setText(q);
   }
   return (
     <TextField

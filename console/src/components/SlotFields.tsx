@@ -35,7 +35,7 @@ export function SlotFields({
         <Field control={control} name="from" label="From (IST)" type="time" />
         <Field control={control} name="to" label="To (IST)" type="time" />
       </Stack>
-      {/* A browser set to US English reads 07/01 as 1 July, so the slot is said back in words. */}
+      {/* A browser set to US English reads 07/01 as 1 July, so the slot is also shown in words. */}
       <Typography role="status" sx={{ fontWeight: 700, minHeight: '1lh' }}>
         {slot && formatSlot(slot, now)}
       </Typography>

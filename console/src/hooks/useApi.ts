@@ -1,7 +1,7 @@
 import { createQueryHooks } from '@rel/domain/client/queries';
-import { client, link } from '../services/api';
+import { client, socket } from '../services/api';
 
 export const { useApiQuery, useApiList, useApiMutation, useSocketEvent, useNow } = createQueryHooks(
   client.api,
-  link,
+  socket,
 );

@@ -3,9 +3,9 @@ import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } fro
 import type { z } from 'zod';
 
 /** A form checked by the same schema as the server. */
-export function useSchemaForm<Typed extends FieldValues, Valid extends FieldValues>(
-  schema: z.ZodType<Valid, Typed>,
-  defaultValues: NoInfer<DefaultValues<Typed>>,
-): UseFormReturn<Typed, unknown, Valid> {
+export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+): UseFormReturn<Input, unknown, Output> {
   return useForm({ resolver: zodResolver(schema), defaultValues });
 }

@@ -3,4 +3,4 @@ import { ApiSocket } from '@rel/domain/client/socket';
 import { tokenStore } from './session';
 
 export const client = createClient(location.origin, tokenStore);
-export const link = new ApiSocket(location.origin, client.accessToken);
+export const socket = new ApiSocket(location.origin, client.accessToken);

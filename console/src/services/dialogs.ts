@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** Whether a form's dialog is open. It closes with its row, so a list that moves by itself waits for it. */
+/** Whether a form dialog is open. A dialog unmounts with its row, so the live board pauses meanwhile. */
 export const useDialogOpen = create<boolean>(() => false);

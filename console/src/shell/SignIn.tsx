@@ -6,7 +6,7 @@ import { demoCodeNote } from '@rel/domain/rules/text';
 import { type ReactElement, useState } from 'react';
 import { Field } from '../components/Field';
 import { Form } from '../components/Form';
-import { LonePage } from '../components/Page';
+import { StandalonePage } from '../components/Page';
 import { useApiMutation, useApiQuery } from '../hooks/useApi';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { storeTokens } from '../services/session';
@@ -63,9 +63,9 @@ export function SignIn(): ReactElement {
   const [phone, setPhone] = useState<string | null>(null);
   const demo = useApiQuery('GET /config').data?.demo ?? false;
   return (
-    <LonePage title="Operations sign-in">
+    <StandalonePage title="Operations sign-in">
       {phone ? <CodeStep demo={demo} phone={phone} /> : <PhoneStep demo={demo} onSent={setPhone} />}
       {phone && <Button onClick={() => setPhone(null)}>Get a new code</Button>}
-    </LonePage>
+    </StandalonePage>
   );
 }

@@ -4,14 +4,14 @@ import { DARK, LIGHT, type Palette } from '@rel/domain/palette';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
 import { createRoot } from 'react-dom/client';
-import { useSnack } from '../services/snacks';
+import { useSnackbarStore } from '../services/snackbar';
 
-// Several people work on the same rows, so a page never opens on an old reply alone.
-export const queryCache = new QueryClient({
+// Several people edit the same records, so every page refetches when it opens.
+export const queryClient = new QueryClient({
   defaultOptions: { queries: { ...QUERY_DEFAULTS, staleTime: 0 } },
 });
 
-function themeOf(palette: Palette): Theme {
+function buildTheme(palette: Palette): Theme {
   return createTheme({
     palette: {
       mode: palette === DARK ? 'dark' : 'light',
@@ -36,25 +36,25 @@ function themeOf(palette: Palette): Theme {
   });
 }
 
-function Themed({ page }: { page: ReactElement }): ReactElement {
+function Providers({ page }: { page: ReactElement }): ReactElement {
   const palette = useMediaQuery('(prefers-color-scheme: dark)', { noSsr: true }) ? DARK : LIGHT;
-  const theme = useMemo(() => themeOf(palette), [palette]);
-  const { text } = useSnack();
+  const theme = useMemo(() => buildTheme(palette), [palette]);
+  const { text } = useSnackbarStore();
   return (
     <ThemeProvider theme={theme}>
       <CssBaseline />
-      <QueryClientProvider client={queryCache}>{page}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>{page}</QueryClientProvider>
       <Snackbar
         key={text}
         open={text !== null}
         message={text}
         autoHideDuration={5000}
-        onClose={(_, reason) => reason === 'timeout' && useSnack.setState({ text: null })}
+        onClose={(_, reason) => reason === 'timeout' && useSnackbarStore.setState({ text: null })}
       />
     </ThemeProvider>
   );
 }
 
 export function mount(page: ReactElement): void {
-  createRoot(document.getElementById('root') as HTMLElement).render(<Themed page={page} />);
+  createRoot(document.getElementById('root') as HTMLElement).render(<Providers page={page} />);
 }

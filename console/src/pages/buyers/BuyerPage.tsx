@@ -8,17 +8,18 @@ import { LEAD_STATUS } from '@rel/domain/rules/stages';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useParams } from 'react-router';
 import { ActionButton } from '../../components/ActionButton';
-import { NeedsFields, needsForm, typedNeeds } from '../../components/BuyerFields';
-import { Facts, Pill } from '../../components/Facts';
+import { NeedsFields, needsForm, toNeedsInput } from '../../components/BuyerFields';
+import { DescriptionList } from '../../components/DescriptionList';
+import { Pill } from '../../components/Pill';
 import { Field } from '../../components/Field';
-import { FormButton } from '../../components/FormButton';
-import { Grid } from '../../components/Grid';
-import { Loaded } from '../../components/Loaded';
+import { FormDialogButton } from '../../components/FormDialogButton';
+import { DataTable } from '../../components/DataTable';
+import { QueryState } from '../../components/QueryState';
 import { Page, Section } from '../../components/Page';
-import { ReasonButton } from '../../components/ReasonButton';
+import { ReasonDialogButton } from '../../components/ReasonDialogButton';
 import { useApiMutation, useNow, useApiQuery } from '../../hooks/useApi';
-import { Reasons } from './Reasons';
-import { Suggestions } from './Suggestions';
+import { ReadinessReasons } from './ReadinessReasons';
+import { ProjectSuggestions } from './ProjectSuggestions';
 
 const REFRESHES: RouteKey[] = ['GET /ops/buyers', 'GET /ops/buyers/{id}', 'GET /ops/buyers/{id}/suggestions'];
 
@@ -30,20 +31,20 @@ function BuyerActions({ buyer }: { buyer: PlatformBuyer }): ReactElement {
   return (
     <>
       {buyer.state !== 'set_aside' && (
-        <ReasonButton
+        <ReasonDialogButton
           label="Set aside"
           consequence="No new visit can be booked until they are qualified. Visits that are booked stay."
-          done="Buyer set aside"
+          successMessage="Buyer set aside"
           send={(body) => setAside.mutateAsync({ params, body })}
         />
       )}
-      <FormButton
+      <FormDialogButton
         label="Edit"
         title="Edit buyer"
         submitLabel="Save"
-        done="Buyer saved"
+        successMessage="Buyer saved"
         schema={needsForm}
-        defaults={typedNeeds(buyer)}
+        defaults={toNeedsInput(buyer)}
         send={(body) => edit.mutateAsync({ params, body })}
       >
         {(control) => (
@@ -52,12 +53,12 @@ function BuyerActions({ buyer }: { buyer: PlatformBuyer }): ReactElement {
             <NeedsFields control={control} />
           </>
         )}
-      </FormButton>
+      </FormDialogButton>
       {buyer.state !== 'qualified' && (
         <ActionButton
           label="Qualify"
           variant="contained"
-          done="Buyer qualified"
+          successMessage="Buyer qualified"
           run={() => qualify.mutateAsync({ params })}
         />
       )}
@@ -74,12 +75,12 @@ export function BuyerPage(): ReactElement {
       title={query.data?.first_name ?? 'Buyer'}
       actions={query.data && <BuyerActions buyer={query.data} />}
     >
-      <Loaded query={query}>
+      <QueryState query={query}>
         {(buyer) => (
           <>
             <Section title="Buyer" actions={<Pill {...BUYER_STATUS[buyer.state]} />}>
-              <Facts
-                facts={{
+              <DescriptionList
+                items={{
                   Phone: <Link href={`tel:${buyer.phone}`}>{buyer.phone}</Link>,
                   Reference: buyer.masked_ref,
                   Wants: `${buyer.config_wanted} up to ${rupees(buyer.budget_max ?? 0)}`,
@@ -92,11 +93,11 @@ export function BuyerPage(): ReactElement {
             </Section>
             <Section title={`Readiness: ${buyer.readiness} of 100`}>
               <div>
-                <Reasons reasons={buyer.reasons} />
+                <ReadinessReasons reasons={buyer.reasons} />
               </div>
             </Section>
             <Section title="Visits">
-              <Grid
+              <DataTable
                 label="Visits"
                 rows={buyer.leads}
                 empty={
@@ -115,10 +116,10 @@ export function BuyerPage(): ReactElement {
                 }}
               />
             </Section>
-            {buyer.state === 'qualified' && <Suggestions buyer={buyer} />}
+            {buyer.state === 'qualified' && <ProjectSuggestions buyer={buyer} />}
           </>
         )}
-      </Loaded>
+      </QueryState>
     </Page>
   );
 }

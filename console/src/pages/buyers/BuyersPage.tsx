@@ -5,17 +5,17 @@ import { BUYER_STATUS } from '@rel/domain/rules/buyers';
 import { newBuyer } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useNavigate } from 'react-router';
-import { NeedsFields, needsForm, typedNeeds } from '../../components/BuyerFields';
-import { Pill } from '../../components/Facts';
+import { NeedsFields, needsForm, toNeedsInput } from '../../components/BuyerFields';
+import { Pill } from '../../components/Pill';
 import { Field } from '../../components/Field';
-import { FormButton } from '../../components/FormButton';
-import { PagedGrid } from '../../components/Grid';
+import { FormDialogButton } from '../../components/FormDialogButton';
+import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useApiMutation, useNow, useApiList } from '../../hooks/useApi';
-import { useSearch, useView } from '../../hooks/useListChoices';
-import { Reasons } from './Reasons';
+import { useSearch, useView } from '../../hooks/useListParams';
+import { ReadinessReasons } from './ReadinessReasons';
 
 const buyerForm = newBuyer.extend(needsForm.shape);
 
@@ -23,12 +23,12 @@ function AddBuyer(): ReactElement {
   const add = useApiMutation('POST /ops/buyers', ['GET /ops/buyers']);
   const navigate = useNavigate();
   return (
-    <FormButton
+    <FormDialogButton
       label="Add buyer"
-      done="Buyer added"
+      successMessage="Buyer added"
       button={{ variant: 'contained' }}
       schema={buyerForm}
-      defaults={{ ...typedNeeds(), phone: '' }}
+      defaults={{ ...toNeedsInput(), phone: '' }}
       send={async (body) => navigate(`/buyers/${(await add.mutateAsync({ body })).id}`)}
     >
       {(control) => (
@@ -38,7 +38,7 @@ function AddBuyer(): ReactElement {
           <NeedsFields control={control} />
         </>
       )}
-    </FormButton>
+    </FormDialogButton>
   );
 }
 
@@ -63,7 +63,7 @@ export function BuyersPage(): ReactElement {
         <SearchBox label="Search all by name, phone or reference" />
         {!q && <ViewToggle views={BUYER_STATUS} view={state} onChange={setState} />}
       </Stack>
-      <PagedGrid
+      <PagedTable
         label="Buyers"
         pages={pages}
         empty={
@@ -79,7 +79,7 @@ export function BuyersPage(): ReactElement {
           ),
           Wants: ({ config_wanted, budget_max }) => `${config_wanted} up to ${rupeesShort(budget_max ?? 0)}`,
           Readiness: ({ readiness }) => <strong>{readiness}</strong>,
-          Why: ({ reasons }) => <Reasons reasons={reasons} />,
+          Why: ({ reasons }) => <ReadinessReasons reasons={reasons} />,
           Added: ({ created_at }) => formatAge(created_at, now),
           Status: (buyer) => <Pill {...BUYER_STATUS[buyer.state]} />,
         }}

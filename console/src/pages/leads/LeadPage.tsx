@@ -8,32 +8,33 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useParams } from 'react-router';
 import { ChatLog } from '../../components/ChatLog';
-import { Facts, Pill } from '../../components/Facts';
-import { PagedGrid } from '../../components/Grid';
-import { Loaded } from '../../components/Loaded';
+import { DescriptionList } from '../../components/DescriptionList';
+import { Pill } from '../../components/Pill';
+import { PagedTable } from '../../components/DataTable';
+import { QueryState } from '../../components/QueryState';
 import { Page, Section } from '../../components/Page';
 import { useSocketEvent, useNow, useApiList, useApiQuery } from '../../hooks/useApi';
-import { QueueTrail } from '../board/QueueTrail';
+import { QueueTrail } from '../queue/QueueTrail';
 
 export function LeadPage(): ReactElement {
   const { id = '' } = useParams();
   const now = useNow();
-  const cache = useQueryClient();
+  const queryClient = useQueryClient();
   const query = useApiQuery('GET /ops/leads/{id}', { params: { id } });
   const timeline = useApiList('GET /ops/leads/{id}/timeline', { params: { id } });
   const thread = useApiList('GET /ops/leads/{id}/messages', { params: { id } });
   useSocketEvent(
     'message.new',
-    ({ lead_id }) => lead_id === id && void refreshRoutes(cache, ['GET /ops/leads/{id}/messages']),
+    ({ lead_id }) => lead_id === id && void refreshRoutes(queryClient, ['GET /ops/leads/{id}/messages']),
   );
   return (
     <Page title={query.data ? `${query.data.buyer.first_name} · ${query.data.project.name}` : 'Lead'}>
-      <Loaded query={query}>
+      <QueryState query={query}>
         {({ buyer, project, ...lead }) => (
           <>
             <Section title="Lead" actions={<Pill {...LEAD_STATUS[lead.stage]} />}>
-              <Facts
-                facts={{
+              <DescriptionList
+                items={{
                   Buyer:
                     buyer.source === 'platform' ? (
                       <Link component={RouterLink} to={`/buyers/${lead.buyer_id}`}>
@@ -61,7 +62,7 @@ export function LeadPage(): ReactElement {
               sx={{ display: 'grid', gap: 2, gridTemplateColumns: { lg: '1fr 1fr' }, alignItems: 'start' }}
             >
               <Section title="Timeline">
-                <PagedGrid
+                <PagedTable
                   label="Timeline"
                   pages={timeline}
                   empty="Nothing yet."
@@ -93,7 +94,7 @@ export function LeadPage(): ReactElement {
             </Box>
           </>
         )}
-      </Loaded>
+      </QueryState>
     </Page>
   );
 }

@@ -3,12 +3,12 @@ import { formatSlot } from '@rel/domain/rules/ist';
 import { LEAD_STATUS } from '@rel/domain/rules/stages';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
-import { Pill } from '../../components/Facts';
-import { PagedGrid } from '../../components/Grid';
+import { Pill } from '../../components/Pill';
+import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { useNow, useApiList } from '../../hooks/useApi';
-import { useSearch } from '../../hooks/useListChoices';
+import { useSearch } from '../../hooks/useListParams';
 
 export function LeadsPage(): ReactElement {
   const [q] = useSearch();
@@ -17,7 +17,7 @@ export function LeadsPage(): ReactElement {
   return (
     <Page title="Leads">
       <SearchBox label="Buyer, reference, phone or project" />
-      <PagedGrid
+      <PagedTable
         label="Leads"
         pages={leads}
         empty={q ? 'No lead matches.' : 'No leads yet. Book a visit for a qualified buyer.'}

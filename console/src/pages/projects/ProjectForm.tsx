@@ -8,9 +8,9 @@ import { type Control, Controller, useFieldArray, useFormState } from 'react-hoo
 import { useNavigate } from 'react-router';
 import { z } from 'zod';
 import { Field } from '../../components/Field';
-import { FormButton } from '../../components/FormButton';
+import { FormDialogButton } from '../../components/FormDialogButton';
 import { useApiMutation } from '../../hooks/useApi';
-import { PROJECT_READS } from './standing';
+import { PROJECT_READS } from './projectStatus';
 
 const { type, carpet_sqft, price_min, price_max, ...shared } = typedProjectFields;
 
@@ -22,13 +22,13 @@ const projectForm = z.object({
   /** The project when the form opened, so that only what was changed is sent and a colleague's edit survives. */
   opened: z.custom<StaffProject>().optional(),
 });
-type Typed = z.input<typeof projectForm>;
-type Valid = z.output<typeof projectForm>;
-type FormControl = Control<Typed, unknown, Valid>;
+type Input = z.input<typeof projectForm>;
+type Output = z.output<typeof projectForm>;
+type FormControl = Control<Input, unknown, Output>;
 
-const NO_CONFIGURATION = { type: '', carpet_sqft: '', price_min: '', price_max: '', sold_out: false };
+const EMPTY_CONFIGURATION = { type: '', carpet_sqft: '', price_min: '', price_max: '', sold_out: false };
 
-function toTyped(project?: StaffProject): Typed {
+function toProjectInput(project?: StaffProject): Input {
   const { name = '', developer = '', regulator_id = '', locality = '', possession = '' } = project ?? {};
   return {
     ...{ name, developer, regulator_id, locality, possession },
@@ -42,16 +42,16 @@ function toTyped(project?: StaffProject): Typed {
       price_min: groupDigits(unit.price_min),
       price_max: groupDigits(unit.price_max),
       sold_out: unit.sold_out,
-    })) ?? [NO_CONFIGURATION],
+    })) ?? [EMPTY_CONFIGURATION],
     opened: project,
   };
 }
 
-function changedFields({ opened, ...values }: Valid): Partial<Valid> {
-  const before = projectForm.safeParse(toTyped(opened)).data;
+function changedFields({ opened, ...values }: Output): Partial<Output> {
+  const before = projectForm.safeParse(toProjectInput(opened)).data;
   return Object.fromEntries(
     Object.entries(values).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(before?.[field as keyof Valid]),
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(before?.[field as keyof Output]),
     ),
   );
 }
@@ -105,7 +105,7 @@ function ConfigurationFields({ control }: { control: FormControl }): ReactElemen
         </Box>
       ))}
       <FormHelperText error>{(problem?.root ?? problem)?.message}</FormHelperText>
-      <Button onClick={() => append(NO_CONFIGURATION)} sx={{ alignSelf: 'start', mt: -2 }}>
+      <Button onClick={() => append(EMPTY_CONFIGURATION)} sx={{ alignSelf: 'start', mt: -2 }}>
         Add a configuration
       </Button>
     </>
@@ -150,33 +150,33 @@ export function NewProjectButton(): ReactElement {
   const create = useApiMutation('POST /ops/projects', PROJECT_READS);
   const navigate = useNavigate();
   return (
-    <FormButton
+    <FormDialogButton
       label="New project"
       submitLabel="Create"
-      done="Project created. Agents see it once it is verified"
+      successMessage="Project created. Agents see it once it is verified"
       button={{ variant: 'contained' }}
       schema={projectForm}
-      defaults={toTyped()}
+      defaults={toProjectInput()}
       send={async (body) => navigate(`/projects/${(await create.mutateAsync({ body })).id}`)}
     >
       {(control) => <ProjectFields control={control} />}
-    </FormButton>
+    </FormDialogButton>
   );
 }
 
 export function EditProjectButton({ project }: { project: StaffProject }): ReactElement {
   const edit = useApiMutation('PATCH /ops/projects/{id}', PROJECT_READS);
   return (
-    <FormButton
+    <FormDialogButton
       label="Edit"
       title="Edit project"
       submitLabel="Save"
-      done="Project saved"
+      successMessage="Project saved"
       schema={projectForm}
-      defaults={toTyped(project)}
+      defaults={toProjectInput(project)}
       send={(values) => edit.mutateAsync({ params: { id: project.id }, body: changedFields(values) })}
     >
       {(control) => <ProjectFields control={control} project={project} />}
-    </FormButton>
+    </FormDialogButton>
   );
 }

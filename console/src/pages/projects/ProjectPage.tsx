@@ -4,24 +4,25 @@ import { groupDigits, rupees, rupeesRange } from '@rel/domain/rules/money';
 import type { StaffProject } from '@rel/domain/schemas/project';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
-import { Facts, Pill } from '../../components/Facts';
-import { Grid } from '../../components/Grid';
-import { Loaded } from '../../components/Loaded';
+import { DescriptionList } from '../../components/DescriptionList';
+import { Pill } from '../../components/Pill';
+import { DataTable } from '../../components/DataTable';
+import { QueryState } from '../../components/QueryState';
 import { Page, Section } from '../../components/Page';
 import { useApiQuery } from '../../hooks/useApi';
-import { PicturesSection } from './PicturesSection';
+import { MediaSections } from './MediaSections';
 import { EditProjectButton } from './ProjectForm';
 import { RatingSection } from './RatingSection';
-import { standingOf } from './standing';
+import { projectStatus } from './projectStatus';
 import { VerificationSection } from './VerificationSection';
 
 function Details({ project }: { project: StaffProject }): ReactElement {
   return (
-    <Page title={project.name} actions={<Pill {...standingOf(project)} />}>
+    <Page title={project.name} actions={<Pill {...projectStatus(project)} />}>
       <Box sx={{ display: 'grid', gap: 2, gridTemplateColumns: { lg: '1fr 1fr' } }}>
         <Section title="Details" actions={<EditProjectButton project={project} />}>
-          <Facts
-            facts={{
+          <DescriptionList
+            items={{
               Developer: project.developer,
               'RERA number': project.regulator_id,
               Locality: project.locality,
@@ -34,7 +35,7 @@ function Details({ project }: { project: StaffProject }): ReactElement {
         </Section>
         <RatingSection project={project} />
       </Box>
-      <Grid
+      <DataTable
         label="Configurations"
         rows={project.configurations}
         empty=""
@@ -48,7 +49,7 @@ function Details({ project }: { project: StaffProject }): ReactElement {
         }}
       />
       <VerificationSection project={project} />
-      <PicturesSection project={project} />
+      <MediaSections project={project} />
     </Page>
   );
 }
@@ -56,5 +57,5 @@ function Details({ project }: { project: StaffProject }): ReactElement {
 export function ProjectPage(): ReactElement {
   const { id = '' } = useParams();
   const query = useApiQuery('GET /ops/projects/{id}', { params: { id } });
-  return <Loaded query={query}>{(project) => <Details project={project} />}</Loaded>;
+  return <QueryState query={query}>{(project) => <Details project={project} />}</QueryState>;
 }

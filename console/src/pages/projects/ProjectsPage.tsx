@@ -3,15 +3,15 @@ import type { StaffProjectQuery } from '@rel/domain/api/projects';
 import { formatIstMonth } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
-import { Pill } from '../../components/Facts';
-import { PagedGrid } from '../../components/Grid';
+import { Pill } from '../../components/Pill';
+import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useApiList } from '../../hooks/useApi';
-import { useSearch, useView } from '../../hooks/useListChoices';
+import { useSearch, useView } from '../../hooks/useListParams';
 import { NewProjectButton } from './ProjectForm';
-import { standingOf } from './standing';
+import { projectStatus } from './projectStatus';
 
 type State = StaffProjectQuery['state'];
 
@@ -45,7 +45,7 @@ export function ProjectsPage(): ReactElement {
         <SearchBox label="Name, developer, locality or RERA number" />
         <ViewToggle views={STATES} view={state} onChange={setState} />
       </Stack>
-      <PagedGrid
+      <PagedTable
         label="Projects"
         pages={pages}
         empty={
@@ -67,7 +67,7 @@ export function ProjectsPage(): ReactElement {
           Possession: (project) => formatIstMonth(project.possession),
           Commission: (project) => `${project.commission_pct} %`,
           Score: (project) => project.score,
-          Status: (project) => <Pill {...standingOf(project)} />,
+          Status: (project) => <Pill {...projectStatus(project)} />,
         }}
       />
     </Page>

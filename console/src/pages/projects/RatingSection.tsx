@@ -6,12 +6,12 @@ import { typedProjectFields } from '@rel/domain/schemas/typedProject';
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { Facts } from '../../components/Facts';
+import { DescriptionList } from '../../components/DescriptionList';
 import { Field } from '../../components/Field';
-import { FormButton } from '../../components/FormButton';
+import { FormDialogButton } from '../../components/FormDialogButton';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
-import { PROJECT_READS } from './standing';
+import { PROJECT_READS } from './projectStatus';
 
 type Factor = keyof ScoreFactors;
 
@@ -39,22 +39,22 @@ export function RatingSection({ project }: { project: StaffProject }): ReactElem
   const { id, score, score_factors: factors, rated_at } = project;
   const edit = useApiMutation('PATCH /ops/projects/{id}', PROJECT_READS);
   const rate = (
-    <FormButton
+    <FormDialogButton
       label="Rate"
       title="Rate the five factors"
       submitLabel="Save"
-      done="Rating saved"
+      successMessage="Rating saved"
       schema={ratingForm}
       defaults={Object.fromEntries(SCORE_FACTORS.map(({ key }) => [key, String(factors?.[key] ?? '')]))}
       send={(score_factors) => edit.mutateAsync({ params: { id }, body: { score_factors } })}
     >
       {(control) => <FactorFields control={control} />}
-    </FormButton>
+    </FormDialogButton>
   );
   return (
     <Section title="Score" actions={rate}>
-      <Facts
-        facts={{
+      <DescriptionList
+        items={{
           Score: <strong>{score} of 100</strong>,
           ...Object.fromEntries(SCORE_FACTORS.map(({ key, label }) => [label, factors?.[key]])),
           Factors: factors ? null : 'Not rated, so agents see no breakdown',

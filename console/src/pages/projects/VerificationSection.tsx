@@ -4,19 +4,19 @@ import { formatIstDate, formatIstTime } from '@rel/domain/rules/ist';
 import type { StaffProject } from '@rel/domain/schemas/project';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { Pill } from '../../components/Facts';
+import { Pill } from '../../components/Pill';
 import { Field } from '../../components/Field';
-import { FormButton } from '../../components/FormButton';
-import { Grid } from '../../components/Grid';
+import { FormDialogButton } from '../../components/FormDialogButton';
+import { DataTable } from '../../components/DataTable';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
-import { PROJECT_READS, standingOf } from './standing';
+import { PROJECT_READS, projectStatus } from './projectStatus';
 
-interface OfProject {
+interface ProjectProps {
   project: StaffProject;
 }
 
-function RegisterComparison({ project }: OfProject): ReactElement {
+function RegisterComparison({ project }: ProjectProps): ReactElement {
   const { register } = project;
   if (!register)
     return <Typography color="textSecondary">The regulator's register has not been imported.</Typography>;
@@ -29,13 +29,13 @@ function RegisterComparison({ project }: OfProject): ReactElement {
     );
   const status = <Pill label={entry.status} tone={entry.approved ? 'success' : 'error'} />;
   return (
-    <Grid
+    <DataTable
       label="Our record beside the register"
       empty=""
       rows={[
         { detail: 'Name', ours: project.name, theirs: entry.name },
         { detail: 'Promoter', ours: project.developer, theirs: entry.promoter },
-        { detail: 'Status', ours: <Pill {...standingOf(project)} />, theirs: status },
+        { detail: 'Status', ours: <Pill {...projectStatus(project)} />, theirs: status },
       ]}
       columns={{
         Detail: (row) => row.detail,
@@ -46,43 +46,43 @@ function RegisterComparison({ project }: OfProject): ReactElement {
   );
 }
 
-function VerifyButton({ project }: OfProject): ReactElement {
+function VerifyButton({ project }: ProjectProps): ReactElement {
   const verify = useApiMutation('POST /ops/projects/{id}/verify', PROJECT_READS);
-  const byHand = !project.register;
+  const checkedManually = !project.register;
   return (
-    <FormButton
+    <FormDialogButton
       label="Verify"
       title={`Verify ${project.name}`}
-      submitLabel={byHand ? 'I checked it with the regulator' : 'This is the same project'}
-      done="Verified. Agents can see it now"
+      submitLabel={checkedManually ? 'I checked it with the regulator' : 'This is the same project'}
+      successMessage="Verified. Agents can see it now"
       button={{ variant: 'contained', disabled: Boolean(project.verify_obstacle) }}
       schema={z.object({})}
       defaults={{}}
       send={() =>
-        verify.mutateAsync({ params: { id: project.id }, body: { checked_with_regulator: byHand } })
+        verify.mutateAsync({ params: { id: project.id }, body: { checked_with_regulator: checkedManually } })
       }
     >
       {() => (
         <>
           <RegisterComparison project={project} />
           <DialogContentText>
-            {byHand &&
+            {checkedManually &&
               `Check with Karnataka RERA that ${project.regulator_id} is this project's and is approved. `}
             Agents will see the project, and it can have leads.
           </DialogContentText>
         </>
       )}
-    </FormButton>
+    </FormDialogButton>
   );
 }
 
-function TakeBackButton({ project: { id } }: OfProject): ReactElement {
+function UnverifyButton({ project: { id } }: ProjectProps): ReactElement {
   const unverify = useApiMutation('POST /ops/projects/{id}/unverify', PROJECT_READS);
   return (
-    <FormButton
+    <FormDialogButton
       label="Take back"
       title="Take back the verification"
-      done="Verification taken back"
+      successMessage="Verification taken back"
       schema={projectRoutes['POST /ops/projects/{id}/unverify'].body}
       defaults={{ reason: '' }}
       send={(body) => unverify.mutateAsync({ params: { id }, body })}
@@ -96,21 +96,21 @@ function TakeBackButton({ project: { id } }: OfProject): ReactElement {
           <Field control={control} name="reason" label="Reason" autoFocus />
         </>
       )}
-    </FormButton>
+    </FormDialogButton>
   );
 }
 
-export function VerificationSection({ project }: OfProject): ReactElement {
+export function VerificationSection({ project }: ProjectProps): ReactElement {
   const { verified, verify_obstacle, verifications } = project;
   return (
     <Section
       title="Verification"
-      actions={verified ? <TakeBackButton project={project} /> : <VerifyButton project={project} />}
+      actions={verified ? <UnverifyButton project={project} /> : <VerifyButton project={project} />}
     >
       {verify_obstacle && <Alert severity="warning">{verify_obstacle}</Alert>}
       <RegisterComparison project={project} />
       {verifications.length > 0 && (
-        <Grid
+        <DataTable
           label="History of verification"
           rows={verifications}
           empty=""

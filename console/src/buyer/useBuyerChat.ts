@@ -1,0 +1,59 @@
+import type { Reply } from '@rel/domain/api/contract';
+import { type Draft, useDraft } from '@rel/domain/client/drafts';
+import { type Api, request, type UntypedApi } from '@rel/domain/client/http';
+import { createQueryHooks, type Pages } from '@rel/domain/client/queries';
+import { ApiSocket } from '@rel/domain/client/socket';
+import type { Failure } from '@rel/domain/failure';
+import { SECOND } from '@rel/domain/rules/ist';
+import { randomId } from '@rel/domain/rules/leadWork';
+import type { Message } from '@rel/domain/schemas/leadWork';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+const POLL_INTERVAL = 3 * SECOND;
+
+const bearer = location.hash.slice(1);
+const call: UntypedApi = (key, input = {}, options = {}) =>
+  request(location.origin, key, input, { ...options, bearer });
+// The socket is never opened: a buyer has no session for it, so the page polls instead.
+const { useApiQuery, useApiList, useApiMutation } = createQueryHooks(
+  call as Api,
+  new ApiSocket(location.origin, () => Promise.resolve(bearer)),
+);
+
+interface BuyerChatState {
+  visit: UseQueryResult<Reply<'GET /buyer/visit'>, Failure>;
+  thread: Pages<Message>;
+  draft: Draft;
+  expired: boolean;
+}
+
+export function useBuyerChat(): BuyerChatState {
+  const visit = useApiQuery('GET /buyer/visit');
+  const thread = useApiList('GET /buyer/messages');
+  const send = useApiMutation('POST /buyer/messages', ['GET /buyer/messages']);
+  const draft = useDraft(
+    (body) => send.mutateAsync({ body }),
+    () => randomId(crypto),
+  );
+  const expired = [visit, thread].some(({ error }) => error?.status === 401);
+
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (expired) return undefined;
+    const poll = setInterval(
+      () => document.hidden || queryClient.refetchQueries({}, { cancelRefetch: false }),
+      POLL_INTERVAL,
+    );
+    return () => clearInterval(poll);
+  }, [expired, queryClient]);
+
+  // A newer link differs only in its hash, which does not make the browser reload.
+  useEffect(() => {
+    const reload = (): void => location.reload();
+    addEventListener('hashchange', reload);
+    return () => removeEventListener('hashchange', reload);
+  }, []);
+
+  return { visit, thread, draft, expired };
+}

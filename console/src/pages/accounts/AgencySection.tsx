@@ -1,0 +1,77 @@
+import { Typography } from '@mui/material';
+import { type Agency, agencyDraft } from '@rel/domain/api/accounts';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { Pill } from '../../components/Pill';
+import { Field } from '../../components/Field';
+import { FormDialogButton } from '../../components/FormDialogButton';
+import { DataTable } from '../../components/DataTable';
+import { Section } from '../../components/Page';
+import { useApiMutation } from '../../hooks/useApi';
+import { AGENCY_ROUTES } from './refreshes';
+
+const agencyForm = agencyDraft.extend({
+  admin_agent_id: z.string().transform((chosen) => chosen || undefined),
+});
+
+export function AgencySection({ agency }: { agency: Agency }): ReactElement {
+  const { id, name, admin_agent_id, members } = agency;
+  const edit = useApiMutation('PATCH /ops/agencies/{id}', AGENCY_ROUTES);
+  const remove = useApiMutation('DELETE /ops/agencies/{id}/members/{agent_id}', AGENCY_ROUTES);
+  const actions = (
+    <>
+      {!admin_agent_id && <Pill label="No admin" tone="warning" />}
+      <FormDialogButton
+        label="Edit"
+        title={`Edit ${name}`}
+        submitLabel="Save"
+        successMessage="Agency saved"
+        schema={agencyForm}
+        defaults={{ name, admin_agent_id: admin_agent_id ?? '' }}
+        send={(body) => edit.mutateAsync({ params: { id }, body })}
+      >
+        {(control) => (
+          <>
+            <Field control={control} name="name" label="Agency name" />
+            <Field
+              control={control}
+              name="admin_agent_id"
+              label="Admin"
+              options={members.map((member) => ({ value: member.id, label: member.name }))}
+            />
+          </>
+        )}
+      </FormDialogButton>
+    </>
+  );
+  return (
+    <Section title={name} actions={actions}>
+      <DataTable
+        label={`Members of ${name}`}
+        rows={members}
+        empty="No members. Add one from a request."
+        columns={{
+          Member: (member) => member.name,
+          Role: (member) => (member.id === admin_agent_id ? 'Admin' : 'Member'),
+          Membership: (member) => (
+            <FormDialogButton
+              label="Remove"
+              title={`Remove ${member.name} from ${name}?`}
+              successMessage="Member removed"
+              button={{ color: 'error' }}
+              schema={z.object({})}
+              defaults={{}}
+              send={() => remove.mutateAsync({ params: { id, agent_id: member.id } })}
+            >
+              {() => (
+                <Typography>
+                  Their leads and payouts stop being shared. To come back, they must ask again.
+                </Typography>
+              )}
+            </FormDialogButton>
+          ),
+        }}
+      />
+    </Section>
+  );
+}

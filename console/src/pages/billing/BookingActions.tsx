@@ -1,0 +1,69 @@
+import { Typography } from '@mui/material';
+import type { OpsBooking } from '@rel/domain/api/billing';
+import { FINAL_STAGES } from '@rel/domain/rules/bookingStages';
+import { groupDigits, rupees } from '@rel/domain/rules/money';
+import { typedHomePrice } from '@rel/domain/schemas/lead';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { FileButton } from '../../components/ActionButton';
+import { Field } from '../../components/Field';
+import { FormDialogButton } from '../../components/FormDialogButton';
+import { ReasonDialogButton } from '../../components/ReasonDialogButton';
+import { useApiMutation } from '../../hooks/useApi';
+import { BOOKING_ROUTES } from './refreshes';
+
+export function BookingActions({ booking }: { booking: OpsBooking }): ReactElement {
+  const params = { id: booking.id };
+  const correct = useApiMutation('PATCH /ops/bookings/{id}', BOOKING_ROUTES);
+  const sign = useApiMutation('POST /ops/bookings/{id}/agreement', BOOKING_ROUTES);
+  const attach = useApiMutation('PUT /ops/bookings/{id}/document', BOOKING_ROUTES);
+  const cancel = useApiMutation('POST /ops/bookings/{id}/cancel', BOOKING_ROUTES);
+  return (
+    <>
+      {booking.stage === 'booked' && (
+        <>
+          <FormDialogButton
+            label="Record agreement"
+            successMessage="Agreement recorded"
+            button={{ variant: 'contained' }}
+            schema={z.object({})}
+            defaults={{}}
+            send={() => sign.mutateAsync({ params })}
+          >
+            {() => (
+              <Typography>
+                Check that the signed agreement says {rupees(booking.unit_value)}. After this the unit value
+                cannot change, and the agent can invoice {rupees(booking.commission)}.
+              </Typography>
+            )}
+          </FormDialogButton>
+          <FormDialogButton
+            label="Correct unit value"
+            submitLabel="Save"
+            successMessage="Unit value corrected"
+            schema={z.object({ unit_value: typedHomePrice })}
+            defaults={{ unit_value: groupDigits(booking.unit_value) }}
+            send={(body) => correct.mutateAsync({ params, body })}
+          >
+            {(control) => <Field control={control} name="unit_value" label="Unit value (₹)" autoFocus />}
+          </FormDialogButton>
+        </>
+      )}
+      <FileButton
+        label={booking.document_url ? 'Replace document' : 'Attach document'}
+        successMessage="Document attached"
+        accept=".pdf,.jpg,.jpeg,.png"
+        run={(file) => attach.mutateAsync({ params, file })}
+      />
+      {!FINAL_STAGES.includes(booking.stage) && (
+        <ReasonDialogButton
+          label="Cancel booking"
+          successMessage="Booking cancelled"
+          hint="The agent reads this"
+          consequence="This cannot be undone. An open invoice is rejected, and the agent loses the commission and the points."
+          send={(body) => cancel.mutateAsync({ params, body })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { Link } from '@mui/material';
+import { rupeesRange } from '@rel/domain/rules/money';
+import { MAX_AGENTS_COUNTED } from '@rel/domain/rules/buyers';
+import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
+import type { ReactElement } from 'react';
+import { Link as RouterLink } from 'react-router';
+import { FormDialogButton } from '../../components/FormDialogButton';
+import { PagedTable } from '../../components/DataTable';
+import { Section } from '../../components/Page';
+import { SearchBox } from '../../components/SearchBox';
+import { SLOT_DEFAULTS, SlotFields, slotForm } from '../../components/SlotFields';
+import { useApiMutation, useApiList } from '../../hooks/useApi';
+import { useSearch } from '../../hooks/useListParams';
+
+interface ProjectRef {
+  id: string;
+  name: string;
+}
+
+function projectLink({ id, name }: ProjectRef): ReactElement {
+  return (
+    <Link component={RouterLink} to={`/projects/${id}`}>
+      {name}
+    </Link>
+  );
+}
+
+function BookButton({ buyer, project }: { buyer: PlatformBuyer; project: ProjectRef }): ReactElement {
+  const book = useApiMutation('POST /ops/leads', ['GET /ops/buyers/{id}']);
+  return (
+    <FormDialogButton
+      label="Book visit"
+      title={`Book a visit at ${project.name}`}
+      successMessage="Visit booked. It now goes to the queue"
+      schema={slotForm}
+      defaults={SLOT_DEFAULTS}
+      send={(slot) => book.mutateAsync({ body: { ...slot, buyer_id: buyer.id, project_id: project.id } })}
+    >
+      {(control) => <SlotFields control={control} />}
+    </FormDialogButton>
+  );
+}
+
+function MatchingProjects({ buyer }: { buyer: PlatformBuyer }): ReactElement {
+  const pages = useApiList('GET /ops/buyers/{id}/suggestions', { params: { id: buyer.id } });
+  return (
+    <PagedTable
+      label="Projects that fit"
+      // A row keyed by its project keeps an open booking form on that project when the list changes.
+      pages={{ ...pages, items: pages.items.map((fit) => ({ ...fit, ...fit.project })) }}
+      empty="No verified project has this configuration within the budget. Search for one, or edit the buyer's needs."
+      columns={{
+        Project: projectLink,
+        Locality: ({ locality, in_wanted_area }) => `${locality}${in_wanted_area ? ' (wanted)' : ''}`,
+        Price: ({ price_min, price_max }) => rupeesRange(price_min, price_max),
+        Score: ({ score }) => score,
+        'Agents in reach (approx.)': ({ agents_in_reach }) =>
+          agents_in_reach < MAX_AGENTS_COUNTED ? agents_in_reach : `${MAX_AGENTS_COUNTED}+`,
+        Visit: (project) => <BookButton buyer={buyer} project={project} />,
+      }}
+    />
+  );
+}
+
+/** For a buyer who asks for a project by name, whatever its price. */
+function SearchResults({ buyer, q }: { buyer: PlatformBuyer; q: string }): ReactElement {
+  const pages = useApiList('GET /ops/projects', { query: { q, state: 'verified' } }, { keepPrevious: true });
+  const items = pages.items.map((project) => ({
+    ...project,
+    unit: project.configurations.find(({ type, sold_out }) => type === buyer.config_wanted && !sold_out),
+  }));
+  return (
+    <PagedTable
+      label="Projects found"
+      pages={{ ...pages, items }}
+      empty="No verified project matches."
+      columns={{
+        Project: projectLink,
+        Locality: ({ locality }) => locality,
+        Price: ({ unit }) =>
+          unit ? rupeesRange(unit.price_min, unit.price_max) : `No ${buyer.config_wanted} for sale`,
+        Score: ({ score }) => score,
+        Visit: (project) => project.unit && <BookButton buyer={buyer} project={project} />,
+      }}
+    />
+  );
+}
+
+export function ProjectSuggestions({ buyer }: { buyer: PlatformBuyer }): ReactElement {
+  const [q] = useSearch();
+  return (
+    <Section
+      title={q ? 'Projects found' : 'Projects that fit'}
+      actions={<SearchBox label="Search all verified projects" />}
+    >
+      {q ? <SearchResults buyer={buyer} q={q} /> : <MatchingProjects buyer={buyer} />}
+    </Section>
+  );
+}

@@ -1,0 +1,94 @@
+import { Stack, Typography } from '@mui/material';
+import { newStaffMember, staffChange, type StaffMember } from '@rel/domain/api/staff';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { CheckboxField } from '../../components/CheckboxField';
+import { Field } from '../../components/Field';
+import { FormDialogButton } from '../../components/FormDialogButton';
+import { PagedTable } from '../../components/DataTable';
+import { Page } from '../../components/Page';
+import { useApiMutation, useApiList } from '../../hooks/useApi';
+
+const ADMIN_LABEL = 'Admin: manages staff and settings, and reads the log';
+
+function AddMember(): ReactElement {
+  const add = useApiMutation('POST /ops/staff', ['GET /ops/staff']);
+  return (
+    <FormDialogButton
+      label="Add staff member"
+      successMessage="Added. They can now sign in with this phone"
+      button={{ variant: 'contained' }}
+      schema={newStaffMember}
+      defaults={{ name: '', phone: '', admin: false }}
+      send={(body) => add.mutateAsync({ body })}
+    >
+      {(control) => (
+        <>
+          <Field control={control} name="name" label="Name" autoFocus />
+          <Field control={control} name="phone" label="Mobile number" type="tel" />
+          <CheckboxField control={control} name="admin" label={ADMIN_LABEL} />
+        </>
+      )}
+    </FormDialogButton>
+  );
+}
+
+function MemberActions({ id, name, admin }: StaffMember): ReactElement {
+  const edit = useApiMutation('PUT /ops/staff/{id}', ['GET /ops/staff', 'GET /auth/session']);
+  const remove = useApiMutation('DELETE /ops/staff/{id}', ['GET /ops/staff']);
+  return (
+    <Stack direction="row" sx={{ gap: 1 }}>
+      <FormDialogButton
+        label="Edit"
+        title={`Edit ${name}`}
+        submitLabel="Save"
+        successMessage="Saved"
+        schema={staffChange}
+        defaults={{ name, admin }}
+        send={(body) => edit.mutateAsync({ params: { id }, body })}
+      >
+        {(control) => (
+          <>
+            <Field control={control} name="name" label="Name" />
+            <CheckboxField control={control} name="admin" label={ADMIN_LABEL} />
+          </>
+        )}
+      </FormDialogButton>
+      <FormDialogButton
+        label="Remove"
+        title={`Remove ${name}`}
+        successMessage="Removed"
+        button={{ color: 'error', variant: 'text' }}
+        schema={z.object({})}
+        defaults={{}}
+        send={() => remove.mutateAsync({ params: { id } })}
+      >
+        {() => (
+          <Typography variant="body2">
+            They are signed out at once. What they did stays in the log.
+          </Typography>
+        )}
+      </FormDialogButton>
+    </Stack>
+  );
+}
+
+export function StaffPage(): ReactElement {
+  return (
+    <Page title="Staff" actions={<AddMember />}>
+      <PagedTable
+        label="Staff"
+        pages={useApiList('GET /ops/staff')}
+        empty="Nobody is on the staff list."
+        columns={{
+          Name: ({ name }) => name,
+          Phone: ({ phone }) => phone,
+          Role: ({ admin }) => (admin ? 'Admin' : 'Staff'),
+          Added: ({ created_at }) => formatIstDate(created_at),
+          Actions: (member) => <MemberActions {...member} />,
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,113 @@
+import { Button, Stack, Typography } from '@mui/material';
+import { type ModuleEntry, moduleEntry, type TrainingModule } from '@rel/domain/api/training';
+import { TOPIC_NAMES, TOPICS } from '@rel/domain/rules/training';
+import type { ReactElement } from 'react';
+import { type Control, useController, useFieldArray } from 'react-hook-form';
+import { z } from 'zod';
+import { FileButton } from '../../components/ActionButton';
+import { Field } from '../../components/Field';
+import { FormDialogButton } from '../../components/FormDialogButton';
+import { Section } from '../../components/Page';
+import { useApiMutation } from '../../hooks/useApi';
+
+const MAX_OPTIONS = 6;
+const EMPTY_QUESTION = { q: '', options: '', answer: '' };
+
+/** Options are typed one to a line, and the answer by its line's number. */
+const questionForm = z.object({
+  q: z.string(),
+  options: z.string().transform((lines) => lines.split('\n').filter((line) => line.trim())),
+  answer: z
+    .string()
+    .min(1, 'Choose the right option')
+    .transform((number) => Number(number) - 1),
+});
+const moduleForm = moduleEntry.extend({ quiz: z.array(questionForm).pipe(moduleEntry.shape.quiz) });
+
+function ModuleFields({
+  control,
+}: {
+  control: Control<z.input<typeof moduleForm>, unknown, ModuleEntry>;
+}): ReactElement {
+  const upload = useApiMutation('POST /ops/videos');
+  const { field: video, fieldState } = useController({ control, name: 'video_id' });
+  const quiz = useFieldArray({ control, name: 'quiz' });
+
+  // Cleared during the upload, or saving meanwhile would silently keep the old video.
+  async function replaceVideo(file: File): Promise<void> {
+    let video_id = video.value;
+    video.onChange('');
+    try {
+      ({ video_id } = await upload.mutateAsync({ file }));
+    } finally {
+      video.onChange(video_id);
+    }
+  }
+
+  const hint = video.value ? 'Video attached' : 'An H.264 MP4 plays on every phone. At most 200 MB';
+  return (
+    <>
+      <Field control={control} name="title" label="Title" />
+      <Field
+        control={control}
+        name="topic"
+        label="Topic"
+        options={TOPICS.map((value) => ({ value, label: TOPIC_NAMES[value] }))}
+      />
+      <Stack direction="row" sx={{ gap: 2, alignItems: 'center' }}>
+        <FileButton label="Upload video" accept="video/mp4,video/webm" run={replaceVideo} />
+        <Typography variant="body2" color={fieldState.error ? 'error' : 'textSecondary'}>
+          {upload.isPending ? 'Save once the upload ends' : (fieldState.error?.message ?? hint)}
+        </Typography>
+      </Stack>
+      {quiz.fields.map(({ id }, index) => (
+        <Section
+          key={id}
+          title={`Question ${index + 1}`}
+          actions={quiz.fields.length > 1 && <Button onClick={() => quiz.remove(index)}>Remove</Button>}
+        >
+          <Field control={control} name={`quiz.${index}.q`} label="Question" />
+          <Field
+            control={control}
+            name={`quiz.${index}.options`}
+            label="Options, one to a line"
+            multiline
+            minRows={2}
+          />
+          <Field
+            control={control}
+            name={`quiz.${index}.answer`}
+            label="Right option"
+            options={Array.from({ length: MAX_OPTIONS }, (_, line) => String(line + 1))}
+          />
+        </Section>
+      ))}
+      <Button onClick={() => quiz.append(EMPTY_QUESTION)}>Add question</Button>
+    </>
+  );
+}
+
+export function ModuleButton({ module }: { module?: TrainingModule }): ReactElement {
+  const create = useApiMutation('POST /ops/training', ['GET /ops/training']);
+  const change = useApiMutation('PUT /ops/training/{id}', ['GET /ops/training']);
+  const quiz = module?.quiz.map(({ q, options, answer }) => ({
+    q,
+    options: options.join('\n'),
+    answer: String(answer + 1),
+  })) ?? [EMPTY_QUESTION];
+  return (
+    <FormDialogButton
+      label={module ? 'Edit' : 'Add module'}
+      title="Training module"
+      submitLabel="Save"
+      successMessage="Module saved"
+      schema={moduleForm}
+      defaults={{ title: '', topic: 'project', video_id: '', ...module, quiz }}
+      send={(body) =>
+        module ? change.mutateAsync({ params: { id: module.id }, body }) : create.mutateAsync({ body })
+      }
+    >
+      {(control) => <ModuleFields control={control} />}
+    </FormDialogButton>
+  );
+}
