@@ -1,5 +1,5 @@
 export { forEachYielding, inBatches } from './batches';
-export { type Changes, committedSince, type Listing, readChanges, readListings } from './changes';
+export { type Changes, committedSince, type Listing, readListings } from './changes';
 export { NOW, readClock } from './clock';
 export { compiledOnce } from './compiledOnce';
 export { contains, idList } from './expressions';

@@ -14,14 +14,21 @@ import {
   showBuyer,
   suggestProjects,
 } from '../services/buyers';
+import { explainReadiness } from '../wording/readiness';
 import { bookVisit } from '../workflows/bookVisit';
 import type { Handlers } from './handlers';
 
 export const buyerHandlers: Handlers<typeof buyerRoutes> = {
   'POST /enquiries': ({ ctx, body }) => receiveEnquiry(ctx, body),
-  'GET /ops/buyers': ({ ctx, query }) => listBuyers(ctx, query),
+  'GET /ops/buyers': async ({ ctx, query }) => {
+    const { items, next_cursor } = await listBuyers(ctx, query);
+    return { items: items.map(explainReadiness), next_cursor };
+  },
   'POST /ops/buyers': ({ ctx, body }) => addBuyer(ctx, body),
-  'GET /ops/buyers/{id}': ({ ctx, params }) => showBuyer(ctx, params.id),
+  'GET /ops/buyers/{id}': async ({ ctx, params }) => {
+    const { buyer, phone, leads } = await showBuyer(ctx, params.id);
+    return { ...explainReadiness(buyer), phone, leads };
+  },
   'PUT /ops/buyers/{id}': ({ ctx, params, body }) => editBuyer(ctx, params.id, body),
   'POST /ops/buyers/{id}/qualify': ({ ctx, params }) => qualifyBuyer(ctx, params.id),
   'POST /ops/buyers/{id}/set-aside': ({ ctx, params, body }) => setBuyerAside(ctx, params.id, body.reason),

@@ -12,11 +12,11 @@ export function listBriefs(db: Db, ids: string[]): Promise<{ city: string; proje
     .execute();
 }
 
-/** As one value, since rows cost more to parse. */
-export async function listQueuedPositions(db: Db, city: string, most: number): Promise<Point[]> {
+/** Read as one JSON value, which parses faster than many rows. */
+export async function listQueuedPositions(db: Db, city: string, limit: number): Promise<Point[]> {
   const { rows } = await sql<{ positions: Point[] }>`
     select coalesce(json_agg(queued), '[]') as positions from (
       select last_lat as lat, last_lng as lng from agents
-      where taking_leads and city = ${city} and last_lat is not null limit ${most}) queued`.execute(db);
+      where taking_leads and city = ${city} and last_lat is not null limit ${limit}) queued`.execute(db);
   return rows[0]?.positions ?? [];
 }

@@ -1,19 +1,30 @@
 import type { Point } from '@rel/domain/rules/geo';
 import { type RawBuilder, sql } from 'kysely';
-import { type Changes, type Db, idList, readChanges } from '../../database';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { committedSince, type Db } from '../../database';
 import { PROJECT_COLUMNS, type ProjectCore } from './projects';
 
-export type IndexedRow = Omit<ProjectCore, 'regulator_id' | 'photos'> & { city: string };
+interface ChangedProjects {
+  /** To pass as `since` next time. */
+  snapshot: string;
+  rows: (ProjectCore & { city: string })[];
+}
 
-export function readChangedProjects(db: Db, since: string | null): Promise<Changes<IndexedRow>> {
-  return readChanges(db, 'projects', since, (changed) =>
-    db
-      .selectFrom('projects')
-      .select(['id', 'city', 'name', 'developer', 'locality', 'verified', 'score', 'lat', 'lng'])
-      .select(['configurations', 'possession', 'commission_bp'])
-      .where(changed)
-      .execute(),
-  );
+/**
+ * The projects written since an earlier snapshot or, without one, all that are verified. It is one
+ * statement, so the rows are exactly those that the new snapshot sees.
+ */
+export function readChangedProjects(db: Db, since: string | null): Promise<ChangedProjects> {
+  const changed = db
+    .selectFrom('projects')
+    .select([...PROJECT_COLUMNS, 'city'])
+    .where(since ? committedSince(since) : sql<boolean>`verified`);
+  return db
+    .selectNoFrom([
+      sql<string>`pg_current_snapshot()::text`.as('snapshot'),
+      jsonArrayFrom(changed).as('rows'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 export function findBrowsingAgent(db: Db, agentId: string): Promise<{ city: string; saved: string[] }> {
@@ -37,14 +48,6 @@ export function findWhereabouts(db: Db, agentId: string): Promise<Point> {
     .select(({ fn }) => [fn.coalesce('last_lat', 'lat').as('lat'), fn.coalesce('last_lng', 'lng').as('lng')])
     .where('id', '=', agentId)
     .executeTakeFirstOrThrow();
-}
-
-export function listVerifiedProjects(db: Db, ids: string[]): Promise<ProjectCore[]> {
-  return db
-    .selectFrom('projects')
-    .select(PROJECT_COLUMNS)
-    .where(sql<boolean>`id = any(${idList(ids)}) and verified`)
-    .execute();
 }
 
 /** For a query on `projects`. Agents see verified ones, and others only through a lead of their own. */

@@ -1,7 +1,7 @@
-export { type EntryPrices, sharePlatformBuyer } from '../../models/buyers/buyers';
+export { sharePlatformBuyer } from '../../models/buyers/buyers';
 export { addBuyer, editBuyer, qualifyBuyer, receiveEnquiry, setBuyerAside } from './buyers';
 export { fixEstimate, holdVerifiedProject, settleClaim, sweepLapsedRegistrations } from './claims';
-export { listBuyers, showBuyer } from './readiness';
+export { type AssessedBuyer, listBuyers, showBuyer } from './readiness';
 export {
   acceptRegistration,
   expireRegistrationsOf,

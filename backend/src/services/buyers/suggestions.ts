@@ -3,15 +3,16 @@ import { orNotFound } from '@rel/domain/failure';
 import { MAX_AGENTS_COUNTED } from '@rel/domain/rules/buyers';
 import { approxDriveMinutes, type Point } from '@rel/domain/rules/geo';
 import { localityKey } from '@rel/domain/rules/projects';
+import { type ProjectSearch, searchProjects } from '@rel/domain/rules/projectSearch';
 import { MAX_DRIVE_MINUTES } from '@rel/domain/rules/queue';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { type Db, decodeCursor, encodeCursor } from '../../database';
 import { findBuyer } from '../../models/buyers/buyers';
 import { listBriefs, listQueuedPositions } from '../../models/buyers/suggestions';
-import { inRankOrder, positionSchema, readCities, runSearch, type Search } from '../projects';
+import { sortKeySchema, verifiedProjects } from '../projects';
 
-/** Enough of a long queue to fill the count for all but an outlying project. */
+/** The count stops at MAX_AGENTS_COUNTED, so for most projects this part of a long queue is enough. */
 const FIRST_SAMPLE = 4 * MAX_AGENTS_COUNTED;
 
 function countNear(agents: Point[], site: Point): number {
@@ -21,7 +22,7 @@ function countNear(agents: Point[], site: Point): number {
   return near;
 }
 
-/** Reads more of a city's queue only for a site that the part already read leaves short. */
+/** Counts the queued agents near a site. It reads more of the queue only while the count is below its cap. */
 function reachCounter(db: Db): (city: string, site: Point) => Promise<number> {
   const read = new Map<string, { agents: Point[]; whole: boolean }>();
   return async (city, site) => {
@@ -29,9 +30,9 @@ function reachCounter(db: Db): (city: string, site: Point) => Promise<number> {
       const { agents, whole } = read.get(city) ?? { agents: [], whole: false };
       const near = countNear(agents, site);
       if (whole || near === MAX_AGENTS_COUNTED) return near;
-      const most = agents.length * 4 || FIRST_SAMPLE;
-      const more = await listQueuedPositions(db, city, most);
-      read.set(city, { agents: more, whole: more.length < most });
+      const limit = agents.length * 4 || FIRST_SAMPLE;
+      const more = await listQueuedPositions(db, city, limit);
+      read.set(city, { agents: more, whole: more.length < limit });
     }
   };
 }
@@ -42,20 +43,14 @@ export async function suggestProjects(
   { cursor, limit }: PageQuery,
 ): Promise<Page<Suggestion>> {
   const { areas, budget_max, config_wanted } = orNotFound(await findBuyer(db, buyerId), 'Buyer');
-  const search: Search = {
+  const search: ProjectSearch = {
     config: [config_wanted ?? ''],
     price_max: budget_max ?? 0,
     sort: 'score',
-    favoured: areas,
-    savedIds: new Set(),
-    origin: null,
-    after: cursor ? decodeCursor(cursor, positionSchema) : null,
-    limit: limit + 1,
+    preferredLocalities: areas,
   };
-  const hits = await readCities(db, (cities) =>
-    [...cities.values()].flatMap((index) => runSearch(index, search).hits),
-  );
-  const page = hits.sort(inRankOrder).slice(0, limit);
+  const after = cursor ? decodeCursor(cursor, sortKeySchema) : null;
+  const { items: page, next } = searchProjects(await verifiedProjects(db), search, { after, limit });
   const briefs = await listBriefs(
     db,
     page.map(({ id }) => id),
@@ -75,5 +70,5 @@ export async function suggestProjects(
       agents_in_reach: await countReach(city, project),
     });
   }
-  return { items, next_cursor: hits.length > limit ? encodeCursor(positionSchema.parse(page.at(-1))) : null };
+  return { items, next_cursor: next && encodeCursor(next) };
 }

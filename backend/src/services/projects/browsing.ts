@@ -1,10 +1,11 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { BrowseQuery } from '@rel/domain/api/projects';
 import { invalid, notFound } from '@rel/domain/failure';
-import { distanceKm, type Point } from '@rel/domain/rules/geo';
-import { smallPicture } from '@rel/domain/rules/projects';
-import type { PageQuery } from '@rel/domain/schemas/fields';
-import { type AgentProject, type ListedProject, MINIMUM_ABOVE_MAXIMUM } from '@rel/domain/schemas/project';
+import type { Point } from '@rel/domain/rules/geo';
+import { searchProjects } from '@rel/domain/rules/projectSearch';
+import { countFacets, localityMedians } from '@rel/domain/rules/projectStatistics';
+import { id, type PageQuery } from '@rel/domain/schemas/fields';
+import { type AgentProject, MINIMUM_ABOVE_MAXIMUM } from '@rel/domain/schemas/project';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { type Db, decodeCursor, encodeCursor } from '../../database';
@@ -14,31 +15,19 @@ import {
   findWhereabouts,
   insertSavedProject,
   isOpenToAgent,
-  listVerifiedProjects,
 } from '../../models/projects/catalogue';
-import type { ProjectCore } from '../../models/projects/projects';
-import { type Hit, positionSchema, runSearch, type Search } from './search';
-import { readCity } from './searchIndex';
-import { countFacets, localityMedians } from './statistics';
-import { requireProjectRow, toFullProject, toProject } from './views';
+import { verifiedProjects } from './catalogue';
+import { requireProjectRow, toFullProject } from './views';
 
 const MAX_PINS = 200;
 
-async function originOf(db: Db, agentId: string, { lat, lng, sort }: BrowseQuery): Promise<Point | null> {
+export const sortKeySchema = z.object({ rank: z.number(), id });
+
+async function findOrigin(db: Db, agentId: string, { lat, lng, sort }: BrowseQuery): Promise<Point | null> {
   if (lat !== undefined && lng !== undefined) return { lat, lng };
   if (lat !== undefined || lng !== undefined)
     throw invalid(lat === undefined ? 'lat' : 'lng', 'A distance needs both lat and lng');
   return sort === 'distance' ? findWhereabouts(db, agentId) : null;
-}
-
-function toListed(row: ProjectCore, { matching }: Hit, { savedIds, origin }: Search): ListedProject {
-  // Several times quicker than a spread, which tells on a map of 200.
-  return Object.assign(toProject(row), {
-    cover: row.photos[0] ? smallPicture(row.photos[0]) : null,
-    saved: savedIds.has(row.id),
-    matching,
-    distance_km: origin && Math.round(distanceKm(origin, row) * 10) / 10,
-  });
 }
 
 export async function browseProjects(
@@ -48,24 +37,12 @@ export async function browseProjects(
 ): Promise<Reply<'GET /projects'>> {
   const { sort, price_min = 0, price_max = Infinity } = query;
   if (price_min > price_max) throw invalid('price_min', MINIMUM_ABOVE_MAXIMUM);
-  const after = cursor ? decodeCursor(cursor, positionSchema.extend({ sort: z.literal(sort) })) : null;
+  const after = cursor ? decodeCursor(cursor, sortKeySchema.extend({ sort: z.literal(sort) })) : null;
   const { city, saved } = await findBrowsingAgent(db, agentId);
-  const origin = await originOf(db, agentId, query);
-  const search = { ...query, origin, savedIds: new Set(saved), after, limit: limit + 1 };
-  const { hits, total } = await readCity(db, city, (index) => runSearch(index, search));
-
-  const page = hits.slice(0, limit);
-  const ids = page.map((hit) => hit.id);
-  const rows = new Map((await listVerifiedProjects(db, ids)).map((row) => [row.id, row]));
-  const last = hits.length > limit ? page.at(-1) : undefined;
-  return {
-    items: page.flatMap((hit) => {
-      const row = rows.get(hit.id);
-      return row ? [toListed(row, hit, search)] : [];
-    }),
-    next_cursor: last ? encodeCursor({ sort, rank: last.rank, id: last.id }) : null,
-    total,
-  };
+  const origin = await findOrigin(db, agentId, query);
+  const search = { ...query, origin, savedIds: new Set(saved) };
+  const { items, total, next } = searchProjects(await verifiedProjects(db, city), search, { after, limit });
+  return { items, next_cursor: next && encodeCursor({ sort, ...next }), total };
 }
 
 export async function mapProjects(
@@ -78,7 +55,8 @@ export async function mapProjects(
 }
 
 export async function listFacets({ db }: Context, agentId: string): Promise<Reply<'GET /projects/facets'>> {
-  return readCity(db, (await findBrowsingAgent(db, agentId)).city, countFacets);
+  const { city } = await findBrowsingAgent(db, agentId);
+  return countFacets(await verifiedProjects(db, city));
 }
 
 async function requireOpenToAgent({ db }: Context, agentId: string, projectId: string): Promise<void> {
@@ -92,11 +70,12 @@ export async function showProjectToAgent(
 ): Promise<AgentProject> {
   await requireOpenToAgent(ctx, agentId, projectId);
   const row = await requireProjectRow(ctx.db, projectId);
-  const [project, medianOf, { saved }] = await Promise.all([
+  const [project, cityProjects, { saved }] = await Promise.all([
     toFullProject(ctx.db, row),
-    readCity(ctx.db, row.city, (index) => localityMedians(index, row)),
+    verifiedProjects(ctx.db, row.city),
     findBrowsingAgent(ctx.db, agentId),
   ]);
+  const medianOf = localityMedians(cityProjects, row);
   return {
     ...project,
     configurations: project.configurations.map((unit) => ({

@@ -7,7 +7,9 @@ export {
   mapProjects,
   saveProject,
   showProjectToAgent,
+  sortKeySchema,
 } from './browsing';
+export { verifiedProjects } from './catalogue';
 export { showProjectToStaff } from './changes';
 export { directoryOf } from './directory';
 export { createProject, editProject, listProjectsForStaff } from './editing';
@@ -15,10 +17,7 @@ export { addPicture, orderPhotos, removeProjectFile, setBrochure } from './galle
 export { mirror } from './mirror';
 export { PROJECT_FOLDER, storeBrochure, storePicture, toRenditions } from './pictures';
 export { describeRegister, importRegister } from './registerImport';
-export { inRankOrder, positionSchema, runSearch, type Search } from './search';
-export { readCities } from './searchIndex';
 export { importSheet } from './sheetImport';
-export { entryPrices } from './statistics';
 export { hideUnverifiedDetails } from './unverified';
 export { unverifyProject, verifyProject } from './verification';
 export { requireProjectRow } from './views';

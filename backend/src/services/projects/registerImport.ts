@@ -1,6 +1,7 @@
 import type { Reply } from '@rel/domain/api/contract';
 import { invalid } from '@rel/domain/failure';
 import { regulatorIdKind, toRegulatorId } from '@rel/domain/rules/regulator';
+import { toWords } from '@rel/domain/rules/textSearch';
 import type { RegisterOutcome } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
 import { type Db, forEachYielding, inBatches } from '../../database';
@@ -13,7 +14,6 @@ import {
 import { readTable } from '../../uploads/table';
 import { changeCatalogue } from './changes';
 import { clearVerification } from './verification';
-import { toWords } from './vocabulary';
 
 const MAX_SKIPPED_SHOWN = 100;
 const HEADINGS = {

@@ -6,20 +6,6 @@ import type { Db } from '../../database';
 import { findProjectRow, type ProjectCore, type ProjectRow } from '../../models/projects/projects';
 import { lookUpInRegister } from '../../models/projects/register';
 
-export function withFigures(
-  row: Pick<ProjectCore, 'configurations' | 'commission_bp'>,
-): Project['configurations'] {
-  return row.configurations.map((unit) => ({
-    type: unit.type,
-    carpet_sqft: unit.carpet_sqft,
-    price_min: unit.price_min,
-    price_max: unit.price_max,
-    sold_out: unit.sold_out,
-    est_earning: estimateEarning(unit, row.commission_bp),
-    price_per_sqft: pricePerSqft(unit),
-  }));
-}
-
 export function toProject(row: ProjectCore): Project {
   return {
     id: row.id,
@@ -33,7 +19,15 @@ export function toProject(row: ProjectCore): Project {
     lng: row.lng,
     possession: row.possession,
     photos: row.photos,
-    configurations: withFigures(row),
+    configurations: row.configurations.map((unit) => ({
+      type: unit.type,
+      carpet_sqft: unit.carpet_sqft,
+      price_min: unit.price_min,
+      price_max: unit.price_max,
+      sold_out: unit.sold_out,
+      est_earning: estimateEarning(unit, row.commission_bp),
+      price_per_sqft: pricePerSqft(unit),
+    })),
     commission_pct: row.commission_bp / 100,
   };
 }
