@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PaperIcon } from './src/components/common/Icon';
-import { Snacks } from './src/components/common/Snacks';
+import { SnackbarHost } from './src/components/common/SnackbarHost';
 import { usePalette } from './src/hooks/usePalette';
 import { Root } from './src/navigation/Root';
 import { watchConnection } from './src/services/connection';
@@ -23,7 +23,7 @@ export default function App(): ReactElement {
         <View style={[styles.app, { backgroundColor: palette.ground }]}>
           <StatusBar style="light" />
           <Root />
-          <Snacks />
+          <SnackbarHost />
         </View>
       </PaperProvider>
     </SafeAreaProvider>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useInstallation } from '../hooks/useInstallation';
-import { AnyOf } from './common/Choice';
+import { useServerConfig } from '../hooks/useServerConfig';
+import { CheckboxChips } from './common/Chip';
 
 interface AreasProps {
   city: string;
@@ -9,11 +9,11 @@ interface AreasProps {
 }
 
 export function AreasPicker({ city, value, onChange }: AreasProps): ReactElement {
-  const known = useInstallation()
+  const known = useServerConfig()
     ?.cities.find(({ name }) => name === city)
     ?.localities.map(({ name }) => name);
   return (
-    <AnyOf
+    <CheckboxChips
       label="Preferred areas"
       options={[...new Set([...(known ?? []), ...value])]}
       value={value}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import { Field } from './common/Field';
+import { ControlledField } from './common/ControlledField';
 
 /** For a form that has `bank_ifsc` and `bank_account`. */
 export function BankFields<Typed extends FieldValues, Valid>({
@@ -10,14 +10,14 @@ export function BankFields<Typed extends FieldValues, Valid>({
 }): ReactElement {
   return (
     <>
-      <Field
+      <ControlledField
         control={control}
         name={'bank_ifsc' as Path<Typed>}
         label="IFSC"
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <Field
+      <ControlledField
         control={control}
         name={'bank_account' as Path<Typed>}
         label="Account number"

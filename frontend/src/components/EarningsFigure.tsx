@@ -2,15 +2,15 @@ import { istMonth } from '@rel/domain/rules/ist';
 import { rupees } from '@rel/domain/rules/money';
 import type { ReactElement } from 'react';
 import { useNow, useApiQuery } from '../hooks/useApi';
-import { useGoTo } from '../hooks/useGoTo';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { FigureCard } from './common/FigureCard';
 
 export function EarningsFigure(): ReactElement {
   const { data } = useApiQuery('GET /me/earnings', {}, { offline: true });
   const month = istMonth(useNow());
-  // A reply kept from last month: the new one starts at nothing, and a booking would have refreshed it.
+  // A cached reply from last month means zero: a booking in this month would have refetched it.
   const earnings = data && data.month < month ? { commission: 0, paid: 0 } : data;
-  const { navigate } = useGoTo();
+  const { navigate } = useAppNavigation();
   return (
     <FigureCard
       icon="currency-inr"

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Prompt } from './common/Prompt';
-import { Words } from './common/Words';
+import { Dialog } from './common/Dialog';
+import { Text } from './common/Text';
 
 /** While `active`, asks before the screen that holds it is left. */
 export function LeaveGuard({ active }: { active: boolean }): ReactElement | null {
@@ -10,14 +10,14 @@ export function LeaveGuard({ active }: { active: boolean }): ReactElement | null
   usePreventRemove(active, ({ data }) => setLeaving(data.action));
   return (
     leaving && (
-      <Prompt
+      <Dialog
         title="Discard what you typed?"
         closeLabel="Keep editing"
         onClose={() => setLeaving(null)}
         confirm={{ label: 'Discard', onPress: () => navigation.dispatch(leaving) }}
       >
-        <Words>It has not been sent.</Words>
-      </Prompt>
+        <Text>It has not been sent.</Text>
+      </Dialog>
     )
   );
 }

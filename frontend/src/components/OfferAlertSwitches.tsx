@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { chooseAlert } from '../services/offers/alertChoices';
+import { saveAlertSetting } from '../services/offers/alertSettings';
 import { useOfferAlerts } from '../stores/offerAlerts';
 import { useSession } from '../stores/session';
-import { say } from '../stores/snacks';
-import { Words } from './common/Words';
+import { showSnackbar } from '../stores/snackbar';
+import { Text } from './common/Text';
 import { SwitchRow } from './SwitchRow';
 
 const SWITCHES = [
@@ -23,14 +23,16 @@ export function OfferAlertSwitches(): ReactElement | null {
           label={label}
           value={alerts[alert]}
           onChange={(on) =>
-            chooseAlert(agentId, alert, on).catch(() => say("This phone couldn't save that choice"))
+            saveAlertSetting(agentId, alert, on).catch(() =>
+              showSnackbar("This phone couldn't save that choice"),
+            )
           }
         />
       ))}
-      <Words variant="bodySmall" tone="neutral">
+      <Text variant="bodySmall" tone="neutral">
         While the app is open, offers ring even on silent. Outside it, they follow your phone's notification
         settings.
-      </Words>
+      </Text>
     </>
   );
 }

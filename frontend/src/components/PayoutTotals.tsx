@@ -2,11 +2,11 @@ import type { Totals } from '@rel/domain/api/billing';
 import { rupees } from '@rel/domain/rules/money';
 import type { ReactElement } from 'react';
 import { FigureCard } from './common/FigureCard';
-import { Line } from './common/Line';
+import { Row } from './common/Row';
 
 export function PayoutTotals({ due, paid }: Totals): ReactElement {
   return (
-    <Line wrap>
+    <Row wrap>
       <FigureCard icon="clock-outline" label="Due" value={rupees(due)} subtitle="Before tax" />
       <FigureCard
         icon="check-circle-outline"
@@ -15,6 +15,6 @@ export function PayoutTotals({ due, paid }: Totals): ReactElement {
         subtitle="Before tax"
         tone="success"
       />
-    </Line>
+    </Row>
   );
 }

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useNow } from '../hooks/useApi';
-import { useInstallation } from '../hooks/useInstallation';
+import { useServerConfig } from '../hooks/useServerConfig';
 import { startPractice } from '../services/offers/practice';
-import { Action } from './common/Action';
+import { Button } from './common/Button';
 
 const USUAL_SECONDS = 60;
 
 export function PracticeOffer(): ReactElement {
   const now = useNow();
-  const seconds = useInstallation()?.offer_seconds ?? USUAL_SECONDS;
+  const seconds = useServerConfig()?.offer_seconds ?? USUAL_SECONDS;
   return (
-    <Action
+    <Button
       mode="outlined"
       icon="bell-ring-outline"
       label="Try a practice offer"

@@ -1,13 +1,13 @@
 import { ordinal } from '@rel/domain/rules/turns';
 import { countOf } from '@rel/domain/rules/text';
 import type { ReactElement } from 'react';
-import { useGoTo } from '../hooks/useGoTo';
-import { useStandings } from '../hooks/useStandings';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useLeaderboard } from '../hooks/useLeaderboard';
 import { FigureCard } from './common/FigureCard';
 
 export function RankFigure(): ReactElement {
-  const navigation = useGoTo();
-  const me = useStandings().board.first?.me;
+  const navigation = useAppNavigation();
+  const me = useLeaderboard().board.first?.me;
   return (
     <FigureCard
       icon="trophy-outline"

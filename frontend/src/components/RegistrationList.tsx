@@ -4,14 +4,14 @@ import { REGISTRATION_STATUS, validityLabel } from '@rel/domain/rules/registrati
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../hooks/useApi';
-import { useGoTo } from '../hooks/useGoTo';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useRegistrations } from '../hooks/useLeads';
-import { FailureCard } from './common/Callout';
-import { Line } from './common/Line';
-import { Panel } from './common/Panel';
+import { ErrorCard } from './common/Callout';
+import { Card } from './common/Card';
+import { LoadEarlierButton } from './common/LoadEarlierButton';
 import { Pill } from './common/Pill';
-import { ShowEarlier } from './common/ShowEarlier';
-import { Words } from './common/Words';
+import { Row } from './common/Row';
+import { Text } from './common/Text';
 
 function describeState(registration: ClientRegistration, now: number): string {
   const { state, valid_until, lead_stage, expected_visit } = registration;
@@ -30,33 +30,33 @@ function RegistrationCard({
   now: number;
 }): ReactElement {
   const { buyer_name, buyer_phone, project, state, lead_id, regulator_agent_id } = registration;
-  const goTo = useGoTo();
+  const navigation = useAppNavigation();
   return (
-    <Panel onPress={lead_id ? () => goTo.navigate('LeadDetail', { id: lead_id }) : undefined}>
-      <Line spread>
-        <Words variant="titleMedium" bold style={styles.name}>
+    <Card onPress={lead_id ? () => navigation.navigate('LeadDetail', { id: lead_id }) : undefined}>
+      <Row spread>
+        <Text variant="titleMedium" bold style={styles.name}>
           {buyer_name}
-        </Words>
+        </Text>
         <Pill {...REGISTRATION_STATUS[state]} />
-      </Line>
-      <Words tone="neutral">
+      </Row>
+      <Text tone="neutral">
         {project.name} · {buyer_phone}
-      </Words>
-      <Words>{describeState(registration, now)}</Words>
+      </Text>
+      <Text>{describeState(registration, now)}</Text>
       {regulator_agent_id && (
-        <Words variant="bodySmall" tone="neutral">
+        <Text variant="bodySmall" tone="neutral">
           Under RERA agent number {regulator_agent_id}
-        </Words>
+        </Text>
       )}
-    </Panel>
+    </Card>
   );
 }
 
 function ListHeading({ text }: { text: string }): ReactElement {
   return (
-    <Words variant="titleSmall" tone="neutral" role="heading" aria-level={2}>
+    <Text variant="titleSmall" tone="neutral" role="heading" aria-level={2}>
       {text}
-    </Words>
+    </Text>
   );
 }
 
@@ -71,8 +71,8 @@ export function RegistrationList({ q }: { q: string }): ReactElement {
       {registrations.items.map((registration) => (
         <RegistrationCard key={registration.id} registration={registration} now={now} />
       ))}
-      <FailureCard failure={registrations.error} onRetry={registrations.refetch} />
-      <ShowEarlier pages={registrations} what="registrations" />
+      <ErrorCard failure={registrations.error} onRetry={registrations.refetch} />
+      <LoadEarlierButton pages={registrations} what="registrations" />
       {listed && <ListHeading text="Open leads" />}
     </>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { TOUCH } from '../styles/theme';
-import { Line } from './common/Line';
-import { Words } from './common/Words';
+import { TOUCH_TARGET } from '../styles/theme';
+import { Row } from './common/Row';
+import { Text } from './common/Text';
 
 interface SwitchRowProps {
   label: string;
@@ -13,13 +13,13 @@ interface SwitchRowProps {
 
 export function SwitchRow({ label, value, onChange }: SwitchRowProps): ReactElement {
   return (
-    <Line spread style={styles.row}>
-      <Words variant="bodyLarge" style={styles.label}>
+    <Row spread style={styles.row}>
+      <Text variant="bodyLarge" style={styles.label}>
         {label}
-      </Words>
-      <Switch accessibilityLabel={label} hitSlop={TOUCH / 4} value={value} onValueChange={onChange} />
-    </Line>
+      </Text>
+      <Switch accessibilityLabel={label} hitSlop={TOUCH_TARGET / 4} value={value} onValueChange={onChange} />
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TOUCH }, label: { flex: 1 } });
+const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET }, label: { flex: 1 } });

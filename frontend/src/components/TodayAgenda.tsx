@@ -3,37 +3,37 @@ import type { Lead } from '@rel/domain/schemas/lead';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useNow } from '../hooks/useApi';
-import { useGoTo } from '../hooks/useGoTo';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useOpenLeads } from '../hooks/useLeads';
-import { SPACE, TOUCH } from '../styles/theme';
-import { Bones } from './common/Bones';
+import { SPACE, TOUCH_TARGET } from '../styles/theme';
+import { Card } from './common/Card';
 import { Icon } from './common/Icon';
-import { Loaded } from './common/Loaded';
-import { Panel } from './common/Panel';
-import { Words } from './common/Words';
+import { QueryView } from './common/QueryView';
+import { Skeleton } from './common/Skeleton';
+import { Text } from './common/Text';
 
 const FOLLOW_UPS_SHOWN = 5;
 
 function AgendaRow({ lead, when, late }: { lead: Lead; when: string; late?: boolean }): ReactElement {
-  const { navigate } = useGoTo();
+  const { navigate } = useAppNavigation();
   return (
     <Pressable
       role="button"
       onPress={() => navigate('LeadDetail', { id: lead.id })}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <View style={styles.words}>
-        <Words variant="titleSmall" numberOfLines={2}>
+      <View style={styles.texts}>
+        <Text variant="titleSmall" numberOfLines={2}>
           {lead.buyer.first_name} · {lead.project.name}
-        </Words>
-        <Words tone={late ? 'error' : 'neutral'}>{late ? `Due ${when}` : when}</Words>
+        </Text>
+        <Text tone={late ? 'error' : 'neutral'}>{late ? `Due ${when}` : when}</Text>
       </View>
       <Icon name="chevron-right" />
     </Pressable>
   );
 }
 
-/** Worked out from the phone's copy of the open leads, so that it stays right offline past midnight. */
+/** Derived from the offline copy of the open leads, so that it stays right offline past midnight. */
 export function TodayAgenda(): ReactElement {
   const open = useOpenLeads();
   const now = useNow();
@@ -46,16 +46,16 @@ export function TodayAgenda(): ReactElement {
     .flatMap(({ lead, follow_ups }) => follow_ups.map((followUp) => ({ ...followUp, lead })))
     .sort((a, b) => millis(a.due_at) - millis(b.due_at));
   return (
-    <Loaded query={open} skeleton={<Bones count={1} />}>
+    <QueryView query={open} skeleton={<Skeleton count={1} />}>
       {() => (
         <>
-          <Panel title="Today's visits" icon="map-marker-outline">
+          <Card title="Today's visits" icon="map-marker-outline">
             {visits.map((lead) => (
               <AgendaRow key={lead.id} lead={lead} when={formatSlot(lead, now)} />
             ))}
-            {!visits.length && <Words tone="neutral">No visits today.</Words>}
-          </Panel>
-          <Panel title="Pending follow-ups" icon="bell-outline">
+            {!visits.length && <Text tone="neutral">No visits today.</Text>}
+          </Card>
+          <Card title="Pending follow-ups" icon="bell-outline">
             {followUps.slice(0, FOLLOW_UPS_SHOWN).map(({ id, lead, due_at }) => (
               <AgendaRow
                 key={id}
@@ -65,18 +65,18 @@ export function TodayAgenda(): ReactElement {
               />
             ))}
             {followUps.length > FOLLOW_UPS_SHOWN && (
-              <Words tone="neutral">And {followUps.length - FOLLOW_UPS_SHOWN} more, shown in Leads.</Words>
+              <Text tone="neutral">And {followUps.length - FOLLOW_UPS_SHOWN} more, shown in Leads.</Text>
             )}
-            {!followUps.length && <Words tone="neutral">None. Schedule one from a lead.</Words>}
-          </Panel>
+            {!followUps.length && <Text tone="neutral">None. Schedule one from a lead.</Text>}
+          </Card>
         </>
       )}
-    </Loaded>
+    </QueryView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   pressed: { opacity: 0.6 },
-  words: { flex: 1 },
+  texts: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { createQueryHooks } from '@rel/domain/client/queries';
-import { api, link } from '../services/api';
+import { api, socket } from '../services/api';
 
 export const { useApiQuery, useApiList, useApiMutation, useSocketEvent, useNow } = createQueryHooks(
   api,
-  link,
+  socket,
 );

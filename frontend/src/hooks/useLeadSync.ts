@@ -1,8 +1,8 @@
 import { refreshRoutes } from '@rel/domain/client/queries';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { keepForgettingGoneLeads } from '../services/goneLeads';
-import { keepSendingNotes } from '../services/noteOutbox';
+import { startLeadEviction } from '../services/leadEviction';
+import { startNoteSync } from '../services/noteOutbox';
 import { useSession } from '../stores/session';
 import { useSocketEvent } from './useApi';
 import { useLeadsIn, useOpenLeads, useRegistrations } from './useLeads';
@@ -11,8 +11,8 @@ import { useLeadsIn, useOpenLeads, useRegistrations } from './useLeads';
 export function useLeadSync(): void {
   const cache = useQueryClient();
   const { agentId } = useSession();
-  useEffect(() => (agentId ? keepSendingNotes(agentId) : undefined), [agentId]);
-  useEffect(keepForgettingGoneLeads, []);
+  useEffect(() => (agentId ? startNoteSync(agentId) : undefined), [agentId]);
+  useEffect(startLeadEviction, []);
 
   const { hasNextPage, isFetching, isError, isPaused, fetchNextPage } = useOpenLeads();
   const wantsMore = hasNextPage && !isFetching && !isError && !isPaused;

@@ -5,9 +5,9 @@ import type { LeadTab } from '@rel/domain/rules/leadWork';
 import type { FollowUp, OfflineLead, TimelineEntry, AgentLead } from '@rel/domain/schemas/leadWork';
 import { useApiList, useApiQuery } from './useApi';
 
-const KEPT = { offline: true };
+const PERSISTED = { offline: true };
 const LARGEST_PAGE = { limit: 100 };
-const FEW = { limit: 3 };
+const PREVIEW_PAGE = { limit: 3 };
 
 /** What any change to a lead makes out of date. */
 export const LEAD_ROUTES = [
@@ -18,32 +18,32 @@ export const LEAD_ROUTES = [
   'GET /leads/{id}/follow-ups',
 ] as const;
 
-export interface Held<Data> {
+export interface OfflineQuery<Data> {
   data: Data | undefined;
   error: Failure | null;
   isPaused: boolean;
   refetch(): Promise<unknown>;
 }
 
-type Fetched = Held<unknown> & { dataUpdatedAt: number };
+type Fetched = OfflineQuery<unknown> & { dataUpdatedAt: number };
 
 /** The phone's copy of every open lead, whether or not the agent has looked at it. */
 export function useOpenLeads(): Pages<OfflineLead> {
-  return useApiList('GET /leads/open', { query: LARGEST_PAGE }, KEPT);
+  return useApiList('GET /leads/open', { query: LARGEST_PAGE }, PERSISTED);
 }
 
-function isOutOfReach({ isPaused, error }: Fetched): boolean {
+function isUnreachable({ isPaused, error }: Fetched): boolean {
   return isPaused || Boolean(error?.retryable);
 }
 
-function prefersCopy(own: Fetched, copy: Fetched): boolean {
-  return own.data === undefined || (isOutOfReach(own) && own.dataUpdatedAt < copy.dataUpdatedAt);
+function prefersOfflineCopy(own: Fetched, copy: Fetched): boolean {
+  return own.data === undefined || (isUnreachable(own) && own.dataUpdatedAt < copy.dataUpdatedAt);
 }
 
-/** The lead's part of the copy, while `own` has nothing, or has something older that it cannot renew. */
-function useCopyOf(id: string, own: Fetched): OfflineLead | undefined {
+/** The lead from the offline copy, while `own` has no data, or has older data and cannot refetch. */
+function useOfflineCopy(id: string, own: Fetched): OfflineLead | undefined {
   const copy = useOpenLeads();
-  return prefersCopy(own, copy) ? copy.items.find(({ lead }) => lead.id === id) : undefined;
+  return prefersOfflineCopy(own, copy) ? copy.items.find(({ lead }) => lead.id === id) : undefined;
 }
 
 function matches(q: string, ...names: string[]): boolean {
@@ -53,7 +53,7 @@ function matches(q: string, ...names: string[]): boolean {
 export function useLeadsIn(tab: LeadTab, q: string): Pages<AgentLead, unknown> {
   const copy = useOpenLeads();
   const own = useApiList('GET /leads', { query: { tab, q } }, { offline: !q && tab === 'closed' });
-  if (tab === 'closed' || !copy.data || !(isOutOfReach(own) || own.data === undefined)) return own;
+  if (tab === 'closed' || !copy.data || !(isUnreachable(own) || own.data === undefined)) return own;
   const items = copy.items
     .map(({ lead }) => lead)
     .filter(({ buyer }) => buyer.source === (tab === 'own' ? 'agent_own' : 'platform'))
@@ -62,8 +62,8 @@ export function useLeadsIn(tab: LeadTab, q: string): Pages<AgentLead, unknown> {
 }
 
 export function useRegistrations(q: string): Pages<ClientRegistration> {
-  const kept = useApiList('GET /registrations', { query: FEW }, KEPT);
-  const found = useApiList('GET /registrations', { query: { ...FEW, q } }, { enabled: q !== '' });
+  const kept = useApiList('GET /registrations', { query: PREVIEW_PAGE }, PERSISTED);
+  const found = useApiList('GET /registrations', { query: { ...PREVIEW_PAGE, q } }, { enabled: q !== '' });
   if (!q) return kept;
   if (found.data) return found;
   return {
@@ -72,19 +72,21 @@ export function useRegistrations(q: string): Pages<ClientRegistration> {
   };
 }
 
-export function useLead(id: string): Held<AgentLead> {
-  const own = useApiQuery('GET /leads/{id}', { params: { id } }, KEPT);
-  return { ...own, data: useCopyOf(id, own)?.lead ?? own.data };
+export function useLead(id: string): OfflineQuery<AgentLead> {
+  const own = useApiQuery('GET /leads/{id}', { params: { id } }, PERSISTED);
+  return { ...own, data: useOfflineCopy(id, own)?.lead ?? own.data };
 }
 
-export function useFollowUps(id: string): Held<FollowUp[]> {
-  const own = useApiQuery('GET /leads/{id}/follow-ups', { params: { id }, query: LARGEST_PAGE }, KEPT);
-  return { ...own, data: useCopyOf(id, own)?.follow_ups ?? own.data?.items };
+export function useFollowUps(id: string): OfflineQuery<FollowUp[]> {
+  const own = useApiQuery('GET /leads/{id}/follow-ups', { params: { id }, query: LARGEST_PAGE }, PERSISTED);
+  return { ...own, data: useOfflineCopy(id, own)?.follow_ups ?? own.data?.items };
 }
 
-export function useTimeline(id: string): Held<TimelineEntry[]> & { showOlder?: () => void; busy: boolean } {
-  const own = useApiList('GET /leads/{id}/timeline', { params: { id } }, KEPT);
-  const copy = useCopyOf(id, own);
+export function useTimeline(
+  id: string,
+): OfflineQuery<TimelineEntry[]> & { showOlder?: () => void; busy: boolean } {
+  const own = useApiList('GET /leads/{id}/timeline', { params: { id } }, PERSISTED);
+  const copy = useOfflineCopy(id, own);
   return {
     ...own,
     data: copy?.timeline ?? (own.data && own.items),

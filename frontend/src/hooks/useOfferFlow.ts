@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { restoreAlertChoices } from '../services/offers/alertChoices';
+import { restoreAlertSettings } from '../services/offers/alertSettings';
 import { deliverOffers } from '../services/offers/delivery';
 import { OfferFlow } from '../services/offers/OfferFlow';
 import { useSession } from '../stores/session';
@@ -12,7 +12,7 @@ export function useOfferFlow(): OfferFlow | null {
     if (!agentId) return;
     const started = new OfferFlow();
     setFlow(started);
-    void restoreAlertChoices(agentId);
+    void restoreAlertSettings(agentId);
     return deliverOffers(started);
   }, [agentId]);
   return flow;

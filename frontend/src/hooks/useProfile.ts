@@ -3,8 +3,8 @@ import { apiQueryKey } from '@rel/domain/client/queries';
 import type { Failure } from '@rel/domain/failure';
 import { useQueryClient } from '@tanstack/react-query';
 import { eraseAccount } from '../services/accountStorage';
-import { forgetSession } from '../services/session';
-import { say } from '../stores/snacks';
+import { clearSession } from '../services/session';
+import { showSnackbar } from '../stores/snackbar';
 import { useApiMutation } from './useApi';
 
 /** Saves, and shows the reply at once on every screen. */
@@ -14,17 +14,17 @@ export function useSaveProfile(): (body: NonNullable<CallInput<'PATCH /me'>['bod
   return async (body) => void cache.setQueryData(apiQueryKey('GET /me'), await mutateAsync({ body }));
 }
 
-export function useDeletion(agentId: string): {
+export function useDeleteAccount(agentId: string): {
   request(forfeit: boolean): void;
   busy: boolean;
   failure: Failure | null;
 } {
   const { mutateAsync, isPending, error } = useApiMutation('DELETE /me');
   async function forget(): Promise<void> {
-    await forgetSession();
+    await clearSession();
     // The closing socket may have signed the app out first, which keeps unsent notes.
     await eraseAccount(agentId);
-    say('Your account is deleted');
+    showSnackbar('Your account is deleted');
   }
   return {
     request: (forfeit) =>

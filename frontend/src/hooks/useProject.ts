@@ -9,21 +9,21 @@ import {
 } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { OFFLINE_MESSAGE, useConnection } from '../stores/connection';
-import { say } from '../stores/snacks';
+import { showSnackbar } from '../stores/snackbar';
 import { useApiQuery } from './useApi';
 
 type Listing = { items: ListedProject[] };
 type ProjectReply = Listing | InfiniteData<Listing> | AgentProject;
 type Details = Omit<AgentProject, keyof Project | 'saved'>;
 
-export type KnownUnit = Project['configurations'][number] & { locality_median_per_sqft?: number | null };
+export type CachedUnit = Project['configurations'][number] & { locality_median_per_sqft?: number | null };
 
 /** A whole project, or as much of it as a list held. */
-export type KnownProject = Omit<Project, 'configurations'> &
-  Partial<Details> & { configurations: KnownUnit[]; saved: boolean };
+export type CachedProject = Omit<Project, 'configurations'> &
+  Partial<Details> & { configurations: CachedUnit[]; saved: boolean };
 
 export interface ProjectQuery {
-  data: KnownProject | undefined;
+  data: CachedProject | undefined;
   dataUpdatedAt: number;
   error: Failure | null;
   isPaused: boolean;
@@ -33,7 +33,7 @@ export interface ProjectQuery {
 const ROUTES: unknown[] = ['GET /projects', 'GET /projects/map', 'GET /projects/{id}'];
 
 /** Newest first. */
-function heldReplies(cache: QueryClient): { query: Query; reply: ProjectReply }[] {
+function cachedReplies(cache: QueryClient): { query: Query; reply: ProjectReply }[] {
   return cache
     .getQueryCache()
     .findAll({ predicate: ({ queryKey, state }) => ROUTES.includes(queryKey[0]) && state.data !== undefined })
@@ -41,7 +41,7 @@ function heldReplies(cache: QueryClient): { query: Query; reply: ProjectReply }[
     .map((query) => ({ query, reply: query.state.data as ProjectReply }));
 }
 
-function projectsIn(reply: ProjectReply): KnownProject[] {
+function projectsIn(reply: ProjectReply): CachedProject[] {
   if ('pages' in reply) return reply.pages.flatMap(projectsIn);
   return 'items' in reply ? reply.items : [reply];
 }
@@ -56,14 +56,14 @@ export function useProject(id: string | undefined): ProjectQuery {
   );
   const own = { data, dataUpdatedAt, error, isPaused, refetch };
   if (data || !id) return own;
-  for (const { query, reply } of heldReplies(cache)) {
+  for (const { query, reply } of cachedReplies(cache)) {
     const listed = projectsIn(reply).find((project) => project.id === id);
     if (listed) return { ...own, data: listed, dataUpdatedAt: query.state.dataUpdatedAt };
   }
   return own;
 }
 
-type Saving = Pick<KnownProject, 'id' | 'saved'>;
+type Saving = Pick<CachedProject, 'id' | 'saved'>;
 
 function markSaved(cache: QueryClient, { id, saved }: Saving): void {
   const mark = (reply: ProjectReply | ListedProject): object => {
@@ -71,13 +71,13 @@ function markSaved(cache: QueryClient, { id, saved }: Saving): void {
     if ('items' in reply) return { ...reply, items: reply.items.map(mark) };
     return reply.id === id ? { ...reply, saved } : reply;
   };
-  for (const { query, reply } of heldReplies(cache))
+  for (const { query, reply } of cachedReplies(cache))
     if (projectsIn(reply).some((project) => project.id === id))
       cache.setQueryData(query.queryKey, mark(reply), { updatedAt: query.state.dataUpdatedAt });
 }
 
-/** Saves a project or forgets it. The heart changes at once, and changes back if the server refuses. */
-export function useSaving(): (project: Saving) => void {
+/** Saves or unsaves a project with an optimistic update, rolled back on failure. */
+export function useToggleSaved(): (project: Saving) => void {
   const cache = useQueryClient();
   const { mutate } = useMutation<unknown, Failure, Saving>({
     // One at a time, so that a quick second tap cannot overtake the first.
@@ -88,15 +88,15 @@ export function useSaving(): (project: Saving) => void {
     onMutate: (wanted) => markSaved(cache, wanted),
     onError({ message }, { id, saved }) {
       markSaved(cache, { id, saved: !saved });
-      say(`${saved ? 'Not saved' : 'Still saved'}. ${message}`);
+      showSnackbar(`${saved ? 'Not saved' : 'Still saved'}. ${message}`);
     },
     onSuccess(_reply, wanted) {
-      // Again, since a reply that was already on its way has the old heart.
+      // Set again, since a fetch that was in flight may have restored the old value.
       if (cache.isMutating() === 1) markSaved(cache, wanted);
       for (const route of ROUTES)
         void cache.invalidateQueries({ queryKey: [route, { query: { saved: 'true' } }] });
     },
   });
   return ({ id, saved }) =>
-    useConnection.getState().online ? mutate({ id, saved: !saved }) : say(OFFLINE_MESSAGE);
+    useConnection.getState().online ? mutate({ id, saved: !saved }) : showSnackbar(OFFLINE_MESSAGE);
 }

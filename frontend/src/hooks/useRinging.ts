@@ -3,12 +3,12 @@ import { ringer } from '../services/offers/ringer';
 import { useOfferAlerts } from '../stores/offerAlerts';
 import { useForeground } from './useForeground';
 
-/** Rings while `wanted`, in the ways that the agent has left on. Returns whether anything does. */
+/** Plays the sound and vibrates while `wanted`, as the agent's settings allow. Returns whether either is on. */
 export function useRinging(wanted: boolean): boolean {
   const { sound, vibration } = useOfferAlerts();
-  const heard = useForeground() || ringer.ringsInBackground;
-  const [chiming, buzzing] = [wanted && heard && sound, wanted && heard && vibration];
-  useEffect(() => (chiming ? ringer.chime() : undefined), [chiming]);
-  useEffect(() => (buzzing ? ringer.buzz() : undefined), [buzzing]);
-  return chiming || buzzing;
+  const canRing = useForeground() || ringer.ringsInBackground;
+  const [playing, vibrating] = [wanted && canRing && sound, wanted && canRing && vibration];
+  useEffect(() => (playing ? ringer.playSound() : undefined), [playing]);
+  useEffect(() => (vibrating ? ringer.vibrate() : undefined), [vibrating]);
+  return playing || vibrating;
 }

@@ -1,12 +1,15 @@
-import { forgetSession } from '../services/session';
-import { say } from '../stores/snacks';
+import { clearSession } from '../services/session';
+import { showSnackbar } from '../stores/snackbar';
 import { useApiMutation } from './useApi';
 
-/** It needs the server: an agent who only seemed signed out would stay in the queue and miss offers. */
+/**
+ * Signing out needs the server. Done only on the phone, it would leave the agent in the queue, missing
+ * offers.
+ */
 export function useSignOut(): { signOut(): void; busy: boolean } {
   const { mutateAsync, isPending } = useApiMutation('POST /auth/sign-out');
   return {
-    signOut: () => void mutateAsync({}).then(forgetSession, (error: Error) => say(error.message)),
+    signOut: () => void mutateAsync({}).then(clearSession, (error: Error) => showSnackbar(error.message)),
     busy: isPending,
   };
 }

@@ -6,29 +6,29 @@ import { Portal } from 'react-native-paper';
 import { OfflinePill } from '../components/common/OfflinePill';
 import { useLeadSync } from '../hooks/useLeadSync';
 import { usePalette } from '../hooks/usePalette';
-import { useQueueUpkeep } from '../hooks/useQueueUpkeep';
-import { OfferHost } from '../screens/offer/OfferHost';
-import { link } from '../services/api';
-import { navigator } from '../services/navigator';
-import { persistenceFor, queryCache } from '../services/queryCache';
+import { useQueueSync } from '../hooks/useQueueSync';
+import { OfferHost } from '../screens/queue/offer/OfferHost';
+import { socket } from '../services/api';
+import { navigationRef } from '../services/navigationRef';
+import { createPersistOptions, queryClient } from '../services/queryClient';
 import { navigationTheme } from '../styles/theme';
-import { preloadDeferred } from './deferred';
+import { preloadLazyScreens } from './lazyScreen';
 import { LINKING } from './linking';
 import { Tabs } from './Tabs';
 
 const PRELOAD_AFTER_MS = 1500;
 
-/** A leaf of its own, so that its queries redraw no screen. */
-function Upkeep(): null {
-  useQueueUpkeep();
+/** A component of its own, so that its queries re-render no screen. */
+function BackgroundSync(): null {
+  useQueueSync();
   useLeadSync();
   useEffect(() => {
-    link.open();
+    socket.open();
     // Once Home is up, so that the web build can still open any screen after losing its network.
-    const preloading = setTimeout(preloadDeferred, PRELOAD_AFTER_MS);
+    const preloading = setTimeout(preloadLazyScreens, PRELOAD_AFTER_MS);
     return () => {
       clearTimeout(preloading);
-      link.close();
+      socket.close();
     };
   }, []);
   return null;
@@ -39,14 +39,14 @@ function Background(): ReactElement | null {
   return (
     <>
       <OfferHost />
-      <Upkeep />
+      <BackgroundSync />
     </>
   );
 }
 
-function Workspace(): ReactElement {
+function AppNavigation(): ReactElement {
   return (
-    <NavigationContainer ref={navigator} linking={LINKING} theme={navigationTheme(usePalette())}>
+    <NavigationContainer ref={navigationRef} linking={LINKING} theme={navigationTheme(usePalette())}>
       <OfflinePill>
         <Portal.Host>
           <Tabs />
@@ -57,7 +57,7 @@ function Workspace(): ReactElement {
   );
 }
 
-/** Draws its children from the cache alone. Queries fetch from the next render on, which yields to the paint. */
+/** Renders once from the cache alone, so that the first paint does not wait for fetches to start. */
 function CacheFirst({ children }: { children: ReactNode }): ReactElement {
   const firstRender = useDeferredValue(false, true);
   return <IsRestoringProvider value={firstRender}>{children}</IsRestoringProvider>;
@@ -67,16 +67,16 @@ function Restored(): ReactElement | null {
   if (useIsRestoring()) return null;
   return (
     <CacheFirst>
-      <Workspace />
+      <AppNavigation />
     </CacheFirst>
   );
 }
 
 /** Everything that a signed-in agent sees, over their own cache. */
 export function AgentApp({ agentId }: { agentId: string }): ReactElement {
-  const [persistence] = useState(() => persistenceFor(agentId));
+  const [persistence] = useState(() => createPersistOptions(agentId));
   return (
-    <PersistQueryClientProvider client={queryCache} persistOptions={persistence}>
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistence}>
       <Restored />
     </PersistQueryClientProvider>
   );

@@ -1,20 +1,20 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { OfflinePill } from '../components/common/OfflinePill';
-import { SignIn } from '../screens/auth/SignIn';
-import { queryCache } from '../services/queryCache';
+import { SignIn } from '../screens/accounts/auth/SignIn';
+import { queryClient } from '../services/queryClient';
 import { useSession } from '../stores/session';
 import { AgentApp } from './AgentApp';
-import { deferred } from './deferred';
+import { lazyScreen } from './lazyScreen';
 
-const Onboarding = deferred('Onboarding');
+const Onboarding = lazyScreen('Onboarding');
 
 export function Root(): ReactElement | null {
   const { phase, agentId } = useSession();
   if (phase === 'restoring') return null;
   if (phase === 'agent') return <AgentApp key={agentId} agentId={agentId} />;
   return (
-    <QueryClientProvider client={queryCache}>
+    <QueryClientProvider client={queryClient}>
       <OfflinePill>{phase === 'onboarding' ? <Onboarding /> : <SignIn />}</OfflinePill>
     </QueryClientProvider>
   );

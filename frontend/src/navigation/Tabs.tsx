@@ -3,9 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CrashGuard } from '../components/common/CrashGuard';
 import { Icon } from '../components/common/Icon';
-import { Words } from '../components/common/Words';
+import { ScreenErrorBoundary } from '../components/common/ScreenErrorBoundary';
+import { Text } from '../components/common/Text';
 import { usePalette } from '../hooks/usePalette';
 import type { ScreenParams, TabParams } from './params';
 import { SCREEN_NAMES, SCREENS, TABS } from './screens';
@@ -21,7 +21,7 @@ function TabStack({ first }: { first: keyof ScreenParams }): ReactElement {
   return (
     <Stack.Navigator
       initialRouteName={first}
-      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       screenOptions={{
         headerStyle: { backgroundColor: palette.header },
         headerTintColor: palette.onHeader,
@@ -44,7 +44,7 @@ function TabStack({ first }: { first: keyof ScreenParams }): ReactElement {
 /** Large text grows only as far as a fifth of a small phone allows, the tab's padding included. */
 function TabLabel({ title, color }: { title: string; color: string }): ReactElement {
   return (
-    <Words
+    <Text
       variant="labelMedium"
       numberOfLines={1}
       adjustsFontSizeToFit
@@ -52,7 +52,7 @@ function TabLabel({ title, color }: { title: string; color: string }): ReactElem
       style={{ color, letterSpacing: 0, maxWidth: '115%' }}
     >
       {title}
-    </Words>
+    </Text>
   );
 }
 

@@ -1,26 +1,34 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
-import type { AgencyParams } from '../screens/agency/screens';
-import type { BookingParams } from '../screens/bookings/screens';
-import type { ClientParams } from '../screens/clients/screens';
-import type { HomeParams } from '../screens/home/screens';
-import type { LeaderboardParams } from '../screens/leaderboard/screens';
-import type { LeadParams } from '../screens/leads/screens';
-import type { ProfileParams } from '../screens/profile/screens';
-import type { ProjectParams } from '../screens/projects/screens';
-import type { TrainingParams } from '../screens/training/screens';
+import type { LeadTab } from '@rel/domain/rules/leadWork';
+
+// Screens and hooks import this file, so it imports nothing of the app.
 
 /** Parameters are strings, because on the web they live in the address. */
-export type ScreenParams = HomeParams &
-  LeadParams &
-  ClientParams &
-  ProjectParams &
-  BookingParams &
-  TrainingParams &
-  LeaderboardParams &
-  AgencyParams &
-  ProfileParams & { More: undefined };
+export type ScreenParams = {
+  Home: undefined;
+  YourTurns: undefined;
+  Inbox: undefined;
+  LeadsList: { tab?: LeadTab } | undefined;
+  LeadDetail: { id: string };
+  Chat: { id: string };
+  RegisterClient: { project_id?: string } | undefined;
+  ProjectsList: undefined;
+  ProjectDetail: { id: string };
+  /** `at` is the picture to open on, counted from 0. */
+  ProjectPictures: { id: string; at?: string };
+  /** `ids` are two or three, joined by commas. */
+  CompareProjects: { ids: string };
+  Bookings: undefined;
+  InvoiceForm: { booking_id: string };
+  InvoicePdf: { id: string };
+  Training: undefined;
+  Lesson: { id: string };
+  Leaderboard: undefined;
+  Agency: undefined;
+  Profile: undefined;
+  More: undefined;
+};
 
 export type TabParams = Record<
   'HomeTab' | 'LeadsTab' | 'ProjectsTab' | 'BookingsTab' | 'MoreTab',
@@ -31,12 +39,3 @@ export type ScreenProps<Name extends keyof ScreenParams> = NativeStackScreenProp
   ScreenParams & TabParams,
   Name
 >;
-
-/** A feature's screens. The titles stand in the header. */
-export type Screens<Params> = {
-  [Name in keyof Params & keyof ScreenParams]: {
-    title: string;
-    component: ComponentType<ScreenProps<Name>>;
-    HeaderRight?: ComponentType;
-  };
-};

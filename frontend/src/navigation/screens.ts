@@ -1,25 +1,38 @@
-import { agencyScreens } from '../screens/agency/screens';
-import { bookingScreens } from '../screens/bookings/screens';
-import { clientScreens } from '../screens/clients/screens';
-import { homeScreens } from '../screens/home/screens';
-import { leaderboardScreens } from '../screens/leaderboard/screens';
-import { leadScreens } from '../screens/leads/screens';
+import type { ComponentType } from 'react';
+import { Home } from '../screens/home/Home';
+import { InboxBell } from '../screens/home/InboxBell';
 import { More } from '../screens/more/More';
-import { profileScreens } from '../screens/profile/screens';
-import { projectScreens } from '../screens/projects/screens';
-import { trainingScreens } from '../screens/training/screens';
-import type { ScreenParams, Screens } from './params';
+import { lazyScreen } from './lazyScreen';
+import type { ScreenParams, ScreenProps } from './params';
 
-export const SCREENS: Screens<ScreenParams> = {
-  ...homeScreens,
-  ...leadScreens,
-  ...clientScreens,
-  ...projectScreens,
-  ...bookingScreens,
-  ...trainingScreens,
-  ...leaderboardScreens,
-  ...agencyScreens,
-  ...profileScreens,
+type Screens = {
+  [Name in keyof ScreenParams]: {
+    title: string;
+    component: ComponentType<ScreenProps<Name>>;
+    HeaderRight?: ComponentType;
+  };
+};
+
+export const SCREENS: Screens = {
+  Home: { title: 'Home', component: Home, HeaderRight: InboxBell },
+  YourTurns: { title: 'Your turns', component: lazyScreen('YourTurns') },
+  Inbox: { title: 'Inbox', component: lazyScreen('Inbox') },
+  LeadsList: { title: 'Leads', component: lazyScreen('LeadsList') },
+  LeadDetail: { title: 'Lead', component: lazyScreen('LeadDetail') },
+  Chat: { title: 'Chat', component: lazyScreen('Chat') },
+  RegisterClient: { title: 'Register own client', component: lazyScreen('RegisterClient') },
+  ProjectsList: { title: 'Projects', component: lazyScreen('ProjectsList') },
+  ProjectDetail: { title: 'Project', component: lazyScreen('ProjectDetail') },
+  ProjectPictures: { title: 'Pictures', component: lazyScreen('ProjectPictures') },
+  CompareProjects: { title: 'Compare', component: lazyScreen('CompareProjects') },
+  Bookings: { title: 'Bookings', component: lazyScreen('Bookings') },
+  InvoiceForm: { title: 'New invoice', component: lazyScreen('InvoiceForm') },
+  InvoicePdf: { title: 'Invoice', component: lazyScreen('InvoicePdf') },
+  Training: { title: 'Training', component: lazyScreen('Training') },
+  Lesson: { title: 'Training', component: lazyScreen('Lesson') },
+  Leaderboard: { title: 'Leaderboard', component: lazyScreen('Leaderboard') },
+  Agency: { title: 'Agency', component: lazyScreen('Agency') },
+  Profile: { title: 'Profile', component: lazyScreen('Profile') },
   More: { title: 'More', component: More },
 };
 

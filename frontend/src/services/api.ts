@@ -2,12 +2,12 @@ import { createClient } from '@rel/domain/client/http';
 import { refetchOnEvents } from '@rel/domain/client/queries';
 import { ApiSocket } from '@rel/domain/client/socket';
 import { ORIGIN } from './origin';
-import { queryCache } from './queryCache';
+import { queryClient } from './queryClient';
 import { tokenStore } from './session';
 
 const client = createClient(ORIGIN, tokenStore);
 
 export const { api } = client;
-export const link = new ApiSocket(ORIGIN, client.accessToken);
+export const socket = new ApiSocket(ORIGIN, client.accessToken);
 
-refetchOnEvents(link, queryCache);
+refetchOnEvents(socket, queryClient);

@@ -1,21 +1,27 @@
 import { type Device, useDevice } from '../stores/device';
 import { useSession } from '../stores/session';
 import { accountStorage } from './accountStorage';
-import { locator } from './locator';
+import { geolocation } from './geolocation';
 import { pushGateway } from './push/gateway';
 
 const STORAGE_NAME = 'location-source';
 
-type Source = Pick<Device, 'sharing' | 'standIn'>;
+type Source = Pick<Device, 'sharing' | 'demoLocation'>;
 
-const NO_SOURCE: Source = { sharing: false, standIn: null };
+/** As released versions wrote it, so these keys never change. */
+interface StoredSource {
+  sharing?: boolean;
+  standIn?: Source['demoLocation'];
+}
 
-async function storedSource(): Promise<Source> {
+const NO_SOURCE: Source = { sharing: false, demoLocation: null };
+
+async function readLocationSource(): Promise<Source> {
   const { agentId } = useSession.getState();
   try {
     const text = agentId && (await accountStorage(agentId).getItem(STORAGE_NAME));
-    const { sharing, standIn } = JSON.parse(text ?? '') as Partial<Source>;
-    return { sharing: sharing === true, standIn: typeof standIn?.lat === 'number' ? standIn : null };
+    const { sharing, standIn } = JSON.parse(text ?? '') as StoredSource;
+    return { sharing: sharing === true, demoLocation: typeof standIn?.lat === 'number' ? standIn : null };
   } catch {
     return NO_SOURCE;
   }
@@ -23,20 +29,24 @@ async function storedSource(): Promise<Source> {
 
 /** Reads everything afresh, since the system's settings or another tab may have changed it. */
 export async function readDevice(): Promise<Device> {
-  const [location, notifications] = await Promise.all([locator.access(), pushGateway.permissionState()]);
-  useDevice.setState({ location, notifications, ...(await storedSource()) });
+  const [location, notifications] = await Promise.all([
+    geolocation.getPermission(),
+    pushGateway.permissionState(),
+  ]);
+  useDevice.setState({ location, notifications, ...(await readLocationSource()) });
   return useDevice.getState();
 }
 
 /** Remembers, across restarts, where this phone takes the agent's location from. */
-export async function keepSource(source: Partial<Source>): Promise<void> {
+export async function saveLocationSource(source: Partial<Source>): Promise<void> {
   const { agentId } = useSession.getState();
   if (!agentId) return;
-  const kept = { ...(await storedSource()), ...source };
-  await accountStorage(agentId).setItem(STORAGE_NAME, JSON.stringify(kept));
-  useDevice.setState(kept);
+  const saved = { ...(await readLocationSource()), ...source };
+  const stored: StoredSource = { sharing: saved.sharing, standIn: saved.demoLocation };
+  await accountStorage(agentId).setItem(STORAGE_NAME, JSON.stringify(stored));
+  useDevice.setState(saved);
 }
 
-export function forgetDevice(): void {
+export function resetDevice(): void {
   useDevice.setState(useDevice.getInitialState());
 }

@@ -1,9 +1,9 @@
 import type { Point } from '@rel/domain/rules/geo';
 import { Linking, Platform } from 'react-native';
-import { say } from '../stores/snacks';
+import { showSnackbar } from '../stores/snackbar';
 
 /** Opens in any phone's maps app or browser, so it suits a message. */
-export function placeLink({ lat, lng }: Point): string {
+export function mapsLink({ lat, lng }: Point): string {
   return `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
 }
 
@@ -15,5 +15,5 @@ export async function openDirections({ lat, lng }: Point): Promise<void> {
     android: `geo:${spot}?q=${spot}`,
     default: `https://www.google.com/maps/dir/?api=1&destination=${spot}`,
   });
-  await Linking.openURL(url).catch(() => say(`No maps app opened. The site is at ${lat}, ${lng}`));
+  await Linking.openURL(url).catch(() => showSnackbar(`No maps app opened. The site is at ${lat}, ${lng}`));
 }

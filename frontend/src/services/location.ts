@@ -1,11 +1,13 @@
 import type { Point } from '@rel/domain/rules/geo';
 import { useDevice } from '../stores/device';
-import { locator } from './locator';
+import { geolocation } from './geolocation';
 
 /** Where the agent is, asking for permission if need be. Null when that is refused or there is no fix. */
 export async function currentPosition(): Promise<Point | null> {
-  const { standIn } = useDevice.getState();
-  if (standIn) return { lat: standIn.lat, lng: standIn.lng };
-  const allowed = (await locator.access()) === 'granted' || (await locator.askAccess()) === 'granted';
-  return allowed ? locator.locate({ quietly: false }) : null;
+  const { demoLocation } = useDevice.getState();
+  if (demoLocation) return { lat: demoLocation.lat, lng: demoLocation.lng };
+  const allowed =
+    (await geolocation.getPermission()) === 'granted' ||
+    (await geolocation.requestPermission()) === 'granted';
+  return allowed ? geolocation.locate({ silent: false }) : null;
 }

@@ -7,8 +7,8 @@ import { useConnection } from '../stores/connection';
 import { type QueuedNote, useOutbox } from '../stores/outbox';
 import { useSession } from '../stores/session';
 import { accountStorage } from './accountStorage';
-import { api, link } from './api';
-import { queryCache } from './queryCache';
+import { api, socket } from './api';
+import { queryClient } from './queryClient';
 
 const STORAGE_NAME = 'notes';
 const RETRY_AFTER = 5 * SECOND;
@@ -33,7 +33,7 @@ function show(notes: QueuedNote[]): void {
   useConnection.setState({ waitingNotes: notes.filter(({ refusal }) => !refusal).length });
 }
 
-/** Storage is the truth and screens see only what it holds. Edits take turns, so none undoes another. */
+/** Writes to storage first, then to the store. Edits run one at a time, so none overwrites another. */
 function edit(agentId: string, change?: (notes: QueuedNote[]) => QueuedNote[]): Promise<QueuedNote[]> {
   const storage = accountStorage(agentId);
   const edited = lastEdit.then(async () => {
@@ -61,12 +61,12 @@ export async function discardNote(agentId: string, id: string): Promise<void> {
 /** So that the note is in view between leaving the outbox and the timeline's next fetch. */
 function addToTimeline({ id, lead_id, kind, text, created_at }: Note): void {
   const queryKey = ['GET /leads/{id}/timeline', { params: { id: lead_id } }];
-  queryCache.setQueriesData<InfiniteData<Page<TimelineEntry>>>({ queryKey }, (held) => {
-    const [first, ...rest] = held?.pages ?? [];
-    if (!held || !first || held.pages.some(({ items }) => items.some((entry) => entry.id === id)))
+  queryClient.setQueriesData<InfiniteData<Page<TimelineEntry>>>({ queryKey }, (cached) => {
+    const [first, ...rest] = cached?.pages ?? [];
+    if (!cached || !first || cached.pages.some(({ items }) => items.some((entry) => entry.id === id)))
       return undefined;
     const entry: TimelineEntry = { id, created_at, event: { type: 'note', kind, text } };
-    return { ...held, pages: [{ ...first, items: [entry, ...first.items] }, ...rest] };
+    return { ...cached, pages: [{ ...first, items: [entry, ...first.items] }, ...rest] };
   });
 }
 
@@ -75,7 +75,7 @@ async function deliver(agentId: string, { id, lead_id, kind, text }: QueuedNote)
     addToTimeline(await api('POST /leads/{id}/notes', { params: { id: lead_id }, body: { id, kind, text } }));
     await discardNote(agentId, id);
   } catch (error) {
-    // A sign-in that has ended says nothing about the note.
+    // A 401 is about the session, not the note, so the note stays queued.
     if (!(error instanceof Failure) || error.retryable || error.status === 401) throw error;
     const refusal = error.status === 404 ? NOT_YOURS : error.message;
     await edit(agentId, (notes) => notes.map((note) => (note.id === id ? { ...note, refusal } : note)));
@@ -83,7 +83,7 @@ async function deliver(agentId: string, { id, lead_id, kind, text }: QueuedNote)
 }
 
 /** Sends this agent's notes one at a time, oldest first, until the returned function is called. */
-export function keepSendingNotes(agentId: string): () => void {
+export function startNoteSync(agentId: string): () => void {
   let [stopped, sending] = [false, false];
   let retry: ReturnType<typeof setTimeout> | undefined;
   const next = (): QueuedNote | undefined =>
@@ -108,7 +108,7 @@ export function keepSendingNotes(agentId: string): () => void {
   const unsubscribes = [
     useOutbox.subscribe(wake),
     useConnection.subscribe((now, before) => now.online && !before.online && wake()),
-    link.on('ready', wake),
+    socket.on('ready', wake),
   ];
   wake();
   return () => {

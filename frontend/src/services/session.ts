@@ -2,10 +2,10 @@ import type { Tokens } from '@rel/domain/api/accounts';
 import type { TokenStore } from '@rel/domain/client/http';
 import { useConnection } from '../stores/connection';
 import { type SessionState, useSession } from '../stores/session';
-import { say } from '../stores/snacks';
+import { showSnackbar } from '../stores/snackbar';
 import { eraseAccount } from './accountStorage';
-import { eraseKeptQueries, queryCache } from './queryCache';
-import { secretSlot } from './secrets';
+import { clearPersistedQueries, queryClient } from './queryClient';
+import { secureStorage } from './secureStorage';
 
 interface StoredSignIn extends Tokens {
   agent_id: string | null;
@@ -13,7 +13,7 @@ interface StoredSignIn extends Tokens {
 
 function readStored(): StoredSignIn | null {
   try {
-    const stored = JSON.parse(secretSlot.read() ?? '') as StoredSignIn;
+    const stored = JSON.parse(secureStorage.read() ?? '') as StoredSignIn;
     return typeof stored.access_token === 'string' && typeof stored.refresh_token === 'string'
       ? stored
       : null;
@@ -35,18 +35,18 @@ function followStored(): void {
   if (before.phase === after.phase && before.agentId === after.agentId) return;
   useSession.setState(after);
   if (!before.agentId) return;
-  queryCache.clear();
+  queryClient.clear();
   useConnection.setState({ waitingNotes: 0 });
 }
 
 function store(signIn: StoredSignIn | null): void {
-  secretSlot.write(signIn && JSON.stringify(signIn));
+  secureStorage.write(signIn && JSON.stringify(signIn));
   followStored();
 }
 
 export function restoreSession(): () => void {
   followStored();
-  return secretSlot.watch(followStored);
+  return secureStorage.watch(followStored);
 }
 
 export function beginSession({ access_token, refresh_token, agent_id }: StoredSignIn): void {
@@ -59,7 +59,7 @@ export function finishOnboarding(agentId: string): void {
 }
 
 /** After signing out or deleting the account: nothing of it stays on the phone. */
-export async function forgetSession(): Promise<void> {
+export async function clearSession(): Promise<void> {
   const { agentId } = useSession.getState();
   store(null);
   if (agentId) await eraseAccount(agentId);
@@ -72,7 +72,7 @@ export const tokenStore: TokenStore = {
   async refused() {
     const agentId = readStored()?.agent_id;
     store(null);
-    say('You were signed out. Sign in again');
-    if (agentId) await eraseKeptQueries(agentId);
+    showSnackbar('You were signed out. Sign in again');
+    if (agentId) await clearPersistedQueries(agentId);
   },
 };

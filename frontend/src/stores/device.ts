@@ -1,23 +1,23 @@
 import type { Point } from '@rel/domain/rules/geo';
 import { create } from 'zustand';
-import type { LocationAccess } from '../services/locator';
+import type { LocationPermission } from '../services/geolocation';
 import type { PushPermission } from '../services/push/contract';
 
-export type Place = Point & { name: string };
+export type DemoLocation = Point & { name: string };
 
-/** What this phone lets the queue do. The permissions are null until they have been read. */
+/** This device's permissions and location source. The permissions are null until they have been read. */
 export interface Device {
-  location: LocationAccess | null;
+  location: LocationPermission | null;
   notifications: PushPermission | null;
-  /** It had the permission while taking leads. Losing it switches the agent off, if this device reports. */
+  /** Location was granted here while taking leads. If it is then revoked, Taking leads is switched off. */
   sharing: boolean;
   /** A place that is used instead of the real position. Only the demo sets one. */
-  standIn: Place | null;
+  demoLocation: DemoLocation | null;
 }
 
 export const useDevice = create<Device>(() => ({
   location: null,
   notifications: null,
   sharing: false,
-  standIn: null,
+  demoLocation: null,
 }));

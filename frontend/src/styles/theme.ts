@@ -4,7 +4,7 @@ import type { MD3Theme } from 'react-native-paper';
 
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 export const RADIUS = { field: 8, card: 12, chip: 16, sheet: 28 } as const;
-export const TOUCH = 48;
+export const TOUCH_TARGET = 48;
 /** Forms and details stop growing here on a tablet. */
 export const READING_WIDTH = 720;
 

@@ -4,20 +4,20 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import { PaperIcon } from '../components/common/Icon';
-import { queryCache } from '../services/queryCache';
+import { queryClient } from '../services/queryClient';
 import { paperTheme } from '../styles/theme';
 
 // No timer may outlive a test.
-queryCache.setDefaultOptions({
+queryClient.setDefaultOptions({
   queries: { gcTime: Infinity, retry: false },
   mutations: { gcTime: Infinity },
 });
-afterEach(() => queryCache.clear());
+afterEach(() => queryClient.clear());
 
 export function renderInApp(element) {
   return render(
     <PaperProvider theme={paperTheme(LIGHT)} settings={{ icon: PaperIcon }}>
-      <QueryClientProvider client={queryCache}>
+      <QueryClientProvider client={queryClient}>
         <NavigationContainer>{element}</NavigationContainer>
       </QueryClientProvider>
     </PaperProvider>,

@@ -1,9 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 import { screen } from '@testing-library/react-native';
-import { AnswerBar } from '../../screens/offer/AnswerBar';
 import { Sheet } from '../../screens/projects/parts/Sheet';
+import { AnswerBar } from '../../screens/queue/offer/AnswerBar';
 import { renderInApp } from '../../testing/render';
-import { Prompt } from '../common/Prompt';
+import { Dialog } from '../common/Dialog';
 import { SwitchRow } from '../SwitchRow';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -20,7 +20,7 @@ test('a switch has its name', () => {
 });
 
 test.each([
-  ['dialog', Prompt],
+  ['dialog', Dialog],
   ['sheet', Sheet],
 ])('a %s is modal for VoiceOver', (_name, Layer) => {
   renderInApp(<Layer title="Filters" onClose={jest.fn()} />);

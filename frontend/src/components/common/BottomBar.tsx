@@ -2,16 +2,16 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
-import { useSnacks } from '../../stores/snacks';
+import { useSnackbar } from '../../stores/snackbar';
 
-/** Stays above the tabs while the page scrolls, and keeps the snackbar off itself. */
+/** A bar fixed above the tabs. While it shows, the snackbar moves up to clear it. */
 export function BottomBar({ children }: { children: ReactNode }): ReactElement {
   const { card, outline } = usePalette();
   const [height, setHeight] = useState(0);
   useFocusEffect(
     useCallback(() => {
-      useSnacks.setState({ lift: height });
-      return () => useSnacks.setState({ lift: 0 });
+      useSnackbar.setState({ bottomOffset: height });
+      return () => useSnackbar.setState({ bottomOffset: 0 });
     }, [height]),
   );
   return (

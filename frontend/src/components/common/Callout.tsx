@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { RADIUS, SPACE } from '../../styles/theme';
-import { Action } from './Action';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Line } from './Line';
-import { Words } from './Words';
+import { Row } from './Row';
+import { Text } from './Text';
 
 interface CalloutProps {
   tone: Tone;
@@ -23,16 +23,16 @@ export function Callout({ tone, icon, text, action }: CalloutProps): ReactElemen
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.callout, { backgroundColor: colors.tint }]}
     >
-      <Line style={styles.message}>
+      <Row style={styles.message}>
         <Icon name={icon} size={20} color={colors.text} />
-        <Words style={styles.text}>{text}</Words>
-      </Line>
-      {action && <Action {...action} mode="text" textColor={colors.text} style={styles.action} />}
+        <Text style={styles.text}>{text}</Text>
+      </Row>
+      {action && <Button {...action} mode="text" textColor={colors.text} style={styles.action} />}
     </View>
   );
 }
 
-export function FailureCard({
+export function ErrorCard({
   failure,
   onRetry,
 }: {

@@ -3,21 +3,21 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { columnsAt, SPACE } from '../../styles/theme';
-import { Bones } from './Bones';
-import { FailureCard } from './Callout';
-import { Empty, type EmptyProps } from './Empty';
-import { Loaded } from './Loaded';
+import { ErrorCard } from './Callout';
+import { EmptyView, type EmptyViewProps } from './EmptyView';
 import { usePullToRefresh } from './Page';
+import { QueryView } from './QueryView';
+import { Skeleton } from './Skeleton';
 
 interface CardListProps<Item> {
   pages: Pages<Item, unknown>;
   renderCard(item: Item): ReactElement;
-  empty: EmptyProps;
+  empty: EmptyViewProps;
   header?: ReactElement;
   skeleton?: ReactElement;
   /** For a list whose order matters more than its use of a wide screen. */
   oneColumn?: boolean;
-  /** Names what is listed. When it changes, the list goes back to its top. */
+  /** Identifies the query. When it changes, the list scrolls to the top. */
   listing?: string;
 }
 
@@ -60,13 +60,13 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       ListFooterComponent={
         <View style={styles.cell}>
           {!listed && (
-            <Loaded query={pages} skeleton={skeleton}>
-              {() => <Empty {...empty} />}
-            </Loaded>
+            <QueryView query={pages} skeleton={skeleton}>
+              {() => <EmptyView {...empty} />}
+            </QueryView>
           )}
-          {listed && isFetchingNextPage && <Bones count={1} />}
+          {listed && isFetchingNextPage && <Skeleton count={1} />}
           {listed && !isFetching && (
-            <FailureCard failure={error} onRetry={isFetchNextPageError ? fetchNextPage : refetch} />
+            <ErrorCard failure={error} onRetry={isFetchNextPageError ? fetchNextPage : refetch} />
           )}
         </View>
       }

@@ -1,3 +1,3 @@
-import { onDemand } from './onDemand';
+import { lazyComponent } from './lazyComponent';
 
-export const DayPicker = onDemand(() => import('./MonthCalendar'));
+export const DayPicker = lazyComponent(() => import('./MonthCalendar'));

@@ -2,12 +2,12 @@ import type { Tone } from '@rel/domain/palette';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACE } from '../../styles/theme';
+import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Line } from './Line';
-import { Panel } from './Panel';
-import { Words } from './Words';
+import { Row } from './Row';
+import { Text } from './Text';
 
-const [LEAST_WIDTH, FRAME_WIDTH, DIGIT_WIDTH] = [136, 40, 15];
+const [MIN_WIDTH, FRAME_WIDTH, DIGIT_WIDTH] = [136, 40, 15];
 
 interface FigureProps {
   icon: IconName;
@@ -18,28 +18,28 @@ interface FigureProps {
   onPress?: () => void;
 }
 
-/** Shares a wrapping `Line` with its neighbours. */
+/** Shares a wrapping `Row` with its neighbours. */
 export function FigureCard({ icon, label, value, subtitle, tone, onPress }: FigureProps): ReactElement {
   // A long amount takes a row of its own, since it misreads when broken over two lines.
   const { fontScale } = useWindowDimensions();
-  const flexBasis = Math.max(LEAST_WIDTH, FRAME_WIDTH + value.length * DIGIT_WIDTH * fontScale);
+  const flexBasis = Math.max(MIN_WIDTH, FRAME_WIDTH + value.length * DIGIT_WIDTH * fontScale);
   return (
-    <Panel onPress={onPress} style={[styles.figure, { flexBasis }]}>
-      <Line>
+    <Card onPress={onPress} style={[styles.figure, { flexBasis }]}>
+      <Row>
         <Icon name={icon} size={16} />
-        <Words variant="labelSmall" tone="neutral" style={styles.label}>
+        <Text variant="labelSmall" tone="neutral" style={styles.label}>
           {label}
-        </Words>
-      </Line>
-      <Words variant="headlineSmall" bold tone={tone}>
+        </Text>
+      </Row>
+      <Text variant="headlineSmall" bold tone={tone}>
         {value}
-      </Words>
+      </Text>
       {subtitle ? (
-        <Words variant="bodySmall" tone="neutral">
+        <Text variant="bodySmall" tone="neutral">
           {subtitle}
-        </Words>
+        </Text>
       ) : null}
-    </Panel>
+    </Card>
   );
 }
 

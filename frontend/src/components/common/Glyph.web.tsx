@@ -4,7 +4,7 @@ import { ICON_PATHS } from './iconPaths';
 
 const UNSHRINKING = { flexShrink: 0 };
 
-/** A path is there in the first frame, whereas the icon font is a download of 1.3 MB. */
+/** Inline SVG draws in the first frame. The icon font would be a 1.3 MB download. */
 export function Glyph({ name, size, color }: GlyphProps): ReactElement {
   return (
     <svg aria-hidden viewBox="0 0 24 24" width={size} height={size} style={UNSHRINKING}>

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { IconButton } from 'react-native-paper';
 import { usePalette } from '../../hooks/usePalette';
-import { Line } from './Line';
-import { Words } from './Words';
+import { Row } from './Row';
+import { Text } from './Text';
 
 interface CalendarProps {
   /** Days are IST days, such as "2027-01-31". */
@@ -25,30 +25,30 @@ function MonthHeader({
 }): ReactElement {
   return (
     <>
-      <Line spread>
+      <Row spread>
         <IconButton
           icon="chevron-left"
           size={32}
           accessibilityLabel="Earlier month"
           onPress={() => addMonth(-1)}
         />
-        <Words variant="titleMedium" bold>
+        <Text variant="titleMedium" bold>
           {month.toString('MMMM yyyy')}
-        </Words>
+        </Text>
         <IconButton
           icon="chevron-right"
           size={32}
           accessibilityLabel="Later month"
           onPress={() => addMonth(1)}
         />
-      </Line>
-      <Line aria-hidden style={styles.week}>
+      </Row>
+      <Row aria-hidden style={styles.week}>
         {WEEKDAYS.map((name) => (
-          <Words key={name} tone="neutral" variant="bodySmall" style={styles.weekday}>
+          <Text key={name} tone="neutral" variant="bodySmall" style={styles.weekday}>
             {name}
-          </Words>
+          </Text>
         ))}
-      </Line>
+      </Row>
     </>
   );
 }

@@ -6,10 +6,10 @@ import { usePalette } from '../../hooks/usePalette';
 import { OFFLINE_MESSAGE, useConnection } from '../../stores/connection';
 import { RADIUS, SPACE } from '../../styles/theme';
 import { Icon } from './Icon';
-import { Line } from './Line';
-import { Words } from './Words';
+import { Row } from './Row';
+import { Text } from './Text';
 
-// Astride the header's lower edge, where it covers neither the title nor a field.
+// Centred on the header's lower edge, where it covers neither the title nor a field.
 const BELOW_TITLE = 46;
 
 /** Lays the pill over its children: red when offline, orange while notes wait. */
@@ -27,16 +27,16 @@ export function OfflinePill({ children }: { children: ReactNode }): ReactElement
     <View style={styles.fill}>
       {children}
       {text ? (
-        <Line
+        <Row
           role="status"
           aria-live="polite"
           style={[styles.pill, { backgroundColor, top: top + BELOW_TITLE }]}
         >
           <Icon name={online ? 'cloud-upload-outline' : 'wifi-off'} size={14} color={color} />
-          <Words variant="labelMedium" bold style={{ color }}>
+          <Text variant="labelMedium" bold style={{ color }}>
             {text}
-          </Words>
-        </Line>
+          </Text>
+        </Row>
       ) : null}
     </View>
   );

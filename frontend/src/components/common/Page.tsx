@@ -24,8 +24,8 @@ export function usePullToRefresh(onRefresh?: () => Promise<unknown>): {
   };
 }
 
-/** Keeps its children above the keyboard, whatever stands between it and the top of the screen. */
-export function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
+/** A `KeyboardAvoidingView` that measures its own offset from the top of the window. */
+export function KeyboardAvoider({ children }: { children: ReactNode }): ReactElement {
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);
   return (
@@ -45,7 +45,7 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactEleme
 export function Page({ children, onRefresh }: PageProps): ReactElement {
   const pull = usePullToRefresh(onRefresh);
   return (
-    <AboveKeyboard>
+    <KeyboardAvoider>
       <ScrollView
         contentContainerStyle={styles.column}
         keyboardShouldPersistTaps="handled"
@@ -53,7 +53,7 @@ export function Page({ children, onRefresh }: PageProps): ReactElement {
       >
         {children}
       </ScrollView>
-    </AboveKeyboard>
+    </KeyboardAvoider>
   );
 }
 

@@ -6,7 +6,7 @@ import { serverUrl } from '../../services/origin';
 import { Icon } from './Icon';
 
 interface PhotoProps {
-  /** A path on the server. Without one, or until it loads, a building stands in. */
+  /** A path on the server. Without one, or until it loads, a building icon shows. */
   path: string | null | undefined;
   style: StyleProp<ViewStyle>;
   alt?: string;

@@ -4,24 +4,26 @@ import { StyleSheet } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { RADIUS, SPACE } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
-import { Line } from './Line';
-import { Words } from './Words';
+import { Row } from './Row';
+import { Text } from './Text';
 
 export function Pill({
   label,
   tone,
   icon,
-  spoken,
-}: Status & { icon?: IconName; spoken?: string }): ReactElement {
+  accessibilityLabel,
+}: Status & { icon?: IconName; accessibilityLabel?: string }): ReactElement {
   const { text, tint } = toneColors(usePalette(), tone);
-  const description = spoken ? ({ accessible: true, role: 'img', 'aria-label': spoken } as const) : {};
+  const description = accessibilityLabel
+    ? ({ accessible: true, role: 'img', 'aria-label': accessibilityLabel } as const)
+    : {};
   return (
-    <Line style={[styles.pill, { backgroundColor: tint }]} {...description}>
+    <Row style={[styles.pill, { backgroundColor: tint }]} {...description}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Words variant="labelMedium" tone={tone} bold style={styles.label}>
+      <Text variant="labelMedium" tone={tone} bold style={styles.label}>
         {label}
-      </Words>
-    </Line>
+      </Text>
+    </Row>
   );
 }
 
@@ -30,7 +32,14 @@ export function scoreTone(score: number): 'success' | 'warning' | 'error' {
 }
 
 export function ScorePill({ score }: { score: number }): ReactElement {
-  return <Pill label={String(score)} tone={scoreTone(score)} icon="star" spoken={`Score ${score} of 100`} />;
+  return (
+    <Pill
+      label={String(score)}
+      tone={scoreTone(score)}
+      icon="star"
+      accessibilityLabel={`Score ${score} of 100`}
+    />
+  );
 }
 
 export function VerifiedPill(): ReactElement {

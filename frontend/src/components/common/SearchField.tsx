@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, TextInput } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
-import { RADIUS, SPACE, TOUCH } from '../../styles/theme';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../styles/theme';
 import { Icon } from './Icon';
-import { Line } from './Line';
+import { Row } from './Row';
 
 interface SearchProps {
   label: string;
@@ -15,7 +15,7 @@ export function SearchField({ label, value, onChange }: SearchProps): ReactEleme
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   return (
-    <Line
+    <Row
       style={[
         styles.frame,
         { backgroundColor: palette.card, borderColor: focused ? palette.primary : palette.outline },
@@ -41,13 +41,20 @@ export function SearchField({ label, value, onChange }: SearchProps): ReactEleme
           <Icon name="close" size={20} />
         </Pressable>
       ) : null}
-    </Line>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { borderWidth: 1, borderRadius: RADIUS.card, paddingLeft: SPACE.md },
   // The frame shows the focus, so a browser's own ring inside it is left out.
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH, fontSize: 16, outlineStyle: 'solid', outlineWidth: 0 },
-  clear: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  clear: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Image, Linking, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { SPACE } from '../../styles/theme';
-import { Line } from '../common/Line';
-import { Words } from '../common/Words';
+import { Row } from '../common/Row';
+import { Text } from '../common/Text';
 
 const CREDITS = [
   ['© Mapbox', 'https://www.mapbox.com/about/maps'],
@@ -11,14 +11,17 @@ const CREDITS = [
   ['Improve this map', 'https://apps.mapbox.com/feedback/'],
 ] as const;
 
-/** What Mapbox requires on a map of its tiles. It stands at the top, since a chosen pin's card covers the bottom. */
+/**
+ * What Mapbox requires on a map of its tiles. It stands at the top, since a chosen pin's card covers the
+ * bottom.
+ */
 export function MapboxCredits({ logo }: { logo: string | null }): ReactElement {
   const { card } = usePalette();
   return (
     <View style={styles.corner}>
-      <Line style={[styles.credits, { backgroundColor: card }]}>
+      <Row style={[styles.credits, { backgroundColor: card }]}>
         {CREDITS.map(([name, url]) => (
-          <Words
+          <Text
             key={name}
             role="link"
             tone="neutral"
@@ -27,9 +30,9 @@ export function MapboxCredits({ logo }: { logo: string | null }): ReactElement {
             onPress={() => void Linking.openURL(url)}
           >
             {name}
-          </Words>
+          </Text>
         ))}
-      </Line>
+      </Row>
       {logo ? (
         <View style={styles.untouchable}>
           <Image

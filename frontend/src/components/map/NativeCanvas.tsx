@@ -3,8 +3,8 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from '
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, type Region, UrlTile } from 'react-native-maps';
 import { RADIUS } from '../../styles/theme';
-import { Words } from '../common/Words';
-import { type CanvasProps, CLOSEST_ZOOM, type Pin, withRoomForLabel } from './pins';
+import { Text } from '../common/Text';
+import { type CanvasProps, CLOSEST_ZOOM, type Pin, placeLabels } from './pins';
 
 const NARROWEST_DEGREES = 0.03;
 const WITH_MARGIN = 1.4;
@@ -21,7 +21,7 @@ function regionAround(pins: Pin[]): Region | undefined {
   return { latitude, longitude, latitudeDelta, longitudeDelta };
 }
 
-function PinFace({
+function PinView({
   label,
   chosen,
   palette,
@@ -37,9 +37,9 @@ function PinFace({
     : [palette.card, palette.success, palette.successText];
   return (
     <View style={[styles.pin, { backgroundColor, borderColor }]}>
-      <Words variant="labelLarge" bold numberOfLines={1} allowFontScaling={false} style={{ color }}>
+      <Text variant="labelLarge" bold numberOfLines={1} allowFontScaling={false} style={{ color }}>
         {label}
-      </Words>
+      </Text>
     </View>
   );
 }
@@ -69,7 +69,7 @@ export function NativeCanvas(props: CanvasProps & { tiles: string }): ReactEleme
   }
 
   const scale = width / degreesAcross;
-  const roomy = withRoomForLabel(pins.map((pin) => ({ ...pin, x: pin.lng * scale, y: pin.lat * scale })));
+  const labelSpots = placeLabels(pins.map((pin) => ({ ...pin, x: pin.lng * scale, y: pin.lat * scale })));
   return (
     <MapView
       ref={map}
@@ -86,13 +86,18 @@ export function NativeCanvas(props: CanvasProps & { tiles: string }): ReactEleme
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onChoose?.(null)}
     >
       <UrlTile urlTemplate={tiles} maximumZ={CLOSEST_ZOOM} shouldReplaceMapContent />
-      {pins.map(({ id, lat, lng, label, spoken }) => {
+      {pins.map(({ id, lat, lng, label, accessibilityLabel }) => {
         const chosen = id === chosenId;
-        const labelled = chosen || roomy.has(id);
+        const labelled = chosen || labelSpots.has(id);
         const coordinate = { latitude: lat, longitude: lng };
         if (!onChoose)
           return (
-            <Marker key={id} coordinate={coordinate} accessibilityLabel={spoken} pinColor={palette.primary} />
+            <Marker
+              key={id}
+              coordinate={coordinate}
+              accessibilityLabel={accessibilityLabel}
+              pinColor={palette.primary}
+            />
           );
         return (
           <Marker
@@ -100,7 +105,7 @@ export function NativeCanvas(props: CanvasProps & { tiles: string }): ReactEleme
             coordinate={coordinate}
             anchor={CENTRE}
             zIndex={Number(labelled) + Number(chosen)}
-            accessibilityLabel={spoken}
+            accessibilityLabel={accessibilityLabel}
             stopPropagation
             onPress={() => {
               onChoose(id);
@@ -108,7 +113,7 @@ export function NativeCanvas(props: CanvasProps & { tiles: string }): ReactEleme
               map.current?.animateCamera({ center: coordinate });
             }}
           >
-            <PinFace label={labelled ? label : undefined} chosen={chosen} palette={palette} />
+            <PinView label={labelled ? label : undefined} chosen={chosen} palette={palette} />
           </Marker>
         );
       })}

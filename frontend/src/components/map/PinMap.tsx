@@ -2,21 +2,21 @@ import type { Point } from '@rel/domain/rules/geo';
 import { DARK } from '@rel/domain/palette';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useInstallation } from '../../hooks/useInstallation';
 import { usePalette } from '../../hooks/usePalette';
+import { useServerConfig } from '../../hooks/useServerConfig';
 import { RADIUS } from '../../styles/theme';
-import { onDemand } from '../common/onDemand';
+import { lazyComponent } from '../common/lazyComponent';
 import { MapboxCredits } from './MapboxCredits';
 import { type PinsProps, tileTemplate } from './pins';
 
-const MapCanvas = onDemand(() => import('./MapCanvas'));
+const MapCanvas = lazyComponent(() => import('./MapCanvas'));
 
 /** Fills its parent with pins, on Mapbox's tiles if the server has a token and on a plain ground if not. */
 export function PinMap({ label, ...props }: PinsProps & { label: string }): ReactElement {
   const palette = usePalette();
-  const installation = useInstallation();
-  const token = installation?.mapbox_token;
-  const landmarks = token ? [] : (installation?.cities.flatMap(({ localities }) => localities) ?? []);
+  const config = useServerConfig();
+  const token = config?.mapbox_token;
+  const landmarks = token ? [] : (config?.cities.flatMap(({ localities }) => localities) ?? []);
   return (
     <View role="group" aria-label={label} style={[styles.fill, { backgroundColor: palette.variant }]}>
       <View style={[styles.fill, !props.onChoose && styles.still]}>
@@ -27,7 +27,7 @@ export function PinMap({ label, ...props }: PinsProps & { label: string }): Reac
           palette={palette}
         />
       </View>
-      {token ? <MapboxCredits logo={installation.mapbox_logo} /> : null}
+      {token ? <MapboxCredits logo={config.mapbox_logo} /> : null}
     </View>
   );
 }
@@ -39,7 +39,7 @@ export function PlaceMap({ place }: { place: Point & { name: string } }): ReactE
     <View style={styles.place}>
       <PinMap
         label={`Map of ${name}`}
-        pins={[{ id: 'place', lat, lng, label: name, spoken: name }]}
+        pins={[{ id: 'place', lat, lng, label: name, accessibilityLabel: name }]}
         chosenId="place"
         framing={`${lat},${lng}`}
       />

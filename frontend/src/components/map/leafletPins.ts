@@ -1,10 +1,10 @@
 import type { Point } from '@rel/domain/rules/geo';
 import { divIcon, layerGroup, type Map as Leaflet, marker, type Marker } from 'leaflet';
-import { type Landmark, type Pin, type Spot, withRoomForLabel } from './pins';
+import { type Landmark, type Pin, type Spot, placeLabels } from './pins';
 
 const ABOVE_DOTS = 10_000;
 const POINTING_LIFT = 20;
-/** A locality's name steps aside by this many pixels for the pins that stand in it. */
+/** Vertical offsets in pixels, tried in order until a locality's name overlaps no pin. */
 const LANDMARK_DROPS = [0, 15, -15, 30, -30];
 
 export interface PinLayer {
@@ -17,30 +17,30 @@ interface Drawn {
   id: string;
   label: string;
   at: Marker;
-  face: HTMLElement;
+  element: HTMLElement;
 }
 
-function draw(id: string, label: string, point: Point, face: HTMLElement, interactive: boolean): Drawn {
+function draw(id: string, label: string, point: Point, element: HTMLElement, interactive: boolean): Drawn {
   // Leaflet would parse a string as HTML.
-  face.appendChild(document.createElement('span')).textContent = label;
-  const icon = divIcon({ html: face, className: '', iconSize: [0, 0] });
-  return { id, label, face, at: marker(point, { icon, interactive, keyboard: false }) };
+  element.appendChild(document.createElement('span')).textContent = label;
+  const icon = divIcon({ html: element, className: '', iconSize: [0, 0] });
+  return { id, label, element, at: marker(point, { icon, interactive, keyboard: false }) };
 }
 
 function drawPin(pin: Pin, onChoose?: (id: string) => void): Drawn {
-  const face = document.createElement(onChoose ? 'button' : 'div');
-  face.className = onChoose ? 'pin' : 'pin pointing';
-  if (onChoose) face.setAttribute('aria-label', pin.spoken);
-  const drawn = draw(pin.id, pin.label, pin, face, Boolean(onChoose));
+  const element = document.createElement(onChoose ? 'button' : 'div');
+  element.className = onChoose ? 'pin' : 'pin pointing';
+  if (onChoose) element.setAttribute('aria-label', pin.accessibilityLabel);
+  const drawn = draw(pin.id, pin.label, pin, element, Boolean(onChoose));
   drawn.at.on('click', () => onChoose?.(pin.id));
   return drawn;
 }
 
 function drawLandmark(landmark: Landmark): Drawn {
-  const face = document.createElement('div');
-  face.className = 'landmark';
-  face.setAttribute('aria-hidden', 'true');
-  return draw(landmark.name, landmark.name, landmark, face, false);
+  const element = document.createElement('div');
+  element.className = 'landmark';
+  element.setAttribute('aria-hidden', 'true');
+  return draw(landmark.name, landmark.name, landmark, element, false);
 }
 
 export function addPins(
@@ -58,21 +58,21 @@ export function addPins(
         label,
         ...map.project(at.getLatLng()).add([0, drop]),
       });
-      const roomy = withRoomForLabel([
+      const labelSpots = placeLabels([
         ...pins.map((pin) => spotOf(pin, onChoose ? 0 : -POINTING_LIFT)),
         ...landmarks.flatMap((landmark) => LANDMARK_DROPS.map((drop) => spotOf(landmark, drop))),
       ]);
       for (const landmark of landmarks) {
-        const spot = roomy.get(landmark.id);
-        landmark.face.hidden = !spot;
-        if (spot) landmark.face.style.top = `${spot.y - spotOf(landmark).y}px`;
+        const spot = labelSpots.get(landmark.id);
+        landmark.element.hidden = !spot;
+        if (spot) landmark.element.style.top = `${spot.y - spotOf(landmark).y}px`;
       }
-      for (const { id, at, face } of pins) {
+      for (const { id, at, element } of pins) {
         const chosen = id === chosenId;
-        face.classList.toggle('dot', !chosen && !roomy.has(id));
-        face.classList.toggle('chosen', chosen);
-        if (onChoose) face.setAttribute('aria-pressed', String(chosen));
-        at.setZIndexOffset(ABOVE_DOTS * (chosen ? 3 : roomy.has(id) ? 2 : 1));
+        element.classList.toggle('dot', !chosen && !labelSpots.has(id));
+        element.classList.toggle('chosen', chosen);
+        if (onChoose) element.setAttribute('aria-pressed', String(chosen));
+        at.setZIndexOffset(ABOVE_DOTS * (chosen ? 3 : labelSpots.has(id) ? 2 : 1));
       }
     },
     remove: () => void layer.remove(),

@@ -6,7 +6,7 @@ export interface Pin extends Point {
   /** The few characters that the pin shows. */
   label: string;
   /** What a screen reader says. */
-  spoken: string;
+  accessibilityLabel: string;
 }
 
 export type Landmark = Point & { name: string };
@@ -32,7 +32,7 @@ export interface PinsProps {
 /** Plain data only, since on a phone it may cross into a webview. */
 export interface CanvasProps extends PinsProps {
   tiles: string | null;
-  /** Named on the plain ground, so that pins have some bearings without tiles. */
+  /** Locality names, drawn for orientation when there are no tiles. */
   landmarks: Landmark[];
   palette: Palette;
 }
@@ -59,7 +59,7 @@ const widthOf = ({ label }: Spot): number => label.length * LABEL.perCharacter +
  * The spots, in pixels, whose labels overlap no label before them, by id. Spots with one id are
  * alternatives, of which the first that fits is taken.
  */
-export function withRoomForLabel(spots: Spot[]): Map<string, Spot> {
+export function placeLabels(spots: Spot[]): Map<string, Spot> {
   const placed: Spot[] = [];
   for (const spot of spots) {
     const blocks = (other: Spot): boolean =>

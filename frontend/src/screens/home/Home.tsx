@@ -1,43 +1,43 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Bones } from '../../components/common/Bones';
-import { Line } from '../../components/common/Line';
-import { Loaded } from '../../components/common/Loaded';
-import { onDemand } from '../../components/common/onDemand';
+import { lazyComponent } from '../../components/common/lazyComponent';
 import { Page } from '../../components/common/Page';
+import { QueryView } from '../../components/common/QueryView';
+import { Row } from '../../components/common/Row';
+import { Skeleton } from '../../components/common/Skeleton';
 import { EarningsFigure } from '../../components/EarningsFigure';
 import { PracticeOffer } from '../../components/PracticeOffer';
 import { RankFigure } from '../../components/RankFigure';
 import { TodayAgenda } from '../../components/TodayAgenda';
-import { useInstallation } from '../../hooks/useInstallation';
 import { useQueueStatus } from '../../hooks/useQueueStatus';
+import { useServerConfig } from '../../hooks/useServerConfig';
 import { SPACE } from '../../styles/theme';
-import { QueueCard } from './QueueCard';
-import { Risks } from './Risks';
+import { QueueCard } from '../queue/QueueCard';
+import { QueueWarnings } from '../queue/QueueWarnings';
 
-const DemoCard = onDemand(() => import('./demo/DemoCard'));
+const DemoCard = lazyComponent(() => import('./demo/DemoCard'));
 
 export function Home(): ReactElement {
   const queue = useQueueStatus();
-  const demo = useInstallation()?.demo;
+  const demo = useServerConfig()?.demo;
   const cache = useQueryClient();
   return (
     <Page onRefresh={() => cache.refetchQueries({ type: 'active' })}>
-      <Loaded query={queue} skeleton={<Bones count={1} />}>
+      <QueryView query={queue} skeleton={<Skeleton count={1} />}>
         {(status) => (
           <>
             <QueueCard status={status} />
-            <Risks status={status} />
+            <QueueWarnings status={status} />
             {demo && <DemoCard status={status} />}
           </>
         )}
-      </Loaded>
+      </QueryView>
       <TodayAgenda />
-      <Line wrap style={styles.figures}>
+      <Row wrap style={styles.figures}>
         <RankFigure />
         <EarningsFigure />
-      </Line>
+      </Row>
       <PracticeOffer />
     </Page>
   );

@@ -3,14 +3,14 @@ import type { Notice } from '@rel/domain/api/accounts';
 import { formatIstDateTime } from '@rel/domain/rules/ist';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/common/Card';
 import { CardList } from '../../components/common/CardList';
 import { Icon, type IconName } from '../../components/common/Icon';
-import { Line } from '../../components/common/Line';
-import { Panel } from '../../components/common/Panel';
 import { Pill } from '../../components/common/Pill';
-import { Words } from '../../components/common/Words';
+import { Row } from '../../components/common/Row';
+import { Text } from '../../components/common/Text';
 import { useApiMutation, useNow } from '../../hooks/useApi';
-import { useGoTo } from '../../hooks/useGoTo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNotices } from '../../hooks/useNotices';
 import { usePalette } from '../../hooks/usePalette';
 import { useConnection } from '../../stores/connection';
@@ -26,8 +26,8 @@ const ICONS: Record<Notice['kind'], IconName> = {
   booking: 'file-document-outline',
 };
 
-function useOpener({ kind, lead_id }: Notice): (() => void) | undefined {
-  const navigation = useGoTo();
+function useOpenNotice({ kind, lead_id }: Notice): (() => void) | undefined {
+  const navigation = useAppNavigation();
   if (kind === 'queue') return () => navigation.navigate('YourTurns');
   if (kind === 'booking') return () => navigation.navigate('BookingsTab');
   if (lead_id) return () => navigation.navigate(kind === 'chat' ? 'Chat' : 'LeadDetail', { id: lead_id });
@@ -36,28 +36,28 @@ function useOpener({ kind, lead_id }: Notice): (() => void) | undefined {
 
 function NoticeCard({ notice, fresh, now }: { notice: Notice; fresh: boolean; now: number }): ReactElement {
   const { primaryText, primaryTint, quietText, variant } = usePalette();
-  const open = useOpener(notice);
+  const open = useOpenNotice(notice);
   return (
-    <Panel onPress={open}>
-      <Line style={styles.notice}>
+    <Card onPress={open}>
+      <Row style={styles.notice}>
         <View style={[styles.disc, { backgroundColor: fresh ? primaryTint : variant }]}>
           <Icon name={ICONS[notice.kind]} color={fresh ? primaryText : quietText} />
         </View>
-        <View style={styles.words}>
-          <Words variant="titleMedium" bold={fresh}>
+        <View style={styles.texts}>
+          <Text variant="titleMedium" bold={fresh}>
             {notice.title}
-          </Words>
-          <Words tone="neutral">{notice.body}</Words>
-          <Line spread wrap>
-            <Words variant="bodySmall" tone="neutral">
+          </Text>
+          <Text tone="neutral">{notice.body}</Text>
+          <Row spread wrap>
+            <Text variant="bodySmall" tone="neutral">
               {formatIstDateTime(notice.created_at, now)}
-            </Words>
+            </Text>
             {fresh && <Pill label="New" tone="primary" />}
-          </Line>
+          </Row>
         </View>
         {open && <Icon name="chevron-right" size={20} />}
-      </Line>
-    </Panel>
+      </Row>
+    </Card>
   );
 }
 
@@ -98,5 +98,5 @@ export default function Inbox(): ReactElement {
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start', gap: 12 },
   disc: { padding: SPACE.sm, borderRadius: SPACE.lg },
-  words: { flex: 1, gap: SPACE.xs },
+  texts: { flex: 1, gap: SPACE.xs },
 });

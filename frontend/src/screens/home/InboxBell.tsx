@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/common/Icon';
-import { Words } from '../../components/common/Words';
-import { useGoTo } from '../../hooks/useGoTo';
+import { Text } from '../../components/common/Text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNotices } from '../../hooks/useNotices';
 import { usePalette } from '../../hooks/usePalette';
-import { RADIUS, SPACE, TOUCH } from '../../styles/theme';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../styles/theme';
 
 const MAX_COUNTED = 9;
 
 export function InboxBell(): ReactElement {
   const { onHeader, warning, onWarning } = usePalette();
-  const navigation = useGoTo();
+  const navigation = useAppNavigation();
   const unread = useNotices().first?.unread ?? 0;
   return (
     <Pressable
@@ -23,9 +23,9 @@ export function InboxBell(): ReactElement {
       <Icon name={unread ? 'bell' : 'bell-outline'} color={onHeader} />
       {unread > 0 && (
         <View style={[styles.badge, { backgroundColor: warning }]}>
-          <Words variant="labelSmall" bold maxFontSizeMultiplier={1.3} style={{ color: onWarning }}>
+          <Text variant="labelSmall" bold maxFontSizeMultiplier={1.3} style={{ color: onWarning }}>
             {unread > MAX_COUNTED ? `${MAX_COUNTED}+` : unread}
-          </Words>
+          </Text>
         </View>
       )}
     </Pressable>
@@ -33,7 +33,12 @@ export function InboxBell(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bell: { width: TOUCH + SPACE.sm, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
+  bell: {
+    width: TOUCH_TARGET + SPACE.sm,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   pressed: { opacity: 0.7 },
   badge: {
     position: 'absolute',

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OneOf } from '../../components/common/Choice';
+import { RadioChips } from '../../components/common/Chip';
 import { SPACE } from '../../styles/theme';
 import { Milestones } from './Milestones';
 import { Ranking } from './Ranking';
@@ -12,7 +12,7 @@ export default function Leaderboard(): ReactElement {
   return (
     <>
       <View style={styles.views}>
-        <OneOf label="Show" options={VIEWS} value={view} onChange={setView} />
+        <RadioChips label="Show" options={VIEWS} value={view} onChange={setView} />
       </View>
       {view === 'Ranking' ? <Ranking /> : <Milestones />}
     </>

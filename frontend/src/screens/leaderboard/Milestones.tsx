@@ -1,11 +1,11 @@
 import { countOf } from '@rel/domain/rules/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/common/Card';
 import { CardList } from '../../components/common/CardList';
-import { Line } from '../../components/common/Line';
-import { Panel } from '../../components/common/Panel';
 import { Pill } from '../../components/common/Pill';
-import { Words } from '../../components/common/Words';
+import { Row } from '../../components/common/Row';
+import { Text } from '../../components/common/Text';
 import { useApiList } from '../../hooks/useApi';
 import { usePalette } from '../../hooks/usePalette';
 
@@ -22,15 +22,15 @@ export function Milestones(): ReactElement {
         hint: 'Operations sets the rewards that closings unlock.',
       }}
       renderCard={({ reward, closings_needed, unlocked }) => (
-        <Panel title={reward} icon="gift-outline">
-          <Line spread wrap>
-            <Words tone="neutral">{`${Math.min(closings, closings_needed)} of ${countOf(closings_needed, 'closing')}`}</Words>
+        <Card title={reward} icon="gift-outline">
+          <Row spread wrap>
+            <Text tone="neutral">{`${Math.min(closings, closings_needed)} of ${countOf(closings_needed, 'closing')}`}</Text>
             <Pill
               label={unlocked ? 'Unlocked' : 'Locked'}
               tone={unlocked ? 'success' : 'neutral'}
               icon={unlocked ? 'lock-open-variant' : 'lock'}
             />
-          </Line>
+          </Row>
           <View style={[styles.bar, { backgroundColor: outline }]}>
             <View
               style={[
@@ -39,7 +39,7 @@ export function Milestones(): ReactElement {
               ]}
             />
           </View>
-        </Panel>
+        </Card>
       )}
     />
   );

@@ -3,67 +3,67 @@ import { formatIstMonth } from '@rel/domain/rules/ist';
 import { countOf } from '@rel/domain/rules/text';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Action } from '../../components/common/Action';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
 import { CardList } from '../../components/common/CardList';
-import { Line } from '../../components/common/Line';
-import { Panel } from '../../components/common/Panel';
-import { Words } from '../../components/common/Words';
+import { Row } from '../../components/common/Row';
+import { Text } from '../../components/common/Text';
+import { useLeaderboard } from '../../hooks/useLeaderboard';
 import { usePalette } from '../../hooks/usePalette';
-import { useStandings } from '../../hooks/useStandings';
 import { SPACE } from '../../styles/theme';
 
 function ScoreRow({ score, mine }: { score: Score; mine: boolean }): ReactElement {
   const { primaryTint } = usePalette();
   return (
-    <Panel style={[styles.row, mine && { backgroundColor: primaryTint }]}>
-      <Line>
-        <Words variant="titleMedium" bold tone="primary" style={styles.rank}>{`#${score.rank}`}</Words>
+    <Card style={[styles.row, mine && { backgroundColor: primaryTint }]}>
+      <Row>
+        <Text variant="titleMedium" bold tone="primary" style={styles.rank}>{`#${score.rank}`}</Text>
         <View style={styles.name}>
-          <Words variant="titleSmall" numberOfLines={2}>
+          <Text variant="titleSmall" numberOfLines={2}>
             {mine ? 'You' : score.name}
-          </Words>
-          <Words variant="bodySmall" tone="neutral">
+          </Text>
+          <Text variant="bodySmall" tone="neutral">
             {countOf(score.closings, 'closing')}
-          </Words>
+          </Text>
         </View>
-        <Words variant="titleSmall" bold>
+        <Text variant="titleSmall" bold>
           {countOf(score.points, 'point')}
-        </Words>
-      </Line>
-    </Panel>
+        </Text>
+      </Row>
+    </Card>
   );
 }
 
 export function Ranking(): ReactElement {
   const [monthsBack, setMonthsBack] = useState(0);
-  const { month, board } = useStandings(monthsBack);
+  const { month, board } = useLeaderboard(monthsBack);
   const me = board.first?.me;
   return (
     <>
-      <Line spread>
-        <Action
+      <Row spread>
+        <Button
           mode="text"
           icon="chevron-left"
           label="Earlier"
           onPress={() => setMonthsBack(monthsBack + 1)}
         />
-        <Words variant="titleMedium" bold>
+        <Text variant="titleMedium" bold>
           {formatIstMonth(month)}
-        </Words>
-        <Action
+        </Text>
+        <Button
           mode="text"
           label="Later"
           disabled={monthsBack === 0}
           onPress={() => setMonthsBack(monthsBack - 1)}
         />
-      </Line>
+      </Row>
       <CardList
         oneColumn
         pages={{ ...board, items: board.items.map((score) => ({ ...score, id: score.agent_id })) }}
         header={
-          <Words tone="neutral">
+          <Text tone="neutral">
             A visit done earns 10 points, and a booking 100. Each month starts from zero.
-          </Words>
+          </Text>
         }
         empty={{ icon: 'trophy-outline', title: 'Nobody had joined yet' }}
         renderCard={(score) => <ScoreRow score={score} mine={score.agent_id === me?.agent_id} />}

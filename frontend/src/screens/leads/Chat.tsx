@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { onDemand } from '../../components/common/onDemand';
+import { lazyComponent } from '../../components/common/lazyComponent';
 import { useLead } from '../../hooks/useLeads';
 import type { ScreenProps } from '../../navigation/params';
 import { Composer } from './Composer';
-import { LeadGone } from './LeadGone';
+import { LeadUnavailable } from './LeadUnavailable';
 
-const ChatThread = onDemand(() => import('./ChatThread'));
+const ChatThread = lazyComponent(() => import('./ChatThread'));
 
-/** The composer is handed in, so that the chat library's chunk shares no form code with this one. */
+/** The composer is a prop, so that the chat library's chunk shares no form code with this one. */
 export default function Chat(props: ScreenProps<'Chat'>): ReactElement {
-  if (useLead(props.route.params.id).error?.status === 404) return <LeadGone />;
+  if (useLead(props.route.params.id).error?.status === 404) return <LeadUnavailable />;
   return <ChatThread {...props} composer={Composer} />;
 }

@@ -7,10 +7,10 @@ import type { Message } from '@rel/domain/schemas/leadWork';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/common/Callout';
-import { Loaded } from '../../components/common/Loaded';
-import { AboveKeyboard } from '../../components/common/Page';
-import { ShowEarlier } from '../../components/common/ShowEarlier';
-import { Words } from '../../components/common/Words';
+import { LoadEarlierButton } from '../../components/common/LoadEarlierButton';
+import { KeyboardAvoider } from '../../components/common/Page';
+import { QueryView } from '../../components/common/QueryView';
+import { Text } from '../../components/common/Text';
 import { useApiMutation, useNow, useApiList } from '../../hooks/useApi';
 import { useForeground } from '../../hooks/useForeground';
 import { useLead } from '../../hooks/useLeads';
@@ -48,7 +48,11 @@ function toBubble({ id, sender, text, created_at }: Message): MessageType.Text {
 
 type ThreadProps = ScreenProps<'Chat'> & { composer: typeof Composer };
 
-export default function ChatThread({ navigation, route, composer: Writing }: ThreadProps): ReactElement {
+export default function ChatThread({
+  navigation,
+  route,
+  composer: MessageComposer,
+}: ThreadProps): ReactElement {
   const { id } = route.params;
   const palette = usePalette();
   const now = useNow();
@@ -68,23 +72,23 @@ export default function ChatThread({ navigation, route, composer: Writing }: Thr
     if (inView && unread && newest) markRead({ params: { id, message_id: newest } });
   }, [inView, unread, newest, id, markRead]);
 
-  const earlier = <ShowEarlier pages={thread} what="messages" />;
-  // The list turns this upright itself. The library's own placeholder comes out mirrored on Android.
-  const nothingYet = (
+  const earlier = <LoadEarlierButton pages={thread} what="messages" />;
+  // The inverted list flips this itself. The library's own placeholder comes out mirrored on Android.
+  const emptyThread = (
     <View>
-      <Words variant="bodyLarge" tone="neutral" style={styles.nothingYet}>
+      <Text variant="bodyLarge" tone="neutral" style={styles.emptyThread}>
         No messages yet. The buyer reads yours through a link sent by SMS.
-      </Words>
+      </Text>
     </View>
   );
 
   return (
-    <AboveKeyboard>
+    <KeyboardAvoider>
       <View style={styles.disclosure}>
         <Callout tone="neutral" icon="eye-outline" text={CHAT_DISCLOSURE} />
       </View>
       <View style={styles.thread}>
-        <Loaded query={thread}>
+        <QueryView query={thread}>
           {() => (
             <Chat
               user={AGENT}
@@ -93,21 +97,21 @@ export default function ChatThread({ navigation, route, composer: Writing }: Thr
               usePreviewData={false}
               customDateHeaderText={(at) => formatIstDateTime(at, now)}
               // Not `onEndReached`: the library ignores it for good when a fast scroll lands on the very end.
-              flatListProps={{ ListFooterComponent: earlier, ListEmptyComponent: nothingYet }}
+              flatListProps={{ ListFooterComponent: earlier, ListEmptyComponent: emptyThread }}
               // The library's own box empties itself before the server has the message, so ours stands below.
               customBottomComponent={() => null}
               onSendPress={() => undefined}
             />
           )}
-        </Loaded>
+        </QueryView>
       </View>
-      <Writing key={id} leadId={id} closed={lead?.stage === 'lost'} />
-    </AboveKeyboard>
+      <MessageComposer key={id} leadId={id} closed={lead?.stage === 'lost'} />
+    </KeyboardAvoider>
   );
 }
 
 const styles = StyleSheet.create({
   disclosure: { padding: SPACE.sm },
   thread: { flex: 1 },
-  nothingYet: { textAlign: 'center', marginHorizontal: SPACE.lg },
+  emptyThread: { textAlign: 'center', marginHorizontal: SPACE.lg },
 });

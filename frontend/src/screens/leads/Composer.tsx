@@ -1,10 +1,10 @@
 import { LEAD_CLOSED_MESSAGE } from '@rel/domain/rules/leadWork';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Action } from '../../components/common/Action';
 import { BottomBar } from '../../components/common/BottomBar';
-import { Line } from '../../components/common/Line';
-import { TextBox } from '../../components/common/TextBox';
+import { Button } from '../../components/common/Button';
+import { Row } from '../../components/common/Row';
+import { TextField } from '../../components/common/TextField';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { useMessageDraft } from '../../hooks/useLeadDrafts';
 import { SPACE } from '../../styles/theme';
@@ -14,9 +14,9 @@ export function Composer({ leadId, closed }: { leadId: string; closed: boolean }
   const typed = text.trim() !== '';
   return (
     <BottomBar>
-      <Line style={styles.bar}>
+      <Row style={styles.bar}>
         <View style={styles.field}>
-          <TextBox
+          <TextField
             label="Message"
             multiline
             style={styles.box}
@@ -28,10 +28,10 @@ export function Composer({ leadId, closed }: { leadId: string; closed: boolean }
           />
         </View>
         <View>
-          <Action label="Send" needsNetwork busy={busy} disabled={closed || !typed} onPress={submit} />
+          <Button label="Send" needsNetwork busy={busy} disabled={closed || !typed} onPress={submit} />
         </View>
         <LeaveGuard active={typed} />
-      </Line>
+      </Row>
     </BottomBar>
   );
 }

@@ -2,32 +2,34 @@ import { DIAL_WITHIN_MINUTES } from '@rel/domain/rules/leadWork';
 import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { Action } from '../../components/common/Action';
-import { Callout, FailureCard } from '../../components/common/Callout';
-import { Line } from '../../components/common/Line';
+import { Button } from '../../components/common/Button';
+import { Callout, ErrorCard } from '../../components/common/Callout';
+import { Row } from '../../components/common/Row';
 import { useApiMutation } from '../../hooks/useApi';
-import { useGoTo } from '../../hooks/useGoTo';
-import { useInstallation } from '../../hooks/useInstallation';
-import { say } from '../../stores/snacks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useServerConfig } from '../../hooks/useServerConfig';
+import { showSnackbar } from '../../stores/snackbar';
 import { SPACE } from '../../styles/theme';
 
 export function ContactActions({ lead }: { lead: AgentLead }): ReactElement {
   const { id, stage, unread_messages: unread } = lead;
-  const { navigate } = useGoTo();
-  const demo = useInstallation()?.demo;
+  const { navigate } = useAppNavigation();
+  const demo = useServerConfig()?.demo;
   const call = useApiMutation('POST /leads/{id}/call', ['GET /leads/{id}/timeline']);
 
   function dial({ dial_target }: { dial_target: string }): void {
     if (!demo)
-      Linking.openURL(`tel:${dial_target}`).catch(() => say(`No dialler opened. Dial ${dial_target}`));
+      Linking.openURL(`tel:${dial_target}`).catch(() =>
+        showSnackbar(`No dialler opened. Dial ${dial_target}`),
+      );
   }
 
   return (
     <>
-      <Line wrap style={styles.actions}>
+      <Row wrap style={styles.actions}>
         {stage !== 'lost' && (
           <View style={styles.action}>
-            <Action
+            <Button
               icon="phone"
               label="Call"
               needsNetwork
@@ -36,15 +38,15 @@ export function ContactActions({ lead }: { lead: AgentLead }): ReactElement {
             />
           </View>
         )}
-        <Action
+        <Button
           mode="contained-tonal"
           icon="message-text-outline"
           label={unread ? `Chat (${unread})` : 'Chat'}
           style={styles.action}
           onPress={() => navigate('Chat', { id })}
         />
-      </Line>
-      <FailureCard failure={call.error} />
+      </Row>
+      <ErrorCard failure={call.error} />
       {call.data && (
         <Callout
           tone="primary"

@@ -2,19 +2,19 @@ import { refreshRoutes } from '@rel/domain/client/queries';
 import { isHeld } from '@rel/domain/rules/stages';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Loaded } from '../../components/common/Loaded';
 import { Page } from '../../components/common/Page';
+import { QueryView } from '../../components/common/QueryView';
 import { LEAD_ROUTES, useLead } from '../../hooks/useLeads';
 import type { ScreenProps } from '../../navigation/params';
 import { useOutbox } from '../../stores/outbox';
-import { BuyerPanel } from './BuyerPanel';
-import { FollowUpsPanel } from './FollowUpsPanel';
-import { LeadGone } from './LeadGone';
-import { NotePanel } from './NotePanel';
+import { BuyerCard } from './BuyerCard';
+import { FollowUpsCard } from './FollowUpsCard';
+import { LeadUnavailable } from './LeadUnavailable';
+import { NoteCard } from './NoteCard';
 import { RefusedNote } from './RefusedNote';
-import { StagePanel } from './StagePanel';
-import { TimelinePanel } from './TimelinePanel';
-import { VisitPanel } from './VisitPanel';
+import { StageCard } from './StageCard';
+import { TimelineCard } from './TimelineCard';
+import { VisitCard } from './VisitCard';
 
 export default function LeadDetail({ route }: ScreenProps<'LeadDetail'>): ReactElement {
   const { id } = route.params;
@@ -26,20 +26,20 @@ export default function LeadDetail({ route }: ScreenProps<'LeadDetail'>): ReactE
     <Page key={id} onRefresh={() => refreshRoutes(cache, [...LEAD_ROUTES])}>
       {unsent.map((note) => note.refusal && <RefusedNote key={note.id} note={note} />)}
       {query.error?.status === 404 ? (
-        <LeadGone />
+        <LeadUnavailable />
       ) : (
-        <Loaded query={query}>
+        <QueryView query={query}>
           {(lead) => (
             <>
-              <BuyerPanel lead={lead} />
-              <VisitPanel lead={lead} />
-              {isHeld(lead.stage) && <StagePanel lead={lead} />}
-              {isHeld(lead.stage) && <FollowUpsPanel leadId={id} />}
-              <NotePanel lead={lead} />
-              <TimelinePanel leadId={id} pending={unsent.filter(({ refusal }) => !refusal)} />
+              <BuyerCard lead={lead} />
+              <VisitCard lead={lead} />
+              {isHeld(lead.stage) && <StageCard lead={lead} />}
+              {isHeld(lead.stage) && <FollowUpsCard leadId={id} />}
+              <NoteCard lead={lead} />
+              <TimelineCard leadId={id} pending={unsent.filter(({ refusal }) => !refusal)} />
             </>
           )}
-        </Loaded>
+        </QueryView>
       )}
     </Page>
   );

@@ -3,10 +3,10 @@ import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import { isHeld, LEAD_STATUS } from '@rel/domain/rules/stages';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Line } from '../../components/common/Line';
-import { Panel } from '../../components/common/Panel';
+import { Card } from '../../components/common/Card';
 import { Pill } from '../../components/common/Pill';
-import { Words } from '../../components/common/Words';
+import { Row } from '../../components/common/Row';
+import { Text } from '../../components/common/Text';
 
 export function LeadRow({
   lead,
@@ -19,28 +19,28 @@ export function LeadRow({
 }): ReactElement {
   const { buyer, project, stage, next_follow_up_at: due, unread_messages: unread } = lead;
   return (
-    <Panel onPress={onPress}>
+    <Card onPress={onPress}>
       <View>
-        <Line spread wrap>
-          <Words variant="titleMedium" bold numberOfLines={2} style={styles.name}>
+        <Row spread wrap>
+          <Text variant="titleMedium" bold numberOfLines={2} style={styles.name}>
             {buyer.first_name}
-          </Words>
+          </Text>
           {unread > 0 && <Pill label={`${unread} unread`} tone="primary" icon="message-text" />}
-        </Line>
-        <Words tone="neutral" numberOfLines={2}>
+        </Row>
+        <Text tone="neutral" numberOfLines={2}>
           {project.name} · {project.locality}
-        </Words>
+        </Text>
       </View>
-      {stage === 'locked' && <Words>Visit: {formatSlot(lead, now)}</Words>}
-      <Line spread wrap>
+      {stage === 'locked' && <Text>Visit: {formatSlot(lead, now)}</Text>}
+      <Row spread wrap>
         <Pill {...LEAD_STATUS[stage]} />
         {isHeld(stage) && (
-          <Words variant="bodySmall" tone={due && millis(due) <= now ? 'error' : 'neutral'}>
+          <Text variant="bodySmall" tone={due && millis(due) <= now ? 'error' : 'neutral'}>
             {due ? `Follow up: ${formatIstDateTime(due, now)}` : 'No follow-up set'}
-          </Words>
+          </Text>
         )}
-      </Line>
-    </Panel>
+      </Row>
+    </Card>
   );
 }
 

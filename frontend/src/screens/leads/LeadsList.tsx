@@ -1,10 +1,10 @@
 import { useDebounced } from '@rel/domain/client/forms';
 import { LEAD_TABS, type LeadTab } from '@rel/domain/rules/leadWork';
 import { type ReactElement, useState } from 'react';
-import { Action } from '../../components/common/Action';
+import { Button } from '../../components/common/Button';
 import { CardList } from '../../components/common/CardList';
-import { OneOf } from '../../components/common/Choice';
-import type { EmptyProps } from '../../components/common/Empty';
+import { RadioChips } from '../../components/common/Chip';
+import type { EmptyViewProps } from '../../components/common/EmptyView';
 import { SearchField } from '../../components/common/SearchField';
 import { RegistrationList } from '../../components/RegistrationList';
 import { useNow } from '../../hooks/useApi';
@@ -30,7 +30,7 @@ export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'
     navigation.navigate('RegisterClient');
   }
 
-  const nothingYet: Record<LeadTab, EmptyProps> = {
+  const emptyByTab: Record<LeadTab, EmptyViewProps> = {
     active: {
       icon: 'account-group-outline',
       title: 'No leads yet — turn on Taking leads',
@@ -47,7 +47,7 @@ export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'
       hint: 'Booked and lost leads are kept here.',
     },
   };
-  const noMatch: EmptyProps = {
+  const noMatch: EmptyViewProps = {
     icon: 'magnify',
     title: tab === 'own' ? 'No open lead matches' : `No match in ${TAB_NAMES[tab]}`,
     hint: "Try another tab, or part of the buyer's or project's name.",
@@ -56,25 +56,25 @@ export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'
   return (
     <CardList
       pages={leads}
-      empty={q ? noMatch : nothingYet[tab]}
+      empty={q ? noMatch : emptyByTab[tab]}
       renderCard={(lead) => (
         <LeadRow lead={lead} now={now} onPress={() => navigation.navigate('LeadDetail', { id: lead.id })} />
       )}
       header={
         <>
           <SearchField label="Search by buyer or project" value={typed} onChange={setTyped} />
-          <OneOf
+          <RadioChips
             label="Leads to show"
             options={LEAD_TABS}
             value={tab}
-            nameOf={(option) => TAB_NAMES[option]}
+            getLabel={(option) => TAB_NAMES[option]}
             onChange={(chosen) => navigation.setParams({ tab: chosen })}
           />
           {refused.map((note) => (
             <RefusedNote key={note.id} note={note} />
           ))}
           {tab === 'own' && (
-            <Action
+            <Button
               mode="outlined"
               icon="account-plus-outline"
               label="Register own client"

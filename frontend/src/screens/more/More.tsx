@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
-import { Line } from '../../components/common/Line';
 import { Page } from '../../components/common/Page';
-import { Panel } from '../../components/common/Panel';
-import { Words } from '../../components/common/Words';
+import { Row } from '../../components/common/Row';
+import { Text } from '../../components/common/Text';
 import { useMe } from '../../hooks/useMe';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/params';
@@ -23,19 +23,19 @@ export function More({ navigation }: ScreenProps<'More'>): ReactElement {
   return (
     <Page>
       {ENTRIES.filter(({ screen }) => screen !== 'Agency' || agencyAdmin).map(({ screen, icon, hint }) => (
-        <Panel key={screen} onPress={() => navigation.navigate(screen)}>
-          <Line style={styles.entry}>
+        <Card key={screen} onPress={() => navigation.navigate(screen)}>
+          <Row style={styles.entry}>
             <Icon name={icon} size={28} color={primaryText} />
-            <View style={styles.words}>
-              <Words variant="titleMedium">{screen}</Words>
-              <Words tone="neutral">{hint}</Words>
+            <View style={styles.texts}>
+              <Text variant="titleMedium">{screen}</Text>
+              <Text tone="neutral">{hint}</Text>
             </View>
             <Icon name="chevron-right" />
-          </Line>
-        </Panel>
+          </Row>
+        </Card>
       ))}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ entry: { gap: SPACE.md }, words: { flex: 1 } });
+const styles = StyleSheet.create({ entry: { gap: SPACE.md }, texts: { flex: 1 } });

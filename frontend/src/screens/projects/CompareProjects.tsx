@@ -2,56 +2,60 @@ import { smallPicture } from '@rel/domain/rules/projects';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/common/Callout';
-import { Empty } from '../../components/common/Empty';
-import { Line } from '../../components/common/Line';
-import { Loaded } from '../../components/common/Loaded';
+import { Card } from '../../components/common/Card';
+import { EmptyView } from '../../components/common/EmptyView';
 import { Page } from '../../components/common/Page';
-import { Panel } from '../../components/common/Panel';
 import { Photo } from '../../components/common/Photo';
-import { Words } from '../../components/common/Words';
-import { useGoTo } from '../../hooks/useGoTo';
+import { QueryView } from '../../components/common/QueryView';
+import { Row } from '../../components/common/Row';
+import { Text } from '../../components/common/Text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePalette } from '../../hooks/usePalette';
-import { type KnownProject, useProject } from '../../hooks/useProject';
+import { type CachedProject, useProject } from '../../hooks/useProject';
 import type { ScreenProps } from '../../navigation/params';
 import { RADIUS, READING_WIDTH, SPACE } from '../../styles/theme';
 import { compare, type ComparedRow } from './comparison';
-import { LoadedAgo } from './parts/LoadedAgo';
-import { Tap } from './parts/Tap';
+import { LastUpdated } from './parts/LastUpdated';
+import { Touchable } from './parts/Touchable';
 
 /** Stays above the rows as they scroll, so that each column keeps its name. */
-function ColumnHeads({ projects }: { projects: KnownProject[] }): ReactElement {
+function ColumnHeads({ projects }: { projects: CachedProject[] }): ReactElement {
   const { card, outline } = usePalette();
-  const goTo = useGoTo();
+  const navigation = useAppNavigation();
   return (
     <View style={[styles.heads, { backgroundColor: card, borderColor: outline }]}>
-      <Line style={[styles.column, styles.cells, styles.headCells]}>
+      <Row style={[styles.column, styles.cells, styles.headCells]}>
         {projects.map(({ id, name, photos: [cover] }) => (
-          <Tap key={id} onPress={() => goTo.navigate('ProjectDetail', { id })} style={styles.head}>
+          <Touchable
+            key={id}
+            onPress={() => navigation.navigate('ProjectDetail', { id })}
+            style={styles.head}
+          >
             <Photo path={cover && smallPicture(cover)} style={styles.photo} />
-            <Words variant="labelLarge" bold tone="primary" numberOfLines={2}>
+            <Text variant="labelLarge" bold tone="primary" numberOfLines={2}>
               {name}
-            </Words>
-          </Tap>
+            </Text>
+          </Touchable>
         ))}
-      </Line>
+      </Row>
     </View>
   );
 }
 
-function Row({
+function ComparisonRow({
   row: { label, cells },
   projects,
 }: {
   row: ComparedRow;
-  projects: KnownProject[];
+  projects: CachedProject[];
 }): ReactElement {
   const { outline, successTint } = usePalette();
   return (
     <View role="group" aria-label={label} style={[styles.row, { borderColor: outline }]}>
-      <Words variant="bodySmall" tone="neutral" style={styles.inset}>
+      <Text variant="bodySmall" tone="neutral" style={styles.inset}>
         {label}
-      </Words>
-      <Line style={styles.cells}>
+      </Text>
+      <Row style={styles.cells}>
         {cells.map(({ text, best }, index) => (
           <View
             key={index}
@@ -60,12 +64,12 @@ function Row({
             aria-label={`${projects[index]?.name}: ${text}${best ? ', the best' : ''}`}
             style={[styles.cell, styles.inset, best && { backgroundColor: successTint }]}
           >
-            <Words bold={best} tone={best ? 'success' : undefined} style={styles.value}>
+            <Text bold={best} tone={best ? 'success' : undefined} style={styles.value}>
               {text}
-            </Words>
+            </Text>
           </View>
         ))}
-      </Line>
+      </Row>
     </View>
   );
 }
@@ -75,20 +79,20 @@ export default function CompareProjects({
   navigation,
 }: ScreenProps<'CompareProjects'>): ReactElement {
   const ids = [...new Set(params?.ids?.split(',').filter(Boolean))];
-  const asked = [useProject(ids[0]), useProject(ids[1]), useProject(ids[2])].slice(0, ids.length);
-  const listed = asked.filter(({ error }) => error?.retryable !== false);
-  const awaited = listed.find(({ data }) => !data);
+  const requested = [useProject(ids[0]), useProject(ids[1]), useProject(ids[2])].slice(0, ids.length);
+  const listed = requested.filter(({ error }) => error?.retryable !== false);
+  const loading = listed.find(({ data }) => !data);
   const projects = listed.flatMap(({ data }) => data ?? []);
   const [oldest] = [...listed].sort((a, b) => a.dataUpdatedAt - b.dataUpdatedAt);
 
   if (!oldest || listed.length < 2)
     return (
       <Page>
-        <Empty
+        <EmptyView
           icon="compare-horizontal"
           title="Pick two or three projects"
           hint={
-            listed.length < asked.length
+            listed.length < requested.length
               ? 'A project that you picked is no longer listed.'
               : 'Tick Compare on their cards.'
           }
@@ -96,18 +100,18 @@ export default function CompareProjects({
         />
       </Page>
     );
-  if (awaited)
+  if (loading)
     return (
       <Page>
-        <Loaded query={awaited}>{() => null}</Loaded>
+        <QueryView query={loading}>{() => null}</QueryView>
       </Page>
     );
   return (
     <>
       <ColumnHeads projects={projects} />
       <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.sections]}>
-        <LoadedAgo query={oldest} />
-        {listed.length < asked.length && (
+        <LastUpdated query={oldest} />
+        {listed.length < requested.length && (
           <Callout
             tone="warning"
             icon="alert-outline"
@@ -115,18 +119,18 @@ export default function CompareProjects({
           />
         )}
         {compare(projects).map(({ title, rows }) => (
-          <Panel key={title} style={styles.section}>
-            <Words variant="titleMedium" role="heading" aria-level={2} bold style={styles.inset}>
+          <Card key={title} style={styles.section}>
+            <Text variant="titleMedium" role="heading" aria-level={2} bold style={styles.inset}>
               {title}
-            </Words>
+            </Text>
             {rows.map((row) => (
-              <Row key={row.label} row={row} projects={projects} />
+              <ComparisonRow key={row.label} row={row} projects={projects} />
             ))}
-          </Panel>
+          </Card>
         ))}
-        <Words variant="bodySmall" tone="neutral" style={styles.inset}>
+        <Text variant="bodySmall" tone="neutral" style={styles.inset}>
           Bold green marks the best value in a row.
-        </Words>
+        </Text>
       </ScrollView>
     </>
   );

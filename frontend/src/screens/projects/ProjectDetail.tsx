@@ -1,32 +1,32 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { Action } from '../../components/common/Action';
 import { BottomBar } from '../../components/common/BottomBar';
-import { Bones } from '../../components/common/Bones';
+import { Button } from '../../components/common/Button';
 import { Callout } from '../../components/common/Callout';
-import { Empty } from '../../components/common/Empty';
-import { Line } from '../../components/common/Line';
-import { Loaded } from '../../components/common/Loaded';
+import { Card } from '../../components/common/Card';
+import { EmptyView } from '../../components/common/EmptyView';
 import { Page } from '../../components/common/Page';
-import { Panel } from '../../components/common/Panel';
+import { QueryView } from '../../components/common/QueryView';
+import { Row } from '../../components/common/Row';
+import { Skeleton } from '../../components/common/Skeleton';
 import { PlaceMap } from '../../components/map/PinMap';
 import { usePalette } from '../../hooks/usePalette';
-import { type KnownProject, useProject } from '../../hooks/useProject';
+import { type CachedProject, useProject } from '../../hooks/useProject';
 import type { ScreenProps } from '../../navigation/params';
 import { openDirections } from '../../services/directions';
 import { READING_WIDTH, SPACE } from '../../styles/theme';
 import { ActionTiles } from './detail/ActionTiles';
-import { EarningSum } from './detail/EarningSum';
-import { Identity } from './detail/Identity';
+import { EarningCalculator } from './detail/EarningCalculator';
 import { PriceList } from './detail/PriceList';
+import { ProjectHeader } from './detail/ProjectHeader';
 import { Registration } from './detail/Registration';
 import { ScoreFactors } from './detail/ScoreFactors';
-import { CompareAction } from './parts/CompareTray';
-import { LoadedAgo } from './parts/LoadedAgo';
-import { SaveHeart } from './parts/SaveHeart';
+import { CompareButton } from './parts/CompareTray';
+import { LastUpdated } from './parts/LastUpdated';
+import { SaveButton } from './parts/SaveButton';
 import { useIsShortlisted } from './shortlist';
 
-function Sections({ project, paused }: { project: KnownProject; paused: boolean }): ReactElement {
+function Sections({ project, paused }: { project: CachedProject; paused: boolean }): ReactElement {
   return (
     <>
       {!project.verified && (
@@ -36,7 +36,7 @@ function Sections({ project, paused }: { project: KnownProject; paused: boolean 
           text="This project is not verified now. You see it because one of your leads is for it, and it takes no new clients."
         />
       )}
-      <Identity project={project} />
+      <ProjectHeader project={project} />
       <ActionTiles project={project} />
       {paused && !project.priced_at && (
         <Callout
@@ -46,18 +46,18 @@ function Sections({ project, paused }: { project: KnownProject; paused: boolean 
         />
       )}
       <PriceList project={project} />
-      <EarningSum project={project} />
+      <EarningCalculator project={project} />
       <ScoreFactors project={project} />
       <Registration project={project} />
-      <Panel title={project.locality} icon="map-marker-outline">
+      <Card title={project.locality} icon="map-marker-outline">
         <PlaceMap place={project} />
-        <Action
+        <Button
           mode="outlined"
           icon="directions"
           label="Get directions"
           onPress={() => void openDirections(project)}
         />
-      </Panel>
+      </Card>
     </>
   );
 }
@@ -75,14 +75,14 @@ export default function ProjectDetail({
   useLayoutEffect(() => {
     navigation.setOptions({
       ...(project && { title: project.name }),
-      headerRight: () => project?.verified && <SaveHeart project={project} color={onHeader} />,
+      headerRight: () => project?.verified && <SaveButton project={project} color={onHeader} />,
     });
   }, [navigation, project, onHeader]);
 
   if (query.error?.status === 404)
     return (
       <Page>
-        <Empty
+        <EmptyView
           icon="office-building-remove-outline"
           title="This project isn't listed"
           hint="Its verification may have been taken back."
@@ -93,22 +93,22 @@ export default function ProjectDetail({
   return (
     <>
       <Page onRefresh={query.refetch}>
-        {project && <LoadedAgo query={query} />}
-        <Loaded query={query} skeleton={<Bones count={2} photoHeight={200} />}>
+        {project && <LastUpdated query={query} />}
+        <QueryView query={query} skeleton={<Skeleton count={2} photoHeight={200} />}>
           {(loaded) => <Sections key={loaded.id} project={loaded} paused={query.isPaused} />}
-        </Loaded>
+        </QueryView>
       </Page>
 
       {project?.verified && (
         <BottomBar>
-          <Line wrap style={styles.actions}>
-            {comparing && <CompareAction mode="outlined" />}
-            <Action
+          <Row wrap style={styles.actions}>
+            {comparing && <CompareButton mode="outlined" />}
+            <Button
               style={styles.register}
               label="Register a client"
               onPress={() => navigation.navigate('RegisterClient', { project_id: project.id })}
             />
-          </Line>
+          </Row>
         </BottomBar>
       )}
     </>

@@ -1,16 +1,16 @@
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Empty } from '../../components/common/Empty';
-import { Loaded } from '../../components/common/Loaded';
+import { EmptyView } from '../../components/common/EmptyView';
 import { Pill } from '../../components/common/Pill';
+import { QueryView } from '../../components/common/QueryView';
 import { useProject } from '../../hooks/useProject';
 import type { ScreenProps } from '../../navigation/params';
-import { Gallery, type Picture, PictureFace, picturesOf } from './detail/Gallery';
+import { Gallery, type Picture, PictureView, picturesOf } from './detail/Gallery';
 
 const ENLARGED = 2.5;
 
 /** A tap enlarges the picture, which then pans; another tap fits it again. */
-function Enlargeable({
+function ZoomablePicture({
   picture,
   width,
   height,
@@ -45,7 +45,7 @@ function Enlargeable({
             aria-label={`${enlarged ? 'Shrink' : 'Enlarge'} ${picture.caption}`}
             onPress={() => setEnlarged(!enlarged)}
           >
-            <PictureFace picture={picture} whole size={size} />
+            <PictureView picture={picture} whole size={size} />
           </Pressable>
         </ScrollView>
       </ScrollView>
@@ -68,20 +68,20 @@ export default function ProjectPictures({
   const name = query.data?.name;
   useLayoutEffect(() => void (name && navigation.setOptions({ title: name })), [navigation, name]);
   return (
-    <Loaded query={query}>
+    <QueryView query={query}>
       {(project) => {
         const pictures = picturesOf(project);
-        if (!pictures.length) return <Empty icon="image-off-outline" title="No pictures yet" />;
+        if (!pictures.length) return <EmptyView icon="image-off-outline" title="No pictures yet" />;
         return (
           <Gallery
             pictures={pictures}
             first={pictures[Number(params.at)] ? Number(params.at) : 0}
             style={styles.fill}
-            renderPicture={(picture, size) => <Enlargeable picture={picture} {...size} />}
+            renderPicture={(picture, size) => <ZoomablePicture picture={picture} {...size} />}
           />
         );
       }}
-    </Loaded>
+    </QueryView>
   );
 }
 

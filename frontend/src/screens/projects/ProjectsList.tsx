@@ -1,7 +1,7 @@
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/common/Icon';
-import { Words } from '../../components/common/Words';
+import { Text } from '../../components/common/Text';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/params';
 import { SPACE } from '../../styles/theme';
@@ -13,7 +13,7 @@ import { ResultsMap } from './list/ResultsMap';
 import { SortSheet } from './list/SortSheet';
 import { useFacets, useResults } from './list/useResults';
 import { CompareTray } from './parts/CompareTray';
-import { Tap } from './parts/Tap';
+import { Touchable } from './parts/Touchable';
 
 /** `inert` takes it out of a browser's tab order. */
 const COVERED = { 'aria-hidden': true, inert: true };
@@ -21,7 +21,7 @@ const COVERED = { 'aria-hidden': true, inert: true };
 export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>): ReactElement {
   const { onHeader, ground } = usePalette();
   const results = useResults();
-  // Ahead of the filter sheet, so that it opens whole, and offline too.
+  // Prefetched, so that the filter sheet opens complete, even offline.
   useFacets();
   const [onMap, setOnMap] = useState(false);
   const [sheet, setSheet] = useState<FacetKey[] | 'sort'>();
@@ -29,12 +29,12 @@ export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <Tap onPress={() => setOnMap(!onMap)} style={styles.switch}>
+        <Touchable onPress={() => setOnMap(!onMap)} style={styles.switch}>
           <Icon name={onMap ? 'view-agenda-outline' : 'map-outline'} size={20} color={onHeader} />
-          <Words variant="labelLarge" bold style={{ color: onHeader }}>
+          <Text variant="labelLarge" bold style={{ color: onHeader }}>
             {onMap ? 'List' : 'Map'}
-          </Words>
-        </Tap>
+          </Text>
+        </Touchable>
       ),
     });
   }, [navigation, onMap, onHeader]);
@@ -49,7 +49,7 @@ export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>
     <View style={styles.fill}>
       <FilterBar results={results} onOpen={open} />
       <View style={styles.fill}>
-        {/* Covered and not removed, so that it keeps its place. */}
+        {/* Hidden but still mounted, so that it keeps its scroll position. */}
         <View style={styles.fill} {...(onMap && COVERED)}>
           <ResultsList results={results} onSort={() => open('sort')} />
         </View>
@@ -74,7 +74,7 @@ export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>
         <FilterSheet
           facets={sheet}
           criteria={results.criteria}
-          onChange={results.narrow}
+          onChange={results.updateCriteria}
           total={results.total}
           onClose={close}
         />

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
-import type { KnownProject } from '../../hooks/useProject';
+import type { CachedProject } from '../../hooks/useProject';
 import { useSession } from '../../stores/session';
-import { say } from '../../stores/snacks';
+import { showSnackbar } from '../../stores/snackbar';
 
 const MAX_COMPARED = 3;
 
-export type Shortlisted = Pick<KnownProject, 'id' | 'name' | 'photos'>;
+export type Shortlisted = Pick<CachedProject, 'id' | 'name' | 'photos'>;
 
 /** The projects picked for comparing. */
 export const useShortlist = create<{ picked: Shortlisted[] }>(() => ({ picked: [] }));
@@ -28,5 +28,5 @@ export function toggleShortlisted({ id, name, photos }: Shortlisted): void {
   const { picked } = useShortlist.getState();
   if (picked.some((project) => project.id === id)) dropFromShortlist(id);
   else if (picked.length < MAX_COMPARED) useShortlist.setState({ picked: [...picked, { id, name, photos }] });
-  else say(`Compare up to ${MAX_COMPARED} projects. Remove one first`);
+  else showSnackbar(`Compare up to ${MAX_COMPARED} projects. Remove one first`);
 }

@@ -2,18 +2,18 @@ import type { Course } from '@rel/domain/api/training';
 import { PASS_MARK, scoreQuiz } from '@rel/domain/rules/training';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Action } from '../../components/common/Action';
-import { Callout, FailureCard } from '../../components/common/Callout';
-import { OneOf } from '../../components/common/Choice';
-import { Loaded } from '../../components/common/Loaded';
+import { Button } from '../../components/common/Button';
+import { Callout, ErrorCard } from '../../components/common/Callout';
+import { Card } from '../../components/common/Card';
+import { RadioChips } from '../../components/common/Chip';
 import { Page } from '../../components/common/Page';
-import { Panel } from '../../components/common/Panel';
+import { QueryView } from '../../components/common/QueryView';
+import { Text } from '../../components/common/Text';
 import { WebFrame } from '../../components/common/WebFrame';
-import { Words } from '../../components/common/Words';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/params';
 import { RADIUS } from '../../styles/theme';
-import { reachable } from '../../utils/reachable';
+import { toServerUrl } from '../../utils/toServerUrl';
 import { Progress } from './Progress';
 
 function Quiz({ course: { id, quiz } }: { course: Course }): ReactElement {
@@ -28,14 +28,14 @@ function Quiz({ course: { id, quiz } }: { course: Course }): ReactElement {
   }
 
   return (
-    <Panel title="Quiz" icon="help-circle-outline">
+    <Card title="Quiz" icon="help-circle-outline">
       {quiz.map(({ q, options }, question) => (
         <View key={question}>
-          <Words variant="titleSmall">{`${question + 1}. ${q}`}</Words>
-          <OneOf
+          <Text variant="titleSmall">{`${question + 1}. ${q}`}</Text>
+          <RadioChips
             label={q}
             options={[...options.keys()]}
-            nameOf={(option) => options[option] ?? ''}
+            getLabel={(option) => options[option] ?? ''}
             value={chosen[question]}
             onChange={(option) => choose(question, option)}
           />
@@ -48,34 +48,34 @@ function Quiz({ course: { id, quiz } }: { course: Course }): ReactElement {
           text={`You scored ${percent} %. ${passed ? 'Passed.' : `The pass mark is ${PASS_MARK} %. Change your answers and try again; your best score stands.`}`}
         />
       )}
-      <FailureCard failure={post.error} />
-      <Action
+      <ErrorCard failure={post.error} />
+      <Button
         label="Submit answers"
         needsNetwork
         disabled={chosen.includes(undefined)}
         busy={post.isPending}
         onPress={() => post.mutate({ params: { id }, body: { percent } })}
       />
-    </Panel>
+    </Card>
   );
 }
 
 export default function Lesson({ route }: ScreenProps<'Lesson'>): ReactElement {
   return (
     <Page>
-      <Loaded query={useApiQuery('GET /training/{id}', { params: { id: route.params.id } })}>
+      <QueryView query={useApiQuery('GET /training/{id}', { params: { id: route.params.id } })}>
         {(course) => (
           <>
-            <Panel title={course.title}>
+            <Card title={course.title}>
               <Progress course={course} />
               <View style={styles.video}>
-                <WebFrame url={reachable(course.video_url)} title={`Video: ${course.title}`} />
+                <WebFrame url={toServerUrl(course.video_url)} title={`Video: ${course.title}`} />
               </View>
-            </Panel>
+            </Card>
             <Quiz key={JSON.stringify(course.quiz)} course={course} />
           </>
         )}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

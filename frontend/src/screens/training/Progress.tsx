@@ -1,14 +1,14 @@
 import type { Course } from '@rel/domain/api/training';
 import { TOPIC_NAMES } from '@rel/domain/rules/training';
 import type { ReactElement } from 'react';
-import { Line } from '../../components/common/Line';
 import { Pill } from '../../components/common/Pill';
-import { Words } from '../../components/common/Words';
+import { Row } from '../../components/common/Row';
+import { Text } from '../../components/common/Text';
 
 export function Progress({ course: { topic, progress } }: { course: Course }): ReactElement {
   return (
-    <Line spread wrap>
-      <Words tone="neutral">{TOPIC_NAMES[topic]}</Words>
+    <Row spread wrap>
+      <Text tone="neutral">{TOPIC_NAMES[topic]}</Text>
       {progress ? (
         <Pill
           label={`${progress.passed ? 'Passed' : 'Not passed yet'} · ${progress.percent} %`}
@@ -17,6 +17,6 @@ export function Progress({ course: { topic, progress } }: { course: Course }): R
       ) : (
         <Pill label="Not started" tone="neutral" />
       )}
-    </Line>
+    </Row>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { Card } from '../../components/common/Card';
 import { CardList } from '../../components/common/CardList';
-import { Panel } from '../../components/common/Panel';
 import { useApiList } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/params';
 import { Progress } from './Progress';
@@ -11,13 +11,13 @@ export default function Training({ navigation }: ScreenProps<'Training'>): React
       pages={useApiList('GET /training', {}, { offline: true })}
       empty={{ icon: 'school-outline', title: 'No modules yet', hint: 'Operations adds them here.' }}
       renderCard={(course) => (
-        <Panel
+        <Card
           title={course.title}
           icon="play-circle-outline"
           onPress={() => navigation.navigate('Lesson', { id: course.id })}
         >
           <Progress course={course} />
-        </Panel>
+        </Card>
       )}
     />
   );

@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { useSnacks } from '../../stores/snacks';
+import { useSnackbar } from '../../stores/snackbar';
 import { openDirections } from '../directions';
 
 const SITE = { name: 'Sample & Sons', lat: 12.9698, lng: 77.75 };
@@ -17,5 +17,5 @@ test("hands only the coordinates to the phone's maps app", async () => {
 test('gives the coordinates when the phone has no maps app', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No Activity found to handle Intent'));
   await openDirections(SITE);
-  expect(useSnacks.getState().result.text).toBe('No maps app opened. The site is at 12.9698, 77.75');
+  expect(useSnackbar.getState().current.text).toBe('No maps app opened. The site is at 12.9698, 77.75');
 });

@@ -4,8 +4,8 @@ import { waitFor } from '@testing-library/react-native';
 import { useConnection } from '../../stores/connection';
 import { useOutbox } from '../../stores/outbox';
 import { answerWith } from '../../testing/render';
-import { keepSendingNotes, queueNote } from '../noteOutbox';
-import { beginSession, forgetSession } from '../session';
+import { startNoteSync, queueNote } from '../noteOutbox';
+import { beginSession, clearSession } from '../session';
 
 const ROUTE = 'POST /leads/lead/notes';
 const noteOf = (id) => ({ id, lead_id: 'lead', kind: 'general', text: id, about: 'Sample' });
@@ -19,7 +19,7 @@ let stop = () => undefined;
 function signIn(agent_id) {
   stop();
   beginSession({ access_token: agent_id, refresh_token: agent_id, agent_id });
-  stop = keepSendingNotes(agent_id);
+  stop = startNoteSync(agent_id);
 }
 
 async function writeOffline(agentId, ...ids) {
@@ -29,7 +29,7 @@ async function writeOffline(agentId, ...ids) {
 
 afterEach(async () => {
   stop();
-  await forgetSession();
+  await clearSession();
   await AsyncStorage.clear();
 });
 

@@ -5,7 +5,7 @@ import { useSession } from '../../stores/session';
 import { answerWith } from '../../testing/render';
 import { accountStorage } from '../accountStorage';
 import { api } from '../api';
-import { beginSession, forgetSession } from '../session';
+import { beginSession, clearSession } from '../session';
 
 const FRESH = { access_token: 'fresh', refresh_token: 'second' };
 
@@ -46,7 +46,7 @@ test('a refused refresh signs out and drops the cache, but keeps unsent work', a
 
 test('after signing out, neither a late refresh nor a late write brings the account back', async () => {
   await accountStorage('one').setItem('notes', 'unsent');
-  serveWithRefresh(() => forgetSession().then(() => FRESH));
+  serveWithRefresh(() => clearSession().then(() => FRESH));
   await api('GET /me');
   await accountStorage('one').setItem('queries', 'late');
   expect([useSession.getState().phase, SecureStore.getItem('sign-in')]).toEqual(['signed_out', '']);

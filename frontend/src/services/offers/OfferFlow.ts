@@ -2,33 +2,33 @@ import { refreshRoutes } from '@rel/domain/client/queries';
 import type { Failure } from '@rel/domain/failure';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { type Answer, changeOpenOffer, closeSheet, openOffer, useOfferSheet } from '../../stores/offerSheet';
-import { say } from '../../stores/snacks';
+import { showSnackbar } from '../../stores/snackbar';
 import { api } from '../api';
 import { inForeground } from '../foreground';
-import { openOnTop } from '../openOnTop';
-import { queryCache } from '../queryCache';
+import { pushScreen } from '../pushScreen';
+import { queryClient } from '../queryClient';
 import { deadlineFrom, msLeft } from './deadline';
-import { END_OF_REFUSAL, endingInWords, type EndState, UNCONFIRMED } from './endings';
-import { resend } from './resend';
+import { STATE_BY_ERROR_CODE, describeOutcome, type EndState, UNCONFIRMED } from './outcomes';
+import { retryRequest } from './retryRequest';
 
-const LAST_LOOK_MS = 1500;
+const FINAL_CHECK_MS = 1500;
 /** The next connect tries again. */
-const CATCH_UP_TRIES = 5;
+const SYNC_TRIES = 5;
 const SNACKBAR_READ_IN_MS = 4000;
-const CHANGED_BY_A_LOCK = ['GET /leads', 'GET /me/queue', 'GET /me/turns'];
+const STALE_AFTER_ACCEPT = ['GET /leads', 'GET /me/queue', 'GET /me/turns'];
 
 /**
  * One signed-in agent's offers, from arrival to ending. The socket, pushes, fetches and replies all
- * report here, in any order and any number of times; the first word of an ending is the one that counts.
+ * report here, in any order and any number of times; the first outcome reported wins.
  */
 export class OfferFlow {
   private readonly finished = new Set<string>();
   private readonly answers = new Map<string, Answer>();
   private readonly reported = new Set<string>();
   private fetches = 0;
-  private lookingAtDeadline = false;
-  private unheard: string | null = null;
-  private told = { text: '', at: -Infinity };
+  private checkingDeadline = false;
+  private pendingOutcome: string | null = null;
+  private lastOutcome = { text: '', at: -Infinity };
   private stopped = false;
 
   stop(): void {
@@ -40,14 +40,15 @@ export class OfferFlow {
     const { id, state } = offer;
     if (state !== 'pending') return this.end(id, state, offer.lead_id);
     if (this.stopped || this.finished.has(id)) return;
-    const held = openOffer(id)?.deadline;
-    const deadline = deadlineFrom(offer, { held, roundTripMs });
-    if (held) return changeOpenOffer(id, { deadline });
+    const cached = openOffer(id)?.deadline;
+    const deadline = deadlineFrom(offer, { cached, roundTripMs });
+    if (cached) return changeOpenOffer(id, { deadline });
     if (this.answers.has(id) || deadline.leftMs <= 0) return;
     // An agent has one pending offer at a time, so the older of two is over.
     const { open } = useOfferSheet.getState();
     if (open && !open.practice && open.offer.sent_at > offer.sent_at) return;
-    const previous = Date.now() - this.told.at < SNACKBAR_READ_IN_MS ? this.told.text : undefined;
+    const previous =
+      Date.now() - this.lastOutcome.at < SNACKBAR_READ_IN_MS ? this.lastOutcome.text : undefined;
     useOfferSheet.setState({
       open: { offer, deadline, practice: false, answer: null, resending: false, previous },
       declinedId: null,
@@ -58,51 +59,56 @@ export class OfferFlow {
     const answer = this.answers.get(id);
     const onScreen = openOffer(id) !== null;
     if (!this.finish(id)) return;
-    if (onScreen || answer) this.tell(endingInWords(state, answer));
-    if (state === 'accepted') void refreshRoutes(queryCache, CHANGED_BY_A_LOCK);
+    if (onScreen || answer) this.showOutcome(describeOutcome(state, answer));
+    if (state === 'accepted') void refreshRoutes(queryClient, STALE_AFTER_ACCEPT);
     if (!onScreen) return;
-    if (state === 'accepted' && answer === 'accept' && leadId) openOnTop('LeadDetail', { id: leadId });
+    if (state === 'accepted' && answer === 'accept' && leadId) pushScreen('LeadDetail', { id: leadId });
     if (state === 'declined' && answer === 'decline') useOfferSheet.setState({ declinedId: id });
   }
 
-  /** Finds what the socket missed: a new offer, or the ending of the one on screen. False if the server was not heard. */
-  async catchUp(): Promise<boolean> {
+  /**
+   * Finds what the socket missed: a new offer, or the ending of the one on screen. False if the server was
+   * not reached.
+   */
+  async sync(): Promise<boolean> {
     const serial = ++this.fetches;
-    const stillWanted = (tries: number): boolean =>
-      !this.stopped && serial === this.fetches && tries < CATCH_UP_TRIES;
-    return resend(
+    const shouldRetry = (tries: number): boolean =>
+      !this.stopped && serial === this.fetches && tries < SYNC_TRIES;
+    return retryRequest(
       async (options) => {
         const askedAt = Date.now();
         const { items } = await api('GET /offers', {}, options);
         for (const offer of items) this.receive(offer, Date.now() - askedAt);
         const { open } = useOfferSheet.getState();
         if (open && !open.practice && !items.some(({ id }) => id === open.offer.id))
-          await this.look(open.offer.id, options);
+          await this.fetchOffer(open.offer.id, options);
         return true;
       },
-      { stillWanted },
+      { shouldRetry },
     ).then(Boolean, () => false);
   }
 
-  /** A push names an offer and no more. Whoever taps one too late is told what became of it. */
-  async follow(id: string, tapped: boolean): Promise<void> {
+  /** A push carries only the offer's id. An agent who taps it too late is shown the outcome. */
+  async handlePush(id: string, tapped: boolean): Promise<void> {
     if (this.finished.has(id)) return;
-    const offer = await resend((options) => this.look(id, options), {
-      stillWanted: () => !this.stopped && !this.finished.has(id),
+    const offer = await retryRequest((options) => this.fetchOffer(id, options), {
+      shouldRetry: () => !this.stopped && !this.finished.has(id),
     }).catch(() => undefined);
     if (!offer || !tapped || openOffer(id) || this.stopped) return;
-    this.tell(endingInWords(offer.state === 'pending' ? 'expired' : offer.state, this.answers.get(id)));
+    this.showOutcome(
+      describeOutcome(offer.state === 'pending' ? 'expired' : offer.state, this.answers.get(id)),
+    );
   }
 
-  /** Also sets the countdown right, since the offer may have spent seconds on its way here. */
+  /** Also corrects the countdown, since the offer may have spent seconds on its way here. */
   async reportShown(id: string): Promise<void> {
     if (this.reported.has(id)) return;
     this.reported.add(id);
     await Promise.allSettled([
-      resend((options) => api('POST /offers/{id}/shown', { params: { id } }, options), {
-        stillWanted: () => !this.stopped,
+      retryRequest((options) => api('POST /offers/{id}/shown', { params: { id } }, options), {
+        shouldRetry: () => !this.stopped,
       }),
-      resend((options) => this.look(id, options), { stillWanted: () => openOffer(id) !== null }),
+      retryRequest((options) => this.fetchOffer(id, options), { shouldRetry: () => openOffer(id) !== null }),
     ]);
   }
 
@@ -118,38 +124,39 @@ export class OfferFlow {
       this.end(id, 'accepted', (await api('POST /offers/{id}/accept', { params }, options)).id);
     };
     try {
-      await resend(send, {
-        stillWanted: () => !this.stopped && !this.finished.has(id),
-        onTrouble: () => (answer === 'accept' ? changeOpenOffer(id, { resending: true }) : this.setAside(id)),
+      await retryRequest(send, {
+        shouldRetry: () => !this.stopped && !this.finished.has(id),
+        onRetry: () =>
+          answer === 'accept' ? changeOpenOffer(id, { resending: true }) : this.closeUnconfirmed(id),
       });
     } catch (error) {
       const { code, message } = error as Failure;
-      const state = END_OF_REFUSAL[code];
+      const state = STATE_BY_ERROR_CODE[code];
       if (state) this.end(id, state);
-      else if (this.finish(id)) this.tell(message);
+      else if (this.finish(id)) this.showOutcome(message);
     }
   }
 
-  /** At zero the server has the last word, if it can be reached. */
+  /** At zero, asks the server for the outcome before treating the offer as expired. */
   async watchDeadline(): Promise<void> {
     const { open } = useOfferSheet.getState();
-    if (!open || open.practice || msLeft(open.deadline) > 0 || this.lookingAtDeadline) return;
+    if (!open || open.practice || msLeft(open.deadline) > 0 || this.checkingDeadline) return;
     const { id } = open.offer;
-    this.lookingAtDeadline = true;
-    await this.look(id, { timeoutMs: LAST_LOOK_MS }).catch(() => undefined);
-    this.lookingAtDeadline = false;
+    this.checkingDeadline = true;
+    await this.fetchOffer(id, { timeoutMs: FINAL_CHECK_MS }).catch(() => undefined);
+    this.checkingDeadline = false;
     const still = openOffer(id);
     if (!still || msLeft(still.deadline) > 0) return;
     if (!still.answer) this.end(id, 'expired');
-    else if (still.resending) this.setAside(id);
+    else if (still.resending) this.closeUnconfirmed(id);
   }
 
   /** Says how an offer ended while the agent was away. */
-  welcomeBack(): void {
-    if (this.unheard) this.tell(this.unheard);
+  showPendingOutcome(): void {
+    if (this.pendingOutcome) this.showOutcome(this.pendingOutcome);
   }
 
-  private async look(id: string, options: { timeoutMs: number }): Promise<Offer> {
+  private async fetchOffer(id: string, options: { timeoutMs: number }): Promise<Offer> {
     const askedAt = Date.now();
     const offer = await api('GET /offers/{id}', { params: { id } }, options);
     this.receive(offer, Date.now() - askedAt);
@@ -164,19 +171,19 @@ export class OfferFlow {
     return true;
   }
 
-  /** Gives the screen back without claiming a result that the server has not given. */
-  private setAside(id: string): void {
+  /** Closes the sheet and says that the server has not confirmed the answer yet. */
+  private closeUnconfirmed(id: string): void {
     const answer = openOffer(id)?.answer;
     if (!answer) return;
     closeSheet(id);
-    this.tell(UNCONFIRMED[answer]);
+    this.showOutcome(UNCONFIRMED[answer]);
   }
 
-  private tell(text: string): void {
-    this.unheard = inForeground() ? null : text;
-    if (this.unheard) return;
-    say(text);
-    this.told = { text, at: Date.now() };
+  private showOutcome(text: string): void {
+    this.pendingOutcome = inForeground() ? null : text;
+    if (this.pendingOutcome) return;
+    showSnackbar(text);
+    this.lastOutcome = { text, at: Date.now() };
     const { open } = useOfferSheet.getState();
     if (open) changeOpenOffer(open.offer.id, { previous: text });
   }

@@ -5,16 +5,19 @@ import type { Offer } from '@rel/domain/schemas/offer';
 export interface Deadline {
   leftMs: number;
   wallAt: number;
-  steadyAt: number;
+  monotonicAt: number;
 }
 
 export function deadlineIn(leftMs: number): Deadline {
-  return { leftMs, wallAt: Date.now(), steadyAt: performance.now() };
+  return { leftMs, wallAt: Date.now(), monotonicAt: performance.now() };
 }
 
-/** The steady clock stops while a phone sleeps and the wall clock can be set back, so the further one counts. */
-export function msLeft({ leftMs, wallAt, steadyAt }: Deadline): number {
-  return Math.max(0, leftMs - Math.max(Date.now() - wallAt, performance.now() - steadyAt));
+/**
+ * The monotonic clock stops during sleep and the wall clock can be set back, so use whichever advanced
+ * more.
+ */
+export function msLeft({ leftMs, wallAt, monotonicAt }: Deadline): number {
+  return Math.max(0, leftMs - Math.max(Date.now() - wallAt, performance.now() - monotonicAt));
 }
 
 export function secondsLeft(deadline: Deadline): number {
@@ -23,14 +26,14 @@ export function secondsLeft(deadline: Deadline): number {
 
 /**
  * The deadline after a copy of the offer arrives. The server stamped that copy at most `roundTripMs`
- * ago, or at any earlier time if it came unasked. A held deadline moves only as far as that proves it wrong.
+ * ago, or at any earlier time if it was pushed. A cached deadline is clamped to the range that this allows.
  */
 export function deadlineFrom(
   { expires_at, server_time }: Pick<Offer, 'expires_at' | 'server_time'>,
-  { held, roundTripMs }: { held?: Deadline; roundTripMs?: number },
+  { cached, roundTripMs }: { cached?: Deadline; roundTripMs?: number },
 ): Deadline {
   const most = millis(expires_at) - millis(server_time);
   const least = most - (roundTripMs ?? Infinity);
-  const guess = held ? msLeft(held) : most - (roundTripMs ?? 0) / 2;
+  const guess = cached ? msLeft(cached) : most - (roundTripMs ?? 0) / 2;
   return deadlineIn(Math.min(most, Math.max(least, guess)));
 }

@@ -3,7 +3,7 @@ import { collapseKey, OFFER_PUSH } from '@rel/domain/rules/pushes';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { useConnection } from '../../stores/connection';
 import { useOfferSheet } from '../../stores/offerSheet';
-import { link } from '../api';
+import { socket } from '../api';
 import { inForeground, onForegroundChange } from '../foreground';
 import { clearNotifications, raiseNotification } from '../push/tray';
 import type { OfferFlow } from './OfferFlow';
@@ -14,7 +14,7 @@ const keyOf = (id: string): string => collapseKey({ type: OFFER_PUSH, data: { id
 const isOffer = (key: string): boolean => key.startsWith(keyOf(''));
 const clearOffers = (): void => clearNotifications(isOffer);
 
-/** Those of offers that ended while the app was not running, or not connected. */
+/** Clears the notifications of offers that ended while the app was not running, or not connected. */
 function clearEndedOffers(): void {
   clearNotifications((key) => {
     const { open } = useOfferSheet.getState();
@@ -22,8 +22,8 @@ function clearEndedOffers(): void {
   });
 }
 
-/** An offer is a notification for as long as it is open and the app is out of sight. */
-function mirrorInTray(): () => void {
+/** Shows a notification for as long as an offer is open and the app is in the background. */
+function syncOfferNotification(): () => void {
   let raised: Offer | null = null;
   function update(): void {
     const { open } = useOfferSheet.getState();
@@ -41,35 +41,35 @@ function clearOffer(id: string): void {
   clearNotifications((key) => key === keyOf(id));
 }
 
-/** Feeds the flow from the socket and from fetches. Returns the way to stop. */
+/** Feeds the flow from the socket and from fetches. Returns a function that stops it. */
 export function deliverOffers(flow: OfferFlow): () => void {
-  const catchUp = (): void => void flow.catchUp().then((heard) => heard && clearEndedOffers());
+  const sync = (): void => void flow.sync().then((reached) => reached && clearEndedOffers());
   const ended: OfferFlow['end'] = (id, ...how) => {
     // The relay's notification can be there for an offer that this app never opened.
     clearOffer(id);
     flow.end(id, ...how);
   };
-  function cameToFront(): void {
+  function handleForeground(): void {
     if (!inForeground()) return;
     clearOffers();
-    flow.welcomeBack();
-    catchUp();
+    flow.showPendingOutcome();
+    sync();
   }
   const watch = setInterval(() => void flow.watchDeadline(), DEADLINE_WATCH_MS);
   const stops = [
     () => clearInterval(watch),
-    mirrorInTray(),
-    link.on('offer.new', (offer) => flow.receive(offer)),
-    link.on('offer.expired', ({ id }) => ended(id, 'expired')),
-    link.on('offer.withdrawn', ({ id }) => ended(id, 'withdrawn')),
-    link.on('offer.answered', ({ id, state, lead_id }) => ended(id, state, lead_id)),
-    link.on('ready', catchUp),
+    syncOfferNotification(),
+    socket.on('offer.new', (offer) => flow.receive(offer)),
+    socket.on('offer.expired', ({ id }) => ended(id, 'expired')),
+    socket.on('offer.withdrawn', ({ id }) => ended(id, 'withdrawn')),
+    socket.on('offer.answered', ({ id, state, lead_id }) => ended(id, state, lead_id)),
+    socket.on('ready', sync),
     // A network that kills the socket may still carry a request.
-    link.on('lost', catchUp),
-    useConnection.subscribe(({ online }, before) => online && !before.online && catchUp()),
-    onForegroundChange(cameToFront),
+    socket.on('lost', sync),
+    useConnection.subscribe(({ online }, before) => online && !before.online && sync()),
+    onForegroundChange(handleForeground),
     () => flow.stop(),
   ];
-  cameToFront();
+  handleForeground();
   return () => stops.forEach((stop) => stop());
 }

@@ -2,7 +2,7 @@ import { addDays, HOUR, istDay, istInstant, later, SECOND } from '@rel/domain/ru
 import { AGENT_SHARE_PCT, estimateEarning, LAKH, toBasisPoints } from '@rel/domain/rules/money';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { type Answer, closeSheet, openOffer, useOfferSheet } from '../../stores/offerSheet';
-import { say } from '../../stores/snacks';
+import { showSnackbar } from '../../stores/snackbar';
 import { deadlineIn } from './deadline';
 
 const ID = 'practice';
@@ -13,7 +13,7 @@ const BASIS = {
   agent_share_pct: AGENT_SHARE_PCT,
 };
 
-const LESSONS: Record<Answer | 'wait', string> = {
+const OUTCOME_MESSAGES: Record<Answer | 'wait', string> = {
   accept: 'Practice over. A real lead would now be locked to you',
   decline: 'Practice over. A real offer would go to the next agent',
   wait: 'Practice over. A real offer would have run out and counted as a miss',
@@ -58,7 +58,7 @@ export function sampleOffer(now: number, seconds: number): Offer {
   };
 }
 
-let runOut: ReturnType<typeof setTimeout> | undefined;
+let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** The real sheet with a sample in it. The server never hears of it, and a real offer takes its place. */
 export function startPractice(now: number, seconds: number): void {
@@ -68,13 +68,13 @@ export function startPractice(now: number, seconds: number): void {
     open: { offer: sampleOffer(now, seconds), deadline, practice: true, answer: null, resending: false },
     declinedId: null,
   });
-  clearTimeout(runOut);
-  runOut = setTimeout(() => endPractice('wait'), deadline.leftMs);
+  clearTimeout(expiryTimer);
+  expiryTimer = setTimeout(() => endPractice('wait'), deadline.leftMs);
 }
 
 export function endPractice(how: Answer | 'wait'): void {
-  clearTimeout(runOut);
+  clearTimeout(expiryTimer);
   if (!openOffer(ID)) return;
   closeSheet(ID);
-  say(LESSONS[how]);
+  showSnackbar(OUTCOME_MESSAGES[how]);
 }

@@ -2,12 +2,12 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform, Vibration } from 'react-native';
 
 // Android reads pause and buzz in turn. iOS reads pauses only, around a buzz of fixed length.
-const BUZZES = Platform.OS === 'ios' ? [0, 800, 2200] : [0, 500, 300, 500, 1700];
+const VIBRATION_PATTERN = Platform.OS === 'ios' ? [0, 800, 2200] : [0, 500, 300, 500, 1700];
 
 /** Each alert goes on until the function that it returns is called. */
 export interface Ringer {
-  chime(): () => void;
-  buzz(): () => void;
+  playSound(): () => void;
+  vibrate(): () => void;
   /** False where the notification makes the sound once the app is out of sight. */
   ringsInBackground: boolean;
 }
@@ -15,7 +15,7 @@ export interface Ringer {
 export const ringer: Ringer = {
   ringsInBackground: false,
 
-  chime() {
+  playSound() {
     const player = createAudioPlayer(require('../../../assets/offer_chime.mp3'));
     player.loop = true;
     let stopped = false;
@@ -33,8 +33,8 @@ export const ringer: Ringer = {
     };
   },
 
-  buzz() {
-    Vibration.vibrate(BUZZES, true);
+  vibrate() {
+    Vibration.vibrate(VIBRATION_PATTERN, true);
     return () => Vibration.cancel();
   },
 };

@@ -13,7 +13,7 @@ export interface PushMessage extends Pick<PushContent, 'type' | 'data'> {
 export interface PushGateway {
   /** Has the backend push to this device for the current sign-in. */
   register(token: string): Promise<void>;
-  /** The handler also gets the tap that started the app. Returns the way to stop. */
+  /** The handler also gets the tap that started the app. Returns a function that stops it. */
   onMessage(handler: (message: PushMessage) => void): () => void;
   permissionState(): Promise<PushPermission>;
   /** Shows the system's prompt, where the system still allows one. */

@@ -29,7 +29,10 @@ async function createChannels(): Promise<void> {
   });
 }
 
-/** A notification carries the push's `data` with its `type` added, whether it came from the relay or from `show`. */
+/**
+ * A notification carries the push's `data` with its `type` added, whether it came from the relay or from
+ * `show`.
+ */
 function messageOf({ request }: Notifications.Notification, tapped: boolean): PushMessage {
   const { type = '', ...data } = (request.content.data ?? {}) as Record<string, string>;
   return { type, data, tapped };

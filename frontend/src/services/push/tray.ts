@@ -3,15 +3,15 @@ import { pushGateway } from './gateway';
 
 let latest: Promise<void> = Promise.resolve();
 
-/** One at a time, so that a clear never overtakes its show. A refusal is dropped: the app has the same news. */
-function inTurn(step: () => Promise<void>): void {
+/** One at a time, so that a clear never runs before its show. Errors are ignored: the app shows the same. */
+function enqueue(step: () => Promise<void>): void {
   latest = latest.then(step).catch(() => undefined);
 }
 
 export function raiseNotification(content: PushContent): void {
-  inTurn(() => pushGateway.show(content));
+  enqueue(() => pushGateway.show(content));
 }
 
 export function clearNotifications(matches: (key: string) => boolean): void {
-  inTurn(() => pushGateway.clear(matches));
+  enqueue(() => pushGateway.clear(matches));
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { answerWith, renderInApp } from '../../../testing/render';
 import { PinMap, PlaceMap } from '../PinMap';
-import { withRoomForLabel } from '../pins';
+import { placeLabels } from '../pins';
 
 const mockCamera = { animateToRegion: jest.fn(), animateCamera: jest.fn() };
 jest.mock('react-native-maps', () => {
@@ -15,14 +15,14 @@ jest.mock('react-native-maps', () => {
 });
 // What Babel turns a DOM component into. The browser tests run the page itself.
 jest.mock('expo/dom/internal', () => ({ WebView: 'DomWebView' }));
-jest.mock('../../common/onDemand', () => ({
-  onDemand: () => (props) => require('../MapCanvas').default(props),
+jest.mock('../../common/lazyComponent', () => ({
+  lazyComponent: () => (props) => require('../MapCanvas').default(props),
 }));
 
 const PINS = [
-  { id: 'first', lat: 13, lng: 77.6, label: '₹2 L', spoken: 'First' },
-  { id: 'beside', lat: 13.001, lng: 77.601, label: '₹1 L', spoken: 'Beside the first' },
-  { id: 'far', lat: 12.8, lng: 77.8, label: '₹90,000', spoken: 'Far' },
+  { id: 'first', lat: 13, lng: 77.6, label: '₹2 L', accessibilityLabel: 'First' },
+  { id: 'beside', lat: 13.001, lng: 77.601, label: '₹1 L', accessibilityLabel: 'Beside the first' },
+  { id: 'far', lat: 12.8, lng: 77.8, label: '₹90,000', accessibilityLabel: 'Far' },
 ];
 const LOGO = 'data:image/png;base64,c2FtcGxl';
 const WHITEFIELD = { name: 'Whitefield', lat: 12.97, lng: 77.75 };
@@ -102,6 +102,6 @@ test("the map view replaces its maker's map, makes room between labels, and repo
 
 test('a label takes the first of its places that has room', () => {
   const spot = (id, y) => ({ id, label: id, x: 0, y });
-  const placed = withRoomForLabel([spot('pin', 0), spot('name', 10), spot('name', 30), spot('name', -30)]);
+  const placed = placeLabels([spot('pin', 0), spot('name', 10), spot('name', 30), spot('name', -30)]);
   expect([...placed.values()]).toEqual([spot('pin', 0), spot('name', 30)]);
 });

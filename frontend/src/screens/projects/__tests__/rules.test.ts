@@ -1,6 +1,6 @@
 import { compare } from '../comparison';
+import { againstMedian, buyerSummary, spanOf, formatUnitTypes } from '../format';
 import { readPrice, toTypedPrice } from '../parts/typedPrice';
-import { againstMedian, buyerSummary, spanOf, typesInWords } from '../wording';
 import { PROJECT } from './sampleProject';
 
 test.each([
@@ -23,8 +23,8 @@ test.each(['abc', '-5', '1.2.5', '1,5', '1e3', '1001', '9'.repeat(20)])('"%s" cr
 });
 
 test('configurations and medians read as an agent would say them', () => {
-  expect(typesInWords(['2 BHK', '2.5 BHK', '3 BHK', 'Villa'])).toBe('2, 2.5, 3 BHK, Villa');
-  expect(typesInWords(['1 RK', '1 BHK'])).toBe('1 RK, 1 BHK');
+  expect(formatUnitTypes(['2 BHK', '2.5 BHK', '3 BHK', 'Villa'])).toBe('2, 2.5, 3 BHK, Villa');
+  expect(formatUnitTypes(['1 RK', '1 BHK'])).toBe('1 RK, 1 BHK');
   expect([9000, 10_020, 12_500].map((rate) => againstMedian(rate, 10_000))).toEqual([
     '10% below',
     'In line with',

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { useSnacks } from '../../../stores/snacks';
+import { useSnackbar } from '../../../stores/snackbar';
 import { renderInApp } from '../../../testing/render';
 import { ShareSheet } from '../detail/ShareSheet';
 import { PROJECT } from './sampleProject';
@@ -54,7 +54,7 @@ test('a share that fails says so and stays open for copying', async () => {
   jest.spyOn(Share, 'share').mockRejectedValue(new Error('No app'));
   const onClose = openSheet();
   fireEvent.press(screen.getByLabelText('Send'));
-  await waitFor(() => expect(useSnacks.getState().result.text).toMatch('Copy the text instead'));
+  await waitFor(() => expect(useSnackbar.getState().current.text).toMatch('Copy the text instead'));
   expect(onClose).not.toHaveBeenCalled();
 });
 

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../../../components/common/Icon';
-import { Line } from '../../../components/common/Line';
-import { Words } from '../../../components/common/Words';
+import { Row } from '../../../components/common/Row';
+import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
-import type { KnownProject } from '../../../hooks/useProject';
+import type { CachedProject } from '../../../hooks/useProject';
 import { openDirections } from '../../../services/directions';
 import { serverUrl } from '../../../services/origin';
 import { OFFLINE_MESSAGE, useConnection } from '../../../stores/connection';
-import { say } from '../../../stores/snacks';
+import { showSnackbar } from '../../../stores/snackbar';
 import { RADIUS, SPACE } from '../../../styles/theme';
-import { Tap } from '../parts/Tap';
+import { Touchable } from '../parts/Touchable';
 import { toggleShortlisted, useIsShortlisted } from '../shortlist';
 import { ShareSheet } from './ShareSheet';
 
@@ -28,31 +28,31 @@ function Tile({ icon, label, onPress, checked }: TileProps): ReactElement {
     ? [palette.primary, palette.onPrimary]
     : [palette.primaryTint, palette.primaryText];
   return (
-    <Tap
+    <Touchable
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
       onPress={onPress}
       style={[styles.tile, { backgroundColor }]}
     >
       <Icon name={icon} color={color} />
-      <Words variant="labelMedium" style={[styles.label, { color }]}>
+      <Text variant="labelMedium" style={[styles.label, { color }]}>
         {label}
-      </Words>
-    </Tap>
+      </Text>
+    </Touchable>
   );
 }
 
 function openBrochure(path: string): void {
-  if (!useConnection.getState().online) return say(OFFLINE_MESSAGE);
-  Linking.openURL(serverUrl(path)).catch(() => say('No app on this phone opens the brochure'));
+  if (!useConnection.getState().online) return showSnackbar(OFFLINE_MESSAGE);
+  Linking.openURL(serverUrl(path)).catch(() => showSnackbar('No app on this phone opens the brochure'));
 }
 
-export function ActionTiles({ project }: { project: KnownProject }): ReactElement {
+export function ActionTiles({ project }: { project: CachedProject }): ReactElement {
   const [sharing, setSharing] = useState(false);
   const picked = useIsShortlisted(project.id);
   const { brochure } = project;
   return (
-    <Line wrap style={styles.tiles}>
+    <Row wrap style={styles.tiles}>
       <Tile icon="directions" label="Directions" onPress={() => void openDirections(project)} />
       <Tile icon="share-variant" label="Share" onPress={() => setSharing(true)} />
       {brochure ? (
@@ -65,7 +65,7 @@ export function ActionTiles({ project }: { project: KnownProject }): ReactElemen
         onPress={() => toggleShortlisted(project)}
       />
       {sharing && <ShareSheet project={project} onClose={() => setSharing(false)} />}
-    </Line>
+    </Row>
   );
 }
 

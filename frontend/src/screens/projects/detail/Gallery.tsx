@@ -6,11 +6,11 @@ import { Icon } from '../../../components/common/Icon';
 import { Photo } from '../../../components/common/Photo';
 import { Pill } from '../../../components/common/Pill';
 import { usePalette } from '../../../hooks/usePalette';
-import type { KnownProject } from '../../../hooks/useProject';
+import type { CachedProject } from '../../../hooks/useProject';
 import { serverUrl } from '../../../services/origin';
 import { useConnection } from '../../../stores/connection';
-import { RADIUS, SPACE, TOUCH } from '../../../styles/theme';
-import { Tap } from '../parts/Tap';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../../styles/theme';
+import { Touchable } from '../parts/Touchable';
 
 export interface Picture {
   path: string;
@@ -19,7 +19,7 @@ export interface Picture {
   planOf?: string;
 }
 
-export function picturesOf({ photos, floor_plans = [] }: KnownProject): Picture[] {
+export function picturesOf({ photos, floor_plans = [] }: CachedProject): Picture[] {
   return [
     ...photos.map((path) => ({ path, caption: 'Photo' })),
     ...floor_plans.map(({ path, type }) => ({ path, caption: `${type} floor plan`, planOf: type })),
@@ -31,8 +31,8 @@ interface Size {
   height: number;
 }
 
-/** The small rendition, which the list may have left on the phone, shows until the large one covers it. */
-export function PictureFace({
+/** Shows the thumbnail, which the list may have cached, until the full picture has loaded. */
+export function PictureView({
   picture,
   whole,
   size,
@@ -77,7 +77,7 @@ export function Gallery({ pictures, first = 0, style, renderPicture }: GalleryPr
 
   const arrow = (step: 1 | -1): ReactNode =>
     pictures[index + step] && (
-      <Tap
+      <Touchable
         aria-label={step > 0 ? 'Next picture' : 'Previous picture'}
         onPress={() => turnTo(index + step)}
         style={[styles.arrow, step > 0 ? { right: 0 } : { left: 0 }]}
@@ -85,7 +85,7 @@ export function Gallery({ pictures, first = 0, style, renderPicture }: GalleryPr
         <View style={[styles.disc, { backgroundColor: card }]}>
           <Icon name={step > 0 ? 'chevron-right' : 'chevron-left'} color={text} />
         </View>
-      </Tap>
+      </Touchable>
     );
 
   return (
@@ -126,7 +126,7 @@ export function Gallery({ pictures, first = 0, style, renderPicture }: GalleryPr
 }
 
 const styles = StyleSheet.create({
-  arrow: { position: 'absolute', top: '50%', marginTop: -TOUCH / 2 },
+  arrow: { position: 'absolute', top: '50%', marginTop: -TOUCH_TARGET / 2 },
   disc: { padding: SPACE.xs, borderRadius: RADIUS.chip, opacity: 0.9 },
   caption: { position: 'absolute', right: 12, bottom: 12, pointerEvents: 'none' },
 });

@@ -2,22 +2,23 @@ import { formatIstDate } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Callout } from '../../../components/common/Callout';
-import { Fact } from '../../../components/common/Fact';
-import { Line } from '../../../components/common/Line';
-import { Panel } from '../../../components/common/Panel';
-import { Words } from '../../../components/common/Words';
+import { Card } from '../../../components/common/Card';
+import { DetailRow } from '../../../components/common/DetailRow';
+import { Row } from '../../../components/common/Row';
+import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
-import type { KnownProject } from '../../../hooks/useProject';
+import type { CachedProject } from '../../../hooks/useProject';
 import { RADIUS, SPACE } from '../../../styles/theme';
-import { IconTap } from '../parts/Tap';
+import { IconTouchable } from '../parts/Touchable';
 import { copy } from './copy';
 
 /** Where the number may break onto a second line. */
 const BEFORE_LAST_GROUPS = /(?=PR\/)/;
 
-function RegisterSays({ project: { register, verified } }: { project: KnownProject }): ReactElement | null {
+function RegisterEntry({ project: { register, verified } }: { project: CachedProject }): ReactElement | null {
   if (register === undefined) return null;
-  if (!register) return verified ? <Fact label="Checked">By our staff, with the regulator</Fact> : null;
+  if (!register)
+    return verified ? <DetailRow label="Checked">By our staff, with the regulator</DetailRow> : null;
   const [{ entry }, dated] = [register, formatIstDate(register.imported_at)];
   if (!entry)
     return (
@@ -29,42 +30,44 @@ function RegisterSays({ project: { register, verified } }: { project: KnownProje
     );
   return (
     <>
-      <Fact label="Name in the register">{entry.name}</Fact>
-      <Fact label="Promoter">{entry.promoter}</Fact>
-      <Fact label="Status">
-        <Words variant="titleSmall" tone={entry.approved ? 'success' : 'error'}>
+      <DetailRow label="Name in the register">{entry.name}</DetailRow>
+      <DetailRow label="Promoter">{entry.promoter}</DetailRow>
+      <DetailRow label="Status">
+        <Text variant="titleSmall" tone={entry.approved ? 'success' : 'error'}>
           {entry.status}
-        </Words>
-      </Fact>
-      <Fact label="Register as of">{dated}</Fact>
+        </Text>
+      </DetailRow>
+      <DetailRow label="Register as of">{dated}</DetailRow>
     </>
   );
 }
 
-export function Registration({ project }: { project: KnownProject }): ReactElement {
+export function Registration({ project }: { project: CachedProject }): ReactElement {
   const { variant, primaryText } = usePalette();
   const { regulator_id, verified, verified_at, possession } = project;
   return (
-    <Panel title="RERA registration" icon="shield-check-outline">
-      <Line style={[styles.number, { backgroundColor: variant }]}>
-        <Line wrap style={styles.digits}>
+    <Card title="RERA registration" icon="shield-check-outline">
+      <Row style={[styles.number, { backgroundColor: variant }]}>
+        <Row wrap style={styles.digits}>
           {regulator_id.split(BEFORE_LAST_GROUPS).map((part) => (
-            <Words key={part} variant="titleSmall">
+            <Text key={part} variant="titleSmall">
               {part}
-            </Words>
+            </Text>
           ))}
-        </Line>
-        <IconTap
+        </Row>
+        <IconTouchable
           icon="content-copy"
           label="Copy the RERA number"
           color={primaryText}
           onPress={() => void copy(regulator_id, 'RERA number')}
         />
-      </Line>
-      {verified && verified_at ? <Fact label="Verified on">{formatIstDate(verified_at)}</Fact> : null}
-      <RegisterSays project={project} />
-      <Fact label="Possession date">{formatIstDate(possession)}</Fact>
-    </Panel>
+      </Row>
+      {verified && verified_at ? (
+        <DetailRow label="Verified on">{formatIstDate(verified_at)}</DetailRow>
+      ) : null}
+      <RegisterEntry project={project} />
+      <DetailRow label="Possession date">{formatIstDate(possession)}</DetailRow>
+    </Card>
   );
 }
 

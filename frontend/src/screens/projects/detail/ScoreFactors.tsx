@@ -2,12 +2,12 @@ import { formatIstDate } from '@rel/domain/rules/ist';
 import { SCORE_FACTORS } from '@rel/domain/rules/projects';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Line } from '../../../components/common/Line';
-import { Panel } from '../../../components/common/Panel';
+import { Card } from '../../../components/common/Card';
 import { scoreTone } from '../../../components/common/Pill';
-import { Words } from '../../../components/common/Words';
+import { Row } from '../../../components/common/Row';
+import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
-import type { KnownProject } from '../../../hooks/useProject';
+import type { CachedProject } from '../../../hooks/useProject';
 import { SPACE } from '../../../styles/theme';
 
 function Factor({ label, weight, mark }: { label: string; weight: number; mark: number }): ReactElement {
@@ -19,13 +19,13 @@ function Factor({ label, weight, mark }: { label: string; weight: number; mark: 
       aria-label={`${label}: ${mark} of 100, ${weight}% of the score`}
       style={styles.factor}
     >
-      <Line spread>
-        <Words style={styles.label}>
+      <Row spread>
+        <Text style={styles.label}>
           {label}
-          <Words variant="bodySmall" tone="neutral">{` · ${weight}%`}</Words>
-        </Words>
-        <Words variant="titleSmall">{mark}</Words>
-      </Line>
+          <Text variant="bodySmall" tone="neutral">{` · ${weight}%`}</Text>
+        </Text>
+        <Text variant="titleSmall">{mark}</Text>
+      </Row>
       <View style={[styles.bar, { backgroundColor: palette.outline }]}>
         <View style={[styles.bar, { width: `${mark}%`, backgroundColor: palette[scoreTone(mark)] }]} />
       </View>
@@ -33,29 +33,29 @@ function Factor({ label, weight, mark }: { label: string; weight: number; mark: 
   );
 }
 
-export function ScoreFactors({ project }: { project: KnownProject }): ReactElement {
+export function ScoreFactors({ project }: { project: CachedProject }): ReactElement {
   const { score, score_factors: factors, rated_at } = project;
   return (
-    <Panel title="Platform score" icon="star-outline">
-      <Line spread wrap style={styles.total}>
-        <Words variant="displaySmall" bold tone={scoreTone(score)}>
+    <Card title="Platform score" icon="star-outline">
+      <Row spread wrap style={styles.total}>
+        <Text variant="displaySmall" bold tone={scoreTone(score)}>
           {score}
-          <Words tone="neutral" style={styles.outOf}>
+          <Text tone="neutral" style={styles.outOf}>
             {' of 100'}
-          </Words>
-        </Words>
-        {rated_at ? <Words tone="neutral">Rated {formatIstDate(rated_at)}</Words> : null}
-      </Line>
+          </Text>
+        </Text>
+        {rated_at ? <Text tone="neutral">Rated {formatIstDate(rated_at)}</Text> : null}
+      </Row>
       {factors &&
         SCORE_FACTORS.map(({ key, ...factor }) => <Factor key={key} {...factor} mark={factors[key]} />)}
       {factors !== undefined && (
-        <Words variant="bodySmall" tone="neutral">
+        <Text variant="bodySmall" tone="neutral">
           {factors
             ? 'Our staff rate each factor. The score is their mean, weighted as shown.'
             : 'Our staff gave this project one overall score, without the five factors.'}
-        </Words>
+        </Text>
       )}
-    </Panel>
+    </Card>
   );
 }
 

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { Share, StyleSheet } from 'react-native';
-import { Action } from '../../../components/common/Action';
+import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
-import { Panel } from '../../../components/common/Panel';
-import { Words } from '../../../components/common/Words';
-import type { KnownProject } from '../../../hooks/useProject';
-import { say } from '../../../stores/snacks';
+import { Card } from '../../../components/common/Card';
+import { Text } from '../../../components/common/Text';
+import type { CachedProject } from '../../../hooks/useProject';
+import { showSnackbar } from '../../../stores/snackbar';
+import { buyerSummary } from '../format';
 import { Sheet } from '../parts/Sheet';
-import { buyerSummary } from '../wording';
 import { copy } from './copy';
 
-/** Shows the very words that the buyer will get, before they are sent. */
-export function ShareSheet({ project, onClose }: { project: KnownProject; onClose(): void }): ReactElement {
+/** Previews the exact text that the buyer will get. */
+export function ShareSheet({ project, onClose }: { project: CachedProject; onClose(): void }): ReactElement {
   const message = buyerSummary(project);
 
   function send(): void {
     Share.share({ title: project.name, message }).then(onClose, ({ name }: Error) => {
       // A browser reports a share that was called off as an error.
-      if (name !== 'AbortError') say("Sharing isn't available here. Copy the text instead");
+      if (name !== 'AbortError') showSnackbar("Sharing isn't available here. Copy the text instead");
     });
   }
 
@@ -27,20 +27,20 @@ export function ShareSheet({ project, onClose }: { project: KnownProject; onClos
       onClose={onClose}
       footer={
         <>
-          <Action
+          <Button
             mode="outlined"
             icon="content-copy"
             label="Copy"
             onPress={() => void copy(message, 'Summary').then(onClose)}
           />
-          <Action icon="share-variant" label="Send" onPress={send} style={styles.send} />
+          <Button icon="share-variant" label="Send" onPress={send} style={styles.send} />
         </>
       }
     >
       <Callout tone="success" icon="eye-off-outline" text="Your commission and earning are left out." />
-      <Panel>
-        <Words selectable>{message}</Words>
-      </Panel>
+      <Card>
+        <Text selectable>{message}</Text>
+      </Card>
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
-import { say } from '../../../stores/snacks';
+import { showSnackbar } from '../../../stores/snackbar';
 
 export async function copy(text: string, name: string): Promise<void> {
-  say((await setStringAsync(text)) ? `${name} copied` : `${name} could not be copied`);
+  showSnackbar((await setStringAsync(text)) ? `${name} copied` : `${name} could not be copied`);
 }

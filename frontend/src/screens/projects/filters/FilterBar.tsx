@@ -1,18 +1,18 @@
 import { istDay } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Choice } from '../../../components/common/Choice';
+import { Chip } from '../../../components/common/Chip';
 import { Icon } from '../../../components/common/Icon';
-import { Line } from '../../../components/common/Line';
+import { Row } from '../../../components/common/Row';
 import { SearchField } from '../../../components/common/SearchField';
-import { Words } from '../../../components/common/Words';
+import { Text } from '../../../components/common/Text';
 import { useNow } from '../../../hooks/useApi';
 import { usePalette } from '../../../hooks/usePalette';
 import { RADIUS, SPACE } from '../../../styles/theme';
 import type { Results } from '../list/useResults';
-import { Tap } from '../parts/Tap';
+import { Touchable } from '../parts/Touchable';
 import { FACET_KEYS, type FacetKey, FACETS, isOn } from './criteria';
-import { MyAreasChoice } from './LocalityFilter';
+import { MyAreasChip } from './LocalityFilter';
 
 interface FilterBarProps {
   results: Results;
@@ -20,13 +20,13 @@ interface FilterBarProps {
 }
 
 export function FilterBar({ results, onOpen }: FilterBarProps): ReactElement {
-  const { search, setSearch, criteria, narrow, onlySaved, setOnlySaved } = results;
+  const { search, setSearch, criteria, updateCriteria, onlySaved, setOnlySaved } = results;
   const palette = usePalette();
   const narrowPhone = useWindowDimensions().width < 360;
   const today = istDay(useNow());
   const on = FACET_KEYS.filter((key) => isOn(key, criteria));
   const chip = (key: FacetKey): ReactElement => (
-    <Choice
+    <Chip
       key={key}
       role="button"
       opens
@@ -37,7 +37,7 @@ export function FilterBar({ results, onOpen }: FilterBarProps): ReactElement {
   );
   return (
     <View style={[styles.bar, { borderColor: palette.outline }]}>
-      <Line style={styles.gutter}>
+      <Row style={styles.gutter}>
         <View style={styles.search}>
           <SearchField
             label={narrowPhone ? 'Search projects' : 'Project, developer or locality'}
@@ -45,7 +45,7 @@ export function FilterBar({ results, onOpen }: FilterBarProps): ReactElement {
             onChange={setSearch}
           />
         </View>
-        <Tap
+        <Touchable
           aria-label={on.length ? `Filters, ${on.length} on` : 'Filters'}
           onPress={() => onOpen(FACET_KEYS)}
           style={[styles.all, { backgroundColor: palette.card, borderColor: palette.outline }]}
@@ -53,24 +53,24 @@ export function FilterBar({ results, onOpen }: FilterBarProps): ReactElement {
           <Icon name="tune-variant" color={palette.primaryText} />
           {on.length > 0 && (
             <View style={[styles.badge, { backgroundColor: palette.primary }]}>
-              <Words variant="labelSmall" bold allowFontScaling={false} style={{ color: palette.onPrimary }}>
+              <Text variant="labelSmall" bold allowFontScaling={false} style={{ color: palette.onPrimary }}>
                 {on.length}
-              </Words>
+              </Text>
             </View>
           )}
-        </Tap>
-      </Line>
+        </Touchable>
+      </Row>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <Line style={styles.gutter}>
-          <Choice
+        <Row style={styles.gutter}>
+          <Chip
             label="Saved"
             icon={onlySaved ? 'heart' : 'heart-outline'}
             chosen={onlySaved}
             onPress={() => setOnlySaved(!onlySaved)}
           />
-          <MyAreasChoice criteria={criteria} onChange={narrow} />
+          <MyAreasChip criteria={criteria} onChange={updateCriteria} />
           {FACET_KEYS.map(chip)}
-        </Line>
+        </Row>
       </ScrollView>
     </View>
   );

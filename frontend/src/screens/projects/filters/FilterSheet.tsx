@@ -1,20 +1,20 @@
 import { istDay } from '@rel/domain/rules/ist';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Action } from '../../../components/common/Action';
-import { AnyOf, OneOf } from '../../../components/common/Choice';
-import { Loaded } from '../../../components/common/Loaded';
-import { Words } from '../../../components/common/Words';
+import { Button } from '../../../components/common/Button';
+import { CheckboxChips, RadioChips } from '../../../components/common/Chip';
+import { QueryView } from '../../../components/common/QueryView';
+import { Text } from '../../../components/common/Text';
 import { useNow } from '../../../hooks/useApi';
 import { SPACE } from '../../../styles/theme';
+import { projectCount } from '../format';
 import { useFacets } from '../list/useResults';
 import { Sheet } from '../parts/Sheet';
-import { projectCount } from '../wording';
-import { asChoice, type CriteriaProps, type FacetKey, FACETS, isOn, possessionInWords } from './criteria';
+import { toFilterValue, type CriteriaProps, type FacetKey, FACETS, isOn, formatPossession } from './criteria';
 import { LocalityFilter } from './LocalityFilter';
 import { PriceFilter } from './PriceFilter';
 
-const LEAST_SCORES = [0, 60, 70, 80, 90];
+const MIN_SCORES = [0, 60, 70, 80, 90];
 const YEARS_AHEAD = [0, 1, 2];
 
 interface FilterSheetProps extends CriteriaProps {
@@ -33,44 +33,44 @@ function closingLabel(total: number | undefined): string {
 export function FilterSheet({ facets, criteria, onChange, total, onClose }: FilterSheetProps): ReactElement {
   const offered = useFacets();
   const today = istDay(useNow());
-  const [clearings, setClearings] = useState(0);
+  const [resetCount, setResetCount] = useState(0);
   const yearEnds = YEARS_AHEAD.map((ahead) => `${Number(today.slice(0, 4)) + ahead}-12-31`);
   const config = criteria.config ?? [];
 
   const sections: Record<FacetKey, ReactNode> = {
     locality: (
-      <Loaded query={offered}>
+      <QueryView query={offered}>
         {({ localities }) => <LocalityFilter known={localities} criteria={criteria} onChange={onChange} />}
-      </Loaded>
+      </QueryView>
     ),
     config: (
-      <Loaded query={offered}>
+      <QueryView query={offered}>
         {({ configurations }) => (
-          <AnyOf
+          <CheckboxChips
             label="Configurations"
             options={[...new Set([...configurations.map(({ name }) => name), ...config])].sort()}
             value={config}
-            onChange={(types) => onChange({ config: asChoice(types) })}
+            onChange={(types) => onChange({ config: toFilterValue(types) })}
           />
         )}
-      </Loaded>
+      </QueryView>
     ),
-    price: <PriceFilter key={clearings} criteria={criteria} onChange={onChange} />,
+    price: <PriceFilter key={resetCount} criteria={criteria} onChange={onChange} />,
     score: (
-      <OneOf
+      <RadioChips
         label="Minimum score"
-        options={LEAST_SCORES}
+        options={MIN_SCORES}
         value={criteria.score_min ?? 0}
-        nameOf={(score) => (score ? `${score}+` : 'Any')}
+        getLabel={(score) => (score ? `${score}+` : 'Any')}
         onChange={(score) => onChange({ score_min: score || undefined })}
       />
     ),
     possession: (
-      <OneOf
+      <RadioChips
         label="Possession"
         options={[...new Set(['', today, ...yearEnds])]}
         value={criteria.possession_by ?? ''}
-        nameOf={(day) => (day ? possessionInWords(day, today) : 'Any time')}
+        getLabel={(day) => (day ? formatPossession(day, today) : 'Any time')}
         onChange={(day) => onChange({ possession_by: day || undefined })}
       />
     ),
@@ -78,7 +78,7 @@ export function FilterSheet({ facets, criteria, onChange, total, onClose }: Filt
 
   function clear(): void {
     onChange(Object.assign({}, ...facets.map((key) => FACETS[key].blank)));
-    setClearings(clearings + 1);
+    setResetCount(resetCount + 1);
   }
 
   const only = facets.length === 1 ? facets[0] : undefined;
@@ -88,14 +88,14 @@ export function FilterSheet({ facets, criteria, onChange, total, onClose }: Filt
       onClose={onClose}
       footer={
         <>
-          <Action
+          <Button
             mode="text"
             label="Clear"
             disabled={!facets.some((key) => isOn(key, criteria))}
             onPress={clear}
           />
           <View aria-live="polite" style={styles.show}>
-            <Action
+            <Button
               label={closingLabel(total)}
               mode={total === 0 ? 'outlined' : 'contained'}
               onPress={onClose}
@@ -107,9 +107,9 @@ export function FilterSheet({ facets, criteria, onChange, total, onClose }: Filt
       {facets.map((key) => (
         <View key={key} style={styles.section}>
           {!only && (
-            <Words variant="titleMedium" role="heading" aria-level={3} bold>
+            <Text variant="titleMedium" role="heading" aria-level={3} bold>
               {FACETS[key].name}
-            </Words>
+            </Text>
           )}
           {sections[key]}
         </View>

@@ -1,26 +1,26 @@
 import { localityKey } from '@rel/domain/rules/projects';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Choice } from '../../../components/common/Choice';
-import { Line } from '../../../components/common/Line';
+import { Chip } from '../../../components/common/Chip';
+import { Row } from '../../../components/common/Row';
 import { SearchField } from '../../../components/common/SearchField';
-import { Words } from '../../../components/common/Words';
+import { Text } from '../../../components/common/Text';
 import { useMe } from '../../../hooks/useMe';
-import { asChoice, type CriteriaProps, sameLocalities } from './criteria';
+import { toFilterValue, type CriteriaProps, sameLocalities } from './criteria';
 
 const MAX_SHOWN = 16;
 
 /** Absent for an agent whose profile names no areas. */
-export function MyAreasChoice({ criteria, onChange }: CriteriaProps): ReactElement | null {
+export function MyAreasChip({ criteria, onChange }: CriteriaProps): ReactElement | null {
   const areas = useMe().data?.areas ?? [];
   const chosen = sameLocalities(criteria.locality, areas);
   if (!areas.length) return null;
   return (
-    <Choice
+    <Chip
       label="My areas"
       icon="home-map-marker"
       chosen={chosen}
-      onPress={() => onChange({ locality: chosen ? undefined : asChoice(areas) })}
+      onPress={() => onChange({ locality: chosen ? undefined : toFilterValue(areas) })}
     />
   );
 }
@@ -29,10 +29,10 @@ export function LocalityFilter(
   props: CriteriaProps & { known: { name: string; count: number }[] },
 ): ReactElement {
   const { criteria, onChange, known } = props;
-  const [sought, setSought] = useState('');
+  const [search, setSearch] = useState('');
   const chosen = criteria.locality ?? [];
   const busiest = known
-    .filter(({ name }) => localityKey(name).includes(localityKey(sought)))
+    .filter(({ name }) => localityKey(name).includes(localityKey(search)))
     .sort((a, b) => b.count - a.count)
     .slice(0, MAX_SHOWN)
     .map(({ name }) => name);
@@ -40,19 +40,19 @@ export function LocalityFilter(
   return (
     <>
       {known.length > MAX_SHOWN && (
-        <SearchField label={`Find among ${known.length} localities`} value={sought} onChange={setSought} />
+        <SearchField label={`Find among ${known.length} localities`} value={search} onChange={setSearch} />
       )}
-      <Line wrap role="group" aria-label="Localities" style={styles.choices}>
-        <MyAreasChoice criteria={criteria} onChange={onChange} />
+      <Row wrap role="group" aria-label="Localities" style={styles.choices}>
+        <MyAreasChip criteria={criteria} onChange={onChange} />
         {shown.map(([key, name]) => {
           const others = chosen.filter((other) => localityKey(other) !== key);
           const on = others.length < chosen.length;
-          const toggle = (): void => onChange({ locality: asChoice(on ? others : [...others, name]) });
-          return <Choice key={key} label={name} chosen={on} onPress={toggle} />;
+          const toggle = (): void => onChange({ locality: toFilterValue(on ? others : [...others, name]) });
+          return <Chip key={key} label={name} chosen={on} onPress={toggle} />;
         })}
-      </Line>
-      {sought && !busiest.length ? (
-        <Words tone="neutral">No locality with a project has that name.</Words>
+      </Row>
+      {search && !busiest.length ? (
+        <Text tone="neutral">No locality with a project has that name.</Text>
       ) : null}
     </>
   );

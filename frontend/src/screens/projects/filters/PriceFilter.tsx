@@ -1,19 +1,19 @@
 import { useDebounced } from '@rel/domain/client/forms';
 import { CRORE, LAKH } from '@rel/domain/rules/money';
 import { type ReactElement, useState } from 'react';
-import { AnyOf } from '../../../components/common/Choice';
+import { CheckboxChips } from '../../../components/common/Chip';
 import { PriceField } from '../parts/PriceField';
 import { readPrice, toTypedPrice, type TypedPrice } from '../parts/typedPrice';
-import { type Budget, budgetInWords, type CriteriaProps } from './criteria';
+import { type Budget, formatBudget, type CriteriaProps } from './criteria';
 
 const STEPS = [undefined, 75 * LAKH, CRORE, 1.5 * CRORE, 2.5 * CRORE, undefined];
 const BANDS = new Map(
   STEPS.slice(1).map((price_max, index) => {
     const band = { price_min: STEPS[index], price_max };
-    return [budgetInWords(band) ?? '', band];
+    return [formatBudget(band) ?? '', band];
   }),
 );
-/** Long enough that the "8" on the way to "85" is not scolded. */
+/** Errors wait for a pause in typing, so the "8" of "85" shows none. */
 const PAUSE_MS = 700;
 
 type Typed = Record<'min' | 'max', TypedPrice>;
@@ -42,10 +42,10 @@ export function PriceFilter({ criteria, onChange }: CriteriaProps): ReactElement
     onChange(readBudget(next).budget);
   }
 
-  const current = budgetInWords(criteria) ?? '';
+  const current = formatBudget(criteria) ?? '';
   return (
     <>
-      <AnyOf
+      <CheckboxChips
         label="Price bands"
         options={[...BANDS.keys()]}
         value={BANDS.has(current) ? [current] : []}

@@ -3,7 +3,7 @@ import type { Point } from '@rel/domain/rules/geo';
 import { formatIstMonth } from '@rel/domain/rules/ist';
 import { rupeesRange, rupeesShort } from '@rel/domain/rules/money';
 import { localityKey, type ProjectSort } from '@rel/domain/rules/projects';
-import { typesInWords } from '../wording';
+import { formatUnitTypes } from '../format';
 
 export interface Criteria {
   locality?: string[];
@@ -29,12 +29,12 @@ export interface CriteriaProps {
   onChange(changes: Criteria): void;
 }
 
-export function budgetInWords({ price_min, price_max }: Budget): string | undefined {
+export function formatBudget({ price_min, price_max }: Budget): string | undefined {
   if (price_max === undefined) return price_min === undefined ? undefined : `From ${rupeesShort(price_min)}`;
   return price_min === undefined ? `Up to ${rupeesShort(price_max)}` : rupeesRange(price_min, price_max);
 }
 
-export function possessionInWords(by: string, today: string): string {
+export function formatPossession(by: string, today: string): string {
   return by <= today ? 'Now' : `By ${formatIstMonth(by)}`;
 }
 
@@ -54,9 +54,9 @@ export const FACETS = {
   config: {
     name: 'Configuration',
     blank: { config: undefined },
-    summary: ({ config }) => config && typesInWords(config),
+    summary: ({ config }) => config && formatUnitTypes(config),
   },
-  price: { name: 'Price', blank: { price_min: undefined, price_max: undefined }, summary: budgetInWords },
+  price: { name: 'Price', blank: { price_min: undefined, price_max: undefined }, summary: formatBudget },
   score: {
     name: 'Score',
     blank: { score_min: undefined },
@@ -67,7 +67,7 @@ export const FACETS = {
     blank: { possession_by: undefined },
     summary: ({ possession_by }, today) =>
       possession_by &&
-      possessionInWords(possession_by, today).replace(/^./, (first) => `Possession ${first.toLowerCase()}`),
+      formatPossession(possession_by, today).replace(/^./, (first) => `Possession ${first.toLowerCase()}`),
   },
 } satisfies Record<string, Facet>;
 
@@ -78,8 +78,8 @@ export function isOn(key: FacetKey, criteria: Criteria): boolean {
   return Object.keys(FACETS[key].blank).some((field) => criteria[field as keyof Criteria] !== undefined);
 }
 
-/** Sorted, and absent when empty, so that the same choice always meets the same kept reply. */
-export function asChoice(values: string[]): string[] | undefined {
+/** Sorted, and absent when empty, so that the same filter always has the same query key. */
+export function toFilterValue(values: string[]): string[] | undefined {
   return values.length ? [...values].sort() : undefined;
 }
 

@@ -2,20 +2,20 @@ import { formatIstMonth } from '@rel/domain/rules/ist';
 import type { ListedProject } from '@rel/domain/schemas/project';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
-import { Line } from '../../../components/common/Line';
-import { Panel } from '../../../components/common/Panel';
 import { Photo } from '../../../components/common/Photo';
 import { ScorePill, VerifiedPill } from '../../../components/common/Pill';
-import { Words } from '../../../components/common/Words';
-import { useGoTo } from '../../../hooks/useGoTo';
+import { Row } from '../../../components/common/Row';
+import { Text } from '../../../components/common/Text';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePalette } from '../../../hooks/usePalette';
 import { RADIUS, SPACE } from '../../../styles/theme';
+import { formatPrices, formatUnitTypes } from '../format';
 import { EarningLine } from '../parts/EarningLine';
-import { SaveHeart } from '../parts/SaveHeart';
-import { Tap } from '../parts/Tap';
+import { SaveButton } from '../parts/SaveButton';
+import { Touchable } from '../parts/Touchable';
 import { toggleShortlisted, useIsShortlisted } from '../shortlist';
-import { pricesInWords, typesInWords } from '../wording';
 
 /** Lower on a short phone, so that a whole card fits on its screen. */
 export function useCoverHeight(): number {
@@ -28,11 +28,11 @@ interface CardProps {
   compact?: boolean;
 }
 
-function CompareTick({ project }: CardProps): ReactElement {
+function CompareCheckbox({ project }: CardProps): ReactElement {
   const { primaryText } = usePalette();
   const picked = useIsShortlisted(project.id);
   return (
-    <Tap
+    <Touchable
       role="checkbox"
       aria-checked={picked}
       aria-label={`Compare ${project.name}`}
@@ -43,69 +43,69 @@ function CompareTick({ project }: CardProps): ReactElement {
         size={20}
         color={picked ? primaryText : undefined}
       />
-      <Words variant="labelMedium" tone={picked ? 'primary' : 'neutral'}>
+      <Text variant="labelMedium" tone={picked ? 'primary' : 'neutral'}>
         Compare
-      </Words>
-    </Tap>
+      </Text>
+    </Touchable>
   );
 }
 
-function Particulars({ project, compact }: CardProps): ReactElement {
+function ProjectSummary({ project, compact }: CardProps): ReactElement {
   const { name, locality, developer, distance_km, matching, possession, score } = project;
   const place = [distance_km !== null && `${distance_km} km`, locality, developer]
     .filter(Boolean)
     .join(' · ');
   return (
     <View style={compact ? styles.beside : styles.below}>
-      <Line>
-        <Words variant="titleMedium" bold numberOfLines={compact ? 1 : 2} style={styles.fill}>
+      <Row>
+        <Text variant="titleMedium" bold numberOfLines={compact ? 1 : 2} style={styles.fill}>
           {name}
-        </Words>
+        </Text>
         {compact && <ScorePill score={score} />}
-      </Line>
-      <Words tone="neutral" numberOfLines={1}>
+      </Row>
+      <Text tone="neutral" numberOfLines={1}>
         {place}
-      </Words>
-      <Words variant={compact ? 'titleMedium' : 'titleLarge'} bold style={!compact && styles.price}>
-        {pricesInWords(matching)}
-      </Words>
-      <Words tone="neutral" variant={compact ? 'bodySmall' : 'bodyMedium'}>
-        {typesInWords(matching.types)} · Possession {formatIstMonth(possession).replace(' ', '\u00a0')}
-      </Words>
+      </Text>
+      <Text variant={compact ? 'titleMedium' : 'titleLarge'} bold style={!compact && styles.price}>
+        {formatPrices(matching)}
+      </Text>
+      <Text tone="neutral" variant={compact ? 'bodySmall' : 'bodyMedium'}>
+        {formatUnitTypes(matching.types)} · Possession {formatIstMonth(possession).replace(' ', '\u00a0')}
+      </Text>
     </View>
   );
 }
 
 export const ProjectCard = memo(function ProjectCard({ project, compact }: CardProps): ReactElement {
   const { variant, outline } = usePalette();
-  const goTo = useGoTo();
+  const navigation = useAppNavigation();
   const height = useCoverHeight();
   return (
-    <Panel style={styles.card}>
+    <Card style={styles.card}>
       <Pressable
         role="button"
         testID="project card"
-        onPress={() => goTo.navigate('ProjectDetail', { id: project.id })}
+        onPress={() => navigation.navigate('ProjectDetail', { id: project.id })}
         style={({ pressed }) => [
           compact ? styles.row : styles.column,
           pressed && { backgroundColor: variant },
         ]}
       >
         <Photo path={project.cover} style={compact ? styles.thumbnail : { height }} />
-        <Particulars project={project} compact={compact} />
+        <ProjectSummary project={project} compact={compact} />
         {!compact && (
-          <Line spread style={styles.marks}>
+          <Row spread style={styles.marks}>
             <VerifiedPill />
             <ScorePill score={project.score} />
-          </Line>
+          </Row>
         )}
       </Pressable>
-      <Line style={[styles.footer, { borderColor: outline }]}>
+      <Row style={[styles.footer, { borderColor: outline }]}>
         <EarningLine project={project} span={project.matching} />
-        <CompareTick project={project} />
-        <SaveHeart project={project} />
-      </Line>
-    </Panel>
+        <CompareCheckbox project={project} />
+        <SaveButton project={project} />
+      </Row>
+    </Card>
   );
 });
 

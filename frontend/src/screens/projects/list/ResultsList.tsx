@@ -1,21 +1,21 @@
 import type { ListedProject } from '@rel/domain/schemas/project';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bones } from '../../../components/common/Bones';
 import { CardList } from '../../../components/common/CardList';
-import { Empty } from '../../../components/common/Empty';
+import { EmptyView } from '../../../components/common/EmptyView';
 import { Icon } from '../../../components/common/Icon';
-import { Line } from '../../../components/common/Line';
 import { Page } from '../../../components/common/Page';
-import { Words } from '../../../components/common/Words';
+import { Row } from '../../../components/common/Row';
+import { Skeleton } from '../../../components/common/Skeleton';
+import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
 import { SPACE } from '../../../styles/theme';
-import { LoadedAgo } from '../parts/LoadedAgo';
-import { Tap } from '../parts/Tap';
-import { projectCount } from '../wording';
-import { explainEmptiness } from './emptiness';
+import { projectCount } from '../format';
+import { LastUpdated } from '../parts/LastUpdated';
+import { Touchable } from '../parts/Touchable';
+import { describeEmptyResults } from './emptyResults';
 import { ProjectCard, useCoverHeight } from './ProjectCard';
-import { SORT_WORDS } from './SortSheet';
+import { SORT_OPTIONS } from './SortSheet';
 import type { Results } from './useResults';
 
 interface ListProps {
@@ -25,30 +25,33 @@ interface ListProps {
 
 const renderCard = (project: ListedProject): ReactElement => <ProjectCard project={project} />;
 
-function Tally({ results: { pages, order, narrowed, onlySaved, clear }, onSort }: ListProps): ReactElement {
+function ResultCount({
+  results: { pages, order, filtered, onlySaved, clear },
+  onSort,
+}: ListProps): ReactElement {
   const { primaryText } = usePalette();
-  const sortName = SORT_WORDS[order.sort].name;
+  const sortName = SORT_OPTIONS[order.sort].name;
   return (
-    <Line spread wrap style={styles.tally}>
-      <Line>
-        <Words variant="titleSmall" role="status" accessibilityLiveRegion="polite">
+    <Row spread wrap style={styles.tally}>
+      <Row>
+        <Text variant="titleSmall" role="status" accessibilityLiveRegion="polite">
           {projectCount(pages.first?.total ?? 0)}
-        </Words>
-        {(narrowed || onlySaved) && (
-          <Tap aria-label="Clear all" onPress={clear}>
-            <Words variant="labelLarge" tone="primary">
+        </Text>
+        {(filtered || onlySaved) && (
+          <Touchable aria-label="Clear all" onPress={clear}>
+            <Text variant="labelLarge" tone="primary">
               Clear
-            </Words>
-          </Tap>
+            </Text>
+          </Touchable>
         )}
-      </Line>
-      <Tap aria-label={`Sort: ${sortName}`} onPress={onSort}>
+      </Row>
+      <Touchable aria-label={`Sort: ${sortName}`} onPress={onSort}>
         <Icon name="swap-vertical" size={18} color={primaryText} />
-        <Words variant="labelLarge" tone="primary">
+        <Text variant="labelLarge" tone="primary">
           {sortName}
-        </Words>
-      </Tap>
-    </Line>
+        </Text>
+      </Touchable>
+    </Row>
   );
 }
 
@@ -59,21 +62,21 @@ export function ResultsList({ results, onSort }: ListProps): ReactElement {
   const [shown, setShown] = useState(wanted);
   if (shown !== wanted && !pages.isPlaceholderData) setShown(wanted);
 
-  const skeleton = <Bones photoHeight={useCoverHeight()} />;
-  const empty = explainEmptiness(results);
+  const skeleton = <Skeleton photoHeight={useCoverHeight()} />;
+  const empty = describeEmptyResults(results);
   if (unreachable)
     return (
       <Page>
-        <Empty {...empty} />
+        <EmptyView {...empty} />
       </Page>
     );
 
-  // The last choice's emptiness says nothing about this one.
+  // The previous query's empty result must not show as this one's.
   if (pages.isPlaceholderData && !pages.items.length) return <Page>{skeleton}</Page>;
   const header = (
     <>
-      <LoadedAgo query={pages} />
-      {pages.items.length > 0 && <Tally results={results} onSort={onSort} />}
+      <LastUpdated query={pages} />
+      {pages.items.length > 0 && <ResultCount results={results} onSort={onSort} />}
     </>
   );
   return (

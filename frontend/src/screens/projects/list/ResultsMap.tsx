@@ -3,17 +3,17 @@ import { rupeesShort } from '@rel/domain/rules/money';
 import type { ListedProject } from '@rel/domain/schemas/project';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Bones } from '../../../components/common/Bones';
-import { Empty } from '../../../components/common/Empty';
-import { Loaded } from '../../../components/common/Loaded';
-import { Words } from '../../../components/common/Words';
+import { EmptyView } from '../../../components/common/EmptyView';
+import { QueryView } from '../../../components/common/QueryView';
+import { Skeleton } from '../../../components/common/Skeleton';
+import { Text } from '../../../components/common/Text';
 import { PinMap } from '../../../components/map/PinMap';
 import type { Bounds, Pin } from '../../../components/map/pins';
 import { useApiQuery } from '../../../hooks/useApi';
 import { SPACE } from '../../../styles/theme';
-import { LoadedAgo } from '../parts/LoadedAgo';
-import { earningLabel, isSoldOut, projectCount } from '../wording';
-import { explainEmptiness } from './emptiness';
+import { earningLabel, isSoldOut, projectCount } from '../format';
+import { LastUpdated } from '../parts/LastUpdated';
+import { describeEmptyResults } from './emptyResults';
 import { ProjectCard } from './ProjectCard';
 import type { Results } from './useResults';
 
@@ -21,13 +21,13 @@ const CARD_WIDTH = 440;
 
 function toPin(project: ListedProject): Pin {
   const { id, lat, lng, name, matching } = project;
-  if (isSoldOut(project)) return { id, lat, lng, label: 'Sold out', spoken: `${name}, sold out` };
+  if (isSoldOut(project)) return { id, lat, lng, label: 'Sold out', accessibilityLabel: `${name}, sold out` };
   return {
     id,
     lat,
     lng,
     label: rupeesShort(matching.earning_max),
-    spoken: `${name}, earn ${earningLabel(matching)}`,
+    accessibilityLabel: `${name}, earn ${earningLabel(matching)}`,
   };
 }
 
@@ -45,7 +45,7 @@ export function ResultsMap({ results }: { results: Results }): ReactElement {
     { enabled: crowded, keepPrevious: true },
   );
 
-  // The pins are framed again once for each choice, when its own have come.
+  // Fit the map to the pins once for each query, when its results arrive.
   const arrived = everywhere.isSuccess && !everywhere.isPlaceholderData;
   const [framing, setFraming] = useState('');
   if (arrived && framing !== wanted) {
@@ -62,15 +62,15 @@ export function ResultsMap({ results }: { results: Results }): ReactElement {
   if (unreachable || !found || results.total === 0)
     return (
       <ScrollView contentContainerStyle={styles.waiting}>
-        <Loaded query={pages} skeleton={<Bones count={1} photoHeight={240} />}>
+        <QueryView query={pages} skeleton={<Skeleton count={1} photoHeight={240} />}>
           {() =>
             unreachable || !results.total ? (
-              <Empty {...explainEmptiness(results)} />
+              <EmptyView {...describeEmptyResults(results)} />
             ) : (
-              <Bones count={1} photoHeight={240} />
+              <Skeleton count={1} photoHeight={240} />
             )
           }
-        </Loaded>
+        </QueryView>
       </ScrollView>
     );
 
@@ -82,9 +82,9 @@ export function ResultsMap({ results }: { results: Results }): ReactElement {
       : `${projectCount(total)}${inViewShown ? ' here' : ''} · pins show the highest earning`;
   return (
     <View style={styles.fill}>
-      <Words role="status" variant="bodySmall" tone="neutral" style={styles.caption}>
+      <Text role="status" variant="bodySmall" tone="neutral" style={styles.caption}>
         {caption}
-      </Words>
+      </Text>
       <PinMap
         label="Map of the projects"
         pins={items.map(toPin)}
@@ -95,7 +95,7 @@ export function ResultsMap({ results }: { results: Results }): ReactElement {
       />
       <View style={styles.overlay}>
         <View style={styles.stack}>
-          <LoadedAgo query={pages} />
+          <LastUpdated query={pages} />
           {chosen && <ProjectCard project={chosen} compact />}
         </View>
       </View>

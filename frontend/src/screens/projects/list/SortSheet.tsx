@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Callout } from '../../../components/common/Callout';
 import { Icon, type IconName } from '../../../components/common/Icon';
-import { Words } from '../../../components/common/Words';
+import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
 import { currentPosition } from '../../../services/location';
 import { SPACE } from '../../../styles/theme';
 import type { Order } from '../filters/criteria';
 import { Sheet } from '../parts/Sheet';
-import { Tap } from '../parts/Tap';
+import { Touchable } from '../parts/Touchable';
 
-export const SORT_WORDS: Record<ProjectSort, { name: string; icon: IconName; hint?: string }> = {
+export const SORT_OPTIONS: Record<ProjectSort, { name: string; icon: IconName; hint?: string }> = {
   score: { name: 'Highest score', icon: 'star-outline' },
   earning: { name: 'Highest earning', icon: 'wallet-outline' },
   price: { name: 'Lowest price', icon: 'tag-outline' },
@@ -49,10 +49,10 @@ export function SortSheet({ order, onChoose, onClose }: SortSheetProps): ReactEl
     <Sheet title="Sort by" onClose={onClose}>
       <View role="radiogroup" aria-label="Sort by">
         {PROJECT_SORTS.map((sort) => {
-          const { name, icon, hint } = SORT_WORDS[sort];
+          const { name, icon, hint } = SORT_OPTIONS[sort];
           const chosen = sort === order.sort;
           return (
-            <Tap
+            <Touchable
               key={sort}
               role="radio"
               aria-checked={chosen}
@@ -61,20 +61,20 @@ export function SortSheet({ order, onChoose, onClose }: SortSheetProps): ReactEl
             >
               <Icon name={icon} color={chosen ? primaryText : undefined} />
               <View style={styles.name}>
-                <Words variant="bodyLarge" bold={chosen} tone={chosen ? 'primary' : undefined}>
+                <Text variant="bodyLarge" bold={chosen} tone={chosen ? 'primary' : undefined}>
                   {name}
-                </Words>
+                </Text>
                 {hint ? (
-                  <Words variant="bodySmall" tone="neutral">
+                  <Text variant="bodySmall" tone="neutral">
                     {hint}
-                  </Words>
+                  </Text>
                 ) : null}
               </View>
               {chosen && <Icon name="check" color={primaryText} />}
               {sort === 'distance' && locating === 'waiting' && (
                 <ActivityIndicator aria-label="Finding you" />
               )}
-            </Tap>
+            </Touchable>
           );
         })}
       </View>

@@ -12,13 +12,13 @@ export interface Results {
   search: string;
   setSearch(text: string): void;
   criteria: Criteria;
-  narrow(changes: Criteria): void;
+  updateCriteria(changes: Criteria): void;
   onlySaved: boolean;
   setOnlySaved(only: boolean): void;
   order: Order;
   setOrder(order: Order): void;
   /** A search or a filter is on. */
-  narrowed: boolean;
+  filtered: boolean;
   clear(): void;
   query: ResultsQuery;
   pages: Pages<ListedProject, Reply<'GET /projects'>>;
@@ -47,12 +47,12 @@ export function useResults(): Results {
     search,
     setSearch,
     criteria,
-    narrow: (changes) => setCriteria((before) => ({ ...before, ...changes })),
+    updateCriteria: (changes) => setCriteria((before) => ({ ...before, ...changes })),
     onlySaved,
     setOnlySaved,
     order,
     setOrder,
-    narrowed: Boolean(q) || FACET_KEYS.some((key) => isOn(key, criteria)),
+    filtered: Boolean(q) || FACET_KEYS.some((key) => isOn(key, criteria)),
     clear(): void {
       setSearch('');
       setCriteria({});

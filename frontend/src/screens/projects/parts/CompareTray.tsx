@@ -1,29 +1,29 @@
 import { smallPicture } from '@rel/domain/rules/projects';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Action } from '../../../components/common/Action';
 import { BottomBar } from '../../../components/common/BottomBar';
+import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
-import { Line } from '../../../components/common/Line';
 import { Photo } from '../../../components/common/Photo';
-import { Words } from '../../../components/common/Words';
-import { useGoTo } from '../../../hooks/useGoTo';
+import { Row } from '../../../components/common/Row';
+import { Text } from '../../../components/common/Text';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePalette } from '../../../hooks/usePalette';
-import { RADIUS, READING_WIDTH, SPACE, TOUCH } from '../../../styles/theme';
+import { RADIUS, READING_WIDTH, SPACE, TOUCH_TARGET } from '../../../styles/theme';
 import { dropFromShortlist, useShortlist } from '../shortlist';
-import { Tap } from './Tap';
+import { Touchable } from './Touchable';
 
-export function CompareAction({ mode }: { mode: 'contained' | 'outlined' }): ReactElement {
+export function CompareButton({ mode }: { mode: 'contained' | 'outlined' }): ReactElement {
   const ids = useShortlist().picked.map(({ id }) => id);
-  const goTo = useGoTo();
-  if (ids.length < 2) return <Words tone="neutral">Pick another to compare</Words>;
+  const navigation = useAppNavigation();
+  if (ids.length < 2) return <Text tone="neutral">Pick another to compare</Text>;
   return (
-    <Action
+    <Button
       mode={mode}
       compact
       label={`Compare ${ids.length}`}
       style={styles.compare}
-      onPress={() => goTo.navigate('CompareProjects', { ids: ids.join() })}
+      onPress={() => navigation.navigate('CompareProjects', { ids: ids.join() })}
     />
   );
 }
@@ -36,19 +36,19 @@ export function CompareTray(): ReactElement | null {
   if (!picked.length) return null;
   return (
     <BottomBar>
-      <Line role="group" aria-label="Projects to compare" spread wrap style={styles.content}>
-        <Line>
+      <Row role="group" aria-label="Projects to compare" spread wrap style={styles.content}>
+        <Row>
           {picked.map(({ id, name, photos: [cover] }) => (
-            <Tap key={id} aria-label={`Remove ${name}`} onPress={() => dropFromShortlist(id)}>
+            <Touchable key={id} aria-label={`Remove ${name}`} onPress={() => dropFromShortlist(id)}>
               <Photo path={cover && smallPicture(cover)} style={styles.thumbnail} />
               <View style={[styles.cross, { backgroundColor: text }]}>
                 <Icon name="close" size={14} color={card} />
               </View>
-            </Tap>
+            </Touchable>
           ))}
-        </Line>
-        <CompareAction mode="contained" />
-      </Line>
+        </Row>
+        <CompareButton mode="contained" />
+      </Row>
     </BottomBar>
   );
 }
@@ -56,6 +56,6 @@ export function CompareTray(): ReactElement | null {
 const styles = StyleSheet.create({
   compare: { minWidth: 112 },
   content: { width: '100%', maxWidth: READING_WIDTH, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
-  thumbnail: { width: TOUCH, height: TOUCH, borderRadius: RADIUS.field },
+  thumbnail: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: RADIUS.field },
   cross: { position: 'absolute', top: -4, right: -4, padding: 2, borderRadius: RADIUS.card },
 });

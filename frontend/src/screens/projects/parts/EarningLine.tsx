@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '../../../components/common/Words';
-import type { KnownProject } from '../../../hooks/useProject';
-import { earningLabel, isSoldOut, type Span } from '../wording';
+import { Text } from '../../../components/common/Text';
+import type { CachedProject } from '../../../hooks/useProject';
+import { earningLabel, isSoldOut, type Span } from '../format';
 
-export function EarningLine({ project, span }: { project: KnownProject; span: Span }): ReactElement {
+export function EarningLine({ project, span }: { project: CachedProject; span: Span }): ReactElement {
   const soldOut = isSoldOut(project);
   return (
     <View style={styles.earning}>
-      <Words variant="bodySmall" tone="neutral">
+      <Text variant="bodySmall" tone="neutral">
         {soldOut ? 'Nothing is on sale' : 'You earn about'}
-      </Words>
-      <Words variant="titleMedium" bold tone={soldOut ? 'error' : 'success'}>
+      </Text>
+      <Text variant="titleMedium" bold tone={soldOut ? 'error' : 'success'}>
         {soldOut ? 'Sold out' : earningLabel(span)}
-      </Words>
+      </Text>
     </View>
   );
 }

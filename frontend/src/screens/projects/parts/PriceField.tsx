@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OneOf } from '../../../components/common/Choice';
-import { Line } from '../../../components/common/Line';
-import { TextBox } from '../../../components/common/TextBox';
-import { SPACE, TOUCH } from '../../../styles/theme';
+import { RadioChips } from '../../../components/common/Chip';
+import { Row } from '../../../components/common/Row';
+import { TextField } from '../../../components/common/TextField';
+import { SPACE, TOUCH_TARGET } from '../../../styles/theme';
 import { PRICE_UNITS, type TypedPrice } from './typedPrice';
 
 interface PriceFieldProps {
@@ -16,9 +16,9 @@ interface PriceFieldProps {
 /** A number on the keypad, with its unit beside it. */
 export function PriceField({ label, value, error, onChange }: PriceFieldProps): ReactElement {
   return (
-    <Line wrap style={styles.line}>
+    <Row wrap style={styles.line}>
       <View style={styles.number}>
-        <TextBox
+        <TextField
           label={label}
           inputMode="decimal"
           maxLength={20}
@@ -28,18 +28,18 @@ export function PriceField({ label, value, error, onChange }: PriceFieldProps): 
           style={styles.input}
         />
       </View>
-      <OneOf
+      <RadioChips
         label={`Unit of ${label.toLowerCase()}`}
         options={PRICE_UNITS}
         value={value.unit}
         onChange={(unit) => onChange({ ...value, unit })}
       />
-    </Line>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start', marginTop: SPACE.sm },
   number: { flexGrow: 1, flexBasis: 136, minWidth: 0 },
-  input: { height: TOUCH },
+  input: { height: TOUCH_TARGET },
 });

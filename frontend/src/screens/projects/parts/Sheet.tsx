@@ -3,13 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Line } from '../../../components/common/Line';
-import { AboveKeyboard } from '../../../components/common/Page';
-import { Words } from '../../../components/common/Words';
+import { KeyboardAvoider } from '../../../components/common/Page';
+import { Row } from '../../../components/common/Row';
+import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
-import { RADIUS, SPACE, TOUCH } from '../../../styles/theme';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../../styles/theme';
 import { SheetFrame } from './SheetFrame';
-import { IconTap } from './Tap';
+import { IconTouchable } from './Touchable';
 
 const WIDEST = 560;
 
@@ -29,23 +29,23 @@ export function Sheet({ title, children, footer, onClose }: SheetProps): ReactEl
   const handle = (
     <View style={[styles.handle, { borderColor: outline }]}>
       <View style={[styles.grip, { backgroundColor: fieldOutline }]} />
-      <Line spread>
-        <Words variant="titleLarge" role="heading" aria-level={2} selectable={false} style={styles.title}>
+      <Row spread>
+        <Text variant="titleLarge" role="heading" aria-level={2} selectable={false} style={styles.title}>
           {title}
-        </Words>
-        <IconTap icon="close" label="Close" onPress={onClose} />
-      </Line>
+        </Text>
+        <IconTouchable icon="close" label="Close" onPress={onClose} />
+      </Row>
     </View>
   );
   return (
     <Portal>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}>
-        <AboveKeyboard>
+        <KeyboardAvoider>
           <Pressable
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
-            style={{ flexGrow: 1, height: top + TOUCH }}
+            style={{ flexGrow: 1, height: top + TOUCH_TARGET }}
           />
           <SheetFrame
             title={title}
@@ -60,9 +60,9 @@ export function Sheet({ title, children, footer, onClose }: SheetProps): ReactEl
             >
               {children}
             </ScrollView>
-            {footer ? <Line style={[styles.footer, { borderColor: outline }]}>{footer}</Line> : null}
+            {footer ? <Row style={[styles.footer, { borderColor: outline }]}>{footer}</Row> : null}
           </SheetFrame>
-        </AboveKeyboard>
+        </KeyboardAvoider>
       </View>
     </Portal>
   );

@@ -9,8 +9,8 @@ const TIMING = { duration: SLIDE.ms };
 
 /** Slides in, follows a drag on its handle, and closes on Android's Back. */
 export function SheetFrame({ title, handle, children, style, onClose }: SheetFrameProps): ReactElement {
-  const drop = useSharedValue(SLIDE.from);
-  useEffect(() => drop.set(withTiming(0, TIMING)), [drop]);
+  const offsetY = useSharedValue(SLIDE.from);
+  useEffect(() => offsetY.set(withTiming(0, TIMING)), [offsetY]);
   useEffect(() => {
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
@@ -22,12 +22,12 @@ export function SheetFrame({ title, handle, children, style, onClose }: SheetFra
   const drag = Gesture.Pan()
     .withTestId('sheet drag')
     .activeOffsetY(DRAG_STARTS_AT)
-    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
       if (dragCloses(translationY, velocityY)) scheduleOnRN(onClose);
-      else drop.set(withTiming(0, TIMING));
+      else offsetY.set(withTiming(0, TIMING));
     });
-  const moved = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const moved = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   return (
     <Animated.View

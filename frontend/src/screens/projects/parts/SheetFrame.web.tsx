@@ -5,23 +5,23 @@ import { DRAG_STARTS_AT, dragCloses, type SheetFrameProps, SLIDE } from './sheet
 const CONTENTS = { display: 'contents' };
 const HANDLE = { touchAction: 'none', cursor: 'grab', outline: 'none' };
 
-function slideUp(drop: Animated.Value): void {
+function slideUp(offsetY: Animated.Value): void {
   const duration = matchMedia('(prefers-reduced-motion: reduce)').matches ? 0 : SLIDE.ms;
-  Animated.timing(drop, { toValue: 0, duration, useNativeDriver: false }).start();
+  Animated.timing(offsetY, { toValue: 0, duration, useNativeDriver: false }).start();
 }
 
 /** The browser's pointer events do the dragging, which keeps Reanimated out of the web build. */
 export function SheetFrame({ title, handle, children, style, onClose }: SheetFrameProps): ReactElement {
-  const [drop] = useState(() => new Animated.Value(SLIDE.from));
+  const [offsetY] = useState(() => new Animated.Value(SLIDE.from));
   const grip = useRef<HTMLDivElement>(null);
   const start = useRef<{ y: number; at: number }>(null);
 
   useEffect(() => {
     const opener = document.activeElement as HTMLElement | null;
     grip.current?.focus({ preventScroll: true });
-    slideUp(drop);
+    slideUp(offsetY);
     return () => opener?.focus({ preventScroll: true });
-  }, [drop]);
+  }, [offsetY]);
 
   function grab({ clientY, timeStamp, target, pointerId }: PointerEvent): void {
     // On the pressed element itself, so that Close still gets its click.
@@ -30,7 +30,7 @@ export function SheetFrame({ title, handle, children, style, onClose }: SheetFra
   }
 
   function follow({ clientY, buttons }: PointerEvent): void {
-    if (start.current && buttons) drop.setValue(Math.max(0, clientY - start.current.y - DRAG_STARTS_AT));
+    if (start.current && buttons) offsetY.setValue(Math.max(0, clientY - start.current.y - DRAG_STARTS_AT));
   }
 
   function release({ clientY, timeStamp }: PointerEvent): void {
@@ -39,7 +39,7 @@ export function SheetFrame({ title, handle, children, style, onClose }: SheetFra
     const speed = (1000 * distance) / (timeStamp - start.current.at);
     start.current = null;
     if (dragCloses(distance, speed)) onClose();
-    else slideUp(drop);
+    else slideUp(offsetY);
   }
 
   return (
@@ -48,7 +48,7 @@ export function SheetFrame({ title, handle, children, style, onClose }: SheetFra
         role="dialog"
         aria-modal
         aria-label={title}
-        style={[style, { transform: [{ translateY: drop }] }]}
+        style={[style, { transform: [{ translateY: offsetY }] }]}
       >
         <div
           ref={grip}
@@ -57,7 +57,7 @@ export function SheetFrame({ title, handle, children, style, onClose }: SheetFra
           onPointerDown={grab}
           onPointerMove={follow}
           onPointerUp={release}
-          onPointerCancel={() => slideUp(drop)}
+          onPointerCancel={() => slideUp(offsetY)}
         >
           {handle}
         </div>

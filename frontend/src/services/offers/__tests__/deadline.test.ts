@@ -29,7 +29,7 @@ test.each([
   ['is not lengthened by a slow reply', 47_000, 4000, 47_000],
   ['is not lengthened by a repeated event', 20_000, undefined, 20_000],
   ['restores one that a jump of the clock cut short', 0, 200, 49_800],
-])('a copy with 50 s left %s', (_name, held, roundTripMs, expected) => {
-  const known = { held: held === undefined ? undefined : deadlineIn(held), roundTripMs };
+])('a copy with 50 s left %s', (_name, cached, roundTripMs, expected) => {
+  const known = { cached: cached === undefined ? undefined : deadlineIn(cached), roundTripMs };
   expect(msLeft(deadlineFrom(copyAt(10_000), known))).toBe(expected);
 });

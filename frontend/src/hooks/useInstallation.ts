@@ -1,7 +1,0 @@
-import type { Reply } from '@rel/domain/api/contract';
-import { HOUR } from '@rel/domain/rules/ist';
-import { useApiQuery } from './useApi';
-
-export function useInstallation(): Reply<'GET /config'> | undefined {
-  return useApiQuery('GET /config', {}, { offline: true, staleTime: HOUR }).data;
-}

@@ -1,0 +1,56 @@
+import type { Booking } from '@rel/domain/api/billing';
+import { bookingStatus, invoiceBlocker, currentInvoice } from '@rel/domain/rules/bookingStages';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { Callout } from '../../components/common/Callout';
+import { Card } from '../../components/common/Card';
+import { Pill } from '../../components/common/Pill';
+import { Row } from '../../components/common/Row';
+import { Text } from '../../components/common/Text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Commission } from './Commission';
+import { InvoiceLines } from './InvoiceLines';
+import { Timeline } from './Timeline';
+
+export function BookingCard({ booking }: { booking: Booking }): ReactElement {
+  const { navigate } = useAppNavigation();
+  const { id, project, buyer, cancel_reason, invoices } = booking;
+  const blocker = invoiceBlocker(booking);
+  return (
+    <Card title={project.name}>
+      <Row spread wrap>
+        <Text tone="neutral">
+          {buyer.first_name} · {buyer.masked_ref}
+        </Text>
+        <Pill {...bookingStatus(booking)} />
+      </Row>
+      <Commission booking={booking} />
+      {cancel_reason ? (
+        <Callout tone="neutral" icon="cancel" text={cancel_reason} />
+      ) : (
+        <Timeline booking={booking} />
+      )}
+      {invoices.map((invoice) => (
+        <InvoiceLines key={invoice.id} invoice={invoice} />
+      ))}
+      {!cancel_reason && !currentInvoice(booking) && (
+        <>
+          <Button
+            label="Raise invoice"
+            disabled={Boolean(blocker)}
+            needsNetwork={!blocker}
+            onPress={() => navigate('InvoiceForm', { booking_id: id })}
+          />
+          {blocker && (
+            <Text variant="bodySmall" tone="neutral" style={styles.reason}>
+              {blocker}
+            </Text>
+          )}
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ reason: { textAlign: 'center' } });

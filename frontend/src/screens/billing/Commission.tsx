@@ -1,0 +1,18 @@
+import type { Booking } from '@rel/domain/api/billing';
+import { AGENT_SHARE_PCT, rupees } from '@rel/domain/rules/money';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/common/Text';
+
+export function Commission({ booking }: { booking: Booking }): ReactElement {
+  return (
+    <View>
+      <Text variant="headlineSmall" bold tone={booking.stage === 'cancelled' ? 'neutral' : 'success'}>
+        {rupees(booking.commission)}
+      </Text>
+      <Text variant="bodySmall" tone="neutral">
+        {rupees(booking.unit_value)} × {booking.commission_pct}% commission × your {AGENT_SHARE_PCT}% share
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+// One chunk for all of these: Metro puts whatever two chunks share into the web's first load.
+export { default as Agency } from './accounts/agency/Agency';
+export { default as Onboarding } from './accounts/auth/Onboarding';
+export { default as Bookings } from './billing/Bookings';
+export { default as InvoiceForm } from './billing/InvoiceForm';
+export { default as InvoicePdf } from './billing/InvoicePdf';
+export { default as RegisterClient } from './buyers/RegisterClient';
+export { default as Inbox } from './home/Inbox';
+export { default as YourTurns } from './queue/YourTurns';
+export { default as Leaderboard } from './leaderboard/Leaderboard';
+export { default as Chat } from './leads/Chat';
+export { default as LeadDetail } from './leads/LeadDetail';
+export { default as LeadsList } from './leads/LeadsList';
+export { default as Profile } from './accounts/profile/Profile';
+export { default as CompareProjects } from './projects/CompareProjects';
+export { default as ProjectDetail } from './projects/ProjectDetail';
+export { default as ProjectPictures } from './projects/ProjectPictures';
+export { default as ProjectsList } from './projects/ProjectsList';
+export { default as Lesson } from './training/Lesson';
+export { default as Training } from './training/Training';

@@ -1,0 +1,85 @@
+import { addDays, istDay, istInstant, millis, formatIstDateTime } from '@rel/domain/rules/ist';
+import type { FollowUp } from '@rel/domain/schemas/leadWork';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { ErrorCard } from '../../components/common/Callout';
+import { Card } from '../../components/common/Card';
+import { QueryView } from '../../components/common/QueryView';
+import { Row } from '../../components/common/Row';
+import { Skeleton } from '../../components/common/Skeleton';
+import { Text } from '../../components/common/Text';
+import { useApiMutation, useNow } from '../../hooks/useApi';
+import { LEAD_ROUTES, useFollowUps } from '../../hooks/useLeads';
+import { DateTimeDialog } from './DateTimeDialog';
+
+const CHANGE = 'PATCH /leads/{id}/follow-ups/{follow_up_id}';
+
+function FollowUpRow({ followUp, now }: { followUp: FollowUp; now: number }): ReactElement {
+  const [moving, setMoving] = useState(false);
+  const [move, finish] = [useApiMutation(CHANGE, [...LEAD_ROUTES]), useApiMutation(CHANGE, [...LEAD_ROUTES])];
+  const params = { id: followUp.lead_id, follow_up_id: followUp.id };
+  const when = formatIstDateTime(followUp.due_at, now);
+  const late = millis(followUp.due_at) <= now;
+  return (
+    <>
+      <Row>
+        <Text tone={late ? 'error' : undefined} style={styles.when}>
+          {late ? `Due ${when}` : when}
+        </Text>
+        <Button
+          mode="text"
+          label="Move"
+          accessibilityLabel={`Move ${when}`}
+          onPress={() => setMoving(true)}
+        />
+        <Button
+          mode="text"
+          label="Done"
+          accessibilityLabel={`Done ${when}`}
+          busy={finish.isPending}
+          onPress={() => finish.mutate({ params, body: { done: true } })}
+        />
+      </Row>
+      <ErrorCard failure={finish.error} />
+      {moving && (
+        <DateTimeDialog
+          title="Move the follow-up"
+          initial={followUp.due_at}
+          save={(due_at) => move.mutateAsync({ params, body: { due_at } })}
+          onClose={() => setMoving(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function FollowUpsCard({ leadId }: { leadId: string }): ReactElement {
+  const now = useNow();
+  const [adding, setAdding] = useState(false);
+  const add = useApiMutation('POST /leads/{id}/follow-ups', [...LEAD_ROUTES]);
+  return (
+    <Card title="Follow-ups" icon="bell-outline">
+      <QueryView query={useFollowUps(leadId)} skeleton={<Skeleton count={1} />}>
+        {(pending) =>
+          pending.length ? (
+            pending.map((followUp) => <FollowUpRow key={followUp.id} followUp={followUp} now={now} />)
+          ) : (
+            <Text tone="neutral">None pending. You get a notice when one is due.</Text>
+          )
+        }
+      </QueryView>
+      <Button mode="outlined" icon="calendar-plus" label="Add follow-up" onPress={() => setAdding(true)} />
+      {adding && (
+        <DateTimeDialog
+          title="Add a follow-up"
+          initial={istInstant(addDays(istDay(now), 1), '11:00')}
+          save={(due_at) => add.mutateAsync({ params: { id: leadId }, body: { due_at } })}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ when: { flex: 1 } });

@@ -1,0 +1,64 @@
+import { DAY, HOUR, later, millis, formatSlot } from '@rel/domain/rules/ist';
+import type { Lead } from '@rel/domain/schemas/lead';
+import { isHeld } from '@rel/domain/rules/stages';
+import { type ReactElement, useState } from 'react';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { Row } from '../../components/common/Row';
+import { Text } from '../../components/common/Text';
+import { PlaceMap } from '../../components/map/PinMap';
+import { useApiMutation, useNow } from '../../hooks/useApi';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { LEAD_ROUTES } from '../../hooks/useLeads';
+import { openDirections } from '../../services/directions';
+import { showSnackbar } from '../../stores/snackbar';
+import { DateTimeDialog } from './DateTimeDialog';
+
+export function VisitCard({ lead }: { lead: Lead }): ReactElement {
+  const { id, project, visit_slot_start, visit_slot_end } = lead;
+  const now = useNow();
+  const { navigate } = useAppNavigation();
+  const [moving, setMoving] = useState(false);
+  const move = useApiMutation('PUT /leads/{id}/slot', [...LEAD_ROUTES]);
+
+  async function moveTo(start: string): Promise<void> {
+    const length = millis(visit_slot_end) - millis(visit_slot_start);
+    // An own client's first slot is their whole expected day.
+    const body = { visit_slot_start: start, visit_slot_end: later(start, length < DAY / 2 ? length : HOUR) };
+    await move.mutateAsync({ params: { id }, body });
+    showSnackbar('Visit moved');
+  }
+
+  return (
+    <Card title="Site visit" icon="map-marker-outline">
+      <Text variant="titleMedium">{formatSlot(lead, now)}</Text>
+      <Text tone="neutral">
+        {project.name} · {project.locality}
+      </Text>
+      <PlaceMap place={project} />
+      <Button
+        mode="outlined"
+        icon="directions"
+        label="Directions"
+        onPress={() => void openDirections(project)}
+      />
+      <Row spread wrap>
+        <Button
+          mode="text"
+          label="View project"
+          onPress={() => navigate('ProjectDetail', { id: project.id })}
+        />
+        {isHeld(lead.stage) && <Button mode="text" label="Move visit" onPress={() => setMoving(true)} />}
+      </Row>
+      {moving && (
+        <DateTimeDialog
+          title="Move the visit"
+          hint="The buyer gets an SMS."
+          initial={visit_slot_start}
+          save={moveTo}
+          onClose={() => setMoving(false)}
+        />
+      )}
+    </Card>
+  );
+}

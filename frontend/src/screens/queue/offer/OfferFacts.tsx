@@ -1,0 +1,127 @@
+import { formatSlot, formatIstTime } from '@rel/domain/rules/ist';
+import { rupees, rupeesShort } from '@rel/domain/rules/money';
+import { earningLabel, lateRiskLabel } from '@rel/domain/rules/offerText';
+import type { Offer } from '@rel/domain/schemas/offer';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../../components/common/Icon';
+import { ScorePill, VerifiedPill } from '../../../components/common/Pill';
+import { Row } from '../../../components/common/Row';
+import { Text } from '../../../components/common/Text';
+import { usePalette } from '../../../hooks/usePalette';
+import { RADIUS, SPACE } from '../../../styles/theme';
+import { RING_SIZE } from './Countdown';
+
+const TALL_FROM = 700;
+const DIGIT_EMS = 0.6;
+
+function Figure({ value, label }: { value: string; label: string }): ReactElement {
+  return (
+    <View accessible style={styles.figure}>
+      <Text variant="titleLarge" bold>
+        {value}
+      </Text>
+      <Text tone="neutral">{label}</Text>
+    </View>
+  );
+}
+
+function Slot({ offer, tall }: { offer: Offer; tall: boolean }): ReactElement {
+  const { primaryText, warningText, warningTint } = usePalette();
+  const { late_risk, other_visits } = offer;
+  return (
+    <Row style={[styles.slot, late_risk && [styles.tight, { backgroundColor: warningTint }]]}>
+      <Icon
+        name={late_risk ? 'clock-alert-outline' : 'calendar-clock-outline'}
+        color={late_risk ? warningText : primaryText}
+      />
+      <View style={styles.slotTexts}>
+        <Text variant={tall ? 'titleLarge' : 'titleMedium'} bold>
+          {formatSlot(offer, offer.server_time)}
+        </Text>
+        {late_risk && (
+          <Text tone="warning" bold>
+            {lateRiskLabel(late_risk)}
+          </Text>
+        )}
+        {other_visits.map((visit, index) => (
+          <Text key={index} tone="neutral">
+            Also {formatIstTime(visit.visit_slot_start)} – {formatIstTime(visit.visit_slot_end)} at{' '}
+            {visit.project_name}
+          </Text>
+        ))}
+        {!other_visits.length && <Text tone="neutral">Your only visit that day</Text>}
+      </View>
+    </Row>
+  );
+}
+
+/** In the order that an agent decides by: how much, where, how far and for whom, when. */
+export const OfferFacts = memo(function OfferFacts({ offer }: { offer: Offer }): ReactElement {
+  const { outline } = usePalette();
+  const { width, height } = useWindowDimensions();
+  const tall = height >= TALL_FROM;
+  const earning = rupees(offer.est_earning);
+  // An amount cut short would be misread, and a browser does not shrink text to fit.
+  const fontSize = Math.min(tall ? 57 : 40, (width - 2 * SPACE.md) / (earning.length * DIGIT_EMS));
+  const { project, budget_max, config_wanted } = offer;
+  return (
+    <View style={[styles.facts, tall && styles.tall]}>
+      <View accessible>
+        <Text variant="labelLarge" tone="neutral" style={styles.besideRing}>
+          You could earn
+        </Text>
+        <Text
+          tone="success"
+          bold
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+          style={[styles.earning, { fontSize, lineHeight: fontSize * 1.15 }]}
+        >
+          {earning}
+        </Text>
+        <Text variant={tall ? 'bodyMedium' : 'bodySmall'} tone="neutral" style={styles.sum}>
+          {earningLabel(offer)}
+        </Text>
+      </View>
+      <View style={styles.project}>
+        <Text variant={tall ? 'headlineSmall' : 'titleMedium'} bold>
+          {project.name}
+        </Text>
+        <Row wrap>
+          <Text variant={tall ? 'bodyLarge' : 'bodyMedium'} tone="neutral" style={styles.locality}>
+            {project.locality}
+          </Text>
+          <ScorePill score={project.score} />
+          {project.verified && <VerifiedPill />}
+        </Row>
+      </View>
+      <Row wrap style={[styles.figures, tall && styles.tallFigures, { borderColor: outline }]}>
+        <Figure
+          value={`${offer.drive_minutes} min`}
+          label={offer.drive_approx ? 'Drive, approx.' : 'Drive'}
+        />
+        {config_wanted !== null && <Figure value={config_wanted} label="Buyer wants" />}
+        {budget_max !== null && <Figure value={rupeesShort(budget_max)} label="Budget" />}
+      </Row>
+      <Slot offer={offer} tall={tall} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  facts: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.sm },
+  tall: { paddingTop: SPACE.sm, paddingBottom: SPACE.md, gap: SPACE.md },
+  besideRing: { marginRight: RING_SIZE },
+  earning: { letterSpacing: -1 },
+  sum: { letterSpacing: 0 },
+  project: { gap: SPACE.xs },
+  locality: { flexShrink: 1 },
+  figures: { borderTopWidth: 1, borderBottomWidth: 1, paddingVertical: 6 },
+  tallFigures: { paddingVertical: 12 },
+  figure: { flexGrow: 1 },
+  slot: { alignItems: 'flex-start', gap: 12 },
+  tight: { padding: SPACE.sm, borderRadius: RADIUS.card },
+  slotTexts: { flex: 1 },
+});

@@ -1,5 +1,0 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
-import type { TabParams } from '../navigation/params';
-
-/** For code outside any screen, such as the offer sheet. */
-export const navigator = createNavigationContainerRef<TabParams>();

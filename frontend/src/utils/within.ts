@@ -1,7 +1,0 @@
-/** The result, or null if it fails or takes longer than `ms`. */
-export function within<Result>(ms: number, work: Promise<Result>): Promise<Result | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), ms);
-    void work.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
-  });
-}
