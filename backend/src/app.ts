@@ -4,6 +4,7 @@ import { notFound } from '@rel/domain/failure';
 import { MINUTE } from '@rel/domain/rules/ist';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
+import { LOOPBACK } from './config/settings';
 import type { Context } from './context';
 import type { Loop } from './jobs/loop';
 import { answerFailures } from './middleware/failures';
@@ -17,13 +18,15 @@ import { pagesRouter } from './routes/pages';
 import { referenceRouter } from './routes/reference';
 
 export function buildApp(ctx: Context, loops: Loop[], extraRoutes: RequestHandler[]): Express {
-  const { TRUST_PROXY, CORS_ORIGINS } = ctx.settings;
+  const { HOST, TRUST_PROXY, CORS_ORIGINS } = ctx.settings;
   const app = express()
-    .set('trust proxy', TRUST_PROXY ?? false)
+    // Only a program on this machine can reach a loopback port, so its forwarding headers are believed.
+    .set('trust proxy', TRUST_PROXY ?? (LOOPBACK.test(HOST) && 'loopback'))
     .set('etag', false)
     .disable('x-powered-by');
   app.use(observeRequests(ctx));
-  if (CORS_ORIGINS) app.use(cors({ origin: CORS_ORIGINS }));
+  // It allows the headers that a browser asks for, Idempotency-Key among them.
+  if (CORS_ORIGINS) app.use(cors({ origin: CORS_ORIGINS, exposedHeaders: ['Retry-After'] }));
   app.use(
     API_PREFIX,
     limitPerAddress(ctx.settings.REQUESTS_PER_MINUTE, MINUTE),

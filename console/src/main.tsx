@@ -11,5 +11,5 @@ function Console(): ReactElement {
 }
 
 refetchOnEvents(socket, queryClient);
-addEventListener('online', () => socket.check());
+for (const event of ['online', 'focus']) addEventListener(event, () => socket.check());
 mount(<Console />);

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '@rel/domain/rules/ist';
+import request from 'supertest';
 import { addAgent, freshPhone, ONBOARDING } from '../testing/fixtures';
 import { ADMIN_PHONE, refusal, startTestService, userAt } from '../testing/harness';
 
@@ -14,6 +15,10 @@ const verify = (phone, code = service.lastCode(phone)) =>
   service.anyone.api('POST /auth/verify', { body: { phone, code } });
 const refresh = ({ refresh_token }) => service.anyone.api('POST /auth/refresh', { body: { refresh_token } });
 const wrongCode = (phone) => (service.lastCode(phone) === '000000' ? '000001' : '000000');
+const unsentCode = () =>
+  ['000000', '000001', '000002'].find((code) => !service.sms.some(({ text }) => text.startsWith(code)));
+const postFrom = (address, step, body) =>
+  request(service.url).post(`/api/v1/auth/${step}`).set('X-Forwarded-For', `203.0.113.${address}`).send(body);
 const statusWith = async ({ access_token }) =>
   (
     await fetch(`${service.url}/api/v1/auth/session`, {
@@ -81,7 +86,7 @@ describe('one-time codes', () => {
     expect(await verify(phone).then(Boolean, () => false)).toBe(works);
   });
 
-  test('a phone gets five codes an hour, also when they are asked for at once', async () => {
+  test('a phone gets five codes an hour from one address, also when they are asked for at once', async () => {
     const phone = freshPhone();
     const results = await Promise.allSettled(Array.from({ length: 8 }, () => askForCode(phone)));
     expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(5);
@@ -92,6 +97,55 @@ describe('one-time codes', () => {
     expect([response.status, response.headers.get('retry-after')]).toEqual([429, '3600']);
     await service.clock.advance(HOUR);
     await askForCode(phone);
+  });
+
+  test.each([0, 1, 2])('any unexpired code works: number %i of three', async (nth) => {
+    const [phone, codes] = [freshPhone(), []];
+    for (let n = 0; n < 3; n++) codes.push(await askForCode(phone).then(() => service.lastCode(phone)));
+    expect((await verify(phone, codes[nth])).agent_exists).toBe(false);
+  });
+
+  test('three addresses that use up their codes and tries do not stop the owner at a fourth', async () => {
+    const phone = freshPhone();
+    for (const address of [1, 2, 3]) while ((await postFrom(address, 'otp', { phone })).status === 200);
+    expect((await postFrom(4, 'otp', { phone })).status).toBe(200);
+    const code = service.lastCode(phone);
+    for (const address of [1, 2, 3])
+      for (let n = 0; n < 10; n++) await postFrom(address, 'verify', { phone, code: unsentCode() });
+    expect((await postFrom(4, 'verify', { phone, code })).status).toBe(200);
+  });
+
+  test.each([
+    [1, 1, 99],
+    [3, 3, 33],
+    [25, 20, 4],
+  ])(
+    'with %i codes asked for, many addresses get %i texts and %i tries an hour',
+    async (asked, texts, tries) => {
+      const phone = freshPhone();
+      for (let n = 0; n < asked; n++) await postFrom(n, 'otp', { phone });
+      const guess = (_, n) => postFrom(n, 'verify', { phone, code: unsentCode() });
+      const replies = await Promise.all(Array.from({ length: tries + 5 }, guess));
+      expect(service.sms.filter(({ to }) => to === phone)).toHaveLength(texts);
+      expect(replies.map(({ status }) => status).sort()).toEqual([
+        ...Array(tries).fill(400),
+        ...Array(5).fill(429),
+      ]);
+      await service.clock.advance(HOUR);
+      await askForCode(phone);
+      await verify(phone);
+    },
+  );
+
+  test('a number outside India gets no code unless its country is listed', async () => {
+    const [dubai, london] = ['+971501234567', '+447911123456'];
+    expect(await refusal(askForCode(dubai))).toMatchObject({ status: 400, details: [{ field: 'phone' }] });
+    const other = await startTestService({ env: { SMS_COUNTRIES: 'ae, SG' }, jobs: [] });
+    await Promise.allSettled(
+      [dubai, london, ADMIN_PHONE].map((phone) => other.anyone.api('POST /auth/otp', { body: { phone } })),
+    );
+    await other.stop();
+    expect(other.sms.map(({ to }) => to).sort()).toEqual([ADMIN_PHONE, dubai]);
   });
 
   test('an address gets 300 codes an hour', async () => {
@@ -117,14 +171,13 @@ describe('tokens', () => {
     expect(await statusWith(await refresh(tokens))).toBe(200);
   });
 
-  test('a refresh whose reply was lost can be repeated for 30 seconds; later it ends the sign-in', async () => {
+  test('a refresh whose reply was lost can be repeated, also hours later, for a pair that works', async () => {
     const first = (await addAgent(service)).tokens();
+    const lost = await refresh(first);
+    await service.clock.advance(5 * HOUR);
     const second = await refresh(first);
-    await service.clock.advance(30 * SECOND);
-    expect(await refresh(first)).toEqual(second);
-    await service.clock.advance(1);
-    expect((await refusal(refresh(first))).status).toBe(401);
-    expect(await statusWith(second)).toBe(401);
+    expect([second.refresh_token, await statusWith(second)]).toEqual([lost.refresh_token, 200]);
+    expect(await statusWith(await refresh(second))).toBe(200);
   });
 
   test('reusing a refresh token after its successor was used ends the sign-in', async () => {

@@ -95,7 +95,7 @@ async function bearerFor(access) {
 }
 
 // A wrong try at a code is kept on purpose.
-const stored = () => everyRow(service.db, ['sign_in_codes']);
+const stored = () => everyRow(service.db, ['sign_in_codes', 'wrong_guesses']);
 // Reads first, while the world is whole.
 const KEYS = Object.keys(ROUTES).sort((a, b) => Number(!a.startsWith('GET')) - Number(!b.startsWith('GET')));
 

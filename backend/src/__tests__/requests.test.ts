@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { ROUTES } from '@rel/domain/api/contract';
 import request from 'supertest';
 import { WebSocket } from 'ws';
+import { buildApp } from '../app';
+import { demoRouter } from '../demo/routes';
 import { addAgent, ONBOARDING } from '../testing/fixtures';
 import { eventually, startTestService } from '../testing/harness';
 
@@ -97,13 +99,43 @@ test('health fails, naming the job, for as long as a job does', async () => {
 });
 
 test.each([
-  ['is ignored by default', {}, 429],
+  ['counts by default on loopback', {}, 200],
+  ['is ignored from any but the listed proxies', { TRUST_PROXY: '10.0.0.1' }, 429],
   ['counts from a trusted proxy', { TRUST_PROXY: 'loopback' }, 200],
 ])('a forwarded address %s', async (_name, env, status) => {
   const other = await startTestService({ env: { ...env, REQUESTS_PER_MINUTE: '1' }, jobs: [] });
   const from = (address) => request(other.url).get('/api/v1/config').set('X-Forwarded-For', address);
   expect([(await from('203.0.113.1')).status, (await from('203.0.113.2')).status]).toEqual([200, status]);
   await other.stop();
+});
+
+test('no proxy is trusted by default when the service listens beyond loopback', () => {
+  const settings = { ...service.ctx.settings, HOST: '0.0.0.0' };
+  expect(buildApp({ ...service.ctx, settings }, [], []).get('trust proxy')).toBe(false);
+});
+
+test.each([
+  [{}, '123456'],
+  [{ Host: 'tunnel.example.com' }, null],
+  [{ Host: 'tunnel.example.com', 'X-Forwarded-Host': 'localhost' }, null],
+  [{ 'X-Forwarded-For': '203.0.113.1' }, null],
+])('the demo shows a code on this machine only: %j', async (headers, code) => {
+  const app = buildApp(service.ctx, [], [demoRouter(service.ctx, () => '123456')]);
+  const server = app.listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { body } = await request(server).get('/api/v1/demo/code?phone=9845012345').set(headers);
+  server.close();
+  expect(body.data).toEqual({ code });
+});
+
+test('a lock that cannot be had is a 503', async () => {
+  const locked = (_request, _response, next) =>
+    next(Object.assign(new Error('lock timeout'), { code: '55P03' }));
+  const server = buildApp(service.ctx, [], [locked]).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { status, body } = await request(server).get('/api/v1/locked');
+  server.close();
+  expect([status, body.error.code]).toEqual([503, 'BUSY']);
 });
 
 test('JSON is never cached or sniffed, and all that a browser can show has a content policy', async () => {

@@ -21,6 +21,9 @@ test.each([
   ['PUBLIC_URL', 'https://example.com/leads', 'Use a URL with no path'],
   ['CORS_ORIGINS', 'http://localhost:8081, localhost', 'Use an http or https URL'],
   ['TRUST_PROXY', 'true', 'Use addresses'],
+  ['CALL_SECRET', 'a', 'Use 32 characters'],
+  ['SMS_COUNTRIES', 'AE,971', 'Use country codes'],
+  ['ADMIN_PHONE', '+971501234567', 'Use an Indian number'],
   ['PORT', 'abc', 'Use a whole number from 0 to 65535'],
   ['OFFER_SECONDS', '0', 'Use a whole number from 1 to 600'],
 ])('refuses %s=%s', (name, value, problem) => {

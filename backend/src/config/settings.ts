@@ -1,6 +1,9 @@
 import path from 'node:path';
 import { phone } from '@rel/domain/schemas/fields';
+import { isSupportedCountry, parsePhoneNumberWithError } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
+
+export const LOOPBACK = /^(127(\.\d+){3}|localhost|\[?::1\]?)$/;
 
 const secret = z.string().min(32, 'Use 32 characters or more');
 const httpUrl = z
@@ -33,6 +36,9 @@ const settingsSchema = z.object({
   TOKEN_SECRET: secret,
   DATA_KEY: secret,
   SMS_URL: httpUrl.optional(),
+  SMS_COUNTRIES: list
+    .pipe(z.array(z.string().toUpperCase().refine(isSupportedCountry, 'Use country codes such as AE,SG')))
+    .default([]),
   ADMIN_PHONE: phone.optional(),
   PUBLIC_URL: origin.optional(),
   OFFER_SECONDS: wholeNumber(1, 600).default(60),
@@ -42,18 +48,24 @@ const settingsSchema = z.object({
   CALL_NUMBERS: list
     .pipe(z.array(z.string().regex(/^\+?\d{3,15}$/, 'Use numbers such as +918045670001')))
     .optional(),
-  CALL_SECRET: z.string().optional(),
+  CALL_SECRET: secret.optional(),
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'Use a public token, which starts with pk.').optional(),
   MAPBOX_LOGO: z.string().startsWith('data:image/png;base64,', 'Use a PNG as a data: URL').optional(),
   CORS_ORIGINS: list.pipe(z.array(origin)).optional(),
   TRUST_PROXY: list.pipe(z.array(proxy)).optional(),
   METRICS_TOKEN: secret.optional(),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(30_000),
+  USER_REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(1200),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'http']).default('info'),
 });
 
 export type Settings = z.output<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
+
+/** Whether one-time codes are sent to this phone's country. */
+export function getsCodes({ SMS_COUNTRIES }: Settings, e164: string): boolean {
+  return ['IN', ...SMS_COUNTRIES].includes(parsePhoneNumberWithError(e164).country ?? '');
+}
 
 /** A reason not to start that the operator can mend, so it is printed without a stack. */
 export class StartupError extends Error {}
@@ -68,6 +80,8 @@ export function readSettings<Name extends keyof Settings = never>(
     ...(parsed.error?.issues ?? []).map((issue) => `${String(issue.path[0])}: ${issue.message}`),
     ...alsoRequired.filter((name) => !given[name]).map((name) => `${name}: This is required`),
   ];
+  if (parsed.data?.ADMIN_PHONE && !getsCodes(parsed.data, parsed.data.ADMIN_PHONE))
+    problems.push('ADMIN_PHONE: Use an Indian number, or add its country to SMS_COUNTRIES');
   if (parsed.data && !problems.length) return parsed.data as Settings & Required<Pick<Settings, Name>>;
   throw new StartupError(`Check these settings, in the environment or in .env:\n  ${problems.join('\n  ')}`);
 }

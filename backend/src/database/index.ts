@@ -3,7 +3,7 @@ export { type Changes, committedSince, type Listing, readListings } from './chan
 export { NOW, readClock } from './clock';
 export { compiledOnce } from './compiledOnce';
 export { contains, idList } from './expressions';
-export { advisoryLock } from './locks';
+export { advisoryLock, lockRow } from './locks';
 export {
   event,
   isLocal,
@@ -20,4 +20,4 @@ export {
 } from './outbox';
 export { decodeCursor, decodePlace, encodeCursor, fetchPage } from './paging';
 export type { Db, Tables, Trx } from './tables';
-export { readConsistently, sqlState, transact, violates } from './transaction';
+export { isLockConflict, readConsistently, sqlState, transact, violates } from './transaction';

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { pruneOutbox } from '../database';
-import { endIdleSessions, forgetOldCodes, sendDueDeliveries } from '../services/accounts';
+import { endIdleSessions, pruneCodes, pruneIdempotencyKeys, sendDueDeliveries } from '../services/accounts';
 import type { Job } from './loop';
 
 /** A loop for each channel, so that a slow SMS server holds up no offer's push. */
@@ -21,7 +21,8 @@ export const accountJobs: Job[] = [
     everyMs: MINUTE,
     async run(ctx): Promise<void> {
       await pruneOutbox(ctx.db);
-      await forgetOldCodes(ctx);
+      await pruneCodes(ctx);
+      await pruneIdempotencyKeys(ctx.db);
       await endIdleSessions(ctx);
     },
   },

@@ -4,7 +4,7 @@ import { forbidden, unauthorized } from '@rel/domain/failure';
 import type { Request } from 'express';
 import { sameSecret } from '../config/vault';
 import type { Context } from '../context';
-import { checkLink, describeAgent, identify } from '../services/accounts';
+import { checkLink, describeAgent, identify, readAccessToken } from '../services/accounts';
 import { identifyBuyer } from '../services/leads';
 
 type SignedIn = Awaited<ReturnType<typeof identify>>;
@@ -31,6 +31,19 @@ async function staff(ctx: Context, request: Request): Promise<StaffCaller> {
   const caller = await identify(ctx, bearer(request));
   if (!caller.staff) throw forbidden('This is for operations staff');
   return caller as StaffCaller;
+}
+
+/** Whose allowance a request spends, judged without the database. A buyer's link is a user of its own. */
+export function userOf(
+  ctx: Context,
+  access: Access,
+  request: Request,
+): { user: string; token?: string } | undefined {
+  if (['public', 'switch', 'signed_link'].includes(access)) return undefined;
+  const token = bearer(request);
+  return access === 'buyer'
+    ? { user: ctx.vault.digest(token) }
+    : { user: readAccessToken(ctx, token).user, token };
 }
 
 /** Each guard returns the caller, or throws. */

@@ -1,6 +1,7 @@
 import { Failure, TooManyRequests, unavailable } from '@rel/domain/failure';
 import type { ErrorRequestHandler } from 'express';
 import { describeError, type Log } from '../config/log';
+import { isLockConflict } from '../database';
 import { DatabaseUnavailable } from '../database/postgres';
 import { sendJson } from './replies';
 
@@ -8,6 +9,7 @@ function toFailure(error: unknown): Failure | null {
   if (error instanceof Failure) return error;
   if (error instanceof DatabaseUnavailable)
     return unavailable('DATABASE_UNAVAILABLE', 'The service is briefly unavailable. Try again');
+  if (isLockConflict(error)) return unavailable('BUSY', 'Something else is changing this record. Try again');
   // Express's own refusals: a path that does not decode, a missing file, a bad range.
   const { status } = error as { status?: number };
   if (status === 404) return new Failure(404, 'NOT_FOUND', 'File not found');

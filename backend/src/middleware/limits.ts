@@ -1,23 +1,17 @@
-import { TooManyRequests } from '@rel/domain/failure';
-import { SECOND } from '@rel/domain/rules/ist';
-import type { RequestHandler } from 'express';
-import { type AugmentedRequest, rateLimit } from 'express-rate-limit';
+import type { Request, RequestHandler } from 'express';
+import { type AugmentedRequest, ipKeyGenerator, rateLimit } from 'express-rate-limit';
+import { tooManyRequests } from '../services/accounts';
+
+export const addressOf = (request: Request): string => ipKeyGenerator(request.ip ?? '');
 
 export function limitPerAddress(limit: number, windowMs: number): RequestHandler {
   return rateLimit({
     windowMs,
     limit,
     legacyHeaders: false,
-    // Forwarding headers are ignored on purpose unless TRUST_PROXY is set.
+    // Forwarding headers are ignored on purpose unless the proxy is trusted.
     validate: false,
-    handler(request, _response, next): void {
-      const resetAt = (request as AugmentedRequest).rateLimit?.resetTime?.getTime() ?? Date.now() + windowMs;
-      next(
-        new TooManyRequests(
-          'Too many requests from this address. Try again later',
-          Math.ceil((resetAt - Date.now()) / SECOND),
-        ),
-      );
-    },
+    handler: (request, _response, next) =>
+      next(tooManyRequests('address', (request as AugmentedRequest).rateLimit?.resetTime)),
   });
 }

@@ -1,16 +1,19 @@
 import type { Server } from 'node:http';
-import { SOCKET_PATH, SOCKET_REFUSED } from '@rel/domain/api/paths';
+import { SOCKET_PATH, SOCKET_REFUSED, SOCKET_REPLACED } from '@rel/domain/api/paths';
 import { Failure } from '@rel/domain/failure';
 import { type RawData, type WebSocket, WebSocketServer } from 'ws';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { STAFF } from '../database';
-import { identify, sessionIdOf } from '../services/accounts';
+import { identify, limitPerUser, readAccessToken } from '../services/accounts';
 
 const MAX_FRAME_BYTES = 4096;
 const AUTH_WITHIN_MS = 5000;
 const MAX_UNAUTHENTICATED = 2000;
-const REAP_EVERY_MS = 30_000;
+const MAX_PER_USER = 10;
+const CLOSE_WITHIN_MS = 1000;
+const PROBE_EVERY_MS = 30_000;
+const MAX_FRAMES_PER_PROBE = 100;
 const [GOING_AWAY, BAD_FRAME, TRY_LATER] = [1001, 1008, 1013];
 
 const frameSchema = z.union([
@@ -26,16 +29,18 @@ function readFrame(raw: RawData): z.output<typeof frameSchema> | undefined {
   }
 }
 
-/** Each socket keeps its own beat, since pinging thousands at once would hold up offers. */
-function reapWhenSilent(socket: WebSocket): void {
-  let silent = false;
-  let timer = setTimeout(probe, Math.random() * REAP_EVERY_MS).unref();
+/** Drops a socket that is silent or floods. Each has its own timer: pinging thousands at once would hold up offers. */
+function monitor(socket: WebSocket): void {
+  let [silent, frames] = [false, 0];
+  let timer = setTimeout(probe, Math.random() * PROBE_EVERY_MS).unref();
   function probe(): void {
     if (silent) return socket.terminate();
-    silent = true;
+    [silent, frames] = [true, 0];
     socket.ping();
-    timer = setTimeout(probe, REAP_EVERY_MS).unref();
+    timer = setTimeout(probe, PROBE_EVERY_MS).unref();
   }
+  for (const frame of ['message', 'ping', 'pong'])
+    socket.on(frame, () => ++frames > MAX_FRAMES_PER_PROBE && socket.terminate());
   socket.on('pong', () => (silent = false)).on('close', () => clearTimeout(timer));
 }
 
@@ -45,19 +50,39 @@ export function serveSockets(ctx: Context, server: Server): () => void {
   const unauthenticated = new Set<WebSocket>();
   const sessionOf = new WeakMap<WebSocket, string>();
 
-  async function admit(socket: WebSocket, token: string): Promise<void> {
+  const socketsOf = new Map<string, Set<WebSocket>>();
+  const admit = limitPerUser(ctx.settings.USER_REQUESTS_PER_MINUTE);
+
+  /** Over the cap, closes the oldest socket of the sign-in with the most, so that no device crowds out another. */
+  function addWithinCap(user: string, socket: WebSocket): void {
+    const own = socketsOf.get(user) ?? new Set();
+    socketsOf.set(user, own.add(socket));
+    socket.once('close', () => own.delete(socket) && !own.size && socketsOf.delete(user));
+    if (own.size <= MAX_PER_USER) return;
+    const siblings = (one: WebSocket): number =>
+      [...own].filter((other) => sessionOf.get(other) === sessionOf.get(one)).length;
+    const surplus = [...own].reduce((oldest, next) => (siblings(next) > siblings(oldest) ? next : oldest));
+    own.delete(surplus);
+    surplus.close(SOCKET_REPLACED, 'Too many sockets');
+    setTimeout(() => surplus.terminate(), CLOSE_WITHIN_MS).unref();
+  }
+
+  async function authenticate(socket: WebSocket, token: string): Promise<void> {
     try {
+      const { sub, user } = readAccessToken(ctx, token);
       // Noted before the check, so that a sign-out during it still closes this socket.
-      sessionOf.set(socket, sessionIdOf(ctx, token));
-      const caller = await identify(ctx, token);
+      sessionOf.set(socket, sub);
+      const throttle = await admit({ user, token });
+      const caller = await throttle(() => identify(ctx, token));
       if (socket.readyState !== socket.OPEN) return;
       unauthenticated.delete(socket);
       const audience = caller.staff ? STAFF : caller.agent_id;
       if (!audience) return socket.close(BAD_FRAME, 'Finish onboarding first');
+      addWithinCap(user, socket);
       ctx.hub.join(audience, socket);
       socket.send('{"type":"ready"}');
     } catch (error) {
-      if (error instanceof Failure) socket.close(SOCKET_REFUSED, error.message);
+      if (error instanceof Failure && error.status === 401) socket.close(SOCKET_REFUSED, error.message);
       else socket.close(TRY_LATER);
     }
   }
@@ -71,10 +96,10 @@ export function serveSockets(ctx: Context, server: Server): () => void {
       clearTimeout(deadline);
       unauthenticated.delete(socket);
     });
-    reapWhenSilent(socket);
+    monitor(socket);
     socket.on('message', (raw) => {
       const frame = readFrame(raw);
-      if (frame?.type === 'auth' && !sessionOf.has(socket)) void admit(socket, frame.token);
+      if (frame?.type === 'auth' && !sessionOf.has(socket)) void authenticate(socket, frame.token);
       else if (frame?.type === 'ping' && sessionOf.has(socket)) socket.send('{"type":"pong"}');
       else socket.close(BAD_FRAME, 'Send one auth frame, then only pings');
     });

@@ -1,5 +1,5 @@
 import type { accountRoutes } from '@rel/domain/api/accounts';
-import { ipKeyGenerator } from 'express-rate-limit';
+import { addressOf } from '../middleware/limits';
 import {
   approveMember,
   changeProfile,
@@ -28,8 +28,8 @@ import type { Handlers } from './handlers';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
   'GET /config': ({ ctx }) => describeInstallation(ctx),
-  'POST /auth/otp': ({ ctx, body, request }) => sendCode(ctx, body.phone, ipKeyGenerator(request.ip ?? '')),
-  'POST /auth/verify': ({ ctx, body }) => signIn(ctx, body.phone, body.code),
+  'POST /auth/otp': ({ ctx, body, request }) => sendCode(ctx, body.phone, addressOf(request)),
+  'POST /auth/verify': ({ ctx, body, request }) => signIn(ctx, body.phone, body.code, addressOf(request)),
   'POST /auth/refresh': ({ ctx, body }) => refreshSession(ctx, body.refresh_token),
   'GET /auth/session': ({ caller }) => ({
     agent_id: caller.agent_id,

@@ -1,16 +1,18 @@
 import fs from 'node:fs/promises';
 import type { PathParams, Reply, RouteKey, Routes } from '@rel/domain/api/contract';
+import { takesIdempotencyKey } from '@rel/domain/api/idempotency';
 import { PATH_PARAMETER, splitRoute } from '@rel/domain/api/paths';
 import type { RouteSpec } from '@rel/domain/api/spec';
 import { HOUR } from '@rel/domain/rules/ist';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type { z } from 'zod';
 import type { Context } from '../context';
-import { type Caller, GUARDS, type StaffCaller } from '../middleware/access';
+import { type Caller, GUARDS, type StaffCaller, userOf } from '../middleware/access';
+import { readIdempotencyKey } from '../middleware/idempotency';
 import { paramsSchema, readBody, readUpload, type Upload, validate } from '../middleware/input';
 import { limitPerAddress } from '../middleware/limits';
 import { forBrowsers, sendJson } from '../middleware/replies';
-import { logStaffAction } from '../services/accounts';
+import { actOnce, limitPerUser, logStaffAction, type Throttle } from '../services/accounts';
 
 type Parsed<Key extends RouteKey, Part extends string> =
   Routes[Key] extends Record<Part, infer Schema> ? z.output<Schema> : undefined;
@@ -39,23 +41,42 @@ type AnyHandler = (call: Record<keyof Call<RouteKey>, unknown>) => unknown;
 /** The router tries routes one by one, so there is one for each of these, such as `/leads` and `/ops/leads`. */
 const sectionOf = (path: string): string => /^(\/ops)?\/[^/]*/.exec(path)?.[0] ?? '';
 
-function serve(ctx: Context, key: string, spec: RouteSpec, handler: AnyHandler): RequestHandler {
+const unthrottled: Throttle = async (step) => step();
+
+function serve(
+  ctx: Context,
+  key: string,
+  spec: RouteSpec,
+  handler: AnyHandler,
+  admit: ReturnType<typeof limitPerUser>,
+): RequestHandler {
   const { method, path } = splitRoute(key);
   const paramsShape = paramsSchema(path);
   const logged = ['staff', 'admin'].includes(spec.access) && (method !== 'GET' || spec.logged);
   return async (request, response) => {
     response.locals.route = key;
     if (spec.reply === 'raw') response.setHeader('Cache-Control', 'no-store');
+    const sender = userOf(ctx, spec.access, request);
+    const throttle = sender ? await admit(sender) : unthrottled;
     // The caller is checked first, so that strangers cannot make the service read bodies or files.
-    const caller = await GUARDS[spec.access](ctx, request);
+    const caller = await throttle<unknown>(() => GUARDS[spec.access](ctx, request));
     const params = validate(paramsShape, request.params);
     const query = spec.query && validate(spec.query, request.query);
     const body = spec.body && validate(spec.body, await readBody(request, response));
     const file = spec.uploadMb ? await readUpload(request, response, spec.uploadMb) : undefined;
+    const call = { ctx, caller, params, query, body, file, request, response };
+    const act = async (): Promise<unknown> => (await handler(call)) ?? null;
     try {
-      const data = (await handler({ ctx, caller, params, query, body, file, request, response })) ?? null;
-      if (logged) await logStaffAction(ctx, (caller as StaffCaller).staff.id, spec.summary, request.path);
-      if (spec.reply !== 'raw') sendJson(response, spec.status ?? 200, { success: true, data });
+      const keyed = takesIdempotencyKey(key) && (await readIdempotencyKey(call));
+      // A second step, so that a slow upload holds none of its user's slots.
+      await throttle(async () => {
+        const { data, replayed } = keyed
+          ? await actOnce(ctx, keyed, !caller, act)
+          : { data: await act(), replayed: false };
+        if (logged && !replayed)
+          await logStaffAction(ctx, (caller as StaffCaller).staff.id, spec.summary, request.path);
+        if (spec.reply !== 'raw') sendJson(response, spec.status ?? 200, { success: true, data });
+      });
     } finally {
       if (file) await fs.rm(file.path, { force: true });
     }
@@ -67,6 +88,7 @@ export function mountRoutes<Table extends Record<string, RouteSpec>>(
   table: Table,
   handlers: Handlers<Table>,
 ): RequestHandler {
+  const admit = limitPerUser(ctx.settings.USER_REQUESTS_PER_MINUTE);
   const routers = new Map<string, Router>();
   // Fixed paths first, so that /projects/map is not read as /projects/{id}.
   const entries = Object.entries(table).sort(([a], [b]) => a.split('{').length - b.split('{').length);
@@ -80,7 +102,7 @@ export function mountRoutes<Table extends Record<string, RouteSpec>>(
       path.replace(PATH_PARAMETER, ':$1'),
       ...limits,
       ...(spec.reply === 'raw' ? forBrowsers(ctx) : []),
-      serve(ctx, key, spec, handler),
+      serve(ctx, key, spec, handler, admit),
     );
   }
   return (request, response, next) => {

@@ -1,10 +1,12 @@
 import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { EVENTS, ROUTES } from '@rel/domain/api/contract';
+import { takesIdempotencyKey } from '@rel/domain/api/idempotency';
 import { API_PREFIX, SOCKET_PATH, splitRoute } from '@rel/domain/api/paths';
 import type { RouteSpec } from '@rel/domain/api/spec';
 import { Router } from 'express';
 import swagger from 'swagger-ui-express';
 import { z } from 'zod';
+import { keyHeader } from '../middleware/idempotency';
 import { paramsSchema } from '../middleware/input';
 
 const failureSchema = z
@@ -41,7 +43,12 @@ function describeRoute(key: string, spec: RouteSpec): RouteConfig {
     summary: spec.summary,
     tags: [spec.access],
     security: ['public', 'signed_link'].includes(spec.access) ? [] : [{ bearer: [] }],
-    request: { params: paramsSchema(path), query: spec.query, body: describeBody(spec) },
+    request: {
+      params: paramsSchema(path),
+      query: spec.query,
+      headers: takesIdempotencyKey(key) ? keyHeader : undefined,
+      body: describeBody(spec),
+    },
     responses: {
       [spec.status ?? 200]: { description: 'Success', ...success },
       default: { description: 'Failure', ...json(failureSchema) },

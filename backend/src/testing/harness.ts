@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
@@ -83,7 +84,8 @@ export function userAt(url, initialTokens = null) {
     refused: () => undefined,
   });
   const api = async (key, input = {}) => {
-    const data = await client.api(key, input, { timeoutMs: 60_000 });
+    // Each call is an action of its own, so that two alike can race.
+    const data = await client.api(key, input, { timeoutMs: 60_000, idempotencyKey: randomUUID() });
     if (ROUTES[key]) assertDeclared(ROUTES[key].reply, data, key);
     return data;
   };
@@ -125,6 +127,7 @@ export async function startTestService({ env = {}, gateways = {}, ...assembly } 
     ...TEST_SECRETS,
     ADMIN_PHONE,
     PORT: '0',
+    USER_REQUESTS_PER_MINUTE: '100000000',
     DATA_DIR: dataDir,
     DATABASE_URL: postgres?.url,
     ...env,

@@ -58,6 +58,7 @@ export async function freshInstallation({ postgres = Boolean(POSTGRES_URL) } = {
       ...TEST_SECRETS,
       ADMIN_PHONE,
       PORT: '0',
+      USER_REQUESTS_PER_MINUTE: '100000000',
       PUBLIC_URL: 'http://127.0.0.1',
       SMS_URL: `http://127.0.0.1:${kannel.address().port}/cgi-bin/sendsms`,
       DATA_DIR: path.join(folder, 'data'),

@@ -11,6 +11,7 @@ import {
   endSessions,
   eraseAgent,
   eraseAsOwnClient,
+  eraseRequestsOf,
   holdAgencies,
   listHeldLeads,
   listLeadsEverHeld,
@@ -121,6 +122,7 @@ export async function deleteAccount(ctx: Context, agentId: string, forfeit: bool
     await endSessions(trx, 'phone', agent.phone);
     const phoneDigest = ctx.vault.digest(agent.phone);
     await eraseAsOwnClient(trx, agentId, phoneDigest, ctx.vault.seal(''));
+    await eraseRequestsOf(trx, phoneDigest);
     await eraseAgent(trx, agentId, leadIds, phoneDigest);
     if (agent.agency_id) await leaveAgency(trx, agent, agent.agency_id);
     await publish(trx, [stale(STAFF, 'GET /ops/agencies', 'GET /ops/agency-requests', 'GET /ops/bookings')]);

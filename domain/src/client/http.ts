@@ -1,7 +1,10 @@
 import type { Tokens } from '../api/accounts';
 import type { CallInput, Reply, RouteKey } from '../api/contract';
+import { IDEMPOTENCY_HEADER, takesIdempotencyKey } from '../api/idempotency';
 import { API_PREFIX, PATH_PARAMETER, splitRoute } from '../api/paths';
 import { Failure, type FieldProblem, unauthorized } from '../failure';
+import { randomId } from '../rules/leadWork';
+import { trackActions } from './actions';
 
 const REPLY_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 10 * 60_000;
@@ -16,6 +19,8 @@ export interface TokenStore {
 interface CallOptions {
   timeoutMs?: number;
   signal?: AbortSignal;
+  /** For a caller that tells its actions apart by itself. */
+  idempotencyKey?: string;
 }
 
 type CallArguments<Key extends RouteKey> =
@@ -77,6 +82,7 @@ export async function request<Data>(
   {
     bearer,
     signal,
+    idempotencyKey,
     timeoutMs = input.file ? UPLOAD_TIMEOUT_MS : REPLY_TIMEOUT_MS,
   }: CallOptions & { bearer?: string },
 ): Promise<Data> {
@@ -89,7 +95,11 @@ export async function request<Data>(
   try {
     const response = await fetch(routeUrl(origin, key, input), {
       method: splitRoute(key).method,
-      headers: { ...headers, ...(bearer && { Authorization: `Bearer ${bearer}` }) },
+      headers: {
+        ...headers,
+        ...(bearer && { Authorization: `Bearer ${bearer}` }),
+        ...(idempotencyKey && { [IDEMPOTENCY_HEADER]: idempotencyKey }),
+      },
       body,
       signal: controller.signal,
     });
@@ -109,7 +119,13 @@ export async function request<Data>(
 
 const isRefusal = (error: unknown): boolean => error instanceof Failure && error.status === 401;
 
-export function createClient(origin: string, store: TokenStore): Client {
+/** Hermes has no `crypto`, so the app passes its own `random`. */
+export function createClient(
+  origin: string,
+  store: TokenStore,
+  random: Parameters<typeof randomId>[0] = crypto,
+): Client {
+  const runAction = trackActions(() => randomId(random));
   let renewal: Promise<string> | null = null;
 
   async function renew(refused: string): Promise<string> {
@@ -137,7 +153,7 @@ export function createClient(origin: string, store: TokenStore): Client {
     return renewal;
   }
 
-  const call: UntypedApi = async (key, input = {}, options = {}) => {
+  const send: UntypedApi = async (key, input = {}, options = {}) => {
     const bearer = (await store.read())?.access_token;
     try {
       return await request(origin, key, input, { ...options, bearer });
@@ -146,6 +162,11 @@ export function createClient(origin: string, store: TokenStore): Client {
       return request(origin, key, input, { ...options, bearer: await accessToken(bearer) });
     }
   };
+
+  const call: UntypedApi = (key, input = {}, options = {}) =>
+    takesIdempotencyKey(key) && !options.idempotencyKey
+      ? runAction(key, input, (idempotencyKey) => send(key, input, { ...options, idempotencyKey }))
+      : send(key, input, options);
 
   return { api: call as Api, accessToken };
 }

@@ -76,12 +76,12 @@ export const QUERY_DEFAULTS = {
   retry: (failures: number, error: Error): boolean => failures < 1 && (error as Failure).retryable,
 };
 
-/** A fetch under way may have missed the change, yet cancelling it would starve a slow link: it ends, and another follows. */
+/** A fetch in flight may have missed the change. It is not cancelled, or a slow network would never finish one; a second follows it. */
 async function refresh(cache: QueryClient, queryKey: QueryKey): Promise<void> {
-  const underWay = cache.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
+  const inFlight = cache.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
   await Promise.all([
     cache.invalidateQueries({ queryKey }, { cancelRefetch: false }),
-    ...underWay.map(async (query) => {
+    ...inFlight.map(async (query) => {
       await Promise.allSettled([query.promise]);
       await cache.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false });
     }),
@@ -93,9 +93,9 @@ export async function refreshRoutes(cache: QueryClient, routes: string[]): Promi
 }
 
 /** Refetches what the server says has changed, and everything after a connect, since events were missed. */
-export function refetchOnEvents(link: ApiSocket, cache: QueryClient): void {
-  link.on('ready', () => void refresh(cache, []));
-  link.on('data.stale', ({ routes }) => void refreshRoutes(cache, routes));
+export function refetchOnEvents(socket: ApiSocket, cache: QueryClient): void {
+  socket.on('ready', () => void refresh(cache, []));
+  socket.on('data.stale', ({ routes }) => void refreshRoutes(cache, routes));
 }
 
 function queryOptions({ offline, keepPrevious, ...options }: ReadOptions): object {
@@ -103,7 +103,7 @@ function queryOptions({ offline, keepPrevious, ...options }: ReadOptions): objec
 }
 
 /** The hooks through which the app and the console call the API. */
-export function createQueryHooks(api: Api, link: ApiSocket): QueryHooks {
+export function createQueryHooks(api: Api, socket: ApiSocket): QueryHooks {
   const call = api as UntypedApi;
 
   function useApiQuery<Data>(
@@ -149,7 +149,7 @@ export function createQueryHooks(api: Api, link: ApiSocket): QueryHooks {
     useEffect(() => {
       latest.current = listener;
     });
-    useEffect(() => link.on(type, (data) => latest.current(data)), [type]);
+    useEffect(() => socket.on(type, (data) => latest.current(data)), [type]);
   }
 
   function useNow(everyMs = MINUTE): number {

@@ -1,5 +1,5 @@
 import type { EventData, EventType } from '../api/contract';
-import { SOCKET_PATH, SOCKET_REFUSED } from '../api/paths';
+import { SOCKET_PATH, SOCKET_REFUSED, SOCKET_REPLACED } from '../api/paths';
 import type { Client } from './http';
 
 // Together under 15 s, the longest that a silently dead link may go unnoticed.
@@ -80,8 +80,10 @@ export class ApiSocket {
     socket.onmessage = ({ data }): void =>
       this.receive(JSON.parse(String(data)) as { type: string; data?: unknown });
     socket.onclose = ({ code }): void => {
+      // Reconnecting would close another of this user's sockets, so it waits for `check`.
+      if (code === SOCKET_REPLACED) return this.drop();
       if (code !== SOCKET_REFUSED) return this.retry();
-      // A token that merely aged is renewed at once; one refusal after another backs off.
+      // An expired token is renewed at once. A second refusal backs off.
       const again = this.refusedToken !== undefined;
       this.refusedToken = token;
       if (again) this.retry();

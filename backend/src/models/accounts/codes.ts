@@ -1,19 +1,21 @@
 import { type Insertable, type Selectable, sql } from 'kysely';
-import type { Db, Tables, Trx } from '../../database';
+import type { Db, Tables } from '../../database';
 
 type Code = Selectable<Tables['sign_in_codes']>;
+export type Source = Pick<Code, 'phone_digest' | 'address_digest'>;
+export type CountedTable = 'sign_in_codes' | 'wrong_guesses';
 
-/** When the `nth` most recent code was sent, if there were that many. */
-export async function nthLastCodeTime(
+/** When the `nth` most recent matching row was added, if there are that many. */
+export async function nthLastTime(
   db: Db,
-  column: 'phone_digest' | 'address_digest',
-  digest: string,
+  table: CountedTable,
+  match: Partial<Source>,
   nth: number,
 ): Promise<string | undefined> {
   const row = await db
-    .selectFrom('sign_in_codes')
+    .selectFrom(table)
     .select('created_at')
-    .where(column, '=', digest)
+    .where((eb) => eb.and(match))
     .orderBy('created_at', 'desc')
     .offset(nth - 1)
     .limit(1)
@@ -25,23 +27,28 @@ export function insertCode(db: Db, code: Insertable<Tables['sign_in_codes']>): P
   return db.insertInto('sign_in_codes').values(code).returning('id').executeTakeFirstOrThrow();
 }
 
-export function lockNewestCode(trx: Trx, phoneDigest: string): Promise<Code | undefined> {
-  return trx
-    .selectFrom('sign_in_codes')
-    .selectAll()
-    .where('phone_digest', '=', phoneDigest)
-    .orderBy('id', 'desc')
-    .limit(1)
-    .forUpdate()
-    .executeTakeFirst();
+/** The phone's unused codes, each with the wrong tries that this address has had at it. */
+export async function listCodesSince(
+  db: Db,
+  from: Source,
+  time: string,
+): Promise<(Code & { tries: number })[]> {
+  const { rows } = await sql<Code & { tries: number }>`
+    select *, (select count(*) from wrong_guesses where code_id = codes.id
+      and phone_digest = ${from.phone_digest} and address_digest = ${from.address_digest}) as tries
+    from sign_in_codes codes where phone_digest = ${from.phone_digest} and not used and created_at >= ${time}`.execute(
+    db,
+  );
+  return rows;
 }
 
-export async function recordTry(trx: Trx, id: number, used: boolean): Promise<void> {
-  await trx
-    .updateTable('sign_in_codes')
-    .set({ tries: sql`tries + 1`, used })
-    .where('id', '=', id)
-    .execute();
+export async function markCodeUsed(db: Db, id: number): Promise<void> {
+  await db.updateTable('sign_in_codes').set({ used: true }).where('id', '=', id).execute();
+}
+
+export async function insertWrongGuess(db: Db, from: Source, codes: Code[]): Promise<void> {
+  const rows = codes.map(({ id }) => ({ ...from, code_id: id }));
+  await db.insertInto('wrong_guesses').values(rows).execute();
 }
 
 export async function deleteCode(db: Db, id: number): Promise<void> {
@@ -50,4 +57,5 @@ export async function deleteCode(db: Db, id: number): Promise<void> {
 
 export async function deleteCodesBefore(db: Db, time: string): Promise<void> {
   await db.deleteFrom('sign_in_codes').where('created_at', '<', time).execute();
+  await db.deleteFrom('wrong_guesses').where('created_at', '<', time).execute();
 }

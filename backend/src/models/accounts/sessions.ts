@@ -1,13 +1,13 @@
 import type { Identity } from '@rel/domain/api/accounts';
 import { type Selectable, sql } from 'kysely';
-import { compiledOnce, type Db, idList, NOW, type Tables, type Trx } from '../../database';
+import { type Db, idList, NOW, type Tables, type Trx } from '../../database';
 
 export type Session = Pick<Selectable<Tables['sessions']>, 'id' | 'phone' | 'generation' | 'rotated_at'>;
 
 export interface SignedIn extends Identity {
   session_id: string;
   phone: string;
-  /** The clock when the request came in. A deadline needs a fresh reading, after its locks. */
+  /** The clock when the caller was checked. A deadline needs a fresh reading, after its locks. */
   now: string;
 }
 
@@ -24,30 +24,29 @@ export function insertSession(db: Db, phone: string): Promise<Session> {
   return db.insertInto('sessions').values({ phone }).returning(SESSION).executeTakeFirstOrThrow();
 }
 
-const selectSignedIn = compiledOnce(
-  (_db, { id }: { id: string }) => sql<SignedIn>`
+/** Runs on every request, so that an ended sign-in or a changed role counts at once. */
+export async function findSignedIn(db: Db, id: string): Promise<SignedIn | undefined> {
+  const { rows } = await sql<SignedIn>`
     select sessions.id as session_id, sessions.phone, agents.id as agent_id, app_now() as now,
       (select json_build_object('id', id, 'name', name, 'admin', admin) from staff where phone = sessions.phone and active) as staff
     from sessions left join agents using (phone)
-    where sessions.id = ${id} and agents.status is distinct from 'suspended'`,
-);
-
-/** Runs on every request, so that an ended sign-in or a changed role counts at once. */
-export async function findSignedIn(db: Db, id: string): Promise<SignedIn | undefined> {
-  return (await selectSignedIn(db, { id }))[0];
+    where sessions.id = ${id} and agents.status is distinct from 'suspended'`.execute(db);
+  return rows[0];
 }
 
-export function lockSession(trx: Trx, id: string): Promise<Session | undefined> {
-  return trx.selectFrom('sessions').select(SESSION).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+export function findSession(db: Db, id: string): Promise<Session | undefined> {
+  return db.selectFrom('sessions').select(SESSION).where('id', '=', id).executeTakeFirst();
 }
 
-export function rotateSession(trx: Trx, id: string): Promise<Session> {
-  return trx
+/** Moves on to the generation after this one. It may be there already, if that reply was lost, but no further. */
+export function rotateSession(db: Db, id: string, generation: number): Promise<Session | undefined> {
+  return db
     .updateTable('sessions')
-    .set({ generation: sql`generation + 1`, rotated_at: NOW })
+    .set({ generation: generation + 1, rotated_at: NOW })
     .where('id', '=', id)
+    .where('generation', 'in', [generation, generation + 1])
     .returning(SESSION)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
 }
 
 export function deleteSessions(db: Db, column: 'id' | 'phone', value: string): Promise<Session[]> {

@@ -33,8 +33,22 @@ export interface AccountTables {
     phone_digest: string;
     address_digest: string;
     code_digest: string;
-    tries: Generated<number>;
     used: Generated<boolean>;
+    created_at: Generated<string>;
+  };
+  wrong_guesses: {
+    code_id: number;
+    phone_digest: string;
+    address_digest: string;
+    created_at: Generated<string>;
+  };
+  idempotency_keys: {
+    caller_digest: string;
+    key_digest: string;
+    request_digest: string;
+    by_staff: boolean;
+    reply_sealed: string | null;
+    running_until: string;
     created_at: Generated<string>;
   };
   sessions: {

@@ -2,28 +2,43 @@ import { randomInt } from 'node:crypto';
 import { invalid, unavailable } from '@rel/domain/failure';
 import { HOUR, later, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { describeError } from '../../config/log';
+import { getsCodes } from '../../config/settings';
 import { sameSecret } from '../../config/vault';
 import type { Context } from '../../context';
 import { advisoryLock, readClock, transact, type Trx } from '../../database';
 import {
+  type CountedTable,
   deleteCode,
   deleteCodesBefore,
   insertCode,
-  lockNewestCode,
-  nthLastCodeTime,
-  recordTry,
+  insertWrongGuess,
+  listCodesSince,
+  markCodeUsed,
+  nthLastTime,
+  type Source,
 } from '../../models/accounts/codes';
 import { enforceRateLimit } from './rateLimits';
 
 const CODE_LIFE = 5 * MINUTE;
-const TRIES = 5;
-// Generous for an address, because mobile networks share them.
-const HOURLY_LIMITS = { phone_digest: 5, address_digest: 300 };
+const TRIES_PER_CODE = 5;
+// Hourly. One address gets a quarter of a phone's allowance, so it cannot lock the owner out.
+// The limit for an address over all phones is generous, because mobile networks share addresses.
+const CODES = { pair: 5, phone: 20, address: 300 };
+const GUESSES = { pair: 25, phone: 99 };
 
-async function enforceLimit(trx: Trx, column: keyof typeof HOURLY_LIMITS, digest: string): Promise<void> {
-  await advisoryLock(trx, 'codes', digest);
-  const oldest = await nthLastCodeTime(trx, column, digest, HOURLY_LIMITS[column]);
-  enforceRateLimit(oldest, HOUR, await readClock(trx), 'Too many codes');
+function sourceOf({ vault }: Context, phone: string, address: string): Source {
+  return { phone_digest: vault.digest(phone), address_digest: vault.digest(address) };
+}
+
+async function enforceHourly(
+  trx: Trx,
+  table: CountedTable,
+  limits: [Partial<Source>, number][],
+): Promise<void> {
+  const oldest = [];
+  for (const [match, limit] of limits) oldest.push((await nthLastTime(trx, table, match, limit)) ?? '');
+  const cause = table === 'sign_in_codes' ? 'Too many codes' : 'Too many wrong tries';
+  enforceRateLimit(oldest.sort().at(-1), HOUR, await readClock(trx), cause);
 }
 
 export async function sendCode(
@@ -31,12 +46,19 @@ export async function sendCode(
   phone: string,
   address: string,
 ): Promise<{ expires_in: number }> {
+  if (!getsCodes(ctx.settings, phone))
+    throw invalid('phone', "Codes aren't sent to this country. Use an Indian mobile number");
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const [phone_digest, address_digest] = [ctx.vault.digest(phone), ctx.vault.digest(address)];
+  const from = sourceOf(ctx, phone, address);
   const stored = await transact(ctx, async (trx) => {
-    await enforceLimit(trx, 'phone_digest', phone_digest);
-    await enforceLimit(trx, 'address_digest', address_digest);
-    return insertCode(trx, { phone_digest, address_digest, code_digest: ctx.vault.digest(phone + code) });
+    await advisoryLock(trx, 'codes', from.phone_digest);
+    await advisoryLock(trx, 'codes', from.address_digest);
+    await enforceHourly(trx, 'sign_in_codes', [
+      [from, CODES.pair],
+      [{ phone_digest: from.phone_digest }, CODES.phone],
+      [{ address_digest: from.address_digest }, CODES.address],
+    ]);
+    return insertCode(trx, { ...from, code_digest: ctx.vault.digest(phone + code) });
   });
   try {
     await ctx.sms.send(
@@ -45,27 +67,37 @@ export async function sendCode(
     );
   } catch (error) {
     ctx.log.error('sending a code failed', describeError(error));
-    // An outage must not use up the phone's five codes.
+    // An outage must not use up the phone's allowance.
     await deleteCode(ctx.db, stored.id);
     throw unavailable('SMS_UNAVAILABLE', "The code couldn't be sent. Try again in a minute");
   }
   return { expires_in: CODE_LIFE / SECOND };
 }
 
-/** Uses up the phone's newest code, or throws. Call it outside a transaction: a wrong try must be kept. */
-export async function redeemCode(ctx: Context, phone: string, code: string): Promise<void> {
+/**
+ * Uses up any of the phone's unexpired codes, or throws. Wrong tries count against `guesser`: an
+ * address, or a signed-in agent's id. Call it outside a transaction, since a wrong try must be kept.
+ */
+export async function redeemCode(ctx: Context, phone: string, code: string, guesser: string): Promise<void> {
+  const from = sourceOf(ctx, phone, guesser);
   const problem = await transact(ctx, async (trx) => {
-    const stored = await lockNewestCode(trx, ctx.vault.digest(phone));
-    if (!stored || stored.used || (await readClock(trx)) > later(stored.created_at, CODE_LIFE))
-      return 'This code has expired. Ask for a new one';
-    if (stored.tries >= TRIES) return 'Too many wrong tries. Ask for a new code';
-    const right = sameSecret(ctx.vault.digest(phone + code), stored.code_digest);
-    await recordTry(trx, stored.id, right);
-    return right ? null : 'Wrong code. Check the SMS and try again';
+    await advisoryLock(trx, 'codes', from.phone_digest);
+    const unexpired = await listCodesSince(trx, from, later(await readClock(trx), -CODE_LIFE));
+    if (!unexpired.length) return 'This code has expired. Ask for a new one';
+    const open = unexpired.filter(({ tries }) => tries < TRIES_PER_CODE);
+    if (!open.length) return 'Too many wrong tries. Ask for a new code';
+    // A try at three codes counts as three guesses, so asking for more codes never betters the odds.
+    await enforceHourly(trx, 'wrong_guesses', [
+      [from, GUESSES.pair - open.length + 1],
+      [{ phone_digest: from.phone_digest }, GUESSES.phone - open.length + 1],
+    ]);
+    const match = open.find(({ code_digest }) => sameSecret(ctx.vault.digest(phone + code), code_digest));
+    await (match ? markCodeUsed(trx, match.id) : insertWrongGuess(trx, from, open));
+    return match ? null : 'Wrong code. Check the SMS and try again';
   });
   if (problem) throw invalid('code', problem);
 }
 
-export async function forgetOldCodes(ctx: Context): Promise<void> {
+export async function pruneCodes(ctx: Context): Promise<void> {
   await deleteCodesBefore(ctx.db, later(await readClock(ctx.db), -HOUR));
 }

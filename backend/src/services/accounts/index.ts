@@ -10,6 +10,11 @@ export {
   rewriteFreeText,
 } from '../../models/accounts/erasure';
 export {
+  eraseRequestsOf,
+  type KeyedRequest,
+  pruneIdempotencyKeys,
+} from '../../models/accounts/idempotencyKeys';
+export {
   type City,
   findPlatformSettings,
   hasAdmin,
@@ -32,13 +37,14 @@ export {
   removeMember,
 } from './agencies';
 export { describeAgent, onboardAgent } from './agents';
-export { forgetOldCodes, sendCode } from './codes';
+export { pruneCodes, sendCode } from './codes';
 export { queuePushes, queueSms, sendDueDeliveries } from './deliveries';
+export { actOnce } from './idempotency';
 export { appointFirstAdmin, checkDataKey, describeInstallation, logStaffAction } from './installation';
 export { listNotices, markNoticesRead, notify } from './notices';
 export { changeProfile } from './profile';
-export { enforceRateLimit } from './rateLimits';
+export { enforceRateLimit, limitPerUser, type Throttle, tooManyRequests } from './rateLimits';
 export { nameParts, nationalNumber, redactor, type Traces } from './redaction';
 export { endIdleSessions, endSessions, refreshSession, registerDevice, signIn, signOut } from './sessions';
 export { checkLink, signLink } from './signedLinks';
-export { identify, sessionIdOf } from './tokens';
+export { identify, readAccessToken } from './tokens';

@@ -52,7 +52,7 @@ export async function changeProfile(ctx: Context, agentId: string, change: Profi
   const changesPayee = Object.keys(payee).length > 0;
   if (changesPayee) {
     if (!change.code) throw invalid('code', 'Changing your PAN or bank details needs a fresh one-time code');
-    await redeemCode(ctx, agent.phone, change.code);
+    await redeemCode(ctx, agent.phone, change.code, agentId);
   }
   await transact(ctx, async (trx) => {
     const { name } = check(await lockAgent(trx, agentId), change);

@@ -2,6 +2,7 @@ import type { Tokens } from '@rel/domain/api/accounts';
 import { unauthorized } from '@rel/domain/failure';
 import { millis, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import jwt from 'jsonwebtoken';
+import { z } from 'zod';
 import { sameSecret } from '../../config/vault';
 import type { Context } from '../../context';
 import { findSignedIn, type Session, type SignedIn } from '../../models/accounts/sessions';
@@ -9,6 +10,7 @@ import { findSignedIn, type Session, type SignedIn } from '../../models/accounts
 const ACCESS_LIFE = 15 * MINUTE;
 
 type RefreshClaims = Pick<Session, 'id' | 'generation'>;
+const accessClaims = z.object({ sub: z.string(), user: z.string(), exp: z.number() });
 
 /** Derived, not stored: the database alone holds nothing that signs anyone in. */
 function refreshTokenOf(ctx: Context, { id, generation }: RefreshClaims): string {
@@ -17,7 +19,9 @@ function refreshTokenOf(ctx: Context, { id, generation }: RefreshClaims): string
 
 export function issueTokens(ctx: Context, session: Session): Tokens {
   const issuedAt = millis(session.rotated_at) / SECOND;
-  const claims = { sub: session.id, iat: issuedAt, exp: issuedAt + ACCESS_LIFE / SECOND };
+  // `user` lets a request be counted without asking the database whose it is.
+  const user = ctx.vault.sign('user', session.phone).slice(0, 16);
+  const claims = { sub: session.id, user, iat: issuedAt, exp: issuedAt + ACCESS_LIFE / SECOND };
   return {
     access_token: jwt.sign(claims, ctx.vault.accessTokenKey),
     refresh_token: refreshTokenOf(ctx, session),
@@ -31,20 +35,17 @@ export function readRefreshToken(ctx: Context, token: string): RefreshClaims {
   return claims;
 }
 
-function readAccessToken(ctx: Context, token: string): { sub: string; exp: number } {
+/** Checks only the signature. Expiry is judged by the database's clock, in `identify`. */
+export function readAccessToken(ctx: Context, token: string): z.output<typeof accessClaims> {
   try {
-    // Expiry is judged by the database's clock, in `identify`.
-    return jwt.verify(token, ctx.vault.accessTokenKey, { algorithms: ['HS256'], ignoreExpiration: true }) as {
-      sub: string;
-      exp: number;
-    };
+    const claims = jwt.verify(token, ctx.vault.accessTokenKey, {
+      algorithms: ['HS256'],
+      ignoreExpiration: true,
+    });
+    return accessClaims.parse(claims);
   } catch {
     throw unauthorized();
   }
-}
-
-export function sessionIdOf(ctx: Context, accessToken: string): string {
-  return readAccessToken(ctx, accessToken).sub;
 }
 
 export async function identify(ctx: Context, accessToken: string): Promise<SignedIn> {

@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { SOCKET_REFUSED } from '../../api/paths';
+import { SOCKET_REFUSED, SOCKET_REPLACED } from '../../api/paths';
 import { ApiSocket } from '../socket';
 
 let sockets, link, events;
@@ -49,6 +49,14 @@ test('a silently dead link is noticed and replaced within 15 s', () => {
   jest.advanceTimersByTime(15_000);
   expect(events).toEqual(['ready', 'lost']);
   expect(sockets.map(({ closed }) => closed)).toEqual([true, false]);
+});
+
+test('a socket that made room for another reconnects only when asked to', () => {
+  latest().onclose({ code: SOCKET_REPLACED });
+  jest.advanceTimersByTime(600_000);
+  expect([events, sockets.length]).toEqual([['ready', 'lost'], 1]);
+  link.check();
+  expect(sockets).toHaveLength(2);
 });
 
 test('a link that answers its pings is kept', () => {
