@@ -21,7 +21,7 @@ test('settings are checked and stored clean, and agents read the regulator numbe
   expect((await refusal(save(ofProject))).details[0].field).toBe('regulator_agent_id');
   await save({ legal_name: 'Earlier name' });
   await save({ regulator_agent_id: ` ${PLATFORM.regulator_agent_id.toLowerCase()}` });
-  expect(await admin.api('GET /ops/settings')).toEqual({ settings: PLATFORM });
+  expect(await admin.api('GET /ops/settings')).toEqual({ settings: { ...PLATFORM, version: 2 } });
   expect((await agent.api('GET /platform')).regulator_agent_id).toBe(PLATFORM.regulator_agent_id);
 });
 

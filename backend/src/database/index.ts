@@ -21,3 +21,4 @@ export {
 export { decodeCursor, decodePlace, encodeCursor, fetchPage } from './paging';
 export type { Db, Tables, Trx } from './tables';
 export { isLockConflict, readConsistently, sqlState, transact, violates } from './transaction';
+export { requireVersion } from './versions';

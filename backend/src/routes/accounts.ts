@@ -23,7 +23,7 @@ import {
   signIn,
   signOut,
 } from '../services/accounts';
-import { deleteAccount } from '../workflows/deleteAccount';
+import { deleteAccount, deleteSuspendedAccount } from '../workflows/deleteAccount';
 import type { Handlers } from './handlers';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
@@ -44,6 +44,8 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
   'PATCH /me': ({ ctx, caller, body }) => changeProfile(ctx, caller.agent_id, body),
   'DELETE /me': ({ ctx, caller, query }) => deleteAccount(ctx, caller.agent_id, query.forfeit === 'true'),
 
+  'DELETE /ops/agents/{id}': ({ ctx, params, query }) =>
+    deleteSuspendedAccount(ctx, params.id, query.forfeit === 'true'),
   'GET /me/notices': ({ ctx, caller, query }) => listNotices(ctx, caller.agent_id, query),
   'POST /me/notices/{id}/read': ({ ctx, caller, params }) => markNoticesRead(ctx, caller.agent_id, params.id),
 

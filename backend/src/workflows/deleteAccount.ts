@@ -1,4 +1,4 @@
-import { conflict, type FieldProblem, notFound } from '@rel/domain/failure';
+import { conflict, type FieldProblem, notFound, orNotFound } from '@rel/domain/failure';
 import { UNPAID_STATES } from '@rel/domain/rules/bookingStages';
 import { rupees } from '@rel/domain/rules/money';
 import type { Context } from '../context';
@@ -12,6 +12,7 @@ import {
   eraseAgent,
   eraseAsOwnClient,
   eraseRequestsOf,
+  findAgent,
   holdAgencies,
   listHeldLeads,
   listLeadsEverHeld,
@@ -129,4 +130,10 @@ export async function deleteAccount(ctx: Context, agentId: string, forfeit: bool
     return detachDocuments(trx, agentId);
   });
   await Promise.all(documents.map((key) => ctx.files.remove(key)));
+}
+
+export async function deleteSuspendedAccount(ctx: Context, agentId: string, forfeit: boolean): Promise<void> {
+  if (orNotFound(await findAgent(ctx.db, agentId), 'Agent').status === 'active')
+    throw conflict('NOT_SUSPENDED', 'An active agent deletes their own account, in Profile');
+  await deleteAccount(ctx, agentId, forfeit);
 }

@@ -2,9 +2,10 @@ import { conflict, orNotFound } from '@rel/domain/failure';
 import { formatIstDate } from '@rel/domain/rules/ist';
 import type { Slot } from '@rel/domain/rules/queue';
 import { isHeld } from '@rel/domain/rules/stages';
+import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { LeadTrail } from '@rel/domain/schemas/offer';
 import type { Context } from '../context';
-import { publish, readClock, transact, type Trx } from '../database';
+import { publish, readClock, requireVersion, transact, type Trx } from '../database';
 import { notify } from '../services/accounts';
 import {
   amendLead,
@@ -93,8 +94,13 @@ export function startNewRound(ctx: Context, leadId: string): Promise<LeadTrail> 
 }
 
 /** A paused lead stays paused. A pending offer shows the old slot, so it is withdrawn, and its agent is not barred. */
-export function giveNewSlot(ctx: Context, leadId: string, slot: Slot): Promise<LeadTrail> {
+export function giveNewSlot(
+  ctx: Context,
+  leadId: string,
+  { version, ...slot }: IfVersion<Slot>,
+): Promise<LeadTrail> {
   return act(ctx, leadId, 'withdraw', async (trx, lead, withdrawnId) => {
+    requireVersion(lead, version);
     requireUnassigned(lead);
     await checkSlot(trx, slot);
     await amendLead(trx, leadId, slot);
@@ -104,8 +110,13 @@ export function giveNewSlot(ctx: Context, leadId: string, slot: Slot): Promise<L
   });
 }
 
-export function releaseLead(ctx: Context, leadId: string, slot: Slot): Promise<LeadTrail> {
+export function releaseLead(
+  ctx: Context,
+  leadId: string,
+  { version, ...slot }: IfVersion<Slot>,
+): Promise<LeadTrail> {
   return act(ctx, leadId, 'keep', async (trx, lead) => {
+    requireVersion(lead, version);
     requireOpen(lead);
     if (!lead.agent_id) throw conflict('LEAD_UNASSIGNED', 'No agent holds this lead');
     if (lead.source !== 'platform') throw conflict('OWN_CLIENT', "An agent's own client cannot be released");

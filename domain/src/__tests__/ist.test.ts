@@ -18,7 +18,7 @@ test.each([
   [slot('2027-01-07', '11:00', '12:00'), 'Tomorrow, 11 am – 12 pm'],
   [slot('2027-01-07', '00:15', '01:00'), 'Tomorrow, 12:15 am – 1 am'],
   [slot('2027-01-06', '14:30', '15:30'), 'Today, 2:30 pm – 3:30 pm'],
-  [slot('2027-01-09', '00:00', '00:00', '2027-01-10'), 'Sat 9 Jan'],
+  [{ ...slot('2027-01-09', '00:00', '00:00', '2027-01-10'), all_day: true }, 'Sat 9 Jan'],
   [slot('2026-12-30', '09:00', '10:00'), 'Wed 30 Dec 2026, 9 am – 10 am'],
 ])('a slot in words: %#', (times, words) => expect(formatSlot(times, LATE_EVENING)).toBe(words));
 

@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { agentSchema, MUTABLE_KINDS, onboardingSchema, oneTimeCode, phoneEntry } from '../schemas/agent';
-import { id, instant, nothing, pageOf, pageQuery, point, text } from '../schemas/fields';
+import {
+  id,
+  ifVersion,
+  instant,
+  nothing,
+  pageOf,
+  pageQuery,
+  point,
+  text,
+  versioned,
+} from '../schemas/fields';
 import { leadSchema } from '../schemas/lead';
 import { bookingSchema, invoiceSchema, totalsSchema } from './billing';
 import type { EventTable, RouteTable } from './spec';
@@ -43,6 +53,7 @@ const memberSchema = z.object({ id, name: z.string() });
 
 const agencySchema = z.object({
   id,
+  ...versioned,
   name: z.string(),
   admin_agent_id: id.nullable().describe('Null once the admin has left, until operations names another'),
   members: z.array(memberSchema),
@@ -65,6 +76,13 @@ export type MemberBooking = z.output<typeof memberBookingSchema>;
 
 export const agencyDraft = z.object({ name: text(120), admin_agent_id: id });
 export type AgencyDraft = z.output<typeof agencyDraft>;
+
+const deletionQuery = z.object({
+  forfeit: z
+    .enum(['true', 'false'])
+    .optional()
+    .describe('Gives up the commission on bookings that are neither paid nor cancelled'),
+});
 
 export const accountRoutes = {
   'GET /config': {
@@ -129,12 +147,13 @@ export const accountRoutes = {
   'DELETE /me': {
     summary: 'Delete the account. A 409, DELETION_BLOCKED or FORFEIT_NEEDED, lists what stands in the way',
     access: 'agent',
-    query: z.object({
-      forfeit: z
-        .enum(['true', 'false'])
-        .optional()
-        .describe('Gives up the commission on bookings that are neither paid nor cancelled'),
-    }),
+    query: deletionQuery,
+    reply: nothing,
+  },
+  'DELETE /ops/agents/{id}': {
+    summary: "Delete a suspended agent's account at their request, by the rules of DELETE /me",
+    access: 'staff',
+    query: deletionQuery,
     reply: nothing,
   },
 
@@ -194,7 +213,7 @@ export const accountRoutes = {
   'PATCH /ops/agencies/{id}': {
     summary: 'Rename an agency or make a member its admin',
     access: 'staff',
-    body: agencyDraft.partial(),
+    body: agencyDraft.partial().extend(ifVersion),
     reply: agencySchema,
   },
   'PUT /ops/agencies/{id}/members/{agent_id}': {

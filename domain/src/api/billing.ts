@@ -2,7 +2,18 @@ import { z } from 'zod';
 import { BOOKING_STAGES, INVOICE_STATES } from '../rules/bookingStages';
 import { gstin } from '../rules/gst';
 import { MAX_RUPEES, rupees } from '../rules/money';
-import { amount, id, instant, optionalText, pageOf, pageQuery, reasonEntry, text } from '../schemas/fields';
+import {
+  amount,
+  id,
+  ifVersion,
+  instant,
+  optionalText,
+  pageOf,
+  pageQuery,
+  reasonEntry,
+  text,
+  versioned,
+} from '../schemas/fields';
 import { projectBriefSchema } from '../schemas/lead';
 import type { RouteTable } from './spec';
 
@@ -46,6 +57,7 @@ export const bookingSchema = z.object({
 export type Booking = z.output<typeof bookingSchema>;
 
 const opsBookingSchema = bookingSchema.extend({
+  ...versioned,
   document_url: z.string().nullable().describe('The signed agreement; works for ten minutes'),
 });
 export type OpsBooking = z.output<typeof opsBookingSchema>;
@@ -145,7 +157,7 @@ export const billingRoutes = {
   'PATCH /ops/bookings/{id}': {
     summary: "Correct a booking's unit value",
     access: 'staff',
-    body: z.object({ unit_value: amount }),
+    body: z.object({ unit_value: amount, ...ifVersion }),
     reply: opsBookingSchema,
   },
   'POST /ops/bookings/{id}/agreement': {

@@ -6,6 +6,7 @@ import { buyerNeeds, enquirySchema, newBuyer, platformBuyerSchema, ratedBuyerSch
 import {
   day,
   id,
+  ifVersion,
   instant,
   nothing,
   optionalText,
@@ -110,7 +111,7 @@ export const buyerRoutes = {
   'PUT /ops/buyers/{id}': {
     summary: "Change a buyer's name and needs",
     access: 'staff',
-    body: buyerNeeds,
+    body: buyerNeeds.extend(ifVersion),
     reply: platformBuyerSchema,
   },
   'POST /ops/buyers/{id}/qualify': {

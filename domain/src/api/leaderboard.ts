@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, nothing, pageOf, pageQuery, text } from '../schemas/fields';
+import { id, ifVersion, nothing, pageOf, pageQuery, text, versioned } from '../schemas/fields';
 import type { RouteTable } from './spec';
 
 const month = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Use a month such as 2027-01');
@@ -23,7 +23,7 @@ export const milestoneEntry = z.object({
 });
 export type MilestoneEntry = z.output<typeof milestoneEntry>;
 
-const milestoneSchema = milestoneEntry.extend({ id });
+const milestoneSchema = milestoneEntry.extend({ id, ...versioned });
 export type Milestone = z.output<typeof milestoneSchema>;
 
 export const leaderboardRoutes = {
@@ -66,7 +66,7 @@ export const leaderboardRoutes = {
   'PUT /ops/milestones/{id}': {
     summary: 'Change a milestone',
     access: 'staff',
-    body: milestoneEntry,
+    body: milestoneEntry.extend(ifVersion),
     reply: milestoneSchema,
   },
   'DELETE /ops/milestones/{id}': { summary: 'Delete a milestone', access: 'staff', reply: nothing },

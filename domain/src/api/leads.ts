@@ -129,7 +129,7 @@ export const leadRoutes = {
     status: 201,
   },
   'PATCH /leads/{id}/follow-ups/{follow_up_id}': {
-    summary: 'Move a follow-up, or mark it done',
+    summary: 'Move a follow-up, mark it done, or undo that',
     access: 'agent',
     body: followUpChange,
     reply: followUpSchema,
@@ -156,7 +156,12 @@ export const leadRoutes = {
   'GET /buyer/visit': {
     summary: "The visit that a buyer's link leads to",
     access: 'buyer',
-    reply: slotEntry.extend({ project_name: z.string(), locality: z.string(), server_time: instant }),
+    reply: slotEntry.extend({
+      all_day: z.boolean(),
+      project_name: z.string(),
+      locality: z.string(),
+      server_time: instant,
+    }),
   },
   'GET /buyer/messages': { ...thread, access: 'buyer' },
   'POST /buyer/messages': { ...newMessage, summary: 'Write to the agent', access: 'buyer' },

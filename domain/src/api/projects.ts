@@ -4,6 +4,7 @@ import { PROJECT_SORTS } from '../rules/projects';
 import {
   configurationType,
   day,
+  ifVersion,
   instant,
   nothing,
   optionalText,
@@ -125,7 +126,7 @@ export const projectRoutes = {
   'PATCH /ops/projects/{id}': {
     summary: 'Edit or rate a project',
     access: 'staff',
-    body: projectChangeSchema,
+    body: projectChangeSchema.extend(ifVersion),
     reply: staffProjectSchema,
   },
   'POST /ops/projects/{id}/verify': {

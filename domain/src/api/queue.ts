@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { DECLINE_REASONS } from '../rules/queue';
 import {
   id,
+  ifVersion,
   instant,
   nothing,
   optionalText,
@@ -109,13 +110,13 @@ export const queueRoutes = {
   'POST /ops/leads/{id}/new-slot': {
     summary: 'Give an unassigned lead a new slot',
     access: 'staff',
-    body: slotEntry,
+    body: slotEntry.extend(ifVersion),
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/release': {
     summary: 'Release a lead back to the queue',
     access: 'staff',
-    body: slotEntry,
+    body: slotEntry.extend(ifVersion),
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/close': {

@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { gstin } from '../rules/gst';
 import { regulatorIdKind } from '../rules/regulator';
-import { code, id, instant, nothing, pageOf, pageQuery, phone, text } from '../schemas/fields';
+import {
+  code,
+  id,
+  ifVersion,
+  instant,
+  nothing,
+  pageOf,
+  pageQuery,
+  phone,
+  text,
+  versioned,
+} from '../schemas/fields';
 import type { RouteTable } from './spec';
 
 const AGENT_NUMBER = "Enter the platform's RERA agent number, such as PRM/KA/RERA/1251/309/AG/010125/000001";
@@ -16,6 +27,8 @@ export const platformSettingsSchema = z.object({
   ),
 });
 
+export type PlatformSettings = z.output<typeof platformSettingsSchema>;
+
 export const newStaffMember = z.object({ name: text(100), phone, admin: z.boolean().default(false) });
 export type NewStaffMember = z.output<typeof newStaffMember>;
 
@@ -24,6 +37,7 @@ export type StaffChange = z.output<typeof staffChange>;
 
 const staffMemberSchema = z.object({
   id,
+  ...versioned,
   name: z.string(),
   phone: z.string(),
   admin: z.boolean(),
@@ -33,9 +47,11 @@ export type StaffMember = z.output<typeof staffMemberSchema>;
 
 const logEntrySchema = z.object({
   id: z.int(),
-  staff_name: z.string(),
+  staff_name: z.string().describe('As it was at the time'),
   action: z.string(),
   path: z.string(),
+  description: z.string().nullable().describe('What was done to whom. Null in entries from 0.1.0'),
+  changes: z.array(z.object({ field: z.string(), from: z.string().nullable(), to: z.string().nullable() })),
   created_at: instant,
 });
 export type StaffLogEntry = z.output<typeof logEntrySchema>;
@@ -62,13 +78,13 @@ export const staffRoutes = {
   'GET /ops/settings': {
     summary: "The platform's settings, or null until they are filled in",
     access: 'staff',
-    reply: z.object({ settings: platformSettingsSchema.nullable() }),
+    reply: z.object({ settings: platformSettingsSchema.extend(versioned).nullable() }),
   },
   'PUT /ops/settings': {
     summary: "Change the platform's settings",
     access: 'admin',
-    body: platformSettingsSchema,
-    reply: platformSettingsSchema,
+    body: platformSettingsSchema.extend(ifVersion),
+    reply: platformSettingsSchema.extend(versioned),
   },
   'GET /ops/staff': {
     summary: 'The staff list',
@@ -86,7 +102,7 @@ export const staffRoutes = {
   'PUT /ops/staff/{id}': {
     summary: "Change a staff member's name or role",
     access: 'admin',
-    body: staffChange,
+    body: staffChange.extend(ifVersion),
     reply: staffMemberSchema,
   },
   'DELETE /ops/staff/{id}': { summary: 'Remove a staff member', access: 'admin', reply: nothing },

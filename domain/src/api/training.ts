@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { id, nothing, pageOf, pageQuery, text } from '../schemas/fields';
 import { TOPICS } from '../rules/training';
+import { id, ifVersion, nothing, pageOf, pageQuery, text, versioned } from '../schemas/fields';
 import type { RouteTable } from './spec';
 
 const question = z
@@ -24,6 +24,7 @@ export type ModuleEntry = z.output<typeof moduleEntry>;
 
 const moduleSchema = moduleEntry.extend({
   id,
+  ...versioned,
   video_url: z.string().describe('A page that plays the video, without a token, for at least a day'),
 });
 export type TrainingModule = z.output<typeof moduleSchema>;
@@ -83,7 +84,7 @@ export const trainingRoutes = {
   'PUT /ops/training/{id}': {
     summary: 'Change a training module',
     access: 'staff',
-    body: moduleEntry,
+    body: moduleEntry.extend(ifVersion),
     reply: moduleSchema,
   },
   'DELETE /ops/training/{id}': { summary: 'Delete a training module', access: 'staff', reply: nothing },

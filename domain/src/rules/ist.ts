@@ -85,9 +85,12 @@ export function formatIstDateTime(at: Instant, now: Instant): string {
 }
 
 /** "Tomorrow, 11 am – 12 pm", or only the day for a slot that fills it. */
-export function formatSlot(slot: { visit_slot_start: string; visit_slot_end: string }, now: Instant): string {
+export function formatSlot(
+  slot: { visit_slot_start: string; visit_slot_end: string; all_day?: boolean },
+  now: Instant,
+): string {
   const { visit_slot_start: start, visit_slot_end: end } = slot;
-  if (istClock(start) === '00:00' && millis(end) - millis(start) === DAY) return formatIstDay(start, now);
+  if (slot.all_day) return formatIstDay(start, now);
   return `${formatIstDateTime(start, now)} – ${formatIstTime(end)}`;
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CRORE } from '../rules/money';
 import { BUYER_STATES, TIMINGS } from '../rules/buyers';
-import { amount, configurationType, instant, phone, text } from './fields';
+import { amount, configurationType, instant, phone, text, versioned } from './fields';
 import { buyerSchema } from './lead';
 
 export const buyerNeeds = z.object({
@@ -23,6 +23,7 @@ export const enquirySchema = newBuyer.extend({
 
 /** A platform buyer as the pre-sales desk sees them. */
 export const platformBuyerSchema = buyerSchema.extend({
+  ...versioned,
   areas: z.array(z.string()),
   timing: z.enum(TIMINGS).nullable(),
   state: z.enum(BUYER_STATES),

@@ -66,6 +66,17 @@ export const typedAmount = typed(parseRupees, 'Enter whole rupees, such as 70,00
 export const point = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
 export const slotEntry = z.object({ visit_slot_start: instant, visit_slot_end: instant });
 export const reasonEntry = z.object({ reason: text(500) });
+/** For the reply of a record that staff edit. */
+export const versioned = { version: z.int().describe('Raised by every change') };
+/** For the body of a write to such a record. */
+export const ifVersion = {
+  version: z
+    .int()
+    .min(0)
+    .optional()
+    .describe('The version that was edited: 409 STALE if the record has moved on'),
+};
+export type IfVersion<Change> = Change & { version?: number };
 export const nothing = z.null();
 
 export const pageQuery = z.object({

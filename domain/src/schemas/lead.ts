@@ -33,6 +33,7 @@ export const leadSchema = z.object({
   agent_id: id.nullable(),
   visit_slot_start: instant,
   visit_slot_end: instant,
+  all_day: z.boolean().describe('No time is chosen yet, so the slot is the whole day'),
   est_earning: z.int(),
   stage: z.enum(LEAD_STAGES),
   lost_reason: z.string().nullable(),

@@ -7,7 +7,7 @@ import {
   SKIP_REASONS,
   WAIT_REASONS,
 } from '../rules/queue';
-import { id, instant, point, slotEntry } from './fields';
+import { id, instant, point, slotEntry, versioned } from './fields';
 import { leadSchema, projectBriefSchema } from './lead';
 
 const slot = slotEntry.shape;
@@ -110,6 +110,7 @@ const skipSchema = z.object({
 });
 
 export const leadTrailSchema = leadSchema.extend({
+  ...versioned,
   agent_name: z.string().nullable(),
   dispatch: dispatchSchema.nullable().describe('Null unless the stage is offered'),
   offers: z.array(offerRecord.extend({ agent_name: z.string() })).describe('Oldest first'),

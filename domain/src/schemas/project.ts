@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LAKH, toBasisPoints } from '../rules/money';
 import { SCORE_FACTORS, type ScoreFactors } from '../rules/projects';
 import { EXAMPLE_REGULATOR_ID, toRegulatorId } from '../rules/regulator';
-import { amount, configurationType, day, id, instant, point, text, typed } from './fields';
+import { amount, configurationType, day, id, instant, point, text, typed, versioned } from './fields';
 
 const MAX_CONFIGURATIONS = 20;
 export const HIGHEST_COMMISSION_PCT = 20;
@@ -152,6 +152,7 @@ const flagged = z.boolean().describe('Verified, but absent from the latest regis
 export const staffRowSchema = projectSchema.extend({ flagged });
 
 export const staffProjectSchema = fullProjectSchema.extend({
+  ...versioned,
   flagged,
   verify_obstacle: z.string().nullable().describe('Why it cannot be verified now'),
   verifications: z

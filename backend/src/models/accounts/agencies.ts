@@ -15,6 +15,7 @@ function selectAgencies(db: Db): SelectQueryBuilder<Tables, 'agencies', Agency> 
     .selectFrom('agencies')
     .select(({ selectFrom }) => [
       'id',
+      'version',
       'name',
       'admin_agent_id',
       jsonArrayFrom(
@@ -75,7 +76,7 @@ export function insertAgency(trx: Trx, draft: AgencyDraft): Promise<{ id: string
 /** Members carry their agency's name too. */
 export async function updateAgency(
   trx: Trx,
-  { id, name, admin_agent_id }: Omit<Agency, 'members'>,
+  { id, name, admin_agent_id }: Omit<Agency, 'members' | 'version'>,
 ): Promise<void> {
   await trx.updateTable('agencies').set({ name, admin_agent_id }).where('id', '=', id).execute();
   await trx

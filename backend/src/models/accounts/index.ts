@@ -1,3 +1,2 @@
 export { ofMembers } from './agencies';
 export type { AgentRow } from './agents';
-export type { PlatformSettings } from './installation';

@@ -1,11 +1,10 @@
+import type { PlatformSettings } from '@rel/domain/api/staff';
 import type { Point } from '@rel/domain/rules/geo';
-import type { Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Db, Tables } from '../../database';
+import type { Db } from '../../database';
 
 type Place = Point & { name: string };
 export type City = Place & { localities: Place[] };
-export type PlatformSettings = Omit<Selectable<Tables['platform_settings']>, 'only_row'>;
 
 export function listOpenCities(db: Db): Promise<City[]> {
   return db
@@ -26,10 +25,10 @@ export function listOpenCities(db: Db): Promise<City[]> {
     .execute();
 }
 
-export function findPlatformSettings(db: Db): Promise<PlatformSettings | undefined> {
+export function findPlatformSettings(db: Db): Promise<(PlatformSettings & { version: number }) | undefined> {
   return db
     .selectFrom('platform_settings')
-    .select(['legal_name', 'address', 'gstin', 'regulator_agent_id'])
+    .select(['legal_name', 'address', 'gstin', 'regulator_agent_id', 'version'])
     .executeTakeFirst();
 }
 

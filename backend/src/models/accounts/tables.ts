@@ -6,7 +6,12 @@ export interface AccountTables {
   key_check: { digest: string };
   cities: { name: string; lat: number; lng: number; gst_state_code: string; open: boolean };
   localities: { city: string; name: string; lat: number; lng: number };
-  agencies: { id: Generated<string>; name: string; admin_agent_id: string | null };
+  agencies: {
+    id: Generated<string>;
+    version: Generated<number>;
+    name: string;
+    admin_agent_id: string | null;
+  };
   agents: {
     id: Generated<string>;
     phone: string | null;

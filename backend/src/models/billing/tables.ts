@@ -19,6 +19,7 @@ export interface Particulars {
 export interface BillingTables {
   bookings: {
     id: Generated<string>;
+    version: Generated<number>;
     lead_id: string;
     agent_id: string;
     unit_value: number;

@@ -8,6 +8,7 @@ import { selectLeads } from '../leads';
 
 const DESK_COLUMNS = [
   'id',
+  'version',
   'first_name',
   'masked_ref',
   'budget_max',

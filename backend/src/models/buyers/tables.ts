@@ -6,6 +6,7 @@ import type { Generated, GeneratedAlways } from 'kysely';
 export interface BuyerTables {
   buyers: {
     id: Generated<string>;
+    version: Generated<number>;
     first_name: string;
     masked_ref: Generated<string>;
     phone_sealed: string;

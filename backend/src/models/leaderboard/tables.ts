@@ -11,5 +11,5 @@ export interface LeaderboardTables {
   };
   scores: { agent_id: string; month: string; points: number; closings: number };
   careers: { agent_id: string; closings: number };
-  milestones: { id: Generated<string>; closings_needed: number; reward: string };
+  milestones: { id: Generated<string>; version: Generated<number>; closings_needed: number; reward: string };
 }

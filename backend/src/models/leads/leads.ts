@@ -36,6 +36,7 @@ export function selectLeads(db: Db): SelectQueryBuilder<Tables, 'leads' | 'buyer
       'leads.agent_id',
       'leads.visit_slot_start',
       'leads.visit_slot_end',
+      'leads.all_day',
       'leads.est_earning',
       'leads.stage',
       'leads.lost_reason',

@@ -12,6 +12,7 @@ interface OfLead {
 export interface LeadTables {
   leads: {
     id: Generated<string>;
+    version: Generated<number>;
     buyer_id: string;
     project_id: string;
     agent_id: string | null;
@@ -19,6 +20,8 @@ export interface LeadTables {
     source: Buyer['source'];
     visit_slot_start: string;
     visit_slot_end: string;
+    /** No time is chosen yet, so the slot is the whole day. */
+    all_day: Generated<boolean>;
     est_earning: number;
     /** What the estimate was worked out from, since prices and rates change later. */
     earning_basis: JSONColumnType<{

@@ -13,6 +13,7 @@ export interface StoredConfiguration {
 export interface ProjectTables {
   projects: {
     id: Generated<string>;
+    version: Generated<number>;
     city: string;
     name: string;
     developer: string;

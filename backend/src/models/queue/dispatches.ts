@@ -67,9 +67,8 @@ const epochMs = (column: string): unknown => sql`(date_part('epoch', ${sql.ref(c
 /** For a query on `agents`. A subquery, unlike `exists`, is never planned as a scan of all offers. */
 export const HAS_OFFER = sql<boolean>`((select true from offers where agent_id = agents.id and state = 'pending') is not null)`;
 
-/** For a query on `leads`. An own client's expected day is not a visit at a time. */
-export const IS_FIXED_VISIT = sql<boolean>`(leads.stage = 'locked'
-  and (leads.source = 'platform' or leads.visit_slot_end - leads.visit_slot_start < interval '24 hours'))`;
+/** For a query on `leads`. */
+export const IS_FIXED_VISIT = sql<boolean>`(leads.stage = 'locked' and not leads.all_day)`;
 
 const WHOLE_QUEUE_DUE = sql<boolean>`(state = 'ready' or coalesce(walk_again_at <= ${NOW}, false))`;
 

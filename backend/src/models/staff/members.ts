@@ -1,10 +1,9 @@
-import type { NewStaffMember, StaffLogEntry, StaffMember } from '@rel/domain/api/staff';
+import type { NewStaffMember, PlatformSettings, StaffLogEntry, StaffMember } from '@rel/domain/api/staff';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { sql, type Updateable } from 'kysely';
 import { type Db, fetchPage, type Tables } from '../../database';
-import type { PlatformSettings } from '../accounts';
 
-const MEMBER = ['id', 'name', 'phone', 'admin', 'created_at'] as const;
+const MEMBER = ['id', 'version', 'name', 'phone', 'admin', 'created_at'] as const;
 
 export function pageStaff(db: Db, page: PageQuery): Promise<Page<StaffMember>> {
   const query = db.selectFrom('staff').select(MEMBER).where('active', '=', true);
@@ -39,14 +38,23 @@ export function pageStaffLog(db: Db, page: PageQuery): Promise<Page<StaffLogEntr
   const query = db
     .selectFrom('staff_log')
     .innerJoin('staff', 'staff.id', 'staff_id')
-    .select(['staff_log.id', 'name as staff_name', 'action', 'path', 'staff_log.created_at']);
+    .select([
+      'staff_log.id',
+      'name as staff_name',
+      'action',
+      'path',
+      'staff_log.created_at',
+      sql<string | null>`null`.as('description'),
+      sql<StaffLogEntry['changes']>`'[]'::json`.as('changes'),
+    ]);
   return fetchPage(query, { keys: ['staff_log.id'], direction: 'desc' }, page);
 }
 
-export async function writePlatformSettings(db: Db, settings: PlatformSettings): Promise<void> {
-  await db
+export function writePlatformSettings(db: Db, settings: PlatformSettings): Promise<{ version: number }> {
+  return db
     .insertInto('platform_settings')
     .values(settings)
     .onConflict((conflict) => conflict.column('only_row').doUpdateSet(settings))
-    .execute();
+    .returning('version')
+    .executeTakeFirstOrThrow();
 }

@@ -3,6 +3,7 @@ import type { Generated } from 'kysely';
 export interface StaffTables {
   staff: {
     id: Generated<string>;
+    version: Generated<number>;
     phone: string;
     name: string;
     admin: Generated<boolean>;
@@ -18,6 +19,7 @@ export interface StaffTables {
   };
   platform_settings: {
     only_row: Generated<boolean>;
+    version: Generated<number>;
     legal_name: string;
     address: string;
     gstin: string;

@@ -3,9 +3,9 @@ import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { sql } from 'kysely';
 import { type Db, fetchPage } from '../../database';
 
-const MODULE = ['id', 'title', 'topic', 'video_id', 'quiz'] as const;
+const MODULE = ['id', 'version', 'title', 'topic', 'video_id', 'quiz'] as const;
 
-export type ModuleRow = ModuleEntry & { id: string };
+export type ModuleRow = ModuleEntry & { id: string; version: number };
 
 export function pageModules(db: Db, page: PageQuery): Promise<Page<ModuleRow>> {
   return fetchPage(

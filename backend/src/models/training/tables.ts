@@ -4,6 +4,7 @@ import type { Generated, JSONColumnType } from 'kysely';
 export interface TrainingTables {
   training_modules: Omit<ModuleEntry, 'quiz'> & {
     id: Generated<string>;
+    version: Generated<number>;
     seq: Generated<number>;
     quiz: JSONColumnType<ModuleEntry['quiz']>;
   };

@@ -7,9 +7,19 @@ import {
 } from '@rel/domain/api/accounts';
 import type { Reply } from '@rel/domain/api/contract';
 import { conflict, notFound, orNotFound } from '@rel/domain/failure';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { IfVersion, Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
-import { advisoryLock, type Db, publish, STAFF, stale, transact, type Trx, violates } from '../../database';
+import {
+  advisoryLock,
+  type Db,
+  publish,
+  requireVersion,
+  STAFF,
+  stale,
+  transact,
+  type Trx,
+  violates,
+} from '../../database';
 import {
   findAgency,
   insertAgency,
@@ -98,9 +108,14 @@ export function createAgency(ctx: Context, draft: AgencyDraft): Promise<Agency> 
   });
 }
 
-export function editAgency(ctx: Context, id: string, change: Partial<AgencyDraft>): Promise<Agency> {
+export function editAgency(
+  ctx: Context,
+  id: string,
+  change: IfVersion<Partial<AgencyDraft>>,
+): Promise<Agency> {
   return changeAgencies(ctx, async (trx) => {
     const agency = await describeAgency(trx, id);
+    requireVersion(agency, change.version);
     const admin = change.admin_agent_id;
     if (admin && admin !== agency.admin_agent_id) {
       if (!agency.members.some((member) => member.id === admin))

@@ -20,7 +20,6 @@ export {
   hasAdmin,
   isActiveStaff,
   listOpenCities,
-  type PlatformSettings,
 } from '../../models/accounts/installation';
 export { hasSession, type SignedIn } from '../../models/accounts/sessions';
 export {

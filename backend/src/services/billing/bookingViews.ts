@@ -51,7 +51,7 @@ async function presentBookings(ctx: Context, rows: JoinedBooking[]): Promise<Ops
 }
 
 /** The signed agreement holds the buyer's details, so it is for staff only. */
-function withoutDocument({ document_url, ...booking }: OpsBooking): Booking {
+function withoutDocument({ document_url, version, ...booking }: OpsBooking): Booking {
   return booking;
 }
 

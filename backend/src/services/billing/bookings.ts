@@ -2,8 +2,9 @@ import type { OpsBooking } from '@rel/domain/api/billing';
 import { conflict, orNotFound } from '@rel/domain/failure';
 import { bookingStatus, currentInvoice, FINAL_STAGES } from '@rel/domain/rules/bookingStages';
 import { computeCommission, rupees } from '@rel/domain/rules/money';
+import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
-import { publish, readClock, STAFF, stale, transact, type Trx } from '../../database';
+import { publish, readClock, requireVersion, STAFF, stale, transact, type Trx } from '../../database';
 import {
   type BookingChange,
   type BookingRow,
@@ -91,8 +92,13 @@ async function changeAsStaff(
   return describeOpsBooking(ctx, id);
 }
 
-export function correctUnitValue(ctx: Context, id: string, unit_value: number): Promise<OpsBooking> {
+export function correctUnitValue(
+  ctx: Context,
+  id: string,
+  { unit_value, version }: IfVersion<{ unit_value: number }>,
+): Promise<OpsBooking> {
   return changeAsStaff(ctx, id, async (trx, booking) => {
+    requireVersion(booking, version);
     refuseUnless(
       booking.stage === 'booked',
       booking,

@@ -89,7 +89,7 @@ export function raiseInvoice(
       taxes: JSON.stringify(taxes),
       total,
       payee_sealed: ctx.vault.seal(JSON.stringify(payee)),
-      particulars: JSON.stringify({ ...platform, ...sale }),
+      particulars: JSON.stringify({ ...platform, ...sale, version: undefined }),
       created_at: now,
     });
     // After a bounced transfer the booking is already further on, and stays there.

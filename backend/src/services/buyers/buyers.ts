@@ -1,11 +1,11 @@
-import { conflict, notFound } from '@rel/domain/failure';
+import { conflict, notFound, orNotFound } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/rules/hiddenPhones';
 import type { BuyerNeeds, NewBuyer, PlatformBuyer } from '@rel/domain/schemas/buyer';
+import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
-import { type Db, NOW, publish, STAFF, stale, transact } from '../../database';
+import { type Db, lockRow, NOW, publish, requireVersion, STAFF, stale, transact } from '../../database';
 import {
   type BuyerChange,
-  findBuyer,
   insertPlatformBuyer,
   listLeadsOfBuyer,
   updatePlatformBuyer,
@@ -51,10 +51,10 @@ async function changeBuyer(db: Db, id: string, change: BuyerChange): Promise<Pla
   return buyer;
 }
 
-export function editBuyer(ctx: Context, id: string, needs: BuyerNeeds): Promise<PlatformBuyer> {
+export function editBuyer(ctx: Context, id: string, needs: IfVersion<BuyerNeeds>): Promise<PlatformBuyer> {
   return transact(ctx, async (trx) => {
-    const before = await findBuyer(trx, id);
-    if (!before) throw notFound('Buyer');
+    const before = orNotFound(await lockRow(trx, 'buyers', id), 'Buyer');
+    requireVersion(before, needs.version);
     // The write comes first: it waits for a visit that is being booked, which the check then sees.
     const buyer = await changeBuyer(trx, id, toColumns(needs, ctx.vault.open(before.phone_sealed)));
     const onOffer = (await listLeadsOfBuyer(trx, id)).some(({ stage }) => stage === 'offered');

@@ -169,6 +169,7 @@ export function acceptRegistration(ctx: Context, id: string): Promise<StaffRegis
       buyer_id: buyer.id,
       source: 'agent_own',
       stage: 'locked',
+      all_day: true,
       visit_slot_start: istInstant(expected_visit),
       visit_slot_end: istInstant(addDays(expected_visit, 1)),
     });

@@ -1,8 +1,9 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { Milestone, MilestoneEntry } from '@rel/domain/api/leaderboard';
 import { orNotFound } from '@rel/domain/failure';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { IfVersion, Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
+import { requireVersion } from '../../database';
 import {
   deleteMilestone,
   findMilestone,
@@ -44,7 +45,12 @@ export function addMilestone(ctx: Context, entry: MilestoneEntry): Promise<Miles
   return insertMilestone(ctx.db, entry);
 }
 
-export async function changeMilestone(ctx: Context, id: string, entry: MilestoneEntry): Promise<Milestone> {
+export async function changeMilestone(
+  ctx: Context,
+  id: string,
+  { version, ...entry }: IfVersion<MilestoneEntry>,
+): Promise<Milestone> {
+  requireVersion(await findMilestone(ctx.db, id), version);
   return orNotFound(await updateMilestone(ctx.db, id, entry), 'Milestone');
 }
 

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { unauthorized } from '@rel/domain/failure';
-import { DAY, formatIstDate, formatIstTime, later, millis } from '@rel/domain/rules/ist';
+import { DAY, formatIstDate, formatIstTime, later } from '@rel/domain/rules/ist';
 import type { Context } from '../../context';
 import { type Db, readClock, type Trx } from '../../database';
 import {
@@ -48,7 +48,7 @@ async function textLink(
 export async function sendBuyerLink(ctx: Context, trx: Trx, lead: LeadRow): Promise<void> {
   const { visit_slot_start: start, visit_slot_end: end } = lead;
   const now = await readClock(trx);
-  const time = millis(end) - millis(start) === DAY ? '' : `, ${formatIstTime(start)}`;
+  const time = lead.all_day ? '' : `, ${formatIstTime(start)}`;
   // An own client's expected day can pass before their registration is accepted.
   const when = end > now ? `: ${formatIstDate(start)}${time}` : '';
   await deleteUnsentTexts(trx, lead.id);

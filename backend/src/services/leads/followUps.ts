@@ -21,11 +21,7 @@ export function scheduleFollowUp(ctx: Context, own: OwnLead, dueAt: string): Pro
     const pending = await findPendingFollowUps(trx, [own.id]);
     const same = pending.find(({ due_at }) => due_at === dueAt);
     if (same) return same;
-    if (pending.length >= MAX_PENDING)
-      throw conflict(
-        'TOO_MANY_FOLLOW_UPS',
-        `A lead holds ${MAX_PENDING} pending follow-ups. Finish one first`,
-      );
+    requireRoom(pending);
     await publish(trx, leadsChanged(own.agent_id));
     return insertFollowUp(trx, own.id, dueAt);
   });
@@ -42,10 +38,16 @@ export function changeFollowUp(
     const followUp = orNotFound(await findFollowUp(trx, own.id, id), 'Follow-up');
     if (followUp.done) {
       if (change.done && !change.due_at) return followUp;
-      throw conflict('FOLLOW_UP_DONE', 'This follow-up is done. Add a new one');
+      if (change.done !== false) throw conflict('FOLLOW_UP_DONE', 'This follow-up is done. Add a new one');
+      requireRoom(await findPendingFollowUps(trx, [own.id]));
     }
     if (change.due_at) requireUpcoming('due_at', change.due_at, await readClock(trx));
     await publish(trx, leadsChanged(own.agent_id));
     return writeFollowUp(trx, id, change);
   });
+}
+
+function requireRoom(pending: FollowUp[]): void {
+  if (pending.length >= MAX_PENDING)
+    throw conflict('TOO_MANY_FOLLOW_UPS', `A lead holds ${MAX_PENDING} pending follow-ups. Finish one first`);
 }

@@ -64,7 +64,7 @@ export function moveVisit(ctx: Context, own: OwnLead, slot: Slot): Promise<Agent
       throw invalid('visit_slot_end', `A visit lasts at most ${LONGEST_VISIT_HOURS} hours`);
     const tooOften = 'The buyer has had too many texts about this visit';
     enforceRateLimit(await linkSentAt(trx, lead.id, TEXTS_PER_DAY), DAY, now, tooOften);
-    await sendBuyerLink(ctx, trx, await amendLead(trx, lead.id, slot));
+    await sendBuyerLink(ctx, trx, await amendLead(trx, lead.id, { ...slot, all_day: false }));
     await publish(trx, [...leadsChanged(own.agent_id), signal('dispatch.wanted')]);
   });
 }

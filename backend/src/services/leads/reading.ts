@@ -78,12 +78,13 @@ export async function searchAllLeads(
 }
 
 export async function describeVisit({ db }: Context, leadId: string): Promise<Reply<'GET /buyer/visit'>> {
-  const { project, visit_slot_start, visit_slot_end } = await describeLead(db, leadId);
+  const { project, visit_slot_start, visit_slot_end, all_day } = await describeLead(db, leadId);
   return {
     project_name: project.name,
     locality: project.locality,
     visit_slot_start,
     visit_slot_end,
+    all_day,
     server_time: await readClock(db),
   };
 }

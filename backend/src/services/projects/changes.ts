@@ -16,9 +16,11 @@ export function verifyBlocker({ regulator_id, register }: FullProject): string |
 }
 
 export async function showProjectToStaff({ db }: { db: Db }, id: string): Promise<StaffProject> {
-  const project = await toFullProject(db, await requireProjectRow(db, id));
+  const row = await requireProjectRow(db, id);
+  const project = await toFullProject(db, row);
   return {
     ...project,
+    version: row.version,
     flagged: project.verified && project.register?.entry === null,
     verify_obstacle: verifyBlocker(project),
     verifications: await listVerifications(db, id),

@@ -4,9 +4,10 @@ import type { StaffProjectQuery } from '@rel/domain/api/projects';
 import { conflict, invalid } from '@rel/domain/failure';
 import { toBasisPoints } from '@rel/domain/rules/money';
 import { weightedScore } from '@rel/domain/rules/projects';
+import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { NewProject, ProjectChange, StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
-import { readClock, type Trx, violates } from '../../database';
+import { readClock, requireVersion, type Trx, violates } from '../../database';
 import {
   insertProject,
   listProjectsAmong,
@@ -78,10 +79,11 @@ export function editProject(
   ctx: Context,
   id: string,
   staff_id: string,
-  change: ProjectChange,
+  change: IfVersion<ProjectChange>,
 ): Promise<StaffProject> {
-  const { commission_pct, configurations, score, score_factors, ...fields } = change;
+  const { version, commission_pct, configurations, score, score_factors, ...fields } = change;
   return changeProject(ctx, id, async (trx, row) => {
+    requireVersion(row, version);
     const now = await readClock(trx);
     // Sending back the score that the factors gave must not drop them.
     const rating = !score_factors && score === row.score ? null : toRating(change);

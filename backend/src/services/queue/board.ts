@@ -66,6 +66,9 @@ export async function readTrail(db: Db, leadId: string): Promise<LeadTrail> {
   const dispatch = await findDispatchStatus(db, leadId);
   return {
     ...lead,
+    version: (
+      await db.selectFrom('leads').select('version').where('id', '=', leadId).executeTakeFirstOrThrow()
+    ).version,
     agent_name: owner?.name ?? null,
     dispatch: dispatch ? inWords(dispatch) : null,
     offers: await listOffersOfLead(db, leadId),

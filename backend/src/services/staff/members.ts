@@ -1,9 +1,16 @@
 import type { Reply } from '@rel/domain/api/contract';
-import type { NewStaffMember, StaffChange, StaffLogEntry, StaffMember, Waiting } from '@rel/domain/api/staff';
+import type {
+  NewStaffMember,
+  PlatformSettings,
+  StaffChange,
+  StaffLogEntry,
+  StaffMember,
+  Waiting,
+} from '@rel/domain/api/staff';
 import { conflict, type Failure, notFound } from '@rel/domain/failure';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { IfVersion, Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
-import { advisoryLock, transact, type Trx } from '../../database';
+import { advisoryLock, requireVersion, transact, type Trx } from '../../database';
 import {
   pageStaff,
   pageStaffLog,
@@ -12,14 +19,7 @@ import {
   writePlatformSettings,
 } from '../../models/staff/members';
 import { countWaiting } from '../../models/staff/waiting';
-import {
-  endSessions,
-  findAgentByPhone,
-  findPlatformSettings,
-  hasAdmin,
-  isActiveStaff,
-  type PlatformSettings,
-} from '../accounts';
+import { endSessions, findAgentByPhone, findPlatformSettings, hasAdmin, isActiveStaff } from '../accounts';
 
 export function showWaiting(ctx: Context): Promise<Waiting> {
   return countWaiting(ctx.db);
@@ -48,12 +48,13 @@ export function addStaffMember(ctx: Context, member: NewStaffMember): Promise<St
 async function changeKeepingAnAdmin(
   trx: Trx,
   id: string,
-  change: StaffChange | { active: false },
+  { version, ...change }: IfVersion<StaffChange | { active: false }>,
 ): Promise<StaffMember> {
   // Two admins who remove each other must not each count the other.
   await advisoryLock(trx, 'staff list');
   const member = await updateStaff(trx, id, change);
   if (!member) throw notFound('Staff member');
+  requireVersion({ version: member.version - 1 }, version);
   if (!(await hasAdmin(trx)))
     throw conflict('LAST_ADMIN', 'This is the last admin. Make someone else an admin first');
   return member;
@@ -79,10 +80,13 @@ export async function showPlatformToAgent(ctx: Context): Promise<Reply<'GET /pla
   return { legal_name, regulator_agent_id };
 }
 
-export async function savePlatformSettings(
+export function savePlatformSettings(
   ctx: Context,
-  settings: PlatformSettings,
-): Promise<PlatformSettings> {
-  await writePlatformSettings(ctx.db, settings);
-  return settings;
+  { version, ...settings }: IfVersion<PlatformSettings>,
+): Promise<Reply<'PUT /ops/settings'>> {
+  return transact(ctx, async (trx) => {
+    await advisoryLock(trx, 'staff list');
+    requireVersion(await findPlatformSettings(trx), version);
+    return { ...settings, ...(await writePlatformSettings(trx, settings)) };
+  });
 }

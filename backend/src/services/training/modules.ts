@@ -1,8 +1,9 @@
 import type { Course, ModuleEntry, TrainingModule, TrainingProgress } from '@rel/domain/api/training';
 import { orNotFound } from '@rel/domain/failure';
 import { PASS_MARK } from '@rel/domain/rules/training';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { IfVersion, Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
+import { requireVersion } from '../../database';
 import {
   bestScores,
   deleteModule,
@@ -64,11 +65,12 @@ export async function postProgress(
 export async function saveModule(
   ctx: Context,
   now: string,
-  entry: ModuleEntry,
+  { version, ...entry }: IfVersion<ModuleEntry>,
   id?: string,
 ): Promise<TrainingModule> {
   requireVideo(ctx, entry.video_id);
   const before = id ? await findModule(ctx.db, id) : undefined;
+  requireVersion(before, version);
   const saved = await (id ? updateModule(ctx.db, id, entry) : insertModule(ctx.db, entry));
   if (before) await dropVideoIfUnused(ctx, before.video_id);
   return withVideo(ctx, orNotFound(saved, 'Module'), now);
