@@ -1,7 +1,8 @@
 import { LAKH } from '@rel/domain/rules/money';
 import sharp from 'sharp';
-import { storePicture, toRenditions } from '../backend/src/services/projects/pictures';
+import { storePicture } from '../backend/src/services/projects/pictures';
 import { addAgent, addProject } from '../backend/src/testing/fixtures';
+import { toRenditions } from '../backend/src/uploads/picture';
 import { expect } from './fixtures';
 
 const unit = (type, carpet_sqft, lakhsFrom, lakhsTo, sold_out = false) => ({

@@ -48,7 +48,7 @@ const PARTS: Record<string, Part> = {
     sources: workspace('backend'),
     async make(outdir): Promise<void> {
       await bundle({
-        entryPoints: ['backend/src/cli.ts'],
+        entryPoints: ['backend/src/cli.ts', 'backend/src/fileReader.ts'],
         outdir,
         bundle: true,
         splitting: true,

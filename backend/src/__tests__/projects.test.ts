@@ -211,7 +211,8 @@ describe('verification', () => {
     ],
     [[['Total', '']], /No row holds/],
     [[], /no rows/],
-  ])('the register %j is refused whole', async (entries, message) => {
+    [Array(30_001).fill([reraNumber(1), 'Approved']), /more than 30,000 rows/],
+  ])('a doubtful or overlong register is refused whole (%#)', async (entries, message) => {
     expect((await refusal(importRegister(entries))).message).toMatch(message);
     expect(await service.admin.api('GET /ops/register')).toEqual({ latest: null });
   });
@@ -279,7 +280,8 @@ describe('an unverified project', () => {
 });
 
 describe('pictures and the brochure', () => {
-  const plain = (width, height) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
+  const plain = (width, height, background = 'teal') =>
+    sharp({ create: { width, height, channels: 3, background } });
   const addPicture = (params, content, query = {}) =>
     service.admin.api('POST /ops/projects/{id}/pictures', { params, query, file: new Blob([content]) });
   const download = async (path) => Buffer.from(await (await fetch(service.url + path)).arrayBuffer());
@@ -298,6 +300,17 @@ describe('pictures and the brochure', () => {
     );
     const { items } = await agent.api('GET /projects', { query: { limit: 100 } });
     expect(items.find(({ id }) => id === project.id).cover).toBe(smallPicture(path));
+  });
+
+  test.each([
+    ['transparent', () => plain(60, 40).ensureAlpha(0).png(), 255],
+    ['16-bit grey', () => plain(60, 40, 'grey').toColourspace('grey16').png(), 128],
+  ])('a %s picture keeps its shade on white', async (_kind, make, shade) => {
+    const [path] = (await addPicture(await create(), await make().toBuffer())).photos;
+    const [red] = await sharp(await download(path))
+      .raw()
+      .toBuffer();
+    expect(Math.abs(red - shade)).toBeLessThan(4);
   });
 
   test("even a very busy photo fits a card's budget", async () => {

@@ -1,17 +1,17 @@
 import fs from 'node:fs/promises';
-import { invalid } from '@rel/domain/failure';
-import { MAX_SHEET_ROWS } from '@rel/domain/rules/projectSheet';
+import { Failure, invalid } from '@rel/domain/failure';
+import { groupDigits } from '@rel/domain/rules/money';
 import type { SheetProblem } from '@rel/domain/schemas/project';
 import { decodeHTMLStrict } from 'entities';
-import { forEachYielding } from '../database';
 import { DELIMITERS, readCsv, readCsvTop } from './csv';
-import { HEADER_SEARCH_ROWS, tooManyRows } from './limits';
 import { readXlsx } from './xlsx';
 
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 /** With fewer known headings than this, a row is not taken for a header that lacks some. */
 const FEWEST_HEADINGS = 2;
+const HEADER_SEARCH_ROWS = 50;
+const MAX_CELL_LENGTH = 1000;
 
 /** Each field's heading, then the others that are accepted for it. */
 type Headings<Field extends string> = Record<Field, readonly [string, ...string[]]>;
@@ -64,7 +64,7 @@ async function readRows(content: Buffer, headings: Headings<string>): Promise<st
   if (signature !== ZIP_SIGNATURE) {
     const tried = DELIMITERS.map((delimiter) => ({
       delimiter,
-      known: known(readCsvTop(content, delimiter)),
+      known: known(readCsvTop(content, delimiter, HEADER_SEARCH_ROWS)),
     }));
     const [best] = tried.sort((a, b) => b.known - a.known);
     return best?.known ? readCsv(content, best.delimiter) : [];
@@ -87,10 +87,11 @@ function headerProblems<Field extends string>(
   });
 }
 
-/** Reads a CSV or xlsx file as it was saved: under any title, with its columns in any order. */
+/** Reads a CSV or xlsx file under any title, with its columns in any order. It blocks: use it in a file reader only. */
 export async function readTable<Field extends string>(
   path: string,
   headings: Headings<Field>,
+  maxRows: number,
 ): Promise<{ rows: TableRow<Field>[]; problems: SheetProblem[] }> {
   const all = await readRows(await fs.readFile(path), headings);
   const header = findHeader(all, headings);
@@ -103,25 +104,30 @@ export async function readTable<Field extends string>(
   if (problems.length) return { rows, problems };
 
   const titles = (all[header.index] ?? []).map(clean);
-  let row = header.index + 1;
-  await forEachYielding(all.slice(row), (raw) => {
-    row++;
+  for (const [at, raw] of all.entries()) {
+    if (at <= header.index || !raw.some(Boolean)) continue;
+    const row = at + 1;
     const texts = raw.map(clean);
     const cells = {} as Record<Field, string>;
     for (const [index, field] of header.fields.entries()) if (field) cells[field] = texts[index] ?? '';
     const garbled = fields.find((field) => cells[field].includes('\ufffd'));
+    const long = fields.find((field) => cells[field].length > MAX_CELL_LENGTH);
     if (fields.every((field) => !cells[field]) || titles.every((title, index) => title === texts[index]))
-      return;
+      continue;
+    if (rows.length + problems.length === maxRows)
+      throw new Failure(413, 'TOO_LARGE', `The file has more than ${groupDigits(maxRows)} rows`);
     if (texts.slice(titles.length).some(Boolean)) {
       const message =
         'This row has more cells than the header. Put a value that holds a comma in quotation marks';
-      problems.push({ row, column: titles.at(-1) ?? '', message });
+      problems.push({ row, column: titles.at(-1)?.slice(0, MAX_CELL_LENGTH) ?? '', message });
     } else if (garbled) {
       const message = 'This holds a character that cannot be read. Save the file as “CSV UTF-8” or as .xlsx';
       problems.push({ row, column: headings[garbled][0], message });
+    } else if (long) {
+      const message = `This is longer than ${groupDigits(MAX_CELL_LENGTH)} characters`;
+      problems.push({ row, column: headings[long][0], message });
     } else rows.push({ row, cells });
-  });
-  if (rows.length + problems.length > MAX_SHEET_ROWS) throw tooManyRows();
+  }
   if (!rows.length && !problems.length) throw invalid('file', 'There are no rows under the header');
   return { rows, problems };
 }

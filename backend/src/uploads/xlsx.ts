@@ -1,17 +1,13 @@
-import { Failure, invalid } from '@rel/domain/failure';
+import { invalid } from '@rel/domain/failure';
 import { DAY, formatIstMonth, later } from '@rel/domain/rules/ist';
 import { decodeXML } from 'entities';
-import { unzip, type Unzipped, zipSync } from 'fflate';
+import { type Unzipped, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
-import { forEachYielding } from '../database';
-import { MAX_FILLED_ROWS, tooManyRows } from './limits';
 
-const MAX_UNPACKED_MB = 120;
 const BUILT_IN_FORMATS: Record<string, string> = { 9: '0%', 10: '0.00%', 17: 'mmm-yy' };
 const CELL = /<c\s([^<>]*[^<>/])>((?:(?!<c\s).)*?)<\/c>/gs;
-/** The library pads every row to the widest and fills every gap, so a stray far cell would cost gigabytes. */
+/** The library pads every row to the widest, so a stray cell beyond column CZ is dropped. */
 const NEAR_COLUMN = /^[A-C]?[A-Z]\d/;
-const FARTHEST_ROW = 2 * MAX_FILLED_ROWS;
 
 /** Gives the text that a number stands for under some format. */
 type Spelling = (value: number) => string;
@@ -22,24 +18,6 @@ function attribute(tag: string, name: string): string {
 }
 
 const textOf = (part?: Uint8Array): string => new TextDecoder().decode(part);
-
-function unpack(content: Buffer): Promise<Unzipped> {
-  let bytes = 0;
-  const fits = (): boolean => bytes <= MAX_UNPACKED_MB * 1024 * 1024;
-  const filter = ({ name, originalSize }: { name: string; originalSize: number }): boolean => {
-    if (!/\.(xml|rels)$/.test(name)) return false;
-    bytes += originalSize;
-    return fits();
-  };
-  return new Promise((resolve, reject) =>
-    unzip(content, { filter }, (error, parts) => {
-      if (!fits())
-        reject(new Failure(413, 'TOO_LARGE', `The workbook unpacks to more than ${MAX_UNPACKED_MB} MB`));
-      else if (error) reject(error);
-      else resolve(parts);
-    }),
-  );
-}
 
 /** Drops the last binary digits that a formula leaves, as in 8500000.000000001. */
 function tidy(value: number): number {
@@ -63,22 +41,24 @@ function spellingsOf(parts: Unzipped): (Spelling | undefined)[] {
   });
 }
 
-/** The library gives no formats and has no limits, so both are applied to a worksheet before it reads it. */
-async function prepareWorksheet(xml: string, spellings: (Spelling | undefined)[]): Promise<string> {
-  const rows = xml.split('</row>');
-  const filled = rows.filter((row) => row.includes('</v>') || row.includes('</is>'));
-  const lastRow = /<c\s[^<>]*\br="[A-Z]+(\d+)"/.exec(filled.at(-1)?.split('<row').at(-1) ?? '')?.[1];
-  if (filled.length > MAX_FILLED_ROWS || Number(lastRow) > FARTHEST_ROW) throw tooManyRows();
-  const prepareCell = (cell: string, tag: string, inner: string): string => {
+/** The library gives no formats, so they are applied to a worksheet before it reads it. */
+function prepareWorksheet(xml: string, spellings: (Spelling | undefined)[]): string {
+  return xml.replace(CELL, (cell, tag: string, inner: string) => {
     const address = attribute(tag, 'r');
     if (!NEAR_COLUMN.test(address)) return '';
     const spell = spellings[Number(attribute(tag, 's'))];
     const value = spell && ['', 'n'].includes(attribute(tag, 't')) && /<v>([^<]+)</.exec(inner)?.[1];
     return value ? `<c r="${address}" t="str"><v>${spell(Number(value))}</v></c>` : cell;
-  };
-  const prepared: string[] = [];
-  await forEachYielding(rows, (row) => prepared.push(row.replace(CELL, prepareCell)));
-  return prepared.join('</row>');
+  });
+}
+
+function prepareWorkbook(content: Buffer): Buffer {
+  const parts = unzipSync(content, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
+  const spellings = spellingsOf(parts);
+  for (const [name, part] of Object.entries(parts))
+    if (/^xl\/worksheets\/[^/]+\.xml$/.test(name))
+      parts[name] = Buffer.from(prepareWorksheet(textOf(part), spellings));
+  return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
 function cellText(cell: unknown): string {
@@ -89,15 +69,12 @@ function cellText(cell: unknown): string {
 /** Every tab of a workbook, with its cells as text. */
 export async function readXlsx(content: Buffer): Promise<{ name: string; rows: string[][] }[]> {
   try {
-    const parts = await unpack(content);
-    const spellings = spellingsOf(parts);
-    for (const [name, part] of Object.entries(parts))
-      if (/^xl\/worksheets\/[^/]+\.xml$/.test(name))
-        parts[name] = Buffer.from(await prepareWorksheet(textOf(part), spellings));
-    const tabs = await readWorkbook(Buffer.from(zipSync(parts, { level: 0 })));
-    return tabs.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellText)) }));
-  } catch (error) {
-    if (error instanceof Failure) throw error;
+    const tabs = await readWorkbook(prepareWorkbook(content));
+    return tabs.map(({ sheet, data }) => ({
+      name: sheet.slice(0, 31),
+      rows: data.map((row) => row.map(cellText)),
+    }));
+  } catch {
     throw invalid('file', 'This is not an Excel workbook, or it is damaged. Save it again as .xlsx or CSV');
   }
 }

@@ -1,5 +1,3 @@
-export const MAX_SHEET_ROWS = 100_000;
-
 /** Each field's heading, then others that staff use for it. Case, spaces and punctuation do not matter. */
 export const SHEET_HEADINGS = {
   name: ['Project', 'Project name'],

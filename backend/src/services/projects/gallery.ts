@@ -1,8 +1,7 @@
 import fs from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { conflict, Failure, invalid, orNotFound } from '@rel/domain/failure';
+import { conflict, invalid, orNotFound } from '@rel/domain/failure';
 import type { StaffProject } from '@rel/domain/schemas/project';
-import sharp from 'sharp';
 import type { Context } from '../../context';
 import {
   isFileInUse,
@@ -10,12 +9,11 @@ import {
   type ProjectUpdate,
   updateProject,
 } from '../../models/projects/projects';
+import { readIsolated } from '../../uploads/isolated';
 import { changeProject } from './changes';
-import { removeProjectMedia, type Renditions, storeBrochure, storePicture, toRenditions } from './pictures';
+import { removeProjectMedia, storeBrochure, storePicture } from './pictures';
 
 const MAX_PICTURES = 30;
-const MAX_MEGAPIXELS = 64;
-const PICTURE_FORMATS = ['jpeg', 'png', 'webp'];
 
 const pathsOf = ({
   photos,
@@ -48,27 +46,13 @@ async function changeFiles(
   }
 }
 
-async function readPicture(upload: string): Promise<Renditions> {
-  const unreadable = (): never => {
-    throw invalid('file', 'This is not a whole JPEG, PNG or WebP picture');
-  };
-  const content = await fs.readFile(upload);
-  if (!content.length) unreadable();
-  const picture = sharp(content, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
-  const { format, width, height } = await picture.metadata().catch(unreadable);
-  if (!PICTURE_FORMATS.includes(format)) unreadable();
-  if (width * height > MAX_MEGAPIXELS * 1e6)
-    throw new Failure(413, 'TOO_LARGE', `The picture has more than ${MAX_MEGAPIXELS} megapixels`);
-  return toRenditions(picture).catch(unreadable);
-}
-
 export async function addPicture(
   ctx: Context,
   id: string,
   upload: string,
   planOf?: string,
 ): Promise<StaffProject> {
-  const path = await storePicture(ctx, await readPicture(upload));
+  const path = await storePicture(ctx, await readIsolated('picture', [upload]));
   return changeFiles(ctx, id, [path], ({ photos, floor_plans, configurations }) => {
     if (photos.length + floor_plans.length >= MAX_PICTURES)
       throw conflict('TOO_MANY_PICTURES', `A project has at most ${MAX_PICTURES} pictures. Remove one first`);

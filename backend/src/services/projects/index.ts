@@ -15,7 +15,7 @@ export { directoryOf } from './directory';
 export { createProject, editProject, listProjectsForStaff } from './editing';
 export { addPicture, orderPhotos, removeProjectFile, setBrochure } from './gallery';
 export { mirror } from './mirror';
-export { PROJECT_FOLDER, storeBrochure, storePicture, toRenditions } from './pictures';
+export { PROJECT_FOLDER, storeBrochure, storePicture } from './pictures';
 export { describeRegister, importRegister } from './registerImport';
 export { importSheet } from './sheetImport';
 export { hideUnverifiedDetails } from './unverified';

@@ -9,11 +9,11 @@ import {
   type SheetProject,
   upsertProjects,
 } from '../../models/projects/projects';
+import { readIsolated } from '../../uploads/isolated';
 import { listOpenCities } from '../accounts';
 import { changeCatalogue } from './changes';
-import { type Draft, readProjectSheet, SHARED_FIELDS } from './sheetRows';
+import { type Draft, SHARED_FIELDS } from './sheetRows';
 
-const MAX_ERRORS_SHOWN = 1000;
 const MAX_CHANGES_SHOWN = 200;
 const UNIT_FIELDS = ['carpet_sqft', 'price_min', 'price_max'] as const;
 
@@ -84,9 +84,8 @@ export async function importSheet(
   path: string,
   { dry_run }: { dry_run?: boolean },
 ): Promise<SheetOutcome> {
-  const { drafts, problems } = await readProjectSheet(path, await listOpenCities(ctx.db));
-  if (problems.length)
-    return { ...noOutcome(), errors: problems.slice(0, MAX_ERRORS_SHOWN), error_count: problems.length };
+  const { drafts, ...problems } = await readIsolated('projectSheet', [path, await listOpenCities(ctx.db)]);
+  if (problems.error_count) return { ...noOutcome(), ...problems };
   if (dry_run) return compare(ctx.db, drafts);
   return changeCatalogue(ctx, (trx) => compare(trx, drafts, (projects) => upsertProjects(trx, projects)));
 }

@@ -4,12 +4,14 @@ import { SHEET_HEADINGS, type SheetField } from '@rel/domain/rules/projectSheet'
 import { MINIMUM_ABOVE_MAXIMUM, projectFields, type SheetProblem } from '@rel/domain/schemas/project';
 import { typedProjectFields } from '@rel/domain/schemas/typedProject';
 import { z } from 'zod';
-import { forEachYielding } from '../../database';
 import type { SheetProject } from '../../models/projects/projects';
 import { readTable, type TableRow } from '../../uploads/table';
 import type { City } from '../accounts';
 import { projectLocator } from './placement';
 
+/** 20,000 projects of four configurations. */
+const MAX_ROWS = 80_000;
+const MAX_ERRORS_SHOWN = 1000;
 const LONGEST_QUOTE = 40;
 const NAMES_NO_PROJECT =
   "This row has no RERA number or developer. Repeat a project's details on each of its rows, and delete totals and notes";
@@ -83,22 +85,23 @@ function addRow(
   draft.project.configurations = listed;
 }
 
-/** The projects of a sheet, one for each RERA number, and everything that is wrong with it, in row order. */
+/** The projects of a sheet, one for each RERA number, or else what is wrong with it, in row order. */
 export async function readProjectSheet(
   path: string,
   cities: City[],
-): Promise<{ drafts: Draft[]; problems: SheetProblem[] }> {
-  const { rows, problems } = await readTable(path, SHEET_HEADINGS);
+): Promise<{ drafts: Draft[]; errors: SheetProblem[]; error_count: number }> {
+  const { rows, problems } = await readTable(path, SHEET_HEADINGS, MAX_ROWS);
   const report: Report = (row, field, message) =>
     void problems.push({ row, column: SHEET_HEADINGS[field][0], message });
   const place = projectLocator(cities);
   const drafts = new Map<string, Draft>();
-  await forEachYielding(rows, (tableRow) => {
+  for (const tableRow of rows) {
     const values = readRow(tableRow, report);
-    if (!values) return;
+    if (!values) continue;
     const placement = place(values);
     if ('problem' in placement) report(tableRow.row, placement.problem.field, placement.problem.message);
     else addRow(drafts, tableRow.row, { ...values, ...placement }, report);
-  });
-  return { drafts: [...drafts.values()], problems: problems.sort((a, b) => a.row - b.row) };
+  }
+  const errors = problems.sort((a, b) => a.row - b.row).slice(0, MAX_ERRORS_SHOWN);
+  return { drafts: errors.length ? [] : [...drafts.values()], errors, error_count: problems.length };
 }
