@@ -1,82 +1,81 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import fs from 'node:fs';
+import os from 'node:os';
 import { findPostgres, startScratchPostgres } from './postgres';
 import { findChromium, findProgram } from './programs';
+import { runSideBySide, type Step } from './steps';
 
-// Jest would leave a core idle, which is half of a small machine.
-const EVERY_CORE = '--maxWorkers 100%';
-const JEST = `npm run --silent jest -- ${EVERY_CORE}`;
-const PGLITE_TESTS = 'embedded.test.ts';
-const POSTGRES_TESTS = '.postgres.test.ts';
-const SERVER_TESTS = '.servers.test.ts';
+const CORES = os.availableParallelism();
+const HALF = Math.max(1, Math.floor(CORES / 2));
 const TELEPHONY = ['bearerbox', 'smsbox', 'kamailio', 'sipp'];
 
-const outcomes: { name: string; outcome: 'passed' | 'failed' | 'skipped'; note: string }[] = [];
-
-async function step(name: string, command: string, env: Record<string, string> = {}): Promise<void> {
-  console.log(`\n── ${name}`);
-  const started = Date.now();
-  const [exitCode] = await once(
-    spawn(command, { shell: true, stdio: 'inherit', env: { ...process.env, ...env } }),
-    'close',
-  );
-  outcomes.push({
-    name,
-    outcome: exitCode === 0 ? 'passed' : 'failed',
-    note: `${Math.round((Date.now() - started) / 1000)} s`,
-  });
-}
-
-/** A missing program is said plainly on a developer's machine, and is a failure in CI. */
-function has(program: string, found: unknown, suite: string): boolean {
-  if (!found)
-    outcomes.push({
-      name: suite,
-      outcome: process.env.CI === 'true' ? 'failed' : 'skipped',
-      note: `${program} was not found`,
-    });
-  return Boolean(found);
-}
-
-async function checkStyle(): Promise<void> {
-  await step('Format', 'prettier --check --log-level warn .');
-  await step('Lint', 'eslint --max-warnings 0 .');
-  await step('Unused files and exports', 'knip');
-}
-
-// Each of these uses one core.
-await Promise.all([checkStyle(), step('Types', 'tsc -p . && tsc -p frontend && tsc -p console')]);
-await step('Build', 'tsx scripts/build.ts');
-await step(
-  'Domain, and the backend on PGlite',
-  `${JEST} --testPathIgnorePatterns ${POSTGRES_TESTS} ${SERVER_TESTS}`,
+const backendTests = fs
+  .readdirSync('backend/src', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.test.ts'))
+  .map((file) => `backend/src/${file}`);
+const named = (ending: string): string[] => backendTests.filter((file) => file.endsWith(`${ending}.test.ts`));
+const [pgliteOnly, postgresOnly, serverTests] = [named('embedded'), named('.postgres'), named('.servers')];
+const eitherEngine = backendTests.filter(
+  (file) => ![...pgliteOnly, ...postgresOnly, ...serverTests].includes(file),
 );
-await step('App on the ios and android presets', `jest -c frontend/jest.config.js ${EVERY_CORE}`);
+/** These run on both engines: `world` goes through every subject, and `processes` starts the built command. */
+const bothEngines = eitherEngine.filter((file) =>
+  /testing\/(world|processes)'/.test(fs.readFileSync(file, 'utf8')),
+);
 
-const postgres = has('PostgreSQL', findPostgres(), 'Backend on PostgreSQL')
-  ? await startScratchPostgres(['fsync=off'])
-  : undefined;
-const database: Record<string, string> = postgres ? { TEST_DATABASE_URL: postgres.url } : {};
-if (postgres)
-  await step(
-    'Backend on PostgreSQL',
-    `${JEST} --selectProjects backend --testPathIgnorePatterns ${PGLITE_TESTS} ${SERVER_TESTS}`,
-    database,
-  );
-if (
-  has(
-    'Kannel, Kamailio or sipp',
-    TELEPHONY.every((name) => findProgram([name])),
-    'SMS and calls through real servers',
-  )
-) {
-  await step('SMS and calls through real servers', `${JEST} ${SERVER_TESTS}`, database);
+// Exiting, unlike dying of the signal, removes the scratch server.
+for (const name of ['SIGINT', 'SIGTERM']) process.once(name, () => process.exit(1));
+const postgres = findPostgres() ? await startScratchPostgres(['fsync=off']) : undefined;
+const database = { TEST_DATABASE_URL: postgres?.url };
+
+const build: Step = { name: 'Build', command: 'tsx scripts/build.ts', cores: HALF };
+
+function backend(name: string, files: string[], cores: number): Step {
+  const command = `npm run --silent jest -- --maxWorkers ${cores} --runTestsByPath ${files.join(' ')}`;
+  return { name, command, cores, after: build, env: database };
 }
-if (has('Chromium', findChromium(), 'Browser')) await step('Browser', 'npm run --silent e2e', database);
+
+// The longest come first, so that the short ones fill the gaps at the end.
+const steps: Step[] = [
+  build,
+  {
+    name: 'Browser',
+    command: `npm run --silent e2e -- --workers ${HALF}`,
+    cores: HALF,
+    after: build,
+    env: database,
+    missing: findChromium() ? undefined : 'Chromium',
+  },
+  {
+    ...backend('Backend on PostgreSQL', [...eitherEngine, ...postgresOnly], HALF),
+    missing: postgres ? undefined : 'PostgreSQL',
+  },
+  {
+    ...backend('Backend on PGlite', [...(postgres ? bothEngines : eitherEngine), ...pgliteOnly], HALF),
+    env: { TEST_DATABASE_URL: undefined },
+  },
+  { name: 'Lint', command: 'eslint --max-warnings 0 .', cores: 1 },
+  { name: 'Types', command: 'tsc -p . && tsc -p frontend && tsc -p console', cores: 1 },
+  {
+    name: 'App on the phone presets',
+    command: `jest -c frontend/jest.config.js --maxWorkers ${HALF}`,
+    cores: HALF,
+  },
+  {
+    ...backend('SMS and calls through real servers', serverTests, 1),
+    missing: TELEPHONY.find((program) => !findProgram([program])),
+  },
+  { name: 'Format', command: 'prettier --check --log-level warn .', cores: 1 },
+  { name: 'Unused files and exports', command: 'knip', cores: 1 },
+  { name: 'Domain', command: 'npm run --silent jest -- --maxWorkers 1 --selectProjects domain', cores: 1 },
+];
+
+const results = await runSideBySide(steps, CORES);
 postgres?.remove();
 
-const count = (wanted: string): number => outcomes.filter(({ outcome }) => outcome === wanted).length;
-console.log();
-for (const { name, outcome, note } of outcomes) console.log(`${outcome.padEnd(8)} ${name} (${note})`);
-console.log(`steps: ${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped`);
+const count = (wanted: string): number =>
+  [...results.values()].filter(({ outcome }) => outcome === wanted).length;
+for (const [{ name }, { outcome, note }] of results) console.log(`${outcome.padEnd(8)} ${name} (${note})`);
+console.log(
+  `steps: ${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped, in ${Math.round(process.uptime())} s`,
+);
 process.exitCode = count('failed') ? 1 : 0;
