@@ -53,7 +53,7 @@ assert.deepEqual(
   fs.readdirSync(path.join(folder, 'node_modules')).filter((name) => /^(expo|react|metro|pdfjs)/.test(name)),
   [],
 );
-assert.match(run('npx real-estate-lead --help'), /demo[^]*serve[^]*backup[^]*restore/);
+assert.match(run('npx real-estate-lead --help'), /demo[^]*serve[^]*backup[^]*restore[^]*admin/);
 assert.match(run('npx real-estate-lead --version'), /^\d+\.\d+\.\d+/);
 
 const port = await freePort();

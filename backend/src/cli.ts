@@ -26,14 +26,19 @@ program
   .action(async () => (await import('./commands/serve')).serve(process.env));
 program
   .command('backup')
-  .description('write the database and the files to one archive; stop an embedded service first')
-  .argument('<archive>', 'the .tar.gz file to create')
+  .description('write the database and the files to one encrypted archive; stop an embedded service first')
+  .argument('<archive>', 'the file to create')
   .action(async (archive: string) => (await import('./commands/archive')).backup(process.env, archive));
 program
   .command('restore')
   .description('load an archive into an empty database, embedded or PostgreSQL')
   .argument('<archive>', 'a file that backup wrote')
   .action(async (archive: string) => (await import('./commands/archive')).restore(process.env, archive));
+program
+  .command('admin')
+  .description('make a phone an admin of the console; stop an embedded service first')
+  .argument('<phone>', "a mobile number that is not an agent's")
+  .action(async (phone: string) => (await import('./commands/admin')).admin(process.env, phone));
 
 program.addHelpText(
   'afterAll',

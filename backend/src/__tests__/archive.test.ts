@@ -1,12 +1,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import * as tar from 'tar';
+import { decryptArchive, encryptArchive } from '../commands/archiveCipher';
 import { createLog } from '../config/log';
 import { readSettings } from '../config/settings';
 import { openEngine } from '../database/open';
+import { fileStore, holdingRemovedFiles, storedFiles } from '../gateways/files';
 import { addAgent } from '../testing/fixtures';
-import { startTestService } from '../testing/harness';
+import { startTestService, TEST_SECRETS } from '../testing/harness';
 import { freshInstallation, runCommand, scratchFolder } from '../testing/processes';
 import { everyRow, populate } from '../testing/world';
 
@@ -31,9 +34,9 @@ async function serving({ env }, work) {
 const command = (args, env) => runCommand(args, env).ended;
 const refusedWith = (words) => ({ code: 1, output: expect.stringContaining(words) });
 
-function unpack(archive) {
+async function unpack(archive) {
   const folder = scratchFolder();
-  tar.extract({ file: archive, cwd: folder, sync: true });
+  tar.extract({ cwd: folder, sync: true }).end(await buffer(decryptArchive(archive, TEST_SECRETS.DATA_KEY)));
   return folder;
 }
 
@@ -42,7 +45,7 @@ test(
   'a restored backup has every row and file, and goes on working',
   async () => {
     const [from, to] = [await install({ postgres: false }), await install()];
-    const archive = path.join(from.folder, 'backup.tar.gz');
+    const archive = path.join(from.folder, 'sample.backup');
     const { world, rows } = await serving(from, async (service) => ({
       world: await populate(service),
       rows: await everyRow(service.db),
@@ -53,12 +56,18 @@ test(
     expect(await command(['backup', archive], from.env)).toEqual(DONE);
     expect(fs.readdirSync(from.env.DATA_DIR).sort()).toEqual(['database', 'files']);
     expect(await command(['backup', archive], from.env)).toEqual(refusedWith('exists already'));
+    expect(() => tar.list({ file: archive, sync: true, strict: true })).toThrow();
+
+    const cutShort = path.join(from.folder, 'short.backup');
+    fs.writeFileSync(cutShort, fs.readFileSync(archive).subarray(0, -1));
+    expect(await command(['restore', cutShort], to.env)).toEqual(refusedWith('cut short or altered'));
 
     expect(await command(['restore', archive], { ...to.env, DATA_KEY: 'x'.repeat(32) })).toEqual(
       refusedWith('DATA_KEY is not the key'),
     );
     expect(await command(['restore', archive], to.env)).toEqual(DONE);
     expect(await command(['restore', archive], to.env)).toEqual(refusedWith('in use'));
+    expect(fs.readdirSync(to.env.DATA_DIR).filter((name) => name !== 'database')).toEqual(['files']);
 
     const video = ({ env }) => fs.readFileSync(path.join(env.DATA_DIR, 'files/videos', world.ids.videos));
     expect(video(to)).toEqual(video(from));
@@ -83,7 +92,7 @@ test(
     fs.rmSync(path.join(to.env.DATA_DIR, 'files'), { recursive: true });
     expect(await command(['backup', `${archive}2`], to.env)).toEqual(refusedWith('stored files are not in'));
     if (process.env.KEEP_RELEASE)
-      fs.copyFileSync(archive, path.join(RELEASES, `${process.env.KEEP_RELEASE}.tar.gz`));
+      fs.copyFileSync(archive, path.join(RELEASES, `${process.env.KEEP_RELEASE}.backup`));
   },
   SLOW,
 );
@@ -93,8 +102,11 @@ test.each(fs.readdirSync(RELEASES))(
   async (name) => {
     const archive = path.resolve(RELEASES, name);
     const installation = await install();
+    expect(await command(['restore', archive], { ...installation.env, DATA_KEY: 'x'.repeat(32) })).toEqual(
+      refusedWith('DATA_KEY is not the key'),
+    );
     expect(await command(['restore', archive], installation.env)).toEqual(DONE);
-    const kept = unpack(archive);
+    const kept = await unpack(archive);
     await serving(installation, async (service) => {
       const rows = await everyRow(service.db);
       for (const file of fs.readdirSync(path.join(kept, 'tables'))) {
@@ -115,3 +127,39 @@ test.each(fs.readdirSync(RELEASES))(
   },
   SLOW,
 );
+
+test('an archive with any one byte changed, or cut anywhere, gives nothing', async () => {
+  const file = path.join(scratchFolder(), 'sample.backup');
+  const plain = Buffer.from('Sample Buyer, +919000000009');
+  const whole = await buffer(encryptArchive([plain], TEST_SECRETS.DATA_KEY));
+  const open = (bytes) => (fs.writeFileSync(file, bytes), decryptArchive(file, TEST_SECRETS.DATA_KEY));
+  expect(whole.includes('Sample')).toBe(false);
+  expect(await buffer(open(whole))).toEqual(plain);
+  // Without its first line, it is not taken for an encrypted archive at all.
+  for (let at = whole.indexOf('\n') + 1; at < whole.length; at++) {
+    const altered = Buffer.from(whole);
+    altered[at] ^= 1;
+    await expect(open(altered).next()).rejects.toThrow(/altered|is not the key/);
+    await expect(open(whole.subarray(0, at)).next()).rejects.toThrow('cut short');
+  }
+  fs.rmSync(path.dirname(file), { recursive: true });
+});
+
+test('a backup gets the files that are removed while it runs, and then they are gone', async () => {
+  const folder = scratchFolder();
+  const files = fileStore(folder);
+  const keys = ['agreements/a.pdf', 'projects/b.pdf', 'projects/c.pdf', 'videos/d.mp4'];
+  for (const key of [...keys, 'projects/earlier.pdf']) await files.put(key, Buffer.from(key));
+  await files.remove('projects/earlier.pdf');
+  const packed = [];
+  await holdingRemovedFiles(folder, async () => {
+    await files.remove(keys[1]);
+    for await (const [key, file] of storedFiles(folder)) {
+      await Promise.all(keys.map(files.remove));
+      packed.push([key, await file.readFile('utf8')]);
+    }
+  });
+  expect(packed.sort()).toEqual(keys.map((key) => [key, key]));
+  expect(fs.readdirSync(folder, { recursive: true }).filter((name) => name.includes('.'))).toEqual([]);
+  fs.rmSync(folder, { recursive: true });
+});

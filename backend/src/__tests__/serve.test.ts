@@ -1,8 +1,9 @@
+import fs from 'node:fs';
 import path from 'node:path';
 import { readSettings } from '../config/settings';
-import { freshPhone } from '../testing/fixtures';
+import { freshPhone, ONBOARDING } from '../testing/fixtures';
 import { ADMIN_PHONE, eventually, refusal, TEST_SECRETS, userAt } from '../testing/harness';
-import { freshInstallation, runCommand, startServe } from '../testing/processes';
+import { freshInstallation, launch, runCommand, startServe } from '../testing/processes';
 
 let installation;
 beforeAll(async () => void (installation = await freshInstallation()));
@@ -59,6 +60,50 @@ test('has no demo, stops gracefully, and refuses another DATA_KEY', async () => 
   const otherKey = await runCommand(['serve'], { ...installation.env, DATA_KEY: 'x'.repeat(32) }).ended;
   expect(otherKey).toEqual({ code: 1, output: expect.stringContaining('DATA_KEY is not the key') });
 }, 120_000);
+
+test('the admin command lets another phone in, but not an agent', async () => {
+  const [phone, agentPhone] = [freshPhone(), freshPhone()];
+  const admin = (typed) => runCommand(['admin', typed], installation.env).ended;
+  const refusedWith = (words) => ({ code: 1, output: expect.stringContaining(words) });
+  let service = await startServe(installation.env);
+  await userAt(service.url, await installation.signIn(service.url, agentPhone)).api('POST /me', {
+    body: ONBOARDING,
+  });
+  if (!installation.env.DATABASE_URL) {
+    expect(await admin(phone)).toEqual(refusedWith('Stop it first'));
+    await service.kill();
+  }
+  expect(await admin('12345')).toEqual(refusedWith('not a mobile number'));
+  expect(await admin('+971501234567')).toEqual(refusedWith('SMS_COUNTRIES'));
+  expect(await admin(agentPhone)).toEqual(refusedWith("an agent's phone"));
+  expect((await admin(phone.slice(3))).code).toBe(0);
+  if (!installation.env.DATABASE_URL) service = await startServe(installation.env);
+  const { api } = userAt(service.url, await installation.signIn(service.url, phone));
+  expect((await api('GET /auth/session')).staff.admin).toBe(true);
+  await service.kill();
+}, 120_000);
+
+test.each([
+  ['run', 'start'],
+  ['run', 'serve'],
+  ['exec', '-c', 'node --liftoff-only dist/server/cli.js serve; exit'],
+])('SIGTERM to npm %s %s stops the server', async (...args) => {
+  // The real scripts, around a build that does nothing and a command that always serves.
+  const { scripts } = JSON.parse(fs.readFileSync('package.json', 'utf8'));
+  const cwd = fs.mkdtempSync(path.join(installation.folder, 'clone-'));
+  fs.symlinkSync(path.resolve('dist'), path.join(cwd, 'dist'));
+  const start = scripts.start.replace('demo', 'serve');
+  fs.writeFileSync(
+    path.join(cwd, 'package.json'),
+    JSON.stringify({ scripts: { ...scripts, start, build: 'true' } }),
+  );
+  const env = { ...installation.env, PATH: process.env.PATH, npm_config_update_notifier: 'false' };
+  const npm = launch('npm', args, { cwd, env });
+  const url = await eventually(() => /"url":"(.*?)"/.exec(npm.output())?.[1], 50_000);
+  // Ends only once the server has closed the output that it shares with npm.
+  await npm.kill();
+  await expect(fetch(`${url}/health`)).rejects.toThrow('fetch failed');
+});
 
 test('SIGKILL under writes, again and again, loses nothing that was acknowledged', async () => {
   const acknowledged = [];

@@ -1,15 +1,18 @@
 import fs from 'node:fs';
-import { open, writeFile } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 import * as tar from 'tar';
 import { z } from 'zod';
-import { createLog } from '../config/log';
-import { type Environment, readSettings, type Settings, StartupError } from '../config/settings';
+import { type Environment, type Settings, StartupError } from '../config/settings';
 import { createVault } from '../config/vault';
 import type { Db } from '../database';
 import {
   dataTables,
   dumpRows,
+  dumpSize,
+  liftTimeouts,
   loadRows,
   readSequences,
   refersToFiles,
@@ -19,11 +22,13 @@ import {
   writeSequences,
 } from '../database/dump';
 import { isKnownMigration, migrate, NEWER_DATA } from '../database/migrate';
-import { openEngine } from '../database/open';
-import { fileStore } from '../gateways/files';
+import { fileStore, holdingRemovedFiles, storedFiles } from '../gateways/files';
 import { checkDataKey } from '../services/accounts';
+import { decryptArchive, encryptArchive } from './archiveCipher';
+import { withDatabase } from './withDatabase';
 
 const FORMAT = 1;
+const TAR_BLOCK = 512;
 const MANIFEST = 'manifest.json';
 const manifestSchema = z.object({
   format: z.int(),
@@ -31,25 +36,12 @@ const manifestSchema = z.object({
   sequences: z.record(z.string(), z.int()),
 });
 
-const rowsFile = (folder: string, table: string): string => path.join(folder, 'tables', `${table}.jsonl`);
+const rowsFile = (table: string): string => `tables/${table}.jsonl`;
 
-/** Half-made archives hold personal data in the clear, so they go also when the command is interrupted. */
+/** Also when the command is interrupted. */
 function removeOnExit(leftover: string): void {
   process.once('exit', () => fs.rmSync(leftover, { recursive: true, force: true }));
   for (const name of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(name, () => process.exit(1));
-}
-
-/** The scratch folder is in DATA_DIR, which is private and has room for the files. */
-async function withDatabase(
-  environment: Environment,
-  work: (db: Db, settings: Settings, scratch: string) => Promise<void>,
-): Promise<void> {
-  const settings = readSettings(environment);
-  const engine = await openEngine(settings, createLog('warn'));
-  fs.mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-  const scratch = fs.mkdtempSync(path.join(settings.DATA_DIR, 'archive-'));
-  removeOnExit(scratch);
-  await work(engine.db, settings, scratch).finally(() => engine.close());
 }
 
 /** Other settings than the service's would make an archive that disappoints only when it is needed. */
@@ -62,42 +54,56 @@ async function checkSource(db: Db, settings: Settings): Promise<void> {
     throw new StartupError(`The stored files are not in ${root}. Check DATA_DIR.`);
 }
 
+/** `tar.create` packs only what is on disk, where rows would lie unencrypted. */
+async function* tarEntry(
+  name: string,
+  size: number,
+  content: AsyncIterable<string | Buffer> | string[],
+): AsyncGenerator<string | Buffer> {
+  const header = new tar.Header({ path: name, size, type: 'File', mode: 0o600, mtime: new Date() });
+  if (header.encode()) throw new StartupError(`The name ${name} is too long for an archive.`);
+  yield header.block as Buffer;
+  yield* content;
+  yield Buffer.alloc(Math.ceil(size / TAR_BLOCK) * TAR_BLOCK - size);
+}
+
+async function* tarOfEverything(db: Db, dataDir: string): AsyncGenerator<string | Buffer> {
+  // One snapshot, so that a running service on PostgreSQL need not stop.
+  const trx = await db.startTransaction().setIsolationLevel('repeatable read').execute();
+  try {
+    await liftTimeouts(trx);
+    for (const table of await dataTables(trx))
+      yield* tarEntry(rowsFile(table), await dumpSize(trx, table), dumpRows(trx, table));
+    const manifest = JSON.stringify({
+      format: FORMAT,
+      schema: await schemaVersion(trx),
+      sequences: await readSequences(trx),
+    });
+    yield* tarEntry(MANIFEST, Buffer.byteLength(manifest), [manifest]);
+  } finally {
+    await trx.rollback().execute();
+  }
+  for await (const [key, file] of storedFiles(dataDir))
+    yield* tarEntry(`files/${key}`, (await file.stat()).size, file.createReadStream());
+  yield Buffer.alloc(2 * TAR_BLOCK);
+}
+
 export function backup(environment: Environment, archive: string): Promise<void> {
   if (fs.existsSync(archive)) throw new StartupError(`${archive} exists already. Choose another name.`);
   if (!fs.existsSync(path.dirname(archive)))
     throw new StartupError(`The folder ${path.dirname(archive)} does not exist.`);
-  return withDatabase(environment, async (db, settings, scratch) => {
+  return withDatabase(environment, async (db, settings) => {
     await checkSource(db, settings);
     const unfinished = `${archive}.part`;
-    const output = await open(unfinished, 'w', 0o600);
-    removeOnExit(unfinished);
-    fs.mkdirSync(path.join(scratch, 'tables'));
-    // One snapshot, so that a running service on PostgreSQL need not stop.
-    await db
-      .transaction()
-      .setIsolationLevel('repeatable read')
-      .execute(async (trx) => {
-        for (const table of await dataTables(trx))
-          await writeFile(rowsFile(scratch, table), dumpRows(trx, table));
-      });
-    const manifest = { format: FORMAT, schema: await schemaVersion(db), sequences: await readSequences(db) };
-    fs.writeFileSync(path.join(scratch, MANIFEST), JSON.stringify(manifest));
-    const { root } = fileStore(settings.DATA_DIR);
-    if (fs.existsSync(root)) fs.symlinkSync(root, path.join(scratch, 'files'), 'junction');
-    const packed = tar.create(
-      {
-        cwd: scratch,
-        gzip: true,
-        portable: true,
-        follow: true,
-        strict: true,
-        filter: (name) => !name.endsWith('.part'),
-      },
-      fs.readdirSync(scratch),
-    );
-    await writeFile(output, packed);
-    await output.sync();
-    await output.close();
+    await holdingRemovedFiles(settings.DATA_DIR, async () => {
+      removeOnExit(unfinished);
+      await pipeline(
+        tarOfEverything(db, settings.DATA_DIR),
+        createGzip(),
+        (packed) => encryptArchive(packed, settings.DATA_KEY),
+        fs.createWriteStream(unfinished, { mode: 0o600, flush: true }),
+      );
+    });
     fs.renameSync(unfinished, archive);
     console.log(
       `Wrote ${archive}. It opens only with this DATA_KEY, so keep the key safe, and apart from it.`,
@@ -105,11 +111,23 @@ export function backup(environment: Environment, archive: string): Promise<void>
   });
 }
 
-async function unpack(archive: string, scratch: string): Promise<z.output<typeof manifestSchema>> {
+/** Into DATA_DIR, which is private and has room for the files. What a killed restore left there goes first. */
+async function unpack(
+  archive: string,
+  scratch: string,
+  key: string,
+): Promise<z.output<typeof manifestSchema>> {
+  fs.rmSync(scratch, { recursive: true, force: true });
+  fs.mkdirSync(scratch, { recursive: true, mode: 0o700 });
+  removeOnExit(scratch);
   try {
-    await tar.extract({ file: archive, cwd: scratch, strict: true, preserveOwner: false });
+    await pipeline(
+      decryptArchive(archive, key),
+      tar.extract({ cwd: scratch, strict: true, preserveOwner: false }),
+    );
     return manifestSchema.parse(JSON.parse(fs.readFileSync(path.join(scratch, MANIFEST), 'utf8')));
   } catch (error) {
+    if (error instanceof StartupError || (error as NodeJS.ErrnoException).code === 'ENOSPC') throw error;
     throw new StartupError(`${archive} is not a whole backup: ${(error as Error).message}`);
   }
 }
@@ -125,17 +143,19 @@ async function* linesOf(file: string): AsyncGenerator<string> {
 }
 
 export function restore(environment: Environment, archive: string): Promise<void> {
-  return withDatabase(environment, async (db, settings, scratch) => {
+  return withDatabase(environment, async (db, settings) => {
     if (await storedKeyDigest(db))
       throw new StartupError('This database is in use. Restore into a new DATA_DIR or a new database.');
-    const { format, schema, sequences } = await unpack(archive, scratch);
+    const scratch = path.join(settings.DATA_DIR, 'restore');
+    const { format, schema, sequences } = await unpack(archive, scratch, settings.DATA_KEY);
     if (format > FORMAT || !isKnownMigration(schema)) throw new StartupError(NEWER_DATA);
     // The rows fit the schema that they were written with; later migrations then run over them.
     await migrate(db, schema);
     await db.transaction().execute(async (trx) => {
+      await liftTimeouts(trx);
       const tables = await dataTables(trx);
       await reloadTables(trx, tables, async () => {
-        for (const table of tables) await loadRows(trx, table, linesOf(rowsFile(scratch, table)));
+        for (const table of tables) await loadRows(trx, table, linesOf(path.join(scratch, rowsFile(table))));
       });
       await writeSequences(trx, sequences);
       await checkDataKey({ db: trx, vault: createVault(settings) });

@@ -1,3 +1,4 @@
+import { Failure } from '@rel/domain/failure';
 import { StartupError } from '../config/settings';
 import { sqlState } from '../database';
 import { DatabaseUnavailable } from '../database/postgres';
@@ -11,5 +12,7 @@ export function explain(error: unknown): unknown {
     return `Cannot reach the database at DATABASE_URL: ${error.message}`;
   if (sqlState(error) === INSUFFICIENT_PRIVILEGE)
     return `The user in DATABASE_URL must own the database: ${error.message}`;
-  return error instanceof StartupError || 'syscall' in error ? error.message : error;
+  return error instanceof StartupError || error instanceof Failure || 'syscall' in error
+    ? error.message
+    : error;
 }

@@ -15,6 +15,21 @@ export async function dataTables(db: Db): Promise<string[]> {
   return rows.map(({ name }) => name).filter((name) => !NOT_DATA.includes(name));
 }
 
+/** A backup or a restore waits for the disk between its statements, and for locks, as long as that takes. */
+export async function liftTimeouts(trx: Trx): Promise<void> {
+  await sql`set local idle_in_transaction_session_timeout = 0`.execute(trx);
+  await sql`set local lock_timeout = 0`.execute(trx);
+}
+
+/** The length in bytes of what `dumpRows` gives on the same snapshot. */
+export async function dumpSize(trx: Trx, table: string): Promise<number> {
+  const { rows } = await sql<{ size: number | null }>`
+    select sum(length(convert_to(${DUMPED_ROW}::text, 'UTF8')) + 1) as size from ${sql.table(table)} dumped`.execute(
+    trx,
+  );
+  return rows[0]?.size ?? 0;
+}
+
 /** A table's rows as lines of JSON. They stay text throughout, so no number or time is rounded. */
 export async function* dumpRows(trx: Trx, table: string): AsyncGenerator<string> {
   await sql`declare dump cursor for select ${DUMPED_ROW}::text as line from ${sql.table(table)} dumped`.execute(

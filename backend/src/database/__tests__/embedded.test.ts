@@ -71,6 +71,9 @@ test('on a low disk it refuses writes and uploads, serves reads, and recovers', 
   expect(await refusal(fillingTheDisk)).toMatchObject(DISK_FULL);
   expect(await refusal(api('POST /ops/buyers', sampleBuyer()))).toMatchObject(DISK_FULL);
   expect(await refusal(api('POST /ops/videos', video))).toMatchObject(DISK_FULL);
+  expect(await refusal(service.ctx.files.put('videos/sample.mp4', Buffer.from('sample')))).toMatchObject(
+    DISK_FULL,
+  );
   expect(fs.readdirSync(service.ctx.files.path('videos'))).toEqual([]);
   expect((await api('GET /ops/buyers')).items).toMatchObject([{ id: buyer.id, first_name: 'Sample' }]);
   expect((await health()).error.message).toContain('disk');

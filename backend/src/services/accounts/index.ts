@@ -20,6 +20,7 @@ export {
   hasAdmin,
   isActiveStaff,
   listOpenCities,
+  upsertAdmin,
 } from '../../models/accounts/installation';
 export { hasSession, type SignedIn } from '../../models/accounts/sessions';
 export {
