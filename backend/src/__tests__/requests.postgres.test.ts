@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { request } from '@rel/domain/client/http';
 import { sql } from 'kysely';
-import { addAgent, WHITEFIELD } from '../testing/fixtures';
+import { addAgent, freshPhone, WHITEFIELD } from '../testing/fixtures';
 import { eventually, startTestService } from '../testing/harness';
 
 let service;
@@ -22,4 +24,17 @@ test('location updates that wait for a locked row leave the pool to others', asy
     expect((await waiting.execute(service.db)).rows.length).toBeLessThan(6);
   });
   expect((await updates).filter(({ reason }) => reason && reason.code !== 'BUSY')).toEqual([]);
+});
+
+test('a key that reaches two instances of the service together acts once', async () => {
+  const second = await startTestService({
+    env: { DATABASE_URL: service.ctx.settings.DATABASE_URL },
+    jobs: [],
+  });
+  const [phone, idempotencyKey] = [freshPhone(), randomUUID()];
+  const send = ({ url }) => request(url, 'POST /auth/otp', { body: { phone } }, { idempotencyKey });
+  const replies = await Promise.all([service, second, service, second].map(send));
+  await second.stop();
+  expect(replies).toEqual(Array(4).fill({ expires_in: 300 }));
+  expect([...service.sms, ...second.sms].filter(({ to }) => to === phone)).toHaveLength(1);
 });
