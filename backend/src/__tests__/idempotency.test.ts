@@ -66,9 +66,17 @@ describe('through the shared client', () => {
     expect([first.state, (await register()).state]).toEqual(['pending', 'rejected_duplicate']);
   });
 
-  test('two taps on Call write one log', async () => {
-    await Promise.all([1, 2].map(() => api('POST /leads/{id}/call', { params })));
+  test('two taps on Call write one log, also when the reply comes between them', async () => {
+    const tap = () => api('POST /leads/{id}/call', { params });
+    const start = Date.now();
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(start);
+    await Promise.all([tap(), tap()]);
+    clock.mockReturnValue(start + 300);
+    await tap();
     expect(await calls()).toEqual([null]);
+    clock.mockReturnValue(start + 2000);
+    await tap();
+    expect(await calls()).toHaveLength(2);
   });
 
   test('Call long after a lost reply gets a fresh dial target', async () => {

@@ -1,11 +1,15 @@
 import type { RouteKey } from '../api/contract';
 import { splitRoute } from '../api/paths';
 import { Failure } from '../failure';
-import { DAY, MINUTE } from '../rules/ist';
+import { DAY, MINUTE, SECOND } from '../rules/ist';
 import type { AnyInput } from './http';
 
 /** A code and a dial target soon expire, so a late retry needs a new one and not the first reply. */
 const SHORT_LIVED: string[] = ['POST /auth/otp', 'POST /leads/{id}/call'] satisfies RouteKey[];
+
+/** A second grant fails the first, and the reply can come between the two taps of a double tap. */
+const CALL: RouteKey = 'POST /leads/{id}/call';
+const DOUBLE_TAP = SECOND;
 
 /** A write that is under way, or whose outcome never came back. */
 interface Action {
@@ -58,7 +62,9 @@ export function trackActions(newKey: () => string): RunAction {
     const finish = (): unknown => actions.get(id) === action && actions.delete(id);
     if (!action.reply) {
       action.reply = send(action.key);
-      action.reply.then(finish, (error) => (mayHaveActed(error) ? delete action.reply : finish()));
+      const succeed = (): unknown =>
+        route === CALL ? (action.expiresAt = Date.now() + DOUBLE_TAP) : finish();
+      action.reply.then(succeed, (error) => (mayHaveActed(error) ? delete action.reply : finish()));
     }
     return action.reply as Promise<Data>;
   };
