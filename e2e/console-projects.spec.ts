@@ -82,14 +82,16 @@ test('staff create, rate, picture, verify and edit a project, then take the veri
   expect(listed).toMatchObject({ locality: 'Whitefield', lat: 12.97, possession: '2028-12-31', score: 81 });
 
   await button(page, 'Edit').click();
-  await service.admin.api('PATCH /ops/projects/{id}', { params: listed, body: { commission_pct: 3 } });
   await dialog.getByLabel('Sold out').check();
+  await service.admin.api('PATCH /ops/projects/{id}', { params: listed, body: { commission_pct: 3 } });
   await button(dialog, 'Add a configuration').click();
   const added = dialog.getByRole('group', { name: 'Configuration 2' });
   await fill(added, { Type: '2 BHK', 'Carpet sq ft': '1,300', 'Min price': '1.2 Cr', 'Max price': '1.4 Cr' });
   await button(dialog, 'Save').click();
   await expect(added.getByText('2 BHK is listed twice')).toBeVisible();
   await fill(added, { Type: '3 BHK' });
+  await button(dialog, 'Save').click();
+  await expect(dialog.getByText('Commission %: was “2%”, now “3%”')).toBeVisible();
   await button(dialog, 'Save').click();
   await expect(page.getByRole('row', { name: /2 BHK.*Sold out/ })).toBeVisible();
   // The commission that a colleague set while the form was open is kept.

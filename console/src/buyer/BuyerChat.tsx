@@ -3,6 +3,7 @@ import { formatSlot } from '@rel/domain/rules/ist';
 import { CHAT_DISCLOSURE } from '@rel/domain/rules/leadWork';
 import type { ReactElement } from 'react';
 import { ChatLog } from '../components/ChatLog';
+import { HiddenPhonesWarning } from '../components/HiddenPhonesWarning';
 import { QueryState } from '../components/QueryState';
 import { StandalonePage } from '../components/Page';
 import { useBuyerChat } from './useBuyerChat';
@@ -54,6 +55,7 @@ export function BuyerChat(): ReactElement {
                 Send
               </Button>
             </Stack>
+            <HiddenPhonesWarning text={draft.text} />
           </>
         )}
       </QueryState>

@@ -2,7 +2,7 @@ import { Alert, Typography } from '@mui/material';
 import { useSubmission } from '@rel/domain/client/forms';
 import { enquirySchema } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
-import { NeedsFields, needsForm, toNeedsInput } from '../components/BuyerFields';
+import { BuyerNameWarning, NeedsFields, needsForm, toNeedsInput } from '../components/BuyerFields';
 import { CheckboxField } from '../components/CheckboxField';
 import { Field } from '../components/Field';
 import { Form } from '../components/Form';
@@ -28,6 +28,7 @@ export function Enquiry(): ReactElement {
             project. Agents never see your number.
           </Typography>
           <Field control={control} name="first_name" label="First name" autoComplete="given-name" />
+          <BuyerNameWarning control={control} />
           <Field control={control} name="phone" label="Mobile number" type="tel" autoComplete="tel" />
           <NeedsFields control={control} />
           <CheckboxField

@@ -1,5 +1,6 @@
 import { Button, type ButtonProps } from '@mui/material';
 import { type ChangeEvent, type ReactElement, useRef, useState } from 'react';
+import { ignoreClicksBriefly } from '../services/clickGuard';
 import { showSnackbar } from '../services/snackbar';
 
 type ActionProps<Input> = Omit<ButtonProps, 'onClick' | 'action'> & {
@@ -30,7 +31,17 @@ function useAction<Input>(
 export function ActionButton({ label, successMessage, run, ...button }: ActionProps<void>): ReactElement {
   const [busy, start] = useAction(run, successMessage);
   return (
-    <Button variant="outlined" size="small" {...button} loading={busy} onClick={() => start()}>
+    <Button
+      variant="outlined"
+      size="small"
+      {...button}
+      loading={busy}
+      onClick={({ currentTarget }) => {
+        // A quick reply would enable it again in time for a double click's second half.
+        ignoreClicksBriefly(currentTarget);
+        start();
+      }}
+    >
       {label}
     </Button>
   );

@@ -2,13 +2,16 @@ import { Autocomplete, createFilterOptions, TextField } from '@mui/material';
 import { COMMON_CONFIGURATIONS } from '@rel/domain/rules/configurations';
 import { groupDigits } from '@rel/domain/rules/money';
 import { TIMING_LABELS, TIMINGS } from '@rel/domain/rules/buyers';
+import { toE164 } from '@rel/domain/rules/phone';
 import { buyerNeeds, type PlatformBuyer } from '@rel/domain/schemas/buyer';
 import { typedHomePrice } from '@rel/domain/schemas/lead';
 import { type ReactElement, useState } from 'react';
 import { type Control, type Path, useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useApiQuery } from '../hooks/useApi';
+import { useFieldLabel } from '../hooks/useFieldLabel';
 import { Field } from './Field';
+import { HiddenPhonesWarning } from './HiddenPhonesWarning';
 
 export const needsForm = buyerNeeds.extend({
   budget_max: typedHomePrice,
@@ -30,6 +33,23 @@ const TIMING_OPTIONS = TIMINGS.map((value) => ({ value, label: TIMING_LABELS[val
 // Phone keyboards add a space after an autocompleted word.
 const matchAreas = createFilterOptions<string>({ trim: true });
 
+/** What the server will hide in the name. `phone` is the buyer's number, where the form has no field for it. */
+export function BuyerNameWarning<Input extends NeedsInput, Output>({
+  control,
+  phone,
+}: {
+  control: Control<Input, unknown, Output>;
+  phone?: string;
+}): ReactElement {
+  const values: { first_name?: string; phone?: string } = useWatch({ control });
+  return (
+    <HiddenPhonesWarning
+      text={values.first_name ?? ''}
+      knownPhone={phone ?? toE164(values.phone ?? '') ?? undefined}
+    />
+  );
+}
+
 /** What a buyer is looking for, on the enquiry page and in the console. */
 export function NeedsFields<Input extends NeedsInput, Output>({
   control,
@@ -41,6 +61,7 @@ export function NeedsFields<Input extends NeedsInput, Output>({
     name: name as Path<Input>,
   });
   const areas = useController(named('areas'));
+  useFieldLabel(control, 'areas', { label: 'Areas' });
   const [typingArea, setTypingArea] = useState(false);
   const chosenType = String(useWatch(named('config_wanted')));
   const cities = useApiQuery('GET /config').data?.cities ?? [];

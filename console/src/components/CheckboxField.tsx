@@ -1,6 +1,7 @@
 import { Checkbox, FormControl, FormControlLabel, FormHelperText } from '@mui/material';
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { useFieldLabel } from '../hooks/useFieldLabel';
 
 interface CheckboxFieldProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
@@ -14,6 +15,7 @@ export function CheckboxField<Input extends FieldValues, Output>({
   ...named
 }: CheckboxFieldProps<Input, Output>): ReactElement {
   const { field, fieldState } = useController(named);
+  useFieldLabel(named.control, named.name, { label });
   return (
     <FormControl error={fieldState.invalid}>
       <FormControlLabel

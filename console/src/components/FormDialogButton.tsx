@@ -1,12 +1,12 @@
-import { Button, type ButtonProps, Dialog, DialogContent, DialogTitle } from '@mui/material';
+import type { ButtonProps } from '@mui/material';
 import { useSubmission } from '@rel/domain/client/forms';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Control, DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useSchemaForm } from '../hooks/useSchemaForm';
-import { useDialogOpen } from '../services/dialogs';
 import { showSnackbar } from '../services/snackbar';
-import { Form } from './Form';
+import { DialogButton } from './DialogButton';
+import { FormDialog } from './FormDialog';
 
 interface FormDialogButtonProps<Input extends FieldValues, Output> {
   label: string;
@@ -21,8 +21,8 @@ interface FormDialogButtonProps<Input extends FieldValues, Output> {
   children(control: NoInfer<Control<Input, unknown, Output>>): ReactNode;
 }
 
-function FormDialog<Input extends FieldValues, Output extends FieldValues>(
-  props: FormDialogButtonProps<Input, Output> & { close(): void },
+function SchemaFormDialog<Input extends FieldValues, Output extends FieldValues>(
+  props: FormDialogButtonProps<Input, Output> & { onClose(): void },
 ): ReactElement {
   const {
     label,
@@ -33,34 +33,25 @@ function FormDialog<Input extends FieldValues, Output extends FieldValues>(
     defaults,
     send,
     children,
-    close,
+    onClose,
   } = props;
   const form = useSchemaForm(schema, defaults);
   const submission = useSubmission(form, async (values) => {
     await send(values);
     showSnackbar(successMessage);
-    close();
+    onClose();
   });
-  useEffect(() => {
-    useDialogOpen.setState(true, true);
-    return () => useDialogOpen.setState(false, true);
-  }, []);
-  // A stray click or Escape must not discard what was typed.
-  const { isDirty } = form.formState;
   return (
-    <Dialog open fullWidth onClose={isDirty ? undefined : close}>
-      <DialogTitle>{title}</DialogTitle>
-      <DialogContent>
-        <Form
-          submission={submission}
-          submitLabel={submitLabel}
-          submitColor={props.button?.color}
-          onCancel={close}
-        >
-          {children(form.control)}
-        </Form>
-      </DialogContent>
-    </Dialog>
+    <FormDialog
+      title={title}
+      submitLabel={submitLabel}
+      submitColor={props.button?.color}
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      {children(form.control)}
+    </FormDialog>
   );
 }
 
@@ -68,13 +59,9 @@ function FormDialog<Input extends FieldValues, Output extends FieldValues>(
 export function FormDialogButton<Input extends FieldValues, Output extends FieldValues>(
   props: FormDialogButtonProps<Input, Output>,
 ): ReactElement {
-  const [open, setOpen] = useState(false);
   return (
-    <>
-      <Button variant="outlined" size="small" {...props.button} onClick={() => setOpen(true)}>
-        {props.label}
-      </Button>
-      {open && <FormDialog {...props} close={() => setOpen(false)} />}
-    </>
+    <DialogButton label={props.label} button={props.button}>
+      {(onClose) => <SchemaFormDialog {...props} onClose={onClose} />}
+    </DialogButton>
   );
 }

@@ -1,5 +1,7 @@
 import { Alert, Button, LinearProgress } from '@mui/material';
+import { Failure } from '@rel/domain/failure';
 import type { ReactElement, ReactNode } from 'react';
+import { BulletList } from './BulletList';
 
 export function ErrorAlert({
   failure,
@@ -13,10 +15,16 @@ export function ErrorAlert({
       Retry
     </Button>
   );
+  // A conflict's details say what stands in the way. Those of bad input are shown beside their fields.
+  const blockers =
+    failure instanceof Failure && failure.status === 409
+      ? failure.details.map(({ message }) => message).filter((message) => message !== failure.message)
+      : [];
   return (
     failure && (
       <Alert severity="error" action={retry}>
         {failure.message}
+        {blockers.length > 0 && <BulletList items={blockers} />}
       </Alert>
     )
   );

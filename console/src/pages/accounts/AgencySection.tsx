@@ -2,6 +2,7 @@ import { Typography } from '@mui/material';
 import { type Agency, agencyDraft } from '@rel/domain/api/accounts';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
+import { EditDialogButton } from '../../components/EditDialog';
 import { Pill } from '../../components/Pill';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
@@ -21,13 +22,12 @@ export function AgencySection({ agency }: { agency: Agency }): ReactElement {
   const actions = (
     <>
       {!admin_agent_id && <Pill label="No admin" tone="warning" />}
-      <FormDialogButton
-        label="Edit"
+      <EditDialogButton
         title={`Edit ${name}`}
-        submitLabel="Save"
         successMessage="Agency saved"
         schema={agencyForm}
-        defaults={{ name, admin_agent_id: admin_agent_id ?? '' }}
+        record={agency}
+        toInput={(record) => ({ name: record.name, admin_agent_id: record.admin_agent_id ?? '' })}
         send={(body) => edit.mutateAsync({ params: { id }, body })}
       >
         {(control) => (
@@ -41,7 +41,7 @@ export function AgencySection({ agency }: { agency: Agency }): ReactElement {
             />
           </>
         )}
-      </FormDialogButton>
+      </EditDialogButton>
     </>
   );
   return (

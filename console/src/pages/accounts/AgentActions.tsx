@@ -1,8 +1,11 @@
+import { Stack } from '@mui/material';
 import type { RosterAgent } from '@rel/domain/schemas/offer';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
+import { DialogButton } from '../../components/DialogButton';
 import { ReasonDialogButton } from '../../components/ReasonDialogButton';
 import { useApiMutation } from '../../hooks/useApi';
+import { DeleteAgentDialog } from './DeleteAgentDialog';
 
 export function AgentActions({ agent }: { agent: RosterAgent }): ReactElement {
   const suspend = useApiMutation('POST /ops/agents/{id}/suspend', ['GET /ops/agents', 'GET /ops/board']);
@@ -11,11 +14,16 @@ export function AgentActions({ agent }: { agent: RosterAgent }): ReactElement {
   if (agent.status === 'suspended') {
     const successMessage = `${agent.name} can sign in again`;
     return (
-      <ActionButton
-        label="Restore"
-        successMessage={successMessage}
-        run={() => restore.mutateAsync({ params })}
-      />
+      <Stack direction="row" sx={{ gap: 1 }}>
+        <ActionButton
+          label="Restore"
+          successMessage={successMessage}
+          run={() => restore.mutateAsync({ params })}
+        />
+        <DialogButton label="Delete account" button={{ color: 'error', variant: 'text' }}>
+          {(onClose) => <DeleteAgentDialog agent={agent} onClose={onClose} />}
+        </DialogButton>
+      </Stack>
     );
   }
   const openLeadsNote = agent.open_leads ? ' Their open leads stay theirs until you release them.' : '';

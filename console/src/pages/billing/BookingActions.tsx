@@ -6,6 +6,7 @@ import { typedHomePrice } from '@rel/domain/schemas/lead';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FileButton } from '../../components/ActionButton';
+import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { ReasonDialogButton } from '../../components/ReasonDialogButton';
@@ -37,16 +38,17 @@ export function BookingActions({ booking }: { booking: OpsBooking }): ReactEleme
               </Typography>
             )}
           </FormDialogButton>
-          <FormDialogButton
+          <EditDialogButton
+            title="Correct unit value"
             label="Correct unit value"
-            submitLabel="Save"
             successMessage="Unit value corrected"
             schema={z.object({ unit_value: typedHomePrice })}
-            defaults={{ unit_value: groupDigits(booking.unit_value) }}
+            record={booking}
+            toInput={({ unit_value }) => ({ unit_value: groupDigits(unit_value) })}
             send={(body) => correct.mutateAsync({ params, body })}
           >
             {(control) => <Field control={control} name="unit_value" label="Unit value (₹)" autoFocus />}
-          </FormDialogButton>
+          </EditDialogButton>
         </>
       )}
       <FileButton
@@ -59,7 +61,7 @@ export function BookingActions({ booking }: { booking: OpsBooking }): ReactEleme
         <ReasonDialogButton
           label="Cancel booking"
           successMessage="Booking cancelled"
-          hint="The agent reads this"
+          shownToAgent
           consequence="This cannot be undone. An open invoice is rejected, and the agent loses the commission and the points."
           send={(body) => cancel.mutateAsync({ params, body })}
         />

@@ -94,7 +94,7 @@ export function InvoiceSection({ invoice }: { invoice: Invoice }): ReactElement 
         <ReasonDialogButton
           label="Reject"
           successMessage="Invoice rejected"
-          hint="The agent reads this"
+          shownToAgent
           consequence="The booking stays open, and the agent can raise a new invoice."
           send={(body) => reject.mutateAsync({ params, body })}
         />

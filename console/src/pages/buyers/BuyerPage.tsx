@@ -1,18 +1,17 @@
 import { Link } from '@mui/material';
-import type { RouteKey } from '@rel/domain/api/contract';
+import type { Reply, RouteKey } from '@rel/domain/api/contract';
 import { formatIstDate, formatSlot } from '@rel/domain/rules/ist';
 import { rupees } from '@rel/domain/rules/money';
 import { BUYER_STATUS, TIMING_LABELS } from '@rel/domain/rules/buyers';
-import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
 import { LEAD_STATUS } from '@rel/domain/rules/stages';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useParams } from 'react-router';
 import { ActionButton } from '../../components/ActionButton';
-import { NeedsFields, needsForm, toNeedsInput } from '../../components/BuyerFields';
+import { BuyerNameWarning, NeedsFields, needsForm, toNeedsInput } from '../../components/BuyerFields';
 import { DescriptionList } from '../../components/DescriptionList';
+import { EditDialogButton } from '../../components/EditDialog';
 import { Pill } from '../../components/Pill';
 import { Field } from '../../components/Field';
-import { FormDialogButton } from '../../components/FormDialogButton';
 import { DataTable } from '../../components/DataTable';
 import { QueryState } from '../../components/QueryState';
 import { Page, Section } from '../../components/Page';
@@ -23,7 +22,7 @@ import { ProjectSuggestions } from './ProjectSuggestions';
 
 const REFRESHES: RouteKey[] = ['GET /ops/buyers', 'GET /ops/buyers/{id}', 'GET /ops/buyers/{id}/suggestions'];
 
-function BuyerActions({ buyer }: { buyer: PlatformBuyer }): ReactElement {
+function BuyerActions({ buyer }: { buyer: Reply<'GET /ops/buyers/{id}'> }): ReactElement {
   const params = { id: buyer.id };
   const edit = useApiMutation('PUT /ops/buyers/{id}', REFRESHES);
   const qualify = useApiMutation('POST /ops/buyers/{id}/qualify', REFRESHES);
@@ -38,22 +37,22 @@ function BuyerActions({ buyer }: { buyer: PlatformBuyer }): ReactElement {
           send={(body) => setAside.mutateAsync({ params, body })}
         />
       )}
-      <FormDialogButton
-        label="Edit"
+      <EditDialogButton
         title="Edit buyer"
-        submitLabel="Save"
         successMessage="Buyer saved"
         schema={needsForm}
-        defaults={toNeedsInput(buyer)}
+        record={buyer}
+        toInput={toNeedsInput}
         send={(body) => edit.mutateAsync({ params, body })}
       >
         {(control) => (
           <>
             <Field control={control} name="first_name" label="First name" />
+            <BuyerNameWarning control={control} phone={buyer.phone} />
             <NeedsFields control={control} />
           </>
         )}
-      </FormDialogButton>
+      </EditDialogButton>
       {buyer.state !== 'qualified' && (
         <ActionButton
           label="Qualify"

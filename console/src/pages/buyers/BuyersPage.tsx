@@ -5,7 +5,7 @@ import { BUYER_STATUS } from '@rel/domain/rules/buyers';
 import { newBuyer } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useNavigate } from 'react-router';
-import { NeedsFields, needsForm, toNeedsInput } from '../../components/BuyerFields';
+import { BuyerNameWarning, NeedsFields, needsForm, toNeedsInput } from '../../components/BuyerFields';
 import { Pill } from '../../components/Pill';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
@@ -34,6 +34,7 @@ function AddBuyer(): ReactElement {
       {(control) => (
         <>
           <Field control={control} name="first_name" label="First name" autoFocus />
+          <BuyerNameWarning control={control} />
           <Field control={control} name="phone" label="Mobile number" type="tel" />
           <NeedsFields control={control} />
         </>

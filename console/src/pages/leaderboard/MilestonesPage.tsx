@@ -1,7 +1,9 @@
 import { Button, Stack } from '@mui/material';
 import { type Milestone, milestoneEntry } from '@rel/domain/api/leaderboard';
 import { type ReactElement, useState } from 'react';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { PagedTable } from '../../components/DataTable';
@@ -13,34 +15,50 @@ const milestoneForm = milestoneEntry.extend({
   closings_needed: z.string().transform(Number).pipe(milestoneEntry.shape.closings_needed),
 });
 
-function MilestoneButton({ milestone }: { milestone?: Milestone }): ReactElement {
+type MilestoneControl = Control<z.input<typeof milestoneForm>, unknown, z.output<typeof milestoneForm>>;
+
+function MilestoneFields({ control }: { control: MilestoneControl }): ReactElement {
+  return (
+    <>
+      <Field control={control} name="closings_needed" label="Closings needed" />
+      <Field control={control} name="reward" label="Reward" />
+    </>
+  );
+}
+
+function AddMilestoneButton(): ReactElement {
   const add = useApiMutation('POST /ops/milestones', ['GET /ops/milestones']);
-  const change = useApiMutation('PUT /ops/milestones/{id}', [
-    'GET /ops/milestones',
-    'GET /ops/milestones/{id}',
-  ]);
   return (
     <FormDialogButton
-      label={milestone ? 'Edit' : 'Add milestone'}
+      label="Add milestone"
       title="Milestone"
       submitLabel="Save"
       successMessage="Milestone saved"
       schema={milestoneForm}
-      defaults={{
-        reward: milestone?.reward ?? '',
-        closings_needed: String(milestone?.closings_needed ?? ''),
-      }}
-      send={(body) =>
-        milestone ? change.mutateAsync({ params: { id: milestone.id }, body }) : add.mutateAsync({ body })
-      }
+      defaults={{ reward: '', closings_needed: '' }}
+      send={(body) => add.mutateAsync({ body })}
     >
-      {(control) => (
-        <>
-          <Field control={control} name="closings_needed" label="Closings needed" />
-          <Field control={control} name="reward" label="Reward" />
-        </>
-      )}
+      {(control) => <MilestoneFields control={control} />}
     </FormDialogButton>
+  );
+}
+
+function EditMilestoneButton({ milestone }: { milestone: Milestone }): ReactElement {
+  const edit = useApiMutation('PUT /ops/milestones/{id}', [
+    'GET /ops/milestones',
+    'GET /ops/milestones/{id}',
+  ]);
+  return (
+    <EditDialogButton
+      title="Milestone"
+      successMessage="Milestone saved"
+      schema={milestoneForm}
+      record={milestone}
+      toInput={({ reward, closings_needed }) => ({ reward, closings_needed: String(closings_needed) })}
+      send={(body) => edit.mutateAsync({ params: { id: milestone.id }, body })}
+    >
+      {(control) => <MilestoneFields control={control} />}
+    </EditDialogButton>
   );
 }
 
@@ -66,7 +84,7 @@ function UnlockedBy({ id }: { id: string }): ReactElement {
 export function MilestonesPage(): ReactElement {
   const remove = useApiMutation('DELETE /ops/milestones/{id}', ['GET /ops/milestones']);
   return (
-    <Page title="Milestones" actions={<MilestoneButton />}>
+    <Page title="Milestones" actions={<AddMilestoneButton />}>
       <PagedTable
         label="Milestones"
         pages={useApiList('GET /ops/milestones')}
@@ -77,7 +95,7 @@ export function MilestonesPage(): ReactElement {
           'Unlocked by': ({ id }) => <UnlockedBy id={id} />,
           Actions: (milestone) => (
             <Stack direction="row" sx={{ gap: 1 }}>
-              <MilestoneButton milestone={milestone} />
+              <EditMilestoneButton milestone={milestone} />
               <DeleteButton
                 name={milestone.reward}
                 warning="Agents will no longer see it, even where they unlocked it."

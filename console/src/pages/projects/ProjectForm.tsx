@@ -1,12 +1,14 @@
-import { Box, Button, Checkbox, FormControlLabel, FormHelperText, Stack } from '@mui/material';
+import { Box, Button, FormHelperText, Stack } from '@mui/material';
 import { groupDigits } from '@rel/domain/rules/money';
 import { EXAMPLE_REGULATOR_ID } from '@rel/domain/rules/regulator';
 import { projectFields, type StaffProject } from '@rel/domain/schemas/project';
 import { typedProjectFields } from '@rel/domain/schemas/typedProject';
 import type { ReactElement } from 'react';
-import { type Control, Controller, useFieldArray, useFormState } from 'react-hook-form';
+import { type Control, useFieldArray, useFormState } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { z } from 'zod';
+import { CheckboxField } from '../../components/CheckboxField';
+import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { useApiMutation } from '../../hooks/useApi';
@@ -19,8 +21,6 @@ const projectForm = z.object({
   configurations: z
     .array(z.object({ type, carpet_sqft, price_min, price_max, sold_out: z.boolean().optional() }))
     .pipe(projectFields.configurations),
-  /** The project when the form opened, so that only what was changed is sent and a colleague's edit survives. */
-  opened: z.custom<StaffProject>().optional(),
 });
 type Input = z.input<typeof projectForm>;
 type Output = z.output<typeof projectForm>;
@@ -43,12 +43,12 @@ function toProjectInput(project?: StaffProject): Input {
       price_max: groupDigits(unit.price_max),
       sold_out: unit.sold_out,
     })) ?? [EMPTY_CONFIGURATION],
-    opened: project,
   };
 }
 
-function changedFields({ opened, ...values }: Output): Partial<Output> {
-  const before = projectForm.safeParse(toProjectInput(opened)).data;
+/** Sending an unchanged score would drop the five factors, so only what changed is sent. */
+function changedFields(values: Output, base: StaffProject): Partial<Output> {
+  const before = projectForm.safeParse(toProjectInput(base)).data;
   return Object.fromEntries(
     Object.entries(values).filter(
       ([field, value]) => JSON.stringify(value) !== JSON.stringify(before?.[field as keyof Output]),
@@ -90,16 +90,7 @@ function ConfigurationFields({ control }: { control: FormControl }): ReactElemen
             placeholder="1.25 Cr"
           />
           <Stack direction="row" sx={{ gridColumn: '1 / -1', mt: -1.5, justifyContent: 'space-between' }}>
-            <Controller
-              control={control}
-              name={`configurations.${index}.sold_out`}
-              render={({ field: { value, onChange } }) => (
-                <FormControlLabel
-                  label="Sold out"
-                  control={<Checkbox checked={value} onChange={onChange} />}
-                />
-              )}
-            />
+            <CheckboxField control={control} name={`configurations.${index}.sold_out`} label="Sold out" />
             {fields.length > 1 && <Button onClick={() => remove(index)}>Remove</Button>}
           </Stack>
         </Box>
@@ -167,16 +158,17 @@ export function NewProjectButton(): ReactElement {
 export function EditProjectButton({ project }: { project: StaffProject }): ReactElement {
   const edit = useApiMutation('PATCH /ops/projects/{id}', PROJECT_READS);
   return (
-    <FormDialogButton
-      label="Edit"
+    <EditDialogButton
       title="Edit project"
-      submitLabel="Save"
       successMessage="Project saved"
       schema={projectForm}
-      defaults={toProjectInput(project)}
-      send={(values) => edit.mutateAsync({ params: { id: project.id }, body: changedFields(values) })}
+      record={project}
+      toInput={toProjectInput}
+      send={({ version, ...values }, base) =>
+        edit.mutateAsync({ params: { id: project.id }, body: { ...changedFields(values, base), version } })
+      }
     >
       {(control) => <ProjectFields control={control} project={project} />}
-    </FormDialogButton>
+    </EditDialogButton>
   );
 }

@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { DescriptionList } from '../../components/DescriptionList';
+import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
-import { FormDialogButton } from '../../components/FormDialogButton';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
 import { PROJECT_READS } from './projectStatus';
@@ -16,6 +16,11 @@ import { PROJECT_READS } from './projectStatus';
 type Factor = keyof ScoreFactors;
 
 const ratingForm = z.record(z.enum(SCORE_FACTORS.map(({ key }) => key)), typedProjectFields.score);
+
+function toRatingInput({ score_factors }: StaffProject): Record<Factor, string> {
+  const entries = SCORE_FACTORS.map(({ key }) => [key, String(score_factors?.[key] ?? '')]);
+  return Object.fromEntries(entries) as Record<Factor, string>;
+}
 
 function FactorFields({
   control,
@@ -39,17 +44,19 @@ export function RatingSection({ project }: { project: StaffProject }): ReactElem
   const { id, score, score_factors: factors, rated_at } = project;
   const edit = useApiMutation('PATCH /ops/projects/{id}', PROJECT_READS);
   const rate = (
-    <FormDialogButton
+    <EditDialogButton
       label="Rate"
       title="Rate the five factors"
-      submitLabel="Save"
       successMessage="Rating saved"
       schema={ratingForm}
-      defaults={Object.fromEntries(SCORE_FACTORS.map(({ key }) => [key, String(factors?.[key] ?? '')]))}
-      send={(score_factors) => edit.mutateAsync({ params: { id }, body: { score_factors } })}
+      record={project}
+      toInput={toRatingInput}
+      send={({ version, ...score_factors }) =>
+        edit.mutateAsync({ params: { id }, body: { score_factors, version } })
+      }
     >
       {(control) => <FactorFields control={control} />}
-    </FormDialogButton>
+    </EditDialogButton>
   );
   return (
     <Section title="Score" actions={rate}>

@@ -1,28 +1,36 @@
 import { Box } from '@mui/material';
 import type { Reply } from '@rel/domain/api/contract';
 import { platformSettingsSchema } from '@rel/domain/api/staff';
-import { useSubmission } from '@rel/domain/client/forms';
 import type { ReactElement } from 'react';
 import { Field } from '../../components/Field';
 import { Form } from '../../components/Form';
 import { QueryState } from '../../components/QueryState';
 import { Page, Section } from '../../components/Page';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { showSnackbar } from '../../services/snackbar';
 
-const EMPTY_SETTINGS = { legal_name: '', address: '', gstin: '', regulator_agent_id: '' };
+const EMPTY_SETTINGS = { legal_name: '', address: '', gstin: '', regulator_agent_id: '', version: 0 };
 
 function SettingsForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
-  const form = useSchemaForm(platformSettingsSchema, settings ?? EMPTY_SETTINGS);
-  const { control } = form;
   const save = useApiMutation('PUT /ops/settings', ['GET /ops/settings']);
-  const submission = useSubmission(form, async (body) => {
-    form.reset(await save.mutateAsync({ body }));
-    showSnackbar('Settings saved');
+  const { form, submission, conflicts, resetTo } = useEditForm({
+    schema: platformSettingsSchema,
+    record: settings ?? EMPTY_SETTINGS,
+    toInput: ({ legal_name, address, gstin, regulator_agent_id }) => ({
+      legal_name,
+      address,
+      gstin,
+      regulator_agent_id,
+    }),
+    async send(body): Promise<void> {
+      resetTo(await save.mutateAsync({ body }));
+      showSnackbar('Settings saved');
+    },
   });
+  const { control } = form;
   return (
-    <Form submission={submission} submitLabel="Save">
+    <Form submission={submission} conflicts={conflicts} submitLabel="Save">
       <Field
         control={control}
         name="legal_name"

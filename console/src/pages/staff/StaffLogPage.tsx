@@ -1,22 +1,30 @@
 import { Link, Typography } from '@mui/material';
+import type { StaffLogEntry } from '@rel/domain/api/staff';
 import { formatIstDate, formatIstTime } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
+import { BulletList } from '../../components/BulletList';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { useApiList } from '../../hooks/useApi';
 
 const RECORD_WITH_A_PAGE = /^\/ops(\/(?:bookings|buyers|leads|projects)\/[\da-f-]{36})/;
 
-function RecordLink({ path }: { path: string }): ReactElement {
+/** An entry from before descriptions were stored has only its route's summary and its path. */
+function Description({ description, action, path }: StaffLogEntry): ReactElement {
   const page = RECORD_WITH_A_PAGE.exec(path)?.[1];
+  const text = description ?? `${action}: ${path}`;
   return page ? (
     <Link component={RouterLink} to={page}>
-      {path}
+      {text}
     </Link>
   ) : (
-    <>{path}</>
+    <>{text}</>
   );
+}
+
+function formatChange({ field, from, to }: StaffLogEntry['changes'][number]): string {
+  return `${field}: ${from ?? 'none'} → ${to ?? 'none'}`;
 }
 
 export function StaffLogPage(): ReactElement {
@@ -33,8 +41,8 @@ export function StaffLogPage(): ReactElement {
             </Typography>
           ),
           Who: ({ staff_name }) => staff_name,
-          What: ({ action }) => action,
-          Where: ({ path }) => <RecordLink path={path} />,
+          What: (entry) => <Description {...entry} />,
+          Changes: ({ changes }) => changes.length > 0 && <BulletList items={changes.map(formatChange)} />,
         }}
       />
     </Page>

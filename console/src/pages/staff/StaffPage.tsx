@@ -4,6 +4,7 @@ import { formatIstDate } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { CheckboxField } from '../../components/CheckboxField';
+import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { PagedTable } from '../../components/DataTable';
@@ -34,18 +35,18 @@ function AddMember(): ReactElement {
   );
 }
 
-function MemberActions({ id, name, admin }: StaffMember): ReactElement {
+function MemberActions({ member }: { member: StaffMember }): ReactElement {
+  const { id, name } = member;
   const edit = useApiMutation('PUT /ops/staff/{id}', ['GET /ops/staff', 'GET /auth/session']);
   const remove = useApiMutation('DELETE /ops/staff/{id}', ['GET /ops/staff']);
   return (
     <Stack direction="row" sx={{ gap: 1 }}>
-      <FormDialogButton
-        label="Edit"
+      <EditDialogButton
         title={`Edit ${name}`}
-        submitLabel="Save"
         successMessage="Saved"
         schema={staffChange}
-        defaults={{ name, admin }}
+        record={member}
+        toInput={(record) => ({ name: record.name, admin: record.admin })}
         send={(body) => edit.mutateAsync({ params: { id }, body })}
       >
         {(control) => (
@@ -54,7 +55,7 @@ function MemberActions({ id, name, admin }: StaffMember): ReactElement {
             <CheckboxField control={control} name="admin" label={ADMIN_LABEL} />
           </>
         )}
-      </FormDialogButton>
+      </EditDialogButton>
       <FormDialogButton
         label="Remove"
         title={`Remove ${name}`}
@@ -86,7 +87,7 @@ export function StaffPage(): ReactElement {
           Phone: ({ phone }) => phone,
           Role: ({ admin }) => (admin ? 'Admin' : 'Staff'),
           Added: ({ created_at }) => formatIstDate(created_at),
-          Actions: (member) => <MemberActions {...member} />,
+          Actions: (member) => <MemberActions member={member} />,
         }}
       />
     </Page>

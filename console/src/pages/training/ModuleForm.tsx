@@ -5,10 +5,12 @@ import type { ReactElement } from 'react';
 import { type Control, useController, useFieldArray } from 'react-hook-form';
 import { z } from 'zod';
 import { FileButton } from '../../components/ActionButton';
+import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
+import { useFieldLabel } from '../../hooks/useFieldLabel';
 
 const MAX_OPTIONS = 6;
 const EMPTY_QUESTION = { q: '', options: '', answer: '' };
@@ -31,6 +33,7 @@ function ModuleFields({
 }): ReactElement {
   const upload = useApiMutation('POST /ops/videos');
   const { field: video, fieldState } = useController({ control, name: 'video_id' });
+  useFieldLabel(control, 'video_id', { label: 'Video', format: () => 'A video' });
   const quiz = useFieldArray({ control, name: 'quiz' });
 
   // Cleared during the upload, or saving meanwhile would silently keep the old video.
@@ -87,27 +90,44 @@ function ModuleFields({
   );
 }
 
-export function ModuleButton({ module }: { module?: TrainingModule }): ReactElement {
-  const create = useApiMutation('POST /ops/training', ['GET /ops/training']);
-  const change = useApiMutation('PUT /ops/training/{id}', ['GET /ops/training']);
-  const quiz = module?.quiz.map(({ q, options, answer }) => ({
+function toModuleInput({ title, topic, video_id, quiz }: TrainingModule): z.input<typeof moduleForm> {
+  const questions = quiz.map(({ q, options, answer }) => ({
     q,
     options: options.join('\n'),
     answer: String(answer + 1),
-  })) ?? [EMPTY_QUESTION];
+  }));
+  return { title, topic, video_id, quiz: questions };
+}
+
+export function AddModuleButton(): ReactElement {
+  const create = useApiMutation('POST /ops/training', ['GET /ops/training']);
   return (
     <FormDialogButton
-      label={module ? 'Edit' : 'Add module'}
+      label="Add module"
       title="Training module"
       submitLabel="Save"
       successMessage="Module saved"
       schema={moduleForm}
-      defaults={{ title: '', topic: 'project', video_id: '', ...module, quiz }}
-      send={(body) =>
-        module ? change.mutateAsync({ params: { id: module.id }, body }) : create.mutateAsync({ body })
-      }
+      defaults={{ title: '', topic: 'project', video_id: '', quiz: [EMPTY_QUESTION] }}
+      send={(body) => create.mutateAsync({ body })}
     >
       {(control) => <ModuleFields control={control} />}
     </FormDialogButton>
+  );
+}
+
+export function EditModuleButton({ module }: { module: TrainingModule }): ReactElement {
+  const edit = useApiMutation('PUT /ops/training/{id}', ['GET /ops/training']);
+  return (
+    <EditDialogButton
+      title="Training module"
+      successMessage="Module saved"
+      schema={moduleForm}
+      record={module}
+      toInput={toModuleInput}
+      send={(body) => edit.mutateAsync({ params: { id: module.id }, body })}
+    >
+      {(control) => <ModuleFields control={control} />}
+    </EditDialogButton>
   );
 }

@@ -5,12 +5,12 @@ import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { useApiMutation, useApiList } from '../../hooks/useApi';
 import { DeleteButton } from '../../components/DeleteButton';
-import { ModuleButton } from './ModuleForm';
+import { AddModuleButton, EditModuleButton } from './ModuleForm';
 
 export function TrainingPage(): ReactElement {
   const remove = useApiMutation('DELETE /ops/training/{id}', ['GET /ops/training']);
   return (
-    <Page title="Training" actions={<ModuleButton />}>
+    <Page title="Training" actions={<AddModuleButton />}>
       <PagedTable
         label="Modules"
         pages={useApiList('GET /ops/training')}
@@ -26,7 +26,7 @@ export function TrainingPage(): ReactElement {
           ),
           Actions: (module) => (
             <Stack direction="row" sx={{ gap: 1 }}>
-              <ModuleButton module={module} />
+              <EditModuleButton module={module} />
               <DeleteButton
                 name={module.title}
                 warning="Agents' progress in it goes too."
