@@ -87,6 +87,10 @@ test('check 1: a fresh account sees the empty message, and leads then arrive in 
   await expectAccessible(page, 'leads-own');
   await farah.click();
   await expect(page.getByText(/^Registration90 days left · Valid until/)).toBeVisible();
+  await expect(shown(page, /[ap]m – /)).toBeHidden();
+  await button(page, 'Move visit').click();
+  await button(page, 'Save').click();
+  await expect(shown(page, ', 11 am – 12 pm')).toBeVisible();
   await button(page, 'Edit needs').click();
   await page.getByLabel('Budget').fill('1.4 Cr');
   await tab(page, '3 BHK').click();

@@ -1,4 +1,4 @@
-import { DAY, HOUR, later, millis, formatSlot } from '@rel/domain/rules/ist';
+import { HOUR, later, millis, formatSlot } from '@rel/domain/rules/ist';
 import type { Lead } from '@rel/domain/schemas/lead';
 import { isHeld } from '@rel/domain/rules/stages';
 import { type ReactElement, useState } from 'react';
@@ -15,16 +15,15 @@ import { showSnackbar } from '../../stores/snackbar';
 import { DateTimeDialog } from './DateTimeDialog';
 
 export function VisitCard({ lead }: { lead: Lead }): ReactElement {
-  const { id, project, visit_slot_start, visit_slot_end } = lead;
+  const { id, project, visit_slot_start, visit_slot_end, all_day } = lead;
   const now = useNow();
   const { navigate } = useAppNavigation();
   const [moving, setMoving] = useState(false);
   const move = useApiMutation('PUT /leads/{id}/slot', [...LEAD_ROUTES]);
 
   async function moveTo(start: string): Promise<void> {
-    const length = millis(visit_slot_end) - millis(visit_slot_start);
-    // An own client's first slot is their whole expected day.
-    const body = { visit_slot_start: start, visit_slot_end: later(start, length < DAY / 2 ? length : HOUR) };
+    const length = all_day ? HOUR : millis(visit_slot_end) - millis(visit_slot_start);
+    const body = { visit_slot_start: start, visit_slot_end: later(start, length) };
     await move.mutateAsync({ params: { id }, body });
     showSnackbar('Visit moved');
   }
