@@ -7,28 +7,31 @@ import { Text } from './Text';
 
 interface HelperTextProps {
   error?: string;
+  /** Shown in place of the hint. It does not stop the form from being sent. */
+  warning?: string | null;
   hint?: string;
 }
 
 export type TextFieldProps = Omit<ComponentProps<typeof TextInput>, 'label' | 'error'> &
   HelperTextProps & { label: string };
 
-export function HelperText({ error, hint }: HelperTextProps): ReactElement | null {
-  if (!error && !hint) return null;
+export function HelperText({ error, warning, hint }: HelperTextProps): ReactElement | null {
+  if (!error && !warning && !hint) return null;
   return (
     <Text
       variant="bodySmall"
-      tone={error ? 'error' : 'neutral'}
+      tone={error ? 'error' : warning ? 'warning' : 'neutral'}
       role={error ? 'alert' : undefined}
+      aria-live={warning && !error ? 'polite' : undefined}
       style={styles.note}
     >
-      {error ?? hint}
+      {error ?? warning ?? hint}
     </Text>
   );
 }
 
 /** An outlined text field, with its error beside it. */
-export function TextField({ label, error, hint, ...input }: TextFieldProps): ReactElement {
+export function TextField({ label, error, warning, hint, ...input }: TextFieldProps): ReactElement {
   const { card } = usePalette();
   return (
     <View>
@@ -41,7 +44,7 @@ export function TextField({ label, error, hint, ...input }: TextFieldProps): Rea
         theme={{ colors: { background: card } }}
         {...input}
       />
-      <HelperText error={error} hint={hint} />
+      <HelperText error={error} warning={warning} hint={hint} />
     </View>
   );
 }

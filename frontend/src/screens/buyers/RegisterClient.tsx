@@ -1,6 +1,8 @@
 import { newRegistration } from '@rel/domain/api/buyers';
 import { useSubmission } from '@rel/domain/client/forms';
+import { hiddenPhonesWarning } from '@rel/domain/rules/hiddenPhones';
 import { istDay } from '@rel/domain/rules/ist';
+import { toE164 } from '@rel/domain/rules/phone';
 import { type ReactElement, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -32,6 +34,7 @@ export default function RegisterClient({ navigation, route }: ScreenProps<'Regis
     expected_visit: '',
   });
   const { control } = form;
+  const [name, phone] = form.watch(['buyer_name', 'buyer_phone']);
   const project = useController({ control, name: 'project_id' });
   const visit = useController({ control, name: 'expected_visit' });
   const register = useApiMutation('POST /registrations', ['GET /registrations']);
@@ -56,6 +59,7 @@ export default function RegisterClient({ navigation, route }: ScreenProps<'Regis
           control={control}
           name="buyer_name"
           label="Client's name"
+          warning={hiddenPhonesWarning(name, toE164(phone) ?? undefined)}
           autoCapitalize="words"
           autoComplete="off"
         />

@@ -1,3 +1,4 @@
+import { hiddenPhonesWarning } from '@rel/domain/rules/hiddenPhones';
 import { LEAD_CLOSED_MESSAGE } from '@rel/domain/rules/leadWork';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,10 +8,12 @@ import { Row } from '../../components/common/Row';
 import { TextField } from '../../components/common/TextField';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { useMessageDraft } from '../../hooks/useLeadDrafts';
+import { useMe } from '../../hooks/useMe';
 import { SPACE } from '../../styles/theme';
 
 export function Composer({ leadId, closed }: { leadId: string; closed: boolean }): ReactElement {
   const { text, setText, submit, busy, error } = useMessageDraft(leadId);
+  const ownPhone = useMe().data?.phone;
   const typed = text.trim() !== '';
   return (
     <BottomBar>
@@ -24,6 +27,7 @@ export function Composer({ leadId, closed }: { leadId: string; closed: boolean }
             onChangeText={setText}
             disabled={closed}
             error={error}
+            warning={hiddenPhonesWarning(text, ownPhone)}
             hint={closed ? LEAD_CLOSED_MESSAGE : undefined}
           />
         </View>

@@ -1,3 +1,4 @@
+import { hiddenPhonesWarning } from '@rel/domain/rules/hiddenPhones';
 import { NOTE_KINDS, type NoteKind } from '@rel/domain/rules/leadWork';
 import type { Lead } from '@rel/domain/schemas/lead';
 import { type ReactElement, useState } from 'react';
@@ -29,6 +30,7 @@ export function NoteCard({ lead }: { lead: Lead }): ReactElement {
         value={text}
         onChangeText={setText}
         error={error}
+        warning={hiddenPhonesWarning(text)}
         hint="Phone numbers are hidden when the note is saved."
       />
       <Button mode="contained-tonal" label="Save note" busy={busy} onPress={submit} />

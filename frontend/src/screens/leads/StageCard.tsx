@@ -1,5 +1,6 @@
 import type { StageMove } from '@rel/domain/api/leads';
 import { useSubmission } from '@rel/domain/client/forms';
+import { hiddenPhonesWarning } from '@rel/domain/rules/hiddenPhones';
 import { parseRupees, rupees, rupeesShort } from '@rel/domain/rules/money';
 import { type Lead, typedHomePrice } from '@rel/domain/schemas/lead';
 import { lostReason } from '@rel/domain/schemas/leadWork';
@@ -58,7 +59,15 @@ function StageDialog({
           hint={value ? `${rupees(value)} (${rupeesShort(value)})` : 'Such as 85 L or 1.25 Cr'}
         />
       )}
-      {stage === 'lost' && <ControlledField control={form.control} name="reason" label="Reason" multiline />}
+      {stage === 'lost' && (
+        <ControlledField
+          control={form.control}
+          name="reason"
+          label="Reason"
+          multiline
+          warning={hiddenPhonesWarning(form.watch('reason') ?? '')}
+        />
+      )}
       <ErrorCard failure={failure} />
     </Dialog>
   );
