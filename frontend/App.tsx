@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PaperIcon } from './src/components/common/Icon';
 import { SnackbarHost } from './src/components/common/SnackbarHost';
+import { TapShield } from './src/components/common/TapShield';
 import { usePalette } from './src/hooks/usePalette';
 import { Root } from './src/navigation/Root';
 import { watchConnection } from './src/services/connection';
@@ -24,6 +25,7 @@ export default function App(): ReactElement {
           <StatusBar style="light" />
           <Root />
           <SnackbarHost />
+          <TapShield />
         </View>
       </PaperProvider>
     </SafeAreaProvider>

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 export interface SnackbarMessage {
   text: string;
+  action?: { label: string; onPress(): void };
   serial: number;
 }
 
@@ -22,8 +23,8 @@ export const useSnackbar = create<SnackbarState>(() => ({
 let serial = 0;
 
 /** Shows the result of an action, replacing the last one. */
-export function showSnackbar(text: string): void {
-  useSnackbar.setState({ current: { text, serial: ++serial } });
+export function showSnackbar(text: string, action?: SnackbarMessage['action']): void {
+  useSnackbar.setState({ current: { text, action, serial: ++serial } });
 }
 
 /** Shows a notice, after any result that is on screen. */

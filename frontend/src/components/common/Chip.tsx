@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
+import { useRowShiftGuard } from '../../hooks/useRowShiftGuard';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -74,6 +75,7 @@ export function CheckboxChips<Value extends string>(
   props: ChipGroupProps<Value, readonly Value[]> & { onChange(values: Value[]): void },
 ): ReactElement {
   const { label, options, value, onChange, getLabel = String } = props;
+  useRowShiftGuard(options);
   const toggle = (option: Value): void =>
     onChange(value.includes(option) ? value.filter((other) => other !== option) : [...value, option]);
   return (

@@ -7,6 +7,7 @@ import { SearchField } from '../../components/common/SearchField';
 import { Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { useApiQuery } from '../../hooks/useApi';
+import { useRowShiftGuard } from '../../hooks/useRowShiftGuard';
 
 const MATCHES_SHOWN = 4;
 
@@ -61,5 +62,7 @@ function ChosenProject({ projectId, onChange }: ChooserProps): ReactElement {
 }
 
 export function ProjectChooser(props: ChooserProps): ReactElement {
+  // Choosing replaces the matches, and the calendar moves up to where they were.
+  useRowShiftGuard([props.projectId]);
   return props.projectId ? <ChosenProject {...props} /> : <ProjectSearch onChange={props.onChange} />;
 }

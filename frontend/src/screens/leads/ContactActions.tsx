@@ -9,6 +9,7 @@ import { useApiMutation } from '../../hooks/useApi';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServerConfig } from '../../hooks/useServerConfig';
 import { showSnackbar } from '../../stores/snackbar';
+import { blockTaps } from '../../stores/tapShield';
 import { SPACE } from '../../styles/theme';
 
 export function ContactActions({ lead }: { lead: AgentLead }): ReactElement {
@@ -24,18 +25,18 @@ export function ContactActions({ lead }: { lead: AgentLead }): ReactElement {
       );
   }
 
+  function requestCall(): void {
+    // On a fast network the button is free again before a double tap has ended.
+    blockTaps();
+    call.mutate({ params: { id } }, { onSuccess: dial });
+  }
+
   return (
     <>
       <Row wrap style={styles.actions}>
         {stage !== 'lost' && (
           <View style={styles.action}>
-            <Button
-              icon="phone"
-              label="Call"
-              needsNetwork
-              busy={call.isPending}
-              onPress={() => call.mutate({ params: { id } }, { onSuccess: dial })}
-            />
+            <Button icon="phone" label="Call" needsNetwork busy={call.isPending} onPress={requestCall} />
           </View>
         )}
         <Button

@@ -11,6 +11,9 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { useApiMutation, useNow } from '../../hooks/useApi';
 import { LEAD_ROUTES, useFollowUps } from '../../hooks/useLeads';
+import { useRowShiftGuard } from '../../hooks/useRowShiftGuard';
+import { showSnackbar } from '../../stores/snackbar';
+import { blockTaps } from '../../stores/tapShield';
 import { DateTimeDialog } from './DateTimeDialog';
 
 const CHANGE = 'PATCH /leads/{id}/follow-ups/{follow_up_id}';
@@ -21,6 +24,22 @@ function FollowUpRow({ followUp, now }: { followUp: FollowUp; now: number }): Re
   const params = { id: followUp.lead_id, follow_up_id: followUp.id };
   const when = formatIstDateTime(followUp.due_at, now);
   const late = millis(followUp.due_at) <= now;
+
+  function undo(): void {
+    move
+      .mutateAsync({ params, body: { done: false } })
+      .catch(({ message }: Error) => showSnackbar(`Not undone. ${message}`));
+  }
+
+  function markDone(): void {
+    blockTaps();
+    // Not `mutate`'s callbacks: they are dropped if the refreshed list has already removed this row.
+    finish.mutateAsync({ params, body: { done: true } }).then(
+      () => showSnackbar('Marked as done', { label: 'Undo', onPress: undo }),
+      () => undefined,
+    );
+  }
+
   return (
     <>
       <Row>
@@ -38,7 +57,7 @@ function FollowUpRow({ followUp, now }: { followUp: FollowUp; now: number }): Re
           label="Done"
           accessibilityLabel={`Done ${when}`}
           busy={finish.isPending}
-          onPress={() => finish.mutate({ params, body: { done: true } })}
+          onPress={markDone}
         />
       </Row>
       <ErrorCard failure={finish.error} />
@@ -58,9 +77,11 @@ export function FollowUpsCard({ leadId }: { leadId: string }): ReactElement {
   const now = useNow();
   const [adding, setAdding] = useState(false);
   const add = useApiMutation('POST /leads/{id}/follow-ups', [...LEAD_ROUTES]);
+  const followUps = useFollowUps(leadId);
+  useRowShiftGuard(followUps.data?.map(({ id }) => id) ?? []);
   return (
     <Card title="Follow-ups" icon="bell-outline">
-      <QueryView query={useFollowUps(leadId)} skeleton={<Skeleton count={1} />}>
+      <QueryView query={followUps} skeleton={<Skeleton count={1} />}>
         {(pending) =>
           pending.length ? (
             pending.map((followUp) => <FollowUpRow key={followUp.id} followUp={followUp} now={now} />)

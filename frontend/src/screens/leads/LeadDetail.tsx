@@ -11,7 +11,7 @@ import { BuyerCard } from './BuyerCard';
 import { FollowUpsCard } from './FollowUpsCard';
 import { LeadUnavailable } from './LeadUnavailable';
 import { NoteCard } from './NoteCard';
-import { RefusedNote } from './RefusedNote';
+import { RefusedNotes } from './RefusedNotes';
 import { StageCard } from './StageCard';
 import { TimelineCard } from './TimelineCard';
 import { VisitCard } from './VisitCard';
@@ -24,7 +24,7 @@ export default function LeadDetail({ route }: ScreenProps<'LeadDetail'>): ReactE
   return (
     // Keyed, so that a draft for one buyer never shows under another.
     <Page key={id} onRefresh={() => refreshRoutes(cache, [...LEAD_ROUTES])}>
-      {unsent.map((note) => note.refusal && <RefusedNote key={note.id} note={note} />)}
+      <RefusedNotes notes={unsent} />
       {query.error?.status === 404 ? (
         <LeadUnavailable />
       ) : (

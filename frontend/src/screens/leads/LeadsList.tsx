@@ -12,7 +12,7 @@ import { useLeadsIn } from '../../hooks/useLeads';
 import type { ScreenProps } from '../../navigation/params';
 import { useOutbox } from '../../stores/outbox';
 import { LeadRow } from './LeadRow';
-import { RefusedNote } from './RefusedNote';
+import { RefusedNotes } from './RefusedNotes';
 
 const TAB_NAMES: Record<LeadTab, string> = { active: 'Active', own: 'Own clients', closed: 'Closed' };
 
@@ -21,7 +21,7 @@ export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
   const leads = useLeadsIn(tab, q);
-  const refused = useOutbox().notes.filter(({ refusal }) => refusal);
+  const { notes } = useOutbox();
   const now = useNow();
 
   function registerClient(): void {
@@ -70,9 +70,7 @@ export default function LeadsList({ navigation, route }: ScreenProps<'LeadsList'
             getLabel={(option) => TAB_NAMES[option]}
             onChange={(chosen) => navigation.setParams({ tab: chosen })}
           />
-          {refused.map((note) => (
-            <RefusedNote key={note.id} note={note} />
-          ))}
+          <RefusedNotes notes={notes} />
           {tab === 'own' && (
             <Button
               mode="outlined"

@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Callout } from '../../components/common/Callout';
 import { useNow } from '../../hooks/useApi';
 import { useConnectionLost } from '../../hooks/useConnectionLost';
+import { useRowShiftGuard } from '../../hooks/useRowShiftGuard';
 import { useWarningActions } from '../../hooks/useWarningActions';
 import { refreshQueueStatus } from '../../services/queueStatus';
 import { useDevice } from '../../stores/device';
@@ -23,9 +24,11 @@ export function QueueWarnings({ status }: { status: QueueStatus }): ReactElement
     if (staleAt) void refreshQueueStatus();
   }, [staleAt]);
 
+  const warnings = findWarnings({ status, notifications, connectionLost, now });
+  useRowShiftGuard(warnings.map(({ icon }) => icon));
   return (
     <>
-      {findWarnings({ status, notifications, connectionLost, now }).map(({ action, ...warning }) => (
+      {warnings.map(({ action, ...warning }) => (
         <Callout
           key={warning.icon}
           {...warning}

@@ -6,6 +6,7 @@ import { Row } from '../../../components/common/Row';
 import { SearchField } from '../../../components/common/SearchField';
 import { Text } from '../../../components/common/Text';
 import { useMe } from '../../../hooks/useMe';
+import { useRowShiftGuard } from '../../../hooks/useRowShiftGuard';
 import { toFilterValue, type CriteriaProps, sameLocalities } from './criteria';
 
 const MAX_SHOWN = 16;
@@ -37,6 +38,10 @@ export function LocalityFilter(
     .slice(0, MAX_SHOWN)
     .map(({ name }) => name);
   const shown = [...new Map([...chosen, ...busiest].map((name) => [localityKey(name), name]))].sort();
+  useRowShiftGuard(
+    shown.map(([key]) => key),
+    search,
+  );
   return (
     <>
       {known.length > MAX_SHOWN && (

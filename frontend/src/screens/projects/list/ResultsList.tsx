@@ -9,6 +9,7 @@ import { Row } from '../../../components/common/Row';
 import { Skeleton } from '../../../components/common/Skeleton';
 import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
+import { useRowShiftGuard } from '../../../hooks/useRowShiftGuard';
 import { SPACE } from '../../../styles/theme';
 import { projectCount } from '../format';
 import { LastUpdated } from '../parts/LastUpdated';
@@ -61,6 +62,10 @@ export function ResultsList({ results, onSort }: ListProps): ReactElement {
   const wanted = JSON.stringify(query);
   const [shown, setShown] = useState(wanted);
   if (shown !== wanted && !pages.isPlaceholderData) setShown(wanted);
+  useRowShiftGuard(
+    pages.items.map(({ id }) => id),
+    shown,
+  );
 
   const skeleton = <Skeleton photoHeight={useCoverHeight()} />;
   const empty = describeEmptyResults(results);

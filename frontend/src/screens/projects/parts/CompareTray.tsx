@@ -9,6 +9,7 @@ import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePalette } from '../../../hooks/usePalette';
+import { useRowShiftGuard } from '../../../hooks/useRowShiftGuard';
 import { RADIUS, READING_WIDTH, SPACE, TOUCH_TARGET } from '../../../styles/theme';
 import { dropFromShortlist, useShortlist } from '../shortlist';
 import { Touchable } from './Touchable';
@@ -33,6 +34,7 @@ export function CompareTray(): ReactElement | null {
   const { card, text } = usePalette();
   const { picked } = useShortlist();
 
+  useRowShiftGuard(picked.map(({ id }) => id));
   if (!picked.length) return null;
   return (
     <BottomBar>

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { Callout } from '../../components/common/Callout';
 import { Card } from '../../components/common/Card';
 import { Text } from '../../components/common/Text';
+import { useRowShiftGuard } from '../../hooks/useRowShiftGuard';
 import { discardNote } from '../../services/noteOutbox';
 import type { QueuedNote } from '../../stores/outbox';
 import { useSession } from '../../stores/session';
 
-export function RefusedNote({ note }: { note: QueuedNote }): ReactElement {
+function RefusedNote({ note }: { note: QueuedNote }): ReactElement {
   const agentId = useSession().agentId ?? '';
   return (
     <Card title={note.about} icon="note-alert-outline">
@@ -19,4 +20,11 @@ export function RefusedNote({ note }: { note: QueuedNote }): ReactElement {
       />
     </Card>
   );
+}
+
+/** Those of `notes` that the server refused. Each stays until the agent discards it. */
+export function RefusedNotes({ notes }: { notes: QueuedNote[] }): ReactElement[] {
+  const refused = notes.filter(({ refusal }) => refusal);
+  useRowShiftGuard(refused.map(({ id }) => id));
+  return refused.map((note) => <RefusedNote key={note.id} note={note} />);
 }
