@@ -6,12 +6,82 @@ const TESTS = ['**/__tests__/**', '**/testing/**', 'e2e/**', 'bench/**'];
 
 /** Imports never point back up: `files` may not import anything that matches `regex`. */
 function layer(files, regex, message) {
-  const patterns = [{ regex, message, allowTypeImports: true }];
+  return restrict(files, [{ regex, message, allowTypeImports: true }]);
+}
+
+/** Lowest first. A subject may use those before it; what goes the other way is an event or a workflow. */
+const SUBJECTS = [
+  'accounts',
+  'staff',
+  'projects',
+  'buyers',
+  'leads',
+  'queue',
+  'billing',
+  'training',
+  'leaderboard',
+];
+
+/** What each backend folder may not import, besides the inside of a subject. */
+const BACKEND_LAYERS = {
+  'routes,middleware': [
+    '/(models|gateways|jobs|subscribers|demo)(/|$)|^kysely',
+    'A route calls workflows and services',
+  ],
+  'workflows,subscribers,jobs,realtime,wording': [
+    '/(routes|middleware|models|demo)(/|$)|^(express|kysely)$',
+    'No HTTP and no SQL here',
+  ],
+  commands: ['/models(/|$)', 'A command calls services'],
+  demo: ['/(routes|middleware)/(?!handlers)', 'The demo calls services'],
+  'database,config,uploads': [
+    '/(routes|middleware|workflows|subscribers|services|models|jobs|realtime|demo)(/|$)',
+    'Plumbing knows no subject',
+  ],
+  gateways: [
+    '/(routes|middleware|workflows|subscribers|services|models|jobs|realtime|demo)(/|$)',
+    'A gateway talks to one outside server',
+  ],
+};
+
+const ONE_WAY_IN = {
+  regex: `/(services|models)/(${SUBJECTS.join('|')})/`,
+  message: "Use the subject's index.ts",
+};
+
+function restrict(files, patterns) {
   return {
     files,
     ignores: TESTS,
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
   };
+}
+
+function subjectRules(subject, rank) {
+  const others = SUBJECTS.filter((other) => other !== subject).join('|');
+  const higher = SUBJECTS.slice(rank + 1).join('|') || '$^';
+  const shared = [
+    { regex: `(^\\.\\.|/services|/models)/(${others})/`, message: ONE_WAY_IN.message },
+    { regex: `(^\\.\\.|/services|/models)/(${higher})$`, message: 'A subject uses only lower ones' },
+  ];
+  const above = 'routes|middleware|workflows|subscribers|jobs|realtime|demo';
+  return [
+    restrict(
+      [`backend/src/services/${subject}/**`],
+      [
+        ...shared,
+        {
+          regex: `/(${above})(/|$)|/models/(${others})$|^(express|kysely)$`,
+          message: 'A service holds rules: no HTTP, no SQL',
+        },
+        { regex: '/wording/(?!texts)', message: 'A service says what happened, and others word it' },
+      ],
+    ),
+    restrict(
+      [`backend/src/models/${subject}/**`],
+      [...shared, { regex: `/(${above}|services|gateways|wording)(/|$)`, message: 'A model holds SQL only' }],
+    ),
+  ];
 }
 
 export default defineConfig(
@@ -75,30 +145,23 @@ export default defineConfig(
     },
   },
   layer(['domain/**'], '^@rel/|/(backend|frontend|console)/', 'domain imports no other workspace'),
-  layer(
-    ['backend/src/*.ts', 'backend/src/commands/serve.ts'],
-    '^\\.+/demo/',
-    'Only the demo command loads the demo',
+  restrict(
+    ['backend/src/*.ts'],
+    [ONE_WAY_IN, { regex: '^\\./demo/', message: 'Only the demo command loads the demo' }],
   ),
-  layer(
-    ['backend/src/{routes,middleware}/**'],
-    '/(models|gateways|jobs|demo)/|^kysely',
-    'A route calls services',
+  Object.entries(BACKEND_LAYERS).map(([folders, [regex, message]]) =>
+    restrict(
+      folders.split(',').map((folder) => `backend/src/${folder}/**`),
+      [
+        { ...ONE_WAY_IN, allowTypeImports: folders.includes('database') },
+        { regex, message, allowTypeImports: true },
+      ],
+    ),
   ),
-  layer(
-    ['backend/src/{services,jobs,realtime}/**'],
-    '/(routes|middleware|demo)/|^(express|kysely)$',
-    'A service holds rules: no HTTP, no SQL',
-  ),
-  layer(
-    ['backend/src/models/**'],
-    '/(routes|middleware|services|jobs|gateways|realtime|demo)/',
-    'A model holds SQL only',
-  ),
-  layer(
-    ['backend/src/gateways/**'],
-    '/(routes|middleware|services|jobs|models|realtime|demo)/',
-    'A gateway talks to one outside server',
+  SUBJECTS.flatMap(subjectRules),
+  restrict(
+    ['frontend/src/navigation/params.ts'],
+    [{ regex: '^\\.', message: 'Every screen imports this, so an import here makes a circle' }],
   ),
   layer(['frontend/src/screens/**'], '/services/api$', 'A screen calls hooks; a hook calls the API'),
   layer(

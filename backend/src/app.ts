@@ -7,6 +7,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import { LOOPBACK } from './config/settings';
 import type { Context } from './context';
 import type { Loop } from './jobs/loop';
+import { timeAnswers } from './middleware/answers';
 import { answerFailures } from './middleware/failures';
 import { limitPerAddress } from './middleware/limits';
 import { observeRequests } from './middleware/observe';
@@ -30,6 +31,7 @@ export function buildApp(ctx: Context, loops: Loop[], extraRoutes: RequestHandle
   app.use(
     API_PREFIX,
     limitPerAddress(ctx.settings.REQUESTS_PER_MINUTE, MINUTE),
+    timeAnswers(ctx),
     mountRoutes(ctx, ROUTES, HANDLERS),
     ...extraRoutes,
   );

@@ -3,11 +3,13 @@ import type { Metrics } from './config/metrics';
 import type { Settings } from './config/settings';
 import type { Vault } from './config/vault';
 import type { Db } from './database';
+import type { Subscriber } from './events';
 import type { FileStore } from './gateways/files';
 import type { PushSender } from './gateways/push';
 import type { RoutingGateway } from './gateways/routing';
 import type { SmsGateway } from './gateways/sms';
 import type { Hub } from './realtime/hub';
+import type { AnswersUnderWay } from './services/queue';
 
 export interface Gateways {
   sms: SmsGateway;
@@ -27,4 +29,10 @@ export interface Context extends Gateways {
   hub: Hub;
   log: Log;
   metrics: Metrics;
+  subscribers: Subscriber[];
+  answers: AnswersUnderWay;
+  /** Set in a staff member's request, for the staff log. */
+  staffRequest?: { staff_id: string; staff_name: string; action: string; path: string };
 }
+
+export type TrxContext = Omit<Context, 'db' | 'sms' | 'push'>;

@@ -14,12 +14,15 @@ import { openEngine } from './database/open';
 import { fileStore } from './gateways/files';
 import { pushSender } from './gateways/push';
 import { routingGateway } from './gateways/routing';
-import { JOBS } from './jobs';
+import { allJobs } from './jobs';
 import { type Job, startLoop } from './jobs/loop';
 import { startRelay } from './jobs/relay';
 import { Hub } from './realtime/hub';
 import { serveSockets } from './realtime/sockets';
-import { appointFirstAdmin, checkDataKey } from './services/accounts';
+import { checkDataKey } from './services/accounts';
+import { AnswersUnderWay } from './services/queue';
+import { appointFirstAdmin } from './services/staff';
+import { SUBSCRIBERS } from './subscribers';
 
 const DRAIN_MS = 10_000;
 
@@ -59,7 +62,7 @@ async function drain(server: Server): Promise<void> {
 }
 
 export async function startService(assembly: Assembly): Promise<Service> {
-  const { settings, gateways, demo, jobs = JOBS, log = createLog(settings.LOG_LEVEL) } = assembly;
+  const { settings, gateways, demo, jobs = allJobs(), log = createLog(settings.LOG_LEVEL) } = assembly;
   const engine = assembly.engine ?? (await openEngine(settings, log));
   const teardown: (() => unknown)[] = [() => engine.close()];
   const stop = async (): Promise<void> => {
@@ -77,6 +80,8 @@ export async function startService(assembly: Assembly): Promise<Service> {
       hub: new Hub(),
       log,
       metrics: createMetrics(),
+      subscribers: SUBSCRIBERS,
+      answers: new AnswersUnderWay(),
       push: pushSender(settings, log),
       routing: routingGateway(settings, log),
       ...gateways,

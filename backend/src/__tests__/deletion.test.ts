@@ -123,16 +123,16 @@ test("afterwards the agent's details are in no table, file or PDF; the invoices 
   await agent.api('POST /offers/{id}/accept', at(await offerTo(agent)));
   await agent.api('POST /leads/{id}/notes', {
     ...at(released),
-    body: { id: randomUUID(), kind: 'general', text: 'Wants east facing. QUILLON' },
+    body: { id: randomUUID(), kind: 'general', text: 'Wants east facing. ZUBEDA  QUILLON' },
   });
   await agent.api('POST /leads/{id}/messages', {
     ...at(released),
-    body: { id: randomUUID(), text: 'Hello, this is Zubeda Quillon' },
+    body: { id: randomUUID(), text: 'Hello, this is Zubeda' },
   });
   await service.admin.api('POST /ops/leads/{id}/release', { ...at(released), body: await slotIn(service) });
   await move(agent, await addLockedLead(service, agent), {
     stage: 'lost',
-    reason: 'Did not want to meet Zubeda',
+    reason: 'Did not want to meet Zubeda Quillon',
   });
   await addVisit(service, { project });
   const pending = await offerTo(agent);
@@ -140,7 +140,7 @@ test("afterwards the agent's details are in no table, file or PDF; the invoices 
   const booking = await addSignedBooking(service, agent);
   await service.admin.api('PUT /ops/bookings/{id}/document', {
     ...at(booking),
-    file: new File([`%PDF- Witness: ${form.name}`], 'a.pdf'),
+    file: new File(['%PDF- Sample agreement'], 'a.pdf'),
   });
   await deciding(service, await raise(agent, booking, { gst_number, address })).reject(
     `${form.bank_account} at ${form.bank_ifsc} is closed; rang ${form.phone}`,
@@ -169,7 +169,8 @@ test("afterwards the agent's details are in no table, file or PDF; the invoices 
   await socket.closed;
   expect((await refusal(agent.api('GET /me'))).status).toBe(401);
 
-  const { invoices } = await service.admin.api('GET /ops/bookings/{id}', at(booking));
+  const { invoices, document_url } = await service.admin.api('GET /ops/bookings/{id}', at(booking));
+  expect(await (await fetch(document_url)).text()).toBe('%PDF- Sample agreement');
   const pdfs = await Promise.all(
     invoices.map(async ({ number, pdf_url }) => [number, (await readPdf(pdf_url)).text]),
   );
@@ -246,7 +247,7 @@ test('an agent who registered themself as a client is gone from there too, and o
   const register = (buyer_name, buyer_phone) =>
     agent.api('POST /registrations', { body: { buyer_name, buyer_phone, project_id, expected_visit } });
   const own = await register(self.name, self.phone);
-  const client = await register('Meera (via Ysolde)', '+919648205732');
+  const client = await register('Meera (via Ysolde Varnik)', '+919648205732');
   const { lead_id } = await service.admin.api('POST /ops/registrations/{id}/accept', at(own));
   await move(agent, { id: lead_id }, { stage: 'lost', reason: 'Only trying the form' });
   await eventually(async () => !(await service.db.selectFrom('deliveries').select('id').execute()).length);

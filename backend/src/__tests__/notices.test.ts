@@ -1,5 +1,5 @@
 import { transact } from '../database';
-import { notify } from '../services/accounts/notices';
+import { sendNotice } from '../subscribers/notices';
 import { addAgent } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
 
@@ -8,13 +8,13 @@ beforeAll(async () => void (service = await startTestService()));
 afterAll(() => service.stop());
 
 const draft = (agent, title, kind = 'queue') => ({ agent_id: agent.id, kind, title, body: 'Sample body' });
-const send = (...args) => transact(service.ctx, (trx) => notify(service.ctx, trx, draft(...args)));
+const send = (...args) => transact(service.ctx, (trx) => sendNotice(trx, draft(...args)));
 
 test('an event goes out only if its cause commits, and only to its agent', async () => {
   const [agent, other] = [await addAgent(service), await addAgent(service)];
   const [socket, otherSocket] = [await agent.listen(), await other.listen()];
   const failing = transact(service.ctx, async (trx) => {
-    await notify(service.ctx, trx, draft(agent, 'Rolled back'));
+    await sendNotice(trx, draft(agent, 'Rolled back'));
     throw new Error('The cause failed');
   });
   await expect(failing).rejects.toThrow('The cause failed');
@@ -31,7 +31,7 @@ test('transactions that commit out of order each reach the socket once', async (
   await Promise.all(
     titles.map((title, n) =>
       transact(service.ctx, async (trx) => {
-        await notify(service.ctx, trx, draft(agent, title));
+        await sendNotice(trx, draft(agent, title));
         await new Promise((resolve) => setTimeout(resolve, (n * 7) % 20));
       }),
     ),

@@ -113,8 +113,8 @@ test('the database itself refuses a second pending offer, a second owner and a l
   const { first, second, lead, offer } = await offerToFirst();
   const other = await addLockedLead(service, second);
   const insert = (leadId, agentId, state) =>
-    sql`insert into offers (lead_id, agent_id, state, sent_at, expires_at, drive_minutes, drive_approx)
-      values (${leadId}, ${agentId}, ${state}, now(), now(), 1, true)`.execute(service.db);
+    sql`insert into offers (lead_id, agent_id, state, sent_at, expires_at, drive_minutes, drive_approx, visit_slot_start, visit_slot_end)
+      values (${leadId}, ${agentId}, ${state}, now(), now(), 1, true, now(), now())`.execute(service.db);
   const acceptLate = () =>
     sql`update offers set state = 'accepted', ended_at = expires_at + interval '1 ms' where id = ${offer.id}`.execute(
       service.db,

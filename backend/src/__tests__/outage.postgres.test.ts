@@ -1,6 +1,6 @@
 import { startScratchPostgres } from '../../../scripts/postgres';
 import { transact } from '../database';
-import { notify } from '../services/accounts/notices';
+import { sendNotice } from '../subscribers/notices';
 import { addAgent } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
 
@@ -18,7 +18,7 @@ test('while PostgreSQL is away callers get a clear error, and the service recove
     postgres.start();
     await eventually(async () => (await health()).success);
     await transact(service.ctx, (trx) =>
-      notify(service.ctx, trx, { agent_id: agent.id, kind: 'queue', title: 'Back', body: 'Sample' }),
+      sendNotice(trx, { agent_id: agent.id, kind: 'queue', title: 'Back', body: 'Sample' }),
     );
     expect((await socket.next('notice.new')).title).toBe('Back');
   } finally {

@@ -2,7 +2,8 @@ import { DAY, HOUR, istDay, istInstant, later, MINUTE } from '@rel/domain/rules/
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { transact } from '../database';
-import { viewQueue } from '../models/queue/dispatches';
+import { viewQueue } from '../models/queue/passes';
+import { writeLocation } from '../models/queue/positions';
 import { forgetOldSkips } from '../services/queue/expiry';
 import { addAgent, addBuyer, addLockedLead, addProject, slotIn, WHITEFIELD } from '../testing/fixtures';
 import { refusal } from '../testing/harness';
@@ -233,6 +234,7 @@ describe('an agent is skipped, and keeps their place,', () => {
     const buyer = await addBuyer(service, { source: 'agent_own' });
     await addLockedLead(service, agent, {
       buyer,
+      all_day: true,
       visit_slot_start: dayStart,
       visit_slot_end: later(dayStart, DAY),
     });
@@ -282,7 +284,10 @@ describe('a waiting lead', () => {
     const agent = await addQueuedAgent(service);
     const lead = await queue.visit({ project: await addProject(service, kmAway(40)) });
 
-    await service.db.updateTable('projects').set(WHITEFIELD).where('id', '=', lead.project_id).execute();
+    await service.admin.api('PATCH /ops/projects/{id}', {
+      params: { id: lead.project_id },
+      body: WHITEFIELD,
+    });
 
     expect(await queue.holder(lead)).toBe(agent.id);
   });
@@ -293,12 +298,8 @@ describe('a waiting lead', () => {
     await queue.visit();
 
     const { agents } = await transact(service.ctx, async (trx) => {
-      await trx
-        .updateTable('agents')
-        .set({ last_lat: kmAway(39).lat })
-        .where('id', '=', mover.id)
-        .execute();
-      return viewQueue(trx, 10);
+      await writeLocation(trx, mover.id, { ...kmAway(39), session_id: mover.id }, false);
+      return viewQueue(trx, 10, 'all');
     });
 
     expect(agents).toMatchObject([{ id: mover.id }]);

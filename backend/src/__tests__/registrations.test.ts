@@ -1,6 +1,4 @@
 import { addDays, DAY, istDay, istInstant, later, MINUTE } from '@rel/domain/rules/ist';
-import { transact } from '../database';
-import { expireRegistrationsOf } from '../services/buyers/registrations';
 import { fillInSettings, PLATFORM } from '../testing/bookings';
 import { addAgent, addBuyer, addLockedLead, addProject, addVisit, freshPhone } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
@@ -191,7 +189,7 @@ test('a pending one expires by itself after 14 days, and then blocks nobody', as
 test("a pending one expires with its agent's deletion", async () => {
   const phone = freshPhone();
   await register(agent, phone);
-  await transact(service.ctx, (trx) => expireRegistrationsOf(trx, agent.id));
+  await agent.api('DELETE /me');
   expect(await stateFor(rival, phone)).toBe('pending');
 });
 

@@ -1,9 +1,9 @@
 import { toE164 } from '@rel/domain/rules/phone';
-import { createLog } from '../config/log';
 import { type Environment, getsCodes, StartupError } from '../config/settings';
-import { advisoryLock, transact } from '../database';
+import { advisoryLock } from '../database';
 import { storedKeyDigest } from '../database/dump';
-import { findAgentByPhone, upsertAdmin } from '../services/accounts';
+import { findAgentByPhone } from '../services/accounts';
+import { upsertAdmin } from '../services/staff';
 import { withDatabase } from './withDatabase';
 
 export function admin(environment: Environment, typed: string): Promise<void> {
@@ -14,7 +14,7 @@ export function admin(environment: Environment, typed: string): Promise<void> {
       throw new StartupError('Use an Indian number, or add its country to SMS_COUNTRIES.');
     if (!(await storedKeyDigest(db)))
       throw new StartupError('The service has never run on this database. Check DATA_DIR and DATABASE_URL.');
-    await transact({ db, log: createLog('warn') }, async (trx) => {
+    await db.transaction().execute(async (trx) => {
       await advisoryLock(trx, 'phone', phone);
       if (await findAgentByPhone(trx, phone))
         throw new StartupError(`${phone} is an agent's phone. A phone is staff or an agent, never both.`);

@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import { compiledOnce } from './compiledOnce';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from './tables';
 
 /**
@@ -8,8 +7,12 @@ import type { Db } from './tables';
  */
 export const NOW = sql<string>`(select app_now())`;
 
-const selectNow = compiledOnce((db) => db.selectNoFrom(NOW.as('now')));
+/** The clock as it stood at an earlier `performance.now()` of this process. */
+export function clockAt(moment: number): RawBuilder<string> {
+  const elapsed = sql`${performance.now() - moment}::float8 * interval '1 millisecond'`;
+  return sql`(select date_trunc('milliseconds', coalesce(frozen_at, clock_timestamp() + shift - ${elapsed})) from clock)`;
+}
 
 export async function readClock(db: Db): Promise<string> {
-  return (await selectNow(db, {}))[0]?.now as string;
+  return (await db.selectNoFrom(NOW.as('now')).executeTakeFirstOrThrow()).now;
 }

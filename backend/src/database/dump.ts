@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db, Trx } from './tables';
+import type { Db } from './tables';
 
 const BATCH_ROWS = 2000;
 // Transaction ids mean nothing to another database, so their columns and the outbox are left out.
@@ -16,13 +16,13 @@ export async function dataTables(db: Db): Promise<string[]> {
 }
 
 /** A backup or a restore waits for the disk between its statements, and for locks, as long as that takes. */
-export async function liftTimeouts(trx: Trx): Promise<void> {
+export async function liftTimeouts(trx: Db): Promise<void> {
   await sql`set local idle_in_transaction_session_timeout = 0`.execute(trx);
   await sql`set local lock_timeout = 0`.execute(trx);
 }
 
 /** The length in bytes of what `dumpRows` gives on the same snapshot. */
-export async function dumpSize(trx: Trx, table: string): Promise<number> {
+export async function dumpSize(trx: Db, table: string): Promise<number> {
   const { rows } = await sql<{ size: number | null }>`
     select sum(length(convert_to(${DUMPED_ROW}::text, 'UTF8')) + 1) as size from ${sql.table(table)} dumped`.execute(
     trx,
@@ -31,7 +31,7 @@ export async function dumpSize(trx: Trx, table: string): Promise<number> {
 }
 
 /** A table's rows as lines of JSON. They stay text throughout, so no number or time is rounded. */
-export async function* dumpRows(trx: Trx, table: string): AsyncGenerator<string> {
+export async function* dumpRows(trx: Db, table: string): AsyncGenerator<string> {
   await sql`declare dump cursor for select ${DUMPED_ROW}::text as line from ${sql.table(table)} dumped`.execute(
     trx,
   );
@@ -43,7 +43,7 @@ export async function* dumpRows(trx: Trx, table: string): AsyncGenerator<string>
   await sql`close dump`.execute(trx);
 }
 
-export async function loadRows(trx: Trx, table: string, lines: AsyncIterable<string>): Promise<void> {
+export async function loadRows(trx: Db, table: string, lines: AsyncIterable<string>): Promise<void> {
   const { rows: columns } = await sql<{ name: string }>`
     select attname::text as name
     from pg_attribute where attrelid = ${table}::text::regclass and attnum > 0 and not attisdropped and attgenerated = '' and attname <> all(${TXID_COLUMNS})`.execute(
@@ -61,7 +61,7 @@ export async function loadRows(trx: Trx, table: string, lines: AsyncIterable<str
 }
 
 /** Empties `tables` and runs `load` with no triggers or foreign keys, since rows come in any order. The keys are checked at the end. */
-export async function reloadTables(trx: Trx, tables: string[], load: () => Promise<void>): Promise<void> {
+export async function reloadTables(trx: Db, tables: string[], load: () => Promise<void>): Promise<void> {
   const { rows: keys } = await sql<{ owner: string; name: string; definition: string }>`
     select conrelid::regclass::text as owner, conname::text as name, pg_get_constraintdef(oid) as definition
     from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`.execute(trx);
@@ -110,7 +110,7 @@ export async function readSequences(db: Db): Promise<Record<string, number>> {
   return Object.fromEntries(rows.map(({ name, value }) => [name, value]));
 }
 
-export async function writeSequences(trx: Trx, sequences: Record<string, number>): Promise<void> {
+export async function writeSequences(trx: Db, sequences: Record<string, number>): Promise<void> {
   for (const [name, value] of Object.entries(sequences))
     await sql`select setval(${name}::text::regclass, ${value})`.execute(trx);
 }

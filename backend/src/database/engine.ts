@@ -3,7 +3,7 @@ import { isLocal, watchPublished } from './outbox';
 import type { Db, Tables } from './tables';
 
 /** These only make a screen or a job look again, so those of a moment share one hint. */
-const UNHURRIED = ['data.stale', 'offers.changed', 'queue.moved'];
+const UNHURRIED = ['data.stale', 'queue.moved'];
 const UNHURRIED_MS = 25;
 
 /** A database, embedded or not. */

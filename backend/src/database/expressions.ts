@@ -5,7 +5,16 @@ export function idList(ids: string[]): RawBuilder<string[]> {
   return sql`(select ${ids}::uuid[])::uuid[]`;
 }
 
-/** Ignores case. Unlike `like`, it gives % and _ no meaning. */
+/** Ignores case. Unlike `ilike`, it gives % and _ no meaning, and knows É whatever the database's locale. */
 export function contains(text: RawBuilder<unknown>, typed: string): RawBuilder<boolean> {
-  return sql`strpos(lower(${text}), lower(${typed})) > 0`;
+  const wanted = typed.toLowerCase();
+  const accented = [...wanted].filter((letter) => letter > '~' && letter.toUpperCase().length === 1).join('');
+  const folded = accented
+    ? sql`translate(lower(${text}), ${accented.toUpperCase()}, ${accented})`
+    : sql`lower(${text})`;
+  return sql`strpos(${folded}, ${wanted}) > 0`;
+}
+
+export function hasId(column: string, ids: string[]): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any(${idList(ids)})`;
 }

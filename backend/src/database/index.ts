@@ -1,11 +1,13 @@
 export { forEachYielding, inBatches } from './batches';
-export { type Changes, committedSince, type Listing, readListings } from './changes';
-export { NOW, readClock } from './clock';
-export { compiledOnce } from './compiledOnce';
-export { contains, idList } from './expressions';
-export { advisoryLock, lockRow } from './locks';
+export { committedSince } from './changes';
+export { clockAt, NOW, readClock } from './clock';
+export { contains, hasId, idList } from './expressions';
+export { type Rewrite, rewriteText } from './freeText';
+export { advisoryLock, lockRow, lockRows } from './locks';
 export {
-  event,
+  deleteFrames,
+  EVERY_AGENT,
+  frame,
   isLocal,
   type OutboxEntry,
   pruneOutbox,
@@ -15,10 +17,9 @@ export {
   signal,
   type Signal,
   STAFF,
-  stale,
   watchPublished,
 } from './outbox';
-export { decodeCursor, decodePlace, encodeCursor, fetchPage } from './paging';
+export { decodeCursor, decodeKeys, encodeCursor, fetchPage } from './paging';
 export type { Db, Tables, Trx } from './tables';
 export { isLockConflict, readConsistently, sqlState, transact, violates } from './transaction';
 export { requireVersion } from './versions';

@@ -1,15 +1,17 @@
 import { type Selectable, sql } from 'kysely';
 import { idList } from './expressions';
-import type { Tables, Trx } from './tables';
+import type { Tables, Db } from './tables';
 
 /**
  * A transaction takes its locks in this order, so no two can deadlock. A table's name stands for its
  * rows, which are taken by id. The rest are advisory locks, for what has no single row.
  */
 const LOCK_ORDER = [
+  'settings',
   'agency list',
   'staff list',
   'phone',
+  'staff',
   'device',
   'codes',
   'catalogue',
@@ -37,9 +39,9 @@ const MODES = {
   ifFree: sql`for no key update skip locked`,
 };
 
-const heldLocks = new WeakMap<Trx, { names: Set<string>; last: LockKind }>();
+const heldLocks = new WeakMap<Db, { names: Set<string>; last: LockKind }>();
 
-function checkOrder(trx: Trx, kind: LockKind, keys: string[], waits = true): void {
+function checkOrder(trx: Db, kind: LockKind, keys: string[], waits = true): void {
   const held = heldLocks.get(trx) ?? { names: new Set(), last: kind };
   heldLocks.set(trx, held);
   const fresh = keys.map((key) => `${kind} ${key}`).filter((name) => !held.names.has(name));
@@ -48,13 +50,13 @@ function checkOrder(trx: Trx, kind: LockKind, keys: string[], waits = true): voi
   for (const name of fresh) held.names.add(name);
 }
 
-export async function advisoryLock(trx: Trx, kind: Exclude<LockKind, LockedTable>, key = ''): Promise<void> {
+export async function advisoryLock(trx: Db, kind: Exclude<LockKind, LockedTable>, key = ''): Promise<void> {
   checkOrder(trx, kind, [key]);
   await sql`select pg_advisory_xact_lock(hashtextextended(${`${kind} ${key}`.trim()}, 0))`.execute(trx);
 }
 
 export async function lockRows<Table extends LockedTable>(
-  trx: Trx,
+  trx: Db,
   table: Table,
   ids: string[],
   mode: keyof typeof MODES = 'update',
@@ -67,7 +69,7 @@ export async function lockRows<Table extends LockedTable>(
 }
 
 export async function lockRow<Table extends LockedTable>(
-  trx: Trx,
+  trx: Db,
   table: Table,
   id: string,
   mode?: keyof typeof MODES,

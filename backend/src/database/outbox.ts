@@ -1,19 +1,18 @@
-import type { EventData, EventType, RouteKey } from '@rel/domain/api/contract';
-import { sql } from 'kysely';
+import type { EventData, EventType } from '@rel/domain/api/contract';
+import { sql, type Transaction } from 'kysely';
 import { committedSince } from './changes';
-import { compiledOnce } from './compiledOnce';
-import type { Db, Trx } from './tables';
+import type { Db, Tables, Trx } from './tables';
 
-/** Every staff member's console. Any other audience of an event is an agent's id. */
+/** Every staff member's console. Besides these three, an audience is agents' ids, with spaces between. */
 export const STAFF = 'staff';
+export const EVERY_AGENT = 'agents';
 /** Every process of the backend. */
 export const SERVICE = 'service';
 
 /** Only the process that gives one hears it, and it is not stored: the job's own timer covers a crash. */
 const LOCAL_SIGNALS = ['dispatch.wanted', 'push.queued', 'sms.queued'] as const;
 
-export type Signal =
-  (typeof LOCAL_SIGNALS)[number] | 'clock.moved' | 'offers.changed' | 'queue.moved' | 'session.ended';
+export type Signal = (typeof LOCAL_SIGNALS)[number] | 'clock.moved' | 'queue.moved' | 'session.ended';
 
 export interface OutboxEntry {
   audience: string;
@@ -26,7 +25,8 @@ interface News {
   entries: (OutboxEntry & { age_seconds: number })[];
 }
 
-export function event<Type extends EventType>(
+/** A socket frame. */
+export function frame<Type extends EventType>(
   audience: string,
   type: Type,
   data: EventData<Type>,
@@ -34,19 +34,9 @@ export function event<Type extends EventType>(
   return { audience, type, data };
 }
 
-/** Tells open screens to fetch these routes again. */
-export function stale(audience: string, ...routes: RouteKey[]): OutboxEntry {
-  return event(audience, 'data.stale', { routes });
-}
-
 export function signal(type: Signal, subject = ''): OutboxEntry {
   return { audience: SERVICE, type, data: subject };
 }
-
-const insertEntries = compiledOnce(
-  (_db, { json }: { json: string }) => sql`insert into outbox (audience, type, data)
-    select audience, type, data from json_to_recordset(${json}::json) as entry (audience text, type text, data json)`,
-);
 
 export function isLocal({ type }: OutboxEntry): boolean {
   return LOCAL_SIGNALS.some((local) => local === type);
@@ -64,7 +54,11 @@ export function watchPublished(db: Db, watcher: Watcher): void {
 
 async function store(db: Db, entries: OutboxEntry[]): Promise<void> {
   const shared = entries.filter((entry) => !isLocal(entry));
-  if (shared.length) await insertEntries(db, { json: JSON.stringify(shared) });
+  if (!shared.length) return;
+  await sql`insert into outbox (audience, type, data) select audience, type, data
+    from json_to_recordset(${JSON.stringify(shared)}::json) as entry (audience text, type text, data json)`.execute(
+    db,
+  );
 }
 
 function tellWatchers(db: Db, entries: OutboxEntry[]): void {
@@ -80,7 +74,10 @@ export async function publish(db: Db, entries: OutboxEntry[]): Promise<void> {
 }
 
 /** Runs `work` in a transaction, which stores all that it publishes in one last statement. */
-export async function commitWithOutbox<Result>(db: Db, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+export async function commitWithOutbox<Result>(
+  db: Db,
+  work: (trx: Transaction<Tables>) => Promise<Result>,
+): Promise<Result> {
   const entries: OutboxEntry[] = [];
   const result = await db.transaction().execute(async (trx) => {
     gathering.set(trx, entries);
@@ -92,16 +89,13 @@ export async function commitWithOutbox<Result>(db: Db, work: (trx: Trx) => Promi
   return result;
 }
 
-const selectNews = compiledOnce(
-  (_db, { since }: { since: string | null }) => sql<News>`
-    select pg_current_snapshot()::text as snapshot, coalesce(json_agg(json_build_object('audience', audience,
-      'type', type, 'data', data, 'age_seconds', extract(epoch from clock_timestamp() - created_at)) order by id), '[]') as entries
-    from outbox where ${committedSince(since)}`,
-);
-
 /** The entries committed since an earlier snapshot, each exactly once, and the snapshot to pass next time. */
 export async function readOutbox(db: Db, since: string | null): Promise<News> {
-  return (await selectNews(db, { since }))[0] as News;
+  const { rows } = await sql<News>`
+    select pg_current_snapshot()::text as snapshot, coalesce(json_agg(json_build_object('audience', audience,
+      'type', type, 'data', data, 'age_seconds', extract(epoch from clock_timestamp() - created_at)) order by id), '[]') as entries
+    from outbox where ${committedSince(since)}`.execute(db);
+  return rows[0] as News;
 }
 
 export async function pruneOutbox(db: Db): Promise<void> {
@@ -109,4 +103,10 @@ export async function pruneOutbox(db: Db): Promise<void> {
     .deleteFrom('outbox')
     .where('created_at', '<', sql<string>`now() - interval '5 minutes'`)
     .execute();
+}
+
+/** Frames are kept for some minutes, and these may hold an agent's details. */
+export async function deleteFrames(trx: Trx, agentId: string, leadIds: string[]): Promise<void> {
+  await sql`delete from outbox where audience = ${agentId}
+    or (type in ('message.new', 'notice.new') and data ->> 'lead_id' = any(${leadIds}::text[]))`.execute(trx);
 }

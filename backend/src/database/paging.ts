@@ -21,14 +21,14 @@ export function decodeCursor<Position>(cursor: string, schema: z.ZodType<Positio
   }
 }
 
-const placeSchema = z.tuple([z.int().min(0), z.array(z.string().regex(/^[^\0]*$/))]);
+const cursorSchema = z.tuple([z.int().min(0), z.array(z.string().regex(/^[^\0]*$/))]);
 /** The number of a part, and the values of the keys within it. */
-type PagePlace = z.output<typeof placeSchema>;
+type PageCursor = z.output<typeof cursorSchema>;
 
-export function decodePlace(cursor: string, keyCount: number): PagePlace {
-  const place = decodeCursor(cursor, placeSchema);
-  if (place[1].length !== keyCount) throw staleCursor();
-  return place;
+export function decodeKeys(cursor: string, keyCount: number): PageCursor {
+  const position = decodeCursor(cursor, cursorSchema);
+  if (position[1].length !== keyCount) throw staleCursor();
+  return position;
 }
 
 /**
@@ -43,9 +43,9 @@ export async function fetchPage<Tables, From extends keyof Tables, Row>(
   const keys = order.keys.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
   const position = sql<string[]>`array[${sql.join(keys.map((key) => sql`(${key})::text`))}]`;
   const beyond = sql.raw(order.direction === 'asc' ? '>' : '<');
-  const [firstPart, after] = cursor ? decodePlace(cursor, keys.length) : [0];
+  const [firstPart, after] = cursor ? decodeKeys(cursor, keys.length) : [0];
   const items: Row[] = [];
-  let last: PagePlace | undefined;
+  let last: PageCursor | undefined;
   for (const [part, rowsOfPart] of [query].flat().entries()) {
     if (part < firstPart) continue;
     let paged = rowsOfPart.select(position.as('page_position')).limit(limit + 1 - items.length);

@@ -15,8 +15,10 @@ const SESSION_OPTIONS = [
   'max_parallel_workers_per_gather=0',
   // A prepared plan is kept, and one that scans a young table would grow slow with it.
   'random_page_cost=1.1',
-  // Keeps a frozen process from holding the queue's lock for ever.
-  'idle_in_transaction_session_timeout=30s',
+  // A frozen process loses its locks after this long.
+  'idle_in_transaction_session_timeout=5s',
+  // Shorter, so that its other connections give up waiting rather than take the lock one after another.
+  'lock_timeout=1s',
 ]
   .map((setting) => `-c ${setting}`)
   .join(' ');

@@ -1,4 +1,5 @@
 import type { Kysely, Transaction } from 'kysely';
+import type { TrxContext } from '../context';
 import type { AccountTables } from '../models/accounts/tables';
 import type { BillingTables } from '../models/billing/tables';
 import type { BuyerTables } from '../models/buyers/tables';
@@ -22,4 +23,5 @@ export type Tables = AccountTables &
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
-export type Trx = Transaction<Tables>;
+/** `ctx` is the request or job that opened it, less the database, which a transaction must not use. */
+export type Trx = Transaction<Tables> & { ctx: TrxContext };

@@ -1,4 +1,5 @@
-import { describeError, type Log } from '../config/log';
+import { describeError } from '../config/log';
+import type { Context } from '../context';
 import { commitWithOutbox } from './outbox';
 import type { Db, Trx } from './tables';
 
@@ -25,17 +26,14 @@ export function isLockConflict(error: unknown): boolean {
  * Runs `work` in a transaction, and again if it cannot get a lock. Inside it, use only `trx` and call no
  * gateway: the embedded database has one connection.
  */
-export async function transact<Result>(
-  { db, log }: { db: Db; log: Log },
-  work: (trx: Trx) => Promise<Result>,
-): Promise<Result> {
+export async function transact<Result>(ctx: Context, work: (trx: Trx) => Promise<Result>): Promise<Result> {
   const giveUpAt = performance.now() + RETRY_FOR_MS;
   for (let attempt = 1; ; attempt++) {
     try {
-      return await commitWithOutbox(db, work);
+      return await commitWithOutbox(ctx.db, (trx) => work(Object.assign(trx, { ctx })));
     } catch (error) {
       if (!isLockConflict(error) || performance.now() > giveUpAt) throw error;
-      log.warn('transaction retried', { attempt, ...describeError(error) });
+      ctx.log.warn('transaction retried', { attempt, ...describeError(error) });
     }
   }
 }

@@ -1,19 +1,20 @@
 import { MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { pruneOutbox } from '../database';
-import { endIdleSessions, pruneCodes, pruneIdempotencyKeys, sendDueDeliveries } from '../services/accounts';
+import { endIdleSessions, pruneCodes, pruneIdempotencyKeys, startDueDeliveries } from '../services/accounts';
 import type { Job } from './loop';
 
-/** A loop for each channel, so that a slow SMS server holds up no offer's push. */
 function deliveries(channel: 'sms' | 'push'): Job {
+  const sending = new Map<number, Promise<unknown>>();
   return {
     name: channel,
     everyMs: 2 * SECOND,
     wakeOn: [`${channel}.queued`],
-    run: async (ctx) => ((await sendDueDeliveries(ctx, channel)) ? 0 : undefined),
+    run: async (ctx) => ((await startDueDeliveries(ctx, channel, sending)) ? 0 : undefined),
+    finish: () => Promise.all(sending.values()),
   };
 }
 
-export const accountJobs: Job[] = [
+export const accountJobs = (): Job[] => [
   deliveries('sms'),
   deliveries('push'),
   {

@@ -1,7 +1,8 @@
 import { accountJobs } from './accounts';
+import { buyerJobs } from './buyers';
 import { leadJobs } from './leads';
 import type { Job } from './loop';
 import { queueJobs } from './queue';
-import { registrationJobs } from './registrations';
 
-export const JOBS: Job[] = [...accountJobs, ...queueJobs, ...leadJobs, ...registrationJobs];
+/** Made afresh for each service, since some keep state between runs. */
+export const allJobs = (): Job[] => [...accountJobs(), ...queueJobs(), ...leadJobs, ...buyerJobs];

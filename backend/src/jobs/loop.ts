@@ -14,6 +14,10 @@ export interface Job {
   wakeOn?: Signal[];
   /** May return the milliseconds after which it wants to run again. */
   run(ctx: Context): Promise<number | void>;
+  /** How long a run may take before `/health` calls the job failing. */
+  stuckAfterMs?: number;
+  /** Waits for work that runs have left under way. */
+  finish?(): Promise<unknown>;
 }
 
 export interface Loop {
@@ -62,10 +66,11 @@ export function startLoop(ctx: Context, job: Job): Loop {
   async function runUntilStopped(): Promise<void> {
     while (!stopped) {
       woken = false;
-      dueBy = performance.now() + STUCK_AFTER_MS + job.everyMs;
+      dueBy = performance.now() + (job.stuckAfterMs ?? STUCK_AFTER_MS) + job.everyMs;
       const pause = await runOnce();
       if (!woken && pause > 0) await sleep(pause);
     }
+    await job.finish?.();
   }
 
   const unsubscribes = [...(job.wakeOn ?? []), 'clock.moved' as const].map((type) => ctx.hub.on(type, wake));

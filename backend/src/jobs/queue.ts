@@ -1,51 +1,59 @@
 import { HOUR, SECOND } from '@rel/domain/rules/ist';
 import type { Context } from '../context';
-import { STAFF, stale } from '../database';
-import { dispatchLeads, expireOffers, forgetOldSkips, PlaceUpdates } from '../services/queue';
+import { staleForStaff } from '../realtime/topics';
+import { dispatchLeads, expireOffers, forgetOldSkips, PositionUpdates } from '../services/queue';
 import type { Job } from './loop';
 
 /** Below the shortest offer, so that a deadline set by another process is seen before it passes. */
 const LOOK_EVERY_MS = 500;
-const BOARD_REST_MS = 500;
+/** Offers that have stood still for this long are a fault. */
+const OFFERS_STUCK_AFTER_MS = 2500;
+const LONGEST_RECHECK_REST_MS = 250;
 
-type Round = () => Promise<{ restMs: number; owing: boolean }>;
+type Rest = { restMs: number; more: boolean };
 
-/** Makes the wakes during a rest add up to one run at its end. `start` is called once for each service. */
-function coalesced(start: (ctx: Context) => Round): Job['run'] {
-  const states = new WeakMap<Context, { round: Round; restsUntil: number }>();
+/** Makes the wakes during a rest add up to one run at its end. */
+function resting(round: (ctx: Context) => Promise<Rest>): Job['run'] {
+  let restsUntil = 0;
   return async (ctx) => {
-    const state = states.get(ctx) ?? { round: start(ctx), restsUntil: 0 };
-    states.set(ctx, state);
-    const left = state.restsUntil - performance.now();
-    if (left > 0) return Math.ceil(left);
-    const { restMs, owing } = await state.round();
-    state.restsUntil = performance.now() + restMs;
-    return owing ? restMs : undefined;
+    if (restsUntil > performance.now()) return Math.ceil(restsUntil - performance.now());
+    const { restMs, more } = await round(ctx);
+    restsUntil = performance.now() + restMs;
+    return more ? restMs : undefined;
   };
 }
 
-export const queueJobs: Job[] = [
-  { name: 'dispatch', everyMs: LOOK_EVERY_MS, wakeOn: ['dispatch.wanted'], run: dispatchLeads },
-  // Apart from dispatch, so that a slow router holds up no deadline.
-  { name: 'expiry', everyMs: LOOK_EVERY_MS, run: expireOffers },
+/** Rests several times as long as it worked, which leaves the queue's lock free for new visits. */
+async function recheckWaitingLeads(ctx: Context): Promise<Rest> {
+  const started = performance.now();
+  const more = await dispatchLeads(ctx, 'all');
+  return { more, restMs: Math.min(8 * (performance.now() - started), LONGEST_RECHECK_REST_MS) };
+}
+
+const urgent = { everyMs: LOOK_EVERY_MS, stuckAfterMs: OFFERS_STUCK_AFTER_MS };
+
+export const queueJobs = (positions = new PositionUpdates()): Job[] => [
   {
-    name: 'places',
+    name: 'dispatch',
+    ...urgent,
+    wakeOn: ['dispatch.wanted'],
+    run: async (ctx) => void (await dispatchLeads(ctx)),
+  },
+  // These two are apart from dispatch, so that a slow router holds up no deadline, and waiting leads no new visit.
+  { name: 'expiry', ...urgent, run: expireOffers },
+  {
+    name: 'waiting leads',
+    everyMs: LOOK_EVERY_MS,
+    wakeOn: ['dispatch.wanted'],
+    run: resting(recheckWaitingLeads),
+  },
+  {
+    name: 'positions',
     everyMs: 30 * SECOND,
     wakeOn: ['queue.moved'],
-    run: coalesced((ctx) => {
-      const updates = new PlaceUpdates(ctx);
-      return () => updates.send();
-    }),
+    run: resting((ctx) => positions.send(ctx)),
   },
-  {
-    name: 'board',
-    // Locations age and slots begin without a signal.
-    everyMs: 30 * SECOND,
-    wakeOn: ['queue.moved', 'offers.changed'],
-    run: coalesced((ctx) => () => {
-      ctx.hub.deliver(stale(STAFF, 'GET /ops/board', 'GET /ops/leads/{id}', 'GET /ops/agents'));
-      return Promise.resolve({ restMs: BOARD_REST_MS, owing: false });
-    }),
-  },
+  // Locations age and slots begin without an event.
+  { name: 'board', everyMs: 30 * SECOND, run: async (ctx) => ctx.hub.deliver(staleForStaff(['offers'])) },
   { name: 'skips', everyMs: HOUR, run: forgetOldSkips },
 ];

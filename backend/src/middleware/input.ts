@@ -1,11 +1,12 @@
-import { promisify } from 'node:util';
 import os from 'node:os';
+import { promisify } from 'node:util';
 import { PATH_PARAMETER } from '@rel/domain/api/paths';
 import { Failure, invalid } from '@rel/domain/failure';
 import { id } from '@rel/domain/schemas/fields';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
+import { diskFull, diskIsLow } from '../config/diskSpace';
 
 const BODY_LIMIT_KB = 100;
 const MEGABYTE = 1024 * 1024;
@@ -55,10 +56,12 @@ export async function readBody(request: Request, response: Response): Promise<un
 export async function readUpload(request: Request, response: Response, limitMb: number): Promise<Upload> {
   const overLimit = tooLarge(`The file is larger than ${limitMb} MB`);
   if (Number(request.headers['content-length']) > (limitMb + 1) * MEGABYTE) throw overLimit;
+  if (diskIsLow(os.tmpdir(), Number(request.headers['content-length'] ?? 0))) throw diskFull();
   const limits = { fileSize: limitMb * MEGABYTE, files: 1, fields: 10 };
   const receive = multer({ dest: os.tmpdir(), limits }).single('file');
   const problem = await new Promise<unknown>((resolve) => void receive(request, response, resolve));
   if (problem instanceof multer.MulterError && problem.code === 'LIMIT_FILE_SIZE') throw overLimit;
+  if ((problem as NodeJS.ErrnoException | undefined)?.code === 'ENOSPC') throw diskFull();
   if (problem || !request.file) throw invalid('file', 'Send one file, as the multipart field "file"');
   return { path: request.file.path, name: request.file.originalname, size: request.file.size };
 }

@@ -9,13 +9,11 @@ import {
   describeAgent,
   describeInstallation,
   editAgency,
-  listAgencies,
-  listAgencyRequests,
-  listMemberLeads,
-  listMemberPayouts,
   listNotices,
   markNoticesRead,
   onboardAgent,
+  pageAgencies,
+  pageAgencyRequests,
   refreshSession,
   registerDevice,
   removeMember,
@@ -23,7 +21,10 @@ import {
   signIn,
   signOut,
 } from '../services/accounts';
-import { deleteAccount, deleteSuspendedAccount } from '../workflows/deleteAccount';
+import { listMemberPayouts } from '../services/billing';
+import { pageMemberLeads } from '../services/leads';
+import { wordNotice } from '../wording/notices';
+import { deleteAccount } from '../workflows/deleteAccount';
 import type { Handlers } from './handlers';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
@@ -45,16 +46,19 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
   'DELETE /me': ({ ctx, caller, query }) => deleteAccount(ctx, caller.agent_id, query.forfeit === 'true'),
 
   'DELETE /ops/agents/{id}': ({ ctx, params, query }) =>
-    deleteSuspendedAccount(ctx, params.id, query.forfeit === 'true'),
-  'GET /me/notices': ({ ctx, caller, query }) => listNotices(ctx, caller.agent_id, query),
+    deleteAccount(ctx, params.id, query.forfeit === 'true', 'suspended'),
+  'GET /me/notices': async ({ ctx, caller, query }) => {
+    const page = await listNotices(ctx, caller.agent_id, query);
+    return { ...page, items: page.items.map(wordNotice) };
+  },
   'POST /me/notices/{id}/read': ({ ctx, caller, params }) => markNoticesRead(ctx, caller.agent_id, params.id),
 
   'GET /agency': ({ ctx, caller }) => describeAgency(ctx.db, caller.agency_id),
-  'GET /agency/leads': ({ ctx, caller, query }) => listMemberLeads(ctx, caller.agency_id, query),
+  'GET /agency/leads': ({ ctx, caller, query }) => pageMemberLeads(ctx.db, caller.agency_id, query),
   'GET /agency/payouts': ({ ctx, caller, query }) => listMemberPayouts(ctx, caller.agency_id, query),
-  'GET /ops/agency-requests': ({ ctx, query }) => listAgencyRequests(ctx, query),
+  'GET /ops/agency-requests': ({ ctx, query }) => pageAgencyRequests(ctx.db, query),
   'DELETE /ops/agency-requests/{agent_id}': ({ ctx, params }) => declineRequest(ctx, params.agent_id),
-  'GET /ops/agencies': ({ ctx, query }) => listAgencies(ctx, query),
+  'GET /ops/agencies': ({ ctx, query }) => pageAgencies(ctx.db, query),
   'POST /ops/agencies': ({ ctx, body }) => createAgency(ctx, body),
   'PATCH /ops/agencies/{id}': ({ ctx, params, body }) => editAgency(ctx, params.id, body),
   'PUT /ops/agencies/{id}/members/{agent_id}': ({ ctx, params }) =>

@@ -1,20 +1,20 @@
 import type { buyerRoutes } from '@rel/domain/api/buyers';
 import {
-  acceptRegistration,
   addBuyer,
+  decideOnBuyer,
   editBuyer,
   listBuyers,
   listOwnRegistrations,
   listRegistrations,
-  qualifyBuyer,
   receiveEnquiry,
   registerClient,
   rejectRegistration,
-  setBuyerAside,
   showBuyer,
   suggestProjects,
 } from '../services/buyers';
+import { listLeadsOfBuyer } from '../services/leads';
 import { explainReadiness } from '../wording/readiness';
+import { acceptRegistration } from '../workflows/acceptRegistration';
 import { bookVisit } from '../workflows/bookVisit';
 import type { Handlers } from './handlers';
 
@@ -26,12 +26,12 @@ export const buyerHandlers: Handlers<typeof buyerRoutes> = {
   },
   'POST /ops/buyers': ({ ctx, body }) => addBuyer(ctx, body),
   'GET /ops/buyers/{id}': async ({ ctx, params }) => {
-    const { buyer, phone, leads } = await showBuyer(ctx, params.id);
-    return { ...explainReadiness(buyer), phone, leads };
+    const { buyer, phone } = await showBuyer(ctx, params.id);
+    return { ...explainReadiness(buyer), phone, leads: await listLeadsOfBuyer(ctx.db, params.id) };
   },
   'PUT /ops/buyers/{id}': ({ ctx, params, body }) => editBuyer(ctx, params.id, body),
-  'POST /ops/buyers/{id}/qualify': ({ ctx, params }) => qualifyBuyer(ctx, params.id),
-  'POST /ops/buyers/{id}/set-aside': ({ ctx, params, body }) => setBuyerAside(ctx, params.id, body.reason),
+  'POST /ops/buyers/{id}/qualify': ({ ctx, params }) => decideOnBuyer(ctx, params.id, null),
+  'POST /ops/buyers/{id}/set-aside': ({ ctx, params, body }) => decideOnBuyer(ctx, params.id, body.reason),
   'GET /ops/buyers/{id}/suggestions': ({ ctx, params, query }) => suggestProjects(ctx, params.id, query),
   'POST /ops/leads': ({ ctx, body }) => bookVisit(ctx, body),
 

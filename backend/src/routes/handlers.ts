@@ -12,7 +12,7 @@ import { readIdempotencyKey } from '../middleware/idempotency';
 import { paramsSchema, readBody, readUpload, type Upload, validate } from '../middleware/input';
 import { limitPerAddress } from '../middleware/limits';
 import { forBrowsers, sendJson } from '../middleware/replies';
-import { actOnce, limitPerUser, logStaffAction, type Throttle } from '../services/accounts';
+import { actOnce, limitPerUser, type Throttle } from '../services/accounts';
 
 type Parsed<Key extends RouteKey, Part extends string> =
   Routes[Key] extends Record<Part, infer Schema> ? z.output<Schema> : undefined;
@@ -50,9 +50,8 @@ function serve(
   handler: AnyHandler,
   admit: ReturnType<typeof limitPerUser>,
 ): RequestHandler {
-  const { method, path } = splitRoute(key);
-  const paramsShape = paramsSchema(path);
-  const logged = ['staff', 'admin'].includes(spec.access) && (method !== 'GET' || spec.logged);
+  const paramsShape = paramsSchema(splitRoute(key).path);
+
   return async (request, response) => {
     response.locals.route = key;
     if (spec.reply === 'raw') response.setHeader('Cache-Control', 'no-store');
@@ -64,17 +63,29 @@ function serve(
     const query = spec.query && validate(spec.query, request.query);
     const body = spec.body && validate(spec.body, await readBody(request, response));
     const file = spec.uploadMb ? await readUpload(request, response, spec.uploadMb) : undefined;
-    const call = { ctx, caller, params, query, body, file, request, response };
+    const staff = ['staff', 'admin'].includes(spec.access) && (caller as StaffCaller).staff;
+    const staffRequest = staff && {
+      staff_id: staff.id,
+      staff_name: staff.name,
+      action: spec.summary,
+      path: request.path,
+    };
+    const call = {
+      ctx: staffRequest ? { ...ctx, staffRequest } : ctx,
+      caller,
+      params,
+      query,
+      body,
+      file,
+      request,
+      response,
+    };
     const act = async (): Promise<unknown> => (await handler(call)) ?? null;
     try {
       const keyed = takesIdempotencyKey(key) && (await readIdempotencyKey(call));
       // A second step, so that a slow upload holds none of its user's slots.
       await throttle(async () => {
-        const { data, replayed } = keyed
-          ? await actOnce(ctx, keyed, !caller, act)
-          : { data: await act(), replayed: false };
-        if (logged && !replayed)
-          await logStaffAction(ctx, (caller as StaffCaller).staff.id, spec.summary, request.path);
+        const data = keyed ? (await actOnce(ctx, keyed, !caller, act)).data : await act();
         if (spec.reply !== 'raw') sendJson(response, spec.status ?? 200, { success: true, data });
       });
     } finally {

@@ -1,7 +1,6 @@
 import type { leadRoutes } from '@rel/domain/api/leads';
 import {
   addNote,
-  advanceLead,
   changeFollowUp,
   connectCall,
   describeOwnLead,
@@ -14,16 +13,17 @@ import {
   listMessages,
   listNotes,
   listOfflineLeads,
-  listOwnLeads,
   listTimeline,
   moveVisit,
   type OwnLead,
+  pageAgentLeads,
   readChatThrough,
   scheduleFollowUp,
   searchAllLeads,
   writeToAgent,
   writeToBuyer,
 } from '../services/leads';
+import { advanceLead } from '../workflows/advanceLead';
 import type { Handlers } from './handlers';
 
 function own({ caller, params }: { caller: { agent_id: string }; params: { id: string } }): OwnLead {
@@ -31,7 +31,7 @@ function own({ caller, params }: { caller: { agent_id: string }; params: { id: s
 }
 
 export const leadHandlers: Handlers<typeof leadRoutes> = {
-  'GET /leads': ({ ctx, caller, query }) => listOwnLeads(ctx, caller.agent_id, query),
+  'GET /leads': ({ ctx, caller, query }) => pageAgentLeads(ctx.db, caller.agent_id, query),
   'GET /leads/open': ({ ctx, caller, query }) => listOfflineLeads(ctx, caller.agent_id, query),
   'GET /leads/{id}': (call) => describeOwnLead(call.ctx.db, own(call)),
   'POST /leads/{id}/stage': (call) => advanceLead(call.ctx, own(call), call.body),

@@ -5,7 +5,6 @@ import {
   createProject,
   describeRegister,
   editProject,
-  forgetSavedProject,
   importRegister,
   importSheet,
   listFacets,
@@ -14,8 +13,8 @@ import {
   orderPhotos,
   PROJECT_FOLDER,
   removeProjectFile,
-  saveProject,
   setBrochure,
+  setProjectSaved,
   showProjectToAgent,
   showProjectToStaff,
   unverifyProject,
@@ -28,9 +27,10 @@ export const projectHandlers: Handlers<typeof projectRoutes> = {
   'GET /projects/map': ({ ctx, caller, query }) => mapProjects(ctx, caller.agent_id, query),
   'GET /projects/facets': ({ ctx, caller }) => listFacets(ctx, caller.agent_id),
   'GET /projects/{id}': ({ ctx, caller, params }) => showProjectToAgent(ctx, caller.agent_id, params.id),
-  'PUT /projects/{id}/saved': ({ ctx, caller, params }) => saveProject(ctx, caller.agent_id, params.id),
+  'PUT /projects/{id}/saved': ({ ctx, caller, params }) =>
+    setProjectSaved(ctx, caller.agent_id, params.id, true),
   'DELETE /projects/{id}/saved': ({ ctx, caller, params }) =>
-    forgetSavedProject(ctx, caller.agent_id, params.id),
+    setProjectSaved(ctx, caller.agent_id, params.id, false),
   'GET /project-files/{name}': ({ ctx, params, response }) => {
     response.sendFile(params.name, {
       root: ctx.files.path(PROJECT_FOLDER),

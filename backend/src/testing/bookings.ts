@@ -1,7 +1,7 @@
 import { gstinCheckCharacter } from '@rel/domain/rules/gst';
 import { transact } from '../database';
+import { writeStage } from '../models/leads/leads';
 import { openBooking } from '../services/billing/bookings';
-import { moveLead } from '../services/leads/transitions';
 import { addLockedLead, ONBOARDING } from './fixtures';
 
 export function gstinOf(pan = ONBOARDING.pan, stateCode = '29') {
@@ -24,7 +24,7 @@ export function fillInSettings(service) {
 export async function addBooking(service, agent, { unit_value = 5_000_000, ...leadOptions } = {}) {
   const lead = await addLockedLead(service, agent, leadOptions);
   return transact(service.ctx, async (trx) =>
-    openBooking(service.ctx, trx, await moveLead(service.ctx, trx, lead, { stage: 'booked' }), unit_value),
+    openBooking(trx, await writeStage(trx, lead.id, { stage: 'booked' }), unit_value),
   );
 }
 

@@ -109,5 +109,5 @@ export async function addLockedLead(service, agent, { project = null, buyer = nu
     ...(await slotIn(service)),
     ...columns,
   };
-  return { ...(await transact(service.ctx, (trx) => openLead(service.ctx, trx, draft))), project, buyer };
+  return { ...(await transact(service.ctx, (trx) => openLead(trx, draft))), project, buyer };
 }

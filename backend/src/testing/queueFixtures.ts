@@ -33,6 +33,7 @@ export async function settle({ ctx }) {
   // The service's own sweep may hold an overdue offer for a moment.
   while (((await timeToNextDeadline(ctx.db)) ?? 0) < 0) await expireOffers(ctx);
   await dispatchLeads(ctx);
+  await dispatchLeads(ctx, 'all');
 }
 
 function emptyQueue({ ctx, clock }) {
@@ -41,6 +42,7 @@ function emptyQueue({ ctx, clock }) {
     await sql`update agents set taking_leads = false, queue_joined_at = null`.execute(trx);
     await sql`update offers set state = 'withdrawn' where state = 'pending'`.execute(trx);
     await sql`update leads set stage = 'lost' where stage = 'offered'`.execute(trx);
+    await sql`delete from dispatches`.execute(trx);
   }).then(() => clock.freeze());
 }
 

@@ -2,11 +2,11 @@ import fs from 'node:fs';
 import { DAY, istDay, later } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import { dataTables, DUMPED_ROW } from '../database/dump';
-import { sendDueDeliveries } from '../services/accounts/deliveries';
+import { startDueDeliveries } from '../services/accounts/deliveries';
 import { dispatchLeads } from '../services/queue/dispatcher';
 import { addPaidInvoice, addSignedBooking, fillInSettings } from './bookings';
 import { addAgent, addLockedLead, addProject, addVisit, freshPhone } from './fixtures';
-import { textsTo, message, note } from './leads';
+import { message, note, textsTo } from './leads';
 import { addQueuedAgent, kmAway } from './queueFixtures';
 
 /** A little of everything, owned by one agent. `ids` are keyed by the word before them in a path. */
@@ -55,7 +55,9 @@ export async function populate(service) {
   };
   const registration = await owner.api('POST /registrations', { body: client });
 
-  await sendDueDeliveries(service.ctx, 'sms');
+  const sending = new Map();
+  await startDueDeliveries(service.ctx, 'sms', sending);
+  await Promise.all(sending.values());
   return {
     owner,
     other,

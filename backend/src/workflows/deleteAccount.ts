@@ -1,41 +1,39 @@
-import { conflict, type FieldProblem, notFound, orNotFound } from '@rel/domain/failure';
+import { conflict, type FieldProblem, notFound } from '@rel/domain/failure';
 import { UNPAID_STATES } from '@rel/domain/rules/bookingStages';
 import { rupees } from '@rel/domain/rules/money';
+import { firstNameOf } from '@rel/domain/rules/registrations';
 import type { Context } from '../context';
-import { publish, STAFF, stale, transact, type Trx } from '../database';
+import { advisoryLock, deleteFrames, type Rewrite, transact, type Trx } from '../database';
+import { emit } from '../events';
 import {
   type AgentRow,
-  deleteAgency,
-  describeAgency,
-  detachDocuments,
   endSessions,
-  eraseAgent,
-  eraseAsOwnClient,
+  eraseAgentRow,
+  eraseNotices,
   eraseRequestsOf,
-  findAgent,
-  holdAgencies,
-  listHeldLeads,
-  listLeadsEverHeld,
   lockAgent,
-  nameParts,
   nationalNumber,
   redactor,
-  rewriteFreeText,
-  type Traces,
-  updateAgency,
+  REMOVED,
+  tidyAgency,
 } from '../services/accounts';
 import {
-  cancelHeldBooking,
+  anonymiseBilling,
+  cancelLockedBooking,
   currentPayee,
-  holdBooking,
   type JoinedBooking,
   listInvoices,
   listInvoicesOfAgent,
   listUnsettledBookings,
+  lockBooking,
   openPayee,
 } from '../services/billing';
-import { expireRegistrationsOf } from '../services/buyers';
-import { removeFromQueue } from '../services/queue';
+import { eraseRegistrations } from '../services/buyers';
+import { listHeldLeads, listLeadsEverHeld, redactLeads, revokeBuyerLinks } from '../services/leads';
+import { deleteSavedProjects } from '../services/projects';
+import { eraseTurns, removeFromQueue } from '../services/queue';
+import { listLoggedNames, redactLog } from '../services/staff';
+import { deleteProgress } from '../services/training';
 
 const FORFEITED = 'The agent deleted their account and gave up the commission';
 
@@ -78,62 +76,82 @@ async function checkDeletable(trx: Trx, agentId: string, forfeit: boolean): Prom
   );
 }
 
-/** Their details as they are now, and as each of their invoices had them. */
-async function collectTraces(ctx: Context, trx: Trx, agent: AgentRow, phone: string): Promise<Traces> {
+/**
+ * Their details as they are now, and as each of their invoices had them. One word of a name is not taken
+ * out of other people's text, where it is as likely to be a buyer's.
+ */
+async function redactorsFor(
+  trx: Trx,
+  agent: AgentRow,
+  phone: string,
+): Promise<Record<'anywhere' | 'ownChat' | 'staffLog', Rewrite>> {
   const invoices = await listInvoicesOfAgent(trx, agent.id);
-  const payees = [currentPayee(ctx, agent), ...invoices.flatMap((invoice) => openPayee(ctx, invoice) ?? [])];
+  const payees = [
+    currentPayee(trx.ctx, agent),
+    ...invoices.flatMap((invoice) => openPayee(trx.ctx, invoice) ?? []),
+  ];
+  const names = [...payees.map(({ name }) => name), ...(await listLoggedNames(trx, agent.id))];
+  const addresses = payees.flatMap(({ address }) => address ?? []);
+  const codes = payees.flatMap(({ pan, bank_ifsc, bank_account, gst_number }) => [
+    pan,
+    bank_ifsc,
+    bank_account,
+    gst_number ?? pan,
+  ]);
+  const removing = (words: string[]): Rewrite =>
+    redactor({ phrases: [...words, ...addresses], codes: [nationalNumber(phone), ...codes] });
   return {
-    phrases: payees.flatMap(({ name, address }) => [name, ...nameParts(name), ...(address ? [address] : [])]),
-    codes: [
-      nationalNumber(phone),
-      ...payees.flatMap(({ pan, bank_ifsc, bank_account, gst_number }) => [
-        pan,
-        bank_ifsc,
-        bank_account,
-        gst_number ?? pan,
-      ]),
-    ],
+    anywhere: removing(names.filter((name) => /\S[\s.]+\S/.test(name))),
+    ownChat: removing(names.map(firstNameOf)),
+    staffLog: removing(names),
   };
 }
 
-async function leaveAgency(trx: Trx, agent: AgentRow, agencyId: string): Promise<void> {
-  const { members, ...agency } = await describeAgency(trx, agencyId);
-  if (!members.length) return deleteAgency(trx, agencyId);
-  const namedAfterThem = redactor({ phrases: [agent.name], codes: [] })(agency.name) !== agency.name;
-  await updateAgency(trx, {
-    id: agencyId,
-    name: namedAfterThem ? `Agency ${agencyId.slice(0, 8)}` : agency.name,
-    admin_agent_id: agency.admin_agent_id === agent.id ? null : agency.admin_agent_id,
-  });
-}
-
-export async function deleteAccount(ctx: Context, agentId: string, forfeit: boolean): Promise<void> {
-  const documents = await transact(ctx, async (trx) => {
-    await holdAgencies(trx);
-    // This takes the locks that an accept needs, so no lead can become theirs after the check.
-    await removeFromQueue(trx, agentId);
-    const agent = await lockAgent(trx, agentId);
+/** Staff pass `onlyIf`, since an active agent deletes their own account. */
+export function deleteAccount(
+  ctx: Context,
+  agent_id: string,
+  forfeit: boolean,
+  onlyIf?: 'suspended',
+): Promise<void> {
+  return transact(ctx, async (trx) => {
+    await advisoryLock(trx, 'agency list');
+    // An accept needs this lock too, so no lead can become theirs after the check.
+    const agent = await lockAgent(trx, agent_id);
     if (!agent?.phone) throw notFound('Agent');
-    for (const { id } of await checkDeletable(trx, agentId, forfeit))
-      await cancelHeldBooking(ctx, trx, await holdBooking(trx, id), FORFEITED);
-    await expireRegistrationsOf(trx, agentId);
-
-    const leadIds = await listLeadsEverHeld(trx, agentId);
-    await rewriteFreeText(trx, agentId, leadIds, redactor(await collectTraces(ctx, trx, agent, agent.phone)));
+    if (onlyIf && agent.status !== onlyIf)
+      throw conflict('NOT_SUSPENDED', 'An active agent deletes their own account, in Profile');
+    await removeFromQueue(trx, agent_id);
     await endSessions(trx, 'phone', agent.phone);
-    const phoneDigest = ctx.vault.digest(agent.phone);
-    await eraseAsOwnClient(trx, agentId, phoneDigest, ctx.vault.seal(''));
-    await eraseRequestsOf(trx, phoneDigest);
-    await eraseAgent(trx, agentId, leadIds, phoneDigest);
-    if (agent.agency_id) await leaveAgency(trx, agent, agent.agency_id);
-    await publish(trx, [stale(STAFF, 'GET /ops/agencies', 'GET /ops/agency-requests', 'GET /ops/bookings')]);
-    return detachDocuments(trx, agentId);
-  });
-  await Promise.all(documents.map((key) => ctx.files.remove(key)));
-}
+    for (const { id } of await checkDeletable(trx, agent_id, forfeit))
+      await cancelLockedBooking(trx, await lockBooking(trx, id), FORFEITED);
 
-export async function deleteSuspendedAccount(ctx: Context, agentId: string, forfeit: boolean): Promise<void> {
-  if (orNotFound(await findAgent(ctx.db, agentId), 'Agent').status === 'active')
-    throw conflict('NOT_SUSPENDED', 'An active agent deletes their own account, in Profile');
-  await deleteAccount(ctx, agentId, forfeit);
+    const redact = await redactorsFor(trx, agent, agent.phone);
+    const phoneDigest = ctx.vault.digest(agent.phone);
+    const leads = await listLeadsEverHeld(trx, agent_id);
+    const leadIds = leads.map(({ id }) => id);
+    await redactLeads(trx, { id: agent_id, phoneDigest }, leadIds, redact);
+    // Nobody would read what their booked buyers wrote. A released lead's link is its new agent's.
+    await revokeBuyerLinks(
+      trx,
+      leads.flatMap(({ id, still_theirs }) => (still_theirs ? [id] : [])),
+    );
+    await eraseRegistrations(
+      trx,
+      agent_id,
+      { digest: phoneDigest, sealedBlank: ctx.vault.seal(''), name: REMOVED },
+      redact.anywhere,
+    );
+    await anonymiseBilling(trx, agent_id, redact.anywhere);
+    await eraseNotices(trx, agent_id, leadIds, redact.anywhere);
+    await redactLog(trx, agent_id, redact.staffLog);
+    await eraseTurns(trx, agent_id);
+    await deleteSavedProjects(trx, agent_id);
+    await deleteProgress(trx, agent_id);
+    await deleteFrames(trx, agent_id, leadIds);
+    await eraseRequestsOf(trx, phoneDigest);
+    await eraseAgentRow(trx, agent_id, phoneDigest);
+    const agency = agent.agency_id ? await tidyAgency(trx, agent.agency_id, agent) : undefined;
+    await emit(trx, 'agent.deleted', { agent_id, agency });
+  });
 }

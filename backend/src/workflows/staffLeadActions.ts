@@ -1,57 +1,46 @@
 import { conflict, orNotFound } from '@rel/domain/failure';
-import { formatIstDate } from '@rel/domain/rules/ist';
 import type { Slot } from '@rel/domain/rules/queue';
-import { isHeld } from '@rel/domain/rules/stages';
 import type { IfVersion } from '@rel/domain/schemas/fields';
-import type { LeadTrail } from '@rel/domain/schemas/offer';
 import type { Context } from '../context';
-import { publish, readClock, requireVersion, transact, type Trx } from '../database';
-import { notify } from '../services/accounts';
+import { lockRow, readClock, requireVersion, transact, type Trx } from '../database';
+import { emit } from '../events';
 import {
-  amendLead,
   checkSlot,
   describeLead,
   type LeadRow,
-  lockLead,
-  moveLead,
   reasonForAgent,
+  refusalAt,
+  requireTransition,
+  transitionLead,
 } from '../services/leads';
 import {
   findDispatch,
   liftBars,
   lockQueue,
   markReleased,
-  QUEUE_MOVED,
+  type OfferRow,
   readTrail,
   setDispatchState,
+  type TrailRows,
   updateOffer,
-  withdrawOfferOfLead,
+  withdrawOffers,
 } from '../services/queue';
+
+const BY_STAFF = { by: 'staff' } as const;
 
 /** A refusal rolls the withdrawal back with everything else. */
 function act(
   ctx: Context,
   leadId: string,
   pendingOffer: 'withdraw' | 'keep',
-  action: (trx: Trx, lead: LeadRow, withdrawnId?: string) => Promise<void>,
-): Promise<LeadTrail> {
+  action: (trx: Trx, lead: LeadRow, withdrawn?: OfferRow) => Promise<unknown>,
+): Promise<TrailRows> {
   return transact(ctx, async (trx) => {
     await lockQueue(trx);
-    const withdrawnId = pendingOffer === 'withdraw' ? await withdrawOfferOfLead(trx, leadId) : undefined;
-    const lead = orNotFound(await lockLead(trx, leadId), 'Lead');
-    await action(trx, lead, withdrawnId);
-    await publish(trx, QUEUE_MOVED);
+    const [withdrawn] = pendingOffer === 'withdraw' ? await withdrawOffers(trx, 'lead_id', [leadId]) : [];
+    await action(trx, orNotFound(await lockRow(trx, 'leads', leadId), 'Lead'), withdrawn);
     return readTrail(trx, leadId);
   });
-}
-
-function requireOpen(lead: LeadRow): void {
-  if (lead.stage !== 'offered' && !isHeld(lead.stage)) throw conflict('LEAD_CLOSED', 'This lead is closed');
-}
-
-function requireUnassigned(lead: LeadRow): void {
-  requireOpen(lead);
-  if (lead.agent_id) throw conflict('LEAD_TAKEN', 'An agent has accepted this lead');
 }
 
 async function requireOfferable(trx: Trx, lead: LeadRow): Promise<void> {
@@ -61,35 +50,23 @@ async function requireOfferable(trx: Trx, lead: LeadRow): Promise<void> {
     throw conflict('SLOT_BEGUN', 'Its slot has begun. Give it a new slot first');
 }
 
-async function resume(trx: Trx, lead: LeadRow): Promise<void> {
-  requireUnassigned(lead);
-  await requireOfferable(trx, lead);
-  if ((await findDispatch(trx, lead.id))?.state !== 'offering')
-    await setDispatchState(trx, [lead.id], 'ready');
-}
-
-async function tellFormerOwner(ctx: Context, trx: Trx, lead: LeadRow, title: string): Promise<void> {
-  if (!lead.agent_id) return;
-  const { project } = await describeLead(trx, lead.id);
-  const body = `The visit to ${project.name} on ${formatIstDate(lead.visit_slot_start)}.`;
-  await notify(ctx, trx, { agent_id: lead.agent_id, kind: 'lead', title, body });
-}
-
-export function withdrawLead(ctx: Context, leadId: string): Promise<LeadTrail> {
+export function withdrawLead(ctx: Context, leadId: string): Promise<TrailRows> {
   return act(ctx, leadId, 'withdraw', async (trx, lead) => {
-    requireUnassigned(lead);
+    if (lead.stage !== 'offered') throw refusalAt(lead.stage);
     await setDispatchState(trx, [leadId], 'withdrawn');
+    await emit(trx, 'dispatch.paused', { lead });
   });
 }
 
-export function offerAgain(ctx: Context, leadId: string): Promise<LeadTrail> {
-  return act(ctx, leadId, 'keep', resume);
-}
-
-export function startNewRound(ctx: Context, leadId: string): Promise<LeadTrail> {
+/** A new round also asks again the agents who gave no answer. */
+export function offerAgain(ctx: Context, leadId: string, new_round = false): Promise<TrailRows> {
   return act(ctx, leadId, 'keep', async (trx, lead) => {
-    await resume(trx, lead);
-    await liftBars(trx, leadId);
+    if (lead.stage !== 'offered') throw refusalAt(lead.stage);
+    await requireOfferable(trx, lead);
+    if ((await findDispatch(trx, leadId))?.state !== 'offering')
+      await setDispatchState(trx, [leadId], 'ready');
+    if (new_round) await liftBars(trx, leadId);
+    await emit(trx, 'dispatch.resumed', { lead, new_round });
   });
 }
 
@@ -98,14 +75,14 @@ export function giveNewSlot(
   ctx: Context,
   leadId: string,
   { version, ...slot }: IfVersion<Slot>,
-): Promise<LeadTrail> {
-  return act(ctx, leadId, 'withdraw', async (trx, lead, withdrawnId) => {
+): Promise<TrailRows> {
+  return act(ctx, leadId, 'withdraw', async (trx, lead, withdrawn) => {
+    requireTransition(lead, 'new_slot', BY_STAFF);
     requireVersion(lead, version);
-    requireUnassigned(lead);
     await checkSlot(trx, slot);
-    await amendLead(trx, leadId, slot);
-    if (!withdrawnId) return;
-    await updateOffer(trx, withdrawnId, { bars_agent: false });
+    await transitionLead(trx, lead, 'new_slot', BY_STAFF, slot);
+    if (!withdrawn) return;
+    await updateOffer(trx, withdrawn.id, { bars_agent: false });
     await setDispatchState(trx, [leadId], 'ready');
   });
 }
@@ -114,27 +91,22 @@ export function releaseLead(
   ctx: Context,
   leadId: string,
   { version, ...slot }: IfVersion<Slot>,
-): Promise<LeadTrail> {
+): Promise<TrailRows> {
   return act(ctx, leadId, 'keep', async (trx, lead) => {
+    requireTransition(lead, 'release', BY_STAFF);
     requireVersion(lead, version);
-    requireOpen(lead);
-    if (!lead.agent_id) throw conflict('LEAD_UNASSIGNED', 'No agent holds this lead');
     if (lead.source !== 'platform') throw conflict('OWN_CLIENT', "An agent's own client cannot be released");
     await checkSlot(trx, slot);
     await requireOfferable(trx, { ...lead, ...slot });
     await markReleased(trx, leadId);
-    await moveLead(ctx, trx, lead, { stage: 'offered', agent_id: null, ...slot });
-    await tellFormerOwner(ctx, trx, lead, 'Operations returned a lead of yours to the queue');
+    await transitionLead(trx, lead, 'release', BY_STAFF, { agent_id: null, ...slot });
   });
 }
 
-export function closeLead(ctx: Context, leadId: string, reason: string): Promise<LeadTrail> {
-  return act(ctx, leadId, 'withdraw', async (trx, lead) => {
-    requireOpen(lead);
-    await moveLead(ctx, trx, lead, {
-      stage: 'lost',
-      lost_reason: await reasonForAgent(ctx, trx, leadId, reason),
-    });
-    await tellFormerOwner(ctx, trx, lead, 'Operations closed a lead of yours');
-  });
+export function closeLead(ctx: Context, leadId: string, reason: string): Promise<TrailRows> {
+  return act(ctx, leadId, 'withdraw', async (trx, lead) =>
+    transitionLead(trx, lead, 'close', BY_STAFF, {
+      lost_reason: await reasonForAgent(trx, leadId, reason),
+    }),
+  );
 }

@@ -192,7 +192,6 @@ export const billingRoutes = {
   'GET /ops/invoices/{id}/payee': {
     summary: "See an approved invoice's payee and bank details",
     access: 'staff',
-    logged: true,
     reply: payeeSchema,
   },
   'POST /ops/invoices/{id}/pay': {

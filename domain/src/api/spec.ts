@@ -20,8 +20,6 @@ export interface RouteSpec {
   status?: 201;
   /** Requests an hour from one address. */
   hourlyLimit?: number;
-  /** Puts a read in the staff log, where every staff write goes anyway. */
-  logged?: true;
 }
 
 /** Keyed by method and path. A parameter named `id` or `…_id` must be a UUID. */

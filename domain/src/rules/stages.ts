@@ -16,15 +16,43 @@ export const LEAD_STATUS: Record<LeadStage, Status> = {
   lost: { label: 'Lost', tone: 'neutral' },
 };
 
+interface Transition {
+  by: 'agent' | 'staff' | 'system';
+  from: readonly LeadStage[];
+  /** Left out where the stage stays. */
+  to?: LeadStage;
+  event: `lead.${string}`;
+}
+
+/** Every change to a lead's stage, owner or slot. */
+export const LEAD_TRANSITIONS = {
+  accept: { by: 'agent', from: ['offered'], to: 'locked', event: 'lead.accepted' },
+  visit_done: { by: 'agent', from: ['locked'], to: 'visit_done', event: 'lead.visited' },
+  follow_up: { by: 'agent', from: ['visit_done'], to: 'follow_up', event: 'lead.followed_up' },
+  booked: { by: 'agent', from: ['visit_done', 'follow_up'], to: 'booked', event: 'lead.booked' },
+  lost: { by: 'agent', from: HELD_STAGES, to: 'lost', event: 'lead.lost' },
+  move_visit: { by: 'agent', from: HELD_STAGES, event: 'lead.visit_moved' },
+  new_slot: { by: 'staff', from: ['offered'], event: 'lead.slot_changed' },
+  release: { by: 'staff', from: HELD_STAGES, to: 'offered', event: 'lead.released' },
+  close: { by: 'staff', from: OPEN_STAGES, to: 'lost', event: 'lead.closed' },
+  expire: { by: 'system', from: HELD_STAGES, to: 'lost', event: 'lead.expired' },
+} as const satisfies Record<string, Transition>;
+export type LeadAction = keyof typeof LEAD_TRANSITIONS;
+
+export function transitionOf(action: LeadAction): Transition {
+  return LEAD_TRANSITIONS[action];
+}
+
+/** The actions in an agent's stage changer, each named after the stage that it leads to. */
+export const STAGE_ACTIONS = ['visit_done', 'follow_up', 'booked', 'lost'] as const;
+
 /** Where an agent may move a lead from each stage. */
-export const NEXT_STAGES: Record<LeadStage, readonly LeadStage[]> = {
-  offered: [],
-  locked: ['visit_done', 'lost'],
-  visit_done: ['follow_up', 'booked', 'lost'],
-  follow_up: ['booked', 'lost'],
-  booked: [],
-  lost: [],
-};
+export const NEXT_STAGES = Object.fromEntries(
+  LEAD_STAGES.map((stage): [LeadStage, LeadStage[]] => [
+    stage,
+    STAGE_ACTIONS.filter((action) => transitionOf(action).from.includes(stage)),
+  ]),
+) as Record<LeadStage, LeadStage[]>;
 
 export function isHeld(stage: LeadStage): boolean {
   return HELD_STAGES.some((held) => held === stage);

@@ -1,9 +1,8 @@
-import type { Agency, AgencyDraft, AgencyRequest, MemberLead } from '@rel/domain/api/accounts';
+import type { Agency, AgencyDraft, AgencyRequest } from '@rel/domain/api/accounts';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type NotNull, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { type Db, fetchPage, type Tables, type Trx } from '../../database';
-import { selectLeads } from '../leads';
+import { type Db, fetchPage, hasId, type Tables, type Trx } from '../../database';
 
 /** For a table that has `agent_id`. */
 export function ofMembers(agencyId: string): RawBuilder<boolean> {
@@ -45,30 +44,6 @@ export function pageAgencyRequests(db: Db, page: PageQuery): Promise<Page<Agency
   return fetchPage(requests, { keys: ['created_at', 'id'], direction: 'asc' }, page);
 }
 
-export async function pageMemberLeads(db: Db, agencyId: string, page: PageQuery): Promise<Page<MemberLead>> {
-  // Materialized, or the planner walks everyone's leads by age in search of a small agency's few.
-  const theirs = db
-    .with(
-      (cte) => cte('theirs').materialized(),
-      (query) => query.selectFrom('leads').select(['id', 'created_at']).where(ofMembers(agencyId)),
-    )
-    .selectFrom('theirs')
-    .select('id');
-  const { items, next_cursor } = await fetchPage(
-    theirs,
-    { keys: ['created_at', 'id'], direction: 'desc' },
-    page,
-  );
-  const leads = selectLeads(db)
-    .innerJoin('agents', 'agents.id', 'leads.agent_id')
-    .select('agents.name as agent_name')
-    .where(sql<boolean>`leads.id = any(${items.map(({ id }) => id)}::uuid[])`)
-    .where('agents.agency_id', '=', agencyId)
-    .orderBy('leads.created_at', 'desc')
-    .orderBy('leads.id', 'desc');
-  return { items: await leads.execute(), next_cursor };
-}
-
 export function insertAgency(trx: Trx, draft: AgencyDraft): Promise<{ id: string; name: string }> {
   return trx.insertInto('agencies').values(draft).returning(['id', 'name']).executeTakeFirstOrThrow();
 }
@@ -89,4 +64,14 @@ export async function updateAgency(
 
 export async function deleteAgency(trx: Trx, id: string): Promise<void> {
   await trx.deleteFrom('agencies').where('id', '=', id).execute();
+}
+
+export async function listAgencyAdmins(db: Db, memberIds: string[]): Promise<string[]> {
+  const agencies = await db
+    .selectFrom('agents')
+    .innerJoin('agencies', 'agencies.id', 'agency_id')
+    .select('admin_agent_id')
+    .where(hasId('agents.id', memberIds))
+    .execute();
+  return agencies.flatMap(({ admin_agent_id }) => admin_agent_id ?? []);
 }

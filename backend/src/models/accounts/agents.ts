@@ -1,5 +1,5 @@
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
-import { compiledOnce, type Db, type Tables, type Trx } from '../../database';
+import { type Db, lockRow, NOW, type Tables, type Trx } from '../../database';
 
 export type AgentRow = Selectable<Tables['agents']>;
 
@@ -21,16 +21,53 @@ export function findAgentByPhone(db: Db, phone: string): Promise<AgentRow | unde
   return db.selectFrom('agents').selectAll().where('phone', '=', phone).executeTakeFirst();
 }
 
-const selectLocked = compiledOnce((db, { id }: { id: string }) =>
-  db.selectFrom('agents').selectAll().where('id', '=', id).forNoKeyUpdate(),
-);
-
-export async function lockAgent(trx: Trx, id: string): Promise<AgentRow | undefined> {
-  return (await selectLocked(trx, { id }))[0];
+export function lockAgent(trx: Trx, id: string): Promise<AgentRow | undefined> {
+  return lockRow(trx, 'agents', id);
 }
 
 export type AgentChange = Updateable<Tables['agents']>;
 
 export async function updateAgent(trx: Trx, id: string, change: AgentChange): Promise<void> {
   await trx.updateTable('agents').set(change).where('id', '=', id).execute();
+}
+
+export async function writeStatus(
+  trx: Trx,
+  agent_id: string,
+  status: AgentRow['status'],
+  suspended_reason: string | null = null,
+): Promise<void> {
+  await updateAgent(trx, agent_id, {
+    status,
+    suspended_reason,
+    ...(status === 'deleted' && { phone: null }),
+  });
+  if (status === 'active')
+    await trx
+      .updateTable('inactive_periods')
+      .set({ until: NOW })
+      .where('agent_id', '=', agent_id)
+      .where('until', 'is', null)
+      .execute();
+  else
+    await trx
+      .insertInto('inactive_periods')
+      .values({ agent_id, since: NOW })
+      .onConflict((open) => open.doNothing())
+      .execute();
+}
+
+/** Keeps the row, which invoices point to. */
+export async function eraseAgentRow(trx: Trx, id: string, phoneDigest: string): Promise<void> {
+  await trx.deleteFrom('sign_in_codes').where('phone_digest', '=', phoneDigest).execute();
+  await writeStatus(trx, id, 'deleted');
+  const payee = { pan_sealed: '', bank_ifsc: '', bank_account_sealed: '' };
+  await updateAgent(trx, id, {
+    ...payee,
+    name: 'Deleted agent',
+    agency_id: null,
+    agency_name: null,
+    areas: [],
+    muted_kinds: [],
+  });
 }

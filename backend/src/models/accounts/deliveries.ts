@@ -1,5 +1,5 @@
 import { type Insertable, type Selectable, sql } from 'kysely';
-import { type Db, NOW, type Tables } from '../../database';
+import { type Db, hasId, NOW, type Tables } from '../../database';
 
 export type Delivery = Selectable<Tables['deliveries']> & { now: string };
 
@@ -8,12 +8,18 @@ export async function insertDeliveries(db: Db, rows: Insertable<Tables['deliveri
 }
 
 /** Claiming books the next attempt too, later than a send can take, so a crash needs no clean-up. */
-export function claimDeliveries(db: Db, channel: Delivery['channel'], limit: number): Promise<Delivery[]> {
+export function claimDeliveries(
+  db: Db,
+  channel: Delivery['channel'],
+  limit: number,
+  except: number[],
+): Promise<Delivery[]> {
   const due = db
     .selectFrom('deliveries')
     .select('id')
     .where('channel', '=', channel)
     .where('due_at', '<=', NOW)
+    .where(sql<boolean>`id <> all(${except}::bigint[])`)
     .orderBy('due_at')
     .limit(limit)
     .forUpdate()
@@ -34,6 +40,6 @@ export async function deleteDelivery(db: Db, id: number): Promise<void> {
   await db.deleteFrom('deliveries').where('id', '=', id).execute();
 }
 
-export async function deleteUnsentTexts(db: Db, leadId: string): Promise<void> {
-  await db.deleteFrom('deliveries').where('lead_id', '=', leadId).execute();
+export async function deleteUnsentTexts(db: Db, leadIds: string[]): Promise<void> {
+  await db.deleteFrom('deliveries').where(hasId('lead_id', leadIds)).execute();
 }

@@ -1,20 +1,27 @@
-import type { Notice } from '@rel/domain/api/accounts';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import type { Insertable } from 'kysely';
-import { type Db, fetchPage, type Tables } from '../../database';
+import { type Insertable, type Selectable, sql } from 'kysely';
+import { type Db, fetchPage, hasId, type Rewrite, rewriteText, type Tables, type Trx } from '../../database';
 
-const NOTICE = ['id', 'kind', 'title', 'body', 'lead_id', 'read', 'created_at'] as const;
+const NOTICE = [
+  'id',
+  'kind',
+  'template',
+  'details',
+  'title',
+  'body',
+  'lead_id',
+  'read',
+  'created_at',
+] as const;
 
-export type NewNotice = Pick<
-  Insertable<Tables['notices']>,
-  'agent_id' | 'kind' | 'title' | 'body' | 'lead_id'
->;
+export type NewNotice = Insertable<Tables['notices']>;
+export type StoredNotice = Pick<Selectable<Tables['notices']>, (typeof NOTICE)[number]>;
 
-export function insertNotice(db: Db, notice: NewNotice): Promise<Notice> {
+export function insertNotice(db: Db, notice: NewNotice): Promise<StoredNotice> {
   return db.insertInto('notices').values(notice).returning(NOTICE).executeTakeFirstOrThrow();
 }
 
-export function pageNotices(db: Db, agentId: string, page: PageQuery): Promise<Page<Notice>> {
+export function pageNotices(db: Db, agentId: string, page: PageQuery): Promise<Page<StoredNotice>> {
   return fetchPage(
     db.selectFrom('notices').select(NOTICE).where('agent_id', '=', agentId),
     { keys: ['seq'], direction: 'desc' },
@@ -49,4 +56,18 @@ export async function markReadThrough(db: Db, agentId: string, noticeId: string)
     .where('seq', '<=', notice.seq)
     .execute();
   return true;
+}
+
+/** Deletes the agent's notices, and rewrites those that later agents got about the same leads. */
+export async function eraseNotices(
+  trx: Trx,
+  agentId: string,
+  leadIds: string[],
+  rewrite: Rewrite,
+): Promise<void> {
+  await trx.deleteFrom('notices').where('agent_id', '=', agentId).execute();
+  const ofLeads = hasId('lead_id', leadIds);
+  const ofLaterOwners = sql`${ofLeads} and agent_id in (select agent_id from stage_changes where ${ofLeads})`;
+  for (const column of ['body', 'details'])
+    await rewriteText(trx, ['notices', column], ofLaterOwners, rewrite);
 }

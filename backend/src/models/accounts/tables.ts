@@ -1,6 +1,6 @@
 import type { Notice } from '@rel/domain/api/accounts';
 import type { Agent, MutableKind } from '@rel/domain/schemas/agent';
-import type { Generated } from 'kysely';
+import type { Generated, JSONColumnType } from 'kysely';
 
 export interface AccountTables {
   key_check: { digest: string };
@@ -24,15 +24,12 @@ export interface AccountTables {
     bank_account_sealed: string;
     areas: string[];
     muted_kinds: Generated<MutableKind[]>;
-    taking_leads: Generated<boolean>;
-    queue_joined_at: string | null;
-    last_lat: number | null;
-    last_lng: number | null;
-    last_located_at: string | null;
-    located_by: string | null;
+
     status: Generated<Agent['status']>;
+    suspended_reason: string | null;
     created_at: Generated<string>;
   };
+  inactive_periods: { agent_id: string; since: string; until: string | null };
   sign_in_codes: {
     id: Generated<number>;
     phone_digest: string;
@@ -80,8 +77,11 @@ export interface AccountTables {
     seq: Generated<number>;
     agent_id: string;
     kind: Notice['kind'];
-    title: string;
-    body: string;
+    /** Only notices from 0.1.0 have their text stored. */
+    title: string | null;
+    body: string | null;
+    template: string | null;
+    details: JSONColumnType<object | null, string | null | undefined>;
     lead_id: string | null;
     read: Generated<boolean>;
     created_at: Generated<string>;

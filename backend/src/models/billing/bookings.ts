@@ -9,9 +9,9 @@ import {
   sql,
   type Updateable,
 } from 'kysely';
-import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
+import { type Db, fetchPage, NOW, type Rewrite, rewriteText, type Tables, type Trx } from '../../database';
 import { ofMembers } from '../accounts';
-import { PROJECT_BRIEF } from '../leads';
+import { PROJECT_BRIEF } from '../projects';
 
 export type BookingRow = Selectable<Tables['bookings']>;
 export type BookingChange = Updateable<Tables['bookings']>;
@@ -106,34 +106,24 @@ export function insertBooking(trx: Trx, booking: Insertable<Tables['bookings']>)
   return trx.insertInto('bookings').values(booking).returningAll().executeTakeFirstOrThrow();
 }
 
-/**
- * Locks the booking's agent and then the booking. So everything about one agent's money takes turns:
- * invoice numbers, payouts, and the deletion of their account.
- */
-export async function lockBooking(
-  trx: Trx,
-  id: string,
-  scope: BookingScope = {},
-): Promise<BookingRow | undefined> {
-  const booking = trx.selectFrom('bookings').where('bookings.id', '=', id).where(within(scope));
-  await trx
-    .selectFrom('agents')
-    .select('id')
-    .where('id', '=', booking.select('agent_id'))
-    .forNoKeyUpdate()
-    .execute();
-  return booking.selectAll().forNoKeyUpdate().executeTakeFirst();
-}
-
-export async function updateBooking(trx: Trx, id: string, change: BookingChange): Promise<void> {
+export async function updateBooking(trx: Trx, id: string, change: BookingChange): Promise<JoinedBooking> {
   await trx
     .updateTable('bookings')
     .set({ ...change, updated_at: NOW })
     .where('id', '=', id)
     .execute();
+  return readBooking(trx, id);
 }
 
-export async function readCommissionRate(trx: Trx, projectId: string): Promise<number> {
-  const project = trx.selectFrom('projects').select('commission_bp').where('id', '=', projectId);
-  return (await project.executeTakeFirstOrThrow()).commission_bp;
+export function readBooking(db: Db, id: string): Promise<JoinedBooking> {
+  return selectBookings(db, {}).where('bookings.id', '=', id).executeTakeFirstOrThrow();
+}
+
+/** Invoices stay, anonymous, and so do the signed agreements, which are the operator's. */
+export async function anonymiseBilling(trx: Trx, agentId: string, rewrite: Rewrite): Promise<void> {
+  const theirs = sql`agent_id = ${agentId}`;
+  await rewriteText(trx, ['bookings', 'cancel_reason'], theirs, rewrite);
+  for (const column of ['reject_reason', 'paid_ref'])
+    await rewriteText(trx, ['invoices', column], theirs, rewrite);
+  await trx.updateTable('invoices').set({ payee_sealed: null }).where('agent_id', '=', agentId).execute();
 }

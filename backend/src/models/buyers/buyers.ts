@@ -1,12 +1,11 @@
+import type { OwnClientNeeds } from '@rel/domain/api/leads';
 import { type BuyerState, READINESS_POINTS } from '@rel/domain/rules/buyers';
 import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import type { Lead } from '@rel/domain/schemas/lead';
 import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type UpdateObject } from 'kysely';
 import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
-import { selectLeads } from '../leads';
 
-const DESK_COLUMNS = [
+const BUYER_COLUMNS = [
   'id',
   'version',
   'first_name',
@@ -61,7 +60,7 @@ function selectScored(db: Db, prices: EntryPrices): SelectQueryBuilder<Tables, '
   const parts = sql<ReadinessParts>`json_build_object('budget', ${budget}, 'timing', ${timing}, 'answers', ${answers})`;
   return db
     .selectFrom('buyers')
-    .select([...DESK_COLUMNS, parts.as('parts')])
+    .select([...BUYER_COLUMNS, parts.as('parts')])
     .where(IS_PLATFORM);
 }
 
@@ -101,27 +100,13 @@ export function findScoredBuyer(
   return selectScored(db, prices).select('phone_sealed').where('id', '=', id).executeTakeFirst();
 }
 
-/** Shared, so that the buyer is neither set aside nor changed before the transaction ends. */
-export function sharePlatformBuyer(
-  trx: Trx,
-  id: string,
-): Promise<(PlatformBuyer & { phone_digest: string }) | undefined> {
-  return trx
-    .selectFrom('buyers')
-    .select([...DESK_COLUMNS, 'phone_digest'])
-    .where(IS_PLATFORM)
-    .where('id', '=', id)
-    .forShare()
-    .executeTakeFirst();
-}
-
 export function findBuyer(
   db: Db,
   id: string,
 ): Promise<(PlatformBuyer & { phone_sealed: string }) | undefined> {
   return db
     .selectFrom('buyers')
-    .select([...DESK_COLUMNS, 'phone_sealed'])
+    .select([...BUYER_COLUMNS, 'phone_sealed'])
     .where(IS_PLATFORM)
     .where('id', '=', id)
     .executeTakeFirst();
@@ -139,7 +124,7 @@ export function insertPlatformBuyer(
     .insertInto('buyers')
     .values({ ...buyer, source: 'platform', consented_at: consented ? NOW : null })
     .onConflict((conflict) => conflict.doNothing())
-    .returning(DESK_COLUMNS)
+    .returning(BUYER_COLUMNS)
     .executeTakeFirst();
 }
 
@@ -163,10 +148,15 @@ export function updatePlatformBuyer(
     .set(change)
     .where(IS_PLATFORM)
     .where('id', '=', id)
-    .returning(DESK_COLUMNS)
+    .returning(BUYER_COLUMNS)
     .executeTakeFirst();
 }
 
-export function listLeadsOfBuyer(db: Db, buyerId: string): Promise<Lead[]> {
-  return selectLeads(db).where('leads.buyer_id', '=', buyerId).orderBy('leads.created_at', 'desc').execute();
+export async function writeNeeds(trx: Trx, buyerId: string, needs: OwnClientNeeds): Promise<void> {
+  await trx.updateTable('buyers').set(needs).where('id', '=', buyerId).execute();
+}
+
+export async function hasVisitOnOffer(db: Db, buyerId: string): Promise<boolean> {
+  const leads = db.selectFrom('leads').select('id').where('buyer_id', '=', buyerId);
+  return Boolean(await leads.where('stage', '=', 'offered').executeTakeFirst());
 }

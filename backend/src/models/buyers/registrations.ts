@@ -6,16 +6,24 @@ import type {
 } from '@rel/domain/api/buyers';
 import type { Page } from '@rel/domain/schemas/fields';
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
-import { contains, type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
-import { PROJECT_BRIEF } from '../leads';
-import type { ProjectRow } from '../projects';
+import {
+  contains,
+  type Db,
+  fetchPage,
+  NOW,
+  type Rewrite,
+  rewriteText,
+  type Tables,
+  type Trx,
+} from '../../database';
+import { PROJECT_BRIEF } from '../projects';
 
+export type RegistrationChange = Updateable<Tables['registrations']>;
 export type RegistrationRow = Selectable<Tables['registrations']>;
 /** One phone at one project: what a lead or a registration holds. */
 export type Claim = Pick<RegistrationRow, 'phone_digest' | 'project_id'>;
 /** With `buyer_phone` still sealed. */
 export type SealedRegistration = StaffRegistration;
-export type ProjectTerms = Pick<ProjectRow, 'id' | 'name' | 'verified' | 'configurations' | 'commission_bp'>;
 
 function selectRegistrations(db: Db): SelectQueryBuilder<Tables, 'registrations', SealedRegistration> {
   const ofLead = sql<ClientRegistration['lead_stage']>`(select stage from leads where id = lead_id)`;
@@ -73,24 +81,14 @@ export function findRegistrationRow(db: Db, id: string): Promise<RegistrationRow
 }
 
 /** The pending or valid registration of a claim, if there is one. */
-export function lockHolder(trx: Trx, claim: Claim): Promise<RegistrationRow | undefined> {
+export function findHolder(trx: Trx, claim: Claim): Promise<RegistrationRow | undefined> {
   return trx
     .selectFrom('registrations')
     .selectAll()
     .where('phone_digest', '=', claim.phone_digest)
     .where('project_id', '=', claim.project_id)
     .where('lapses_at', 'is not', null)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
 
-/** Shared, so that the project cannot lose its verification before the transaction ends. */
-export function holdProject(trx: Trx, id: string): Promise<ProjectTerms | undefined> {
-  return trx
-    .selectFrom('projects')
-    .select(['id', 'name', 'verified', 'configurations', 'commission_bp'])
-    .where('id', '=', id)
-    .forShare()
     .executeTakeFirst();
 }
 
@@ -108,7 +106,7 @@ export async function hasRivalLead(db: Db, claim: Claim, since: string): Promise
   return Boolean(rival);
 }
 
-export async function hasStandingBooking(db: Db, leadId: string): Promise<boolean> {
+export async function hasLiveBooking(db: Db, leadId: string): Promise<boolean> {
   const booking = await db
     .selectFrom('bookings')
     .select('id')
@@ -135,21 +133,8 @@ export function insertRegistration(
   return trx.insertInto('registrations').values(row).returning('id').executeTakeFirstOrThrow();
 }
 
-export async function updateRegistration(
-  trx: Trx,
-  id: string,
-  change: Updateable<Tables['registrations']>,
-): Promise<void> {
+export async function updateRegistration(trx: Trx, id: string, change: RegistrationChange): Promise<void> {
   await trx.updateTable('registrations').set(change).where('id', '=', id).execute();
-}
-
-export async function expirePendingOf(trx: Trx, agentId: string): Promise<void> {
-  await trx
-    .updateTable('registrations')
-    .set({ state: 'expired', lapses_at: null })
-    .where('agent_id', '=', agentId)
-    .where('state', '=', 'pending')
-    .execute();
 }
 
 export function listLapsedClaims(db: Db, limit: number): Promise<Claim[]> {
@@ -160,4 +145,26 @@ export function listLapsedClaims(db: Db, limit: number): Promise<Claim[]> {
     .orderBy('lapses_at')
     .limit(limit)
     .execute();
+}
+
+/** Also for the registration that people make with their own number, to try the form. */
+export async function eraseRegistrations(
+  trx: Trx,
+  agentId: string,
+  own: { digest: string; sealedBlank: string; name: string },
+  rewrite: Rewrite,
+): Promise<void> {
+  await trx
+    .updateTable('registrations')
+    .set({ state: 'expired', lapses_at: null })
+    .where('agent_id', '=', agentId)
+    .where('state', '=', 'pending')
+    .execute();
+  const noPhone = sql`phone_digest = id::text, phone_sealed = ${own.sealedBlank}`;
+  await sql`
+    with own as (update registrations set ${noPhone}, buyer_name = ${own.name}
+      where agent_id = ${agentId} and phone_digest = ${own.digest} returning lead_id)
+    update buyers set ${noPhone}, first_name = ${own.name}
+    where id in (select buyer_id from own join leads on leads.id = lead_id)`.execute(trx);
+  await rewriteText(trx, ['registrations', 'buyer_name'], sql`agent_id = ${agentId}`, rewrite);
 }

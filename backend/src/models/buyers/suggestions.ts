@@ -2,7 +2,7 @@ import type { Point } from '@rel/domain/rules/geo';
 import type { ProjectBrief } from '@rel/domain/schemas/lead';
 import { sql } from 'kysely';
 import type { Db } from '../../database';
-import { PROJECT_BRIEF } from '../leads';
+import { PROJECT_BRIEF } from '../projects';
 
 export function listBriefs(db: Db, ids: string[]): Promise<{ city: string; project: ProjectBrief }[]> {
   return db

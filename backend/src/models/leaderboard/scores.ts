@@ -1,12 +1,19 @@
 import type { Closer, Score } from '@rel/domain/api/leaderboard';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import { sql } from 'kysely';
-import { type Db, fetchPage } from '../../database';
+import { type RawBuilder, sql } from 'kysely';
+import { type Db, fetchPage, NOW } from '../../database';
 
 export type LeaderboardRow = Omit<Score, 'month' | 'rank'>;
 export type LeaderboardCursor = Pick<LeaderboardRow, 'points' | 'agent_id'>;
 
-/** Active agents after `after`, best first: those who scored that month, then those who had joined but did not. */
+/** Those who are suspended or deleted now or, for a month that is over, who were at its end. */
+function unranked(monthEnd: string): RawBuilder<string> {
+  return sql`(select id as agent_id from agents where status <> 'active' and ${monthEnd} > ${NOW}
+    union all select agent_id from inactive_periods
+    where ${monthEnd} <= ${NOW} and since < ${monthEnd} and coalesce(until, 'infinity') >= ${monthEnd})`;
+}
+
+/** Ranked agents after `after`, best first: those who scored that month, then those who had joined but did not. */
 export async function listLeaderboardRows(
   db: Db,
   month: string,
@@ -15,12 +22,12 @@ export async function listLeaderboardRows(
   limit: number,
 ): Promise<LeaderboardRow[]> {
   const { rows } = await sql<LeaderboardRow>`
-    (select agent_id, name, points, closings from scores join agents on agents.id = agent_id and status = 'active'
+    (select agent_id, name, points, closings from scores join agents on agents.id = agent_id and agent_id not in ${unranked(monthEnd)}
       where month = ${month} and points > 0 and (points, agent_id) < (${after.points}, ${after.agent_id})
       order by points desc, agent_id desc limit ${limit})
     union all
     (select id, name, 0, 0 from agents
-      where status = 'active' and created_at < ${monthEnd} and (${after.points > 0} or id < ${after.agent_id})
+      where id not in ${unranked(monthEnd)} and created_at < ${monthEnd} and (${after.points > 0} or id < ${after.agent_id})
         and not exists (select from scores where agent_id = agents.id and month = ${month} and points > 0 offset 0)
       order by id desc limit ${limit})
     limit ${limit}`.execute(db);
@@ -48,17 +55,18 @@ export async function findLeaderboardRow(
     .executeTakeFirst();
 }
 
-/** How many active agents hold each number of points above `floor`. */
+/** How many ranked agents hold each number of points above `floor`. */
 export async function countAbove(
   db: Db,
   month: string,
+  monthEnd: string,
   floor: number,
 ): Promise<{ points: number; agents: number }[]> {
   const { rows } = await sql<{ points: number; agents: number }>`
     select points, count(*) as agents from scores where month = ${month} and points > ${floor} group by points
     union all
-    select points, -count(*) from agents join scores on agent_id = id
-    where status <> 'active' and month = ${month} and points > ${floor} group by points`.execute(db);
+    select points, -count(*) from ${unranked(monthEnd)} unranked join scores using (agent_id)
+    where month = ${month} and points > ${floor} group by points`.execute(db);
   return rows;
 }
 

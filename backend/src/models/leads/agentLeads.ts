@@ -1,10 +1,12 @@
-import type { LeadsQuery, OwnClientNeeds } from '@rel/domain/api/leads';
+import type { MemberLead } from '@rel/domain/api/accounts';
+import type { LeadsQuery } from '@rel/domain/api/leads';
 import type { LeadTab } from '@rel/domain/rules/leadWork';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { AgentLead } from '@rel/domain/schemas/leadWork';
-import { type SelectQueryBuilder, sql, type Updateable } from 'kysely';
-import { compiledOnce, contains, type Db, fetchPage, type Tables, type Trx } from '../../database';
-import { type LeadRow, selectLeads } from './leads';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { contains, type Db, fetchPage, hasId, type Tables } from '../../database';
+import { ofMembers } from '../accounts';
+import { selectLeads } from './leads';
 
 export const NEWEST_LEADS_FIRST = { keys: ['leads.created_at', 'leads.id'], direction: 'desc' as const };
 
@@ -34,12 +36,8 @@ function leadsOf(
   return selectLeads(db).select(WORK).where('leads.agent_id', '=', agentId);
 }
 
-const selectWorkedLead = compiledOnce((db, { agentId, id }: { agentId: string; id: string }) =>
-  leadsOf(db, agentId).where('leads.id', '=', id),
-);
-
-export async function findAgentLead(db: Db, agentId: string, id: string): Promise<AgentLead | undefined> {
-  return (await selectWorkedLead(db, { agentId, id }))[0];
+export function findAgentLead(db: Db, agentId: string, id: string): Promise<AgentLead | undefined> {
+  return leadsOf(db, agentId).where('leads.id', '=', id).executeTakeFirst();
 }
 
 export function pageAgentLeads(db: Db, agentId: string, query: LeadsQuery): Promise<Page<AgentLead>> {
@@ -60,14 +58,31 @@ export async function leadExists(db: Db, id: string, agentId?: string): Promise<
   return Boolean(await (agentId ? lead.where('agent_id', '=', agentId) : lead).executeTakeFirst());
 }
 
-export function amendLead(
-  trx: Trx,
-  id: string,
-  change: Omit<Updateable<Tables['leads']>, 'stage' | 'agent_id'>,
-): Promise<LeadRow> {
-  return trx.updateTable('leads').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
-}
-
-export async function writeNeeds(trx: Trx, buyerId: string, needs: OwnClientNeeds): Promise<void> {
-  await trx.updateTable('buyers').set(needs).where('id', '=', buyerId).execute();
+export async function pageMemberLeads(db: Db, agencyId: string, page: PageQuery): Promise<Page<MemberLead>> {
+  // Materialized, or the planner walks everyone's leads by age in search of a small agency's few.
+  const theirs = db
+    .with(
+      (cte) => cte('theirs').materialized(),
+      (query) => query.selectFrom('leads').select(['id', 'created_at']).where(ofMembers(agencyId)),
+    )
+    .selectFrom('theirs')
+    .select('id');
+  const { items, next_cursor } = await fetchPage(
+    theirs,
+    { keys: ['created_at', 'id'], direction: 'desc' },
+    page,
+  );
+  const leads = selectLeads(db)
+    .innerJoin('agents', 'agents.id', 'leads.agent_id')
+    .select('agents.name as agent_name')
+    .where(
+      hasId(
+        'leads.id',
+        items.map(({ id }) => id),
+      ),
+    )
+    .where('agents.agency_id', '=', agencyId)
+    .orderBy('leads.created_at', 'desc')
+    .orderBy('leads.id', 'desc');
+  return { items: await leads.execute(), next_cursor };
 }

@@ -1,5 +1,5 @@
 import type { Insertable } from 'kysely';
-import { type Db, NOW, type Tables } from '../../database';
+import { type Db, hasId, NOW, type Tables } from '../../database';
 
 export async function insertBuyerLink(db: Db, link: Insertable<Tables['buyer_links']>): Promise<void> {
   await db.insertInto('buyer_links').values(link).execute();
@@ -14,8 +14,8 @@ export function findBuyerLink(db: Db, tokenDigest: string): Promise<{ lead_id: s
     .executeTakeFirst();
 }
 
-export async function deleteBuyerLinks(db: Db, leadId: string): Promise<void> {
-  await db.deleteFrom('buyer_links').where('lead_id', '=', leadId).execute();
+export async function deleteBuyerLinks(db: Db, leadIds: string[]): Promise<void> {
+  await db.deleteFrom('buyer_links').where(hasId('lead_id', leadIds)).execute();
 }
 
 export function findBuyerContact(

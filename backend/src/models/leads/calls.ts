@@ -14,14 +14,17 @@ export function pageCalls(db: Db, leadId: string, page: PageQuery): Promise<Page
   return fetchPage(calls.where('lead_id', '=', leadId), NEWEST_FIRST, page);
 }
 
-/** The agent's earlier dial target, if still unused, fails. */
-export async function replaceWaitingCall(trx: Trx, call: Insertable<Tables['call_logs']>): Promise<void> {
+/** Fails the dial target that has not been used yet. */
+export async function failWaitingCall(trx: Trx, column: 'agent_id' | 'lead_id', id: string): Promise<void> {
   await trx
     .updateTable('call_logs')
     .set({ outcome: 'failed' })
-    .where('agent_id', '=', call.agent_id)
+    .where(column, '=', id)
     .where(WAITING)
     .execute();
+}
+
+export async function insertCall(trx: Trx, call: Insertable<Tables['call_logs']>): Promise<void> {
   await trx.insertInto('call_logs').values(call).execute();
 }
 
@@ -41,16 +44,6 @@ export function claimWaitingCall(
     .where('started_at', '>=', grantedSince)
     .where(WAITING)
     .returningAll()
-    .executeTakeFirst();
-}
-
-export function lockConnectedCall(trx: Trx, id: string): Promise<CallRow | undefined> {
-  return trx
-    .selectFrom('call_logs')
-    .selectAll()
-    .where('id', '=', id)
-    .where('reached_switch', '=', true)
-    .forNoKeyUpdate()
     .executeTakeFirst();
 }
 

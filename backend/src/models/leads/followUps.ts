@@ -61,3 +61,7 @@ export async function claimDueFollowUps(trx: Trx, leadId: string): Promise<boole
   const due = trx.updateTable('follow_ups').set({ reminded: true }).where('lead_id', '=', leadId).where(DUE);
   return (await due.returning('id').execute()).length > 0;
 }
+
+export async function deletePendingFollowUps(trx: Trx, leadId: string): Promise<void> {
+  await trx.deleteFrom('follow_ups').where('lead_id', '=', leadId).where('done_at', 'is', null).execute();
+}

@@ -1,2 +1,2 @@
 export { HELD } from './agentLeads';
-export { PROJECT_BRIEF, selectLeads } from './leads';
+export { selectLeads } from './leads';

@@ -1,4 +1,4 @@
-import type { Buyer, Lead, ProjectBrief } from '@rel/domain/schemas/lead';
+import type { Buyer, Lead } from '@rel/domain/schemas/lead';
 import {
   type Insertable,
   type InsertQueryBuilder,
@@ -8,20 +8,16 @@ import {
   type Updateable,
   type UpdateQueryBuilder,
 } from 'kysely';
-import { compiledOnce, type Db, type Tables, type Trx } from '../../database';
+import type { Db, Tables, Trx } from '../../database';
+import { PROJECT_BRIEF } from '../projects';
 
 export type LeadRow = Selectable<Tables['leads']>;
+export type LeadUpdate = Updateable<Tables['leads']>;
 export type NewLead = Insertable<Tables['leads']>;
-export type StageChange = Updateable<Tables['leads']> & Pick<LeadRow, 'stage'>;
-
-/** For a query that joins `projects`. */
-export const PROJECT_BRIEF = sql<ProjectBrief>`json_build_object(
-  'id', projects.id, 'name', projects.name, 'developer', projects.developer, 'locality', projects.locality,
-  'lat', projects.lat, 'lng', projects.lng, 'score', projects.score, 'verified', projects.verified, 'photo', projects.photos[1])`;
 
 const BUYER = sql<Buyer>`json_build_object(
   'id', buyers.id, 'first_name', buyers.first_name, 'masked_ref', buyers.masked_ref,
-  'budget_max', buyers.budget_max, 'config_wanted', buyers.config_wanted, 'source', buyers.source)`;
+  'budget_max', leads.budget_max, 'config_wanted', leads.config_wanted, 'source', buyers.source)`;
 
 /** Leads as the API shows them, to be narrowed or given more columns. */
 export function selectLeads(db: Db): SelectQueryBuilder<Tables, 'leads' | 'buyers' | 'projects', Lead> {
@@ -46,27 +42,8 @@ export function selectLeads(db: Db): SelectQueryBuilder<Tables, 'leads' | 'buyer
     ]);
 }
 
-const selectById = compiledOnce((db, { id }: { id: string }) => selectLeads(db).where('leads.id', '=', id));
-
-export async function findLead(db: Db, id: string): Promise<Lead | undefined> {
-  return (await selectById(db, { id }))[0];
-}
-
-const selectLocked = compiledOnce((db, { id, agentId }: { id: string; agentId: string | null }) =>
-  db
-    .selectFrom('leads')
-    .selectAll()
-    .where(sql<boolean>`id = ${id} and (${agentId}::uuid is null or agent_id = ${agentId})`)
-    .forNoKeyUpdate(),
-);
-
-/** With `agentId`, finds the lead only if it is theirs. */
-export async function lockLead(
-  trx: Trx,
-  id: string,
-  agentId: string | null = null,
-): Promise<LeadRow | undefined> {
-  return (await selectLocked(trx, { id, agentId }))[0];
+export function findLead(db: Db, id: string): Promise<Lead | undefined> {
+  return selectLeads(db).where('leads.id', '=', id).executeTakeFirst();
 }
 
 /** Writes a lead and its entry in the history of stages, in one statement. */
@@ -87,9 +64,47 @@ function recordingStage(
 }
 
 export function insertLead(trx: Trx, lead: NewLead): Promise<LeadRow> {
-  return recordingStage(trx, trx.insertInto('leads').values(lead).returningAll());
+  const buyer = trx.selectFrom('buyers').where('id', '=', lead.buyer_id);
+  const needs = { config_wanted: buyer.select('config_wanted'), budget_max: buyer.select('budget_max') };
+  return recordingStage(
+    trx,
+    trx
+      .insertInto('leads')
+      .values({ ...lead, ...needs })
+      .returningAll(),
+  );
 }
 
-export function writeStage(trx: Trx, id: string, change: StageChange): Promise<LeadRow> {
+export function writeStage(trx: Trx, id: string, change: LeadUpdate): Promise<LeadRow> {
   return recordingStage(trx, trx.updateTable('leads').set(change).where('id', '=', id).returningAll());
+}
+
+export function listLeadsOfBuyer(db: Db, buyerId: string): Promise<Lead[]> {
+  return selectLeads(db).where('leads.buyer_id', '=', buyerId).orderBy('leads.created_at', 'desc').execute();
+}
+
+export function amendLead(trx: Trx, id: string, change: LeadUpdate): Promise<LeadRow> {
+  return trx.updateTable('leads').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}
+
+/** A visit that no agent holds yet follows its buyer's budget. */
+export async function updateOfferedBudget(
+  trx: Trx,
+  buyerId: string,
+  budget_max: number | null,
+): Promise<void> {
+  await trx
+    .updateTable('leads')
+    .set({ budget_max })
+    .where('buyer_id', '=', buyerId)
+    .where('stage', '=', 'offered')
+    .execute();
+}
+
+/** Those who hold one of the buyer's leads, or an offer of one. */
+export async function listAgentsOfBuyer(db: Db, buyerId: string): Promise<(string | null)[]> {
+  const { rows } = await sql<{ agent_id: string | null }>`
+    select coalesce(agent_id, (select agent_id from offers where lead_id = leads.id and state = 'pending')) as agent_id
+    from leads where buyer_id = ${buyerId}`.execute(db);
+  return rows.map(({ agent_id }) => agent_id);
 }

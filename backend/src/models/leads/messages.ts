@@ -77,3 +77,12 @@ export async function claimUnseenMessages(trx: Trx, leadId: string): Promise<boo
     .where('alert_at', 'is not', null);
   return (await unseen.returning('id').execute()).length > 0;
 }
+
+export async function markChatUnread(trx: Trx, leadId: string): Promise<void> {
+  await trx
+    .updateTable('messages')
+    .set({ unread: true, alert_at: null })
+    .where('lead_id', '=', leadId)
+    .where('sender', '=', 'buyer')
+    .execute();
+}

@@ -1,15 +1,12 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { PageQuery } from '@rel/domain/schemas/fields';
 import { type RawBuilder, sql } from 'kysely';
-import { contains, type Db, decodePlace, fetchPage } from '../../database';
+import { contains, type Db, decodeKeys, fetchPage } from '../../database';
 import { NEWEST_LEADS_FIRST } from './agentLeads';
 import { selectLeads } from './leads';
 
 const FEW_LEADS = 2000;
-export const FEW_PROJECTS = 50;
-
-/** `project_ids` has those with the words in their name. */
-export type LeadFilter = { phone_digest: string } | { words: string; project_ids: string[] };
+const FEW_PROJECTS = 50;
 
 /**
  * The ids among which this page's leads are. A few matches are looked up and sorted. Many are so common
@@ -17,7 +14,7 @@ export type LeadFilter = { phone_digest: string } | { words: string; project_ids
  * rare match too.
  */
 function candidates(words: string, projectIds: string[], { cursor, limit }: PageQuery): RawBuilder<string> {
-  const after = cursor && decodePlace(cursor, NEWEST_LEADS_FIRST.keys.length)[1];
+  const after = cursor && decodeKeys(cursor, NEWEST_LEADS_FIRST.keys.length)[1];
   const next = sql`${after ? sql`(created_at, id) < (${sql.join(after)})` : sql`true`}
     order by created_at desc, id desc limit ${limit + 1}`;
   const named = sql`starts_with(buyer_name, lower(${words}))`;
@@ -38,18 +35,22 @@ function candidates(words: string, projectIds: string[], { cursor, limit }: Page
     }`;
 }
 
-export function pageAllLeads(
+export async function pageAllLeads(
   db: Db,
-  filter: LeadFilter | null,
+  filter: { phone_digest?: string; words?: string },
   page: PageQuery,
 ): Promise<Reply<'GET /ops/leads'>> {
   let leads = selectLeads(db).select(
     sql<string | null>`(select name from agents where id = leads.agent_id)`.as('agent_name'),
   );
-  if (filter && 'phone_digest' in filter) leads = leads.where('leads.phone_digest', '=', filter.phone_digest);
-  else if (filter)
-    leads = leads.where(
-      sql<boolean>`leads.id = any(array(${candidates(filter.words, filter.project_ids, page)}))`,
-    );
+  if (filter.phone_digest) leads = leads.where('leads.phone_digest', '=', filter.phone_digest);
+  else if (filter.words) {
+    const named = db
+      .selectFrom('projects')
+      .select('id')
+      .where(contains(sql`name`, filter.words));
+    const projectIds = (await named.limit(FEW_PROJECTS).execute()).map(({ id }) => id);
+    leads = leads.where(sql<boolean>`leads.id = any(array(${candidates(filter.words, projectIds, page)}))`);
+  }
   return fetchPage(leads, NEWEST_LEADS_FIRST, page);
 }

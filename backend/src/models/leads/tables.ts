@@ -22,6 +22,9 @@ export interface LeadTables {
     visit_slot_end: string;
     /** No time is chosen yet, so the slot is the whole day. */
     all_day: Generated<boolean>;
+    /** The buyer's needs for this visit, which a later edit of the buyer leaves alone. */
+    config_wanted: string | null;
+    budget_max: number | null;
     est_earning: number;
     /** What the estimate was worked out from, since prices and rates change later. */
     earning_basis: JSONColumnType<{
@@ -58,6 +61,7 @@ export interface LeadTables {
   messages: OfLead & {
     id: string;
     sender: Message['sender'];
+    agent_id: string | null;
     text: string;
     unread: boolean;
     alert_at: string | null;

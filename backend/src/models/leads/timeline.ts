@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Note, TimelineEntry } from '@rel/domain/schemas/leadWork';
 import { type RawBuilder, sql } from 'kysely';
-import { compiledOnce, type Db, fetchPage } from '../../database';
+import { type Db, fetchPage } from '../../database';
 
 const NOTE = ['id', 'lead_id', 'author_id', 'kind', 'text', 'created_at'] as const;
 const KEPT_ENTRIES = 10;
@@ -46,17 +46,14 @@ export async function findLatestEntries(
   return rows;
 }
 
-const insertNote = compiledOnce((db, { lead_id, id, author_id, kind, text }: NewNote) =>
-  db
-    .insertInto('notes')
-    .values({ lead_id, id, author_id, kind, text })
-    .onConflict((repeat) => repeat.columns(['lead_id', 'id']).doUpdateSet({ id }))
-    .returning(NOTE),
-);
-
 /** A repeated id returns the note as it was first stored. */
-export async function insertNoteOnce(db: Db, note: NewNote): Promise<Note> {
-  return (await insertNote(db, note))[0] as Note;
+export function insertNoteOnce(db: Db, note: NewNote): Promise<Note> {
+  return db
+    .insertInto('notes')
+    .values(note)
+    .onConflict((repeat) => repeat.columns(['lead_id', 'id']).doUpdateSet({ id: note.id }))
+    .returning(NOTE)
+    .executeTakeFirstOrThrow();
 }
 
 export function pageNotes(db: Db, leadId: string, page: PageQuery): Promise<Page<Note>> {

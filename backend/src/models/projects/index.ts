@@ -1,2 +1,2 @@
 export { openToAgent } from './catalogue';
-export type { ProjectRow } from './projects';
+export { PROJECT_BRIEF } from './projects';

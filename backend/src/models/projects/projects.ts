@@ -1,8 +1,9 @@
 import type { StaffProjectQuery } from '@rel/domain/api/projects';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Page } from '@rel/domain/schemas/fields';
+import type { ProjectBrief } from '@rel/domain/schemas/lead';
 import type { StaffProject } from '@rel/domain/schemas/project';
-import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
-import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import { contains, type Db, fetchPage, hasId, NOW, type Tables, type Trx } from '../../database';
 
 export const PROJECT_COLUMNS = [
   'id',
@@ -33,24 +34,16 @@ export function findProjectRow(db: Db, id: string): Promise<ProjectRow | undefin
 }
 
 type StaffRow = ProjectCore & { flagged: boolean };
-type ProjectState = StaffProjectQuery['state'];
 
-function selectInState(db: Db, state: ProjectState): SelectQueryBuilder<Tables, 'projects', StaffRow> {
+export function pageProjects(db: Db, { q = '', state, ...page }: StaffProjectQuery): Promise<Page<StaffRow>> {
   const states = { all: sql`true`, verified: sql`verified`, unverified: sql`not verified`, flagged: FLAGGED };
-  return db
+  let projects = db
     .selectFrom('projects')
     .select([...PROJECT_COLUMNS, FLAGGED.as('flagged')])
     .where(sql<boolean>`${states[state]}`);
-}
-
-export function pageProjects(db: Db, state: ProjectState, page: PageQuery): Promise<Page<StaffRow>> {
-  return fetchPage(selectInState(db, state), { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
-}
-
-export function listProjectsAmong(db: Db, state: ProjectState, ids: string[]): Promise<StaffRow[]> {
-  return selectInState(db, state)
-    .where(sql<boolean>`id = any(${ids}::uuid[])`)
-    .execute();
+  for (const word of q.split(/\s+/).filter(Boolean))
+    projects = projects.where(contains(sql`concat_ws(' ', name, developer, locality, regulator_id)`, word));
+  return fetchPage(projects, { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
 }
 
 export async function insertProject(db: Db, project: Insertable<Tables['projects']>): Promise<string> {
@@ -69,17 +62,17 @@ export async function writeVerification(trx: Trx, project_id: string, note: Veri
     .execute();
   await trx
     .insertInto('verifications')
-    .values({ project_id, ...note })
+    .values({ project_id, ...note, staff_name: sql`(select name from staff where id = ${note.staff_id})` })
     .execute();
 }
 
 export function listVerifications(db: Db, projectId: string): Promise<StaffProject['verifications']> {
   return db
     .selectFrom('verifications')
-    .innerJoin('staff', 'staff.id', 'staff_id')
-    .select(['verified', 'staff.name as staff_name', 'reason', 'verifications.created_at'])
+
+    .select(['verified', 'staff_name', 'reason', 'created_at'])
     .where('project_id', '=', projectId)
-    .orderBy('verifications.id', 'desc')
+    .orderBy('id', 'desc')
     .execute();
 }
 
@@ -94,9 +87,11 @@ export function findByRegulatorIds(db: Db, numbers: string[]): Promise<ProjectCo
 }
 
 /** A project keeps its factors while its score stays the same, and the date of its prices while they do. */
-export async function upsertProjects(trx: Trx, projects: SheetProject[]): Promise<void> {
+export async function upsertProjects(trx: Trx, projects: SheetProject[]): Promise<string[]> {
   const columns = sql`regulator_id, city, name, developer, locality, lat, lng, possession, commission_bp, score, configurations`;
-  await sql`insert into projects as kept (${columns}, created_at, rated_at, priced_at)
+  const { rows } = await sql<{
+    id: string;
+  }>`insert into projects as kept (${columns}, created_at, rated_at, priced_at)
     select ${columns}, now, now, now
     from json_populate_recordset(null::projects, ${JSON.stringify(projects)}::json), app_now() as now
     on conflict (regulator_id) do update set
@@ -105,9 +100,9 @@ export async function upsertProjects(trx: Trx, projects: SheetProject[]): Promis
       score = excluded.score, configurations = excluded.configurations,
       score_factors = case when kept.score = excluded.score then kept.score_factors end,
       rated_at = case when kept.score = excluded.score then kept.rated_at else excluded.rated_at end,
-      priced_at = case when kept.configurations = excluded.configurations then kept.priced_at else excluded.priced_at end`.execute(
-    trx,
-  );
+      priced_at = case when kept.configurations = excluded.configurations then kept.priced_at else excluded.priced_at end
+    returning id`.execute(trx);
+  return rows.map(({ id }) => id);
 }
 
 export async function isFileInUse(db: Db, path: string): Promise<boolean> {
@@ -121,3 +116,22 @@ export async function isFileInUse(db: Db, path: string): Promise<boolean> {
     .executeTakeFirst();
   return Boolean(found);
 }
+
+/** The agents who hold a lead or a registration at these projects. */
+export async function listAgentsAtProjects(db: Db, projectIds: string[]): Promise<string[]> {
+  const there = hasId('project_id', projectIds);
+  const { rows } = await sql<{ agent_id: string }>`
+    select agent_id from leads where ${there} and agent_id is not null union select agent_id from registrations where ${there}`.execute(
+    db,
+  );
+  return rows.map(({ agent_id }) => agent_id);
+}
+
+export async function deleteSavedProjects(trx: Trx, agentId: string): Promise<void> {
+  await trx.deleteFrom('saved_projects').where('agent_id', '=', agentId).execute();
+}
+
+/** For a query that joins `projects`. */
+export const PROJECT_BRIEF = sql<ProjectBrief>`json_build_object(
+  'id', projects.id, 'name', projects.name, 'developer', projects.developer, 'locality', projects.locality,
+  'lat', projects.lat, 'lng', projects.lng, 'score', projects.score, 'verified', projects.verified, 'photo', projects.photos[1])`;

@@ -37,6 +37,10 @@ export async function replaceRegister(trx: Trx, batches: RegisterEntry[][], coun
     .execute();
 }
 
-export function listVerifiedNumbers(db: Db): Promise<{ id: string; regulator_id: string }[]> {
-  return db.selectFrom('projects').select(['id', 'regulator_id']).where('verified', '=', true).execute();
+export function listVerifiedNumbers(db: Db): Promise<{ id: string; name: string; regulator_id: string }[]> {
+  return db
+    .selectFrom('projects')
+    .select(['id', 'name', 'regulator_id'])
+    .where('verified', '=', true)
+    .execute();
 }

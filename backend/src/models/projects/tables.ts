@@ -40,6 +40,7 @@ export interface ProjectTables {
     project_id: string;
     verified: boolean;
     staff_id: string;
+    staff_name: string;
     reason: string;
     created_at: Generated<string>;
   };

@@ -11,8 +11,8 @@ export type DispatchStatus = Omit<Dispatch, 'cause'> & { queue_empty: boolean };
 type BoardLead = Omit<Board['waiting'][number], keyof Dispatch>;
 
 const BOARD_LEAD = [
-  'visit_slot_start',
-  'visit_slot_end',
+  'leads.visit_slot_start',
+  'leads.visit_slot_end',
   'projects.name as project_name',
   'buyers.first_name as buyer_name',
 ] as const;

@@ -4,18 +4,19 @@ import type { Slot } from '@rel/domain/rules/queue';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
-import { compiledOnce, type Db, fetchPage, idList, NOW, type Tables, type Trx } from '../../database';
-import { PROJECT_BRIEF } from '../leads';
-import { openToAgent } from '../projects';
-import { IS_FIXED_VISIT } from './dispatches';
+import { clockAt, type Db, fetchPage, hasId, NOW, type Tables, type Trx } from '../../database';
+import { openToAgent, PROJECT_BRIEF } from '../projects';
+import { IS_FIXED_VISIT } from './passes';
 
 export type OfferRow = Selectable<Tables['offers']>;
 type Visit = Slot & Point & { project_id: string; project_name: string };
 /** `visits` are the agent's locked ones that are not over yet, earliest first, while the offer is pending. */
 export type BareOffer = Omit<Offer, 'other_visits' | 'late_risk'> & { visits: Visit[] | null };
+/** With the time against which its deadline is judged. */
+export type TimedOffer = OfferRow & { now: string };
 export type OverdueOffer = Pick<OfferRow, 'id' | 'lead_id' | 'agent_id' | 'expires_at'> & {
   misses: number;
-  taking_leads: boolean;
+
   now: string;
 };
 
@@ -41,9 +42,6 @@ const EARNING_BASIS = sql<Offer['earning_basis']>`json_build_object(
   'price_min', earning_basis -> 'price_min', 'price_max', earning_basis -> 'price_max',
   'commission_pct', (earning_basis -> 'commission_bp')::float8 / 100, 'agent_share_pct', ${sql.lit(AGENT_SHARE_PCT)})`;
 
-/** The one that the estimate is for, should the buyer have changed their mind since. */
-const OFFERED_TYPE = sql<string>`earning_basis ->> 'type'`;
-
 const isoTime = (column: string): unknown =>
   sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
@@ -53,27 +51,26 @@ const VISITS = sql<Visit[] | null>`(
   from leads join projects on projects.id = project_id
   where ${IS_PENDING} and leads.agent_id = offers.agent_id and ${IS_FIXED_VISIT} and visit_slot_end > ${NOW})`;
 
-function selectOffers(
-  db: Db,
-): SelectQueryBuilder<Tables, 'offers' | 'leads' | 'buyers' | 'projects', BareOffer> {
+function selectOffers(db: Db): SelectQueryBuilder<Tables, 'offers' | 'leads' | 'projects', BareOffer> {
   return db
     .selectFrom('offers')
     .innerJoin('leads', 'leads.id', 'offers.lead_id')
-    .innerJoin('buyers', 'buyers.id', 'leads.buyer_id')
+
     .innerJoin('projects', 'projects.id', 'leads.project_id')
     .select(OFFER_RECORD)
-    .select(['visit_slot_start', 'visit_slot_end', 'est_earning', 'budget_max'])
-    .select(OFFERED_TYPE.as('config_wanted'))
+    .select([
+      'offers.visit_slot_start',
+      'offers.visit_slot_end',
+      'est_earning',
+      'budget_max',
+      'config_wanted',
+    ])
     .select(VISITS.as('visits'))
     .select([PROJECT_BRIEF.as('project'), EARNING_BASIS.as('earning_basis'), NOW.as('server_time')]);
 }
 
-const selectByIds = compiledOnce((db, { ids }: { ids: string[] }) =>
-  selectOffers(db).where(sql<boolean>`offers.id = any(${idList(ids)})`),
-);
-
 export function findOffers(db: Db, ids: string[]): Promise<BareOffer[]> {
-  return selectByIds(db, { ids });
+  return selectOffers(db).where(hasId('offers.id', ids)).execute();
 }
 
 export function pageOffers(
@@ -89,33 +86,34 @@ export function pageOffers(
   return fetchPage(chosen, { keys: ['offers.seq'], direction: 'desc' }, query);
 }
 
-/** With the clock, so call it after the locks that a decision on its deadline needs. */
+/** `now` is the clock at `receivedAt`. */
 export function findOwnOffer(
   db: Db,
   agentId: string,
   id: string,
-): Promise<(OfferRow & { now: string }) | undefined> {
+  receivedAt: number,
+): Promise<TimedOffer | undefined> {
   return db
     .selectFrom('offers')
     .selectAll()
-    .select(NOW.as('now'))
+    .select(clockAt(receivedAt).as('now'))
     .where('id', '=', id)
     .where('agent_id', '=', agentId)
     .executeTakeFirst();
 }
 
-export function findPendingOffer(
+export function findPendingOffers(
   db: Db,
   column: 'agent_id' | 'lead_id',
-  value: string,
-): Promise<(OfferRow & { now: string }) | undefined> {
+  ids: string[],
+): Promise<TimedOffer[]> {
   return db
     .selectFrom('offers')
     .selectAll()
     .select(NOW.as('now'))
-    .where(column, '=', value)
+    .where(hasId(column, ids))
     .where(IS_PENDING)
-    .executeTakeFirst();
+    .execute();
 }
 
 export async function updateOffer(trx: Trx, id: string, change: Updateable<Tables['offers']>): Promise<void> {
@@ -135,7 +133,7 @@ export async function timeToNextDeadline(db: Db): Promise<number | null> {
 /** Never waits: an agent who is answering just now is left for the next sweep. */
 export async function lockOverdueOffers(trx: Trx): Promise<OverdueOffer[]> {
   const { rows } = await sql<OverdueOffer>`
-    select offers.id, lead_id, agent_id, expires_at, misses, taking_leads, ${NOW} as now
+    select offers.id, lead_id, agent_id, expires_at, misses, ${NOW} as now
     from offers join agents on agents.id = agent_id
     where ${IS_PENDING} and expires_at < ${NOW}
     order by expires_at, offers.seq
@@ -147,7 +145,7 @@ export async function markExpired(trx: Trx, ids: string[], missedIds: string[]):
   await trx
     .updateTable('offers')
     .set({ state: 'expired', ended_at: NOW, missed: sql`id = any(${missedIds}::uuid[])` })
-    .where(sql<boolean>`id = any(${idList(ids)})`)
+    .where(hasId('id', ids))
     .execute();
 }
 
@@ -179,4 +177,10 @@ export async function markReleased(trx: Trx, leadId: string): Promise<void> {
     .where('lead_id', '=', leadId)
     .where('state', '=', 'accepted')
     .execute();
+}
+
+/** Drive times to a few projects would give away where the agent was. */
+export async function eraseTurns(trx: Trx, agentId: string): Promise<void> {
+  await trx.deleteFrom('skips').where('agent_id', '=', agentId).execute();
+  await trx.updateTable('offers').set({ drive_minutes: 0 }).where('agent_id', '=', agentId).execute();
 }

@@ -1,9 +1,9 @@
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { RosterAgent } from '@rel/domain/schemas/offer';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { type Db, fetchPage, type Tables, type Trx } from '../../database';
+import { contains, type Db, fetchPage, type Tables } from '../../database';
 import { HELD } from '../leads';
-import { HAS_OFFER } from './dispatches';
+import { HAS_OFFER } from './passes';
 
 export type RosterShow = 'all' | 'taking_leads' | 'suspended';
 
@@ -29,14 +29,18 @@ export function findRosterAgent(db: Db, id: string): Promise<RosterAgent | undef
   return selectRoster(db).where('id', '=', id).executeTakeFirst();
 }
 
-export function pageRoster(db: Db, show: RosterShow, page: PageQuery): Promise<Page<RosterAgent>> {
-  return fetchPage(selectRoster(db, show), { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
-}
-
-export function listRosterAmong(db: Db, show: RosterShow, ids: string[]): Promise<RosterAgent[]> {
-  return selectRoster(db, show)
-    .where(sql<boolean>`id = any(${ids}::uuid[])`)
-    .execute();
+/** Each of `words` is in the name or the phone. */
+export function pageRoster(
+  db: Db,
+  show: RosterShow,
+  words: string[],
+  page: PageQuery,
+): Promise<Page<RosterAgent>> {
+  const agents = words.reduce(
+    (query, word) => query.where(contains(/^\d+$/.test(word) ? sql`name || ' ' || phone` : sql`name`, word)),
+    selectRoster(db, show),
+  );
+  return fetchPage(agents, { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
 }
 
 export function listFrontOfQueue(db: Db, limit: number): Promise<RosterAgent[]> {
@@ -45,14 +49,5 @@ export function listFrontOfQueue(db: Db, limit: number): Promise<RosterAgent[]> 
     .orderBy('queue_joined_at')
     .orderBy('id')
     .limit(limit)
-    .execute();
-}
-
-/** A reason suspends, and null restores. */
-export async function writeSuspension(trx: Trx, id: string, reason: string | null): Promise<void> {
-  await trx
-    .updateTable('agents')
-    .set({ status: reason === null ? 'active' : 'suspended', suspended_reason: reason })
-    .where('id', '=', id)
     .execute();
 }

@@ -1,15 +1,21 @@
-import type { OfferState, OffReason, SkipReason, WaitReason } from '@rel/domain/rules/queue';
+import type { OfferState, OffReason, SkipReason, Slot, WaitReason } from '@rel/domain/rules/queue';
 import type { Offer } from '@rel/domain/schemas/offer';
 import type { Generated } from 'kysely';
 
 export interface QueueTables {
   agents: {
+    taking_leads: Generated<boolean>;
+    queue_joined_at: string | null;
+    last_lat: number | null;
+    last_lng: number | null;
+    last_located_at: string | null;
+    located_by: string | null;
     misses: Generated<number>;
     off_reason: OffReason | null;
     off_at: string | null;
-    suspended_reason: string | null;
   };
-  offers: {
+  /** `Slot` is the slot at the time, as it is in skips. */
+  offers: Slot & {
     id: Generated<string>;
     seq: Generated<number>;
     lead_id: string;
@@ -28,7 +34,7 @@ export interface QueueTables {
     /** Accepted, and since then released back to the queue. */
     released: Generated<boolean>;
   };
-  skips: {
+  skips: Slot & {
     id: Generated<string>;
     seq: Generated<number>;
     lead_id: string;
@@ -40,10 +46,11 @@ export interface QueueTables {
   };
   dispatches: {
     lead_id: string;
-    state: 'ready' | 'offering' | 'waiting' | 'withdrawn' | 'unverified';
-    reasons: WaitReason[];
+    state: Generated<'ready' | 'offering' | 'waiting' | 'withdrawn' | 'unverified'>;
+    reasons: Generated<WaitReason[]>;
     walk_again_at: string | null;
-    since: string;
+    skip_count: Generated<number>;
+    since: Generated<string>;
   };
   rechecks: { id: Generated<number>; agent_id: string };
 }

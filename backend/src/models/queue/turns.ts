@@ -1,7 +1,10 @@
+import type { Slot } from '@rel/domain/rules/queue';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Lead } from '@rel/domain/schemas/lead';
 import type { LeadTrail, Turn } from '@rel/domain/schemas/offer';
 import { sql } from 'kysely';
-import { type Db, fetchPage } from '../../database';
+import { type Db, fetchPage, NOW } from '../../database';
+import { selectLeads } from '../leads';
 import { openToAgent } from '../projects';
 import { OFFER_RECORD } from './offers';
 
@@ -10,13 +13,16 @@ const MAX_SKIPS_SHOWN = 500;
 type TurnRow = Pick<
   Turn,
   'id' | 'at' | 'outcome' | 'skip_reason' | 'missed' | 'drive_minutes' | 'drive_approx'
-> & { seq: number; lead_id: string; agent_id: string };
+> &
+  Slot & { seq: number; lead_id: string; agent_id: string };
 
 const TURNS = sql<TurnRow>`(
-  select id, seq, lead_id, agent_id, sent_at as at, state as outcome, null::text as skip_reason, missed, drive_minutes, drive_approx
+  select id, seq, lead_id, agent_id, sent_at as at, state as outcome, null::text as skip_reason, missed, drive_minutes, drive_approx,
+    visit_slot_start, visit_slot_end
   from offers
   union all
-  select id, seq, lead_id, agent_id, created_at, 'skipped', reason, false, drive_minutes, drive_approx from skips)`;
+  select id, seq, lead_id, agent_id, created_at, 'skipped', reason, false, drive_minutes, drive_approx, visit_slot_start, visit_slot_end
+  from skips)`;
 
 export function pageTurns(db: Db, agentId: string, page: PageQuery): Promise<Page<Turn>> {
   const turns = db
@@ -25,8 +31,8 @@ export function pageTurns(db: Db, agentId: string, page: PageQuery): Promise<Pag
     .innerJoin('projects', 'projects.id', 'leads.project_id')
     .select(['turns.id', 'at', 'outcome', 'skip_reason', 'missed', 'drive_minutes', 'drive_approx'])
     .select([
-      'visit_slot_start',
-      'visit_slot_end',
+      'turns.visit_slot_start',
+      'turns.visit_slot_end',
       'est_earning',
       'projects.name as project_name',
       'locality',
@@ -62,4 +68,15 @@ export async function listSkipsOfLead(db: Db, leadId: string): Promise<LeadTrail
     .limit(MAX_SKIPS_SHOWN)
     .execute();
   return newest.reverse();
+}
+
+export function findTrailLead(
+  db: Db,
+  leadId: string,
+): Promise<(Lead & Pick<LeadTrail, 'version' | 'agent_name' | 'server_time'>) | undefined> {
+  return selectLeads(db)
+    .leftJoin('agents', 'agents.id', 'leads.agent_id')
+    .select(['leads.version', 'agents.name as agent_name', NOW.as('server_time')])
+    .where('leads.id', '=', leadId)
+    .executeTakeFirst();
 }

@@ -1,7 +1,7 @@
-import type { NewStaffMember, PlatformSettings, StaffLogEntry, StaffMember } from '@rel/domain/api/staff';
+import type { NewStaffMember, StaffMember } from '@rel/domain/api/staff';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { sql, type Updateable } from 'kysely';
-import { type Db, fetchPage, type Tables } from '../../database';
+import { type Db, fetchPage, type Tables, type Trx } from '../../database';
 
 const MEMBER = ['id', 'version', 'name', 'phone', 'admin', 'created_at'] as const;
 
@@ -20,41 +20,30 @@ export function upsertStaff(db: Db, member: NewStaffMember): Promise<StaffMember
     .executeTakeFirstOrThrow();
 }
 
-export function updateStaff(
-  db: Db,
-  id: string,
-  change: Updateable<Tables['staff']>,
-): Promise<StaffMember | undefined> {
-  return db
+export function updateStaff(trx: Trx, id: string, change: Updateable<Tables['staff']>): Promise<StaffMember> {
+  return trx
     .updateTable('staff')
     .set(change)
     .where('id', '=', id)
-    .where('active', '=', true)
     .returning(MEMBER)
-    .executeTakeFirst();
-}
-
-export function pageStaffLog(db: Db, page: PageQuery): Promise<Page<StaffLogEntry>> {
-  const query = db
-    .selectFrom('staff_log')
-    .innerJoin('staff', 'staff.id', 'staff_id')
-    .select([
-      'staff_log.id',
-      'name as staff_name',
-      'action',
-      'path',
-      'staff_log.created_at',
-      sql<string | null>`null`.as('description'),
-      sql<StaffLogEntry['changes']>`'[]'::json`.as('changes'),
-    ]);
-  return fetchPage(query, { keys: ['staff_log.id'], direction: 'desc' }, page);
-}
-
-export function writePlatformSettings(db: Db, settings: PlatformSettings): Promise<{ version: number }> {
-  return db
-    .insertInto('platform_settings')
-    .values(settings)
-    .onConflict((conflict) => conflict.column('only_row').doUpdateSet(settings))
-    .returning('version')
     .executeTakeFirstOrThrow();
+}
+
+export async function hasAdmin(db: Db): Promise<boolean> {
+  return Boolean(
+    await db
+      .selectFrom('staff')
+      .select('id')
+      .where('admin', '=', true)
+      .where('active', '=', true)
+      .executeTakeFirst(),
+  );
+}
+
+export async function upsertAdmin(db: Db, phone: string): Promise<void> {
+  await db
+    .insertInto('staff')
+    .values({ phone, name: 'Admin', admin: true })
+    .onConflict((conflict) => conflict.column('phone').doUpdateSet({ admin: true, active: true }))
+    .execute();
 }

@@ -1,4 +1,5 @@
-import type { Generated } from 'kysely';
+import type { StaffLogEntry } from '@rel/domain/api/staff';
+import type { Generated, JSONColumnType } from 'kysely';
 
 export interface StaffTables {
   staff: {
@@ -13,8 +14,13 @@ export interface StaffTables {
   staff_log: {
     id: Generated<number>;
     staff_id: string;
+    staff_name: string;
     action: string;
     path: string;
+    description: string | null;
+    changes: JSONColumnType<StaffLogEntry['changes']>;
+    agent_id: string | null;
+    agent_name: string | null;
     created_at: Generated<string>;
   };
   platform_settings: {

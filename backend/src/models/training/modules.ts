@@ -1,7 +1,7 @@
 import type { ModuleEntry } from '@rel/domain/api/training';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { sql } from 'kysely';
-import { type Db, fetchPage } from '../../database';
+import { type Db, fetchPage, type Trx } from '../../database';
 
 const MODULE = ['id', 'version', 'title', 'topic', 'video_id', 'quiz'] as const;
 
@@ -67,4 +67,8 @@ export async function keepBestScore(
     on conflict (agent_id, module_id) do update set percent = greatest(training_progress.percent, excluded.percent)
     returning percent`.execute(db);
   return rows[0]?.percent;
+}
+
+export async function deleteProgress(trx: Trx, agentId: string): Promise<void> {
+  await trx.deleteFrom('training_progress').where('agent_id', '=', agentId).execute();
 }

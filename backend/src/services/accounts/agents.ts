@@ -3,6 +3,7 @@ import { maskAllBut } from '@rel/domain/rules/text';
 import type { Agent, Onboarding } from '@rel/domain/schemas/agent';
 import type { Context } from '../../context';
 import { advisoryLock, transact } from '../../database';
+import { emit } from '../../events';
 import { findAgent, findAgentByPhone, insertAgent } from '../../models/accounts/agents';
 import { isActiveStaff, listOpenCities } from '../../models/accounts/installation';
 
@@ -42,7 +43,7 @@ export async function onboardAgent(ctx: Context, phone: string, form: Onboarding
     if (await isActiveStaff(trx, phone)) throw forbidden('A staff phone cannot also be an agent');
     if (await findAgentByPhone(trx, phone))
       throw conflict('ALREADY_ONBOARDED', 'This phone already has an agent record');
-    return insertAgent(trx, {
+    const agent = await insertAgent(trx, {
       phone,
       city,
       name: form.name,
@@ -52,6 +53,8 @@ export async function onboardAgent(ctx: Context, phone: string, form: Onboarding
       bank_account_sealed: ctx.vault.seal(form.bank_account),
       areas: [...new Set(form.areas)],
     });
+    await emit(trx, 'agent.onboarded', { agent_id: agent.id });
+    return agent;
   });
   return describeAgent(ctx, id);
 }

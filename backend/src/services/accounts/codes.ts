@@ -17,6 +17,7 @@ import {
   nthLastTime,
   type Source,
 } from '../../models/accounts/codes';
+import { TEXTS } from '../../wording/texts';
 import { enforceRateLimit } from './rateLimits';
 
 const CODE_LIFE = 5 * MINUTE;
@@ -61,10 +62,7 @@ export async function sendCode(
     return insertCode(trx, { ...from, code_digest: ctx.vault.digest(phone + code) });
   });
   try {
-    await ctx.sms.send(
-      phone,
-      `${code} is your Real Estate Lead code. It lasts five minutes. Never share it.`,
-    );
+    await ctx.sms.send(phone, TEXTS.code(code));
   } catch (error) {
     ctx.log.error('sending a code failed', describeError(error));
     // An outage must not use up the phone's allowance.

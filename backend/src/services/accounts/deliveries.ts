@@ -13,6 +13,8 @@ import {
 import { findDevices } from '../../models/accounts/sessions';
 
 const BATCH = 50;
+/** Bounds the open connections to a server that hangs. */
+const MAX_SENDS = 1000;
 
 interface Sms {
   to: string;
@@ -27,19 +29,18 @@ export interface PushRequest {
 
 /** Sent after the transaction commits, and tried again until it expires. */
 export async function queueSms(
-  ctx: Context,
   trx: Trx,
   sms: Sms,
   terms: { lead_id: string; expires_at: string },
 ): Promise<void> {
   await insertDeliveries(trx, [
-    { channel: 'sms', payload_sealed: ctx.vault.seal(JSON.stringify(sms)), ...terms },
+    { channel: 'sms', payload_sealed: trx.ctx.vault.seal(JSON.stringify(sms)), ...terms },
   ]);
   await publish(trx, [signal('sms.queued')]);
 }
 
 /** One push for each device of each agent, sent like `queueSms`. */
-export async function queuePushes(ctx: Context, trx: Trx, requests: PushRequest[]): Promise<void> {
+export async function queuePushes(trx: Trx, requests: PushRequest[]): Promise<void> {
   if (!requests.length) return;
   const devices = await findDevices(
     trx,
@@ -53,29 +54,41 @@ export async function queuePushes(ctx: Context, trx: Trx, requests: PushRequest[
         channel: 'push' as const,
         session_id,
         expires_at,
-        payload_sealed: ctx.vault.seal(JSON.stringify({ ...content, token, platform })),
+        payload_sealed: trx.ctx.vault.seal(JSON.stringify({ ...content, token, platform })),
       })),
   );
   await insertDeliveries(trx, rows);
   await publish(trx, [signal('push.queued')]);
 }
 
-async function attempt(ctx: Context, delivery: Delivery): Promise<void> {
-  const ttl_seconds = Math.ceil((millis(delivery.expires_at) - millis(delivery.now)) / SECOND);
-  const payload = JSON.parse(ctx.vault.open(delivery.payload_sealed)) as Sms & Push;
+async function attempt(
+  ctx: Context,
+  { id, channel, expires_at, now, payload_sealed }: Delivery,
+): Promise<void> {
+  const ttl_seconds = Math.ceil((millis(expires_at) - millis(now)) / SECOND);
   try {
-    if (ttl_seconds <= 0) ctx.log.warn('delivery given up', { channel: delivery.channel });
-    else if (delivery.channel === 'sms') await ctx.sms.send(payload.to, payload.text);
+    const payload = JSON.parse(ctx.vault.open(payload_sealed)) as Sms & Push;
+    if (ttl_seconds <= 0) ctx.log.warn('delivery given up', { channel });
+    else if (channel === 'sms') await ctx.sms.send(payload.to, payload.text);
     else await ctx.push.send({ ...payload, ttl_seconds });
+    await deleteDelivery(ctx.db, id);
   } catch (error) {
-    return void ctx.log.warn('delivery failed', { channel: delivery.channel, ...describeError(error) });
+    ctx.log.warn('delivery failed', { channel, ...describeError(error) });
   }
-  await deleteDelivery(ctx.db, delivery.id);
 }
 
-/** True when more may be due. */
-export async function sendDueDeliveries(ctx: Context, channel: Delivery['channel']): Promise<boolean> {
-  const due = await claimDeliveries(ctx.db, channel, BATCH);
-  await Promise.all(due.map((delivery) => attempt(ctx, delivery)));
+/** Starts the sends that are due and keeps them in `sending`, so that none waits for another. True when more may be due. */
+export async function startDueDeliveries(
+  ctx: Context,
+  channel: Delivery['channel'],
+  sending: Map<number, Promise<unknown>>,
+): Promise<boolean> {
+  if (sending.size >= MAX_SENDS) await Promise.race(sending.values());
+  const due = await claimDeliveries(ctx.db, channel, BATCH, [...sending.keys()]);
+  for (const delivery of due)
+    sending.set(
+      delivery.id,
+      attempt(ctx, delivery).then(() => sending.delete(delivery.id)),
+    );
   return due.length === BATCH;
 }

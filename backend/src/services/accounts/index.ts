@@ -1,27 +1,20 @@
-export { deleteAgency, updateAgency } from '../../models/accounts/agencies';
-export { type AgentRow, findAgent, findAgentByPhone, lockAgent } from '../../models/accounts/agents';
-export { deleteUnsentTexts } from '../../models/accounts/deliveries';
+export { listAgencyAdmins, pageAgencies, pageAgencyRequests } from '../../models/accounts/agencies';
 export {
-  detachDocuments,
-  eraseAgent,
-  eraseAsOwnClient,
-  listHeldLeads,
-  listLeadsEverHeld,
-  rewriteFreeText,
-} from '../../models/accounts/erasure';
+  type AgentRow,
+  eraseAgentRow,
+  findAgent,
+  findAgentByPhone,
+  lockAgent,
+  writeStatus,
+} from '../../models/accounts/agents';
+export { deleteUnsentTexts } from '../../models/accounts/deliveries';
 export {
   eraseRequestsOf,
   type KeyedRequest,
   pruneIdempotencyKeys,
 } from '../../models/accounts/idempotencyKeys';
-export {
-  type City,
-  findPlatformSettings,
-  hasAdmin,
-  isActiveStaff,
-  listOpenCities,
-  upsertAdmin,
-} from '../../models/accounts/installation';
+export { type City, isActiveStaff, listOpenCities } from '../../models/accounts/installation';
+export { eraseNotices, insertNotice, type NewNotice, type StoredNotice } from '../../models/accounts/notices';
 export { hasSession, type SignedIn } from '../../models/accounts/sessions';
 export {
   approveMember,
@@ -29,22 +22,19 @@ export {
   declineRequest,
   describeAgency,
   editAgency,
-  holdAgencies,
-  listAgencies,
-  listAgencyRequests,
-  listMemberLeads,
-  listMemberPayouts,
   removeMember,
+  tidyAgency,
 } from './agencies';
 export { describeAgent, onboardAgent } from './agents';
 export { pruneCodes, sendCode } from './codes';
-export { queuePushes, queueSms, sendDueDeliveries } from './deliveries';
+export { queuePushes, queueSms, startDueDeliveries } from './deliveries';
+export type { AccountEvents } from './events';
 export { actOnce } from './idempotency';
-export { appointFirstAdmin, checkDataKey, describeInstallation, logStaffAction } from './installation';
-export { listNotices, markNoticesRead, notify } from './notices';
+export { checkDataKey, describeInstallation } from './installation';
+export { listNotices, markNoticesRead } from './notices';
 export { changeProfile } from './profile';
 export { enforceRateLimit, limitPerUser, type Throttle, tooManyRequests } from './rateLimits';
-export { nameParts, nationalNumber, redactor, type Traces } from './redaction';
+export { nationalNumber, redactor, REMOVED } from './redaction';
 export { endIdleSessions, endSessions, refreshSession, registerDevice, signIn, signOut } from './sessions';
 export { checkLink, signLink } from './signedLinks';
 export { identify, readAccessToken } from './tokens';

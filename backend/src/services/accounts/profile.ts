@@ -2,7 +2,8 @@ import type { ProfileChange } from '@rel/domain/api/accounts';
 import { conflict, invalid, notFound } from '@rel/domain/failure';
 import type { Agent } from '@rel/domain/schemas/agent';
 import type { Context } from '../../context';
-import { publish, STAFF, stale, transact } from '../../database';
+import { transact } from '../../database';
+import { emit } from '../../events';
 import {
   type AgentChange,
   type AgentRow,
@@ -12,7 +13,6 @@ import {
 } from '../../models/accounts/agents';
 import { describeAgent } from './agents';
 import { redeemCode } from './codes';
-import { notify } from './notices';
 
 function check(agent: AgentRow | undefined, { agency_name }: ProfileChange): AgentRow & { phone: string } {
   if (!agent?.phone) throw notFound('Agent');
@@ -57,15 +57,7 @@ export async function changeProfile(ctx: Context, agentId: string, change: Profi
   await transact(ctx, async (trx) => {
     const { name } = check(await lockAgent(trx, agentId), change);
     await updateAgent(trx, agentId, { name, ...personalColumns(change), ...payee });
-    await publish(trx, [stale(agentId, 'GET /me')]);
-    if (change.agency_name !== undefined) await publish(trx, [stale(STAFF, 'GET /ops/agency-requests')]);
-    if (!changesPayee) return;
-    await notify(ctx, trx, {
-      agent_id: agentId,
-      kind: 'account',
-      title: 'Your payout details changed',
-      body: 'New invoices use them. Invoices that you already raised keep the old details.',
-    });
+    await emit(trx, 'agent.edited', { agent_id: agentId, payee_changed: changesPayee });
   });
   return describeAgent(ctx, agentId);
 }

@@ -1,11 +1,10 @@
-const REMOVED = '[removed]';
-const SHORTEST_NAME_PART = 3;
+export const REMOVED = '[removed]';
 const NATIONAL_DIGITS = 10;
 const WORD_CHARACTER = String.raw`[\p{L}\p{M}\p{N}]`;
 const SEPARATORS = /[\s,.]+/;
 
 /** Details to take out of free text. */
-export interface Traces {
+export interface PersonalDetails {
   /** Names and addresses, matched as whole words. */
   phrases: string[];
   /** Numbers and codes, matched also with spaces or hyphens between their characters. */
@@ -14,16 +13,12 @@ export interface Traces {
 
 const literal = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 
-export function nameParts(name: string): string[] {
-  return name.split(SEPARATORS).filter((part) => part.length >= SHORTEST_NAME_PART);
-}
-
 /** People and carriers leave out the country code, so the rest is what identifies a number. */
 export function nationalNumber(phone: string): string {
   return phone.replace(/\D/g, '').slice(-NATIONAL_DIGITS);
 }
 
-export function redactor({ phrases, codes }: Traces): (text: string) => string {
+export function redactor({ phrases, codes }: PersonalDetails): (text: string) => string {
   const longestFirst = (list: string[]): string[] => [...new Set(list)].sort((a, b) => b.length - a.length);
   const wordings = longestFirst(phrases)
     .map((phrase) => phrase.split(SEPARATORS).filter(Boolean).map(literal).join(SEPARATORS.source))

@@ -4,6 +4,7 @@ import { forbidden, unauthorized } from '@rel/domain/failure';
 import { DAY, later } from '@rel/domain/rules/ist';
 import type { Context } from '../../context';
 import { advisoryLock, lockRow, publish, readClock, signal, transact, type Trx } from '../../database';
+import { emit } from '../../events';
 import { findAgentByPhone } from '../../models/accounts/agents';
 import {
   deleteSessions,
@@ -15,7 +16,6 @@ import {
   rotateSession,
   sessionsIdleSince,
 } from '../../models/accounts/sessions';
-import { removeFromQueue } from '../queue';
 import { redeemCode } from './codes';
 import { issueTokens, readRefreshToken } from './tokens';
 
@@ -60,7 +60,7 @@ export function signOut(ctx: Context, sessionId: string): Promise<void> {
     if (agent) await lockRow(trx, 'agents', agent.id);
     await lockRow(trx, 'sessions', sessionId);
     await endSessions(trx, 'id', sessionId);
-    if (agent && !(await hasSession(trx, phone))) await removeFromQueue(trx, agent.id);
+    if (agent && !(await hasSession(trx, phone))) await emit(trx, 'agent.signed_out', { agent_id: agent.id });
   });
 }
 

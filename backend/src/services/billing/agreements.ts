@@ -4,8 +4,9 @@ import type { OpsBooking } from '@rel/domain/api/billing';
 import { invalid, notFound } from '@rel/domain/failure';
 import type { Context } from '../../context';
 import { transact } from '../../database';
+import { emit } from '../../events';
 import { findBooking, updateBooking } from '../../models/billing/bookings';
-import { holdBooking } from './bookings';
+import { lockBooking } from './bookings';
 import { describeOpsBooking } from './bookingViews';
 
 // The type comes from the content, since the file is served back under it.
@@ -20,8 +21,10 @@ export async function attachDocument(ctx: Context, id: string, uploadPath: strin
   const document_key = `agreements/${randomUUID()}.${extension}`;
   await ctx.files.put(document_key, content);
   const replaced = await transact(ctx, async (trx) => {
-    const booking = await holdBooking(trx, id);
-    await updateBooking(trx, id, { document_key });
+    const booking = await lockBooking(trx, id);
+    await emit(trx, 'booking.document_attached', {
+      booking: await updateBooking(trx, id, { document_key }),
+    });
     return booking.document_key;
   }).catch(async (error: unknown) => {
     await ctx.files.remove(document_key);

@@ -1,9 +1,10 @@
+import { memberBookingSchema } from '@rel/domain/api/accounts';
 import type { Booking, Invoice, OpsBooking, OpsBookingQuery, Payee } from '@rel/domain/api/billing';
 import type { Reply } from '@rel/domain/api/contract';
 import { notFound } from '@rel/domain/failure';
 import { addMonths, istInstant, istMonth, later, MINUTE } from '@rel/domain/rules/ist';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import type { Context } from '../../context';
+import type { Context, TrxContext } from '../../context';
 import { readClock } from '../../database';
 import {
   type BookingScope,
@@ -18,7 +19,7 @@ import { signLink } from '../accounts';
 const LINK_LIFE = 10 * MINUTE;
 
 /** Null once the agent has deleted their account. */
-export function openPayee(ctx: Context, invoice: InvoiceRow): Payee | null {
+export function openPayee(ctx: TrxContext, invoice: InvoiceRow): Payee | null {
   return invoice.payee_sealed ? (JSON.parse(ctx.vault.open(invoice.payee_sealed)) as Payee) : null;
 }
 
@@ -103,4 +104,14 @@ export async function describeEarnings(
   const period = { from: istInstant(`${month}-01`), before: istInstant(`${addMonths(month, 1)}-01`) };
   const { commission, paid } = await sumBookings(ctx.db, { agent_id: agentId }, period);
   return { month, commission, paid };
+}
+
+export async function listMemberPayouts(
+  ctx: Context,
+  agencyId: string,
+  page: PageQuery,
+): Promise<Reply<'GET /agency/payouts'>> {
+  const bookings = await listBookings(ctx, { agency_id: agencyId }, page);
+  // Parsing drops every field that the schema does not list.
+  return { ...bookings, items: bookings.items.map((booking) => memberBookingSchema.parse(booking)) };
 }

@@ -1,5 +1,10 @@
-export { type JoinedBooking, listUnsettledBookings } from '../../models/billing/bookings';
-export { listInvoices, listInvoicesOfAgent } from '../../models/billing/invoices';
+export {
+  anonymiseBilling,
+  type BookingRow,
+  type JoinedBooking,
+  listUnsettledBookings,
+} from '../../models/billing/bookings';
+export { type InvoiceRow, listInvoices, listInvoicesOfAgent } from '../../models/billing/invoices';
 export { attachDocument, findDocumentKey } from './agreements';
 export {
   describeBooking,
@@ -7,17 +12,19 @@ export {
   describeInvoice,
   describeOpsBooking,
   listBookings,
+  listMemberPayouts,
   listOpsBookings,
   openPayee,
 } from './bookingViews';
 export {
   cancelBooking,
-  cancelHeldBooking,
+  cancelLockedBooking,
   correctUnitValue,
-  holdBooking,
+  lockBooking,
   openBooking,
   recordAgreement,
 } from './bookings';
+export type { BillingEvents } from './events';
 export { renderInvoice } from './invoiceDocument';
 export { currentPayee, raiseInvoice } from './invoices';
 export { approveInvoice, payInvoice, rejectInvoice, revealPayee } from './payouts';

@@ -3,12 +3,14 @@ import { conflict, invalid, notFound } from '@rel/domain/failure';
 import { invoiceBlocker } from '@rel/domain/rules/bookingStages';
 import { addGst, panInGstin } from '@rel/domain/rules/gst';
 import { addMonths, istMonth } from '@rel/domain/rules/ist';
-import { rupees } from '@rel/domain/rules/money';
-import type { Context } from '../../context';
+import type { Context, TrxContext } from '../../context';
 import { readClock, transact, type Trx } from '../../database';
+import { emit } from '../../events';
+import { updateBooking } from '../../models/billing/bookings';
 import { insertInvoice, nextSerial, readSale } from '../../models/billing/invoices';
-import { type AgentRow, findAgent, findPlatformSettings } from '../accounts';
-import { advanceBooking, holdBooking } from './bookings';
+import { type AgentRow, findAgent } from '../accounts';
+import { findPlatformSettings } from '../staff';
+import { lockBooking } from './bookings';
 import { presentInvoice } from './bookingViews';
 
 const MONTHS_BEFORE_APRIL = 3;
@@ -33,7 +35,7 @@ async function takeNumber(
 }
 
 /** The agent as their profile has them today. Only an invoice adds a GST number and an address. */
-export function currentPayee(ctx: Context, agent: AgentRow): Payee {
+export function currentPayee(ctx: TrxContext, agent: AgentRow): Payee {
   return {
     name: agent.name,
     pan: ctx.vault.open(agent.pan_sealed),
@@ -44,11 +46,11 @@ export function currentPayee(ctx: Context, agent: AgentRow): Payee {
   };
 }
 
-async function readPayee(ctx: Context, trx: Trx, agentId: string, request: InvoiceRequest): Promise<Payee> {
+async function readPayee(trx: Trx, agentId: string, request: InvoiceRequest): Promise<Payee> {
   const agent = await findAgent(trx, agentId);
   if (!agent?.phone) throw notFound('Agent');
   const payee = {
-    ...currentPayee(ctx, agent),
+    ...currentPayee(trx.ctx, agent),
     gst_number: request.gst_number ?? null,
     address: request.address || null,
   };
@@ -67,17 +69,18 @@ export function raiseInvoice(
   request: InvoiceRequest,
 ): Promise<Invoice> {
   return transact(ctx, async (trx) => {
-    const booking = await holdBooking(trx, bookingId, { agent_id: agentId });
-    const obstacle = invoiceBlocker(booking);
-    if (obstacle) throw conflict('WRONG_STAGE', obstacle);
+    const booking = await lockBooking(trx, bookingId, agentId);
+    const blocker = invoiceBlocker(booking);
+    if (blocker) throw conflict('WRONG_STAGE', blocker);
     if (request.amount > booking.commission) throw invalid('amount', overCommission(booking.commission));
-    const payee = await readPayee(ctx, trx, agentId, request);
+    const payee = await readPayee(trx, agentId, request);
     const platform = await findPlatformSettings(trx);
     if (!platform)
       throw conflict(
         'SETTINGS_MISSING',
         "Operations has not yet filled in the platform's billing settings, which an invoice needs. Ask them to",
       );
+    const { version, ...recipient } = platform;
     const sale = await readSale(trx, bookingId);
     const { taxes, total } = addGst(request.amount, payee.gst_number, sale.state_code);
     const now = await readClock(trx);
@@ -89,21 +92,15 @@ export function raiseInvoice(
       taxes: JSON.stringify(taxes),
       total,
       payee_sealed: ctx.vault.seal(JSON.stringify(payee)),
-      particulars: JSON.stringify({ ...platform, ...sale, version: undefined }),
+      particulars: JSON.stringify({ ...recipient, ...sale }),
       created_at: now,
     });
     // After a bounced transfer the booking is already further on, and stays there.
     const stage = booking.stage === 'agreement_signed' ? 'invoiced' : booking.stage;
-    await advanceBooking(
-      ctx,
-      trx,
-      booking,
-      { stage },
-      {
-        title: 'Invoice raised',
-        body: `invoice ${invoice.number} for ${rupees(total)} is with operations.`,
-      },
-    );
+    await emit(trx, 'invoice.raised', {
+      booking: await updateBooking(trx, bookingId, { stage }),
+      invoice,
+    });
     return presentInvoice(ctx, invoice, now);
   });
 }

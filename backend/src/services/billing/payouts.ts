@@ -1,10 +1,11 @@
 import type { Invoice, Payee, Payout } from '@rel/domain/api/billing';
-import { conflict, invalid, notFound, orNotFound } from '@rel/domain/failure';
+import { conflict, invalid, orNotFound } from '@rel/domain/failure';
 import { type InvoiceState, UNPAID_STATES } from '@rel/domain/rules/bookingStages';
 import { rupees } from '@rel/domain/rules/money';
 import type { Context } from '../../context';
 import { readClock, transact, type Trx } from '../../database';
-import type { BookingChange } from '../../models/billing/bookings';
+import { emit } from '../../events';
+import { type BookingChange, readBooking, updateBooking } from '../../models/billing/bookings';
 import {
   findInvoice,
   type InvoiceChange,
@@ -13,86 +14,82 @@ import {
 } from '../../models/billing/invoices';
 import { nationalNumber } from '../accounts';
 import { openBuyerPhone, reasonForAgent } from '../leads';
-import { advanceBooking, holdBooking } from './bookings';
+import { lockBooking } from './bookings';
 import { openPayee, presentInvoice } from './bookingViews';
 
-interface Decision {
-  invoice: InvoiceChange & { state: InvoiceState };
-  booking: BookingChange;
-  title: string;
-  body: string;
-}
+/** The states that each step starts from, and what it does to the booking. */
+const STEPS: Record<'approved' | 'rejected' | 'paid', { from: InvoiceState[]; booking: BookingChange }> = {
+  approved: { from: ['submitted'], booking: { stage: 'invoice_approved' } },
+  rejected: { from: UNPAID_STATES, booking: {} },
+  paid: { from: ['approved'], booking: { stage: 'paid' } },
+};
 
-function decide(
+function moveInvoice(
   ctx: Context,
   id: string,
-  from: InvoiceState[],
-  decision: (
-    invoice: InvoiceRow,
+  state: keyof typeof STEPS,
+  details: (
+    trx: Trx,
+    invoice: InvoiceRow & { lead_id: string },
     now: string,
-    within: { trx: Trx; leadId: string },
-  ) => Decision | Promise<Decision>,
+  ) => InvoiceChange | Promise<InvoiceChange>,
 ): Promise<Invoice> {
+  const step = STEPS[state];
   return transact(ctx, async (trx) => {
-    const unlocked = await findInvoice(trx, id);
-    const held = unlocked && (await holdBooking(trx, unlocked.booking_id));
-    const current = held?.invoices.find((one) => one.id === id);
-    if (!held || !current) throw notFound('Invoice');
-    if (!from.includes(current.state))
+    const { booking_id } = orNotFound(await findInvoice(trx, id), 'Invoice');
+    const { invoices, lead_id } = await lockBooking(trx, booking_id);
+    const current = orNotFound(
+      invoices.find((one) => one.id === id),
+      'Invoice',
+    );
+    if (!step.from.includes(current.state))
       throw conflict(
         'WRONG_STATE',
-        `This invoice is ${current.state}, and this step needs it to be ${from.join(' or ')}`,
+        `This invoice is ${current.state}, and this step needs it to be ${step.from.join(' or ')}`,
       );
     const now = await readClock(trx);
-    const { invoice, booking, ...news } = await decision(current, now, { trx, leadId: held.lead_id });
-    const changed = await updateInvoice(trx, id, invoice);
-    await advanceBooking(ctx, trx, held, booking, news);
-    return presentInvoice(ctx, changed, now);
+    const invoice = await updateInvoice(trx, id, {
+      state,
+      ...(await details(trx, { ...current, lead_id }, now)),
+    });
+    const booking = await updateBooking(trx, booking_id, step.booking);
+    await emit(trx, `invoice.${state}`, { booking, invoice });
+    return presentInvoice(ctx, invoice, now);
   });
 }
 
 export function approveInvoice(ctx: Context, id: string): Promise<Invoice> {
-  return decide(ctx, id, ['submitted'], ({ number }, now) => ({
-    invoice: { state: 'approved', approved_at: now },
-    booking: { stage: 'invoice_approved' },
-    title: 'Invoice approved',
-    body: `invoice ${number} is approved for payout.`,
+  return moveInvoice(ctx, id, 'approved', (_trx, _invoice, approved_at) => ({ approved_at }));
+}
+
+export function rejectInvoice(ctx: Context, id: string, reason: string): Promise<Invoice> {
+  return moveInvoice(ctx, id, 'rejected', async (trx, { lead_id }) => ({
+    reject_reason: await reasonForAgent(trx, lead_id, reason),
   }));
 }
 
-export function rejectInvoice(ctx: Context, id: string, typedReason: string): Promise<Invoice> {
-  return decide(ctx, id, UNPAID_STATES, async ({ number }, _now, { trx, leadId }) => {
-    const reason = await reasonForAgent(ctx, trx, leadId, typedReason);
-    return {
-      invoice: { state: 'rejected', reject_reason: reason },
-      booking: {},
-      title: 'Invoice rejected',
-      body: `raise a new invoice in place of ${number}. ${reason}`,
-    };
-  });
-}
-
 export function payInvoice(ctx: Context, id: string, payout: Payout): Promise<Invoice> {
-  return decide(ctx, id, ['approved'], async ({ number, amount, total }, now, { trx, leadId }) => {
+  return moveInvoice(ctx, id, 'paid', async (trx, { amount, lead_id }, paid_at) => {
     if (payout.tax_withheld > amount)
       throw invalid('tax_withheld', `The tax withheld cannot be more than the amount, ${rupees(amount)}`);
-    // Refused rather than masked like a reason, since masking would hide a bank's long numbers too.
-    const buyerPhone = await openBuyerPhone(ctx, trx, leadId);
+    // Refused rather than masked like a reason, since a reference must stay as the bank gave it.
+    const buyerPhone = await openBuyerPhone(trx, lead_id);
     if (payout.paid_ref.replace(/\D/g, '').includes(nationalNumber(buyerPhone)))
       throw invalid('paid_ref', "The agent reads this, so leave out the buyer's phone number");
-    return {
-      invoice: { state: 'paid', paid_at: now, ...payout },
-      booking: { stage: 'paid' },
-      title: 'Invoice paid',
-      body: `${rupees(total - payout.tax_withheld)} was paid on invoice ${number}, reference ${payout.paid_ref}.`,
-    };
+    return { paid_at, ...payout };
   });
 }
 
-export async function revealPayee(ctx: Context, id: string): Promise<Payee> {
-  const invoice = orNotFound(await findInvoice(ctx.db, id), 'Invoice');
-  const payee = invoice.state === 'approved' && openPayee(ctx, invoice);
-  if (!payee)
-    throw conflict('WRONG_STATE', 'Bank details are shown only while an invoice is approved and unpaid');
-  return payee;
+export function revealPayee(ctx: Context, id: string): Promise<Payee> {
+  return transact(ctx, async (trx) => {
+    const invoice = orNotFound(await findInvoice(trx, id), 'Invoice');
+    const payee = invoice.state === 'approved' && openPayee(ctx, invoice);
+    if (!payee)
+      throw conflict('WRONG_STATE', 'Bank details are shown only while an invoice is approved and unpaid');
+    await emit(trx, 'invoice.payee_viewed', {
+      booking: await readBooking(trx, invoice.booking_id),
+      invoice,
+    });
+    return payee;
+  });
 }

@@ -1,15 +1,11 @@
-import { conflict, notFound, orNotFound } from '@rel/domain/failure';
+import { conflict, orNotFound } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/rules/hiddenPhones';
 import type { BuyerNeeds, NewBuyer, PlatformBuyer } from '@rel/domain/schemas/buyer';
 import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
-import { type Db, lockRow, NOW, publish, requireVersion, STAFF, stale, transact } from '../../database';
-import {
-  type BuyerChange,
-  insertPlatformBuyer,
-  listLeadsOfBuyer,
-  updatePlatformBuyer,
-} from '../../models/buyers/buyers';
+import { lockRow, NOW, requireVersion, transact } from '../../database';
+import { emit } from '../../events';
+import { hasVisitOnOffer, insertPlatformBuyer, updatePlatformBuyer } from '../../models/buyers/buyers';
 
 function toColumns(needs: BuyerNeeds, phone: string): Required<BuyerNeeds> {
   const { first_name, budget_max, config_wanted, areas, timing = null } = needs;
@@ -23,19 +19,18 @@ function toColumns(needs: BuyerNeeds, phone: string): Required<BuyerNeeds> {
   };
 }
 
-function storeBuyer(
-  { db, vault }: Context,
-  buyer: NewBuyer,
-  consented: boolean,
-): Promise<PlatformBuyer | undefined> {
-  const phone = { phone_sealed: vault.seal(buyer.phone), phone_digest: vault.digest(buyer.phone) };
-  return insertPlatformBuyer(db, { ...toColumns(buyer, buyer.phone), ...phone }, consented);
+function storeBuyer(ctx: Context, entry: NewBuyer, consented: boolean): Promise<PlatformBuyer | undefined> {
+  const phone = { phone_sealed: ctx.vault.seal(entry.phone), phone_digest: ctx.vault.digest(entry.phone) };
+  return transact(ctx, async (trx) => {
+    const buyer = await insertPlatformBuyer(trx, { ...toColumns(entry, entry.phone), ...phone }, consented);
+    if (buyer) await emit(trx, 'buyer.added', { buyer });
+    return buyer;
+  });
 }
 
 /** A known phone changes nothing, and the caller cannot tell. */
 export async function receiveEnquiry(ctx: Context, enquiry: NewBuyer): Promise<void> {
   await storeBuyer(ctx, enquiry, true);
-  await publish(ctx.db, [stale(STAFF, 'GET /ops/buyers', 'GET /ops/waiting')]);
 }
 
 export async function addBuyer(ctx: Context, buyer: NewBuyer): Promise<PlatformBuyer> {
@@ -45,31 +40,31 @@ export async function addBuyer(ctx: Context, buyer: NewBuyer): Promise<PlatformB
   return added;
 }
 
-async function changeBuyer(db: Db, id: string, change: BuyerChange): Promise<PlatformBuyer> {
-  const buyer = await updatePlatformBuyer(db, id, change);
-  if (!buyer) throw notFound('Buyer');
-  return buyer;
-}
-
 export function editBuyer(ctx: Context, id: string, needs: IfVersion<BuyerNeeds>): Promise<PlatformBuyer> {
   return transact(ctx, async (trx) => {
     const before = orNotFound(await lockRow(trx, 'buyers', id), 'Buyer');
     requireVersion(before, needs.version);
-    // The write comes first: it waits for a visit that is being booked, which the check then sees.
-    const buyer = await changeBuyer(trx, id, toColumns(needs, ctx.vault.open(before.phone_sealed)));
-    const onOffer = (await listLeadsOfBuyer(trx, id)).some(({ stage }) => stage === 'offered');
-    if (onOffer && buyer.config_wanted !== before.config_wanted) {
+    const columns = toColumns(needs, ctx.vault.open(before.phone_sealed));
+    const buyer = orNotFound(await updatePlatformBuyer(trx, id, columns), 'Buyer');
+    if (buyer.config_wanted !== before.config_wanted && (await hasVisitOnOffer(trx, id))) {
       const message = `A visit for a ${before.config_wanted} is being offered. Close that lead first`;
       throw conflict('VISIT_ON_OFFER', message, [{ field: 'config_wanted', message }]);
     }
+    await emit(trx, 'buyer.edited', { buyer, before });
     return buyer;
   });
 }
 
-export function qualifyBuyer(ctx: Context, id: string): Promise<PlatformBuyer> {
-  return changeBuyer(ctx.db, id, { qualified_at: NOW, set_aside_reason: null });
-}
-
-export function setBuyerAside(ctx: Context, id: string, reason: string): Promise<PlatformBuyer> {
-  return changeBuyer(ctx.db, id, { qualified_at: null, set_aside_reason: reason });
+/** A reason sets the buyer aside, and null qualifies them. */
+export function decideOnBuyer(
+  ctx: Context,
+  id: string,
+  set_aside_reason: string | null,
+): Promise<PlatformBuyer> {
+  return transact(ctx, async (trx) => {
+    const change = { qualified_at: set_aside_reason ? null : NOW, set_aside_reason };
+    const buyer = orNotFound(await updatePlatformBuyer(trx, id, change), 'Buyer');
+    await emit(trx, set_aside_reason ? 'buyer.set_aside' : 'buyer.qualified', { buyer });
+    return buyer;
+  });
 }

@@ -1,12 +1,15 @@
-export { sharePlatformBuyer } from '../../models/buyers/buyers';
-export { addBuyer, editBuyer, qualifyBuyer, receiveEnquiry, setBuyerAside } from './buyers';
-export { fixEstimate, holdVerifiedProject, settleClaim, sweepLapsedRegistrations } from './claims';
+export { insertOwnClient, writeNeeds } from '../../models/buyers/buyers';
+export { eraseRegistrations, type SealedRegistration } from '../../models/buyers/registrations';
+export { addBuyer, decideOnBuyer, editBuyer, receiveEnquiry } from './buyers';
+export { changeRegistration, lockClaim, sweepLapsedRegistrations } from './claims';
+export type { BuyerEvents } from './events';
 export { type AssessedBuyer, listBuyers, showBuyer } from './readiness';
 export {
-  acceptRegistration,
-  expireRegistrationsOf,
+  decideRegistration,
+  hasLeadInWindow,
   listOwnRegistrations,
   listRegistrations,
+  markDuplicate,
   registerClient,
   rejectRegistration,
 } from './registrations';

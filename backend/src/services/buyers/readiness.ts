@@ -3,13 +3,13 @@ import { notFound } from '@rel/domain/failure';
 import { toE164 } from '@rel/domain/rules/phone';
 import { entryPrices } from '@rel/domain/rules/projectStatistics';
 import type { Page } from '@rel/domain/schemas/fields';
-import type { Lead } from '@rel/domain/schemas/lead';
 import type { Context } from '../../context';
+import { transact } from '../../database';
+import { emit } from '../../events';
 import {
   type BuyerFilter,
   type EntryPrices,
   findScoredBuyer,
-  listLeadsOfBuyer,
   pageBuyers,
   type ScoredBuyer,
 } from '../../models/buyers/buyers';
@@ -41,17 +41,14 @@ export async function listBuyers(
   return { items: items.map((buyer) => assess(buyer, prices)), next_cursor };
 }
 
-export async function showBuyer(
-  ctx: Context,
-  id: string,
-): Promise<{ buyer: AssessedBuyer; phone: string; leads: Lead[] }> {
+export async function showBuyer(ctx: Context, id: string): Promise<{ buyer: AssessedBuyer; phone: string }> {
   const prices = entryPrices(await verifiedProjects(ctx.db));
   const found = await findScoredBuyer(ctx.db, prices, id);
   if (!found) throw notFound('Buyer');
   const { phone_sealed, ...buyer } = found;
+  await transact(ctx, (trx) => emit(trx, 'buyer.phone_viewed', { buyer }));
   return {
     buyer: assess(buyer, prices),
     phone: ctx.vault.open(phone_sealed),
-    leads: await listLeadsOfBuyer(ctx.db, id),
   };
 }

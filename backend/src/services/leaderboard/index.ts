@@ -1,11 +1,5 @@
-export { insertMilestone } from '../../models/leaderboard/milestones';
-export {
-  addMilestone,
-  changeMilestone,
-  describeMilestone,
-  listMilestones,
-  listMilestonesOf,
-  removeMilestone,
-} from './milestones';
+export { insertMilestone, pageMilestones } from '../../models/leaderboard/milestones';
+export type { LeaderboardEvents } from './events';
+export { describeMilestone, listMilestonesOf, removeMilestone, saveMilestone } from './milestones';
 export { awardPoints, revokeBookingPoints } from './points';
 export { showLeaderboard } from './ranking';

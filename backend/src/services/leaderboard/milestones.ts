@@ -1,9 +1,10 @@
 import type { Reply } from '@rel/domain/api/contract';
 import type { Milestone, MilestoneEntry } from '@rel/domain/api/leaderboard';
 import { orNotFound } from '@rel/domain/failure';
-import type { IfVersion, Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { IfVersion, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
-import { requireVersion } from '../../database';
+import { lockRow, requireVersion, transact } from '../../database';
+import { emit } from '../../events';
 import {
   deleteMilestone,
   findMilestone,
@@ -12,10 +13,6 @@ import {
   updateMilestone,
 } from '../../models/leaderboard/milestones';
 import { countClosings, pageClosers } from '../../models/leaderboard/scores';
-
-export function listMilestones(ctx: Context, page: PageQuery): Promise<Page<Milestone>> {
-  return pageMilestones(ctx.db, page);
-}
 
 export async function listMilestonesOf(
   ctx: Context,
@@ -41,19 +38,28 @@ export async function describeMilestone(
   return { ...milestone, ...closers, unlocked_by: closers.items.map(({ agent_id }) => agent_id) };
 }
 
-export function addMilestone(ctx: Context, entry: MilestoneEntry): Promise<Milestone> {
-  return insertMilestone(ctx.db, entry);
-}
-
-export async function changeMilestone(
+/** Changes the milestone with this id or, without one, creates it. */
+export function saveMilestone(
   ctx: Context,
-  id: string,
   { version, ...entry }: IfVersion<MilestoneEntry>,
+  id?: string,
 ): Promise<Milestone> {
-  requireVersion(await findMilestone(ctx.db, id), version);
-  return orNotFound(await updateMilestone(ctx.db, id, entry), 'Milestone');
+  return transact(ctx, async (trx) => {
+    const before = id ? orNotFound(await lockRow(trx, 'milestones', id), 'Milestone') : undefined;
+    requireVersion(before, version);
+    const milestone = orNotFound(
+      await (id ? updateMilestone(trx, id, entry) : insertMilestone(trx, entry)),
+      'Milestone',
+    );
+    await emit(trx, 'milestone.saved', { milestone, before });
+    return milestone;
+  });
 }
 
-export async function removeMilestone(ctx: Context, id: string): Promise<void> {
-  orNotFound(await deleteMilestone(ctx.db, id), 'Milestone');
+export function removeMilestone(ctx: Context, id: string): Promise<void> {
+  return transact(ctx, async (trx) =>
+    emit(trx, 'milestone.removed', {
+      milestone: orNotFound(await deleteMilestone(trx, id), 'Milestone'),
+    }),
+  );
 }

@@ -31,7 +31,12 @@ export async function showLeaderboard(
   );
   const next = rows.splice(limit).length ? rows.at(-1) : undefined;
   const mine = await findLeaderboardRow(db, month, monthEnd, agentId);
-  const counts = await countAbove(db, month, Math.min((mine ?? TOP).points, (rows.at(-1) ?? TOP).points));
+  const counts = await countAbove(
+    db,
+    month,
+    monthEnd,
+    Math.min((mine ?? TOP).points, (rows.at(-1) ?? TOP).points),
+  );
 
   // Equal points share a rank.
   const ranked = (row: LeaderboardRow): Score => ({

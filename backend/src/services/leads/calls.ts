@@ -5,18 +5,18 @@ import { HOUR, later, MINUTE } from '@rel/domain/rules/ist';
 import { DIAL_WITHIN_MINUTES } from '@rel/domain/rules/leadWork';
 import { toE164 } from '@rel/domain/rules/phone';
 import type { Context } from '../../context';
-import { publish, readClock, transact } from '../../database';
+import { lockRow, readClock, transact } from '../../database';
+import { emit } from '../../events';
+import { findBuyerContact } from '../../models/leads/buyerLinks';
 import {
   claimWaitingCall,
   failOverdueCalls,
-  lockConnectedCall,
-  replaceWaitingCall,
+  failWaitingCall,
+  insertCall,
   writeCallReport,
 } from '../../models/leads/calls';
 import { findAgentByPhone, lockAgent, nationalNumber } from '../accounts';
-import { openBuyerPhone } from './buyerLinks';
 import { lockOwnLead, type OwnLead, requireReachable } from './guards';
-import { timelineChanged } from './news';
 
 const DIAL_WITHIN = DIAL_WITHIN_MINUTES * MINUTE;
 /** Longer than the switch lets a call last. */
@@ -31,8 +31,9 @@ export function grantCall(ctx: Context, own: OwnLead): Promise<Reply<'POST /lead
     const dial_target = numbers[parseInt(own.id.slice(0, 8), 16) % numbers.length];
     if (!dial_target || !CALL_SECRET)
       throw conflict('CALLS_NOT_SET_UP', 'Calling is not set up yet. Use chat to reach the buyer');
-    await replaceWaitingCall(trx, { lead_id: own.id, agent_id: own.agent_id, dial_target });
-    await publish(trx, timelineChanged(own.agent_id));
+    await failWaitingCall(trx, 'agent_id', own.agent_id);
+    await insertCall(trx, { lead_id: own.id, agent_id: own.agent_id, dial_target });
+    await emit(trx, 'call.updated', own);
     return { dial_target };
   });
 }
@@ -54,16 +55,21 @@ export async function connectCall(
     await claimWaitingCall(db, { agent_id: agent.id, dial_target }, grantedSince),
     'Call',
   );
-  return { id: call.id, connect_to: await openBuyerPhone(ctx, db, call.lead_id), caller_id: dial_target };
+  return {
+    id: call.id,
+    connect_to: ctx.vault.open((await findBuyerContact(db, call.lead_id)).phone_sealed),
+    caller_id: dial_target,
+  };
 }
 
 /** The first report stands, so the switch may repeat it. */
 export function endCall(ctx: Context, id: string, { outcome, duration_s }: CallReport): Promise<void> {
   return transact(ctx, async (trx) => {
-    const call = orNotFound(await lockConnectedCall(trx, id), 'Call');
+    const call = await lockRow(trx, 'call_logs', id);
+    if (!call?.reached_switch) throw notFound('Call');
     if (call.outcome) return;
     await writeCallReport(trx, id, { outcome, duration_s: outcome === 'answered' ? duration_s : 0 });
-    await publish(trx, timelineChanged(call.agent_id));
+    await emit(trx, 'call.updated', call);
   });
 }
 
@@ -71,10 +77,6 @@ export function giveUpOnCalls(ctx: Context): Promise<void> {
   return transact(ctx, async (trx) => {
     const now = await readClock(trx);
     const before = { dialled: later(now, -DIAL_WITHIN), reported: later(now, -REPORT_WITHIN) };
-    const failed = await failOverdueCalls(trx, before);
-    await publish(
-      trx,
-      failed.flatMap(({ agent_id }) => timelineChanged(agent_id)),
-    );
+    for (const call of await failOverdueCalls(trx, before)) await emit(trx, 'call.updated', call);
   });
 }

@@ -3,13 +3,13 @@ import { hidePhones } from '@rel/domain/rules/hiddenPhones';
 import { HOUR, later, SECOND } from '@rel/domain/rules/ist';
 import type { Message, MessageDraft } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
-import { event, publish, readClock, STAFF, transact, type Trx } from '../../database';
-import { type LeadRow, lockLead } from '../../models/leads/leads';
+import { lockRow, readClock, transact, type Trx } from '../../database';
+import { emit } from '../../events';
+import type { LeadRow } from '../../models/leads/leads';
 import { findMessage, findSendingTime, insertMessage, markMessagesRead } from '../../models/leads/messages';
 import { enforceRateLimit, findAgent } from '../accounts';
-import { openBuyerPhone, remindBuyerOfChat } from './buyerLinks';
+import { openBuyerPhone } from './buyerLinks';
 import { lockOwnLead, type OwnLead, requireReachable } from './guards';
-import { unreadChanged } from './news';
 
 const MESSAGES_PER_HOUR = 200;
 /** Long enough for an open chat to mark the message read, which spares the agent a notice. */
@@ -21,7 +21,6 @@ interface Writer {
 }
 
 async function post(
-  ctx: Context,
   trx: Trx,
   lead: LeadRow & OwnLead,
   { id, text, sender, phone }: MessageDraft & Writer,
@@ -36,13 +35,12 @@ async function post(
   const message = await insertMessage(trx, {
     ...author,
     id,
+    agent_id: unread ? null : lead.agent_id,
     text: hidePhones(text, phone),
     unread,
     alert_at: unread ? later(now, ALERT_AFTER) : null,
   });
-  const news = [lead.agent_id, STAFF].map((audience) => event(audience, 'message.new', message));
-  await publish(trx, unread ? [...news, unreadChanged(lead.agent_id)] : news);
-  if (sender === 'agent') await remindBuyerOfChat(ctx, trx, lead, now);
+  await emit(trx, 'message.sent', { lead, message });
   return message;
 }
 
@@ -50,16 +48,16 @@ export function writeToBuyer(ctx: Context, own: OwnLead, draft: MessageDraft): P
   return transact(ctx, async (trx) => {
     const lead = await lockOwnLead(trx, own);
     const phone = (await findAgent(trx, own.agent_id))?.phone ?? undefined;
-    return post(ctx, trx, { ...lead, ...own }, { ...draft, sender: 'agent', phone });
+    return post(trx, { ...lead, ...own }, { ...draft, sender: 'agent', phone });
   });
 }
 
 export function writeToAgent(ctx: Context, leadId: string, draft: MessageDraft): Promise<Message> {
   return transact(ctx, async (trx) => {
-    const lead = await lockLead(trx, leadId);
+    const lead = await lockRow(trx, 'leads', leadId);
     if (!lead?.agent_id) throw unauthorized('This link no longer works');
-    const phone = await openBuyerPhone(ctx, trx, leadId);
-    return post(ctx, trx, { ...lead, agent_id: lead.agent_id }, { ...draft, sender: 'buyer', phone });
+    const phone = await openBuyerPhone(trx, leadId);
+    return post(trx, { ...lead, agent_id: lead.agent_id }, { ...draft, sender: 'buyer', phone });
   });
 }
 
@@ -68,6 +66,6 @@ export function readChatThrough(ctx: Context, own: OwnLead, messageId: string): 
     await lockOwnLead(trx, own);
     const message = orNotFound(await findMessage(trx, own.id, messageId), 'Message');
     await markMessagesRead(trx, message);
-    await publish(trx, [unreadChanged(own.agent_id)]);
+    await emit(trx, 'messages.read', own);
   });
 }

@@ -2,7 +2,8 @@ import type { FollowUpChange } from '@rel/domain/api/leads';
 import { conflict, orNotFound } from '@rel/domain/failure';
 import type { FollowUp } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
-import { publish, readClock, transact } from '../../database';
+import { readClock, transact } from '../../database';
+import { emit } from '../../events';
 import {
   findFollowUp,
   findPendingFollowUps,
@@ -10,7 +11,6 @@ import {
   writeFollowUp,
 } from '../../models/leads/followUps';
 import { lockOpenLead, type OwnLead, requireUpcoming } from './guards';
-import { leadsChanged } from './news';
 
 const MAX_PENDING = 20;
 
@@ -22,7 +22,7 @@ export function scheduleFollowUp(ctx: Context, own: OwnLead, dueAt: string): Pro
     const same = pending.find(({ due_at }) => due_at === dueAt);
     if (same) return same;
     requireRoom(pending);
-    await publish(trx, leadsChanged(own.agent_id));
+    await emit(trx, 'follow_up.updated', own);
     return insertFollowUp(trx, own.id, dueAt);
   });
 }
@@ -42,7 +42,7 @@ export function changeFollowUp(
       requireRoom(await findPendingFollowUps(trx, [own.id]));
     }
     if (change.due_at) requireUpcoming('due_at', change.due_at, await readClock(trx));
-    await publish(trx, leadsChanged(own.agent_id));
+    await emit(trx, 'follow_up.updated', own);
     return writeFollowUp(trx, id, change);
   });
 }

@@ -1,9 +1,10 @@
-import { conflict, invalid, orNotFound } from '@rel/domain/failure';
+import { conflict, invalid, notFound } from '@rel/domain/failure';
 import { DAY, later } from '@rel/domain/rules/ist';
 import { LEAD_CLOSED_MESSAGE } from '@rel/domain/rules/leadWork';
+import type { Slot } from '@rel/domain/rules/queue';
 import { isHeld } from '@rel/domain/rules/stages';
-import type { Trx } from '../../database';
-import { type LeadRow, lockLead } from '../../models/leads/leads';
+import { lockRow, readClock, type Trx } from '../../database';
+import type { LeadRow } from '../../models/leads/leads';
 
 /** A lead as one agent asks for it: anyone else's is not found. */
 export interface OwnLead {
@@ -12,7 +13,9 @@ export interface OwnLead {
 }
 
 export async function lockOwnLead(trx: Trx, { id, agent_id }: OwnLead): Promise<LeadRow> {
-  return orNotFound(await lockLead(trx, id, agent_id), 'Lead');
+  const lead = await lockRow(trx, 'leads', id);
+  if (lead?.agent_id !== agent_id) throw notFound('Lead');
+  return lead;
 }
 
 export async function lockOpenLead(trx: Trx, own: OwnLead): Promise<LeadRow> {
@@ -29,4 +32,12 @@ export function requireReachable({ stage }: LeadRow): void {
 export function requireUpcoming(field: string, at: string, now: string): void {
   if (at <= now) throw invalid(field, 'Choose a time that has not passed');
   if (at > later(now, 366 * DAY)) throw invalid(field, 'Choose a time within a year');
+}
+
+export async function checkSlot(
+  trx: Trx,
+  { visit_slot_start: start, visit_slot_end: end }: Slot,
+): Promise<void> {
+  if (start <= (await readClock(trx))) throw invalid('visit_slot_start', 'Choose a time in the future');
+  if (end <= start) throw invalid('visit_slot_end', 'The visit must end after it starts');
 }

@@ -1,14 +1,31 @@
-export { amendLead } from '../../models/leads/agentLeads';
+export { pageAgentLeads, pageMemberLeads } from '../../models/leads/agentLeads';
+export { findBuyerContact } from '../../models/leads/buyerLinks';
 export { findWaitingCalls } from '../../models/leads/calls';
-export { type LeadRow, lockLead, type NewLead } from '../../models/leads/leads';
-export { identifyBuyer, openBuyerPhone } from './buyerLinks';
+export { listHeldLeads, listLeadsEverHeld, redactLeads } from '../../models/leads/erasure';
+export {
+  findLead,
+  type LeadRow,
+  listAgentsOfBuyer,
+  listLeadsOfBuyer,
+  updateOfferedBudget,
+} from '../../models/leads/leads';
+export {
+  identifyBuyer,
+  issueBuyerLink,
+  linkSentAt,
+  openBuyerPhone,
+  reasonForAgent,
+  revokeBuyerLinks,
+} from './buyerLinks';
 export { connectCall, endCall, giveUpOnCalls, grantCall } from './calls';
 export { readChatThrough, writeToAgent, writeToBuyer } from './chat';
+export { LEAD_CHANGES, type LeadChange, type LeadEvents } from './events';
 export { changeFollowUp, scheduleFollowUp } from './followUps';
-export type { OwnLead } from './guards';
+export { checkSlot, type OwnLead } from './guards';
 export { addNote } from './notes';
-export { advanceLead, fillInNeeds, moveVisit } from './progress';
+export { changeOwnLead, fillInNeeds, moveVisit } from './progress';
 export {
+  describeLead,
   describeOwnLead,
   describeVisit,
   listCalls,
@@ -16,11 +33,15 @@ export {
   listMessages,
   listNotes,
   listOfflineLeads,
-  listOwnLeads,
   listTimeline,
   searchAllLeads,
 } from './reading';
 export { sendReminders } from './reminders';
-export { checkSlot } from './slots';
-export { reasonForAgent } from './staffReasons';
-export { describeLead, moveLead, openLead } from './transitions';
+export {
+  estimateFor,
+  openLead,
+  refusalAt,
+  requireTransition,
+  transitionLead,
+  wrongStage,
+} from './transitions';

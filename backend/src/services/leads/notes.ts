@@ -1,10 +1,10 @@
 import { hidePhones } from '@rel/domain/rules/hiddenPhones';
 import type { Note, NoteDraft } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
-import { publish, transact } from '../../database';
+import { transact } from '../../database';
+import { emit } from '../../events';
 import { insertNoteOnce } from '../../models/leads/timeline';
 import { lockOwnLead, type OwnLead } from './guards';
-import { timelineChanged } from './news';
 
 /** A closed lead takes notes too, so that one written offline is not refused for arriving late. */
 export function addNote(ctx: Context, own: OwnLead, draft: NoteDraft): Promise<Note> {
@@ -13,7 +13,7 @@ export function addNote(ctx: Context, own: OwnLead, draft: NoteDraft): Promise<N
   return transact(ctx, async (trx) => {
     await lockOwnLead(trx, own);
     const note = await insertNoteOnce(trx, { ...draft, text, lead_id: own.id, author_id: own.agent_id });
-    await publish(trx, timelineChanged(own.agent_id));
+    await emit(trx, 'note.added', own);
     return note;
   });
 }

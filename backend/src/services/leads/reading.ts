@@ -1,20 +1,20 @@
 import type { Reply } from '@rel/domain/api/contract';
-import type { LeadsQuery, StaffLeadsQuery } from '@rel/domain/api/leads';
+import type { StaffLeadsQuery } from '@rel/domain/api/leads';
 import { notFound, orNotFound } from '@rel/domain/failure';
 import { toE164 } from '@rel/domain/rules/phone';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Lead } from '@rel/domain/schemas/lead';
 import type { AgentLead, OfflineLead } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
 import { type Db, readClock } from '../../database';
-import { findAgentLead, leadExists, pageAgentLeads, pageHeldLeads } from '../../models/leads/agentLeads';
+import { findAgentLead, leadExists, pageHeldLeads } from '../../models/leads/agentLeads';
 import { pageCalls } from '../../models/leads/calls';
 import { findPendingFollowUps, pageFollowUps } from '../../models/leads/followUps';
+import { findLead } from '../../models/leads/leads';
 import { pageMessages } from '../../models/leads/messages';
-import { FEW_PROJECTS, pageAllLeads } from '../../models/leads/search';
+import { pageAllLeads } from '../../models/leads/search';
 import { findLatestEntries, pageNotes, pageTimeline } from '../../models/leads/timeline';
-import { directoryOf } from '../projects';
 import type { OwnLead } from './guards';
-import { describeLead } from './transitions';
 
 /** Without `agent_id`, the caller's right to the lead is already settled. */
 type LeadList<Item> = (
@@ -42,10 +42,6 @@ export async function describeOwnLead(db: Db, { id, agent_id }: OwnLead): Promis
   return orNotFound(await findAgentLead(db, agent_id, id), 'Lead');
 }
 
-export function listOwnLeads(ctx: Context, agentId: string, query: LeadsQuery): Promise<Page<AgentLead>> {
-  return pageAgentLeads(ctx.db, agentId, query);
-}
-
 export async function listOfflineLeads(
   { db }: Context,
   agentId: string,
@@ -62,19 +58,12 @@ export async function listOfflineLeads(
   return { items, next_cursor };
 }
 
-const searchProjectNames = directoryOf('projects', ['name']);
-
-export async function searchAllLeads(
+export function searchAllLeads(
   { db, vault }: Context,
   { q, ...page }: StaffLeadsQuery,
 ): Promise<Reply<'GET /ops/leads'>> {
-  if (!q) return pageAllLeads(db, null, page);
-  const phone = toE164(q);
-  if (phone) return pageAllLeads(db, { phone_digest: vault.digest(phone) }, page);
-  const projects = await searchProjectNames(db, [q], { limit: FEW_PROJECTS }, async (ids) =>
-    ids.map((id) => ({ id })),
-  );
-  return pageAllLeads(db, { words: q, project_ids: projects.items.map(({ id }) => id) }, page);
+  const phone = q && toE164(q);
+  return pageAllLeads(db, phone ? { phone_digest: vault.digest(phone) } : { words: q }, page);
 }
 
 export async function describeVisit({ db }: Context, leadId: string): Promise<Reply<'GET /buyer/visit'>> {
@@ -87,4 +76,8 @@ export async function describeVisit({ db }: Context, leadId: string): Promise<Re
     all_day,
     server_time: await readClock(db),
   };
+}
+
+export async function describeLead(db: Db, id: string): Promise<Lead> {
+  return orNotFound(await findLead(db, id), 'Lead');
 }

@@ -8,7 +8,8 @@ import { id, type PageQuery } from '@rel/domain/schemas/fields';
 import { type AgentProject, MINIMUM_ABOVE_MAXIMUM } from '@rel/domain/schemas/project';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { type Db, decodeCursor, encodeCursor } from '../../database';
+import { type Db, decodeCursor, encodeCursor, transact } from '../../database';
+import { emit } from '../../events';
 import {
   deleteSavedProject,
   findBrowsingAgent,
@@ -86,11 +87,15 @@ export async function showProjectToAgent(
   };
 }
 
-export async function saveProject(ctx: Context, agentId: string, projectId: string): Promise<void> {
-  await requireOpenToAgent(ctx, agentId, projectId);
-  await insertSavedProject(ctx.db, agentId, projectId);
-}
-
-export function forgetSavedProject(ctx: Context, agentId: string, projectId: string): Promise<void> {
-  return deleteSavedProject(ctx.db, agentId, projectId);
+export async function setProjectSaved(
+  ctx: Context,
+  agent_id: string,
+  id: string,
+  saved: boolean,
+): Promise<void> {
+  if (saved) await requireOpenToAgent(ctx, agent_id, id);
+  await transact(ctx, async (trx) => {
+    await (saved ? insertSavedProject : deleteSavedProject)(trx, agent_id, id);
+    await emit(trx, 'project.saved', { agent_id });
+  });
 }

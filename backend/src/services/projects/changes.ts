@@ -1,8 +1,15 @@
+import { orNotFound } from '@rel/domain/failure';
 import { regulatorIdKind } from '@rel/domain/rules/regulator';
 import type { FullProject, StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
-import { advisoryLock, type Db, publish, STAFF, stale, transact, type Trx } from '../../database';
-import { listVerifications, type ProjectRow } from '../../models/projects/projects';
+import { advisoryLock, type Db, lockRow, transact, type Trx } from '../../database';
+import { emit } from '../../events';
+import {
+  listVerifications,
+  type ProjectRow,
+  type ProjectUpdate,
+  updateProject,
+} from '../../models/projects/projects';
 import { requireProjectRow, toFullProject } from './views';
 
 export function verifyBlocker({ regulator_id, register }: FullProject): string | null {
@@ -27,14 +34,9 @@ export async function showProjectToStaff({ db }: { db: Db }, id: string): Promis
   };
 }
 
-/** Writes to projects and the register take turns, so that no edit, verification or import acts on a stale reading. */
+/** One lock covers projects and the register, so that no edit, verification or import acts on a stale reading. */
 export function changeCatalogue<Result>(ctx: Context, work: (trx: Trx) => Promise<Result>): Promise<Result> {
-  return transact(ctx, async (trx) => {
-    await advisoryLock(trx, 'catalogue');
-    const result = await work(trx);
-    await publish(trx, [stale(STAFF, 'GET /ops/projects', 'GET /ops/projects/{id}', 'GET /ops/register')]);
-    return result;
-  });
+  return transact(ctx, (trx) => advisoryLock(trx, 'catalogue').then(() => work(trx)));
 }
 
 export function changeProject(
@@ -43,7 +45,12 @@ export function changeProject(
   work: (trx: Trx, row: ProjectRow) => Promise<void>,
 ): Promise<StaffProject> {
   return changeCatalogue(ctx, async (trx) => {
-    await work(trx, await requireProjectRow(trx, id));
+    await work(trx, orNotFound(await lockRow(trx, 'projects', id), 'Project'));
     return showProjectToStaff({ db: trx }, id);
   });
+}
+
+export async function saveProjectChange(trx: Trx, before: ProjectRow, change: ProjectUpdate): Promise<void> {
+  await updateProject(trx, before.id, change);
+  await emit(trx, 'project.edited', { project: await requireProjectRow(trx, before.id), before });
 }

@@ -8,28 +8,19 @@ import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { NewProject, ProjectChange, StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
 import { readClock, requireVersion, type Trx, violates } from '../../database';
-import {
-  insertProject,
-  listProjectsAmong,
-  pageProjects,
-  updateProject,
-} from '../../models/projects/projects';
+import { emit } from '../../events';
+import { insertProject, pageProjects } from '../../models/projects/projects';
 import { listOpenCities } from '../accounts';
-import { changeCatalogue, changeProject, showProjectToStaff } from './changes';
-import { directoryOf } from './directory';
+import { changeCatalogue, changeProject, saveProjectChange, showProjectToStaff } from './changes';
 import { projectLocator } from './placement';
-import { clearVerification } from './verification';
-import { toProject } from './views';
-
-const searchProjects = directoryOf('projects', ['name', 'developer', 'locality', 'regulator_id']);
+import { clearVerifications } from './verification';
+import { requireProjectRow, toProject } from './views';
 
 export async function listProjectsForStaff(
   { db }: Context,
-  { q, state, ...page }: StaffProjectQuery,
+  query: StaffProjectQuery,
 ): Promise<Reply<'GET /ops/projects'>> {
-  const { items, next_cursor } = await (q
-    ? searchProjects(db, q.split(/\s+/), page, (ids) => listProjectsAmong(db, state, ids))
-    : pageProjects(db, state, page));
+  const { items, next_cursor } = await pageProjects(db, query);
   return { items: items.map((row) => ({ ...toProject(row), flagged: row.flagged })), next_cursor };
 }
 
@@ -50,7 +41,7 @@ function toRating({
   return { score: mean, score_factors: JSON.stringify(score_factors) };
 }
 
-async function place(
+async function locate(
   trx: Trx,
   project: Pick<NewProject, 'lat' | 'lng' | 'locality'>,
 ): Promise<{ city: string; locality: string }> {
@@ -67,10 +58,11 @@ export function createProject(ctx: Context, project: NewProject): Promise<StaffP
     const id = await insertProject(trx, {
       ...fields,
       ...rating,
-      ...(await place(trx, project)),
+      ...(await locate(trx, project)),
       commission_bp: toBasisPoints(commission_pct),
       configurations: JSON.stringify(configurations),
     }).catch(refuseTakenNumber);
+    await emit(trx, 'project.created', { project: await requireProjectRow(trx, id) });
     return showProjectToStaff({ db: trx }, id);
   });
 }
@@ -88,17 +80,16 @@ export function editProject(
     // Sending back the score that the factors gave must not drop them.
     const rating = !score_factors && score === row.score ? null : toRating(change);
     const repriced = configurations && !isDeepStrictEqual(configurations, row.configurations);
-    await updateProject(trx, id, {
+    await saveProjectChange(trx, row, {
       ...fields,
-      ...(await place(trx, { ...row, ...fields })),
+      ...(await locate(trx, { ...row, ...fields })),
       ...(rating && { ...rating, rated_at: now }),
       ...(repriced && { configurations: JSON.stringify(configurations), priced_at: now }),
       ...(commission_pct && { commission_bp: toBasisPoints(commission_pct) }),
     }).catch(refuseTakenNumber);
     if (row.verified && (fields.regulator_id ?? row.regulator_id) !== row.regulator_id)
-      await clearVerification(trx, id, {
-        staff_id,
-        reason: `The RERA number changed from ${row.regulator_id}`,
-      });
+      await clearVerifications(trx, staff_id, [
+        { ...row, reason: `The RERA number changed from ${row.regulator_id}` },
+      ]);
   });
 }

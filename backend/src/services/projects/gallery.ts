@@ -3,14 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { conflict, invalid, orNotFound } from '@rel/domain/failure';
 import type { StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
-import {
-  isFileInUse,
-  type ProjectRow,
-  type ProjectUpdate,
-  updateProject,
-} from '../../models/projects/projects';
+import { isFileInUse, type ProjectRow, type ProjectUpdate } from '../../models/projects/projects';
 import { readIsolated } from '../../uploads/isolated';
-import { changeProject } from './changes';
+import { changeProject, saveProjectChange } from './changes';
 import { removeProjectMedia, storeBrochure, storePicture } from './pictures';
 
 const MAX_PICTURES = 30;
@@ -37,7 +32,7 @@ async function changeFiles(
     let before: string[] = [];
     const project = await changeProject(ctx, id, (trx, row) => {
       before = pathsOf(row);
-      return updateProject(trx, id, change(row));
+      return saveProjectChange(trx, row, change(row));
     });
     doubtful = before.filter((path) => !pathsOf(project).includes(path));
     return project;

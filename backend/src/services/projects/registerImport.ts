@@ -2,7 +2,8 @@ import type { Reply } from '@rel/domain/api/contract';
 import { regulatorIdKind } from '@rel/domain/rules/regulator';
 import type { RegisterOutcome } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
-import { type Db, inBatches } from '../../database';
+import { type Db, inBatches, lockRows } from '../../database';
+import { emit } from '../../events';
 import {
   findRegisterImport,
   listVerifiedNumbers,
@@ -11,21 +12,22 @@ import {
 } from '../../models/projects/register';
 import { readIsolated } from '../../uploads/isolated';
 import { changeCatalogue } from './changes';
-import { clearVerification } from './verification';
+import { clearVerifications } from './verification';
 
 const MAX_SKIPPED_SHOWN = 100;
 
 async function effectOnProjects(
   db: Db,
   register: Map<string, RegisterEntry>,
-): Promise<{ losing: { id: string; status: string }[]; flagged: number }> {
-  const listed = (await listVerifiedNumbers(db)).map(({ id, regulator_id }) => ({
+): Promise<{ losing: { id: string; name: string; reason: string }[]; flagged: number }> {
+  const listed = (await listVerifiedNumbers(db)).map(({ id, name, regulator_id }) => ({
     id,
+    name,
     entry: register.get(regulator_id),
   }));
   return {
-    losing: listed.flatMap(({ id, entry }) =>
-      entry && !entry.approved ? [{ id, status: entry.status }] : [],
+    losing: listed.flatMap(({ entry, ...project }) =>
+      entry && !entry.approved ? [{ ...project, reason: `The register lists it as “${entry.status}”` }] : [],
     ),
     flagged: listed.filter(({ entry }) => !entry).length,
   };
@@ -46,8 +48,13 @@ export async function importRegister(
     : await changeCatalogue(ctx, async (trx) => {
         await replaceRegister(trx, inBatches(entries), { rows, registered });
         const effect = await effectOnProjects(trx, register);
-        for (const { id, status } of effect.losing)
-          await clearVerification(trx, id, { staff_id, reason: `The register lists it as “${status}”` });
+        await emit(trx, 'register.imported', { rows, registered });
+        await lockRows(
+          trx,
+          'projects',
+          effect.losing.map(({ id }) => id),
+        );
+        await clearVerifications(trx, staff_id, effect.losing);
         return effect;
       });
   return {

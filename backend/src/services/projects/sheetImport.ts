@@ -3,6 +3,7 @@ import { SHEET_HEADINGS, type SheetField } from '@rel/domain/rules/projectSheet'
 import type { SheetOutcome } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
 import { type Db, inBatches } from '../../database';
+import { emit } from '../../events';
 import {
   findByRegulatorIds,
   type ProjectCore,
@@ -87,5 +88,14 @@ export async function importSheet(
   const { drafts, ...problems } = await readIsolated('projectSheet', [path, await listOpenCities(ctx.db)]);
   if (problems.error_count) return { ...noOutcome(), ...problems };
   if (dry_run) return compare(ctx.db, drafts);
-  return changeCatalogue(ctx, (trx) => compare(trx, drafts, (projects) => upsertProjects(trx, projects)));
+  return changeCatalogue(ctx, async (trx) => {
+    const project_ids: string[] = [];
+    const outcome = await compare(
+      trx,
+      drafts,
+      async (projects) => void project_ids.push(...(await upsertProjects(trx, projects))),
+    );
+    await emit(trx, 'projects.imported', { ...outcome, project_ids });
+    return outcome;
+  });
 }

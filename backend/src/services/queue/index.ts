@@ -1,12 +1,31 @@
-export { readVitals } from '../../models/queue/board';
-export { findDispatch, lockQueue, setDispatchState } from '../../models/queue/dispatches';
-export { liftBars, markReleased, updateOffer } from '../../models/queue/offers';
-export { describeBoard, describeTrail, readTrail } from './board';
+export { type DispatchStatus, readVitals } from '../../models/queue/board';
+export {
+  deleteDispatch,
+  findDispatch,
+  insertRechecks,
+  lockQueue,
+  openDispatch,
+  setDispatchState,
+} from '../../models/queue/dispatches';
+export { eraseTurns, liftBars, markReleased, type OfferRow, updateOffer } from '../../models/queue/offers';
+export { findRosterAgent } from '../../models/queue/roster';
+export { pageTurns } from '../../models/queue/turns';
+export { AnswersUnderWay } from './answersUnderWay';
+export { type BoardRows, describeBoard, describeTrail, readTrail, type TrailRows } from './board';
 export { dispatchLeads } from './dispatcher';
-export { pauseLeadsOfProject, removeFromQueue, withdrawOfferOfLead } from './exits';
+export type { QueueEvents } from './events';
 export { expireOffers, forgetOldSkips } from './expiry';
-export { describeOffer, listOffers, listTurns } from './offerViews';
-export { acceptOffer, declineOffer, QUEUE_MOVED, reportShown } from './offers';
-export { PlaceUpdates } from './positionUpdates';
-export { listAgents, setSuspension } from './roster';
+export { describeOffer, listOffers } from './offerViews';
+export {
+  type Answer,
+  answerOffer,
+  declineOffer,
+  offerRefusal,
+  recordAnswer,
+  reportShown,
+  stateNow,
+} from './offers';
+export { PositionUpdates } from './positionUpdates';
+export { listAgents } from './roster';
 export { describeQueueStatus, reportLocation, setTakingLeads } from './takingLeads';
+export { pauseLeadsAt, removeFromQueue, wakeLeadsAt, withdrawOffers } from './withdrawals';

@@ -1,9 +1,12 @@
 import { MAX_DRIVE_MINUTES, type SkipReason, type WaitReason } from '@rel/domain/rules/queue';
-import type { Candidate, DueLead, QueueView, Skip } from '../../models/queue/dispatches';
+import type { Candidate, DueLead, QueueView, Skip } from '../../models/queue/passes';
 import type { Drive, DriveTimes, Trip } from './driveTimes';
 
 /** How many agents one walk names in the trail for each reason. */
 const MAX_NAMED: Record<SkipReason, number> = { too_far: 100, clash: 100, busy: 10 };
+
+/** Once a lead's trail has this many skips, later walks add none. */
+const FULL_TRAIL = 100;
 
 /** One lead's way down the queue. */
 export interface Walk {
@@ -11,6 +14,8 @@ export interface Walk {
   taker?: { agent: Candidate; drive: Drive };
   skips: Skip[];
   reasons: Set<WaitReason>;
+  /** Some agent was too far only by the straight line. */
+  estimated?: boolean;
 }
 
 export interface Plan {
@@ -40,8 +45,14 @@ function frontOf(view: QueueView, city: string): { agents: Candidate[]; whole: b
 /**
  * Gives each lead, earliest slot first, to the first agent in turn who can take it. A walk that meets
  * agents with no drive time yet lists `lookAhead` of them, and holds the first as its likely taker.
+ * Agents who are `unavailable` are passed over as busy.
  */
-export function planOffers(view: QueueView, times: DriveTimes, lookAhead: number): Plan {
+export function planOffers(
+  view: QueueView,
+  times: DriveTimes,
+  lookAhead: number,
+  unavailable: Set<string>,
+): Plan {
   const plan: Plan = { walks: [], untimed: [], tooShallow: false };
   const taken = new Set<Candidate>();
 
@@ -52,14 +63,15 @@ export function planOffers(view: QueueView, times: DriveTimes, lookAhead: number
     const untimed: Candidate[] = [];
     const skip = (agent: Candidate, reason: SkipReason, drive?: Drive): void => {
       walk.reasons.add(reason);
-      if (named[reason]++ >= MAX_NAMED[reason]) return;
+      walk.estimated ||= drive?.drive_approx;
+      if (lead.skip_count >= FULL_TRAIL || named[reason]++ >= MAX_NAMED[reason]) return;
       const { drive_minutes = null, drive_approx = false } = drive ?? {};
       walk.skips.push({ lead_id: lead.id, agent_id: agent.id, reason, drive_minutes, drive_approx });
     };
 
     for (const agent of agents) {
       if (barred.has(agent.id)) walk.reasons.add('already_offered');
-      else if (agent.busy || taken.has(agent)) skip(agent, 'busy');
+      else if (agent.busy || taken.has(agent) || unavailable.has(agent.id)) skip(agent, 'busy');
       else if (clashes(agent, lead)) skip(agent, 'clash');
       else {
         const drive = times.lookUp({ from: agent, to: lead.project });

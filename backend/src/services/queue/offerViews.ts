@@ -1,4 +1,3 @@
-import type { Reply } from '@rel/domain/api/contract';
 import { notFound } from '@rel/domain/failure';
 import { istDay } from '@rel/domain/rules/ist';
 import { lateRisk } from '@rel/domain/rules/queue';
@@ -7,7 +6,6 @@ import type { Offer } from '@rel/domain/schemas/offer';
 import type { Context } from '../../context';
 import type { Db } from '../../database';
 import { type BareOffer, findOffers, pageOffers } from '../../models/queue/offers';
-import { pageTurns } from '../../models/queue/turns';
 import { hideUnverifiedDetails } from '../projects';
 
 /** Adds the rest of the agent's day. */
@@ -31,8 +29,4 @@ export async function listOffers(
 ): Promise<Page<Offer>> {
   const page = await pageOffers(ctx.db, agentId, query);
   return { ...page, items: page.items.map(withVisits) };
-}
-
-export function listTurns(ctx: Context, agentId: string, page: PageQuery): Promise<Reply<'GET /me/turns'>> {
-  return pageTurns(ctx.db, agentId, page);
 }

@@ -1,22 +1,27 @@
 import { conflict, type Failure, notFound, orNotFound } from '@rel/domain/failure';
 import type { DeclineReason, OfferState } from '@rel/domain/rules/queue';
-import type { Lead } from '@rel/domain/schemas/lead';
 import type { Offer } from '@rel/domain/schemas/offer';
 import type { Context } from '../../context';
-import { event, type OutboxEntry, publish, signal, stale, transact, type Trx } from '../../database';
-import { setDispatchState } from '../../models/queue/dispatches';
-import { findOwnOffer, markShown, type OfferRow, updateOffer } from '../../models/queue/offers';
-import { sendToBack } from '../../models/queue/positions';
-import { lockAgent } from '../accounts';
-import { describeLead, lockLead, moveLead } from '../leads';
+import { transact, type Trx } from '../../database';
+import { emit } from '../../events';
+import { findDispatch, lockQueue, setDispatchState } from '../../models/queue/dispatches';
+import {
+  findOwnOffer,
+  findPendingOffers,
+  markShown,
+  type TimedOffer,
+  updateOffer,
+} from '../../models/queue/offers';
+import { clearMisses, sendToBack } from '../../models/queue/positions';
+import { type AgentRow, lockAgent } from '../accounts';
+import { findLead } from '../leads';
 import { describeOffer } from './offerViews';
 
-type TimedOffer = OfferRow & { now: string };
-
-export const QUEUE_MOVED = [signal('dispatch.wanted'), signal('queue.moved')];
-
-export function standingChanged(agentId: string): OutboxEntry {
-  return stale(agentId, 'GET /me/queue', 'GET /me/turns');
+/** An agent's answer to an offer. `receivedAt` is the `performance.now()` at which it reached this process. */
+export interface Answer {
+  agent_id: string;
+  id: string;
+  receivedAt?: number;
 }
 
 /** An offer past its deadline has expired, whether or not the sweep has come yet. */
@@ -24,72 +29,79 @@ export function stateNow(offer: TimedOffer): OfferState {
   return offer.state === 'pending' && offer.now > offer.expires_at ? 'expired' : offer.state;
 }
 
-function refusal(state: OfferState): Failure {
+export function offerRefusal(state: OfferState): Failure {
   return conflict(`OFFER_${state.toUpperCase()}`, `Offer ${state}`);
 }
 
-async function lockOwnOffer(trx: Trx, agentId: string, id: string): Promise<TimedOffer> {
-  await lockAgent(trx, agentId);
-  return orNotFound(await findOwnOffer(trx, agentId, id), 'Offer');
-}
-
-async function recordAnswer(
+/** The caller holds the agent's lock. */
+export async function recordAnswer(
   trx: Trx,
   { id, lead_id, agent_id, now }: TimedOffer,
-  answer: { state: 'accepted' | 'declined'; decline_reason?: Offer['decline_reason'] },
+  state: 'accepted' | 'declined',
+  decline_reason: Offer['decline_reason'] = null,
 ): Promise<void> {
-  await updateOffer(trx, id, { ...answer, ended_at: now });
+  await updateOffer(trx, id, { state, decline_reason, ended_at: now });
   await sendToBack(trx, [{ id: agent_id, misses: 0 }]);
-  const answered = event(agent_id, 'offer.answered', { id, lead_id, state: answer.state });
-  await publish(trx, [answered, standingChanged(agent_id), ...QUEUE_MOVED]);
+  if (state === 'declined') await setDispatchState(trx, [lead_id], 'ready');
+  await emit(trx, 'offer.answered', { id, lead_id, agent_id, state });
 }
 
-/** The caller holds the agent's lock. */
-export async function passOn(trx: Trx, offer: TimedOffer, reason: Offer['decline_reason']): Promise<void> {
-  await recordAnswer(trx, offer, { state: 'declined', decline_reason: reason });
-  await setDispatchState(trx, [offer.lead_id], 'ready');
+/** Takes back the miss of an offer that another process expired, and reopens it unless its lead has moved on. */
+async function undoExpiry(trx: Trx, offer: TimedOffer, agent?: AgentRow): Promise<TimedOffer> {
+  const { id, agent_id, lead_id } = offer;
+  const dispatch = await findDispatch(trx, lead_id);
+  const reopens =
+    (dispatch?.state === 'ready' || dispatch?.state === 'waiting') &&
+    agent?.status === 'active' &&
+    (await findLead(trx, lead_id))?.visit_slot_start === offer.visit_slot_start &&
+    !(await findPendingOffers(trx, 'agent_id', [agent_id])).length;
+  const state = reopens ? 'pending' : 'expired';
+  await updateOffer(trx, id, { state, missed: false });
+  if (!offer.missed) return { ...offer, state };
+  await clearMisses(trx, agent_id);
+  await emit(trx, 'offer.miss_cancelled', { agent_id, switched_off: agent?.off_reason === 'misses' });
+  return { ...offer, state };
 }
 
-/** The caller holds the agent's lock, and decides what becomes of the lead. */
-export async function withdrawOffer(trx: Trx, { id, agent_id, now }: TimedOffer): Promise<void> {
-  await updateOffer(trx, id, { state: 'withdrawn', ended_at: now });
-  await publish(trx, [event(agent_id, 'offer.withdrawn', { id }), standingChanged(agent_id), ...QUEUE_MOVED]);
-}
-
-export function acceptOffer(ctx: Context, agentId: string, id: string): Promise<Lead> {
-  return transact(ctx, async (trx) => {
-    const offer = await lockOwnOffer(trx, agentId, id);
-    const state = stateNow(offer);
-    if (state !== 'pending' && state !== 'accepted') throw refusal(state);
-    const lead = await lockLead(trx, offer.lead_id);
-    if (state === 'pending' && lead?.stage === 'offered') {
-      await moveLead(ctx, trx, lead, { stage: 'locked', agent_id: agentId });
-      await recordAnswer(trx, offer, { state: 'accepted' });
-    } else if (lead?.agent_id !== agentId) throw conflict('LEAD_RELEASED', 'This lead is no longer yours');
-    return describeLead(trx, offer.lead_id);
-  });
-}
-
-export function declineOffer(
+/** Runs `work` on the offer as it stood when the answer arrived, however long that has waited since. */
+export async function answerOffer<Result>(
   ctx: Context,
-  agentId: string,
-  id: string,
-  reason?: DeclineReason,
-): Promise<Offer> {
-  return transact(ctx, async (trx) => {
-    const offer = await lockOwnOffer(trx, agentId, id);
+  { agent_id, id, receivedAt = performance.now() }: Answer,
+  work: (trx: Trx, offer: TimedOffer) => Promise<Result>,
+): Promise<Result> {
+  const attempt = (withQueue: boolean): Promise<{ result: Result } | undefined> =>
+    transact(ctx, async (trx) => {
+      if (withQueue) await lockQueue(trx);
+      const agent = await lockAgent(trx, agent_id);
+      let offer = orNotFound(await findOwnOffer(trx, agent_id, id, receivedAt), 'Offer');
+      if (offer.state === 'expired' && offer.now <= offer.expires_at) {
+        if (withQueue) offer = await undoExpiry(trx, offer, agent);
+        // Not thrown here, since that would roll back the undoing of the miss.
+        if (offer.state === 'expired') return undefined;
+      }
+      return { result: await work(trx, offer) };
+    });
+  const done = (await attempt(false)) ?? (await attempt(true));
+  if (!done) throw offerRefusal('expired');
+  return done.result;
+}
+
+export function declineOffer(ctx: Context, answer: Answer, reason?: DeclineReason): Promise<Offer> {
+  return answerOffer(ctx, answer, async (trx, offer) => {
     const state = stateNow(offer);
-    if (state === 'pending') await passOn(trx, offer, reason ?? null);
-    else if (state !== 'declined') throw refusal(state);
+    if (state === 'pending') await recordAnswer(trx, offer, 'declined', reason);
+    else if (state !== 'declined') throw offerRefusal(state);
     else if (reason) {
-      await updateOffer(trx, id, { decline_reason: reason });
-      await publish(trx, [signal('offers.changed')]);
+      await updateOffer(trx, offer.id, { decline_reason: reason });
+      await emit(trx, 'offer.annotated', offer);
     }
-    return describeOffer(trx, agentId, id);
+    return describeOffer(trx, offer.agent_id, offer.id);
   });
 }
 
-export async function reportShown(ctx: Context, agentId: string, id: string): Promise<void> {
-  if (!(await markShown(ctx.db, agentId, id))) throw notFound('Offer');
-  await publish(ctx.db, [signal('offers.changed')]);
+export function reportShown(ctx: Context, agent_id: string, id: string): Promise<void> {
+  return transact(ctx, async (trx) => {
+    if (!(await markShown(trx, agent_id, id))) throw notFound('Offer');
+    await emit(trx, 'offer.annotated', { agent_id });
+  });
 }

@@ -1,59 +1,46 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../context';
-import { event, STAFF } from '../../database';
-import type { Standing } from '../../models/queue/positions';
-import { listPlaces } from './positions';
+import { frame } from '../../database';
+import { listPositions, type RankedAgent } from '../../models/queue/positions';
 
 const SHORTEST_REST_MS = 250;
-const LONGEST_GAP_MS = 30_000;
-/** Each offer moves the whole queue, so the further back an agent is, the less often they hear of it. */
-const GAP_PER_PLACE_MS = 10;
-/** A round costs more with more agents connected, so there are fewer rounds. */
-const REST_PER_AGENT_MS = 0.5;
 const LONGEST_REST_MS = 5000;
+/** A round costs more with more agents connected and a longer queue, so there are fewer rounds. */
+const REST_PER_AGENT_MS = 0.5;
+/** Each offer moves the whole queue, so the further back an agent is, the less often they hear of it. */
+const GAP_PER_POSITION_MS = 10;
+const LONGEST_GAP_MS = 30_000;
 const SENDS_PER_SLICE = 20;
 
-interface Told {
-  standing: Standing;
-  position: number | null;
-  size: number;
-  at: number;
-}
+/** Sends their position to the agents whose sockets this process holds. */
+export class PositionUpdates {
+  private sent = new Map<string, RankedAgent & { at: number }>();
 
-/** Tells the agents whose sockets this process holds where they stand. */
-export class PlaceUpdates {
-  private told = new Map<string, Told>();
-
-  constructor(private readonly ctx: Context) {}
-
-  /** Returns how long to rest, and whether some agent is still owed news after that. */
-  async send(): Promise<{ restMs: number; owing: boolean }> {
-    const agentIds = this.ctx.hub.audiences().filter((audience) => audience !== STAFF);
-    const earlier = this.told;
-    this.told = new Map();
-    if (!agentIds.length) return { restMs: SHORTEST_REST_MS, owing: false };
-    const places = await listPlaces(this.ctx.db, agentIds);
-    const at = performance.now();
-    let [sent, owing] = [0, false];
-    for (const { standing, place } of places) {
-      const [{ id }, { position, size }] = [standing, place];
+  /** Returns how long to rest, and whether an update is still owed after that. */
+  async send({ db, hub }: Context): Promise<{ restMs: number; more: boolean }> {
+    const agentIds = hub.connectedAgents();
+    const agents = agentIds.length ? await listPositions(db, agentIds) : [];
+    const [earlier, at] = [this.sent, performance.now()];
+    this.sent = new Map();
+    let [count, more] = [0, false];
+    for (const agent of agents) {
+      const { id, joined, ...status } = agent;
       const last = earlier.get(id);
-      if (last?.standing === standing) {
-        const moved = last.position !== position || last.size !== size;
-        if (!moved || at - last.at < Math.min((position ?? size) * GAP_PER_PLACE_MS, LONGEST_GAP_MS)) {
-          owing ||= moved;
-          this.told.set(id, last);
+      if (last && last.joined === joined && last.misses === status.misses) {
+        const moved = last.position !== status.position || last.size !== status.size;
+        const gap = Math.min((status.position ?? status.size) * GAP_PER_POSITION_MS, LONGEST_GAP_MS);
+        if (!moved || at - last.at < gap) {
+          more ||= moved;
+          this.sent.set(id, last);
           continue;
         }
       }
-      this.told.set(id, { standing, position, size, at });
-      this.ctx.hub.deliver(event(id, 'queue.changed', place));
+      this.sent.set(id, { ...agent, at });
+      hub.deliver(frame(id, 'queue.changed', status));
       // Offers go out between the slices.
-      if (++sent % SENDS_PER_SLICE === 0) await setImmediate();
+      if (++count % SENDS_PER_SLICE === 0) await setImmediate();
     }
-    return {
-      restMs: Math.min(Math.max(SHORTEST_REST_MS, places.length * REST_PER_AGENT_MS), LONGEST_REST_MS),
-      owing,
-    };
+    const load = Math.max(agents.length, (agents[0]?.size ?? 0) / 10);
+    return { restMs: Math.min(Math.max(SHORTEST_REST_MS, load * REST_PER_AGENT_MS), LONGEST_REST_MS), more };
   }
 }

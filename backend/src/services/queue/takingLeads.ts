@@ -4,21 +4,22 @@ import { MAX_DRIVE_MINUTES } from '@rel/domain/rules/queue';
 import type { QueueStatus } from '@rel/domain/schemas/offer';
 import type { Context } from '../../context';
 import { publish, signal, transact, type Trx } from '../../database';
-import { findPendingOffer } from '../../models/queue/offers';
+import { emit } from '../../events';
+import { insertRechecks } from '../../models/queue/dispatches';
+import { findPendingOffers } from '../../models/queue/offers';
 import {
-  joinQueue,
-  leaveQueue,
   nearestVerifiedProject,
-  readSwitch,
+  readQueueRow,
   writeLocation,
+  writeQueueEntry,
 } from '../../models/queue/positions';
 import { hasSession, lockAgent } from '../accounts';
 import { DriveTimes } from './driveTimes';
-import { passOn, QUEUE_MOVED, standingChanged, stateNow } from './offers';
-import { readPlace } from './positions';
+import { recordAnswer, stateNow } from './offers';
+import { leaveQueue } from './withdrawals';
 
 /** An agent on one of their devices. */
-interface Sender {
+interface AgentDevice {
   agent_id: string;
   session_id: string;
 }
@@ -41,23 +42,23 @@ async function hasProjectInReach(ctx: Context, city: string, from: Point): Promi
   return (times.lookUp({ from, to })?.drive_minutes ?? Infinity) <= MAX_DRIVE_MINUTES;
 }
 
-export async function describeQueueStatus(ctx: Context, sender: Sender): Promise<QueueStatus> {
-  const [place, { city, last_lat: lat, last_lng: lng, last_located_at: at, located_by, ...off }] =
-    await Promise.all([readPlace(ctx.db, sender.agent_id), readSwitch(ctx.db, sender.agent_id)]);
+export async function describeQueueStatus(ctx: Context, device: AgentDevice): Promise<QueueStatus> {
+  const {
+    city,
+    last_lat: lat,
+    last_lng: lng,
+    last_located_at: at,
+    located_by,
+    ...status
+  } = await readQueueRow(ctx.db, device.agent_id);
   const last_location = lat !== null && lng !== null && at ? { lat, lng, at } : null;
   const project_in_reach = last_location && (await hasProjectInReach(ctx, city, last_location));
-  return {
-    ...place,
-    ...off,
-    last_location,
-    located_here: located_by === sender.session_id,
-    project_in_reach,
-  };
+  return { ...status, last_location, located_here: located_by === device.session_id, project_in_reach };
 }
 
 async function switchOn(
   trx: Trx,
-  { agent_id: agentId, session_id }: Sender,
+  { agent_id: agentId, session_id }: AgentDevice,
   { location }: SwitchRequest,
 ): Promise<void> {
   const agent = await lockAgent(trx, agentId);
@@ -65,43 +66,42 @@ async function switchOn(
   if (agent?.status !== 'active' || !agent.phone || !(await hasSession(trx, agent.phone)))
     throw unauthorized();
   if (!location && !agent.taking_leads) throw invalid('location', 'Share your location to take leads');
-  await joinQueue(trx, agentId, location && { ...location, session_id });
+  await writeQueueEntry(trx, agentId, location && { ...location, session_id });
+  await insertRechecks(trx, [agentId]);
+  await emit(trx, 'queue.joined', { agent_id: agentId });
 }
 
 async function switchOff(
   trx: Trx,
-  { agent_id: agentId, session_id }: Sender,
+  { agent_id: agentId, session_id }: AgentDevice,
   { reason }: SwitchRequest,
 ): Promise<void> {
   const agent = await lockAgent(trx, agentId);
-  // A device that slept through a takeover still believes that it reports.
+  // Another device may have taken over while this one was asleep.
   if (reason === 'location_revoked' && agent?.located_by !== session_id) throw notReporting();
-  const offer = await findPendingOffer(trx, 'agent_id', agentId);
-  if (offer && stateNow(offer) === 'pending') await passOn(trx, offer, 'switched_off');
+  const [offer] = await findPendingOffers(trx, 'agent_id', [agentId]);
+  if (offer && stateNow(offer) === 'pending') await recordAnswer(trx, offer, 'declined', 'switched_off');
   await leaveQueue(trx, agentId, reason ?? 'by_agent');
 }
 
 export async function setTakingLeads(
   ctx: Context,
-  sender: Sender,
+  device: AgentDevice,
   request: SwitchRequest,
 ): Promise<QueueStatus> {
-  await transact(ctx, async (trx) => {
-    await (request.taking_leads ? switchOn : switchOff)(trx, sender, request);
-    await publish(trx, [standingChanged(sender.agent_id), ...QUEUE_MOVED]);
-  });
-  return describeQueueStatus(ctx, sender);
+  await transact(ctx, (trx) => (request.taking_leads ? switchOn : switchOff)(trx, device, request));
+  return describeQueueStatus(ctx, device);
 }
 
 export async function reportLocation(
   ctx: Context,
-  { agent_id, session_id }: Sender,
+  { agent_id, session_id }: AgentDevice,
   { routine = false, ...point }: Point & { routine?: boolean },
 ): Promise<Point & { at: string }> {
   const written = await writeLocation(ctx.db, agent_id, { ...point, session_id }, routine);
   if (!written && routine) throw notReporting();
   if (!written) throw conflict('NOT_TAKING_LEADS', 'A location is kept only while you are taking leads');
-  if (written.taken_over) await publish(ctx.db, [standingChanged(agent_id)]);
+  if (written.taken_over) await transact(ctx, (trx) => emit(trx, 'queue.device_changed', { agent_id }));
   if (written.any_lead_waiting) await publish(ctx.db, [signal('dispatch.wanted')]);
   return { ...point, at: written.at };
 }

@@ -1,11 +1,13 @@
 export {
-  addStaffMember,
-  editStaffMember,
-  listStaff,
-  listStaffLog,
-  removeStaffMember,
-  savePlatformSettings,
-  showPlatformSettings,
-  showPlatformToAgent,
-  showWaiting,
-} from './members';
+  insertLogEntry,
+  isLoggedSince,
+  listLoggedNames,
+  pageStaffLog,
+  redactLog,
+} from '../../models/staff/log';
+export { pageStaff, upsertAdmin } from '../../models/staff/members';
+export { findPlatformSettings } from '../../models/staff/settings';
+export { countWaiting } from '../../models/staff/waiting';
+export type { StaffEvents } from './events';
+export { addStaffMember, appointFirstAdmin, editStaffMember, removeStaffMember } from './members';
+export { savePlatformSettings, showPlatformSettings, showPlatformToAgent } from './settings';

@@ -1,37 +1,13 @@
-import type { Reply } from '@rel/domain/api/contract';
-import type {
-  NewStaffMember,
-  PlatformSettings,
-  StaffChange,
-  StaffLogEntry,
-  StaffMember,
-  Waiting,
-} from '@rel/domain/api/staff';
+import type { NewStaffMember, StaffChange, StaffMember } from '@rel/domain/api/staff';
 import { conflict, type Failure, notFound } from '@rel/domain/failure';
-import type { IfVersion, Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { IfVersion } from '@rel/domain/schemas/fields';
+import { StartupError } from '../../config/settings';
 import type { Context } from '../../context';
-import { advisoryLock, requireVersion, transact, type Trx } from '../../database';
-import {
-  pageStaff,
-  pageStaffLog,
-  updateStaff,
-  upsertStaff,
-  writePlatformSettings,
-} from '../../models/staff/members';
-import { countWaiting } from '../../models/staff/waiting';
-import { endSessions, findAgentByPhone, findPlatformSettings, hasAdmin, isActiveStaff } from '../accounts';
-
-export function showWaiting(ctx: Context): Promise<Waiting> {
-  return countWaiting(ctx.db);
-}
-
-export function listStaff(ctx: Context, page: PageQuery): Promise<Page<StaffMember>> {
-  return pageStaff(ctx.db, page);
-}
-
-export function listStaffLog(ctx: Context, page: PageQuery): Promise<Page<StaffLogEntry>> {
-  return pageStaffLog(ctx.db, page);
-}
+import { advisoryLock, lockRow, requireVersion, transact, type Trx } from '../../database';
+import { emit } from '../../events';
+import { hasAdmin, updateStaff, upsertAdmin, upsertStaff } from '../../models/staff/members';
+import { endSessions, findAgentByPhone, isActiveStaff } from '../accounts';
+import type { StaffEvents } from './events';
 
 const phoneTaken = (message: string): Failure =>
   conflict('PHONE_TAKEN', message, [{ field: 'phone', message }]);
@@ -41,7 +17,9 @@ export function addStaffMember(ctx: Context, member: NewStaffMember): Promise<St
     await advisoryLock(trx, 'phone', member.phone);
     if (await findAgentByPhone(trx, member.phone)) throw phoneTaken("An agent's phone cannot also be staff");
     if (await isActiveStaff(trx, member.phone)) throw phoneTaken('This phone is on the staff list already');
-    return upsertStaff(trx, member);
+    const added = await upsertStaff(trx, member);
+    await emit(trx, 'staff.added', { member: added });
+    return added;
   });
 }
 
@@ -49,44 +27,44 @@ async function changeKeepingAnAdmin(
   trx: Trx,
   id: string,
   { version, ...change }: IfVersion<StaffChange | { active: false }>,
-): Promise<StaffMember> {
+): Promise<StaffEvents['staff.edited']> {
   // Two admins who remove each other must not each count the other.
   await advisoryLock(trx, 'staff list');
+  const before = await lockRow(trx, 'staff', id);
+  if (!before?.active) throw notFound('Staff member');
+  requireVersion(before, version);
   const member = await updateStaff(trx, id, change);
-  if (!member) throw notFound('Staff member');
-  requireVersion({ version: member.version - 1 }, version);
   if (!(await hasAdmin(trx)))
     throw conflict('LAST_ADMIN', 'This is the last admin. Make someone else an admin first');
-  return member;
+  return { member, before };
 }
 
-export function editStaffMember(ctx: Context, id: string, change: StaffChange): Promise<StaffMember> {
-  return transact(ctx, (trx) => changeKeepingAnAdmin(trx, id, change));
+export function editStaffMember(
+  ctx: Context,
+  id: string,
+  change: IfVersion<StaffChange>,
+): Promise<StaffMember> {
+  return transact(ctx, async (trx) => {
+    const edit = await changeKeepingAnAdmin(trx, id, change);
+    await emit(trx, 'staff.edited', edit);
+    return edit.member;
+  });
 }
 
 export function removeStaffMember(ctx: Context, id: string): Promise<void> {
   return transact(ctx, async (trx) => {
-    const { phone } = await changeKeepingAnAdmin(trx, id, { active: false });
-    await endSessions(trx, 'phone', phone);
+    const { member } = await changeKeepingAnAdmin(trx, id, { active: false });
+    await endSessions(trx, 'phone', member.phone);
+    await emit(trx, 'staff.removed', { member });
   });
 }
 
-export async function showPlatformSettings(ctx: Context): Promise<Reply<'GET /ops/settings'>> {
-  return { settings: (await findPlatformSettings(ctx.db)) ?? null };
-}
-
-export async function showPlatformToAgent(ctx: Context): Promise<Reply<'GET /platform'>> {
-  const { legal_name = null, regulator_agent_id = null } = (await findPlatformSettings(ctx.db)) ?? {};
-  return { legal_name, regulator_agent_id };
-}
-
-export function savePlatformSettings(
-  ctx: Context,
-  { version, ...settings }: IfVersion<PlatformSettings>,
-): Promise<Reply<'PUT /ops/settings'>> {
-  return transact(ctx, async (trx) => {
-    await advisoryLock(trx, 'staff list');
-    requireVersion(await findPlatformSettings(trx), version);
-    return { ...settings, ...(await writePlatformSettings(trx, settings)) };
-  });
+/** Only while there is no admin, so that one who was removed does not come back with a restart. */
+export async function appointFirstAdmin({ db, settings, log }: Context): Promise<void> {
+  if (await hasAdmin(db)) return;
+  if (!settings.ADMIN_PHONE) return void log.warn('nobody can sign in to the console: set ADMIN_PHONE');
+  if (await findAgentByPhone(db, settings.ADMIN_PHONE)) {
+    throw new StartupError("ADMIN_PHONE is an agent's phone. A phone is staff or an agent, never both.");
+  }
+  await upsertAdmin(db, settings.ADMIN_PHONE);
 }

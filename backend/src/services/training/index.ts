@@ -1,3 +1,4 @@
-export { insertModule } from '../../models/training/modules';
+export { deleteProgress, insertModule } from '../../models/training/modules';
+export type { TrainingEvents } from './events';
 export { describeCourse, listCourses, listModules, postProgress, removeModule, saveModule } from './modules';
 export { storeVideo, videoKey } from './videos';

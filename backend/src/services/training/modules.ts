@@ -3,7 +3,8 @@ import { orNotFound } from '@rel/domain/failure';
 import { PASS_MARK } from '@rel/domain/rules/training';
 import type { IfVersion, Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
-import { requireVersion } from '../../database';
+import { lockRow, requireVersion, transact } from '../../database';
+import { emit } from '../../events';
 import {
   bestScores,
   deleteModule,
@@ -52,13 +53,17 @@ export async function describeCourse(ctx: Context, { agent_id, now }: Learner, i
   return asCourse(withVideo(ctx, module, now), agent_id, await bestScores(ctx.db, agent_id));
 }
 
-export async function postProgress(
+export function postProgress(
   ctx: Context,
-  agentId: string,
+  agent_id: string,
   id: string,
   percent: number,
 ): Promise<TrainingProgress> {
-  return progressOf(agentId, id, orNotFound(await keepBestScore(ctx.db, agentId, id, percent), 'Module'));
+  return transact(ctx, async (trx) => {
+    const best = orNotFound(await keepBestScore(trx, agent_id, id, percent), 'Module');
+    await emit(trx, 'quiz.scored', { agent_id });
+    return progressOf(agent_id, id, best);
+  });
 }
 
 /** Changes the module with this id or, without one, creates it. */
@@ -69,13 +74,22 @@ export async function saveModule(
   id?: string,
 ): Promise<TrainingModule> {
   requireVideo(ctx, entry.video_id);
-  const before = id ? await findModule(ctx.db, id) : undefined;
-  requireVersion(before, version);
-  const saved = await (id ? updateModule(ctx.db, id, entry) : insertModule(ctx.db, entry));
+  const { module, before } = await transact(ctx, async (trx) => {
+    const before = id ? orNotFound(await lockRow(trx, 'training_modules', id), 'Module') : undefined;
+    requireVersion(before, version);
+    const module = orNotFound(await (id ? updateModule(trx, id, entry) : insertModule(trx, entry)), 'Module');
+    await emit(trx, 'module.saved', { module, before });
+    return { module, before };
+  });
   if (before) await dropVideoIfUnused(ctx, before.video_id);
-  return withVideo(ctx, orNotFound(saved, 'Module'), now);
+  return withVideo(ctx, module, now);
 }
 
 export async function removeModule(ctx: Context, id: string): Promise<void> {
-  await dropVideoIfUnused(ctx, orNotFound(await deleteModule(ctx.db, id), 'Module').video_id);
+  const { video_id } = await transact(ctx, async (trx) => {
+    const module = orNotFound(await deleteModule(trx, id), 'Module');
+    await emit(trx, 'module.removed', { module });
+    return module;
+  });
+  await dropVideoIfUnused(ctx, video_id);
 }

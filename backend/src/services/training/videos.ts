@@ -4,6 +4,8 @@ import { buffer } from 'node:stream/consumers';
 import { invalid } from '@rel/domain/failure';
 import { addDays, istDay, istInstant } from '@rel/domain/rules/ist';
 import type { Context } from '../../context';
+import { transact } from '../../database';
+import { emit } from '../../events';
 import { isVideoInUse } from '../../models/training/modules';
 import { signLink } from '../accounts';
 
@@ -18,6 +20,7 @@ export async function storeVideo(ctx: Context, file: string): Promise<{ video_id
   if (!extension) throw invalid('file', 'Upload an MP4 or WebM video');
   const video_id = `${randomUUID()}.${extension}`;
   await ctx.files.put(videoKey(video_id), fs.createReadStream(file));
+  await transact(ctx, (trx) => emit(trx, 'video.uploaded', { video_id }));
   return { video_id };
 }
 

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { HOUR, later, MINUTE, SECOND } from '@rel/domain/rules/ist';
-import { transact } from '../../database';
-import { lockLead } from '../../models/leads/leads';
-import { moveLead } from '../../services/leads/transitions';
-import { acceptOffer, declineOffer } from '../../services/queue/offers';
-import { setSuspension } from '../../services/queue/roster';
+import { declineOffer } from '../../services/queue/offers';
 import { reportLocation, setTakingLeads } from '../../services/queue/takingLeads';
+import { acceptOffer } from '../../workflows/acceptOffer';
+import { advanceLead } from '../../workflows/advanceLead';
 import * as ops from '../../workflows/staffLeadActions';
+import { setSuspension } from '../../workflows/suspendAgent';
 import { addLockedLead } from '../fixtures';
 
 const MAX_OPEN_LEADS = 14;
@@ -37,11 +36,10 @@ export function movesOf(world) {
   }
 
   async function answer(offer, state) {
-    const call = (state === 'accepted' ? acceptOffer : declineOffer)(
-      world.service.ctx,
-      offer.agent.id,
-      offer.id,
-    );
+    const call = (state === 'accepted' ? acceptOffer : declineOffer)(world.service.ctx, {
+      agent_id: offer.agent.id,
+      id: offer.id,
+    });
     const refusal = await call.then(
       () => undefined,
       ({ message }) => message,
@@ -92,7 +90,7 @@ export function movesOf(world) {
     wait: [6, always, () => world.pass(Math.ceil(random() * 20 * SECOND))],
     withdraw: [2, unassigned, (lead) => (book.withdraw(lead), act(ops.withdrawLead, lead))],
     offerAgain: [3, offerable, (lead) => ((lead.paused = false), act(ops.offerAgain, lead))],
-    newRound: [4, offerable, (lead) => (book.newRound(lead), act(ops.startNewRound, lead))],
+    newRound: [4, offerable, (lead) => (book.newRound(lead), act(ops.offerAgain, lead, true))],
     newSlot: [
       2,
       unassigned,
@@ -111,9 +109,10 @@ export function movesOf(world) {
       () => held().filter(({ visited }) => !visited),
       (lead) => {
         lead.visited = true;
-        const { ctx } = world.service;
-        return transact(ctx, async (trx) =>
-          moveLead(ctx, trx, await lockLead(trx, lead.id), { stage: 'visit_done' }),
+        return advanceLead(
+          world.service.ctx,
+          { id: lead.id, agent_id: lead.owner.id },
+          { stage: 'visit_done' },
         );
       },
     ],

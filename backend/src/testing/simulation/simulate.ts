@@ -64,6 +64,9 @@ async function holdAgainstRules({ service, book, agents }) {
     service.db,
   );
   const { offers, ...standing } = rows[0];
+  // The rules do not say in which order the offers of one instant are written.
+  const written = ({ lead }) => offers.findIndex(({ lead_id }) => lead_id === lead.id);
+  book.offers.sort((a, b) => a.deadline - b.deadline || written(a) - written(b));
   assert.deepEqual(
     {
       ...standing,

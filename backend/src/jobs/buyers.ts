@@ -2,7 +2,7 @@ import { MINUTE } from '@rel/domain/rules/ist';
 import { sweepLapsedRegistrations } from '../services/buyers';
 import type { Job } from './loop';
 
-export const registrationJobs: Job[] = [
+export const buyerJobs: Job[] = [
   {
     name: 'registrations',
     everyMs: MINUTE,

@@ -1,0 +1,8 @@
+import type { PlatformSettings, StaffMember } from '@rel/domain/api/staff';
+
+export interface StaffEvents {
+  'staff.added': { member: StaffMember };
+  'staff.edited': { member: StaffMember; before: StaffMember };
+  'staff.removed': { member: StaffMember };
+  'settings.saved': { settings: PlatformSettings; before?: PlatformSettings };
+}

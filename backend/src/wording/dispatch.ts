@@ -1,0 +1,43 @@
+import {
+  type DispatchState,
+  MAX_DRIVE_MINUTES,
+  WAIT_REASONS,
+  type WaitReason,
+} from '@rel/domain/rules/queue';
+import type { Board, LeadTrail } from '@rel/domain/schemas/offer';
+import type { BoardRows, DispatchStatus, TrailRows } from '../services/queue';
+
+const STATE_CAUSES: Record<DispatchState, string> = {
+  offering: 'An agent is deciding',
+  waiting: 'Looking for an agent',
+  slot_begun: 'Its slot began before anyone took it',
+  withdrawn: 'Withdrawn by operations',
+  unverified: "Its project's verification was taken back",
+};
+
+const REASON_CAUSES: Record<WaitReason, string> = {
+  too_far: `is over ${MAX_DRIVE_MINUTES} min away`,
+  clash: 'has a visit then',
+  busy: 'holds another offer',
+  already_offered: 'was already offered it',
+};
+
+function causeOf({ state, reasons, queue_empty }: DispatchStatus): string {
+  if (state === 'waiting' && queue_empty) return 'Nobody is taking leads';
+  if (state !== 'waiting' || !reasons.length) return STATE_CAUSES[state];
+  const causes = WAIT_REASONS.filter((reason) => reasons.includes(reason)).map((one) => REASON_CAUSES[one]);
+  return `Every agent in the queue ${causes.join(' or ')}`;
+}
+
+function wordDispatch<Row extends DispatchStatus>(row: Row): Omit<Row, 'queue_empty'> & { cause: string } {
+  const { queue_empty, ...shown } = row;
+  return { ...shown, cause: causeOf(row) };
+}
+
+export function wordBoard(board: BoardRows): Board {
+  return { ...board, waiting: board.waiting.map(wordDispatch) };
+}
+
+export function wordTrail({ dispatch, ...trail }: TrailRows): LeadTrail {
+  return { ...trail, dispatch: dispatch ? wordDispatch(dispatch) : null };
+}
