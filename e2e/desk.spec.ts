@@ -171,8 +171,8 @@ test('an admin fills in the settings, adds and removes staff, and finds it in th
   await desk.getByRole('link', { name: 'Staff log' }).click();
   await expect(desk.getByRole('row')).toContainText([
     /Who/,
-    /Remove a staff member/,
-    /Add a staff member/,
+    /Removed Sample Clerk from the staff/,
+    /Added Sample Clerk to the staff/,
     /settings/,
   ]);
   await expectAccessible(desk, 'ops-log');

@@ -31,7 +31,7 @@ interface BuyerChatState {
 export function useBuyerChat(): BuyerChatState {
   const visit = useApiQuery('GET /buyer/visit');
   const thread = useApiList('GET /buyer/messages');
-  const send = useApiMutation('POST /buyer/messages', ['GET /buyer/messages']);
+  const send = useApiMutation('POST /buyer/messages');
   const draft = useDraft(
     (body) => send.mutateAsync({ body }),
     () => randomId(crypto),

@@ -56,11 +56,8 @@ interface QueryHooks {
     key: Key,
     ...rest: ReadArguments<Key>
   ): Pages<ItemOf<Reply<Key>>, Reply<Key>>;
-  /** A write, after which the routes in `refreshes` are fetched again. It is never queued or retried. */
-  useApiMutation<Key extends RouteKey>(
-    key: Key,
-    refreshes?: RouteKey[],
-  ): UseMutationResult<Reply<Key>, Failure, CallInput<Key>>;
+  /** A write. It is never queued or retried. */
+  useApiMutation<Key extends RouteKey>(key: Key): UseMutationResult<Reply<Key>, Failure, CallInput<Key>>;
   useSocketEvent<Type extends FrameType>(type: Type, listener: FrameListener<Type>): void;
   /** The server's time, for wording dates and ages. It redraws the caller every `everyMs`. */
   useNow(everyMs?: number): number;
@@ -131,16 +128,13 @@ export function createQueryHooks(api: Api, socket: ApiSocket): QueryHooks {
     return { ...query, items, first: query.data?.pages[0] };
   }
 
-  function useApiMutation(
-    key: string,
-    refreshes: string[] = [],
-  ): UseMutationResult<unknown, Failure, AnyInput> {
+  function useApiMutation(key: string): UseMutationResult<unknown, Failure, AnyInput> {
     const cache = useQueryClient();
     return useMutation({
       mutationFn: (input) => call(key, input),
       networkMode: 'always',
-      // Also after a failure: the write may have landed, or been refused because the screen was out of date.
-      onSettled: () => void refreshRoutes(cache, refreshes),
+      // The socket says what a write changed. A failed one may have landed, or met a screen that was out of date.
+      onSettled: (_reply, failure) => void ((failure || !socket.ready) && refresh(cache, [])),
     });
   }
 

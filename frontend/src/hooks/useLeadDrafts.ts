@@ -15,6 +15,6 @@ export function useNoteDraft({ id, buyer, project }: Lead, kind: NoteKind): Draf
 }
 
 export function useMessageDraft(id: string): Draft {
-  const { mutateAsync } = useApiMutation('POST /leads/{id}/messages', ['GET /leads/{id}/messages']);
+  const { mutateAsync } = useApiMutation('POST /leads/{id}/messages');
   return useDraft((body) => mutateAsync({ params: { id }, body }), newId);
 }

@@ -10,7 +10,7 @@ import { useApiMutation } from './useApi';
 /** Saves, and shows the reply at once on every screen. */
 export function useSaveProfile(): (body: NonNullable<CallInput<'PATCH /me'>['body']>) => Promise<void> {
   const cache = useQueryClient();
-  const { mutateAsync } = useApiMutation('PATCH /me', ['GET /me']);
+  const { mutateAsync } = useApiMutation('PATCH /me');
   return async (body) => void cache.setQueryData(apiQueryKey('GET /me'), await mutateAsync({ body }));
 }
 

@@ -73,10 +73,10 @@ export async function saveModule(
   { version, ...entry }: IfVersion<ModuleEntry>,
   id?: string,
 ): Promise<TrainingModule> {
-  requireVideo(ctx, entry.video_id);
   const { module, before } = await transact(ctx, async (trx) => {
     const before = id ? orNotFound(await lockRow(trx, 'training_modules', id), 'Module') : undefined;
     requireVersion(before, version);
+    requireVideo(ctx, entry.video_id);
     const module = orNotFound(await (id ? updateModule(trx, id, entry) : insertModule(trx, entry)), 'Module');
     await emit(trx, 'module.saved', { module, before });
     return { module, before };

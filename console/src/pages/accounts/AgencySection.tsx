@@ -9,7 +9,6 @@ import { FormDialogButton } from '../../components/FormDialogButton';
 import { DataTable } from '../../components/DataTable';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
-import { AGENCY_ROUTES } from './refreshes';
 
 const agencyForm = agencyDraft.extend({
   admin_agent_id: z.string().transform((chosen) => chosen || undefined),
@@ -17,8 +16,8 @@ const agencyForm = agencyDraft.extend({
 
 export function AgencySection({ agency }: { agency: Agency }): ReactElement {
   const { id, name, admin_agent_id, members } = agency;
-  const edit = useApiMutation('PATCH /ops/agencies/{id}', AGENCY_ROUTES);
-  const remove = useApiMutation('DELETE /ops/agencies/{id}/members/{agent_id}', AGENCY_ROUTES);
+  const edit = useApiMutation('PATCH /ops/agencies/{id}');
+  const remove = useApiMutation('DELETE /ops/agencies/{id}/members/{agent_id}');
   const actions = (
     <>
       {!admin_agent_id && <Pill label="No admin" tone="warning" />}

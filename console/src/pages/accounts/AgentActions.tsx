@@ -8,8 +8,8 @@ import { useApiMutation } from '../../hooks/useApi';
 import { DeleteAgentDialog } from './DeleteAgentDialog';
 
 export function AgentActions({ agent }: { agent: RosterAgent }): ReactElement {
-  const suspend = useApiMutation('POST /ops/agents/{id}/suspend', ['GET /ops/agents', 'GET /ops/board']);
-  const restore = useApiMutation('POST /ops/agents/{id}/restore', ['GET /ops/agents']);
+  const suspend = useApiMutation('POST /ops/agents/{id}/suspend');
+  const restore = useApiMutation('POST /ops/agents/{id}/restore');
   const params = { id: agent.id };
   if (agent.status === 'suspended') {
     const successMessage = `${agent.name} can sign in again`;

@@ -12,7 +12,7 @@ import { showSnackbar } from '../../services/snackbar';
 const deletionForm = z.object({ forfeit: z.boolean() });
 
 export function DeleteAgentDialog({ agent, onClose }: { agent: RosterAgent; onClose(): void }): ReactElement {
-  const remove = useApiMutation('DELETE /ops/agents/{id}', ['GET /ops/agents']);
+  const remove = useApiMutation('DELETE /ops/agents/{id}');
   const form = useSchemaForm(deletionForm, { forfeit: false });
   const submission = useSubmission(form, async ({ forfeit }) => {
     await remove.mutateAsync({ params: { id: agent.id }, query: { forfeit: `${forfeit}` } });

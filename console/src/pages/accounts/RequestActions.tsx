@@ -6,7 +6,6 @@ import { ActionButton } from '../../components/ActionButton';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { useApiMutation } from '../../hooks/useApi';
-import { AGENCY_ROUTES } from './refreshes';
 
 const choice = z.object({ id: z.string().min(1, 'Choose an agency') });
 
@@ -18,9 +17,9 @@ export function RequestActions({
   agencies: Agency[];
 }): ReactElement {
   const { id: agent_id, name, agency_name } = request;
-  const create = useApiMutation('POST /ops/agencies', AGENCY_ROUTES);
-  const approve = useApiMutation('PUT /ops/agencies/{id}/members/{agent_id}', AGENCY_ROUTES);
-  const decline = useApiMutation('DELETE /ops/agency-requests/{agent_id}', AGENCY_ROUTES);
+  const create = useApiMutation('POST /ops/agencies');
+  const approve = useApiMutation('PUT /ops/agencies/{id}/members/{agent_id}');
+  const decline = useApiMutation('DELETE /ops/agency-requests/{agent_id}');
   const sameName = agencies.find((agency) => agency.name.toLowerCase() === agency_name.toLowerCase());
   return (
     <Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap' }}>

@@ -11,14 +11,13 @@ import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { ReasonDialogButton } from '../../components/ReasonDialogButton';
 import { useApiMutation } from '../../hooks/useApi';
-import { BOOKING_ROUTES } from './refreshes';
 
 export function BookingActions({ booking }: { booking: OpsBooking }): ReactElement {
   const params = { id: booking.id };
-  const correct = useApiMutation('PATCH /ops/bookings/{id}', BOOKING_ROUTES);
-  const sign = useApiMutation('POST /ops/bookings/{id}/agreement', BOOKING_ROUTES);
-  const attach = useApiMutation('PUT /ops/bookings/{id}/document', BOOKING_ROUTES);
-  const cancel = useApiMutation('POST /ops/bookings/{id}/cancel', BOOKING_ROUTES);
+  const correct = useApiMutation('PATCH /ops/bookings/{id}');
+  const sign = useApiMutation('POST /ops/bookings/{id}/agreement');
+  const attach = useApiMutation('PUT /ops/bookings/{id}/document');
+  const cancel = useApiMutation('POST /ops/bookings/{id}/cancel');
   return (
     <>
       {booking.stage === 'booked' && (

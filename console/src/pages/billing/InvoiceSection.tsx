@@ -16,7 +16,6 @@ import { FormDialogButton } from '../../components/FormDialogButton';
 import { ReasonDialogButton } from '../../components/ReasonDialogButton';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
-import { BOOKING_ROUTES } from './refreshes';
 
 const payoutForm = payoutSchema.extend({ tax_withheld: typed(parseRupees, 'Enter whole rupees, or 0') });
 
@@ -54,9 +53,9 @@ function payeeDetails({ name, pan, bank_ifsc, bank_account }: Payee): Record<str
 export function InvoiceSection({ invoice }: { invoice: Invoice }): ReactElement {
   const { state } = invoice;
   const params = { id: invoice.id };
-  const approve = useApiMutation('POST /ops/invoices/{id}/approve', BOOKING_ROUTES);
-  const reject = useApiMutation('POST /ops/invoices/{id}/reject', BOOKING_ROUTES);
-  const pay = useApiMutation('POST /ops/invoices/{id}/pay', BOOKING_ROUTES);
+  const approve = useApiMutation('POST /ops/invoices/{id}/approve');
+  const reject = useApiMutation('POST /ops/invoices/{id}/reject');
+  const pay = useApiMutation('POST /ops/invoices/{id}/pay');
   // Not a query: every read is logged, so none may happen without a click.
   const payee = useApiMutation('GET /ops/invoices/{id}/payee');
   const actions = (

@@ -20,13 +20,11 @@ import { useApiMutation, useNow, useApiQuery } from '../../hooks/useApi';
 import { ReadinessReasons } from './ReadinessReasons';
 import { ProjectSuggestions } from './ProjectSuggestions';
 
-const REFRESHES: RouteKey[] = ['GET /ops/buyers', 'GET /ops/buyers/{id}', 'GET /ops/buyers/{id}/suggestions'];
-
 function BuyerActions({ buyer }: { buyer: Reply<'GET /ops/buyers/{id}'> }): ReactElement {
   const params = { id: buyer.id };
-  const edit = useApiMutation('PUT /ops/buyers/{id}', REFRESHES);
-  const qualify = useApiMutation('POST /ops/buyers/{id}/qualify', REFRESHES);
-  const setAside = useApiMutation('POST /ops/buyers/{id}/set-aside', REFRESHES);
+  const edit = useApiMutation('PUT /ops/buyers/{id}');
+  const qualify = useApiMutation('POST /ops/buyers/{id}/qualify');
+  const setAside = useApiMutation('POST /ops/buyers/{id}/set-aside');
   return (
     <>
       {buyer.state !== 'set_aside' && (

@@ -20,7 +20,7 @@ import { ReadinessReasons } from './ReadinessReasons';
 const buyerForm = newBuyer.extend(needsForm.shape);
 
 function AddBuyer(): ReactElement {
-  const add = useApiMutation('POST /ops/buyers', ['GET /ops/buyers']);
+  const add = useApiMutation('POST /ops/buyers');
   const navigate = useNavigate();
   return (
     <FormDialogButton

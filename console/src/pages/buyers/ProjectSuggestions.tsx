@@ -26,7 +26,7 @@ function projectLink({ id, name }: ProjectRef): ReactElement {
 }
 
 function BookButton({ buyer, project }: { buyer: PlatformBuyer; project: ProjectRef }): ReactElement {
-  const book = useApiMutation('POST /ops/leads', ['GET /ops/buyers/{id}']);
+  const book = useApiMutation('POST /ops/leads');
   return (
     <FormDialogButton
       label="Book visit"

@@ -16,8 +16,8 @@ import { useView } from '../../hooks/useListParams';
 import { showSnackbar } from '../../services/snackbar';
 
 function Decision({ id, buyer_name, project }: StaffRegistration): ReactElement {
-  const accept = useApiMutation('POST /ops/registrations/{id}/accept', ['GET /ops/registrations']);
-  const reject = useApiMutation('POST /ops/registrations/{id}/reject', ['GET /ops/registrations']);
+  const accept = useApiMutation('POST /ops/registrations/{id}/accept');
+  const reject = useApiMutation('POST /ops/registrations/{id}/reject');
 
   async function acceptRegistration(): Promise<void> {
     const { state } = await accept.mutateAsync({ params: { id } });

@@ -27,7 +27,7 @@ function MilestoneFields({ control }: { control: MilestoneControl }): ReactEleme
 }
 
 function AddMilestoneButton(): ReactElement {
-  const add = useApiMutation('POST /ops/milestones', ['GET /ops/milestones']);
+  const add = useApiMutation('POST /ops/milestones');
   return (
     <FormDialogButton
       label="Add milestone"
@@ -44,10 +44,7 @@ function AddMilestoneButton(): ReactElement {
 }
 
 function EditMilestoneButton({ milestone }: { milestone: Milestone }): ReactElement {
-  const edit = useApiMutation('PUT /ops/milestones/{id}', [
-    'GET /ops/milestones',
-    'GET /ops/milestones/{id}',
-  ]);
+  const edit = useApiMutation('PUT /ops/milestones/{id}');
   return (
     <EditDialogButton
       title="Milestone"
@@ -82,7 +79,7 @@ function UnlockedBy({ id }: { id: string }): ReactElement {
 }
 
 export function MilestonesPage(): ReactElement {
-  const remove = useApiMutation('DELETE /ops/milestones/{id}', ['GET /ops/milestones']);
+  const remove = useApiMutation('DELETE /ops/milestones/{id}');
   return (
     <Page title="Milestones" actions={<AddMilestoneButton />}>
       <PagedTable

@@ -5,7 +5,6 @@ import { FileButton } from '../../components/ActionButton';
 import { ErrorAlert } from '../../components/QueryState';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
-import { PROJECT_READS } from './projectStatus';
 
 type ImportRoute = 'POST /ops/projects/import' | 'POST /ops/register/import';
 
@@ -22,7 +21,7 @@ export function FileImport<Route extends ImportRoute>({
   canImport,
   children,
 }: FileImportProps<Route>): ReactElement {
-  const send = useApiMutation<ImportRoute>(route, PROJECT_READS);
+  const send = useApiMutation<ImportRoute>(route);
   const [file, setFile] = useState<File>();
   const outcome = send.data as Reply<Route> | undefined;
   const saved = send.isSuccess && !send.variables.query?.dry_run;

@@ -7,7 +7,6 @@ import { ActionButton, FileButton } from '../../components/ActionButton';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
-import { PROJECT_READS } from './projectStatus';
 
 const PICTURE_TYPES = 'image/jpeg,image/png,image/webp';
 
@@ -18,7 +17,7 @@ interface ProjectFile {
 }
 
 function RemoveButton({ projectId, path, caption }: ProjectFile): ReactElement {
-  const remove = useApiMutation('DELETE /ops/projects/{id}/files/{name}', PROJECT_READS);
+  const remove = useApiMutation('DELETE /ops/projects/{id}/files/{name}');
   return (
     <FormDialogButton
       label="Remove"
@@ -68,9 +67,9 @@ function Gallery({ empty, children }: { empty: string; children: ReactElement[] 
 export function MediaSections({ project }: { project: StaffProject }): ReactElement {
   const { id, photos, floor_plans, brochure, configurations } = project;
   const params = { id };
-  const add = useApiMutation('POST /ops/projects/{id}/pictures', PROJECT_READS);
-  const order = useApiMutation('PUT /ops/projects/{id}/photo-order', PROJECT_READS);
-  const setBrochure = useApiMutation('PUT /ops/projects/{id}/brochure', PROJECT_READS);
+  const add = useApiMutation('POST /ops/projects/{id}/pictures');
+  const order = useApiMutation('PUT /ops/projects/{id}/photo-order');
+  const setBrochure = useApiMutation('PUT /ops/projects/{id}/brochure');
 
   const addButton = (label: string, floor_plan?: string): ReactElement => (
     <FileButton

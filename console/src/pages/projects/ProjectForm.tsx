@@ -12,7 +12,6 @@ import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { useApiMutation } from '../../hooks/useApi';
-import { PROJECT_READS } from './projectStatus';
 
 const { type, carpet_sqft, price_min, price_max, ...shared } = typedProjectFields;
 
@@ -138,7 +137,7 @@ function ProjectFields({ control, project }: { control: FormControl; project?: S
 }
 
 export function NewProjectButton(): ReactElement {
-  const create = useApiMutation('POST /ops/projects', PROJECT_READS);
+  const create = useApiMutation('POST /ops/projects');
   const navigate = useNavigate();
   return (
     <FormDialogButton
@@ -156,7 +155,7 @@ export function NewProjectButton(): ReactElement {
 }
 
 export function EditProjectButton({ project }: { project: StaffProject }): ReactElement {
-  const edit = useApiMutation('PATCH /ops/projects/{id}', PROJECT_READS);
+  const edit = useApiMutation('PATCH /ops/projects/{id}');
   return (
     <EditDialogButton
       title="Edit project"

@@ -11,7 +11,6 @@ import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
-import { PROJECT_READS } from './projectStatus';
 
 type Factor = keyof ScoreFactors;
 
@@ -42,7 +41,7 @@ function FactorFields({
 
 export function RatingSection({ project }: { project: StaffProject }): ReactElement {
   const { id, score, score_factors: factors, rated_at } = project;
-  const edit = useApiMutation('PATCH /ops/projects/{id}', PROJECT_READS);
+  const edit = useApiMutation('PATCH /ops/projects/{id}');
   const rate = (
     <EditDialogButton
       label="Rate"

@@ -10,7 +10,7 @@ import { FormDialogButton } from '../../components/FormDialogButton';
 import { DataTable } from '../../components/DataTable';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
-import { PROJECT_READS, projectStatus } from './projectStatus';
+import { projectStatus } from './projectStatus';
 
 interface ProjectProps {
   project: StaffProject;
@@ -47,7 +47,7 @@ function RegisterComparison({ project }: ProjectProps): ReactElement {
 }
 
 function VerifyButton({ project }: ProjectProps): ReactElement {
-  const verify = useApiMutation('POST /ops/projects/{id}/verify', PROJECT_READS);
+  const verify = useApiMutation('POST /ops/projects/{id}/verify');
   const checkedManually = !project.register;
   return (
     <FormDialogButton
@@ -77,7 +77,7 @@ function VerifyButton({ project }: ProjectProps): ReactElement {
 }
 
 function UnverifyButton({ project: { id } }: ProjectProps): ReactElement {
-  const unverify = useApiMutation('POST /ops/projects/{id}/unverify', PROJECT_READS);
+  const unverify = useApiMutation('POST /ops/projects/{id}/unverify');
   return (
     <FormDialogButton
       label="Take back"

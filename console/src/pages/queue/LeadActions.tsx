@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { ReasonDialogButton } from '../../components/ReasonDialogButton';
 import { useApiMutation } from '../../hooks/useApi';
-import { LEAD_ROUTES } from './refreshes';
 import { SlotButton } from './SlotButton';
 
 const LEAD_ACTIONS = {
@@ -20,7 +19,7 @@ export function LeadActionButton({
   id: string;
   action: keyof typeof LEAD_ACTIONS;
 }): ReactElement {
-  const { mutateAsync } = useApiMutation(`POST /ops/leads/{id}/${action}`, LEAD_ROUTES);
+  const { mutateAsync } = useApiMutation(`POST /ops/leads/{id}/${action}`);
   return <ActionButton {...LEAD_ACTIONS[action]} run={() => mutateAsync({ params: { id } })} />;
 }
 
@@ -33,7 +32,7 @@ interface LeadActionsProps {
 
 /** The actions that an open lead's state allows. */
 export function LeadActions({ id, dispatch, releasable }: LeadActionsProps): ReactElement {
-  const close = useApiMutation('POST /ops/leads/{id}/close', LEAD_ROUTES);
+  const close = useApiMutation('POST /ops/leads/{id}/close');
   const state = dispatch?.state;
   const wasOffered = state === 'waiting' && dispatch?.reasons.includes('already_offered');
   return (

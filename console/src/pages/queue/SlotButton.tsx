@@ -9,7 +9,6 @@ import { ErrorAlert } from '../../components/QueryState';
 import { SLOT_DEFAULTS, SlotFields, slotForm } from '../../components/SlotFields';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useFieldLabel } from '../../hooks/useFieldLabel';
-import { LEAD_ROUTES } from './refreshes';
 
 const SLOT_ACTIONS = {
   'new-slot': {
@@ -47,7 +46,7 @@ function CurrentVisit({ control, lead }: { control: object; lead: LeadTrail }): 
 
 function SlotDialog({ id, action, onClose }: SlotButtonProps & { onClose(): void }): ReactElement | null {
   const params = { id };
-  const { mutateAsync } = useApiMutation(`POST /ops/leads/{id}/${action}`, LEAD_ROUTES);
+  const { mutateAsync } = useApiMutation(`POST /ops/leads/{id}/${action}`);
   // The board's rows carry no version.
   const { data: lead, error, refetch } = useApiQuery('GET /ops/leads/{id}', { params });
   const { label, consequence, ...labels } = SLOT_ACTIONS[action];

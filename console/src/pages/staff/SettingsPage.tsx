@@ -13,7 +13,7 @@ import { showSnackbar } from '../../services/snackbar';
 const EMPTY_SETTINGS = { legal_name: '', address: '', gstin: '', regulator_agent_id: '', version: 0 };
 
 function SettingsForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
-  const save = useApiMutation('PUT /ops/settings', ['GET /ops/settings']);
+  const save = useApiMutation('PUT /ops/settings');
   const { form, submission, conflicts, resetTo } = useEditForm({
     schema: platformSettingsSchema,
     record: settings ?? EMPTY_SETTINGS,

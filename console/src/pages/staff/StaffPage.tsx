@@ -14,7 +14,7 @@ import { useApiMutation, useApiList } from '../../hooks/useApi';
 const ADMIN_LABEL = 'Admin: manages staff and settings, and reads the log';
 
 function AddMember(): ReactElement {
-  const add = useApiMutation('POST /ops/staff', ['GET /ops/staff']);
+  const add = useApiMutation('POST /ops/staff');
   return (
     <FormDialogButton
       label="Add staff member"
@@ -37,8 +37,8 @@ function AddMember(): ReactElement {
 
 function MemberActions({ member }: { member: StaffMember }): ReactElement {
   const { id, name } = member;
-  const edit = useApiMutation('PUT /ops/staff/{id}', ['GET /ops/staff', 'GET /auth/session']);
-  const remove = useApiMutation('DELETE /ops/staff/{id}', ['GET /ops/staff']);
+  const edit = useApiMutation('PUT /ops/staff/{id}');
+  const remove = useApiMutation('DELETE /ops/staff/{id}');
   return (
     <Stack direction="row" sx={{ gap: 1 }}>
       <EditDialogButton

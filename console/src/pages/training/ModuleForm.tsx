@@ -100,7 +100,7 @@ function toModuleInput({ title, topic, video_id, quiz }: TrainingModule): z.inpu
 }
 
 export function AddModuleButton(): ReactElement {
-  const create = useApiMutation('POST /ops/training', ['GET /ops/training']);
+  const create = useApiMutation('POST /ops/training');
   return (
     <FormDialogButton
       label="Add module"
@@ -117,7 +117,7 @@ export function AddModuleButton(): ReactElement {
 }
 
 export function EditModuleButton({ module }: { module: TrainingModule }): ReactElement {
-  const edit = useApiMutation('PUT /ops/training/{id}', ['GET /ops/training']);
+  const edit = useApiMutation('PUT /ops/training/{id}');
   return (
     <EditDialogButton
       title="Training module"

@@ -8,7 +8,7 @@ import { DeleteButton } from '../../components/DeleteButton';
 import { AddModuleButton, EditModuleButton } from './ModuleForm';
 
 export function TrainingPage(): ReactElement {
-  const remove = useApiMutation('DELETE /ops/training/{id}', ['GET /ops/training']);
+  const remove = useApiMutation('DELETE /ops/training/{id}');
   return (
     <Page title="Training" actions={<AddModuleButton />}>
       <PagedTable

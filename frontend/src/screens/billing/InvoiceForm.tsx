@@ -30,7 +30,7 @@ function Form({ booking, onRaised }: { booking: Booking; onRaised(): void }): Re
     gst_number: invoices[0]?.gst_number ?? '',
     address: invoices[0]?.address ?? '',
   });
-  const raise = useApiMutation('POST /bookings/{id}/invoices', ['GET /bookings', 'GET /bookings/{id}']);
+  const raise = useApiMutation('POST /bookings/{id}/invoices');
   const { submit, busy, failure } = useSubmission(form, async ({ address, ...body }) => {
     const { number } = await raise.mutateAsync({
       params: { id },

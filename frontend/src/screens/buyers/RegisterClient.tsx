@@ -37,7 +37,7 @@ export default function RegisterClient({ navigation, route }: ScreenProps<'Regis
   const [name, phone] = form.watch(['buyer_name', 'buyer_phone']);
   const project = useController({ control, name: 'project_id' });
   const visit = useController({ control, name: 'expected_visit' });
-  const register = useApiMutation('POST /registrations', ['GET /registrations']);
+  const register = useApiMutation('POST /registrations');
   const { submit, busy, failure } = useSubmission(form, (body) => register.mutateAsync({ body }));
   const now = useNow();
   const outcome = register.data?.state;

@@ -65,7 +65,7 @@ function NoticeCard({ notice, fresh, now }: { notice: Notice; fresh: boolean; no
 export default function Inbox(): ReactElement {
   const notices = useNotices();
   const now = useNow();
-  const { mutate: markRead } = useApiMutation('POST /me/notices/{id}/read', ['GET /me/notices']);
+  const { mutate: markRead } = useApiMutation('POST /me/notices/{id}/read');
   const [freshIds] = useState(() => new Set<string>());
   const focused = useIsFocused();
   const online = useConnection((connection) => connection.online);

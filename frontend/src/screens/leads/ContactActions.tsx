@@ -16,7 +16,7 @@ export function ContactActions({ lead }: { lead: AgentLead }): ReactElement {
   const { id, stage, unread_messages: unread } = lead;
   const { navigate } = useAppNavigation();
   const demo = useServerConfig()?.demo;
-  const call = useApiMutation('POST /leads/{id}/call', ['GET /leads/{id}/timeline']);
+  const call = useApiMutation('POST /leads/{id}/call');
 
   function dial({ dial_target }: { dial_target: string }): void {
     if (!demo)

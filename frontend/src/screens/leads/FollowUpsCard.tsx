@@ -10,7 +10,7 @@ import { Row } from '../../components/common/Row';
 import { Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { useApiMutation, useNow } from '../../hooks/useApi';
-import { LEAD_ROUTES, useFollowUps } from '../../hooks/useLeads';
+import { useFollowUps } from '../../hooks/useLeads';
 import { useRowShiftGuard } from '../../hooks/useRowShiftGuard';
 import { showSnackbar } from '../../stores/snackbar';
 import { blockTaps } from '../../stores/tapShield';
@@ -20,7 +20,7 @@ const CHANGE = 'PATCH /leads/{id}/follow-ups/{follow_up_id}';
 
 function FollowUpRow({ followUp, now }: { followUp: FollowUp; now: number }): ReactElement {
   const [moving, setMoving] = useState(false);
-  const [move, finish] = [useApiMutation(CHANGE, [...LEAD_ROUTES]), useApiMutation(CHANGE, [...LEAD_ROUTES])];
+  const [move, finish] = [useApiMutation(CHANGE), useApiMutation(CHANGE)];
   const params = { id: followUp.lead_id, follow_up_id: followUp.id };
   const when = formatIstDateTime(followUp.due_at, now);
   const late = millis(followUp.due_at) <= now;
@@ -76,7 +76,7 @@ function FollowUpRow({ followUp, now }: { followUp: FollowUp; now: number }): Re
 export function FollowUpsCard({ leadId }: { leadId: string }): ReactElement {
   const now = useNow();
   const [adding, setAdding] = useState(false);
-  const add = useApiMutation('POST /leads/{id}/follow-ups', [...LEAD_ROUTES]);
+  const add = useApiMutation('POST /leads/{id}/follow-ups');
   const followUps = useFollowUps(leadId);
   useRowShiftGuard(followUps.data?.map(({ id }) => id) ?? []);
   return (

@@ -13,7 +13,6 @@ import { QueryView } from '../../components/common/QueryView';
 import { Skeleton } from '../../components/common/Skeleton';
 import { HelperText } from '../../components/common/TextField';
 import { useApiMutation } from '../../hooks/useApi';
-import { LEAD_ROUTES } from '../../hooks/useLeads';
 import { useProject } from '../../hooks/useProject';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
@@ -22,7 +21,7 @@ const needsForm = z.object({ budget_max: typedHomePrice, config_wanted: configur
 export function NeedsDialog({ lead, onClose }: { lead: Lead; onClose(): void }): ReactElement {
   const { budget_max, config_wanted } = lead.buyer;
   const project = useProject(lead.project_id);
-  const save = useApiMutation('PUT /leads/{id}/needs', [...LEAD_ROUTES]);
+  const save = useApiMutation('PUT /leads/{id}/needs');
   const form = useSchemaForm(needsForm, {
     budget_max: budget_max ? groupDigits(budget_max) : '',
     config_wanted: config_wanted ?? '',

@@ -14,7 +14,6 @@ import { ControlledField } from '../../components/common/ControlledField';
 import { Dialog } from '../../components/common/Dialog';
 import { Text } from '../../components/common/Text';
 import { useApiMutation } from '../../hooks/useApi';
-import { LEAD_ROUTES } from '../../hooks/useLeads';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSnackbar } from '../../stores/snackbar';
 
@@ -36,7 +35,7 @@ function StageDialog({
   stage: LeadStage;
   onClose(): void;
 }): ReactElement {
-  const move = useApiMutation('POST /leads/{id}/stage', [...LEAD_ROUTES, 'GET /bookings']);
+  const move = useApiMutation('POST /leads/{id}/stage');
   const form = useSchemaForm(DETAILS[stage] ?? z.object({}), { unit_value: '', reason: '' });
   const { submit, busy, failure } = useSubmission(form, async (details) => {
     await move.mutateAsync({ params: { id }, body: { ...details, stage } });

@@ -9,7 +9,6 @@ import { Text } from '../../components/common/Text';
 import { PlaceMap } from '../../components/map/PinMap';
 import { useApiMutation, useNow } from '../../hooks/useApi';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { LEAD_ROUTES } from '../../hooks/useLeads';
 import { openDirections } from '../../services/directions';
 import { showSnackbar } from '../../stores/snackbar';
 import { DateTimeDialog } from './DateTimeDialog';
@@ -19,7 +18,7 @@ export function VisitCard({ lead }: { lead: Lead }): ReactElement {
   const now = useNow();
   const { navigate } = useAppNavigation();
   const [moving, setMoving] = useState(false);
-  const move = useApiMutation('PUT /leads/{id}/slot', [...LEAD_ROUTES]);
+  const move = useApiMutation('PUT /leads/{id}/slot');
 
   async function moveTo(start: string): Promise<void> {
     const length = all_day ? HOUR : millis(visit_slot_end) - millis(visit_slot_start);

@@ -18,7 +18,7 @@ import { Progress } from './Progress';
 
 function Quiz({ course: { id, quiz } }: { course: Course }): ReactElement {
   const [chosen, setChosen] = useState<(number | undefined)[]>(quiz.map(() => undefined));
-  const post = useApiMutation('POST /training/{id}/progress', ['GET /training', 'GET /training/{id}']);
+  const post = useApiMutation('POST /training/{id}/progress');
   const percent = scoreQuiz(quiz, chosen);
   const passed = percent >= PASS_MARK;
 

@@ -28,7 +28,7 @@ function Details({ cities }: Pick<Reply<'GET /config'>, 'cities'>): ReactElement
     bank_account: '',
     areas: [],
   });
-  const create = useApiMutation('POST /me', ['GET /auth/session']);
+  const create = useApiMutation('POST /me');
   const { submit, busy, failure } = useSubmission(form, (body) =>
     create.mutateAsync({ body }).then(({ id }) => finishOnboarding(id)),
   );
