@@ -28,7 +28,7 @@ const BACKEND_LAYERS = {
     '/(models|gateways|jobs|subscribers|demo)(/|$)|^kysely',
     'A route calls workflows and services',
   ],
-  'workflows,subscribers,jobs,realtime,wording': [
+  'workflows,subscribers,jobs,realtime': [
     '/(routes|middleware|models|demo)(/|$)|^(express|kysely)$',
     'No HTTP and no SQL here',
   ],
@@ -74,12 +74,11 @@ function subjectRules(subject, rank) {
           regex: `/(${above})(/|$)|/models/(${others})$|^(express|kysely)$`,
           message: 'A service holds rules: no HTTP, no SQL',
         },
-        { regex: '/wording/(?!texts)', message: 'A service says what happened, and others word it' },
       ],
     ),
     restrict(
       [`backend/src/models/${subject}/**`],
-      [...shared, { regex: `/(${above}|services|gateways|wording)(/|$)`, message: 'A model holds SQL only' }],
+      [...shared, { regex: `/(${above}|services|gateways)(/|$)`, message: 'A model holds SQL only' }],
     ),
   ];
 }

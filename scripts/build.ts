@@ -45,7 +45,7 @@ async function npx(cwd: string, command: string): Promise<void> {
 
 const PARTS: Record<string, Part> = {
   server: {
-    sources: workspace('backend'),
+    sources: workspace('backend', 'pdf-viewer'),
     async make(outdir): Promise<void> {
       await bundle({
         entryPoints: ['backend/src/cli.ts', 'backend/src/fileReader.ts'],
@@ -57,8 +57,9 @@ const PARTS: Record<string, Part> = {
         packages: 'external',
         alias: { '@rel/domain': './domain/src' },
       });
+      fs.cpSync('backend/pdf-viewer', path.join(outdir, 'pdf-viewer'), { recursive: true });
       for (const file of PDFJS_FILES)
-        fs.cpSync(`node_modules/pdfjs-dist/${file}`, path.join(outdir, 'pdfjs', path.basename(file)));
+        fs.cpSync(`node_modules/pdfjs-dist/${file}`, path.join(outdir, 'pdf-viewer', path.basename(file)));
     },
   },
   console: {

@@ -1,7 +1,4 @@
-import { ROUTES } from '@rel/domain/api/contract';
-import { API_PREFIX } from '@rel/domain/api/paths';
-import { notFound } from '@rel/domain/failure';
-import { MINUTE } from '@rel/domain/rules/ist';
+import { API_PREFIX, MINUTE, notFound, ROUTES } from '@rel/domain';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import { LOOPBACK } from './config/settings';

@@ -1,7 +1,8 @@
-// The child process that reads one uploaded file. `readIsolated` starts it.
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { Failure } from '@rel/domain/failure';
+import { Failure } from '@rel/domain';
+
+// The child process that reads one uploaded file. `readIsolated` starts it.
 
 /** Loaded on demand, so that a sheet does not wait for sharp. Each gives an object of plain data. */
 const READERS = {

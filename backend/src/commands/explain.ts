@@ -1,4 +1,4 @@
-import { Failure } from '@rel/domain/failure';
+import { Failure } from '@rel/domain';
 import { StartupError } from '../config/settings';
 import { sqlState } from '../database';
 import { DatabaseUnavailable } from '../database/postgres';

@@ -1,11 +1,21 @@
 import { type Environment, readSettings } from '../config/settings';
 import { kannelGateway } from '../gateways/sms';
-import { startService } from '../server';
-import { stopOnSignal } from './lifetime';
+import { type Service, startService } from '../server';
 
 export async function serve(environment: Environment): Promise<void> {
   const settings = readSettings(environment, ['SMS_URL', 'PUBLIC_URL']);
   const service = await startService({ settings, gateways: { sms: kannelGateway(settings.SMS_URL) } });
   stopOnSignal(service);
   service.ctx.log.info('ready', { url: service.url });
+}
+
+const PARENT_ID = process.ppid;
+
+export function stopOnSignal(service: Service): void {
+  let stopping: Promise<void> | undefined;
+  const stop = (): void => void (stopping ??= service.stop().then(() => process.exit(0)));
+  for (const name of ['SIGINT', 'SIGTERM']) process.on(name, stop);
+  // npx passes a signal only to its shell, which dies and leaves this process behind.
+  if (process.env.npm_command === 'exec')
+    setInterval(() => process.ppid === PARENT_ID || stop(), 200).unref();
 }

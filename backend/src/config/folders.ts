@@ -11,4 +11,5 @@ export const PACKAGE_ROOT = existsSync(path.join(builtRoot, 'dist/server'))
 
 export const APP_BUILD = path.join(PACKAGE_ROOT, 'dist/app');
 export const CONSOLE_BUILD = path.join(PACKAGE_ROOT, 'dist/console');
+export const PDF_VIEWER = path.join(PACKAGE_ROOT, 'dist/server/pdf-viewer');
 export const MIGRATIONS = path.join(PACKAGE_ROOT, 'backend/src/migrations');

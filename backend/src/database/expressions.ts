@@ -18,3 +18,16 @@ export function contains(text: RawBuilder<unknown>, typed: string): RawBuilder<b
 export function hasId(column: string, ids: string[]): RawBuilder<boolean> {
   return sql`${sql.ref(column)} = any(${idList(ids)})`;
 }
+
+export interface Changes<Row> {
+  /** To pass next time. */
+  snapshot: string;
+  rows: Row[];
+}
+
+/** `txid` holds the transaction that wrote a row. Ids commit out of order, so "after the last id" would lose rows. */
+export function committedSince(snapshot: string | null): RawBuilder<boolean> {
+  const earlier = sql`${snapshot}::text::pg_snapshot`;
+  return sql`txid >= pg_snapshot_xmin(${earlier}) and txid < pg_snapshot_xmax(pg_current_snapshot())
+    and not pg_visible_in_snapshot(txid, ${earlier})`;
+}

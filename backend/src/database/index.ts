@@ -1,7 +1,6 @@
 export { forEachYielding, inBatches } from './batches';
-export { committedSince } from './changes';
 export { clockAt, NOW, readClock } from './clock';
-export { contains, hasId, idList } from './expressions';
+export { committedSince, contains, hasId, idList } from './expressions';
 export { type Rewrite, rewriteText } from './freeText';
 export { advisoryLock, lockRow, lockRows } from './locks';
 export {
@@ -20,6 +19,6 @@ export {
   watchPublished,
 } from './outbox';
 export { decodeCursor, decodeKeys, encodeCursor, fetchPage } from './paging';
+export { countRows, exists, requireVersion, rowsOf } from './rows';
 export type { Db, Tables, Trx } from './tables';
 export { isLockConflict, readConsistently, sqlState, transact, violates } from './transaction';
-export { requireVersion } from './versions';

@@ -1,6 +1,6 @@
-import type { EventData, EventType } from '@rel/domain/api/contract';
+import type { EventData, EventType } from '@rel/domain';
 import { sql, type Transaction } from 'kysely';
-import { committedSince } from './changes';
+import { committedSince } from './expressions';
 import type { Db, Tables, Trx } from './tables';
 
 /** Every staff member's console. Besides these three, an audience is agents' ids, with spaces between. */

@@ -1,6 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { SECOND } from '@rel/domain/rules/ist';
-import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND, type PushContent } from '@rel/domain/rules/pushes';
+import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND, type PushContent, SECOND } from '@rel/domain';
 import type { Log } from '../config/log';
 import { type Settings, StartupError } from '../config/settings';
 

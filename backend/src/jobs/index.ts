@@ -1,8 +1,58 @@
-import { accountJobs } from './accounts';
-import { buyerJobs } from './buyers';
-import { leadJobs } from './leads';
+import { MINUTE, SECOND } from '@rel/domain';
+import { pruneOutbox } from '../database';
+import { endIdleSessions, pruneCodes, pruneIdempotencyKeys, startDueDeliveries } from '../services/accounts';
+import { sweepLapsedRegistrations } from '../services/buyers';
+import { giveUpOnCalls, sendReminders } from '../services/leads';
 import type { Job } from './loop';
 import { queueJobs } from './queue';
+
+function deliveries(channel: 'sms' | 'push'): Job {
+  const sending = new Map<number, Promise<unknown>>();
+  return {
+    name: channel,
+    everyMs: 2 * SECOND,
+    wakeOn: [`${channel}.queued`],
+    run: async (ctx) => ((await startDueDeliveries(ctx, channel, sending)) ? 0 : undefined),
+    finish: () => Promise.all(sending.values()),
+  };
+}
+
+export const accountJobs = (): Job[] => [
+  deliveries('sms'),
+  deliveries('push'),
+  {
+    name: 'housekeeping',
+    everyMs: MINUTE,
+    async run(ctx): Promise<void> {
+      await pruneOutbox(ctx.db);
+      await pruneCodes(ctx);
+      await pruneIdempotencyKeys(ctx.db);
+      await endIdleSessions(ctx);
+    },
+  },
+];
+
+export const leadJobs: Job[] = [
+  {
+    name: 'follow-ups',
+    everyMs: 10 * SECOND,
+    run: async (ctx) => ((await sendReminders(ctx, 'follow_up')) ? 0 : undefined),
+  },
+  {
+    name: 'unread messages',
+    everyMs: 3 * SECOND,
+    run: async (ctx) => ((await sendReminders(ctx, 'chat')) ? 0 : undefined),
+  },
+  { name: 'calls', everyMs: 10 * SECOND, run: giveUpOnCalls },
+];
+
+export const buyerJobs: Job[] = [
+  {
+    name: 'registrations',
+    everyMs: MINUTE,
+    run: async (ctx) => ((await sweepLapsedRegistrations(ctx)) ? 0 : undefined),
+  },
+];
 
 /** Made afresh for each service, since some keep state between runs. */
 export const allJobs = (): Job[] => [...accountJobs(), ...queueJobs(), ...leadJobs, ...buyerJobs];

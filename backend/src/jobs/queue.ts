@@ -1,4 +1,4 @@
-import { HOUR, SECOND } from '@rel/domain/rules/ist';
+import { HOUR, SECOND } from '@rel/domain';
 import type { Context } from '../context';
 import { staleForStaff } from '../realtime/topics';
 import { dispatchLeads, expireOffers, forgetOldSkips, PositionUpdates } from '../services/queue';

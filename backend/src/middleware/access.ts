@@ -1,6 +1,4 @@
-import type { Identity } from '@rel/domain/api/accounts';
-import type { Access } from '@rel/domain/api/spec';
-import { forbidden, unauthorized } from '@rel/domain/failure';
+import { type Access, forbidden, type Identity, unauthorized } from '@rel/domain';
 import type { Request } from 'express';
 import { sameSecret } from '../config/vault';
 import type { Context } from '../context';

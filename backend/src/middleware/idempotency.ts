@@ -1,19 +1,10 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { IDEMPOTENCY_HEADER } from '@rel/domain/api/idempotency';
+import { IDEMPOTENCY_HEADER, keyHeader } from '@rel/domain';
 import type { Request } from 'express';
-import { z } from 'zod';
 import type { Context } from '../context';
 import type { KeyedRequest } from '../services/accounts';
 import { type Upload, validate } from './input';
-
-export const keyHeader = z.object({
-  [IDEMPOTENCY_HEADER]: z
-    .string()
-    .regex(/^[!-~]{1,255}$/, 'Use 1 to 255 visible ASCII characters, such as a UUID')
-    .optional()
-    .describe('A random value for each action. Sent again within a day, it repeats the first reply'),
-});
 
 interface Call {
   ctx: Context;

@@ -1,11 +1,9 @@
 import os from 'node:os';
 import { promisify } from 'node:util';
-import { PATH_PARAMETER } from '@rel/domain/api/paths';
-import { Failure, invalid } from '@rel/domain/failure';
-import { id } from '@rel/domain/schemas/fields';
+import { Failure, invalid } from '@rel/domain';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { diskFull, diskIsLow } from '../config/diskSpace';
 
 const BODY_LIMIT_KB = 100;
@@ -17,13 +15,6 @@ export interface Upload {
   path: string;
   name: string;
   size: number;
-}
-
-const fileName = z.string().regex(/^\w[\w.-]{0,199}$/, 'This is not a valid name');
-
-export function paramsSchema(path: string): z.ZodObject {
-  const names = [...path.matchAll(PATH_PARAMETER)].map(([, name = '']) => name);
-  return z.object(Object.fromEntries(names.map((name) => [name, /(^|_)id$/.test(name) ? id : fileName])));
 }
 
 export function validate(schema: z.ZodType, input: unknown): unknown {

@@ -1,4 +1,4 @@
-import { ROUTES } from '@rel/domain/api/contract';
+import { ROUTES } from '@rel/domain';
 import { frame, type OutboxEntry, STAFF } from '../database';
 
 /** What a change can touch, and a read can show. */

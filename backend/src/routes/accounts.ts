@@ -1,4 +1,4 @@
-import type { accountRoutes } from '@rel/domain/api/accounts';
+import { type accountRoutes, wordNotice } from '@rel/domain';
 import { addressOf } from '../middleware/limits';
 import {
   approveMember,
@@ -23,7 +23,6 @@ import {
 } from '../services/accounts';
 import { listMemberPayouts } from '../services/billing';
 import { pageMemberLeads } from '../services/leads';
-import { wordNotice } from '../wording/notices';
 import { deleteAccount } from '../workflows/deleteAccount';
 import type { Handlers } from './handlers';
 

@@ -1,4 +1,5 @@
-import type { billingRoutes } from '@rel/domain/api/billing';
+import type { billingRoutes } from '@rel/domain';
+import { PDF_VIEWER } from '../config/folders';
 import {
   approveInvoice,
   attachDocument,
@@ -19,7 +20,6 @@ import {
   revealPayee,
 } from '../services/billing';
 import type { Handlers } from './handlers';
-import { sendViewerScript, VIEWER_PAGE } from './pdfViewer';
 
 export const billingHandlers: Handlers<typeof billingRoutes> = {
   'GET /bookings': ({ ctx, caller, query }) => listBookings(ctx, { agent_id: caller.agent_id }, query),
@@ -28,11 +28,12 @@ export const billingHandlers: Handlers<typeof billingRoutes> = {
     raiseInvoice(ctx, caller.agent_id, params.id, body),
   'GET /invoices/{id}': ({ ctx, caller, params }) => describeInvoice(ctx, caller.agent_id, params.id),
   'GET /invoices/{id}/pdf': async ({ ctx, params, query, response }) => {
-    if (query.view) return void response.type('html').send(VIEWER_PAGE);
+    if (query.view) return void response.sendFile('index.html', { root: PDF_VIEWER });
     const { number, pdf } = await renderInvoice(ctx, params.id);
     response.type('pdf').set('Content-Disposition', `inline; filename="${number}.pdf"`).send(pdf);
   },
-  'GET /pdf-viewer/{name}': ({ params, response }) => sendViewerScript(response, params.name),
+  'GET /pdf-viewer/{name}': ({ params, response }) =>
+    response.set('Cache-Control', 'no-cache').sendFile(params.name, { root: PDF_VIEWER }),
   'GET /me/earnings': ({ ctx, caller }) => describeEarnings(ctx, caller.agent_id, caller.now),
   'GET /ops/bookings': ({ ctx, query }) => listOpsBookings(ctx, query),
   'GET /ops/bookings/{id}': ({ ctx, params }) => describeOpsBooking(ctx, params.id),

@@ -1,4 +1,4 @@
-import type { buyerRoutes } from '@rel/domain/api/buyers';
+import { type buyerRoutes, explainReadiness } from '@rel/domain';
 import {
   addBuyer,
   decideOnBuyer,
@@ -13,7 +13,6 @@ import {
   suggestProjects,
 } from '../services/buyers';
 import { listLeadsOfBuyer } from '../services/leads';
-import { explainReadiness } from '../wording/readiness';
 import { acceptRegistration } from '../workflows/acceptRegistration';
 import { bookVisit } from '../workflows/bookVisit';
 import type { Handlers } from './handlers';

@@ -1,15 +1,22 @@
 import fs from 'node:fs/promises';
-import type { PathParams, Reply, RouteKey, Routes } from '@rel/domain/api/contract';
-import { takesIdempotencyKey } from '@rel/domain/api/idempotency';
-import { PATH_PARAMETER, splitRoute } from '@rel/domain/api/paths';
-import type { RouteSpec } from '@rel/domain/api/spec';
-import { HOUR } from '@rel/domain/rules/ist';
+import {
+  HOUR,
+  paramsSchema,
+  PATH_PARAMETER,
+  type PathParams,
+  type Reply,
+  type RouteKey,
+  type Routes,
+  type RouteSpec,
+  splitRoute,
+  takesIdempotencyKey,
+} from '@rel/domain';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { type Caller, GUARDS, type StaffCaller, userOf } from '../middleware/access';
 import { readIdempotencyKey } from '../middleware/idempotency';
-import { paramsSchema, readBody, readUpload, type Upload, validate } from '../middleware/input';
+import { readBody, readUpload, type Upload, validate } from '../middleware/input';
 import { limitPerAddress } from '../middleware/limits';
 import { forBrowsers, sendJson } from '../middleware/replies';
 import { actOnce, limitPerUser, type Throttle } from '../services/accounts';
@@ -85,7 +92,7 @@ function serve(
       const keyed = takesIdempotencyKey(key) && (await readIdempotencyKey(call));
       // A second step, so that a slow upload holds none of its user's slots.
       await throttle(async () => {
-        const data = keyed ? (await actOnce(ctx, keyed, !caller, act)).data : await act();
+        const data = await (keyed ? actOnce(ctx, keyed, !caller, act) : act());
         if (spec.reply !== 'raw') sendJson(response, spec.status ?? 200, { success: true, data });
       });
     } finally {

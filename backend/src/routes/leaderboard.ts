@@ -1,5 +1,4 @@
-import type { leaderboardRoutes } from '@rel/domain/api/leaderboard';
-import { istMonth } from '@rel/domain/rules/ist';
+import { istMonth, type leaderboardRoutes } from '@rel/domain';
 import {
   describeMilestone,
   listMilestonesOf,

@@ -1,4 +1,4 @@
-import type { leadRoutes } from '@rel/domain/api/leads';
+import type { leadRoutes } from '@rel/domain';
 import {
   addNote,
   changeFollowUp,

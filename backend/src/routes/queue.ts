@@ -1,7 +1,8 @@
-import type { queueRoutes } from '@rel/domain/api/queue';
+import { type Board, type LeadTrail, type queueRoutes, wordDispatch } from '@rel/domain';
 import type { Response } from 'express';
 import {
   type Answer,
+  type BoardRows,
   declineOffer,
   describeBoard,
   describeOffer,
@@ -13,8 +14,8 @@ import {
   reportLocation,
   reportShown,
   setTakingLeads,
+  type TrailRows,
 } from '../services/queue';
-import { wordBoard, wordTrail } from '../wording/dispatch';
 import { acceptOffer } from '../workflows/acceptOffer';
 import { closeLead, giveNewSlot, offerAgain, releaseLead, withdrawLead } from '../workflows/staffLeadActions';
 import { setSuspension } from '../workflows/suspendAgent';
@@ -30,6 +31,14 @@ function answerOf({
   response: Response;
 }): Answer {
   return { agent_id: caller.agent_id, id: params.id, receivedAt: response.locals.receivedAt as number };
+}
+
+function wordBoard(board: BoardRows): Board {
+  return { ...board, waiting: board.waiting.map(wordDispatch) };
+}
+
+function wordTrail({ dispatch, ...trail }: TrailRows): LeadTrail {
+  return { ...trail, dispatch: dispatch ? wordDispatch(dispatch) : null };
 }
 
 export const queueHandlers: Handlers<typeof queueRoutes> = {

@@ -1,92 +1,13 @@
-import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { EVENTS, ROUTES } from '@rel/domain/api/contract';
-import { takesIdempotencyKey } from '@rel/domain/api/idempotency';
-import { API_PREFIX, SOCKET_PATH, splitRoute } from '@rel/domain/api/paths';
-import type { RouteSpec } from '@rel/domain/api/spec';
+import { buildOpenApi } from '@rel/domain';
 import { Router } from 'express';
 import swagger from 'swagger-ui-express';
-import { z } from 'zod';
-import { keyHeader } from '../middleware/idempotency';
-import { paramsSchema } from '../middleware/input';
-
-const failureSchema = z
-  .object({
-    success: z.literal(false),
-    error: z.object({
-      code: z.string(),
-      message: z.string(),
-      details: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
-    }),
-  })
-  .meta({ id: 'Failure' });
-
-type Body = NonNullable<NonNullable<RouteConfig['request']>['body']>;
-
-const json = (schema: z.ZodType): Body => ({ content: { 'application/json': { schema } } });
-
-function describeBody({ body, uploadMb }: RouteSpec): Body | undefined {
-  if (!uploadMb) return body && json(body);
-  const file = { type: 'string', format: 'binary', description: `At most ${uploadMb} MB` } as const;
-  return {
-    content: {
-      'multipart/form-data': { schema: { type: 'object', properties: { file }, required: ['file'] } },
-    },
-  };
-}
-
-function describeRoute(key: string, spec: RouteSpec): RouteConfig {
-  const { method, path } = splitRoute(key);
-  const success = spec.reply === 'raw' ? {} : json(z.object({ success: z.literal(true), data: spec.reply }));
-  return {
-    method: method.toLowerCase() as RouteConfig['method'],
-    path,
-    summary: spec.summary,
-    tags: [spec.access],
-    security: ['public', 'signed_link'].includes(spec.access) ? [] : [{ bearer: [] }],
-    request: {
-      params: paramsSchema(path),
-      query: spec.query,
-      headers: takesIdempotencyKey(key) ? keyHeader : undefined,
-      body: describeBody(spec),
-    },
-    responses: {
-      [spec.status ?? 200]: { description: 'Success', ...success },
-      default: { description: 'Failure', ...json(failureSchema) },
-    },
-  };
-}
-
-function buildDocument(): object {
-  const generator = new OpenApiGeneratorV31([
-    {
-      type: 'component',
-      componentType: 'securitySchemes',
-      name: 'bearer',
-      component: { type: 'http', scheme: 'bearer' },
-    },
-    ...Object.entries(EVENTS).map(([type, data]) => ({
-      type: 'schema' as const,
-      schema: z.object({ type: z.literal(type), data }).meta({ id: type }),
-    })),
-    ...Object.entries<RouteSpec>(ROUTES).map(([key, spec]) => ({
-      type: 'route' as const,
-      route: describeRoute(key, spec),
-    })),
-  ]);
-  const description = `Routes are grouped by who may call them. The events of the socket at \`${SOCKET_PATH}\` are under Schemas.`;
-  return generator.generateDocument({
-    openapi: '3.1.0',
-    info: { title: 'Real Estate Lead', version: '1', description },
-    servers: [{ url: API_PREFIX }],
-  });
-}
 
 export function referenceRouter(): Router {
   let document: object | undefined;
   // Without `validatorUrl: null` the page would call an outside host.
   const swaggerOptions = { url: 'openapi.json', validatorUrl: null };
   return Router()
-    .get('/openapi.json', (_request, response) => void response.json((document ??= buildDocument())))
+    .get('/openapi.json', (_request, response) => void response.json((document ??= buildOpenApi())))
     .use(swagger.serveFiles(undefined, { swaggerOptions }))
     .get('/', swagger.setup(undefined, { swaggerOptions, customSiteTitle: 'Real Estate Lead API' }));
 }

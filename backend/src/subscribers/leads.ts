@@ -1,4 +1,4 @@
-import { isHeld } from '@rel/domain/rules/stages';
+import { isHeld } from '@rel/domain';
 import { lockRow } from '../database';
 import type { Subscriber } from '../events';
 import { transitionLead, updateOfferedBudget } from '../services/leads';

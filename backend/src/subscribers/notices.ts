@@ -1,13 +1,21 @@
-import { DAY, later } from '@rel/domain/rules/ist';
-import { PENDING_DAYS, VALID_DAYS } from '@rel/domain/rules/registrations';
-import type { Lead } from '@rel/domain/schemas/lead';
+import {
+  DAY,
+  later,
+  type Lead,
+  type NoticeDetails,
+  type NoticeName,
+  noticePush,
+  NOTICES,
+  PENDING_DAYS,
+  VALID_DAYS,
+  wordNotice,
+} from '@rel/domain';
 import { frame, publish, type Trx } from '../database';
 import type { Listener, Subscriber } from '../events';
 import { findAgent, insertNotice, type NewNotice, queuePushes } from '../services/accounts';
 import type { JoinedBooking } from '../services/billing';
 import type { SealedRegistration } from '../services/buyers';
 import { describeLead, type LeadChange } from '../services/leads';
-import { type NoticeDetails, type NoticeName, noticePush, NOTICES, wordNotice } from '../wording/notices';
 
 /** Puts a notice in the agent's inbox and, unless they muted its kind, rings their phone. */
 export async function sendNotice(trx: Trx, draft: NewNotice): Promise<void> {

@@ -1,4 +1,4 @@
-import { offerPush } from '@rel/domain/rules/offerText';
+import { offerPush } from '@rel/domain';
 import { frame, publish } from '../database';
 import type { Subscriber } from '../events';
 import { queuePushes } from '../services/accounts';

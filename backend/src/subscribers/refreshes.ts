@@ -1,5 +1,4 @@
-import type { Agency } from '@rel/domain/api/accounts';
-import type { EventData } from '@rel/domain/api/contract';
+import type { Agency, EventData } from '@rel/domain';
 import { EVERY_AGENT, frame, publish, type Trx } from '../database';
 import { type Listener, onEach, type Subscriber } from '../events';
 import { routesShowing, staleForStaff, type Topic } from '../realtime/topics';

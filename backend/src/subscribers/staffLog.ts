@@ -1,6 +1,4 @@
-import { later, MINUTE } from '@rel/domain/rules/ist';
-import { rupees } from '@rel/domain/rules/money';
-import { countOf } from '@rel/domain/rules/text';
+import { countOf, later, MINUTE, rupees } from '@rel/domain';
 import { publish, readClock, type Trx } from '../database';
 import type { Listener, Subscriber } from '../events';
 import { staleForStaff } from '../realtime/topics';
@@ -20,7 +18,7 @@ import {
   projectChanges,
   settingsChanges,
   staffChanges,
-} from '../wording/changes';
+} from './fieldChanges';
 
 /** An open page fetches itself again as things change, which is not another look. */
 const ONE_LOOK_LASTS = 5 * MINUTE;

@@ -1,9 +1,8 @@
-import { DAY, later } from '@rel/domain/rules/ist';
+import { DAY, later, TEXTS } from '@rel/domain';
 import { frame, publish, readClock, STAFF, type Trx } from '../database';
 import { onEach, type Subscriber } from '../events';
 import { deleteUnsentTexts, queueSms } from '../services/accounts';
 import { findBuyerContact, issueBuyerLink, type LeadRow, linkSentAt } from '../services/leads';
-import { TEXTS } from '../wording/texts';
 
 const REMIND_AFTER = DAY / 2;
 

@@ -1,4 +1,4 @@
-import { Failure, invalid } from '@rel/domain/failure';
+import { Failure, invalid } from '@rel/domain';
 import sharp, { type Sharp } from 'sharp';
 
 const MAX_MEGAPIXELS = 64;

@@ -1,7 +1,5 @@
 import fs from 'node:fs/promises';
-import { Failure, invalid } from '@rel/domain/failure';
-import { groupDigits } from '@rel/domain/rules/money';
-import type { SheetProblem } from '@rel/domain/schemas/project';
+import { Failure, groupDigits, invalid, type SheetProblem } from '@rel/domain';
 import { decodeHTMLStrict } from 'entities';
 import { DELIMITERS, readCsv, readCsvTop } from './csv';
 import { readXlsx } from './xlsx';

@@ -1,5 +1,4 @@
-import { invalid } from '@rel/domain/failure';
-import { DAY, formatIstMonth, later } from '@rel/domain/rules/ist';
+import { DAY, formatIstMonth, invalid, later } from '@rel/domain';
 import { decodeXML } from 'entities';
 import { type Unzipped, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';

@@ -1,5 +1,4 @@
-import { conflict } from '@rel/domain/failure';
-import type { Lead } from '@rel/domain/schemas/lead';
+import { conflict, type Lead } from '@rel/domain';
 import type { Context } from '../context';
 import { lockRow } from '../database';
 import { describeLead, transitionLead } from '../services/leads';

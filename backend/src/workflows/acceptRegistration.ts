@@ -1,13 +1,18 @@
-import type { StaffRegistration } from '@rel/domain/api/buyers';
-import { conflict } from '@rel/domain/failure';
-import { addDays, istDay, istInstant } from '@rel/domain/rules/ist';
-import { firstNameOf, VALID_DAYS } from '@rel/domain/rules/registrations';
+import {
+  addDays,
+  conflict,
+  firstNameOf,
+  istDay,
+  istInstant,
+  type StaffRegistration,
+  VALID_DAYS,
+} from '@rel/domain';
 import type { Context } from '../context';
 import {
   changeRegistration,
   decideRegistration,
   hasLeadInWindow,
-  insertOwnClient,
+  insertBuyer,
   markDuplicate,
 } from '../services/buyers';
 import { estimateFor, openLead } from '../services/leads';
@@ -27,7 +32,7 @@ export function acceptRegistration(ctx: Context, id: string): Promise<StaffRegis
     const project = await lockVerifiedProject(trx, project_id);
     if (await hasLeadInWindow(trx, pending, now)) return markDuplicate(trx, id);
     const first_name = firstNameOf(pending.buyer_name);
-    const buyer = await insertOwnClient(trx, { first_name, phone_sealed, phone_digest });
+    const buyer = await insertBuyer(trx, { source: 'agent_own', first_name, phone_sealed, phone_digest });
     const lead = await openLead(trx, {
       ...estimateFor(project, cheapestUnit(project)),
       agent_id,

@@ -1,5 +1,4 @@
-import { notFound, orNotFound } from '@rel/domain/failure';
-import type { RosterAgent } from '@rel/domain/schemas/offer';
+import { notFound, orNotFound, type RosterAgent } from '@rel/domain';
 import type { Context } from '../context';
 import { transact } from '../database';
 import { emit } from '../events';

@@ -1,8 +1,7 @@
-import type { Agency, AgencyDraft, AgencyRequest } from '@rel/domain/api/accounts';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Agency, AgencyRequest, Page, PageQuery } from '@rel/domain';
 import { type NotNull, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { type Db, fetchPage, hasId, type Tables, type Trx } from '../../database';
+import { type Db, fetchPage, hasId, rowsOf, type Tables, type Trx } from '../../database';
 
 /** For a table that has `agent_id`. */
 export function ofMembers(agencyId: string): RawBuilder<boolean> {
@@ -44,9 +43,7 @@ export function pageAgencyRequests(db: Db, page: PageQuery): Promise<Page<Agency
   return fetchPage(requests, { keys: ['created_at', 'id'], direction: 'asc' }, page);
 }
 
-export function insertAgency(trx: Trx, draft: AgencyDraft): Promise<{ id: string; name: string }> {
-  return trx.insertInto('agencies').values(draft).returning(['id', 'name']).executeTakeFirstOrThrow();
-}
+export const { insert: insertAgency, remove: deleteAgency } = rowsOf('agencies');
 
 /** Members carry their agency's name too. */
 export async function updateAgency(
@@ -60,10 +57,6 @@ export async function updateAgency(
     .where('agency_id', '=', id)
     .where('agency_name', '<>', name)
     .execute();
-}
-
-export async function deleteAgency(trx: Trx, id: string): Promise<void> {
-  await trx.deleteFrom('agencies').where('id', '=', id).execute();
 }
 
 export async function listAgencyAdmins(db: Db, memberIds: string[]): Promise<string[]> {

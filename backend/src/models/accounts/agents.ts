@@ -1,11 +1,9 @@
-import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
-import { type Db, lockRow, NOW, type Tables, type Trx } from '../../database';
+import { type Selectable, sql, type Updateable } from 'kysely';
+import { type Db, lockRow, NOW, rowsOf, type Tables, type Trx } from '../../database';
 
 export type AgentRow = Selectable<Tables['agents']>;
 
-export function insertAgent(db: Db, agent: Insertable<Tables['agents']>): Promise<{ id: string }> {
-  return db.insertInto('agents').values(agent).returning('id').executeTakeFirstOrThrow();
-}
+export const { insert: insertAgent, update: updateAgent } = rowsOf('agents');
 
 export function findAgent(db: Db, id: string): Promise<(AgentRow & { agency_admin: boolean }) | undefined> {
   const agencyAdmin = sql<boolean>`exists (select from agencies where id = agents.agency_id and admin_agent_id = agents.id)`;
@@ -26,10 +24,6 @@ export function lockAgent(trx: Trx, id: string): Promise<AgentRow | undefined> {
 }
 
 export type AgentChange = Updateable<Tables['agents']>;
-
-export async function updateAgent(trx: Trx, id: string, change: AgentChange): Promise<void> {
-  await trx.updateTable('agents').set(change).where('id', '=', id).execute();
-}
 
 export async function writeStatus(
   trx: Trx,

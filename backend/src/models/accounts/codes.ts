@@ -1,5 +1,5 @@
-import { type Insertable, type Selectable, sql } from 'kysely';
-import type { Db, Tables } from '../../database';
+import { type Selectable, sql } from 'kysely';
+import { type Db, rowsOf, type Tables } from '../../database';
 
 type Code = Selectable<Tables['sign_in_codes']>;
 export type Source = Pick<Code, 'phone_digest' | 'address_digest'>;
@@ -23,9 +23,7 @@ export async function nthLastTime(
   return row?.created_at;
 }
 
-export function insertCode(db: Db, code: Insertable<Tables['sign_in_codes']>): Promise<{ id: number }> {
-  return db.insertInto('sign_in_codes').values(code).returning('id').executeTakeFirstOrThrow();
-}
+export const { insert: insertCode, update: updateCode, remove: deleteCode } = rowsOf('sign_in_codes');
 
 /** The phone's unused codes, each with the wrong tries that this address has had at it. */
 export async function listCodesSince(
@@ -42,17 +40,9 @@ export async function listCodesSince(
   return rows;
 }
 
-export async function markCodeUsed(db: Db, id: number): Promise<void> {
-  await db.updateTable('sign_in_codes').set({ used: true }).where('id', '=', id).execute();
-}
-
 export async function insertWrongGuess(db: Db, from: Source, codes: Code[]): Promise<void> {
   const rows = codes.map(({ id }) => ({ ...from, code_id: id }));
   await db.insertInto('wrong_guesses').values(rows).execute();
-}
-
-export async function deleteCode(db: Db, id: number): Promise<void> {
-  await db.deleteFrom('sign_in_codes').where('id', '=', id).execute();
 }
 
 export async function deleteCodesBefore(db: Db, time: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { type Insertable, type Selectable, sql } from 'kysely';
-import { type Db, hasId, NOW, type Tables } from '../../database';
+import { type Db, hasId, NOW, rowsOf, type Tables } from '../../database';
 
 export type Delivery = Selectable<Tables['deliveries']> & { now: string };
 
@@ -36,9 +36,7 @@ export function claimDeliveries(
     .execute();
 }
 
-export async function deleteDelivery(db: Db, id: number): Promise<void> {
-  await db.deleteFrom('deliveries').where('id', '=', id).execute();
-}
+export const { remove: deleteDelivery } = rowsOf('deliveries');
 
 export async function deleteUnsentTexts(db: Db, leadIds: string[]): Promise<void> {
   await db.deleteFrom('deliveries').where(hasId('lead_id', leadIds)).execute();

@@ -1,6 +1,7 @@
-import type { Point } from '@rel/domain/rules/geo';
+import type { Point } from '@rel/domain';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Db } from '../../database';
+import { type Db, exists } from '../../database';
 
 type NamedPoint = Point & { name: string };
 export type City = NamedPoint & { localities: NamedPoint[] };
@@ -34,13 +35,6 @@ export async function rememberKeyDigest(db: Db, digest: string): Promise<string>
   return (await db.selectFrom('key_check').select('digest').executeTakeFirstOrThrow()).digest;
 }
 
-export async function isActiveStaff(db: Db, phone: string): Promise<boolean> {
-  return Boolean(
-    await db
-      .selectFrom('staff')
-      .select('id')
-      .where('phone', '=', phone)
-      .where('active', '=', true)
-      .executeTakeFirst(),
-  );
+export function isActiveStaff(db: Db, phone: string): Promise<boolean> {
+  return exists(db, sql`staff where phone = ${phone} and active`);
 }

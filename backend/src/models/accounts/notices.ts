@@ -1,6 +1,16 @@
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import { type Insertable, type Selectable, sql } from 'kysely';
-import { type Db, fetchPage, hasId, type Rewrite, rewriteText, type Tables, type Trx } from '../../database';
+import type { Page, PageQuery, StoredNotice } from '@rel/domain';
+import { type Insertable, sql } from 'kysely';
+import {
+  countRows,
+  type Db,
+  exists,
+  fetchPage,
+  hasId,
+  type Rewrite,
+  rewriteText,
+  type Tables,
+  type Trx,
+} from '../../database';
 
 const NOTICE = [
   'id',
@@ -15,7 +25,6 @@ const NOTICE = [
 ] as const;
 
 export type NewNotice = Insertable<Tables['notices']>;
-export type StoredNotice = Pick<Selectable<Tables['notices']>, (typeof NOTICE)[number]>;
 
 export function insertNotice(db: Db, notice: NewNotice): Promise<StoredNotice> {
   return db.insertInto('notices').values(notice).returning(NOTICE).executeTakeFirstOrThrow();
@@ -29,33 +38,16 @@ export function pageNotices(db: Db, agentId: string, page: PageQuery): Promise<P
   );
 }
 
-export async function countUnread(db: Db, agentId: string): Promise<number> {
-  const { unread } = await db
-    .selectFrom('notices')
-    .select(db.fn.countAll<number>().as('unread'))
-    .where('agent_id', '=', agentId)
-    .where('read', '=', false)
-    .executeTakeFirstOrThrow();
-  return unread;
+export function countUnread(db: Db, agentId: string): Promise<number> {
+  return countRows(db, sql`notices where agent_id = ${agentId} and not read`);
 }
 
 /** False when the notice is not this agent's. */
 export async function markReadThrough(db: Db, agentId: string, noticeId: string): Promise<boolean> {
-  const notice = await db
-    .selectFrom('notices')
-    .select('seq')
-    .where('id', '=', noticeId)
-    .where('agent_id', '=', agentId)
-    .executeTakeFirst();
-  if (!notice) return false;
-  await db
-    .updateTable('notices')
-    .set({ read: true })
-    .where('agent_id', '=', agentId)
-    .where('read', '=', false)
-    .where('seq', '<=', notice.seq)
-    .execute();
-  return true;
+  const own = sql`notices where id = ${noticeId} and agent_id = ${agentId}`;
+  await sql`update notices set read = true
+    where agent_id = ${agentId} and not read and seq <= (select seq from ${own})`.execute(db);
+  return exists(db, own);
 }
 
 /** Deletes the agent's notices, and rewrites those that later agents got about the same leads. */

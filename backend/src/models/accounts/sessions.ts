@@ -1,6 +1,6 @@
-import type { Identity } from '@rel/domain/api/accounts';
+import type { Identity } from '@rel/domain';
 import { type Selectable, sql } from 'kysely';
-import { type Db, idList, NOW, type Tables, type Trx } from '../../database';
+import { type Db, exists, idList, NOW, rowsOf, type Tables, type Trx } from '../../database';
 
 export type Session = Pick<Selectable<Tables['sessions']>, 'id' | 'phone' | 'generation' | 'rotated_at'>;
 
@@ -34,9 +34,8 @@ export async function findSignedIn(db: Db, id: string): Promise<SignedIn | undef
   return rows[0];
 }
 
-export function findSession(db: Db, id: string): Promise<Session | undefined> {
-  return db.selectFrom('sessions').select(SESSION).where('id', '=', id).executeTakeFirst();
-}
+const sessions = rowsOf('sessions');
+export const findSession = sessions.find;
 
 /** Moves on to the generation after this one. It may be there already, if that reply was lost, but no further. */
 export function rotateSession(db: Db, id: string, generation: number): Promise<Session | undefined> {
@@ -57,28 +56,15 @@ export function sessionsIdleSince(db: Db, time: string): Promise<Session[]> {
   return db.selectFrom('sessions').select(SESSION).where('rotated_at', '<', time).execute();
 }
 
-export async function hasSession(db: Db, phone: string): Promise<boolean> {
-  return Boolean(
-    await db.selectFrom('sessions').select('id').where('phone', '=', phone).limit(1).executeTakeFirst(),
-  );
+export function hasSession(db: Db, phone: string): Promise<boolean> {
+  return exists(db, sql`sessions where phone = ${phone}`);
 }
 
-export async function movePushToken(
-  trx: Trx,
-  sessionId: string,
-  token: string,
-  platform: string,
-): Promise<void> {
-  await trx
-    .updateTable('sessions')
-    .set({ push_token: null, push_platform: null })
-    .where('push_token', '=', token)
-    .execute();
-  await trx
-    .updateTable('sessions')
-    .set({ push_token: token, push_platform: platform })
-    .where('id', '=', sessionId)
-    .execute();
+export async function movePushToken(trx: Trx, id: string, token: string, platform: string): Promise<void> {
+  await sql`update sessions set push_token = null, push_platform = null where push_token = ${token}`.execute(
+    trx,
+  );
+  await sessions.update(trx, id, { push_token: token, push_platform: platform });
 }
 
 /** Skips a device that is signing out, rather than wait for it while holding the queue. */

@@ -1,5 +1,4 @@
-import type { Notice } from '@rel/domain/api/accounts';
-import type { Agent, MutableKind } from '@rel/domain/schemas/agent';
+import type { Agent, MutableKind, Notice } from '@rel/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface AccountTables {

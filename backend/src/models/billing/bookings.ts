@@ -1,15 +1,22 @@
-import type { Booking, OpsBookingQuery, Totals } from '@rel/domain/api/billing';
-import { FINAL_STAGES } from '@rel/domain/rules/bookingStages';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import {
-  type Insertable,
-  type RawBuilder,
-  type Selectable,
-  type SelectQueryBuilder,
-  sql,
-  type Updateable,
-} from 'kysely';
-import { type Db, fetchPage, NOW, type Rewrite, rewriteText, type Tables, type Trx } from '../../database';
+  type Booking,
+  FINAL_STAGES,
+  type OpsBookingQuery,
+  type Page,
+  type PageQuery,
+  type Totals,
+} from '@rel/domain';
+import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import {
+  type Db,
+  fetchPage,
+  NOW,
+  type Rewrite,
+  rewriteText,
+  rowsOf,
+  type Tables,
+  type Trx,
+} from '../../database';
 import { ofMembers } from '../accounts';
 import { PROJECT_BRIEF } from '../projects';
 
@@ -102,9 +109,7 @@ export function sumBookings(
   return query.executeTakeFirstOrThrow();
 }
 
-export function insertBooking(trx: Trx, booking: Insertable<Tables['bookings']>): Promise<BookingRow> {
-  return trx.insertInto('bookings').values(booking).returningAll().executeTakeFirstOrThrow();
-}
+export const { insert: insertBooking } = rowsOf('bookings');
 
 export async function updateBooking(trx: Trx, id: string, change: BookingChange): Promise<JoinedBooking> {
   await trx

@@ -1,6 +1,6 @@
-import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
-import type { Db, Tables, Trx } from '../../database';
-import type { Particulars } from './tables';
+import type { Particulars } from '@rel/domain';
+import { type Selectable, sql, type Updateable } from 'kysely';
+import { type Db, rowsOf, type Tables, type Trx } from '../../database';
 
 export type InvoiceRow = Selectable<Tables['invoices']>;
 export type InvoiceChange = Updateable<Tables['invoices']>;
@@ -9,9 +9,7 @@ type Sale = Pick<
   'project' | 'project_regulator_id' | 'city' | 'state_code' | 'buyer_ref' | 'unit_value'
 >;
 
-export function findInvoice(db: Db, id: string): Promise<InvoiceRow | undefined> {
-  return db.selectFrom('invoices').selectAll().where('id', '=', id).executeTakeFirst();
-}
+export const { find: findInvoice, insert: insertInvoice, update: updateInvoice } = rowsOf('invoices');
 
 /** Newest first. */
 export function listInvoices(db: Db, bookingIds: string[]): Promise<InvoiceRow[]> {
@@ -55,18 +53,5 @@ export function readSale(trx: Trx, bookingId: string): Promise<Sale> {
       'bookings.unit_value',
     ])
     .where('bookings.id', '=', bookingId)
-    .executeTakeFirstOrThrow();
-}
-
-export function insertInvoice(trx: Trx, invoice: Insertable<Tables['invoices']>): Promise<InvoiceRow> {
-  return trx.insertInto('invoices').values(invoice).returningAll().executeTakeFirstOrThrow();
-}
-
-export function updateInvoice(trx: Trx, id: string, change: InvoiceChange): Promise<InvoiceRow> {
-  return trx
-    .updateTable('invoices')
-    .set(change)
-    .where('id', '=', id)
-    .returningAll()
     .executeTakeFirstOrThrow();
 }

@@ -1,20 +1,5 @@
-import type { BookingStage, InvoiceState } from '@rel/domain/rules/bookingStages';
-import type { TaxLine } from '@rel/domain/rules/gst';
+import type { BookingStage, InvoiceState, Particulars, TaxLine } from '@rel/domain';
 import type { Generated, JSONColumnType } from 'kysely';
-
-/** What an invoice says of the platform and of the sale. */
-export interface Particulars {
-  legal_name: string;
-  address: string;
-  gstin: string;
-  regulator_agent_id: string;
-  project: string;
-  project_regulator_id: string;
-  city: string;
-  state_code: string;
-  buyer_ref: string;
-  unit_value: number;
-}
 
 export interface BillingTables {
   bookings: {

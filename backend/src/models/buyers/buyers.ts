@@ -1,9 +1,14 @@
-import type { OwnClientNeeds } from '@rel/domain/api/leads';
-import { type BuyerState, READINESS_POINTS } from '@rel/domain/rules/buyers';
-import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import {
+  type BuyerState,
+  type Page,
+  type PageQuery,
+  type PlatformBuyer,
+  READINESS_POINTS,
+  type ReadinessParts,
+  type ScoredBuyer,
+} from '@rel/domain';
 import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type UpdateObject } from 'kysely';
-import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
+import { type Db, exists, fetchPage, NOW, rowsOf, type Tables } from '../../database';
 
 const BUYER_COLUMNS = [
   'id',
@@ -27,13 +32,6 @@ const SORTED_NAME = sql<string>`(lower(first_name) collate "C")`;
 
 /** The lowest price in a verified project, by configuration. */
 export type EntryPrices = Record<string, number>;
-
-interface ReadinessParts {
-  budget: number;
-  timing: number;
-  answers: number;
-}
-export type ScoredBuyer = PlatformBuyer & { parts: ReadinessParts };
 
 export interface BuyerFilter {
   state?: BuyerState;
@@ -128,13 +126,7 @@ export function insertPlatformBuyer(
     .executeTakeFirst();
 }
 
-export function insertOwnClient(db: Db, buyer: BuyerDraft): Promise<{ id: string }> {
-  return db
-    .insertInto('buyers')
-    .values({ ...buyer, source: 'agent_own' })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-}
+export const { insert: insertBuyer, update: updateBuyer } = rowsOf('buyers');
 
 export type BuyerChange = UpdateObject<Tables, 'buyers'>;
 
@@ -152,11 +144,6 @@ export function updatePlatformBuyer(
     .executeTakeFirst();
 }
 
-export async function writeNeeds(trx: Trx, buyerId: string, needs: OwnClientNeeds): Promise<void> {
-  await trx.updateTable('buyers').set(needs).where('id', '=', buyerId).execute();
-}
-
-export async function hasVisitOnOffer(db: Db, buyerId: string): Promise<boolean> {
-  const leads = db.selectFrom('leads').select('id').where('buyer_id', '=', buyerId);
-  return Boolean(await leads.where('stage', '=', 'offered').executeTakeFirst());
+export function hasVisitOnOffer(db: Db, buyerId: string): Promise<boolean> {
+  return exists(db, sql`leads where buyer_id = ${buyerId} and stage = 'offered'`);
 }

@@ -1,18 +1,21 @@
 import type {
   ClientRegistration,
   OwnRegistrationQuery,
+  Page,
   RegistrationQuery,
   StaffRegistration,
-} from '@rel/domain/api/buyers';
-import type { Page } from '@rel/domain/schemas/fields';
-import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+} from '@rel/domain';
+import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import {
   contains,
+  countRows,
   type Db,
+  exists,
   fetchPage,
   NOW,
   type Rewrite,
   rewriteText,
+  rowsOf,
   type Tables,
   type Trx,
 } from '../../database';
@@ -76,9 +79,11 @@ export function pageRegistrations(
   return fetchPage(query, { keys: ['seq'], direction: state === 'pending' ? 'asc' : 'desc' }, page);
 }
 
-export function findRegistrationRow(db: Db, id: string): Promise<RegistrationRow | undefined> {
-  return db.selectFrom('registrations').selectAll().where('id', '=', id).executeTakeFirst();
-}
+export const {
+  find: findRegistrationRow,
+  insert: insertRegistration,
+  update: updateRegistration,
+} = rowsOf('registrations');
 
 /** The pending or valid registration of a claim, if there is one. */
 export function findHolder(trx: Trx, claim: Claim): Promise<RegistrationRow | undefined> {
@@ -93,48 +98,20 @@ export function findHolder(trx: Trx, claim: Claim): Promise<RegistrationRow | un
 }
 
 /** An open lead of any age, or a platform lead made since `since`. */
-export async function hasRivalLead(db: Db, claim: Claim, since: string): Promise<boolean> {
-  const rival = await db
-    .selectFrom('leads')
-    .select('id')
-    .where('phone_digest', '=', claim.phone_digest)
-    .where('project_id', '=', claim.project_id)
-    .where(
-      sql<boolean>`(stage not in ('booked', 'lost') or (source = 'platform' and created_at >= ${since}))`,
-    )
-    .executeTakeFirst();
-  return Boolean(rival);
+export function hasRivalLead(db: Db, { phone_digest, project_id }: Claim, since: string): Promise<boolean> {
+  const rival = sql`(stage not in ('booked', 'lost') or (source = 'platform' and created_at >= ${since}))`;
+  return exists(
+    db,
+    sql`leads where phone_digest = ${phone_digest} and project_id = ${project_id} and ${rival}`,
+  );
 }
 
-export async function hasLiveBooking(db: Db, leadId: string): Promise<boolean> {
-  const booking = await db
-    .selectFrom('bookings')
-    .select('id')
-    .where('lead_id', '=', leadId)
-    .where('stage', '<>', 'cancelled')
-    .executeTakeFirst();
-  return Boolean(booking);
+export function hasLiveBooking(db: Db, leadId: string): Promise<boolean> {
+  return exists(db, sql`bookings where lead_id = ${leadId} and stage <> 'cancelled'`);
 }
 
-export async function countRegistrationsSince(db: Db, agentId: string, since: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('registrations')
-    .select(sql<number>`count(*)`.as('count'))
-    .where('agent_id', '=', agentId)
-    .where('created_at', '>=', since)
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
-export function insertRegistration(
-  trx: Trx,
-  row: Insertable<Tables['registrations']>,
-): Promise<{ id: string }> {
-  return trx.insertInto('registrations').values(row).returning('id').executeTakeFirstOrThrow();
-}
-
-export async function updateRegistration(trx: Trx, id: string, change: RegistrationChange): Promise<void> {
-  await trx.updateTable('registrations').set(change).where('id', '=', id).execute();
+export function countRegistrationsSince(db: Db, agentId: string, since: string): Promise<number> {
+  return countRows(db, sql`registrations where agent_id = ${agentId} and created_at >= ${since}`);
 }
 
 export function listLapsedClaims(db: Db, limit: number): Promise<Claim[]> {

@@ -1,5 +1,4 @@
-import type { Point } from '@rel/domain/rules/geo';
-import type { ProjectBrief } from '@rel/domain/schemas/lead';
+import type { Point, ProjectBrief } from '@rel/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../database';
 import { PROJECT_BRIEF } from '../projects';

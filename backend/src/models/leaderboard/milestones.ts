@@ -1,6 +1,5 @@
-import type { Milestone, MilestoneEntry } from '@rel/domain/api/leaderboard';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import { type Db, fetchPage } from '../../database';
+import type { Milestone, Page, PageQuery } from '@rel/domain';
+import { type Db, fetchPage, rowsOf } from '../../database';
 
 export function pageMilestones(db: Db, page: PageQuery): Promise<Page<Milestone>> {
   return fetchPage(
@@ -10,18 +9,9 @@ export function pageMilestones(db: Db, page: PageQuery): Promise<Page<Milestone>
   );
 }
 
-export function findMilestone(db: Db, id: string): Promise<Milestone | undefined> {
-  return db.selectFrom('milestones').selectAll().where('id', '=', id).executeTakeFirst();
-}
-
-export function insertMilestone(db: Db, entry: MilestoneEntry): Promise<Milestone> {
-  return db.insertInto('milestones').values(entry).returningAll().executeTakeFirstOrThrow();
-}
-
-export function updateMilestone(db: Db, id: string, entry: MilestoneEntry): Promise<Milestone | undefined> {
-  return db.updateTable('milestones').set(entry).where('id', '=', id).returningAll().executeTakeFirst();
-}
-
-export function deleteMilestone(db: Db, id: string): Promise<Milestone | undefined> {
-  return db.deleteFrom('milestones').where('id', '=', id).returningAll().executeTakeFirst();
-}
+export const {
+  find: findMilestone,
+  insert: insertMilestone,
+  update: updateMilestone,
+  remove: deleteMilestone,
+} = rowsOf('milestones');

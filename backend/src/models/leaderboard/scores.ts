@@ -1,7 +1,6 @@
-import type { Closer, Score } from '@rel/domain/api/leaderboard';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import { type RawBuilder, sql } from 'kysely';
-import { type Db, fetchPage, NOW } from '../../database';
+import type { Closer, Page, PageQuery, Score } from '@rel/domain';
+import { type Insertable, type RawBuilder, sql } from 'kysely';
+import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
 
 export type LeaderboardRow = Omit<Score, 'month' | 'rank'>;
 export type LeaderboardCursor = Pick<LeaderboardRow, 'points' | 'agent_id'>;
@@ -88,4 +87,29 @@ export function pageClosers(db: Db, fewestClosings: number, page: PageQuery): Pr
     .where('closings', '>=', fewestClosings)
     .where('status', '<>', 'deleted');
   return fetchPage(closers, { keys: ['closings', 'agent_id'], direction: 'desc' }, page);
+}
+
+export type LedgerRow = Insertable<Tables['points']>;
+
+export async function insertPoints(trx: Trx, row: LedgerRow): Promise<void> {
+  await trx
+    .insertInto('points')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Returns who had earned them, if anyone. */
+export async function deletePoints(
+  trx: Trx,
+  leadId: string,
+  event: LedgerRow['event'],
+): Promise<string | undefined> {
+  const row = await trx
+    .deleteFrom('points')
+    .where('lead_id', '=', leadId)
+    .where('event', '=', event)
+    .returning('agent_id')
+    .executeTakeFirst();
+  return row?.agent_id;
 }

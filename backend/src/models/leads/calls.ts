@@ -1,8 +1,6 @@
-import type { CallReport } from '@rel/domain/api/leads';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import type { CallLog } from '@rel/domain/schemas/leadWork';
-import { type Insertable, type Selectable, sql } from 'kysely';
-import { type Db, fetchPage, type Tables, type Trx } from '../../database';
+import type { CallLog, Page, PageQuery } from '@rel/domain';
+import { type Selectable, sql } from 'kysely';
+import { type Db, fetchPage, rowsOf, type Tables, type Trx } from '../../database';
 import { NEWEST_FIRST } from './timeline';
 
 export type CallRow = Selectable<Tables['call_logs']>;
@@ -24,9 +22,7 @@ export async function failWaitingCall(trx: Trx, column: 'agent_id' | 'lead_id', 
     .execute();
 }
 
-export async function insertCall(trx: Trx, call: Insertable<Tables['call_logs']>): Promise<void> {
-  await trx.insertInto('call_logs').values(call).execute();
-}
+export const { insert: insertCall, update: updateCall } = rowsOf('call_logs');
 
 export function findWaitingCalls(db: Db): Promise<CallRow[]> {
   return db.selectFrom('call_logs').selectAll().where(WAITING).execute();
@@ -45,10 +41,6 @@ export function claimWaitingCall(
     .where(WAITING)
     .returningAll()
     .executeTakeFirst();
-}
-
-export async function writeCallReport(trx: Trx, id: string, report: CallReport): Promise<void> {
-  await trx.updateTable('call_logs').set(report).where('id', '=', id).execute();
 }
 
 export function failOverdueCalls(

@@ -1,4 +1,4 @@
-import type { Buyer, Lead } from '@rel/domain/schemas/lead';
+import type { Buyer, Lead } from '@rel/domain';
 import {
   type Insertable,
   type InsertQueryBuilder,
@@ -8,7 +8,7 @@ import {
   type Updateable,
   type UpdateQueryBuilder,
 } from 'kysely';
-import type { Db, Tables, Trx } from '../../database';
+import { type Db, rowsOf, type Tables, type Trx } from '../../database';
 import { PROJECT_BRIEF } from '../projects';
 
 export type LeadRow = Selectable<Tables['leads']>;
@@ -83,9 +83,7 @@ export function listLeadsOfBuyer(db: Db, buyerId: string): Promise<Lead[]> {
   return selectLeads(db).where('leads.buyer_id', '=', buyerId).orderBy('leads.created_at', 'desc').execute();
 }
 
-export function amendLead(trx: Trx, id: string, change: LeadUpdate): Promise<LeadRow> {
-  return trx.updateTable('leads').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
-}
+export const { update: amendLead } = rowsOf('leads');
 
 /** A visit that no agent holds yet follows its buyer's budget. */
 export async function updateOfferedBudget(

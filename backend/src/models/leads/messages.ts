@@ -1,6 +1,5 @@
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import type { Message } from '@rel/domain/schemas/leadWork';
-import type { Insertable } from 'kysely';
+import type { Message, Page, PageQuery } from '@rel/domain';
+import { type Insertable, sql } from 'kysely';
 import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
 import { NEWEST_FIRST } from './timeline';
 
@@ -30,32 +29,24 @@ export function insertMessage(trx: Trx, message: Insertable<Tables['messages']>)
 /** When the sender wrote their `nth` latest message. */
 export async function findSendingTime(
   db: Db,
-  { lead_id, sender }: Pick<Message, 'lead_id' | 'sender'>,
+  author: Pick<Message, 'lead_id' | 'sender'>,
   nth: number,
 ): Promise<string | undefined> {
   const sent = db
     .selectFrom('messages')
     .select('created_at')
-    .where('lead_id', '=', lead_id)
-    .where('sender', '=', sender);
-  return (
-    await sent
-      .orderBy('seq', 'desc')
-      .offset(nth - 1)
-      .limit(1)
-      .executeTakeFirst()
-  )?.created_at;
+    .where((message) => message.and(author));
+  const [message] = await sent
+    .orderBy('seq', 'desc')
+    .offset(nth - 1)
+    .limit(1)
+    .execute();
+  return message?.created_at;
 }
 
 export async function markMessagesRead(trx: Trx, { lead_id, id }: Message): Promise<void> {
-  const last = trx.selectFrom('messages').select('seq').where('lead_id', '=', lead_id).where('id', '=', id);
-  await trx
-    .updateTable('messages')
-    .set({ unread: false, alert_at: null })
-    .where('lead_id', '=', lead_id)
-    .where('unread', '=', true)
-    .where('seq', '<=', last)
-    .execute();
+  await sql`update messages set unread = false, alert_at = null where lead_id = ${lead_id} and unread
+    and seq <= (select seq from messages where lead_id = ${lead_id} and id = ${id})`.execute(trx);
 }
 
 export function findUnseenMessages(db: Db, limit: number): Promise<{ lead_id: string }[]> {

@@ -1,7 +1,4 @@
-import type { CallOutcome, NoteKind } from '@rel/domain/rules/leadWork';
-import type { LeadStage } from '@rel/domain/rules/stages';
-import type { Buyer } from '@rel/domain/schemas/lead';
-import type { Message } from '@rel/domain/schemas/leadWork';
+import type { Buyer, CallOutcome, LeadStage, Message, NoteKind } from '@rel/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
 interface OfLead {

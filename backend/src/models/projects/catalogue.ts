@@ -1,7 +1,7 @@
-import type { Point } from '@rel/domain/rules/geo';
+import type { Point } from '@rel/domain';
 import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { committedSince, type Db } from '../../database';
+import { committedSince, type Db, exists } from '../../database';
 import { PROJECT_COLUMNS, type ProjectCore } from './projects';
 
 interface ChangedProjects {
@@ -56,14 +56,8 @@ export function openToAgent(agentId: string): RawBuilder<boolean> {
     select from leads own where own.project_id = projects.id and own.agent_id = ${agentId} offset 0))`;
 }
 
-export async function isOpenToAgent(db: Db, projectId: string, agentId: string): Promise<boolean> {
-  const found = await db
-    .selectFrom('projects')
-    .select('id')
-    .where('id', '=', projectId)
-    .where(openToAgent(agentId))
-    .executeTakeFirst();
-  return Boolean(found);
+export function isOpenToAgent(db: Db, projectId: string, agentId: string): Promise<boolean> {
+  return exists(db, sql`projects where id = ${projectId} and ${openToAgent(agentId)}`);
 }
 
 export async function insertSavedProject(db: Db, agent_id: string, project_id: string): Promise<void> {

@@ -1,9 +1,16 @@
-import type { StaffProjectQuery } from '@rel/domain/api/projects';
-import type { Page } from '@rel/domain/schemas/fields';
-import type { ProjectBrief } from '@rel/domain/schemas/lead';
-import type { StaffProject } from '@rel/domain/schemas/project';
-import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
-import { contains, type Db, fetchPage, hasId, NOW, type Tables, type Trx } from '../../database';
+import type { Page, ProjectBrief, StaffProject, StaffProjectQuery } from '@rel/domain';
+import { type Selectable, sql, type Updateable } from 'kysely';
+import {
+  contains,
+  type Db,
+  exists,
+  fetchPage,
+  hasId,
+  NOW,
+  rowsOf,
+  type Tables,
+  type Trx,
+} from '../../database';
 
 export const PROJECT_COLUMNS = [
   'id',
@@ -29,9 +36,7 @@ export type VerificationNote = Pick<Tables['verifications'], 'verified' | 'staff
 const FLAGGED = sql<boolean>`(verified and exists (select from register_import)
   and not exists (select from register_entries where regulator_id = projects.regulator_id))`;
 
-export function findProjectRow(db: Db, id: string): Promise<ProjectRow | undefined> {
-  return db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst();
-}
+export const { find: findProjectRow, insert: insertProject, update: updateProject } = rowsOf('projects');
 
 type StaffRow = ProjectCore & { flagged: boolean };
 
@@ -46,20 +51,8 @@ export function pageProjects(db: Db, { q = '', state, ...page }: StaffProjectQue
   return fetchPage(projects, { keys: [sql`lower(name)`, 'id'], direction: 'asc' }, page);
 }
 
-export async function insertProject(db: Db, project: Insertable<Tables['projects']>): Promise<string> {
-  return (await db.insertInto('projects').values(project).returning('id').executeTakeFirstOrThrow()).id;
-}
-
-export async function updateProject(trx: Trx, id: string, change: ProjectUpdate): Promise<void> {
-  await trx.updateTable('projects').set(change).where('id', '=', id).execute();
-}
-
 export async function writeVerification(trx: Trx, project_id: string, note: VerificationNote): Promise<void> {
-  await trx
-    .updateTable('projects')
-    .set({ verified: note.verified, verified_at: note.verified ? NOW : null })
-    .where('id', '=', project_id)
-    .execute();
+  await updateProject(trx, project_id, { verified: note.verified, verified_at: note.verified ? NOW : null });
   await trx
     .insertInto('verifications')
     .values({ project_id, ...note, staff_name: sql`(select name from staff where id = ${note.staff_id})` })
@@ -105,16 +98,9 @@ export async function upsertProjects(trx: Trx, projects: SheetProject[]): Promis
   return rows.map(({ id }) => id);
 }
 
-export async function isFileInUse(db: Db, path: string): Promise<boolean> {
-  const found = await db
-    .selectFrom('projects')
-    .select('id')
-    .where(
-      sql<boolean>`${path} = any(photos) or brochure = ${path} or floor_plans @> ${JSON.stringify([{ path }])}::jsonb`,
-    )
-    .limit(1)
-    .executeTakeFirst();
-  return Boolean(found);
+export function isFileInUse(db: Db, path: string): Promise<boolean> {
+  const asPlan = sql`floor_plans @> ${JSON.stringify([{ path }])}::jsonb`;
+  return exists(db, sql`projects where ${path} = any(photos) or brochure = ${path} or ${asPlan}`);
 }
 
 /** The agents who hold a lead or a registration at these projects. */

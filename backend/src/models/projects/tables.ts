@@ -1,5 +1,4 @@
-import type { ScoreFactors } from '@rel/domain/rules/projects';
-import type { FullProject } from '@rel/domain/schemas/project';
+import type { FullProject, ScoreFactors } from '@rel/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface StoredConfiguration {

@@ -1,13 +1,10 @@
-import type { DispatchState } from '@rel/domain/rules/queue';
-import type { Board, Dispatch } from '@rel/domain/schemas/offer';
+import type { Board, Dispatch, DispatchState, DispatchStatus } from '@rel/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { type Db, NOW, type Tables } from '../../database';
 import { IS_PENDING, OFFER_RECORD } from './offers';
 
 export const BOARD_ROWS = 100;
 
-/** A dispatch before it is put in words. */
-export type DispatchStatus = Omit<Dispatch, 'cause'> & { queue_empty: boolean };
 type BoardLead = Omit<Board['waiting'][number], keyof Dispatch>;
 
 const BOARD_LEAD = [

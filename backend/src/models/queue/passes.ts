@@ -1,5 +1,4 @@
-import type { Point } from '@rel/domain/rules/geo';
-import type { SkipReason, WaitReason } from '@rel/domain/rules/queue';
+import type { Point, SkipReason, WaitReason } from '@rel/domain';
 import { type RawBuilder, sql } from 'kysely';
 import { type Db, NOW, type Trx } from '../../database';
 

@@ -1,6 +1,4 @@
-import { distanceKm, type Point } from '@rel/domain/rules/geo';
-import type { OffReason } from '@rel/domain/rules/queue';
-import type { QueuePosition } from '@rel/domain/schemas/offer';
+import { distanceKm, type OffReason, type Point, type QueuePosition } from '@rel/domain';
 import { sql, type UpdateObject } from 'kysely';
 import { type Db, hasId, idList, NOW, type Tables, type Trx } from '../../database';
 import type { AgentRow } from '../accounts';

@@ -1,5 +1,4 @@
-import type { OfferState, OffReason, SkipReason, Slot, WaitReason } from '@rel/domain/rules/queue';
-import type { Offer } from '@rel/domain/schemas/offer';
+import type { Offer, OfferState, OffReason, SkipReason, Slot, WaitReason } from '@rel/domain';
 import type { Generated } from 'kysely';
 
 export interface QueueTables {

@@ -1,7 +1,4 @@
-import type { Slot } from '@rel/domain/rules/queue';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import type { Lead } from '@rel/domain/schemas/lead';
-import type { LeadTrail, Turn } from '@rel/domain/schemas/offer';
+import type { Lead, LeadTrail, Page, PageQuery, Slot, Turn } from '@rel/domain';
 import { sql } from 'kysely';
 import { type Db, fetchPage, NOW } from '../../database';
 import { selectLeads } from '../leads';

@@ -1,7 +1,6 @@
-import type { StaffLogEntry } from '@rel/domain/api/staff';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Page, PageQuery, StaffLogEntry } from '@rel/domain';
 import { type Insertable, sql } from 'kysely';
-import { type Db, fetchPage, type Rewrite, rewriteText, type Tables, type Trx } from '../../database';
+import { type Db, fetchPage, type Rewrite, rewriteText, rowsOf, type Tables, type Trx } from '../../database';
 
 export type NewLogEntry = Insertable<Tables['staff_log']> & { description: string };
 
@@ -12,9 +11,7 @@ export function pageStaffLog(db: Db, page: PageQuery): Promise<Page<StaffLogEntr
   return fetchPage(entries, { keys: ['id'], direction: 'desc' }, page);
 }
 
-export async function insertLogEntry(trx: Trx, entry: NewLogEntry): Promise<void> {
-  await trx.insertInto('staff_log').values(entry).execute();
-}
+export const { insert: insertLogEntry } = rowsOf('staff_log');
 
 export async function isLoggedSince(
   trx: Trx,

@@ -1,7 +1,6 @@
-import type { NewStaffMember, StaffMember } from '@rel/domain/api/staff';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { NewStaffMember, Page, PageQuery, StaffMember } from '@rel/domain';
 import { sql, type Updateable } from 'kysely';
-import { type Db, fetchPage, type Tables, type Trx } from '../../database';
+import { type Db, exists, fetchPage, type Tables, type Trx } from '../../database';
 
 const MEMBER = ['id', 'version', 'name', 'phone', 'admin', 'created_at'] as const;
 
@@ -29,15 +28,8 @@ export function updateStaff(trx: Trx, id: string, change: Updateable<Tables['sta
     .executeTakeFirstOrThrow();
 }
 
-export async function hasAdmin(db: Db): Promise<boolean> {
-  return Boolean(
-    await db
-      .selectFrom('staff')
-      .select('id')
-      .where('admin', '=', true)
-      .where('active', '=', true)
-      .executeTakeFirst(),
-  );
+export function hasAdmin(db: Db): Promise<boolean> {
+  return exists(db, sql`staff where admin and active`);
 }
 
 export async function upsertAdmin(db: Db, phone: string): Promise<void> {

@@ -1,7 +1,6 @@
-import type { ModuleEntry } from '@rel/domain/api/training';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { ModuleEntry, Page, PageQuery } from '@rel/domain';
 import { sql } from 'kysely';
-import { type Db, fetchPage, type Trx } from '../../database';
+import { type Db, exists, fetchPage, type Trx } from '../../database';
 
 const MODULE = ['id', 'version', 'title', 'topic', 'video_id', 'quiz'] as const;
 
@@ -40,10 +39,8 @@ export function deleteModule(db: Db, id: string): Promise<ModuleRow | undefined>
   return db.deleteFrom('training_modules').where('id', '=', id).returning(MODULE).executeTakeFirst();
 }
 
-export async function isVideoInUse(db: Db, videoId: string): Promise<boolean> {
-  return Boolean(
-    await db.selectFrom('training_modules').select('id').where('video_id', '=', videoId).executeTakeFirst(),
-  );
+export function isVideoInUse(db: Db, videoId: string): Promise<boolean> {
+  return exists(db, sql`training_modules where video_id = ${videoId}`);
 }
 
 export async function bestScores(db: Db, agentId: string): Promise<Map<string, number>> {

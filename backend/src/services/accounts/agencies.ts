@@ -1,6 +1,4 @@
-import type { Agency, AgencyDraft } from '@rel/domain/api/accounts';
-import { conflict, notFound, orNotFound } from '@rel/domain/failure';
-import type { IfVersion } from '@rel/domain/schemas/fields';
+import { type Agency, type AgencyDraft, conflict, type IfVersion, notFound, orNotFound } from '@rel/domain';
 import type { Context } from '../../context';
 import {
   advisoryLock,

@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { invalid, unavailable } from '@rel/domain/failure';
-import { HOUR, later, MINUTE, SECOND } from '@rel/domain/rules/ist';
+import { HOUR, invalid, later, MINUTE, SECOND, TEXTS, unavailable } from '@rel/domain';
 import { describeError } from '../../config/log';
 import { getsCodes } from '../../config/settings';
 import { sameSecret } from '../../config/vault';
@@ -13,11 +12,10 @@ import {
   insertCode,
   insertWrongGuess,
   listCodesSince,
-  markCodeUsed,
   nthLastTime,
   type Source,
+  updateCode,
 } from '../../models/accounts/codes';
-import { TEXTS } from '../../wording/texts';
 import { enforceRateLimit } from './rateLimits';
 
 const CODE_LIFE = 5 * MINUTE;
@@ -90,7 +88,7 @@ export async function redeemCode(ctx: Context, phone: string, code: string, gues
       [{ phone_digest: from.phone_digest }, GUESSES.phone - open.length + 1],
     ]);
     const match = open.find(({ code_digest }) => sameSecret(ctx.vault.digest(phone + code), code_digest));
-    await (match ? markCodeUsed(trx, match.id) : insertWrongGuess(trx, from, open));
+    await (match ? updateCode(trx, match.id, { used: true }) : insertWrongGuess(trx, from, open));
     return match ? null : 'Wrong code. Check the SMS and try again';
   });
   if (problem) throw invalid('code', problem);

@@ -1,4 +1,4 @@
-import type { Agency } from '@rel/domain/api/accounts';
+import type { Agency } from '@rel/domain';
 
 export interface AccountEvents {
   'agent.onboarded': { agent_id: string };

@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { conflict, Failure } from '@rel/domain/failure';
-import { SECOND } from '@rel/domain/rules/ist';
+import { conflict, Failure, SECOND } from '@rel/domain';
 import { describeError } from '../../config/log';
 import type { Context } from '../../context';
 import { type Db, isLockConflict } from '../../database';
@@ -45,9 +44,9 @@ export async function actOnce(
   key: KeyedRequest,
   anonymous: boolean,
   act: () => Promise<unknown>,
-): Promise<{ data: unknown; replayed: boolean }> {
+): Promise<unknown> {
   const sealed = await claimOrReplay(db, key, anonymous);
-  if (sealed) return { data: JSON.parse(vault.open(sealed)), replayed: true };
+  if (sealed) return JSON.parse(vault.open(sealed));
   // The caller still gets the outcome if it cannot be stored.
   const warn = (error: unknown): void => void log.warn('storing a reply failed', describeError(error));
   const renewal = setInterval(
@@ -57,7 +56,7 @@ export async function actOnce(
   try {
     const data = await act();
     await updateKey(db, key, 0, vault.seal(JSON.stringify(data))).catch(warn);
-    return { data, replayed: false };
+    return data;
   } catch (error) {
     // A refusal was rolled back, so the key is free again. Any other error may have come after the commit.
     const refused = error instanceof Failure || isLockConflict(error);

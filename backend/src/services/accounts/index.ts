@@ -14,7 +14,7 @@ export {
   pruneIdempotencyKeys,
 } from '../../models/accounts/idempotencyKeys';
 export { type City, isActiveStaff, listOpenCities } from '../../models/accounts/installation';
-export { eraseNotices, insertNotice, type NewNotice, type StoredNotice } from '../../models/accounts/notices';
+export { eraseNotices, insertNotice, type NewNotice } from '../../models/accounts/notices';
 export { hasSession, type SignedIn } from '../../models/accounts/sessions';
 export {
   approveMember,

@@ -1,9 +1,8 @@
-import { notFound } from '@rel/domain/failure';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import { notFound, type Page, type PageQuery, type StoredNotice } from '@rel/domain';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';
-import { countUnread, markReadThrough, pageNotices, type StoredNotice } from '../../models/accounts/notices';
+import { countUnread, markReadThrough, pageNotices } from '../../models/accounts/notices';
 
 export async function listNotices(
   { db }: Context,

@@ -1,6 +1,4 @@
-import { Failure, TooManyRequests } from '@rel/domain/failure';
-import { millis, MINUTE, SECOND } from '@rel/domain/rules/ist';
-import { countOf } from '@rel/domain/rules/text';
+import { countOf, Failure, millis, MINUTE, SECOND, TooManyRequests } from '@rel/domain';
 import { Semaphore } from 'async-mutex';
 import { MemoryStore, type Options } from 'express-rate-limit';
 
@@ -24,8 +22,8 @@ export function enforceRateLimit(
   const wait = oldestUse ? millis(oldestUse) + span - millis(now) : 0;
   if (wait <= 0) return;
   const minutes = Math.ceil(wait / MINUTE);
-  const inWords = minutes > 60 ? countOf(Math.ceil(minutes / 60), 'hour') : countOf(minutes, 'minute');
-  throw new TooManyRequests(`${cause}. Try again in ${inWords}`, Math.ceil(wait / SECOND));
+  const label = minutes > 60 ? countOf(Math.ceil(minutes / 60), 'hour') : countOf(minutes, 'minute');
+  throw new TooManyRequests(`${cause}. Try again in ${label}`, Math.ceil(wait / SECOND));
 }
 
 /** Runs a step of a request once its user has a free slot. */

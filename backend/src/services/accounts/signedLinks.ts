@@ -1,6 +1,4 @@
-import { API_PREFIX } from '@rel/domain/api/paths';
-import { unauthorized } from '@rel/domain/failure';
-import { type Instant, millis } from '@rel/domain/rules/ist';
+import { API_PREFIX, type Instant, millis, unauthorized } from '@rel/domain';
 import { sameSecret } from '../../config/vault';
 import type { Context } from '../../context';
 import { readClock } from '../../database';

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
-import type { OpsBooking } from '@rel/domain/api/billing';
-import { invalid, notFound } from '@rel/domain/failure';
+import { invalid, notFound, type OpsBooking } from '@rel/domain';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';

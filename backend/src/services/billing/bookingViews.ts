@@ -1,9 +1,22 @@
-import { memberBookingSchema } from '@rel/domain/api/accounts';
-import type { Booking, Invoice, OpsBooking, OpsBookingQuery, Payee } from '@rel/domain/api/billing';
-import type { Reply } from '@rel/domain/api/contract';
-import { notFound } from '@rel/domain/failure';
-import { addMonths, istInstant, istMonth, later, MINUTE } from '@rel/domain/rules/ist';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import {
+  addMonths,
+  type Booking,
+  type Invoice,
+  istInstant,
+  istMonth,
+  later,
+  memberBookingSchema,
+  MINUTE,
+  notFound,
+  type OpsBooking,
+  type OpsBookingQuery,
+  orNotFound,
+  type Page,
+  type PageQuery,
+  type Payee,
+  type Reply,
+  wordInvoice,
+} from '@rel/domain';
 import type { Context, TrxContext } from '../../context';
 import { readClock } from '../../database';
 import {
@@ -114,4 +127,12 @@ export async function listMemberPayouts(
   const bookings = await listBookings(ctx, { agency_id: agencyId }, page);
   // Parsing drops every field that the schema does not list.
   return { ...bookings, items: bookings.items.map((booking) => memberBookingSchema.parse(booking)) };
+}
+
+/** Drawn from the invoice's row on every request, so no file holds a payee after their deletion. */
+export async function renderInvoice(ctx: Context, id: string): Promise<{ number: string; pdf: Buffer }> {
+  const invoice = orNotFound(await findInvoice(ctx.db, id), 'Invoice');
+  // Loaded on first use, since pdfkit would slow every start.
+  const { drawInvoice } = await import('./invoicePdf');
+  return { number: invoice.number, pdf: await drawInvoice(wordInvoice(invoice, openPayee(ctx, invoice))) };
 }

@@ -15,6 +15,7 @@ export {
   listMemberPayouts,
   listOpsBookings,
   openPayee,
+  renderInvoice,
 } from './bookingViews';
 export {
   cancelBooking,
@@ -25,6 +26,5 @@ export {
   recordAgreement,
 } from './bookings';
 export type { BillingEvents } from './events';
-export { renderInvoice } from './invoiceDocument';
 export { currentPayee, raiseInvoice } from './invoices';
 export { approveInvoice, payInvoice, rejectInvoice, revealPayee } from './payouts';

@@ -1,22 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { LIGHT } from '@rel/domain/palette';
+import { type InvoiceSheet, LIGHT } from '@rel/domain';
 import PDFDocument from 'pdfkit';
-
-/** An invoice in words, ready to be laid out. */
-export interface InvoiceSheet {
-  title: string;
-  number: string;
-  issuedAt: string;
-  stamp: string | null;
-  /** A name, then the lines under it. */
-  supplier: string[];
-  recipient: string[];
-  facts: [string, string][];
-  amounts: [string, string][];
-  total: string;
-  footnote: string;
-}
 
 type Pdf = PDFKit.PDFDocument;
 

@@ -1,9 +1,9 @@
-export { insertOwnClient, writeNeeds } from '../../models/buyers/buyers';
+export { insertBuyer, updateBuyer } from '../../models/buyers/buyers';
 export { eraseRegistrations, type SealedRegistration } from '../../models/buyers/registrations';
 export { addBuyer, decideOnBuyer, editBuyer, receiveEnquiry } from './buyers';
 export { changeRegistration, lockClaim, sweepLapsedRegistrations } from './claims';
 export type { BuyerEvents } from './events';
-export { type AssessedBuyer, listBuyers, showBuyer } from './readiness';
+export { listBuyers, showBuyer } from './readiness';
 export {
   decideRegistration,
   hasLeadInWindow,

@@ -1,25 +1,17 @@
-import type { BuyerQuery } from '@rel/domain/api/buyers';
-import { notFound } from '@rel/domain/failure';
-import { toE164 } from '@rel/domain/rules/phone';
-import { entryPrices } from '@rel/domain/rules/projectStatistics';
-import type { Page } from '@rel/domain/schemas/fields';
+import {
+  type AssessedBuyer,
+  type BuyerQuery,
+  entryPrices,
+  notFound,
+  type Page,
+  type ScoredBuyer,
+  toE164,
+} from '@rel/domain';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';
-import {
-  type BuyerFilter,
-  type EntryPrices,
-  findScoredBuyer,
-  pageBuyers,
-  type ScoredBuyer,
-} from '../../models/buyers/buyers';
+import { type BuyerFilter, type EntryPrices, findScoredBuyer, pageBuyers } from '../../models/buyers/buyers';
 import { verifiedProjects } from '../projects';
-
-export type AssessedBuyer = ScoredBuyer & {
-  readiness: number;
-  /** The lowest price of the wanted configuration in a verified project. */
-  entry_price: number | undefined;
-};
 
 function assess(buyer: ScoredBuyer, prices: EntryPrices): AssessedBuyer {
   const { budget, timing, answers } = buyer.parts;

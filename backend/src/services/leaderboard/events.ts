@@ -1,4 +1,4 @@
-import type { Milestone } from '@rel/domain/api/leaderboard';
+import type { Milestone } from '@rel/domain';
 
 export interface LeaderboardEvents {
   'points.changed': { agent_id: string };

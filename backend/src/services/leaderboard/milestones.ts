@@ -1,7 +1,11 @@
-import type { Reply } from '@rel/domain/api/contract';
-import type { Milestone, MilestoneEntry } from '@rel/domain/api/leaderboard';
-import { orNotFound } from '@rel/domain/failure';
-import type { IfVersion, PageQuery } from '@rel/domain/schemas/fields';
+import {
+  type IfVersion,
+  type Milestone,
+  type MilestoneEntry,
+  orNotFound,
+  type PageQuery,
+  type Reply,
+} from '@rel/domain';
 import type { Context } from '../../context';
 import { lockRow, requireVersion, transact } from '../../database';
 import { emit } from '../../events';
@@ -47,10 +51,7 @@ export function saveMilestone(
   return transact(ctx, async (trx) => {
     const before = id ? orNotFound(await lockRow(trx, 'milestones', id), 'Milestone') : undefined;
     requireVersion(before, version);
-    const milestone = orNotFound(
-      await (id ? updateMilestone(trx, id, entry) : insertMilestone(trx, entry)),
-      'Milestone',
-    );
+    const milestone = await (id ? updateMilestone(trx, id, entry) : insertMilestone(trx, entry));
     await emit(trx, 'milestone.saved', { milestone, before });
     return milestone;
   });

@@ -1,6 +1,6 @@
 import type { Trx } from '../../database';
 import { emit } from '../../events';
-import { deletePoints, insertPoints, type LedgerRow } from '../../models/leaderboard/points';
+import { deletePoints, insertPoints, type LedgerRow } from '../../models/leaderboard/scores';
 
 const POINTS = { visit_done: 10, booked: 100 };
 

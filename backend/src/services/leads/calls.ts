@@ -1,9 +1,15 @@
-import type { Reply } from '@rel/domain/api/contract';
-import type { CallReport } from '@rel/domain/api/leads';
-import { conflict, notFound, orNotFound } from '@rel/domain/failure';
-import { HOUR, later, MINUTE } from '@rel/domain/rules/ist';
-import { DIAL_WITHIN_MINUTES } from '@rel/domain/rules/leadWork';
-import { toE164 } from '@rel/domain/rules/phone';
+import {
+  type CallReport,
+  conflict,
+  DIAL_WITHIN_MINUTES,
+  HOUR,
+  later,
+  MINUTE,
+  notFound,
+  orNotFound,
+  type Reply,
+  toE164,
+} from '@rel/domain';
 import type { Context } from '../../context';
 import { lockRow, readClock, transact } from '../../database';
 import { emit } from '../../events';
@@ -13,7 +19,7 @@ import {
   failOverdueCalls,
   failWaitingCall,
   insertCall,
-  writeCallReport,
+  updateCall,
 } from '../../models/leads/calls';
 import { findAgentByPhone, lockAgent, nationalNumber } from '../accounts';
 import { lockOwnLead, type OwnLead, requireReachable } from './guards';
@@ -68,7 +74,7 @@ export function endCall(ctx: Context, id: string, { outcome, duration_s }: CallR
     const call = await lockRow(trx, 'call_logs', id);
     if (!call?.reached_switch) throw notFound('Call');
     if (call.outcome) return;
-    await writeCallReport(trx, id, { outcome, duration_s: outcome === 'answered' ? duration_s : 0 });
+    await updateCall(trx, id, { outcome, duration_s: outcome === 'answered' ? duration_s : 0 });
     await emit(trx, 'call.updated', call);
   });
 }

@@ -1,6 +1,4 @@
-import { LEAD_TRANSITIONS } from '@rel/domain/rules/stages';
-import type { Lead } from '@rel/domain/schemas/lead';
-import type { Message } from '@rel/domain/schemas/leadWork';
+import { type Lead, LEAD_TRANSITIONS, type Message } from '@rel/domain';
 import type { LeadRow } from '../../models/leads/leads';
 
 export interface LeadChange {

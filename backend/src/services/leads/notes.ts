@@ -1,5 +1,4 @@
-import { hidePhones } from '@rel/domain/rules/hiddenPhones';
-import type { Note, NoteDraft } from '@rel/domain/schemas/leadWork';
+import { hidePhones, type Note, type NoteDraft } from '@rel/domain';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';

@@ -1,14 +1,19 @@
-import type { OwnClientNeeds } from '@rel/domain/api/leads';
-import { conflict, invalid } from '@rel/domain/failure';
-import { DAY, HOUR, millis } from '@rel/domain/rules/ist';
-import type { Slot } from '@rel/domain/rules/queue';
-import type { AgentLead } from '@rel/domain/schemas/leadWork';
+import {
+  type AgentLead,
+  conflict,
+  DAY,
+  HOUR,
+  invalid,
+  millis,
+  type OwnClientNeeds,
+  type Slot,
+} from '@rel/domain';
 import type { Context } from '../../context';
 import { readClock, transact, type Trx } from '../../database';
 import { emit } from '../../events';
 import { amendLead, type LeadRow } from '../../models/leads/leads';
 import { enforceRateLimit, lockAgent } from '../accounts';
-import { writeNeeds } from '../buyers';
+import { updateBuyer } from '../buyers';
 import { requireProjectRow } from '../projects';
 import { linkSentAt } from './buyerLinks';
 import { checkSlot, lockOpenLead, type OwnLead, requireUpcoming } from './guards';
@@ -52,7 +57,7 @@ export function fillInNeeds(ctx: Context, own: OwnLead, needs: OwnClientNeeds): 
     const project = await requireProjectRow(trx, lead.project_id);
     const wanted = project.configurations.find(({ type }) => type === needs.config_wanted);
     if (!wanted) throw invalid('config_wanted', `This project has no ${needs.config_wanted}`);
-    await writeNeeds(trx, lead.buyer_id, needs);
+    await updateBuyer(trx, lead.buyer_id, needs);
     await amendLead(trx, lead.id, { ...needs, ...estimateFor(project, wanted) });
     await emit(trx, 'lead.needs_changed', { lead });
   });

@@ -1,14 +1,17 @@
-import { conflict, type Failure, forbidden, notFound } from '@rel/domain/failure';
-import { LEAD_CLOSED_MESSAGE } from '@rel/domain/rules/leadWork';
-import { estimateEarning } from '@rel/domain/rules/money';
 import {
+  conflict,
+  estimateEarning,
+  type Failure,
+  forbidden,
   isHeld,
+  LEAD_CLOSED_MESSAGE,
   LEAD_STATUS,
   LEAD_TRANSITIONS,
   type LeadAction,
   type LeadStage,
+  notFound,
   transitionOf,
-} from '@rel/domain/rules/stages';
+} from '@rel/domain';
 import { type Trx, violates } from '../../database';
 import { emit } from '../../events';
 import { failWaitingCall } from '../../models/leads/calls';

@@ -1,6 +1,4 @@
-import { orNotFound } from '@rel/domain/failure';
-import { regulatorIdKind } from '@rel/domain/rules/regulator';
-import type { FullProject, StaffProject } from '@rel/domain/schemas/project';
+import { type FullProject, orNotFound, regulatorIdKind, type StaffProject } from '@rel/domain';
 import type { Context } from '../../context';
 import { advisoryLock, type Db, lockRow, transact, type Trx } from '../../database';
 import { emit } from '../../events';
@@ -51,6 +49,5 @@ export function changeProject(
 }
 
 export async function saveProjectChange(trx: Trx, before: ProjectRow, change: ProjectUpdate): Promise<void> {
-  await updateProject(trx, before.id, change);
-  await emit(trx, 'project.edited', { project: await requireProjectRow(trx, before.id), before });
+  await emit(trx, 'project.edited', { project: await updateProject(trx, before.id, change), before });
 }

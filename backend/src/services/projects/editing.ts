@@ -1,11 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Reply } from '@rel/domain/api/contract';
-import type { StaffProjectQuery } from '@rel/domain/api/projects';
-import { conflict, invalid } from '@rel/domain/failure';
-import { toBasisPoints } from '@rel/domain/rules/money';
-import { weightedScore } from '@rel/domain/rules/projects';
-import type { IfVersion } from '@rel/domain/schemas/fields';
-import type { NewProject, ProjectChange, StaffProject } from '@rel/domain/schemas/project';
+import {
+  conflict,
+  type IfVersion,
+  invalid,
+  type NewProject,
+  type ProjectChange,
+  type Reply,
+  type StaffProject,
+  type StaffProjectQuery,
+  toBasisPoints,
+  weightedScore,
+} from '@rel/domain';
 import type { Context } from '../../context';
 import { readClock, requireVersion, type Trx, violates } from '../../database';
 import { emit } from '../../events';
@@ -14,7 +19,7 @@ import { listOpenCities } from '../accounts';
 import { changeCatalogue, changeProject, saveProjectChange, showProjectToStaff } from './changes';
 import { projectLocator } from './placement';
 import { clearVerifications } from './verification';
-import { requireProjectRow, toProject } from './views';
+import { toProject } from './views';
 
 export async function listProjectsForStaff(
   { db }: Context,
@@ -55,15 +60,15 @@ export function createProject(ctx: Context, project: NewProject): Promise<StaffP
   const rating = toRating(project);
   if (!rating) throw invalid('score', 'Give a score, or its five factors');
   return changeCatalogue(ctx, async (trx) => {
-    const id = await insertProject(trx, {
+    const created = await insertProject(trx, {
       ...fields,
       ...rating,
       ...(await locate(trx, project)),
       commission_bp: toBasisPoints(commission_pct),
       configurations: JSON.stringify(configurations),
     }).catch(refuseTakenNumber);
-    await emit(trx, 'project.created', { project: await requireProjectRow(trx, id) });
-    return showProjectToStaff({ db: trx }, id);
+    await emit(trx, 'project.created', { project: created });
+    return showProjectToStaff({ db: trx }, created.id);
   });
 }
 

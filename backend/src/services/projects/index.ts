@@ -21,6 +21,5 @@ export { addPicture, orderPhotos, removeProjectFile, setBrochure } from './galle
 export { PROJECT_FOLDER, storeBrochure, storePicture } from './pictures';
 export { describeRegister, importRegister } from './registerImport';
 export { importSheet } from './sheetImport';
-export { hideUnverifiedDetails } from './unverified';
 export { lockVerifiedProject, unverifyProject, verifyProject } from './verification';
-export { requireProjectRow } from './views';
+export { hideUnverifiedDetails, requireProjectRow } from './views';

@@ -1,5 +1,4 @@
-import { distanceKm, type Point } from '@rel/domain/rules/geo';
-import { localityKey } from '@rel/domain/rules/projects';
+import { distanceKm, localityKey, type Point } from '@rel/domain';
 import type { City } from '../accounts';
 
 const CITY_RADIUS_KM = 80;

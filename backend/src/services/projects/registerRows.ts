@@ -1,6 +1,4 @@
-import { invalid } from '@rel/domain/failure';
-import { toRegulatorId } from '@rel/domain/rules/regulator';
-import { toWords } from '@rel/domain/rules/textSearch';
+import { invalid, toRegulatorId, toWords } from '@rel/domain';
 import type { RegisterEntry } from '../../models/projects/register';
 import { readTable } from '../../uploads/table';
 

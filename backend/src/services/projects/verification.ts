@@ -1,5 +1,4 @@
-import { conflict, invalid, orNotFound } from '@rel/domain/failure';
-import type { StaffProject } from '@rel/domain/schemas/project';
+import { conflict, invalid, orNotFound, type StaffProject } from '@rel/domain';
 import type { Context } from '../../context';
 import { lockRow, type Trx } from '../../database';
 import { emit } from '../../events';

@@ -1,8 +1,13 @@
-import { orNotFound } from '@rel/domain/failure';
-import { estimateEarning } from '@rel/domain/rules/money';
-import { pricePerSqft } from '@rel/domain/rules/projects';
-import type { FullProject, Project } from '@rel/domain/schemas/project';
+import {
+  estimateEarning,
+  type FullProject,
+  orNotFound,
+  pricePerSqft,
+  type Project,
+  type ProjectBrief,
+} from '@rel/domain';
 import type { Db } from '../../database';
+import { isOpenToAgent } from '../../models/projects/catalogue';
 import { findProjectRow, type ProjectCore, type ProjectRow } from '../../models/projects/projects';
 import { lookUpInRegister } from '../../models/projects/register';
 
@@ -43,4 +48,27 @@ export async function toFullProject(db: Db, row: ProjectRow): Promise<FullProjec
     ...{ floor_plans, brochure, score_factors, rated_at, priced_at, verified_at },
     register: await lookUpInRegister(db, row.regulator_id),
   };
+}
+
+const HIDDEN_DETAILS = {
+  name: 'A project that is no longer verified',
+  developer: '',
+  locality: '',
+  lat: 0,
+  lng: 0,
+  score: 0,
+  verified: false,
+  photo: null,
+};
+
+/** An agent keeps their own offer or registration, but sees its unverified project only through a lead. */
+export async function hideUnverifiedDetails<Owned extends { project: ProjectBrief }>(
+  db: Db,
+  agentId: string,
+  owned: Owned,
+): Promise<Owned> {
+  const { id, verified } = owned.project;
+  return verified || (await isOpenToAgent(db, id, agentId))
+    ? owned
+    : { ...owned, project: { id, ...HIDDEN_DETAILS } };
 }

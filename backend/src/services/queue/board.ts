@@ -1,11 +1,9 @@
-import { orNotFound } from '@rel/domain/failure';
-import type { Board, LeadTrail } from '@rel/domain/schemas/offer';
+import { type Board, type DispatchStatus, type LeadTrail, orNotFound } from '@rel/domain';
 import type { Context } from '../../context';
 import { type Db, readConsistently } from '../../database';
 import {
   BOARD_ROWS,
   countBoard,
-  type DispatchStatus,
   findDispatchStatus,
   listPendingOffers,
   listWaitingLeads,

@@ -1,5 +1,4 @@
-import type { OffReason } from '@rel/domain/rules/queue';
-import type { Offer } from '@rel/domain/schemas/offer';
+import type { Offer, OffReason } from '@rel/domain';
 import type { OfferRow } from '../../models/queue/offers';
 import type { LeadRow } from '../leads';
 

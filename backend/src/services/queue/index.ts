@@ -1,4 +1,4 @@
-export { type DispatchStatus, readVitals } from '../../models/queue/board';
+export { readVitals } from '../../models/queue/board';
 export {
   deleteDispatch,
   findDispatch,

@@ -1,4 +1,4 @@
-import type { PlatformSettings, StaffMember } from '@rel/domain/api/staff';
+import type { PlatformSettings, StaffMember } from '@rel/domain';
 
 export interface StaffEvents {
   'staff.added': { member: StaffMember };

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { invalid } from '@rel/domain/failure';
-import { addDays, istDay, istInstant } from '@rel/domain/rules/ist';
+import { addDays, invalid, istDay, istInstant } from '@rel/domain';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';

@@ -1,8 +1,7 @@
-import type { Notice } from '@rel/domain/api/accounts';
-import { formatIstDate } from '@rel/domain/rules/ist';
-import { rupees } from '@rel/domain/rules/money';
-import type { PushContent } from '@rel/domain/rules/pushes';
-import type { StoredNotice } from '../services/accounts';
+import type { Notice } from '../api/accounts';
+import { formatIstDate } from './ist';
+import { rupees } from './money';
+import type { PushContent } from './pushes';
 
 interface Template<Details> {
   kind: Notice['kind'];
@@ -133,6 +132,10 @@ export const NOTICES = {
 };
 export type NoticeName = keyof typeof NOTICES;
 export type NoticeDetails<Name extends NoticeName> = Parameters<(typeof NOTICES)[Name]['body']>[0];
+
+/** Notices from 0.1.0 have their text in place of a template. */
+export type StoredNotice = Omit<Notice, 'title' | 'body'> &
+  Record<'template' | 'title' | 'body', string | null> & { details: unknown };
 
 export function wordNotice({ template: name, details, title, body, ...notice }: StoredNotice): Notice {
   const wording = NOTICES[name as NoticeName] as Template<unknown> | undefined;

@@ -1,7 +1,15 @@
-import { TIMING_LABELS } from '@rel/domain/rules/buyers';
-import { rupeesShort } from '@rel/domain/rules/money';
-import type { RatedBuyer } from '@rel/domain/schemas/buyer';
-import type { AssessedBuyer } from '../services/buyers';
+import type { PlatformBuyer, RatedBuyer } from '../schemas/buyer';
+import { TIMING_LABELS } from './buyers';
+import { rupeesShort } from './money';
+
+export type ReadinessParts = Record<'budget' | 'timing' | 'answers', number>;
+export type ScoredBuyer = PlatformBuyer & { parts: ReadinessParts };
+
+export type AssessedBuyer = ScoredBuyer & {
+  readiness: number;
+  /** The lowest price of the wanted configuration in a verified project. */
+  entry_price: number | undefined;
+};
 
 function budgetReason({ config_wanted: type, entry_price, parts }: AssessedBuyer): string {
   if (!entry_price) return `No verified project has a ${type} for sale`;

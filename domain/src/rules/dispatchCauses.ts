@@ -1,11 +1,8 @@
-import {
-  type DispatchState,
-  MAX_DRIVE_MINUTES,
-  WAIT_REASONS,
-  type WaitReason,
-} from '@rel/domain/rules/queue';
-import type { Board, LeadTrail } from '@rel/domain/schemas/offer';
-import type { BoardRows, DispatchStatus, TrailRows } from '../services/queue';
+import type { Dispatch } from '../schemas/offer';
+import { type DispatchState, MAX_DRIVE_MINUTES, WAIT_REASONS, type WaitReason } from './queue';
+
+/** A dispatch before it is put in words. */
+export type DispatchStatus = Omit<Dispatch, 'cause'> & { queue_empty: boolean };
 
 const STATE_CAUSES: Record<DispatchState, string> = {
   offering: 'An agent is deciding',
@@ -29,15 +26,9 @@ function causeOf({ state, reasons, queue_empty }: DispatchStatus): string {
   return `Every agent in the queue ${causes.join(' or ')}`;
 }
 
-function wordDispatch<Row extends DispatchStatus>(row: Row): Omit<Row, 'queue_empty'> & { cause: string } {
+export function wordDispatch<Row extends DispatchStatus>(
+  row: Row,
+): Omit<Row, 'queue_empty'> & { cause: string } {
   const { queue_empty, ...shown } = row;
   return { ...shown, cause: causeOf(row) };
-}
-
-export function wordBoard(board: BoardRows): Board {
-  return { ...board, waiting: board.waiting.map(wordDispatch) };
-}
-
-export function wordTrail({ dispatch, ...trail }: TrailRows): LeadTrail {
-  return { ...trail, dispatch: dispatch ? wordDispatch(dispatch) : null };
 }

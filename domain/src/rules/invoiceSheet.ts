@@ -1,15 +1,44 @@
-import type { Payee } from '@rel/domain/api/billing';
-import { orNotFound } from '@rel/domain/failure';
-import { paiseInRupees } from '@rel/domain/rules/gst';
-import { formatIstDate } from '@rel/domain/rules/ist';
-import { rupees } from '@rel/domain/rules/money';
-import { maskAllBut } from '@rel/domain/rules/text';
-import type { Context } from '../../context';
-import { findInvoice, type InvoiceRow } from '../../models/billing/invoices';
-import { openPayee } from './bookingViews';
-import type { InvoiceSheet } from './invoicePdf';
+import type { Invoice, Payee } from '../api/billing';
+import { paiseInRupees } from './gst';
+import { formatIstDate } from './ist';
+import { rupees } from './money';
+import { maskAllBut } from './text';
+
+/** What an invoice says of the platform and of the sale. */
+export interface Particulars {
+  legal_name: string;
+  address: string;
+  gstin: string;
+  regulator_agent_id: string;
+  project: string;
+  project_regulator_id: string;
+  city: string;
+  state_code: string;
+  buyer_ref: string;
+  unit_value: number;
+}
+
+type StoredInvoice = Pick<Invoice, 'number' | 'state' | 'amount' | 'taxes' | 'total' | 'created_at'> & {
+  particulars: Particulars;
+};
+
+/** An invoice in words, ready to be laid out. */
+export interface InvoiceSheet {
+  title: string;
+  number: string;
+  issuedAt: string;
+  stamp: string | null;
+  /** A name, then the lines under it. */
+  supplier: string[];
+  recipient: string[];
+  facts: [string, string][];
+  amounts: [string, string][];
+  total: string;
+  footnote: string;
+}
 
 const SAC = '997222';
+
 const SHOWN_CHARACTERS = 4;
 
 /** The PAN and account are masked, since staff can open the PDF before they approve it. */
@@ -23,7 +52,7 @@ function supplierLines(payee: Payee | null, city: string): string[] {
   ];
 }
 
-function amountLines({ amount, taxes, total }: InvoiceRow): [string, string][] {
+function amountLines({ amount, taxes, total }: StoredInvoice): [string, string][] {
   const rounding = taxes.reduce((rest, { paise }) => rest - paise, (total - amount) * 100);
   const lines: [string, number][] = [
     [`Commission on the sale of a home (SAC ${SAC})`, amount * 100],
@@ -33,7 +62,7 @@ function amountLines({ amount, taxes, total }: InvoiceRow): [string, string][] {
   return lines.map(([label, paise]) => [label, paiseInRupees(paise)]);
 }
 
-function wordInvoice(invoice: InvoiceRow, payee: Payee | null): InvoiceSheet {
+export function wordInvoice(invoice: StoredInvoice, payee: Payee | null): InvoiceSheet {
   const { particulars: sale } = invoice;
   const taxed = invoice.taxes.length > 0;
   return {
@@ -57,12 +86,4 @@ function wordInvoice(invoice: InvoiceRow, payee: Payee | null): InvoiceSheet {
     total: paiseInRupees(invoice.total * 100),
     footnote: `${taxed ? 'Tax is not payable on reverse charge. ' : ''}Raised by the supplier in the Real Estate Lead app.`,
   };
-}
-
-/** Drawn from the invoice's row on every request, so no file holds a payee after their deletion. */
-export async function renderInvoice(ctx: Context, id: string): Promise<{ number: string; pdf: Buffer }> {
-  const invoice = orNotFound(await findInvoice(ctx.db, id), 'Invoice');
-  // Loaded on first use, since pdfkit would slow every start.
-  const { drawInvoice } = await import('./invoicePdf');
-  return { number: invoice.number, pdf: await drawInvoice(wordInvoice(invoice, openPayee(ctx, invoice))) };
 }

@@ -1,5 +1,5 @@
-import { formatIstDate, formatIstTime } from '@rel/domain/rules/ist';
-import type { Slot } from '@rel/domain/rules/queue';
+import { formatIstDate, formatIstTime } from './ist';
+import type { Slot } from './queue';
 
 /** Every SMS. */
 export const TEXTS = {

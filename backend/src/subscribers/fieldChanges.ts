@@ -1,13 +1,18 @@
-import type { Agency } from '@rel/domain/api/accounts';
-import type { MilestoneEntry } from '@rel/domain/api/leaderboard';
-import type { PlatformSettings, StaffLogEntry, StaffMember } from '@rel/domain/api/staff';
-import type { ModuleEntry } from '@rel/domain/api/training';
-import { TIMING_LABELS } from '@rel/domain/rules/buyers';
-import { formatIstDate, formatIstTime } from '@rel/domain/rules/ist';
-import { rupees } from '@rel/domain/rules/money';
-import { LEAD_STATUS } from '@rel/domain/rules/stages';
-import { TOPIC_NAMES } from '@rel/domain/rules/training';
-import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
+import {
+  type Agency,
+  formatIstDate,
+  formatIstTime,
+  LEAD_STATUS,
+  type MilestoneEntry,
+  type ModuleEntry,
+  type PlatformBuyer,
+  type PlatformSettings,
+  rupees,
+  type StaffLogEntry,
+  type StaffMember,
+  TIMING_LABELS,
+  TOPIC_NAMES,
+} from '@rel/domain';
 import type { BookingRow } from '../services/billing';
 import type { LeadRow } from '../services/leads';
 import type { ProjectRow } from '../services/projects';
