@@ -57,7 +57,7 @@ const SHOWS: Record<WatchedRead, Topic[]> = {
   'GET /leads/{id}': LEAD,
   'GET /leads/open': [...LEAD, 'timeline'],
   'GET /leads/{id}/timeline': ['leads', 'timeline'],
-  'GET /leads/{id}/notes': ['timeline'],
+  'GET /leads/{id}/notes': ['leads', 'timeline'],
   'GET /leads/{id}/calls': ['leads', 'timeline'],
   'GET /leads/{id}/follow-ups': ['leads'],
   // New messages come as their own frames.

@@ -47,8 +47,11 @@ export const refreshSubscriber: Required<Subscriber> = {
     ['agent.onboarded', 'agent.edited', 'agent.suspended', 'agent.restored', 'agency.request_declined'],
     touches(['agents'], agent),
   ),
-  // Their name is taken out of others' leads too.
-  'agent.deleted': touches(['agents', 'agencies', 'leads', 'timeline', 'staff log'], members),
+  'agent.deleted': async (trx, event) => {
+    await refresh(trx, ['agents', 'agencies', 'staff log'], members(event));
+    // Their name is taken out of the leads that others hold now.
+    await refresh(trx, ['leads', 'notices'], EVERY_AGENT);
+  },
   'agent.signed_out': touches([]),
   ...onEach(['agency.created', 'agency.edited', 'agency.left'], touches(['agencies'], members)),
   'agency.joined': touches(['agencies'], agent),

@@ -88,8 +88,9 @@ function ofInvoice(verb: string, { number, total, agent_id }: InvoiceRow, change
   return { text: `${verb} invoice ${number} for ${rupees(total)}, from`, changes, agent_id };
 }
 
-function ofClient(verb: string, { buyer_name, project, agent_id }: SealedRegistration): Entry {
-  return { text: `${verb} ${buyer_name} at ${project.name}, registered by`, agent_id };
+/** The start of the id tells namesakes apart, so that a look at one does not stand for both. */
+function ofClient(verb: string, { id, buyer_name, project, agent_id }: SealedRegistration): Entry {
+  return { text: `${verb} ${buyer_name} (${id.slice(0, 8)}) at ${project.name}, registered by`, agent_id };
 }
 
 export const staffLogSubscriber: Subscriber = {
@@ -202,7 +203,7 @@ export const staffLogSubscriber: Subscriber = {
   ),
   'invoice.payee_viewed': log(({ invoice }) => ofInvoice('Opened the PAN and bank details on', invoice)),
 
-  'video.uploaded': log(({ video_id }) => `Uploaded the video ${video_id}`),
+  'video.uploaded': log(() => 'Uploaded a training video'),
   'module.saved': log(({ module, before }) => ({
     text: `${before ? 'Changed' : 'Added'} the module ${module.title}`,
     changes: moduleChanges(module, before),
