@@ -122,6 +122,20 @@ test.each(fs.readdirSync(RELEASES))(
       );
       expect((await payee.api('GET /me')).bank_account).toBe('••••••7890');
       expect((await payee.api('GET /bookings')).totals.paid).toBe(70_000);
+
+      const leadOf = ({ lead_id }) => rows.leads.find(({ id }) => id === lead_id);
+      for (const lead of rows.leads)
+        expect(lead).toMatchObject({ all_day: false, config_wanted: '2 BHK', budget_max: 9_500_000 });
+      for (const turn of [rows.offers[0], rows.skips[0]]) {
+        const { visit_slot_start, visit_slot_end } = leadOf(turn);
+        expect(turn).toMatchObject({ visit_slot_start, visit_slot_end });
+      }
+      expect(rows.messages[0].agent_id).toBe(leadOf(rows.messages[0]).agent_id);
+      const { items: log } = await service.admin.api('GET /ops/log');
+      expect(new Set(log.map(({ staff_name }) => staff_name))).toEqual(new Set([rows.staff[0].name]));
+      expect((await payee.api('GET /me/notices')).items).toContainEqual(
+        expect.objectContaining({ title: 'Invoice paid', body: expect.stringContaining('₹68,600 was paid') }),
+      );
     });
     fs.rmSync(kept, { recursive: true });
   },

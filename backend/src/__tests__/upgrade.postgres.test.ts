@@ -1,0 +1,57 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { sql } from 'kysely';
+import * as tar from 'tar';
+import { createLog } from '../config/log';
+import { migrate } from '../database/migrate';
+import { openPostgres } from '../database/postgres';
+import { createPostgresDatabase } from '../testing/databases';
+import { scratchFolder } from '../testing/processes';
+import { everyRow } from '../testing/world';
+
+/** What the archive of 0.1.0 lacks: own clients with and without a time, a verification and a suspension. */
+const ADDITIONS = [
+  `update leads set source = 'agent_own' where stage in ('booked', 'visit_done')`,
+  `update leads set visit_slot_end = visit_slot_start + interval '24 hours' where stage in ('visit_done', 'offered')`,
+  `insert into verifications (project_id, staff_id, verified, reason) select projects.id, staff.id, true, '' from projects, staff`,
+  `update agents set status = 'suspended' where not taking_leads`,
+  `insert into staff_log (id, staff_id, action, path, created_at) overriding system value
+    select 100, staff.id, 'Suspend', '/ops/agents/' || agents.id || '/suspend', '2027-02-03T00:00Z'
+    from staff, agents where status = 'suspended'`,
+];
+
+test("0.1.0's all-day visits, verifications and suspensions are filled in", async () => {
+  const [folder, database] = [scratchFolder(), await createPostgresDatabase()];
+  const { db, close } = openPostgres(database.url, createLog('silent'));
+  try {
+    tar.extract({ file: 'backend/src/__tests__/releases/0.1.0.tar.gz', cwd: folder, sync: true });
+    await migrate(db, '009-leaderboard');
+    await db.transaction().execute(async (trx) => {
+      await sql`set local session_replication_role = replica`.execute(trx);
+      for (const table of ['staff', 'agencies', 'agents', 'projects', 'buyers', 'leads']) {
+        const lines = fs.readFileSync(path.join(folder, 'tables', `${table}.jsonl`), 'utf8').trim();
+        const rows = lines.split('\n').map((line) => JSON.parse(line));
+        const { rows: stored } = await sql`select column_name from information_schema.columns
+          where table_name = ${table} and is_generated = 'NEVER' and column_name = any(${Object.keys(rows[0])}::text[])`.execute(
+          trx,
+        );
+        const columns = sql.join(stored.map(({ column_name }) => sql.id(column_name)));
+        await sql`insert into ${sql.table(table)} (${columns}) overriding system value select ${columns}
+          from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)}::json)`.execute(
+          trx,
+        );
+      }
+      for (const statement of ADDITIONS) await sql.raw(statement).execute(trx);
+    });
+    await migrate(db);
+
+    const { leads, verifications, inactive_periods, staff } = await everyRow(db);
+    expect(leads.filter(({ all_day }) => all_day)).toMatchObject([{ stage: 'visit_done' }]);
+    expect(verifications).toMatchObject([{ staff_name: staff[0].name }]);
+    expect(inactive_periods).toMatchObject([{ since: '2027-02-03T00:00:00+00:00', until: null }]);
+  } finally {
+    await close();
+    await database.drop();
+    fs.rmSync(folder, { recursive: true });
+  }
+});
