@@ -22,10 +22,10 @@ test('a push that hangs delays no other, and is not sent again while it hangs', 
     await agent.api('PUT /me/push-token', { body: { token: tokens[index], platform: 'android' } });
   try {
     for (const token of tokens) {
-      await queue.visit();
-      await eventually(() => sent.includes(token));
       // Past the time at which a failed push is tried again.
       await service.clock.advance(11 * SECOND);
+      await queue.visit();
+      await eventually(() => sent.includes(token));
     }
     expect(sent.filter((token) => token === 'hangs')).toHaveLength(1);
   } finally {
