@@ -3,7 +3,7 @@ import type { Metrics } from './config/metrics';
 import type { Settings } from './config/settings';
 import type { Vault } from './config/vault';
 import type { Db } from './database';
-import type { Subscriber } from './events';
+import type { Events, Subscribers } from './events';
 import type { FileStore } from './gateways/files';
 import type { PushSender } from './gateways/push';
 import type { RoutingGateway } from './gateways/routing';
@@ -29,7 +29,7 @@ export interface Context extends Gateways {
   hub: Hub;
   log: Log;
   metrics: Metrics;
-  subscribers: Subscriber[];
+  subscribers: Partial<Subscribers<Events>>[];
   answers: AnswersUnderWay;
   /** Set in a staff member's request, for the staff log. */
   staffRequest?: { staff_id: string; staff_name: string; action: string; path: string };

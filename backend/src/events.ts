@@ -22,22 +22,15 @@ export type Events = AccountEvents &
 
 export type Listener<Event> = (trx: Trx, event: Event) => Promise<unknown>;
 
-/** What follows from events, by their names. */
-export type Subscriber = { [Name in keyof Events]?: Listener<Events[Name]> };
+/** What follows from each of these events, in order. The compiler refuses a missing one. */
+export type Subscribers<Of> = { [Name in keyof Of]: Listener<Of[Name]>[] };
 
-/** Runs every subscriber now, in the transaction of the cause, so that all of it commits or none does. */
+/** Runs the event's subscribers now, in the transaction of its cause, so that all of it commits or none does. */
 export async function emit<Name extends keyof Events>(
   trx: Trx,
   name: Name,
   event: Events[Name],
 ): Promise<void> {
-  for (const subscriber of trx.ctx.subscribers) await subscriber[name]?.(trx, event);
-}
-
-/** Subscribes one listener to several events. */
-export function onEach<Name extends keyof Events>(
-  names: readonly Name[],
-  listener: Listener<Events[NoInfer<Name>]>,
-): Record<Name, Listener<Events[Name]>> {
-  return Object.fromEntries(names.map((name) => [name, listener])) as Record<Name, typeof listener>;
+  for (const table of trx.ctx.subscribers)
+    for (const listener of (table[name] ?? []) as Listener<Events[Name]>[]) await listener(trx, event);
 }

@@ -1,7 +1,8 @@
 import { HOUR, SECOND } from '@rel/domain';
 import type { Context } from '../context';
-import { staleForStaff } from '../realtime/topics';
+import { STAFF } from '../database';
 import { dispatchLeads, expireOffers, forgetOldSkips, PositionUpdates } from '../services/queue';
+import { staleReads } from '../subscribers/refreshes';
 import type { Job } from './loop';
 
 /** Below the shortest offer, so that a deadline set by another process is seen before it passes. */
@@ -54,6 +55,10 @@ export const queueJobs = (positions = new PositionUpdates()): Job[] => [
     run: resting((ctx) => positions.send(ctx)),
   },
   // Locations age and slots begin without an event.
-  { name: 'board', everyMs: 30 * SECOND, run: async (ctx) => ctx.hub.deliver(staleForStaff(['offers'])) },
+  {
+    name: 'board',
+    everyMs: 30 * SECOND,
+    run: async (ctx) => staleReads(STAFF, ['offers'], 'staff').forEach((entry) => ctx.hub.deliver(entry)),
+  },
   { name: 'skips', everyMs: HOUR, run: forgetOldSkips },
 ];

@@ -1,20 +1,23 @@
-import type { Subscriber } from '../events';
-import { leadSubscriber } from './leads';
-import { noticeSubscriber } from './notices';
-import { offerSubscriber } from './offers';
-import { pointsSubscriber } from './points';
-import { queueSubscriber } from './queue';
-import { refreshSubscriber } from './refreshes';
-import { staffLogSubscriber } from './staffLog';
-import { textSubscriber } from './texts';
+import { accountSubscribers } from './accounts';
+import { billingSubscribers } from './billing';
+import { buyerSubscribers } from './buyers';
+import { leaderboardSubscribers } from './leaderboard';
+import { leadSubscribers } from './leads';
+import { projectSubscribers } from './projects';
+import { queueSubscribers } from './queue';
+import { staffSubscribers } from './staff';
+import { textSubscribers } from './texts';
+import { trainingSubscribers } from './training';
 
-export const SUBSCRIBERS: Subscriber[] = [
-  queueSubscriber,
-  leadSubscriber,
-  pointsSubscriber,
-  offerSubscriber,
-  noticeSubscriber,
-  textSubscriber,
-  staffLogSubscriber,
-  refreshSubscriber,
+export const SUBSCRIBERS = [
+  accountSubscribers,
+  staffSubscribers,
+  projectSubscribers,
+  buyerSubscribers,
+  leadSubscribers,
+  queueSubscribers,
+  billingSubscribers,
+  trainingSubscribers,
+  leaderboardSubscribers,
+  textSubscribers,
 ];

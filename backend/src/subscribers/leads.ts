@@ -1,19 +1,87 @@
-import { isHeld } from '@rel/domain';
-import { lockRow } from '../database';
-import type { Subscriber } from '../events';
-import { transitionLead, updateOfferedBudget } from '../services/leads';
+import { formatIstDate, formatIstTime, type Lead, LEAD_STATUS } from '@rel/domain';
+import { frame, publish, signal, STAFF, type Trx } from '../database';
+import type { Listener, Subscribers } from '../events';
+import { awardPoints } from '../services/leaderboard';
+import { describeLead, type LeadChange, type LeadEvents, type LeadRow } from '../services/leads';
+import { deleteDispatch, insertRechecks, openDispatch } from '../services/queue';
+import { type Addressed, notify } from './notices';
+import { itsAgent, touches } from './refreshes';
+import { buyerName, comparing, log, type LogEntry } from './staffLog';
 
-export const leadSubscriber: Subscriber = {
-  'buyer.edited': (trx, { buyer }) => updateOfferedBudget(trx, buyer.id, buyer.budget_max),
-  'registration.expired': async (trx, { registration: { lead_id } }) => {
-    const lead = lead_id && (await lockRow(trx, 'leads', lead_id));
-    if (lead && isHeld(lead.stage))
-      await transitionLead(
-        trx,
-        lead,
-        'expire',
-        { by: 'system' },
-        { lost_reason: 'The registration expired' },
-      );
-  },
+const leadChanges = comparing<LeadRow>({
+  Stage: (lead) => LEAD_STATUS[lead.stage].label,
+  Visit: ({ visit_slot_start: start, visit_slot_end: end }) =>
+    `${formatIstDate(start)}, ${formatIstTime(start)} to ${formatIstTime(end)}`,
+  Reason: (lead) => lead.lost_reason,
+});
+
+export async function leadLogEntry(trx: Trx, verb: string, { lead, before }: LeadChange): Promise<LogEntry> {
+  const { buyer, project } = await describeLead(trx, lead.id);
+  const { agent_id } = before ?? lead;
+  const text = `${verb} the visit of ${buyerName(buyer)} to ${project.name}${agent_id ? ', with' : ''}`;
+  return { text, changes: leadChanges(lead, before), agent_id };
+}
+
+const logged = (verb: string): Listener<LeadChange> => log((change, trx) => leadLogEntry(trx, verb, change));
+
+/** Keeps the queue in step with every change of stage, owner or slot, so that none can strand a lead. */
+async function syncQueue(trx: Trx, { lead, before }: LeadChange): Promise<void> {
+  if (lead.stage === 'offered') await openDispatch(trx, lead.id);
+  else if (before?.stage === 'offered') await deleteDispatch(trx, lead.id);
+  // The visit's slot is free again, so a waiting lead may now fit its agent.
+  if (before?.stage === 'locked' && before.agent_id) await insertRechecks(trx, [before.agent_id]);
+  await publish(trx, [signal('dispatch.wanted')]);
+}
+
+const award =
+  (event: 'visit_done' | 'booked'): Listener<LeadChange> =>
+  async (trx, { lead: { id, agent_id } }) =>
+    agent_id && awardPoints(trx, { agent_id, lead_id: id, event });
+
+async function toFormerOwner(
+  { lead, before }: Required<LeadChange>,
+  trx: Trx,
+): Promise<Addressed<'lead_closed'>> {
+  const { project } = await describeLead(trx, lead.id);
+  return {
+    agent_id: before.agent_id,
+    details: { project: project.name, start: before.visit_slot_start, reason: lead.lost_reason },
+  };
+}
+
+function toOwner({ lead: { id, agent_id, buyer, project } }: { lead: Lead }): Addressed<'new_message'> {
+  return { agent_id, lead_id: id, details: { buyer: buyer.first_name, project: project.name } };
+}
+
+const owners = touches<LeadChange>(['leads'], ({ lead, before }) => [lead.agent_id, before?.agent_id]);
+const changed = [syncQueue, owners];
+
+export const leadSubscribers: Subscribers<LeadEvents> = {
+  // An own client's lead is logged as its registration.
+  'lead.opened': [
+    ...changed,
+    async (trx, event) => event.lead.source === 'platform' && logged('Booked')(trx, event),
+  ],
+  'lead.accepted': changed,
+  'lead.visited': [...changed, award('visit_done')],
+  'lead.followed_up': changed,
+  'lead.booked': [...changed, award('booked')],
+  'lead.lost': changed,
+  'lead.visit_moved': changed,
+  'lead.slot_changed': [...changed, logged('Moved')],
+  'lead.released': [...changed, notify('lead_released', toFormerOwner), logged('Released')],
+  'lead.closed': [...changed, notify('lead_closed', toFormerOwner), logged('Closed')],
+  'lead.expired': changed,
+  'lead.needs_changed': [owners],
+  'note.added': [touches(['timeline'], itsAgent)],
+  'call.updated': [touches(['timeline'], itsAgent)],
+  'follow_up.updated': [touches(['leads'], itsAgent)],
+  'follow_up.due': [notify('follow_up_due', toOwner)],
+  'message.sent': [
+    (trx, { lead, message }) =>
+      publish(trx, [frame(lead.agent_id, 'message.new', message), frame(STAFF, 'message.new', message)]),
+    touches(['chat'], ({ lead, message }) => (message.sender === 'buyer' ? itsAgent(lead) : [])),
+  ],
+  'messages.read': [touches(['chat'], itsAgent)],
+  'messages.unseen': [notify('new_message', toOwner)],
 };

@@ -1,46 +1,66 @@
-import { publish, signal, type Trx } from '../database';
-import { onEach, type Subscriber } from '../events';
-import { LEAD_CHANGES } from '../services/leads';
-import {
-  deleteDispatch,
-  insertRechecks,
-  openDispatch,
-  pauseLeadsAt,
-  removeFromQueue,
-  wakeLeadsAt,
-} from '../services/queue';
+import { offerPush } from '@rel/domain';
+import { frame, publish, signal, type Trx } from '../database';
+import type { Subscribers } from '../events';
+import { queuePushes } from '../services/accounts';
+import type { QueueEvents } from '../services/queue';
+import { leadLogEntry } from './leads';
+import { notify } from './notices';
+import { itsAgent, refresh, touches } from './refreshes';
+import { log } from './staffLog';
 
-const wakeDispatcher = (trx: Trx): Promise<void> => publish(trx, [signal('dispatch.wanted')]);
+const wakeJobs = (trx: Trx): Promise<void> =>
+  publish(trx, [signal('dispatch.wanted'), signal('queue.moved')]);
+const queueMoved = [wakeJobs, touches(['queue'], itsAgent)];
+const offerEnded = [wakeJobs, touches(['offers', 'queue'], itsAgent)];
 
-/** Keeps the queue in step with leads, projects and accounts, so that no change can strand a lead. */
-export const queueSubscriber: Subscriber = {
-  ...onEach(LEAD_CHANGES, async (trx, { lead, before }) => {
-    if (lead.stage === 'offered') await openDispatch(trx, lead.id);
-    else if (before?.stage === 'offered') await deleteDispatch(trx, lead.id);
-    // The visit's slot is free again, so a waiting lead may now fit its agent.
-    if (before?.stage === 'locked' && before.agent_id) await insertRechecks(trx, [before.agent_id]);
-    await wakeDispatcher(trx);
-  }),
-  ...onEach(
-    [
-      'queue.joined',
-      'queue.left',
-      'offer.answered',
-      'offer.withdrawn',
-      'offers.expired',
-      'offer.miss_cancelled',
-    ],
-    (trx) => publish(trx, [signal('dispatch.wanted'), signal('queue.moved')]),
-  ),
-  'dispatch.resumed': (trx) => wakeDispatcher(trx),
-  'agent.signed_out': (trx, { agent_id }) => removeFromQueue(trx, agent_id),
-  'projects.unverified': (trx, { projects }) =>
-    pauseLeadsAt(
-      trx,
-      projects.map(({ id }) => id),
+/** Puts new offers on their agents' phones, by socket and by push. */
+async function deliver(
+  trx: Trx,
+  { offers, skipped_agent_ids }: QueueEvents['leads.dispatched'],
+): Promise<void> {
+  const pushes = offers.map((offer) => ({ ...offer, content: offerPush(offer) }));
+  const frames = offers.map((offer) => frame(offer.agent_id, 'offer.new', offer));
+  await queuePushes(trx, pushes);
+  await publish(trx, frames);
+  await refresh(trx, ['turns'], [...skipped_agent_ids, ...offers.flatMap(itsAgent)]);
+}
+
+export const queueSubscribers: Subscribers<QueueEvents> = {
+  'queue.joined': queueMoved,
+  'queue.left': [...queueMoved, notify('switched_off', (event) => (event.reason === 'misses' ? event : {}))],
+  'queue.device_changed': [touches(['queue'], itsAgent)],
+  'leads.dispatched': [deliver, touches(['offers'])],
+  'dispatch.paused': [
+    log(({ lead }, trx) => leadLogEntry(trx, 'Withdrew', { lead, before: lead })),
+    touches(['offers']),
+  ],
+  'dispatch.resumed': [
+    wakeJobs,
+    log(({ lead, new_round }, trx) =>
+      leadLogEntry(trx, new_round ? 'Started a new round for' : 'Offered again', { lead, before: lead }),
     ),
-  'project.edited': async (trx, { project, before }) => {
-    if (project.lat !== before.lat || project.lng !== before.lng) await wakeLeadsAt(trx, [project.id]);
-  },
-  'projects.imported': (trx, { project_ids }) => wakeLeadsAt(trx, project_ids),
+    touches(['offers']),
+  ],
+  'offer.answered': [
+    (trx, { agent_id, ...answer }) => publish(trx, [frame(agent_id, 'offer.answered', answer)]),
+    ...offerEnded,
+  ],
+  'offer.withdrawn': [
+    (trx, { id, agent_id }) => publish(trx, [frame(agent_id, 'offer.withdrawn', { id })]),
+    ...offerEnded,
+  ],
+  'offers.expired': [
+    (trx, { offers }) =>
+      publish(
+        trx,
+        offers.map(({ id, agent_id }) => frame(agent_id, 'offer.expired', { id })),
+      ),
+    wakeJobs,
+    touches(['offers', 'queue'], ({ offers }) => offers.flatMap(itsAgent)),
+  ],
+  'offer.annotated': [touches(['offers'])],
+  'offer.miss_cancelled': [
+    ...offerEnded,
+    notify('miss_cancelled', (event) => (event.switched_off ? event : {})),
+  ],
 };

@@ -1,8 +1,14 @@
 import { DAY, later, TEXTS } from '@rel/domain';
-import { frame, publish, readClock, STAFF, type Trx } from '../database';
-import { onEach, type Subscriber } from '../events';
+import { readClock, type Trx } from '../database';
+import type { Events, Subscribers } from '../events';
 import { deleteUnsentTexts, queueSms } from '../services/accounts';
-import { findBuyerContact, issueBuyerLink, type LeadRow, linkSentAt } from '../services/leads';
+import {
+  findBuyerContact,
+  issueBuyerLink,
+  type LeadChange,
+  type LeadRow,
+  linkSentAt,
+} from '../services/leads';
 
 const REMIND_AFTER = DAY / 2;
 
@@ -18,22 +24,23 @@ async function textBuyer(trx: Trx, lead: LeadRow, kind: 'visit' | 'message'): Pr
   );
 }
 
-/** What reaches the buyer, who has no app, and both ends of the chat. */
-export const textSubscriber: Subscriber = {
-  ...onEach(['lead.opened', 'lead.accepted', 'lead.visit_moved'], async (trx, { lead }) => {
-    if (!lead.agent_id) return;
-    // An earlier text could arrive after this one.
-    await deleteUnsentTexts(trx, [lead.id]);
-    await textBuyer(trx, lead, 'visit');
-  }),
-  'message.sent': async (trx, { lead, message }) => {
-    await publish(
-      trx,
-      [lead.agent_id, STAFF].map((audience) => frame(audience, 'message.new', message)),
-    );
-    if (message.sender === 'buyer') return;
-    const lastSent = await linkSentAt(trx, lead.id, 1);
-    if (!lastSent || later(lastSent, REMIND_AFTER) <= message.created_at)
-      await textBuyer(trx, lead, 'message');
-  },
+async function textVisit(trx: Trx, { lead }: LeadChange): Promise<void> {
+  if (!lead.agent_id) return;
+  // An earlier text could arrive after this one.
+  await deleteUnsentTexts(trx, [lead.id]);
+  await textBuyer(trx, lead, 'visit');
+}
+
+async function textNewMessage(trx: Trx, { lead, message }: Events['message.sent']): Promise<void> {
+  if (message.sender === 'buyer') return;
+  const lastSent = await linkSentAt(trx, lead.id, 1);
+  if (!lastSent || later(lastSent, REMIND_AFTER) <= message.created_at) await textBuyer(trx, lead, 'message');
+}
+
+/** Every SMS that follows from an event, whatever its subject. */
+export const textSubscribers: Partial<Subscribers<Events>> = {
+  'lead.opened': [textVisit],
+  'lead.accepted': [textVisit],
+  'lead.visit_moved': [textVisit],
+  'message.sent': [textNewMessage],
 };

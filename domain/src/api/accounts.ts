@@ -120,6 +120,7 @@ export const accountRoutes = {
   'GET /auth/session': {
     summary: 'Who is signed in',
     access: 'signed_in',
+    shows: ['staff'],
     reply: identitySchema.extend({ server_time: instant }),
   },
   'POST /auth/sign-out': { summary: 'End this sign-in', access: 'signed_in', reply: nothing },
@@ -130,7 +131,12 @@ export const accountRoutes = {
     reply: agentSchema,
     status: 201,
   },
-  'GET /me': { summary: 'The agent record', access: 'agent', reply: agentSchema },
+  'GET /me': {
+    summary: 'The agent record',
+    access: 'agent',
+    shows: ['agents', 'agencies', 'queue'],
+    reply: agentSchema,
+  },
   'PUT /me/push-token': {
     summary: "Give this sign-in the device's push token, taking it from any other",
     access: 'agent',
@@ -160,6 +166,7 @@ export const accountRoutes = {
   'GET /me/notices': {
     summary: 'The inbox, newest first',
     access: 'agent',
+    shows: ['notices'],
     query: pageQuery,
     reply: pageOf(noticeSchema).extend({ unread: z.int() }),
   },
@@ -172,23 +179,27 @@ export const accountRoutes = {
   'GET /agency': {
     summary: "The admin's agency and its members",
     access: 'agency_admin',
+    shows: ['agents', 'agencies'],
     reply: agencySchema,
   },
   'GET /agency/leads': {
     summary: "The members' leads, newest first",
     access: 'agency_admin',
+    shows: ['agents', 'agencies', 'leads'],
     query: pageQuery,
     reply: pageOf(memberLeadSchema),
   },
   'GET /agency/payouts': {
     summary: "The members' bookings and what is paid on them, newest first",
     access: 'agency_admin',
+    shows: ['agents', 'agencies', 'bookings'],
     query: pageQuery,
     reply: pageOf(memberBookingSchema).extend({ totals: totalsSchema }),
   },
   'GET /ops/agency-requests': {
     summary: 'Agents who named an agency and are not yet in one, oldest first',
     access: 'staff',
+    shows: ['agents', 'agencies'],
     query: pageQuery,
     reply: pageOf(requestSchema),
   },
@@ -200,6 +211,7 @@ export const accountRoutes = {
   'GET /ops/agencies': {
     summary: 'Agencies by name',
     access: 'staff',
+    shows: ['agents', 'agencies'],
     query: pageQuery,
     reply: pageOf(agencySchema),
   },

@@ -117,10 +117,16 @@ export const billingRoutes = {
   'GET /bookings': {
     summary: "The agent's bookings, newest first",
     access: 'agent',
+    shows: ['agents', 'bookings'],
     query: pageQuery,
     reply: pageOf(bookingSchema).extend({ totals: totalsSchema }),
   },
-  'GET /bookings/{id}': { summary: 'A booking', access: 'agent', reply: bookingSchema },
+  'GET /bookings/{id}': {
+    summary: 'A booking',
+    access: 'agent',
+    shows: ['agents', 'bookings'],
+    reply: bookingSchema,
+  },
   'POST /bookings/{id}/invoices': {
     summary: 'Raise an invoice',
     access: 'agent',
@@ -131,6 +137,7 @@ export const billingRoutes = {
   'GET /invoices/{id}': {
     summary: 'An invoice, with a fresh link to its PDF',
     access: 'agent',
+    shows: ['bookings'],
     reply: invoiceSchema,
   },
   'GET /invoices/{id}/pdf': {
@@ -145,15 +152,22 @@ export const billingRoutes = {
   'GET /me/earnings': {
     summary: "The commission on this month's bookings, less cancelled ones",
     access: 'agent',
+    shows: ['bookings'],
     reply: z.object({ month: z.string(), commission: z.int(), paid: z.int() }),
   },
   'GET /ops/bookings': {
     summary: 'All bookings, newest first',
     access: 'staff',
+    shows: ['agents', 'bookings'],
     query: opsBookingQuery,
     reply: pageOf(opsBookingSchema),
   },
-  'GET /ops/bookings/{id}': { summary: 'A booking', access: 'staff', reply: opsBookingSchema },
+  'GET /ops/bookings/{id}': {
+    summary: 'A booking',
+    access: 'staff',
+    shows: ['agents', 'bookings'],
+    reply: opsBookingSchema,
+  },
   'PATCH /ops/bookings/{id}': {
     summary: "Correct a booking's unit value",
     access: 'staff',
@@ -192,6 +206,7 @@ export const billingRoutes = {
   'GET /ops/invoices/{id}/payee': {
     summary: "See an approved invoice's payee and bank details",
     access: 'staff',
+    shows: [],
     reply: payeeSchema,
   },
   'POST /ops/invoices/{id}/pay': {

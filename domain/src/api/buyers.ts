@@ -93,6 +93,7 @@ export const buyerRoutes = {
   'GET /ops/buyers': {
     summary: 'Platform buyers: new ones by readiness, any other list newest first',
     access: 'staff',
+    shows: ['buyers', 'projects'],
     query: buyerQuery,
     reply: pageOf(ratedBuyerSchema),
   },
@@ -106,6 +107,7 @@ export const buyerRoutes = {
   'GET /ops/buyers/{id}': {
     summary: 'A buyer with their phone and visits',
     access: 'staff',
+    shows: ['buyers', 'projects', 'leads'],
     reply: ratedBuyerSchema.extend({ phone: z.string(), leads: z.array(leadSchema) }),
   },
   'PUT /ops/buyers/{id}': {
@@ -128,6 +130,7 @@ export const buyerRoutes = {
   'GET /ops/buyers/{id}/suggestions': {
     summary: "Verified projects with the buyer's configuration in budget, their areas first, then by score",
     access: 'staff',
+    shows: ['buyers', 'projects', 'queue'],
     query: pageQuery,
     reply: pageOf(suggestionSchema),
   },
@@ -142,6 +145,7 @@ export const buyerRoutes = {
   'GET /registrations': {
     summary: "The agent's own clients, newest first",
     access: 'agent',
+    shows: ['registrations', 'leads', 'settings'],
     query: ownRegistrationQuery,
     reply: pageOf(registrationSchema),
   },
@@ -155,6 +159,7 @@ export const buyerRoutes = {
   'GET /ops/registrations': {
     summary: 'Registrations: pending ones oldest first, any other list newest first',
     access: 'staff',
+    shows: ['agents', 'registrations', 'leads', 'settings'],
     query: registrationQuery,
     reply: pageOf(staffRegistrationSchema),
   },

@@ -30,6 +30,7 @@ export const leaderboardRoutes = {
   'GET /leaderboard': {
     summary: "A month's scores, by default this month's",
     access: 'agent',
+    shows: ['agents', 'points'],
     query: pageQuery.extend({ month: month.optional() }),
     reply: pageOf(scoreSchema).extend({
       me: scoreSchema.nullable().describe('Null for a month that ended before the agent joined'),
@@ -38,18 +39,21 @@ export const leaderboardRoutes = {
   'GET /milestones': {
     summary: "The milestones, and the agent's closings over all time",
     access: 'agent',
+    shows: ['milestones', 'points'],
     query: pageQuery,
     reply: pageOf(milestoneSchema.extend({ unlocked: z.boolean() })).extend({ closings: z.int() }),
   },
   'GET /ops/milestones': {
     summary: 'The milestones',
     access: 'staff',
+    shows: ['milestones'],
     query: pageQuery,
     reply: pageOf(milestoneSchema),
   },
   'GET /ops/milestones/{id}': {
     summary: 'A milestone, and who has unlocked it, most closings first',
     access: 'staff',
+    shows: ['agents', 'milestones', 'points'],
     query: pageQuery,
     reply: pageOf(closerSchema).extend({
       ...milestoneSchema.shape,

@@ -69,18 +69,21 @@ export const leadRoutes = {
   'GET /leads': {
     summary: "The agent's leads, newest first",
     access: 'agent',
+    shows: ['leads', 'registrations', 'chat'],
     query: leadsQuery,
     reply: pageOf(agentLeadSchema),
   },
   'GET /leads/open': {
     summary: 'Every open lead with what a phone keeps of it for offline use',
     access: 'agent',
+    shows: ['leads', 'registrations', 'chat', 'timeline'],
     query: pageQuery,
     reply: pageOf(offlineLeadSchema),
   },
   'GET /leads/{id}': {
     summary: 'A lead with its buyer and project',
     access: 'agent',
+    shows: ['leads', 'registrations', 'chat'],
     reply: agentLeadSchema,
   },
   'POST /leads/{id}/stage': {
@@ -101,10 +104,11 @@ export const leadRoutes = {
     body: needsSchema,
     reply: agentLeadSchema,
   },
-  'GET /leads/{id}/timeline': { ...timeline, access: 'agent' },
+  'GET /leads/{id}/timeline': { ...timeline, access: 'agent', shows: ['leads', 'timeline'] },
   'GET /leads/{id}/notes': {
     summary: "A lead's notes, newest first",
     access: 'agent',
+    shows: ['leads', 'timeline'],
     query: pageQuery,
     reply: pageOf(noteSchema),
   },
@@ -118,6 +122,7 @@ export const leadRoutes = {
   'GET /leads/{id}/follow-ups': {
     summary: "A lead's pending follow-ups, earliest first",
     access: 'agent',
+    shows: ['leads'],
     query: pageQuery,
     reply: pageOf(followUpSchema),
   },
@@ -134,7 +139,7 @@ export const leadRoutes = {
     body: followUpChange,
     reply: followUpSchema,
   },
-  'GET /leads/{id}/messages': { ...thread, access: 'agent' },
+  'GET /leads/{id}/messages': { ...thread, access: 'agent', shows: ['leads'] },
   'POST /leads/{id}/messages': { ...newMessage, summary: 'Write to the buyer', access: 'agent' },
   'POST /leads/{id}/messages/{message_id}/read': {
     summary: 'Mark a message and all older ones as read',
@@ -150,6 +155,7 @@ export const leadRoutes = {
   'GET /leads/{id}/calls': {
     summary: "A lead's calls, newest first",
     access: 'agent',
+    shows: ['leads', 'timeline'],
     query: pageQuery,
     reply: pageOf(callLogSchema),
   },
@@ -180,11 +186,12 @@ export const leadRoutes = {
   'GET /ops/leads': {
     summary: 'Search all leads, newest first',
     access: 'staff',
+    shows: ['agents', 'leads'],
     query: staffLeadsQuery,
     reply: pageOf(leadSchema.extend({ agent_name: z.string().nullable() })),
   },
-  'GET /ops/leads/{id}/timeline': { ...timeline, access: 'staff' },
-  'GET /ops/leads/{id}/messages': { ...thread, access: 'staff' },
+  'GET /ops/leads/{id}/timeline': { ...timeline, access: 'staff', shows: ['leads', 'timeline'] },
+  'GET /ops/leads/{id}/messages': { ...thread, access: 'staff', shows: ['leads'] },
 } satisfies RouteTable;
 
 export const leadEvents = { 'message.new': messageSchema } satisfies EventTable;

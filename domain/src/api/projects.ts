@@ -79,23 +79,27 @@ export const projectRoutes = {
   'GET /projects': {
     summary: "The verified projects of the agent's city",
     access: 'agent',
+    shows: ['projects'],
     query: browseQuery.extend(pageQuery.shape),
     reply: pageOf(listedProjectSchema).extend({ total: z.int() }),
   },
   'GET /projects/map': {
     summary: 'The first 200 of the same results, for pins',
     access: 'agent',
+    shows: ['projects'],
     query: browseQuery,
     reply: z.object({ items: z.array(listedProjectSchema), total: z.int() }),
   },
   'GET /projects/facets': {
     summary: 'The localities and configurations on offer, each with its number of projects',
     access: 'agent',
+    shows: ['projects'],
     reply: z.object({ localities: facet, configurations: facet, total: z.int() }),
   },
   'GET /projects/{id}': {
     summary: "A verified project, or the project of one of the agent's leads",
     access: 'agent',
+    shows: ['projects', 'leads'],
     reply: agentProjectSchema,
   },
   'PUT /projects/{id}/saved': { summary: 'Save a project', access: 'agent', reply: nothing },
@@ -108,6 +112,7 @@ export const projectRoutes = {
   'GET /ops/projects': {
     summary: 'All projects, by name',
     access: 'staff',
+    shows: ['projects'],
     query: staffQuery,
     reply: pageOf(staffRowSchema),
   },
@@ -121,6 +126,7 @@ export const projectRoutes = {
   'GET /ops/projects/{id}': {
     summary: 'A project, with its verifications',
     access: 'staff',
+    shows: ['projects'],
     reply: staffProjectSchema,
   },
   'PATCH /ops/projects/{id}': {
@@ -177,6 +183,7 @@ export const projectRoutes = {
   'GET /ops/register': {
     summary: "The last import of the regulator's register, if any",
     access: 'staff',
+    shows: ['projects'],
     reply: z.object({
       latest: z.object({ imported_at: instant, rows: z.int(), registered: z.int() }).nullable(),
     }),

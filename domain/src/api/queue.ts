@@ -51,20 +51,32 @@ export const queueRoutes = {
     }),
     reply: queueStatusSchema,
   },
-  'GET /me/queue': { summary: 'The place in the queue', access: 'agent', reply: queueStatusSchema },
+  'GET /me/queue': {
+    summary: 'The place in the queue',
+    access: 'agent',
+    shows: ['queue', 'offers', 'sites'],
+    reply: queueStatusSchema,
+  },
   'GET /me/turns': {
     summary: 'Offers and the visits that passed the agent by, newest first',
     access: 'agent',
+    shows: ['offers', 'turns', 'leads', 'projects'],
     query: pageQuery,
     reply: pageOf(turnSchema),
   },
   'GET /offers': {
     summary: 'Pending offers, or all of them, newest first',
     access: 'agent',
+    shows: ['offers', 'leads'],
     query: pageQuery.extend({ state: z.enum(['pending', 'all']).default('pending') }),
     reply: pageOf(offerSchema),
   },
-  'GET /offers/{id}': { summary: 'One offer, with how it ended', access: 'agent', reply: offerSchema },
+  'GET /offers/{id}': {
+    summary: 'One offer, with how it ended',
+    access: 'agent',
+    shows: ['offers', 'leads'],
+    reply: offerSchema,
+  },
   'POST /offers/{id}/accept': {
     summary: 'Lock the lead; 409 with OFFER_EXPIRED, OFFER_WITHDRAWN, OFFER_DECLINED or LEAD_RELEASED',
     access: 'agent',
@@ -85,11 +97,13 @@ export const queueRoutes = {
   'GET /ops/board': {
     summary: 'The queue, the pending offers and the waiting leads',
     access: 'staff',
+    shows: ['agents', 'queue', 'offers', 'leads'],
     reply: boardSchema,
   },
   'GET /ops/leads/{id}': {
     summary: 'A lead with its offers and skips',
     access: 'staff',
+    shows: ['agents', 'queue', 'offers', 'leads'],
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/withdraw': {
@@ -128,6 +142,7 @@ export const queueRoutes = {
   'GET /ops/agents': {
     summary: 'Agents by name',
     access: 'staff',
+    shows: ['agents', 'queue', 'offers', 'leads'],
     query: pageQuery.extend({
       q: optionalText(100).optional().describe('Part of a name or phone number'),
       show: z.enum(['all', 'taking_leads', 'suspended']).default('all'),

@@ -7,10 +7,35 @@ import type { z } from 'zod';
 export type Access =
   'public' | 'signed_in' | 'agent' | 'agency_admin' | 'staff' | 'admin' | 'buyer' | 'switch' | 'signed_link';
 
+/** What a change can touch, and a read can show. */
+export type RefreshTopic =
+  | 'agents'
+  | 'agencies'
+  | 'notices'
+  | 'staff'
+  | 'staff log'
+  | 'settings'
+  | 'projects'
+  | 'sites'
+  | 'buyers'
+  | 'registrations'
+  | 'leads'
+  | 'timeline'
+  | 'chat'
+  | 'queue'
+  | 'offers'
+  | 'turns'
+  | 'bookings'
+  | 'training'
+  | 'points'
+  | 'milestones';
+
 /** A route's one declaration. Validation, the access check, OpenAPI and the clients' types follow from it. */
 export interface RouteSpec {
   summary: string;
   access: Access;
+  /** A read is fetched again when an event touches one of these. */
+  shows?: RefreshTopic[];
   query?: z.ZodObject;
   body?: z.ZodType;
   /** Takes a multipart `file` of at most this many megabytes. */
@@ -23,7 +48,8 @@ export interface RouteSpec {
 }
 
 /** Keyed by method and path. A parameter named `id` or `…_id` must be a UUID. */
-export type RouteTable = Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, RouteSpec>;
+export type RouteTable = Record<`${'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, RouteSpec> &
+  Record<`GET /${string}`, RouteSpec & ({ shows: RefreshTopic[] } | { access: 'public' | 'buyer' | 'signed_link' })>;
 
 /** Socket events, keyed by type. */
 export type EventTable = Record<`${string}.${string}`, z.ZodType>;

@@ -69,15 +69,22 @@ const waitingSchema = z.object({
 export type Waiting = z.output<typeof waitingSchema>;
 
 export const staffRoutes = {
-  'GET /ops/waiting': { summary: 'How much work waits in each area', access: 'staff', reply: waitingSchema },
+  'GET /ops/waiting': {
+    summary: 'How much work waits in each area',
+    access: 'staff',
+    shows: ['agents', 'agencies', 'projects', 'buyers', 'registrations', 'leads', 'offers', 'bookings'],
+    reply: waitingSchema,
+  },
   'GET /platform': {
     summary: "The platform's name and the regulator agent number that agents work under",
     access: 'agent',
+    shows: ['settings'],
     reply: z.object({ legal_name: z.string().nullable(), regulator_agent_id: z.string().nullable() }),
   },
   'GET /ops/settings': {
     summary: "The platform's settings, or null until they are filled in",
     access: 'staff',
+    shows: ['settings'],
     reply: z.object({ settings: platformSettingsSchema.extend(versioned).nullable() }),
   },
   'PUT /ops/settings': {
@@ -89,6 +96,7 @@ export const staffRoutes = {
   'GET /ops/staff': {
     summary: 'The staff list',
     access: 'admin',
+    shows: ['staff'],
     query: pageQuery,
     reply: pageOf(staffMemberSchema),
   },
@@ -109,6 +117,7 @@ export const staffRoutes = {
   'GET /ops/log': {
     summary: 'Which staff member did what, newest first',
     access: 'admin',
+    shows: ['staff log'],
     query: pageQuery,
     reply: pageOf(logEntrySchema),
   },

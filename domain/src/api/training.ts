@@ -39,12 +39,14 @@ export const trainingRoutes = {
   'GET /training': {
     summary: "The modules, with the agent's progress",
     access: 'agent',
+    shows: ['training'],
     query: pageQuery,
     reply: pageOf(courseSchema),
   },
   'GET /training/{id}': {
     summary: "A module, with the agent's progress",
     access: 'agent',
+    shows: ['training'],
     reply: courseSchema,
   },
   'POST /training/{id}/progress': {
@@ -64,6 +66,7 @@ export const trainingRoutes = {
   'GET /ops/training': {
     summary: 'The training modules',
     access: 'staff',
+    shows: ['training'],
     query: pageQuery,
     reply: pageOf(moduleSchema),
   },

@@ -80,7 +80,12 @@ export const NOTICES = {
   ),
 
   lead_released: template('lead', 'Operations returned a lead of yours to the queue', visit),
-  lead_closed: template('lead', 'Operations closed a lead of yours', visit),
+  lead_closed: template(
+    'lead',
+    'Operations closed a lead of yours',
+    (details: Parameters<typeof visit>[0] & { reason: string | null }) =>
+      `${visit(details)} Reason: ${details.reason}`,
+  ),
   follow_up_due: template('follow_up', 'Follow-up due', buyerAt),
   new_message: template('chat', 'New message from a buyer', buyerAt),
 

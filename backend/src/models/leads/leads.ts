@@ -12,7 +12,7 @@ import { type Db, rowsOf, type Tables, type Trx } from '../../database';
 import { PROJECT_BRIEF } from '../projects';
 
 export type LeadRow = Selectable<Tables['leads']>;
-export type LeadUpdate = Updateable<Tables['leads']>;
+export type LeadColumns = Updateable<Tables['leads']>;
 export type NewLead = Insertable<Tables['leads']>;
 
 const BUYER = sql<Buyer>`json_build_object(
@@ -75,7 +75,7 @@ export function insertLead(trx: Trx, lead: NewLead): Promise<LeadRow> {
   );
 }
 
-export function writeStage(trx: Trx, id: string, change: LeadUpdate): Promise<LeadRow> {
+export function writeStage(trx: Trx, id: string, change: LeadColumns): Promise<LeadRow> {
   return recordingStage(trx, trx.updateTable('leads').set(change).where('id', '=', id).returningAll());
 }
 

@@ -36,13 +36,13 @@ export async function listLoggedNames(trx: Trx, agentId: string): Promise<string
   return entries.flatMap(({ agent_name }) => agent_name ?? []);
 }
 
-/** Entries about agencies too, which are often named after their admin. */
+/** Also entries about agencies, which are often named after their admin, and lists of clients. */
 export async function redactLog(trx: Trx, agentId: string, rewrite: Rewrite): Promise<void> {
   for (const column of ['description', 'changes', 'agent_name'])
     await rewriteText(
       trx,
       ['staff_log', column],
-      sql`(agent_id = ${agentId} or path like '/ops/agencies%')`,
+      sql`(agent_id = ${agentId} or path like '/ops/agencies%' or path = '/ops/registrations')`,
       rewrite,
     );
 }

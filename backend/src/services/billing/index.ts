@@ -25,6 +25,6 @@ export {
   openBooking,
   recordAgreement,
 } from './bookings';
-export type { BillingEvents } from './events';
+export type { BillingEvents, BookingEvent } from './events';
 export { currentPayee, raiseInvoice } from './invoices';
 export { approveInvoice, payInvoice, rejectInvoice, revealPayee } from './payouts';

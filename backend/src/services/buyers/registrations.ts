@@ -67,9 +67,7 @@ export async function listRegistrations(
   query: RegistrationQuery,
 ): Promise<Page<StaffRegistration>> {
   const { items, next_cursor } = await pageRegistrations(ctx.db, query);
-  await transact(ctx, async (trx) => {
-    for (const registration of items) await emit(trx, 'registration.phone_viewed', { registration });
-  });
+  if (items.length) await transact(ctx, (trx) => emit(trx, 'registrations.phones_viewed', { registrations: items }));
   return { items: items.map((row) => forStaff(ctx, row)), next_cursor };
 }
 

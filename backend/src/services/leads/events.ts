@@ -1,4 +1,4 @@
-import { type Lead, LEAD_TRANSITIONS, type Message } from '@rel/domain';
+import type { Lead, LEAD_TRANSITIONS, LeadAction, Message } from '@rel/domain';
 import type { LeadRow } from '../../models/leads/leads';
 
 export interface LeadChange {
@@ -7,11 +7,10 @@ export interface LeadChange {
   before?: LeadRow;
 }
 
-const TRANSITION_EVENTS = Object.values(LEAD_TRANSITIONS).map(({ event }) => event);
-/** Every event that gives a lead its stage, owner or slot. */
-export const LEAD_CHANGES = ['lead.opened', ...TRANSITION_EVENTS] as const;
-
-export interface LeadEvents extends Record<(typeof TRANSITION_EVENTS)[number], Required<LeadChange>> {
+export interface LeadEvents extends Record<
+  (typeof LEAD_TRANSITIONS)[LeadAction]['event'],
+  Required<LeadChange>
+> {
   'lead.opened': LeadChange;
   'lead.needs_changed': { lead: LeadRow };
   'note.added': { agent_id: string };

@@ -19,7 +19,7 @@ export {
 } from './buyerLinks';
 export { connectCall, endCall, giveUpOnCalls, grantCall } from './calls';
 export { readChatThrough, writeToAgent, writeToBuyer } from './chat';
-export { LEAD_CHANGES, type LeadChange, type LeadEvents } from './events';
+export type { LeadChange, LeadEvents } from './events';
 export { changeFollowUp, scheduleFollowUp } from './followUps';
 export { checkSlot, type OwnLead } from './guards';
 export { addNote } from './notes';

@@ -20,7 +20,7 @@ import {
   amendLead,
   insertLead,
   type LeadRow,
-  type LeadUpdate,
+  type LeadColumns,
   type NewLead,
   writeStage,
 } from '../../models/leads/leads';
@@ -91,7 +91,7 @@ export async function transitionLead(
   before: LeadRow,
   action: LeadAction,
   actor: Actor,
-  change: LeadUpdate = {},
+  change: LeadColumns = {},
 ): Promise<LeadRow> {
   requireTransition(before, action, actor);
   const stage = transitionOf(action).to;

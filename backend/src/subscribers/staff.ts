@@ -1,0 +1,33 @@
+import type { PlatformSettings, StaffMember } from '@rel/domain';
+import type { Subscribers } from '../events';
+import type { StaffEvents } from '../services/staff';
+import { everyAgent, touches } from './refreshes';
+import { comparing, log, saved } from './staffLog';
+
+const staffChanges = comparing<StaffMember>({
+  Name: (member) => member.name,
+  Admin: (member) => member.admin,
+});
+
+const settingsChanges = comparing<PlatformSettings>({
+  'Legal name': (settings) => settings.legal_name,
+  Address: (settings) => settings.address,
+  GSTIN: (settings) => settings.gstin,
+  'RERA agent number': (settings) => settings.regulator_agent_id,
+});
+
+export const staffSubscribers: Subscribers<StaffEvents> = {
+  'staff.added': [
+    log(({ member }) => ({ text: `Added ${member.name} to the staff`, changes: staffChanges(member) })),
+    touches(['staff']),
+  ],
+  'staff.edited': [
+    log(({ member, before }) => saved(`staff member ${before.name}`, staffChanges, member, before)),
+    touches(['staff']),
+  ],
+  'staff.removed': [log(({ member }) => `Removed ${member.name} from the staff`), touches(['staff'])],
+  'settings.saved': [
+    log(({ settings, before }) => saved("platform's settings", settingsChanges, settings, before)),
+    touches(['settings'], everyAgent),
+  ],
+};
