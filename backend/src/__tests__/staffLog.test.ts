@@ -116,7 +116,6 @@ test("a look at registered clients' phones is logged for each of them, namesakes
   const logged = await loggedBy(() =>
     service.admin.api('GET /ops/registrations', { query: { state: 'pending' } }),
   );
-  expect(
-    logged.filter(({ description }) => /^Saw the phone number of Ravi.* at Sample Park/.test(description)),
-  ).toHaveLength(2);
+  const looks = logged.filter(({ description }) => description.startsWith('Saw the phone number of'));
+  expect(looks.flatMap(({ description }) => description.match(/Ravi[^,]* at Sample Park/g))).toHaveLength(2);
 });

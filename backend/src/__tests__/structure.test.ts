@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import { LEAD_TRANSITIONS } from '@rel/domain/rules/stages';
-import { transact } from '../database';
-import { advisoryLock, lockRow } from '../database/locks';
+import { advisoryLock, lockRow, transact } from '../database';
 import { requireTransition } from '../services/leads/transitions';
 import { addAgent, addProject } from '../testing/fixtures';
 import { startTestService } from '../testing/harness';

@@ -39,9 +39,15 @@ function tell<Name extends NoticeName>(
 }
 
 /** The start of the id tells namesakes apart, so that a look at one does not stand for both. */
-const clientAt = ({ id, buyer_name, project }: SealedRegistration): string => `${buyer_name} (${id.slice(0, 8)}) at ${project.name}`;
+const clientAt = ({ id, buyer_name, project }: SealedRegistration): string =>
+  `${buyer_name} (${id.slice(0, 8)}) at ${project.name}`;
 
-const ofClient = (verb: string) => ({ registration }: OfClient): LogEntry => ({ text: `${verb} ${clientAt(registration)}, registered by`, agent_id: registration.agent_id });
+const ofClient =
+  (verb: string) =>
+  ({ registration }: OfClient): LogEntry => ({
+    text: `${verb} ${clientAt(registration)}, registered by`,
+    agent_id: registration.agent_id,
+  });
 
 async function closeItsLead(trx: Trx, { registration: { lead_id } }: OfClient): Promise<void> {
   const lead = lead_id && (await lockRow(trx, 'leads', lead_id));
@@ -69,7 +75,9 @@ export const buyerSubscribers: Subscribers<BuyerEvents> = {
     touches(['buyers']),
   ],
   'buyer.phone_viewed': [log(({ buyer }) => `Saw the phone number of ${buyerName(buyer)}`, true)],
-  'registrations.phones_viewed': [log((page) => `Saw the phone number of ${page.registrations.map(clientAt).join(', ')}`, true)],
+  'registrations.phones_viewed': [
+    log((page) => `Saw the phone number of ${page.registrations.map(clientAt).join(', ')}`, true),
+  ],
   'registration.submitted': [registrations],
   'registration.accepted': [
     tell('registration_accepted', ({ valid_until }) => ({ until: valid_until ?? '' })),

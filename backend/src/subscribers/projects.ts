@@ -1,4 +1,4 @@
-import { countOf, formatIstDate } from '@rel/domain';
+import { countOf, formatIstDate, rupees } from '@rel/domain';
 import { EVERY_AGENT, type Trx } from '../database';
 import type { Subscribers } from '../events';
 import { listAgentsAtProjects, type ProjectEvents, type ProjectRow } from '../services/projects';
@@ -7,9 +7,9 @@ import { everyAgent, itsAgent, refresh, touches } from './refreshes';
 import { added, comparing, log, saved } from './staffLog';
 
 function priceOf({ configurations }: ProjectRow, type: string): string | undefined {
-const unit = configurations.find((one) => one.type === type);
-const price = unit && `${unit.carpet_sqft} sq ft, ${rupees(unit.price_min)} to ${rupees(unit.price_max)}`;
-return unit?.sold_out ? `${price}, sold out` : price;
+  const unit = configurations.find((one) => one.type === type);
+  const price = unit && `${unit.carpet_sqft} sq ft, ${rupees(unit.price_min)} to ${rupees(unit.price_max)}`;
+  return unit?.sold_out ? `${price}, sold out` : price;
 }
 
 const projectChanges = comparing<ProjectRow>((...states) => ({
@@ -25,7 +25,9 @@ const projectChanges = comparing<ProjectRow>((...states) => ({
   'Floor plans': (project) => project.floor_plans.length || null,
   Brochure: (project) => project.brochure?.split('/').at(-1),
   ...Object.fromEntries(
-    states.flatMap(({ configurations }) => configurations.map(({ type }) => [type, (project: ProjectRow) => priceOf(project, type)])),
+    states.flatMap(({ configurations }) =>
+      configurations.map(({ type }) => [type, (project: ProjectRow) => priceOf(project, type)]),
+    ),
   ),
 }));
 

@@ -26,7 +26,10 @@ export async function refresh(trx: Trx, topics: RefreshTopic[], agents: Agents):
   ]);
 }
 
-export function touches<Event>(topics: RefreshTopic[], whose: (event: Event) => Agents = () => []): Listener<Event> {
+export function touches<Event>(
+  topics: RefreshTopic[],
+  whose: (event: Event) => Agents = () => [],
+): Listener<Event> {
   return (trx, event) => refresh(trx, topics, whose(event));
 }
 

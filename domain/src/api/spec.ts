@@ -49,7 +49,10 @@ export interface RouteSpec {
 
 /** Keyed by method and path. A parameter named `id` or `…_id` must be a UUID. */
 export type RouteTable = Record<`${'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, RouteSpec> &
-  Record<`GET /${string}`, RouteSpec & ({ shows: RefreshTopic[] } | { access: 'public' | 'buyer' | 'signed_link' })>;
+  Record<
+    `GET /${string}`,
+    RouteSpec & ({ shows: RefreshTopic[] } | { access: 'public' | 'buyer' | 'signed_link' })
+  >;
 
 /** Socket events, keyed by type. */
 export type EventTable = Record<`${string}.${string}`, z.ZodType>;

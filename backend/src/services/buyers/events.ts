@@ -2,11 +2,11 @@ import type { PlatformBuyer } from '@rel/domain';
 import type { SealedRegistration } from '../../models/buyers/registrations';
 
 export interface BuyerEvents extends Record<
-  `registration.${'submitted' | 'accepted' | 'rejected' | 'expired' }`,
+  `registration.${'submitted' | 'accepted' | 'rejected' | 'expired'}`,
   { registration: SealedRegistration }
 > {
   'registrations.phones_viewed': { registrations: SealedRegistration[] };
-'buyer.added': { buyer: PlatformBuyer };
+  'buyer.added': { buyer: PlatformBuyer };
   'buyer.edited': { buyer: PlatformBuyer; before: PlatformBuyer };
   'buyer.qualified': { buyer: PlatformBuyer };
   'buyer.set_aside': { buyer: PlatformBuyer };

@@ -67,7 +67,8 @@ export async function listRegistrations(
   query: RegistrationQuery,
 ): Promise<Page<StaffRegistration>> {
   const { items, next_cursor } = await pageRegistrations(ctx.db, query);
-  if (items.length) await transact(ctx, (trx) => emit(trx, 'registrations.phones_viewed', { registrations: items }));
+  if (items.length)
+    await transact(ctx, (trx) => emit(trx, 'registrations.phones_viewed', { registrations: items }));
   return { items: items.map((row) => forStaff(ctx, row)), next_cursor };
 }
 
