@@ -1,4 +1,7 @@
-import { API_PREFIX, MINUTE, notFound, ROUTES } from '@rel/domain';
+import { ROUTES } from '@rel/domain/api/contract';
+import { API_PREFIX } from '@rel/domain/api/paths';
+import { notFound } from '@rel/domain/failure';
+import { MINUTE } from '@rel/domain/rules/ist';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import { LOOPBACK } from './config/settings';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { Failure } from '@rel/domain';
+import { Failure } from '@rel/domain/failure';
 
 // The child process that reads one uploaded file. `readIsolated` starts it.
 

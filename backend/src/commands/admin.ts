@@ -1,4 +1,4 @@
-import { toE164 } from '@rel/domain';
+import { toE164 } from '@rel/domain/rules/phone';
 import { type Environment, getsCodes, StartupError } from '../config/settings';
 import { advisoryLock } from '../database';
 import { storedKeyDigest } from '../database/dump';

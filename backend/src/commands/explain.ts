@@ -1,4 +1,4 @@
-import { Failure } from '@rel/domain';
+import { Failure } from '@rel/domain/failure';
 import { StartupError } from '../config/settings';
 import { sqlState } from '../database';
 import { DatabaseUnavailable } from '../database/postgres';

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { type Failure, unavailable } from '@rel/domain';
+import { type Failure, unavailable } from '@rel/domain/failure';
 
 /** Four segments of the embedded database's log, which cannot survive a failed write. */
 const RESERVE_BYTES = 64 * 1024 * 1024;

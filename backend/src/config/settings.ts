@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { phone } from '@rel/domain';
+import { phone } from '@rel/domain/schemas/fields';
 import { isSupportedCountry, parsePhoneNumberWithError } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 

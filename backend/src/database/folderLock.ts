@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { SECOND } from '@rel/domain';
+import { SECOND } from '@rel/domain/rules/ist';
 import lockfile from 'proper-lockfile';
 import { StartupError } from '../config/settings';
 

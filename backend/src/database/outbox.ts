@@ -1,4 +1,4 @@
-import type { EventData, EventType } from '@rel/domain';
+import type { EventData, EventType } from '@rel/domain/api/contract';
 import { sql, type Transaction } from 'kysely';
 import { committedSince } from './expressions';
 import type { Db, Tables, Trx } from './tables';

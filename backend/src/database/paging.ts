@@ -1,4 +1,5 @@
-import { type Failure, invalid, type Page, type PageQuery } from '@rel/domain';
+import { type Failure, invalid } from '@rel/domain/failure';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { sqlState } from './transaction';

@@ -1,4 +1,4 @@
-import { conflict } from '@rel/domain';
+import { conflict } from '@rel/domain/failure';
 import { type Insertable, type RawBuilder, type Selectable, sql, type UpdateObject } from 'kysely';
 import type { Db, Tables } from './tables';
 

@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
-import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND, type PushContent, SECOND } from '@rel/domain';
+import { SECOND } from '@rel/domain/rules/ist';
+import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND, type PushContent } from '@rel/domain/rules/pushes';
 import type { Log } from '../config/log';
 import { type Settings, StartupError } from '../config/settings';
 

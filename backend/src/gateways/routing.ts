@@ -1,4 +1,4 @@
-import type { Point } from '@rel/domain';
+import type { Point } from '@rel/domain/rules/geo';
 import { z } from 'zod';
 import { describeError, type Log } from '../config/log';
 import type { Settings } from '../config/settings';

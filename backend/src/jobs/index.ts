@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@rel/domain';
+import { MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { pruneOutbox } from '../database';
 import { endIdleSessions, pruneCodes, pruneIdempotencyKeys, startDueDeliveries } from '../services/accounts';
 import { sweepLapsedRegistrations } from '../services/buyers';

@@ -1,4 +1,4 @@
-import { HOUR, SECOND } from '@rel/domain';
+import { HOUR, SECOND } from '@rel/domain/rules/ist';
 import type { Context } from '../context';
 import { STAFF } from '../database';
 import { dispatchLeads, expireOffers, forgetOldSkips, PositionUpdates } from '../services/queue';

@@ -1,4 +1,4 @@
-import { SECOND } from '@rel/domain';
+import { SECOND } from '@rel/domain/rules/ist';
 import type { Context } from '../context';
 import { isLocal, readOutbox, watchPublished } from '../database';
 import type { Engine } from '../database/engine';

@@ -1,4 +1,6 @@
-import { type Access, forbidden, type Identity, unauthorized } from '@rel/domain';
+import type { Identity } from '@rel/domain/api/accounts';
+import type { Access } from '@rel/domain/api/spec';
+import { forbidden, unauthorized } from '@rel/domain/failure';
 import type { Request } from 'express';
 import { sameSecret } from '../config/vault';
 import type { Context } from '../context';

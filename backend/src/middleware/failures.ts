@@ -1,4 +1,4 @@
-import { Failure, TooManyRequests, unavailable } from '@rel/domain';
+import { Failure, TooManyRequests, unavailable } from '@rel/domain/failure';
 import type { ErrorRequestHandler } from 'express';
 import { describeError, type Log } from '../config/log';
 import { isLockConflict } from '../database';

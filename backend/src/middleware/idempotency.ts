@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { IDEMPOTENCY_HEADER, keyHeader } from '@rel/domain';
+import { IDEMPOTENCY_HEADER } from '@rel/domain/api/idempotency';
+import { keyHeader } from '@rel/domain/api/inputs';
 import type { Request } from 'express';
 import type { Context } from '../context';
 import type { KeyedRequest } from '../services/accounts';

@@ -1,6 +1,6 @@
 import os from 'node:os';
 import { promisify } from 'node:util';
-import { Failure, invalid } from '@rel/domain';
+import { Failure, invalid } from '@rel/domain/failure';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import type { z } from 'zod';

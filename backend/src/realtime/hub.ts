@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { EventData } from '@rel/domain';
+import type { EventData } from '@rel/domain/api/contract';
 import type { WebSocket } from 'ws';
 import { EVERY_AGENT, type OutboxEntry, SERVICE, type Signal, STAFF } from '../database';
 

@@ -1,5 +1,6 @@
 import type { Server } from 'node:http';
-import { Failure, SOCKET_PATH, SOCKET_REFUSED, SOCKET_REPLACED } from '@rel/domain';
+import { SOCKET_PATH, SOCKET_REFUSED, SOCKET_REPLACED } from '@rel/domain/api/paths';
+import { Failure } from '@rel/domain/failure';
 import { type RawData, type WebSocket, WebSocketServer } from 'ws';
 import { z } from 'zod';
 import type { Context } from '../context';

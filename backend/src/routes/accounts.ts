@@ -1,4 +1,5 @@
-import { type accountRoutes, wordNotice } from '@rel/domain';
+import type { accountRoutes } from '@rel/domain/api/accounts';
+import { wordNotice } from '@rel/domain/rules/notices';
 import { addressOf } from '../middleware/limits';
 import {
   approveMember,

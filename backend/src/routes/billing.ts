@@ -1,4 +1,4 @@
-import type { billingRoutes } from '@rel/domain';
+import type { billingRoutes } from '@rel/domain/api/billing';
 import { PDF_VIEWER } from '../config/folders';
 import {
   approveInvoice,

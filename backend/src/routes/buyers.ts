@@ -1,4 +1,5 @@
-import { type buyerRoutes, explainReadiness } from '@rel/domain';
+import type { buyerRoutes } from '@rel/domain/api/buyers';
+import { explainReadiness } from '@rel/domain/rules/readiness';
 import {
   addBuyer,
   decideOnBuyer,

@@ -1,16 +1,10 @@
 import fs from 'node:fs/promises';
-import {
-  HOUR,
-  paramsSchema,
-  PATH_PARAMETER,
-  type PathParams,
-  type Reply,
-  type RouteKey,
-  type Routes,
-  type RouteSpec,
-  splitRoute,
-  takesIdempotencyKey,
-} from '@rel/domain';
+import type { PathParams, Reply, RouteKey, Routes } from '@rel/domain/api/contract';
+import { takesIdempotencyKey } from '@rel/domain/api/idempotency';
+import { paramsSchema } from '@rel/domain/api/inputs';
+import { PATH_PARAMETER, splitRoute } from '@rel/domain/api/paths';
+import type { RouteSpec } from '@rel/domain/api/spec';
+import { HOUR } from '@rel/domain/rules/ist';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type { z } from 'zod';
 import type { Context } from '../context';

@@ -1,4 +1,4 @@
-import type { ROUTES } from '@rel/domain';
+import type { ROUTES } from '@rel/domain/api/contract';
 import { accountHandlers } from './accounts';
 import { billingHandlers } from './billing';
 import { buyerHandlers } from './buyers';

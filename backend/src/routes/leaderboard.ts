@@ -1,4 +1,5 @@
-import { istMonth, type leaderboardRoutes } from '@rel/domain';
+import type { leaderboardRoutes } from '@rel/domain/api/leaderboard';
+import { istMonth } from '@rel/domain/rules/ist';
 import {
   describeMilestone,
   listMilestonesOf,

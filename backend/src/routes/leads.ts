@@ -1,4 +1,4 @@
-import type { leadRoutes } from '@rel/domain';
+import type { leadRoutes } from '@rel/domain/api/leads';
 import {
   addNote,
   changeFollowUp,

@@ -1,4 +1,4 @@
-import type { projectRoutes } from '@rel/domain';
+import type { projectRoutes } from '@rel/domain/api/projects';
 import {
   addPicture,
   browseProjects,

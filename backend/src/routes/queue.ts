@@ -1,4 +1,6 @@
-import { type Board, type LeadTrail, type queueRoutes, wordDispatch } from '@rel/domain';
+import type { queueRoutes } from '@rel/domain/api/queue';
+import { wordDispatch } from '@rel/domain/rules/dispatchCauses';
+import type { Board, LeadTrail } from '@rel/domain/schemas/offer';
 import type { Response } from 'express';
 import {
   type Answer,

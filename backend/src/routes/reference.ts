@@ -1,4 +1,4 @@
-import { buildOpenApi } from '@rel/domain';
+import { buildOpenApi } from '@rel/domain/api/openapi';
 import { Router } from 'express';
 import swagger from 'swagger-ui-express';
 

@@ -1,4 +1,4 @@
-import type { staffRoutes } from '@rel/domain';
+import type { staffRoutes } from '@rel/domain/api/staff';
 import {
   addStaffMember,
   countWaiting,

@@ -1,4 +1,4 @@
-import type { trainingRoutes } from '@rel/domain';
+import type { trainingRoutes } from '@rel/domain/api/training';
 import {
   describeCourse,
   listCourses,

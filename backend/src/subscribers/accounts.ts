@@ -1,4 +1,4 @@
-import type { Agency } from '@rel/domain';
+import type { Agency } from '@rel/domain/api/accounts';
 import type { Subscribers } from '../events';
 import type { AccountEvents } from '../services/accounts';
 import { removeFromQueue } from '../services/queue';

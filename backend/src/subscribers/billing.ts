@@ -1,4 +1,5 @@
-import { type NoticeDetails, type NoticeName, rupees } from '@rel/domain';
+import { rupees } from '@rel/domain/rules/money';
+import type { NoticeDetails, NoticeName } from '@rel/domain/rules/notices';
 import type { Listener, Subscribers } from '../events';
 import type { BillingEvents, BookingEvent, BookingRow, InvoiceRow, JoinedBooking } from '../services/billing';
 import { revokeBookingPoints } from '../services/leaderboard';

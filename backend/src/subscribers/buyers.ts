@@ -1,13 +1,9 @@
-import {
-  isHeld,
-  type NoticeDetails,
-  type NoticeName,
-  PENDING_DAYS,
-  type PlatformBuyer,
-  rupees,
-  TIMING_LABELS,
-  VALID_DAYS,
-} from '@rel/domain';
+import { TIMING_LABELS } from '@rel/domain/rules/buyers';
+import { rupees } from '@rel/domain/rules/money';
+import type { NoticeDetails, NoticeName } from '@rel/domain/rules/notices';
+import { PENDING_DAYS, VALID_DAYS } from '@rel/domain/rules/registrations';
+import { isHeld } from '@rel/domain/rules/stages';
+import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
 import { lockRow, type Trx } from '../database';
 import type { Listener, Subscribers } from '../events';
 import type { BuyerEvents, SealedRegistration } from '../services/buyers';

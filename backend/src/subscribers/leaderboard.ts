@@ -1,4 +1,4 @@
-import type { MilestoneEntry } from '@rel/domain';
+import type { MilestoneEntry } from '@rel/domain/api/leaderboard';
 import type { Subscribers } from '../events';
 import type { LeaderboardEvents } from '../services/leaderboard';
 import { everyAgent, itsAgent, touches } from './refreshes';

@@ -1,4 +1,6 @@
-import { formatIstDate, formatIstTime, type Lead, LEAD_STATUS } from '@rel/domain';
+import { formatIstDate, formatIstTime } from '@rel/domain/rules/ist';
+import { LEAD_STATUS } from '@rel/domain/rules/stages';
+import type { Lead } from '@rel/domain/schemas/lead';
 import { frame, publish, signal, STAFF, type Trx } from '../database';
 import type { Listener, Subscribers } from '../events';
 import { awardPoints } from '../services/leaderboard';

@@ -1,12 +1,11 @@
+import { DAY, later } from '@rel/domain/rules/ist';
 import {
-  DAY,
-  later,
   type NoticeDetails,
   type NoticeName,
   noticePush,
   NOTICES,
   wordNotice,
-} from '@rel/domain';
+} from '@rel/domain/rules/notices';
 import { frame, publish, type Trx } from '../database';
 import type { Listener } from '../events';
 import { findAgent, insertNotice, type NewNotice, queuePushes } from '../services/accounts';

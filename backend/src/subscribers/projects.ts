@@ -1,4 +1,6 @@
-import { countOf, formatIstDate, rupees } from '@rel/domain';
+import { formatIstDate } from '@rel/domain/rules/ist';
+import { rupees } from '@rel/domain/rules/money';
+import { countOf } from '@rel/domain/rules/text';
 import { EVERY_AGENT, type Trx } from '../database';
 import type { Subscribers } from '../events';
 import { listAgentsAtProjects, type ProjectEvents, type ProjectRow } from '../services/projects';

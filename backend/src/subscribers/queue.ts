@@ -1,4 +1,4 @@
-import { offerPush } from '@rel/domain';
+import { offerPush } from '@rel/domain/rules/offerText';
 import { frame, publish, signal, type Trx } from '../database';
 import type { Subscribers } from '../events';
 import { queuePushes } from '../services/accounts';

@@ -1,4 +1,5 @@
-import { type Access, ROUTES, type RouteSpec, type RefreshTopic } from '@rel/domain';
+import { ROUTES } from '@rel/domain/api/contract';
+import type { Access, RefreshTopic, RouteSpec } from '@rel/domain/api/spec';
 import { EVERY_AGENT, frame, type OutboxEntry, publish, STAFF, type Trx } from '../database';
 import type { Listener } from '../events';
 import { listAgencyAdmins } from '../services/accounts';

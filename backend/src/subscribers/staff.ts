@@ -1,4 +1,4 @@
-import type { PlatformSettings, StaffMember } from '@rel/domain';
+import type { PlatformSettings, StaffMember } from '@rel/domain/api/staff';
 import type { Subscribers } from '../events';
 import type { StaffEvents } from '../services/staff';
 import { everyAgent, touches } from './refreshes';

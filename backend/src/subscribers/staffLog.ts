@@ -1,4 +1,6 @@
-import { type Buyer, later, MINUTE, type StaffLogEntry } from '@rel/domain';
+import type { StaffLogEntry } from '@rel/domain/api/staff';
+import { later, MINUTE } from '@rel/domain/rules/ist';
+import type { Buyer } from '@rel/domain/schemas/lead';
 import { readClock, type Trx } from '../database';
 import type { Listener } from '../events';
 import { findAgent } from '../services/accounts';

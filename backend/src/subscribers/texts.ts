@@ -1,4 +1,5 @@
-import { DAY, later, TEXTS } from '@rel/domain';
+import { DAY, later } from '@rel/domain/rules/ist';
+import { TEXTS } from '@rel/domain/rules/texts';
 import { readClock, type Trx } from '../database';
 import type { Events, Subscribers } from '../events';
 import { deleteUnsentTexts, queueSms } from '../services/accounts';

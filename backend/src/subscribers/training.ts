@@ -1,4 +1,5 @@
-import { type ModuleEntry, TOPIC_NAMES } from '@rel/domain';
+import type { ModuleEntry } from '@rel/domain/api/training';
+import { TOPIC_NAMES } from '@rel/domain/rules/training';
 import type { Subscribers } from '../events';
 import type { TrainingEvents } from '../services/training';
 import { everyAgent, itsAgent, touches } from './refreshes';

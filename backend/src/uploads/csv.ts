@@ -1,4 +1,4 @@
-import { invalid } from '@rel/domain';
+import { invalid } from '@rel/domain/failure';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 
 export const DELIMITERS = [',', ';', '\t', '|'];

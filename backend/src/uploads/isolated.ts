@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
-import { Failure } from '@rel/domain';
+import { Failure } from '@rel/domain/failure';
 import { Semaphore } from 'async-mutex';
 import { PACKAGE_ROOT } from '../config/folders';
 import type { FileReaders, ReaderMessage } from '../fileReader';

@@ -1,4 +1,4 @@
-import { Failure, invalid } from '@rel/domain';
+import { Failure, invalid } from '@rel/domain/failure';
 import sharp, { type Sharp } from 'sharp';
 
 const MAX_MEGAPIXELS = 64;

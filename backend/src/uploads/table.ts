@@ -1,5 +1,7 @@
 import fs from 'node:fs/promises';
-import { Failure, groupDigits, invalid, type SheetProblem } from '@rel/domain';
+import { Failure, invalid } from '@rel/domain/failure';
+import { groupDigits } from '@rel/domain/rules/money';
+import type { SheetProblem } from '@rel/domain/schemas/project';
 import { decodeHTMLStrict } from 'entities';
 import { DELIMITERS, readCsv, readCsvTop } from './csv';
 import { readXlsx } from './xlsx';

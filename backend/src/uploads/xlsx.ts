@@ -1,4 +1,5 @@
-import { DAY, formatIstMonth, invalid, later } from '@rel/domain';
+import { invalid } from '@rel/domain/failure';
+import { DAY, formatIstMonth, later } from '@rel/domain/rules/ist';
 import { decodeXML } from 'entities';
 import { type Unzipped, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';

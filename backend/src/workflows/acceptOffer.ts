@@ -1,4 +1,5 @@
-import { conflict, type Lead } from '@rel/domain';
+import { conflict } from '@rel/domain/failure';
+import type { Lead } from '@rel/domain/schemas/lead';
 import type { Context } from '../context';
 import { lockRow } from '../database';
 import { describeLead, transitionLead } from '../services/leads';

@@ -1,12 +1,7 @@
-import {
-  addDays,
-  conflict,
-  firstNameOf,
-  istDay,
-  istInstant,
-  type StaffRegistration,
-  VALID_DAYS,
-} from '@rel/domain';
+import type { StaffRegistration } from '@rel/domain/api/buyers';
+import { conflict } from '@rel/domain/failure';
+import { addDays, istDay, istInstant } from '@rel/domain/rules/ist';
+import { firstNameOf, VALID_DAYS } from '@rel/domain/rules/registrations';
 import type { Context } from '../context';
 import {
   changeRegistration,

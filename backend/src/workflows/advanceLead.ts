@@ -1,4 +1,8 @@
-import { type AgentLead, hidePhones, invalid, STAGE_ACTIONS, type StageMove } from '@rel/domain';
+import type { StageMove } from '@rel/domain/api/leads';
+import { invalid } from '@rel/domain/failure';
+import { hidePhones } from '@rel/domain/rules/hiddenPhones';
+import { STAGE_ACTIONS } from '@rel/domain/rules/stages';
+import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../context';
 import { openBooking } from '../services/billing';
 import { changeOwnLead, type OwnLead, transitionLead, wrongStage } from '../services/leads';

@@ -1,4 +1,6 @@
-import { conflict, type Lead, notFound, type VisitEntry } from '@rel/domain';
+import type { VisitEntry } from '@rel/domain/api/buyers';
+import { conflict, notFound } from '@rel/domain/failure';
+import type { Lead } from '@rel/domain/schemas/lead';
 import type { Context } from '../context';
 import { lockRow, transact } from '../database';
 import { lockClaim } from '../services/buyers';

@@ -1,4 +1,7 @@
-import { conflict, type FieldProblem, firstNameOf, notFound, rupees, UNPAID_STATES } from '@rel/domain';
+import { conflict, type FieldProblem, notFound } from '@rel/domain/failure';
+import { UNPAID_STATES } from '@rel/domain/rules/bookingStages';
+import { rupees } from '@rel/domain/rules/money';
+import { firstNameOf } from '@rel/domain/rules/registrations';
 import type { Context } from '../context';
 import { advisoryLock, deleteFrames, type Rewrite, transact, type Trx } from '../database';
 import { emit } from '../events';

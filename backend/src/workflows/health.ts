@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { unavailable } from '@rel/domain';
+import { unavailable } from '@rel/domain/failure';
 import { diskIsLow } from '../config/diskSpace';
 import type { Context } from '../context';
 import { readClock } from '../database';

@@ -1,4 +1,6 @@
-import { conflict, type IfVersion, orNotFound, type Slot } from '@rel/domain';
+import { conflict, orNotFound } from '@rel/domain/failure';
+import type { Slot } from '@rel/domain/rules/queue';
+import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../context';
 import { lockRow, readClock, requireVersion, transact, type Trx } from '../database';
 import { emit } from '../events';

@@ -1,4 +1,5 @@
-import { notFound, orNotFound, type RosterAgent } from '@rel/domain';
+import { notFound, orNotFound } from '@rel/domain/failure';
+import type { RosterAgent } from '@rel/domain/schemas/offer';
 import type { Context } from '../context';
 import { transact } from '../database';
 import { emit } from '../events';

@@ -1,4 +1,5 @@
-import type { Agency, AgencyRequest, Page, PageQuery } from '@rel/domain';
+import type { Agency, AgencyRequest } from '@rel/domain/api/accounts';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type NotNull, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { type Db, fetchPage, hasId, rowsOf, type Tables, type Trx } from '../../database';

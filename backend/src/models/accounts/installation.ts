@@ -1,4 +1,4 @@
-import type { Point } from '@rel/domain';
+import type { Point } from '@rel/domain/rules/geo';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { type Db, exists } from '../../database';

@@ -1,4 +1,5 @@
-import type { Page, PageQuery, StoredNotice } from '@rel/domain';
+import type { StoredNotice } from '@rel/domain/rules/notices';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type Insertable, sql } from 'kysely';
 import {
   countRows,

@@ -1,4 +1,4 @@
-import type { Identity } from '@rel/domain';
+import type { Identity } from '@rel/domain/api/accounts';
 import { type Selectable, sql } from 'kysely';
 import { type Db, exists, idList, NOW, rowsOf, type Tables, type Trx } from '../../database';
 

@@ -1,4 +1,5 @@
-import type { Agent, MutableKind, Notice } from '@rel/domain';
+import type { Notice } from '@rel/domain/api/accounts';
+import type { Agent, MutableKind } from '@rel/domain/schemas/agent';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface AccountTables {

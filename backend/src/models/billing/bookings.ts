@@ -1,11 +1,6 @@
-import {
-  type Booking,
-  FINAL_STAGES,
-  type OpsBookingQuery,
-  type Page,
-  type PageQuery,
-  type Totals,
-} from '@rel/domain';
+import type { Booking, OpsBookingQuery, Totals } from '@rel/domain/api/billing';
+import { FINAL_STAGES } from '@rel/domain/rules/bookingStages';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import {
   type Db,

@@ -1,4 +1,4 @@
-import type { Particulars } from '@rel/domain';
+import type { Particulars } from '@rel/domain/rules/invoiceSheet';
 import { type Selectable, sql, type Updateable } from 'kysely';
 import { type Db, rowsOf, type Tables, type Trx } from '../../database';
 

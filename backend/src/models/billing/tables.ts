@@ -1,4 +1,6 @@
-import type { BookingStage, InvoiceState, Particulars, TaxLine } from '@rel/domain';
+import type { BookingStage, InvoiceState } from '@rel/domain/rules/bookingStages';
+import type { TaxLine } from '@rel/domain/rules/gst';
+import type { Particulars } from '@rel/domain/rules/invoiceSheet';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface BillingTables {

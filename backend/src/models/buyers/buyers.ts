@@ -1,12 +1,7 @@
-import {
-  type BuyerState,
-  type Page,
-  type PageQuery,
-  type PlatformBuyer,
-  READINESS_POINTS,
-  type ReadinessParts,
-  type ScoredBuyer,
-} from '@rel/domain';
+import { type BuyerState, READINESS_POINTS } from '@rel/domain/rules/buyers';
+import type { ReadinessParts, ScoredBuyer } from '@rel/domain/rules/readiness';
+import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type UpdateObject } from 'kysely';
 import { type Db, exists, fetchPage, NOW, rowsOf, type Tables } from '../../database';
 

@@ -1,10 +1,10 @@
 import type {
   ClientRegistration,
   OwnRegistrationQuery,
-  Page,
   RegistrationQuery,
   StaffRegistration,
-} from '@rel/domain';
+} from '@rel/domain/api/buyers';
+import type { Page } from '@rel/domain/schemas/fields';
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import {
   contains,

@@ -1,4 +1,5 @@
-import type { Point, ProjectBrief } from '@rel/domain';
+import type { Point } from '@rel/domain/rules/geo';
+import type { ProjectBrief } from '@rel/domain/schemas/lead';
 import { sql } from 'kysely';
 import type { Db } from '../../database';
 import { PROJECT_BRIEF } from '../projects';

@@ -1,4 +1,6 @@
-import type { Buyer, BuyerState, RegistrationState, Timing } from '@rel/domain';
+import type { BuyerState, Timing } from '@rel/domain/rules/buyers';
+import type { RegistrationState } from '@rel/domain/rules/registrations';
+import type { Buyer } from '@rel/domain/schemas/lead';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface BuyerTables {

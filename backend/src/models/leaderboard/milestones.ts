@@ -1,4 +1,5 @@
-import type { Milestone, Page, PageQuery } from '@rel/domain';
+import type { Milestone } from '@rel/domain/api/leaderboard';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type Db, fetchPage, rowsOf } from '../../database';
 
 export function pageMilestones(db: Db, page: PageQuery): Promise<Page<Milestone>> {

@@ -1,4 +1,5 @@
-import type { Closer, Page, PageQuery, Score } from '@rel/domain';
+import type { Closer, Score } from '@rel/domain/api/leaderboard';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type Insertable, type RawBuilder, sql } from 'kysely';
 import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
 

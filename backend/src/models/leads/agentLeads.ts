@@ -1,4 +1,8 @@
-import type { AgentLead, LeadsQuery, LeadTab, MemberLead, Page, PageQuery } from '@rel/domain';
+import type { MemberLead } from '@rel/domain/api/accounts';
+import type { LeadsQuery } from '@rel/domain/api/leads';
+import type { LeadTab } from '@rel/domain/rules/leadWork';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { contains, type Db, fetchPage, hasId, type Tables } from '../../database';
 import { ofMembers } from '../accounts';

@@ -1,4 +1,5 @@
-import type { CallLog, Page, PageQuery } from '@rel/domain';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { CallLog } from '@rel/domain/schemas/leadWork';
 import { type Selectable, sql } from 'kysely';
 import { type Db, fetchPage, rowsOf, type Tables, type Trx } from '../../database';
 import { NEWEST_FIRST } from './timeline';

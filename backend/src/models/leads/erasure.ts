@@ -1,4 +1,4 @@
-import type { Lead } from '@rel/domain';
+import type { Lead } from '@rel/domain/schemas/lead';
 import { sql } from 'kysely';
 import { hasId, type Rewrite, rewriteText, type Trx } from '../../database';
 import { HELD } from './agentLeads';

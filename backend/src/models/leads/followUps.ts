@@ -1,4 +1,6 @@
-import type { FollowUp, FollowUpChange, Page, PageQuery } from '@rel/domain';
+import type { FollowUpChange } from '@rel/domain/api/leads';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { FollowUp } from '@rel/domain/schemas/leadWork';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
 

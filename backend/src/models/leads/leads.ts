@@ -1,4 +1,4 @@
-import type { Buyer, Lead } from '@rel/domain';
+import type { Buyer, Lead } from '@rel/domain/schemas/lead';
 import {
   type Insertable,
   type InsertQueryBuilder,

@@ -1,4 +1,5 @@
-import type { Message, Page, PageQuery } from '@rel/domain';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Message } from '@rel/domain/schemas/leadWork';
 import { type Insertable, sql } from 'kysely';
 import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
 import { NEWEST_FIRST } from './timeline';

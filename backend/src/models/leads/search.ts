@@ -1,4 +1,5 @@
-import type { PageQuery, Reply } from '@rel/domain';
+import type { Reply } from '@rel/domain/api/contract';
+import type { PageQuery } from '@rel/domain/schemas/fields';
 import { type RawBuilder, sql } from 'kysely';
 import { contains, type Db, decodeKeys, fetchPage } from '../../database';
 import { NEWEST_LEADS_FIRST } from './agentLeads';

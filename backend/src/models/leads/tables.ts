@@ -1,4 +1,7 @@
-import type { Buyer, CallOutcome, LeadStage, Message, NoteKind } from '@rel/domain';
+import type { CallOutcome, NoteKind } from '@rel/domain/rules/leadWork';
+import type { LeadStage } from '@rel/domain/rules/stages';
+import type { Buyer } from '@rel/domain/schemas/lead';
+import type { Message } from '@rel/domain/schemas/leadWork';
 import type { Generated, JSONColumnType } from 'kysely';
 
 interface OfLead {

@@ -1,4 +1,5 @@
-import type { Note, Page, PageQuery, TimelineEntry } from '@rel/domain';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Note, TimelineEntry } from '@rel/domain/schemas/leadWork';
 import { type RawBuilder, sql } from 'kysely';
 import { type Db, fetchPage } from '../../database';
 

@@ -1,4 +1,4 @@
-import type { Point } from '@rel/domain';
+import type { Point } from '@rel/domain/rules/geo';
 import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { committedSince, type Db, exists } from '../../database';

@@ -1,4 +1,7 @@
-import type { Page, ProjectBrief, StaffProject, StaffProjectQuery } from '@rel/domain';
+import type { StaffProjectQuery } from '@rel/domain/api/projects';
+import type { Page } from '@rel/domain/schemas/fields';
+import type { ProjectBrief } from '@rel/domain/schemas/lead';
+import type { StaffProject } from '@rel/domain/schemas/project';
 import { type Selectable, sql, type Updateable } from 'kysely';
 import {
   contains,

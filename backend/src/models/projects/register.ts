@@ -1,4 +1,4 @@
-import type { FullProject } from '@rel/domain';
+import type { FullProject } from '@rel/domain/schemas/project';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { type Db, NOW, type Tables, type Trx } from '../../database';

@@ -1,4 +1,5 @@
-import type { FullProject, ScoreFactors } from '@rel/domain';
+import type { ScoreFactors } from '@rel/domain/rules/projects';
+import type { FullProject } from '@rel/domain/schemas/project';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface StoredConfiguration {

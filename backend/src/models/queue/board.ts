@@ -1,4 +1,6 @@
-import type { Board, Dispatch, DispatchState, DispatchStatus } from '@rel/domain';
+import type { DispatchStatus } from '@rel/domain/rules/dispatchCauses';
+import type { DispatchState } from '@rel/domain/rules/queue';
+import type { Board, Dispatch } from '@rel/domain/schemas/offer';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { type Db, NOW, type Tables } from '../../database';
 import { IS_PENDING, OFFER_RECORD } from './offers';

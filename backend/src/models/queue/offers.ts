@@ -1,4 +1,8 @@
-import { AGENT_SHARE_PCT, type Offer, type Page, type PageQuery, type Point, type Slot } from '@rel/domain';
+import type { Point } from '@rel/domain/rules/geo';
+import { AGENT_SHARE_PCT } from '@rel/domain/rules/money';
+import type { Slot } from '@rel/domain/rules/queue';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Offer } from '@rel/domain/schemas/offer';
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { clockAt, type Db, fetchPage, hasId, NOW, type Tables, type Trx } from '../../database';
 import { openToAgent, PROJECT_BRIEF } from '../projects';

@@ -1,4 +1,5 @@
-import type { Point, SkipReason, WaitReason } from '@rel/domain';
+import type { Point } from '@rel/domain/rules/geo';
+import type { SkipReason, WaitReason } from '@rel/domain/rules/queue';
 import { type RawBuilder, sql } from 'kysely';
 import { type Db, NOW, type Trx } from '../../database';
 

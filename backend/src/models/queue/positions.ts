@@ -1,4 +1,6 @@
-import { distanceKm, type OffReason, type Point, type QueuePosition } from '@rel/domain';
+import { distanceKm, type Point } from '@rel/domain/rules/geo';
+import type { OffReason } from '@rel/domain/rules/queue';
+import type { QueuePosition } from '@rel/domain/schemas/offer';
 import { sql, type UpdateObject } from 'kysely';
 import { type Db, hasId, idList, NOW, type Tables, type Trx } from '../../database';
 import type { AgentRow } from '../accounts';

@@ -1,4 +1,5 @@
-import type { Page, PageQuery, RosterAgent } from '@rel/domain';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { RosterAgent } from '@rel/domain/schemas/offer';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { contains, type Db, fetchPage, type Tables } from '../../database';
 import { HELD } from '../leads';

@@ -1,4 +1,5 @@
-import type { Offer, OfferState, OffReason, SkipReason, Slot, WaitReason } from '@rel/domain';
+import type { OfferState, OffReason, SkipReason, Slot, WaitReason } from '@rel/domain/rules/queue';
+import type { Offer } from '@rel/domain/schemas/offer';
 import type { Generated } from 'kysely';
 
 export interface QueueTables {

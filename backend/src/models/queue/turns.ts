@@ -1,4 +1,7 @@
-import type { Lead, LeadTrail, Page, PageQuery, Slot, Turn } from '@rel/domain';
+import type { Slot } from '@rel/domain/rules/queue';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Lead } from '@rel/domain/schemas/lead';
+import type { LeadTrail, Turn } from '@rel/domain/schemas/offer';
 import { sql } from 'kysely';
 import { type Db, fetchPage, NOW } from '../../database';
 import { selectLeads } from '../leads';

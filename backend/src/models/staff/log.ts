@@ -1,4 +1,5 @@
-import type { Page, PageQuery, StaffLogEntry } from '@rel/domain';
+import type { StaffLogEntry } from '@rel/domain/api/staff';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type Insertable, sql } from 'kysely';
 import { type Db, fetchPage, type Rewrite, rewriteText, rowsOf, type Tables, type Trx } from '../../database';
 

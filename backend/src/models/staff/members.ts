@@ -1,4 +1,5 @@
-import type { NewStaffMember, Page, PageQuery, StaffMember } from '@rel/domain';
+import type { NewStaffMember, StaffMember } from '@rel/domain/api/staff';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { sql, type Updateable } from 'kysely';
 import { type Db, exists, fetchPage, type Tables, type Trx } from '../../database';
 

@@ -1,4 +1,4 @@
-import type { PlatformSettings } from '@rel/domain';
+import type { PlatformSettings } from '@rel/domain/api/staff';
 import type { Db } from '../../database';
 
 export function findPlatformSettings(db: Db): Promise<(PlatformSettings & { version: number }) | undefined> {

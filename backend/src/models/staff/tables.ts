@@ -1,4 +1,4 @@
-import type { StaffLogEntry } from '@rel/domain';
+import type { StaffLogEntry } from '@rel/domain/api/staff';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface StaffTables {

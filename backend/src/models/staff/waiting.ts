@@ -1,4 +1,4 @@
-import type { Waiting } from '@rel/domain';
+import type { Waiting } from '@rel/domain/api/staff';
 import { sql } from 'kysely';
 import type { Db } from '../../database';
 

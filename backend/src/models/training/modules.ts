@@ -1,4 +1,5 @@
-import type { ModuleEntry, Page, PageQuery } from '@rel/domain';
+import type { ModuleEntry } from '@rel/domain/api/training';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { sql } from 'kysely';
 import { type Db, exists, fetchPage, type Trx } from '../../database';
 

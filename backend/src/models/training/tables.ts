@@ -1,4 +1,4 @@
-import type { ModuleEntry } from '@rel/domain';
+import type { ModuleEntry } from '@rel/domain/api/training';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface TrainingTables {

@@ -1,4 +1,6 @@
-import { type Agency, type AgencyDraft, conflict, type IfVersion, notFound, orNotFound } from '@rel/domain';
+import type { Agency, AgencyDraft } from '@rel/domain/api/accounts';
+import { conflict, notFound, orNotFound } from '@rel/domain/failure';
+import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import {
   advisoryLock,

@@ -1,4 +1,6 @@
-import { type Agent, conflict, forbidden, invalid, maskAllBut, notFound, type Onboarding } from '@rel/domain';
+import { conflict, forbidden, invalid, notFound } from '@rel/domain/failure';
+import { maskAllBut } from '@rel/domain/rules/text';
+import type { Agent, Onboarding } from '@rel/domain/schemas/agent';
 import type { Context } from '../../context';
 import { advisoryLock, transact } from '../../database';
 import { emit } from '../../events';

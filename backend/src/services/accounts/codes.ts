@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { HOUR, invalid, later, MINUTE, SECOND, TEXTS, unavailable } from '@rel/domain';
+import { invalid, unavailable } from '@rel/domain/failure';
+import { HOUR, later, MINUTE, SECOND } from '@rel/domain/rules/ist';
+import { TEXTS } from '@rel/domain/rules/texts';
 import { describeError } from '../../config/log';
 import { getsCodes } from '../../config/settings';
 import { sameSecret } from '../../config/vault';

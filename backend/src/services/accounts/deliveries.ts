@@ -1,4 +1,5 @@
-import { millis, type PushContent, SECOND } from '@rel/domain';
+import { millis, SECOND } from '@rel/domain/rules/ist';
+import type { PushContent } from '@rel/domain/rules/pushes';
 import { describeError } from '../../config/log';
 import type { Context } from '../../context';
 import { publish, signal, type Trx } from '../../database';

@@ -1,4 +1,4 @@
-import type { Agency } from '@rel/domain';
+import type { Agency } from '@rel/domain/api/accounts';
 
 export interface AccountEvents {
   'agent.onboarded': { agent_id: string };

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { conflict, Failure, SECOND } from '@rel/domain';
+import { conflict, Failure } from '@rel/domain/failure';
+import { SECOND } from '@rel/domain/rules/ist';
 import { describeError } from '../../config/log';
 import type { Context } from '../../context';
 import { type Db, isLockConflict } from '../../database';

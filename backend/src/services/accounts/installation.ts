@@ -1,4 +1,4 @@
-import type { Reply } from '@rel/domain';
+import type { Reply } from '@rel/domain/api/contract';
 import { StartupError } from '../../config/settings';
 import type { Context } from '../../context';
 import { listOpenCities, rememberKeyDigest } from '../../models/accounts/installation';

@@ -1,4 +1,6 @@
-import { notFound, type Page, type PageQuery, type StoredNotice } from '@rel/domain';
+import { notFound } from '@rel/domain/failure';
+import type { StoredNotice } from '@rel/domain/rules/notices';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';

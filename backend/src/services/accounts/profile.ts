@@ -1,4 +1,6 @@
-import { type Agent, conflict, invalid, notFound, type ProfileChange } from '@rel/domain';
+import type { ProfileChange } from '@rel/domain/api/accounts';
+import { conflict, invalid, notFound } from '@rel/domain/failure';
+import type { Agent } from '@rel/domain/schemas/agent';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';

@@ -1,4 +1,6 @@
-import { countOf, Failure, millis, MINUTE, SECOND, TooManyRequests } from '@rel/domain';
+import { Failure, TooManyRequests } from '@rel/domain/failure';
+import { millis, MINUTE, SECOND } from '@rel/domain/rules/ist';
+import { countOf } from '@rel/domain/rules/text';
 import { Semaphore } from 'async-mutex';
 import { MemoryStore, type Options } from 'express-rate-limit';
 

@@ -1,4 +1,7 @@
-import { DAY, forbidden, later, type Reply, type Tokens, unauthorized } from '@rel/domain';
+import type { Tokens } from '@rel/domain/api/accounts';
+import type { Reply } from '@rel/domain/api/contract';
+import { forbidden, unauthorized } from '@rel/domain/failure';
+import { DAY, later } from '@rel/domain/rules/ist';
 import type { Context } from '../../context';
 import { advisoryLock, lockRow, publish, readClock, signal, transact, type Trx } from '../../database';
 import { emit } from '../../events';

@@ -1,4 +1,6 @@
-import { API_PREFIX, type Instant, millis, unauthorized } from '@rel/domain';
+import { API_PREFIX } from '@rel/domain/api/paths';
+import { unauthorized } from '@rel/domain/failure';
+import { type Instant, millis } from '@rel/domain/rules/ist';
 import { sameSecret } from '../../config/vault';
 import type { Context } from '../../context';
 import { readClock } from '../../database';

@@ -1,4 +1,6 @@
-import { millis, MINUTE, SECOND, type Tokens, unauthorized } from '@rel/domain';
+import type { Tokens } from '@rel/domain/api/accounts';
+import { unauthorized } from '@rel/domain/failure';
+import { millis, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
 import { sameSecret } from '../../config/vault';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
-import { invalid, notFound, type OpsBooking } from '@rel/domain';
+import type { OpsBooking } from '@rel/domain/api/billing';
+import { invalid, notFound } from '@rel/domain/failure';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';

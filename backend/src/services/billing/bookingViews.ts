@@ -1,22 +1,10 @@
-import {
-  addMonths,
-  type Booking,
-  type Invoice,
-  istInstant,
-  istMonth,
-  later,
-  memberBookingSchema,
-  MINUTE,
-  notFound,
-  type OpsBooking,
-  type OpsBookingQuery,
-  orNotFound,
-  type Page,
-  type PageQuery,
-  type Payee,
-  type Reply,
-  wordInvoice,
-} from '@rel/domain';
+import { memberBookingSchema } from '@rel/domain/api/accounts';
+import type { Booking, Invoice, OpsBooking, OpsBookingQuery, Payee } from '@rel/domain/api/billing';
+import type { Reply } from '@rel/domain/api/contract';
+import { notFound, orNotFound } from '@rel/domain/failure';
+import { wordInvoice } from '@rel/domain/rules/invoiceSheet';
+import { addMonths, istInstant, istMonth, later, MINUTE } from '@rel/domain/rules/ist';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context, TrxContext } from '../../context';
 import { readClock } from '../../database';
 import {

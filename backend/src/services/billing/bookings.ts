@@ -1,13 +1,8 @@
-import {
-  bookingStatus,
-  computeCommission,
-  conflict,
-  currentInvoice,
-  FINAL_STAGES,
-  type IfVersion,
-  type OpsBooking,
-  orNotFound,
-} from '@rel/domain';
+import type { OpsBooking } from '@rel/domain/api/billing';
+import { conflict, orNotFound } from '@rel/domain/failure';
+import { bookingStatus, currentInvoice, FINAL_STAGES } from '@rel/domain/rules/bookingStages';
+import { computeCommission } from '@rel/domain/rules/money';
+import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { lockRow, readClock, requireVersion, transact, type Trx } from '../../database';
 import { emit } from '../../events';

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { type InvoiceSheet, LIGHT } from '@rel/domain';
+import { LIGHT } from '@rel/domain/palette';
+import type { InvoiceSheet } from '@rel/domain/rules/invoiceSheet';
 import PDFDocument from 'pdfkit';
 
 type Pdf = PDFKit.PDFDocument;

@@ -1,17 +1,8 @@
-import {
-  addGst,
-  addMonths,
-  conflict,
-  invalid,
-  type Invoice,
-  invoiceBlocker,
-  type InvoiceRequest,
-  istMonth,
-  notFound,
-  overCommission,
-  panInGstin,
-  type Payee,
-} from '@rel/domain';
+import { type Invoice, type InvoiceRequest, overCommission, type Payee } from '@rel/domain/api/billing';
+import { conflict, invalid, notFound } from '@rel/domain/failure';
+import { invoiceBlocker } from '@rel/domain/rules/bookingStages';
+import { addGst, panInGstin } from '@rel/domain/rules/gst';
+import { addMonths, istMonth } from '@rel/domain/rules/ist';
 import type { Context, TrxContext } from '../../context';
 import { readClock, transact, type Trx } from '../../database';
 import { emit } from '../../events';

@@ -1,14 +1,7 @@
-import {
-  conflict,
-  invalid,
-  type Invoice,
-  type InvoiceState,
-  orNotFound,
-  type Payee,
-  type Payout,
-  rupees,
-  UNPAID_STATES,
-} from '@rel/domain';
+import type { Invoice, Payee, Payout } from '@rel/domain/api/billing';
+import { conflict, invalid, orNotFound } from '@rel/domain/failure';
+import { type InvoiceState, UNPAID_STATES } from '@rel/domain/rules/bookingStages';
+import { rupees } from '@rel/domain/rules/money';
 import type { Context } from '../../context';
 import { readClock, transact, type Trx } from '../../database';
 import { emit } from '../../events';

@@ -1,12 +1,7 @@
-import {
-  type BuyerNeeds,
-  conflict,
-  hidePhones,
-  type IfVersion,
-  type NewBuyer,
-  orNotFound,
-  type PlatformBuyer,
-} from '@rel/domain';
+import { conflict, orNotFound } from '@rel/domain/failure';
+import { hidePhones } from '@rel/domain/rules/hiddenPhones';
+import type { BuyerNeeds, NewBuyer, PlatformBuyer } from '@rel/domain/schemas/buyer';
+import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { lockRow, NOW, requireVersion, transact } from '../../database';
 import { emit } from '../../events';

@@ -1,4 +1,4 @@
-import type { PlatformBuyer } from '@rel/domain';
+import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
 import type { SealedRegistration } from '../../models/buyers/registrations';
 
 export interface BuyerEvents extends Record<

@@ -1,12 +1,9 @@
-import {
-  type AssessedBuyer,
-  type BuyerQuery,
-  entryPrices,
-  notFound,
-  type Page,
-  type ScoredBuyer,
-  toE164,
-} from '@rel/domain';
+import type { BuyerQuery } from '@rel/domain/api/buyers';
+import { notFound } from '@rel/domain/failure';
+import { toE164 } from '@rel/domain/rules/phone';
+import { entryPrices } from '@rel/domain/rules/projectStatistics';
+import type { AssessedBuyer, ScoredBuyer } from '@rel/domain/rules/readiness';
+import type { Page } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';

@@ -1,28 +1,16 @@
-import {
-  addDays,
-  type ClientRegistration,
-  conflict,
-  DAY,
-  DUPLICATE_DAYS,
-  hidePhones,
-  invalid,
-  istDay,
-  istInstant,
-  later,
-  maskAllBut,
-  millis,
-  type NewRegistration,
-  orNotFound,
-  type OwnRegistrationQuery,
-  type Page,
-  PENDING_DAYS,
-  type RegistrationQuery,
-  REGISTRATIONS_A_DAY,
-  SECOND,
-  type StaffRegistration,
-  TooManyRequests,
-  unauthorized,
-} from '@rel/domain';
+import type {
+  ClientRegistration,
+  NewRegistration,
+  OwnRegistrationQuery,
+  RegistrationQuery,
+  StaffRegistration,
+} from '@rel/domain/api/buyers';
+import { conflict, invalid, orNotFound, TooManyRequests, unauthorized } from '@rel/domain/failure';
+import { hidePhones } from '@rel/domain/rules/hiddenPhones';
+import { addDays, DAY, istDay, istInstant, later, millis, SECOND } from '@rel/domain/rules/ist';
+import { DUPLICATE_DAYS, PENDING_DAYS, REGISTRATIONS_A_DAY } from '@rel/domain/rules/registrations';
+import { maskAllBut } from '@rel/domain/rules/text';
+import type { Page } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { lockRow, transact, type Trx } from '../../database';
 import { emit } from '../../events';

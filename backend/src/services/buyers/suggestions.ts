@@ -1,16 +1,11 @@
-import {
-  approxDriveMinutes,
-  localityKey,
-  MAX_AGENTS_COUNTED,
-  MAX_DRIVE_MINUTES,
-  orNotFound,
-  type Page,
-  type PageQuery,
-  type Point,
-  type ProjectSearch,
-  searchProjects,
-  type Suggestion,
-} from '@rel/domain';
+import type { Suggestion } from '@rel/domain/api/buyers';
+import { orNotFound } from '@rel/domain/failure';
+import { MAX_AGENTS_COUNTED } from '@rel/domain/rules/buyers';
+import { approxDriveMinutes, type Point } from '@rel/domain/rules/geo';
+import { localityKey } from '@rel/domain/rules/projects';
+import { type ProjectSearch, searchProjects } from '@rel/domain/rules/projectSearch';
+import { MAX_DRIVE_MINUTES } from '@rel/domain/rules/queue';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { type Db, decodeCursor, encodeCursor } from '../../database';
 import { findBuyer } from '../../models/buyers/buyers';

@@ -1,4 +1,4 @@
-import type { Milestone } from '@rel/domain';
+import type { Milestone } from '@rel/domain/api/leaderboard';
 
 export interface LeaderboardEvents {
   'points.changed': { agent_id: string };

@@ -1,11 +1,7 @@
-import {
-  type IfVersion,
-  type Milestone,
-  type MilestoneEntry,
-  orNotFound,
-  type PageQuery,
-  type Reply,
-} from '@rel/domain';
+import type { Reply } from '@rel/domain/api/contract';
+import type { Milestone, MilestoneEntry } from '@rel/domain/api/leaderboard';
+import { orNotFound } from '@rel/domain/failure';
+import type { IfVersion, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { lockRow, requireVersion, transact } from '../../database';
 import { emit } from '../../events';

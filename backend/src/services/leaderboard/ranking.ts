@@ -1,4 +1,7 @@
-import { addMonths, id, istInstant, type PageQuery, type Reply, type Score } from '@rel/domain';
+import type { Reply } from '@rel/domain/api/contract';
+import type { Score } from '@rel/domain/api/leaderboard';
+import { addMonths, istInstant } from '@rel/domain/rules/ist';
+import { id, type PageQuery } from '@rel/domain/schemas/fields';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { decodeCursor, encodeCursor } from '../../database';

@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { DAY, hidePhones, later, unauthorized } from '@rel/domain';
+import { unauthorized } from '@rel/domain/failure';
+import { hidePhones } from '@rel/domain/rules/hiddenPhones';
+import { DAY, later } from '@rel/domain/rules/ist';
 import type { Context } from '../../context';
 import type { Trx } from '../../database';
 import {

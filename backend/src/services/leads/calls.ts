@@ -1,15 +1,9 @@
-import {
-  type CallReport,
-  conflict,
-  DIAL_WITHIN_MINUTES,
-  HOUR,
-  later,
-  MINUTE,
-  notFound,
-  orNotFound,
-  type Reply,
-  toE164,
-} from '@rel/domain';
+import type { Reply } from '@rel/domain/api/contract';
+import type { CallReport } from '@rel/domain/api/leads';
+import { conflict, notFound, orNotFound } from '@rel/domain/failure';
+import { HOUR, later, MINUTE } from '@rel/domain/rules/ist';
+import { DIAL_WITHIN_MINUTES } from '@rel/domain/rules/leadWork';
+import { toE164 } from '@rel/domain/rules/phone';
 import type { Context } from '../../context';
 import { lockRow, readClock, transact } from '../../database';
 import { emit } from '../../events';

@@ -1,14 +1,7 @@
-import {
-  conflict,
-  hidePhones,
-  HOUR,
-  later,
-  type Message,
-  type MessageDraft,
-  orNotFound,
-  SECOND,
-  unauthorized,
-} from '@rel/domain';
+import { conflict, orNotFound, unauthorized } from '@rel/domain/failure';
+import { hidePhones } from '@rel/domain/rules/hiddenPhones';
+import { HOUR, later, SECOND } from '@rel/domain/rules/ist';
+import type { Message, MessageDraft } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
 import { lockRow, readClock, transact, type Trx } from '../../database';
 import { emit } from '../../events';

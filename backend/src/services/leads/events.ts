@@ -1,4 +1,6 @@
-import type { Lead, LEAD_TRANSITIONS, LeadAction, Message } from '@rel/domain';
+import type { LEAD_TRANSITIONS, LeadAction } from '@rel/domain/rules/stages';
+import type { Lead } from '@rel/domain/schemas/lead';
+import type { Message } from '@rel/domain/schemas/leadWork';
 import type { LeadRow } from '../../models/leads/leads';
 
 export interface LeadChange {

@@ -1,4 +1,6 @@
-import { conflict, type FollowUp, type FollowUpChange, orNotFound } from '@rel/domain';
+import type { FollowUpChange } from '@rel/domain/api/leads';
+import { conflict, orNotFound } from '@rel/domain/failure';
+import type { FollowUp } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
 import { readClock, transact } from '../../database';
 import { emit } from '../../events';

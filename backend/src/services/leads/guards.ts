@@ -1,4 +1,8 @@
-import { conflict, DAY, invalid, isHeld, later, LEAD_CLOSED_MESSAGE, notFound, type Slot } from '@rel/domain';
+import { conflict, invalid, notFound } from '@rel/domain/failure';
+import { DAY, later } from '@rel/domain/rules/ist';
+import { LEAD_CLOSED_MESSAGE } from '@rel/domain/rules/leadWork';
+import type { Slot } from '@rel/domain/rules/queue';
+import { isHeld } from '@rel/domain/rules/stages';
 import { lockRow, readClock, type Trx } from '../../database';
 import type { LeadRow } from '../../models/leads/leads';
 

@@ -1,4 +1,5 @@
-import { hidePhones, type Note, type NoteDraft } from '@rel/domain';
+import { hidePhones } from '@rel/domain/rules/hiddenPhones';
+import type { Note, NoteDraft } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';

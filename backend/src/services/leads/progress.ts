@@ -1,13 +1,8 @@
-import {
-  type AgentLead,
-  conflict,
-  DAY,
-  HOUR,
-  invalid,
-  millis,
-  type OwnClientNeeds,
-  type Slot,
-} from '@rel/domain';
+import type { OwnClientNeeds } from '@rel/domain/api/leads';
+import { conflict, invalid } from '@rel/domain/failure';
+import { DAY, HOUR, millis } from '@rel/domain/rules/ist';
+import type { Slot } from '@rel/domain/rules/queue';
+import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
 import { readClock, transact, type Trx } from '../../database';
 import { emit } from '../../events';

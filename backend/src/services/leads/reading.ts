@@ -1,15 +1,10 @@
-import {
-  type AgentLead,
-  type Lead,
-  notFound,
-  type OfflineLead,
-  orNotFound,
-  type Page,
-  type PageQuery,
-  type Reply,
-  type StaffLeadsQuery,
-  toE164,
-} from '@rel/domain';
+import type { Reply } from '@rel/domain/api/contract';
+import type { StaffLeadsQuery } from '@rel/domain/api/leads';
+import { notFound, orNotFound } from '@rel/domain/failure';
+import { toE164 } from '@rel/domain/rules/phone';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Lead } from '@rel/domain/schemas/lead';
+import type { AgentLead, OfflineLead } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
 import { type Db, readClock } from '../../database';
 import { findAgentLead, leadExists, pageHeldLeads } from '../../models/leads/agentLeads';

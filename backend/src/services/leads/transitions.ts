@@ -1,17 +1,14 @@
+import { conflict, type Failure, forbidden, notFound } from '@rel/domain/failure';
+import { LEAD_CLOSED_MESSAGE } from '@rel/domain/rules/leadWork';
+import { estimateEarning } from '@rel/domain/rules/money';
 import {
-  conflict,
-  estimateEarning,
-  type Failure,
-  forbidden,
   isHeld,
-  LEAD_CLOSED_MESSAGE,
   LEAD_STATUS,
   LEAD_TRANSITIONS,
   type LeadAction,
   type LeadStage,
-  notFound,
   transitionOf,
-} from '@rel/domain';
+} from '@rel/domain/rules/stages';
 import { type Trx, violates } from '../../database';
 import { emit } from '../../events';
 import { failWaitingCall } from '../../models/leads/calls';
@@ -19,8 +16,8 @@ import { deletePendingFollowUps } from '../../models/leads/followUps';
 import {
   amendLead,
   insertLead,
-  type LeadRow,
   type LeadColumns,
+  type LeadRow,
   type NewLead,
   writeStage,
 } from '../../models/leads/leads';

@@ -1,17 +1,11 @@
-import {
-  type AgentProject,
-  type BrowseQuery,
-  countFacets,
-  id,
-  invalid,
-  localityMedians,
-  MINIMUM_ABOVE_MAXIMUM,
-  notFound,
-  type PageQuery,
-  type Point,
-  type Reply,
-  searchProjects,
-} from '@rel/domain';
+import type { Reply } from '@rel/domain/api/contract';
+import type { BrowseQuery } from '@rel/domain/api/projects';
+import { invalid, notFound } from '@rel/domain/failure';
+import type { Point } from '@rel/domain/rules/geo';
+import { searchProjects } from '@rel/domain/rules/projectSearch';
+import { countFacets, localityMedians } from '@rel/domain/rules/projectStatistics';
+import { id, type PageQuery } from '@rel/domain/schemas/fields';
+import { type AgentProject, MINIMUM_ABOVE_MAXIMUM } from '@rel/domain/schemas/project';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { type Db, decodeCursor, encodeCursor, transact } from '../../database';

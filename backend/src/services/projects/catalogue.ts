@@ -1,4 +1,4 @@
-import type { Project } from '@rel/domain';
+import type { Project } from '@rel/domain/schemas/project';
 import { Mutex } from 'async-mutex';
 import { type Db, forEachYielding } from '../../database';
 import { readChangedProjects } from '../../models/projects/catalogue';

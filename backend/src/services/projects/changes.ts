@@ -1,4 +1,6 @@
-import { type FullProject, orNotFound, regulatorIdKind, type StaffProject } from '@rel/domain';
+import { orNotFound } from '@rel/domain/failure';
+import { regulatorIdKind } from '@rel/domain/rules/regulator';
+import type { FullProject, StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
 import { advisoryLock, type Db, lockRow, transact, type Trx } from '../../database';
 import { emit } from '../../events';

@@ -1,16 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  conflict,
-  type IfVersion,
-  invalid,
-  type NewProject,
-  type ProjectChange,
-  type Reply,
-  type StaffProject,
-  type StaffProjectQuery,
-  toBasisPoints,
-  weightedScore,
-} from '@rel/domain';
+import type { Reply } from '@rel/domain/api/contract';
+import type { StaffProjectQuery } from '@rel/domain/api/projects';
+import { conflict, invalid } from '@rel/domain/failure';
+import { toBasisPoints } from '@rel/domain/rules/money';
+import { weightedScore } from '@rel/domain/rules/projects';
+import type { IfVersion } from '@rel/domain/schemas/fields';
+import type { NewProject, ProjectChange, StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
 import { readClock, requireVersion, type Trx, violates } from '../../database';
 import { emit } from '../../events';

@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { conflict, invalid, orNotFound, type StaffProject } from '@rel/domain';
+import { conflict, invalid, orNotFound } from '@rel/domain/failure';
+import type { StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
 import { isFileInUse, type ProjectRow, type ProjectUpdate } from '../../models/projects/projects';
 import { readIsolated } from '../../uploads/isolated';

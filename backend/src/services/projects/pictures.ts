@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { posix } from 'node:path';
-import { API_PREFIX, smallPicture } from '@rel/domain';
+import { API_PREFIX } from '@rel/domain/api/paths';
+import { smallPicture } from '@rel/domain/rules/projects';
 import type { Context } from '../../context';
 import type { Renditions } from '../../uploads/picture';
 

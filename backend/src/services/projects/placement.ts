@@ -1,4 +1,5 @@
-import { distanceKm, localityKey, type Point } from '@rel/domain';
+import { distanceKm, type Point } from '@rel/domain/rules/geo';
+import { localityKey } from '@rel/domain/rules/projects';
 import type { City } from '../accounts';
 
 const CITY_RADIUS_KM = 80;

@@ -1,4 +1,6 @@
-import { type RegisterOutcome, regulatorIdKind, type Reply } from '@rel/domain';
+import type { Reply } from '@rel/domain/api/contract';
+import { regulatorIdKind } from '@rel/domain/rules/regulator';
+import type { RegisterOutcome } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
 import { type Db, inBatches, lockRows } from '../../database';
 import { emit } from '../../events';

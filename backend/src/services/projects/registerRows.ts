@@ -1,4 +1,6 @@
-import { invalid, toRegulatorId, toWords } from '@rel/domain';
+import { invalid } from '@rel/domain/failure';
+import { toRegulatorId } from '@rel/domain/rules/regulator';
+import { toWords } from '@rel/domain/rules/textSearch';
 import type { RegisterEntry } from '../../models/projects/register';
 import { readTable } from '../../uploads/table';
 

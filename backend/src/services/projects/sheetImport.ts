@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { SHEET_HEADINGS, type SheetField, type SheetOutcome } from '@rel/domain';
+import { SHEET_HEADINGS, type SheetField } from '@rel/domain/rules/projectSheet';
+import type { SheetOutcome } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
 import { type Db, inBatches } from '../../database';
 import { emit } from '../../events';

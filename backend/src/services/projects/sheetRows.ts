@@ -1,13 +1,8 @@
-import {
-  localityKey,
-  MINIMUM_ABOVE_MAXIMUM,
-  projectFields,
-  SHEET_HEADINGS,
-  type SheetField,
-  type SheetProblem,
-  toBasisPoints,
-  typedProjectFields,
-} from '@rel/domain';
+import { toBasisPoints } from '@rel/domain/rules/money';
+import { localityKey } from '@rel/domain/rules/projects';
+import { SHEET_HEADINGS, type SheetField } from '@rel/domain/rules/projectSheet';
+import { MINIMUM_ABOVE_MAXIMUM, projectFields, type SheetProblem } from '@rel/domain/schemas/project';
+import { typedProjectFields } from '@rel/domain/schemas/typedProject';
 import { z } from 'zod';
 import type { SheetProject } from '../../models/projects/projects';
 import { readTable, type TableRow } from '../../uploads/table';

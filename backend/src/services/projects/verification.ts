@@ -1,4 +1,5 @@
-import { conflict, invalid, orNotFound, type StaffProject } from '@rel/domain';
+import { conflict, invalid, orNotFound } from '@rel/domain/failure';
+import type { StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
 import { lockRow, type Trx } from '../../database';
 import { emit } from '../../events';

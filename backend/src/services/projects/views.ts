@@ -1,11 +1,8 @@
-import {
-  estimateEarning,
-  type FullProject,
-  orNotFound,
-  pricePerSqft,
-  type Project,
-  type ProjectBrief,
-} from '@rel/domain';
+import { orNotFound } from '@rel/domain/failure';
+import { estimateEarning } from '@rel/domain/rules/money';
+import { pricePerSqft } from '@rel/domain/rules/projects';
+import type { ProjectBrief } from '@rel/domain/schemas/lead';
+import type { FullProject, Project } from '@rel/domain/schemas/project';
 import type { Db } from '../../database';
 import { isOpenToAgent } from '../../models/projects/catalogue';
 import { findProjectRow, type ProjectCore, type ProjectRow } from '../../models/projects/projects';

@@ -1,4 +1,6 @@
-import { type Board, type DispatchStatus, type LeadTrail, orNotFound } from '@rel/domain';
+import { orNotFound } from '@rel/domain/failure';
+import type { DispatchStatus } from '@rel/domain/rules/dispatchCauses';
+import type { Board, LeadTrail } from '@rel/domain/schemas/offer';
 import type { Context } from '../../context';
 import { type Db, readConsistently } from '../../database';
 import {

@@ -1,4 +1,4 @@
-import { later, millis, MINUTE } from '@rel/domain';
+import { later, millis, MINUTE } from '@rel/domain/rules/ist';
 import type { Context, TrxContext } from '../../context';
 import { transact, type Trx } from '../../database';
 import { emit } from '../../events';

@@ -1,4 +1,4 @@
-import { approxDriveMinutes, distanceKm, type Point } from '@rel/domain';
+import { approxDriveMinutes, distanceKm, type Point } from '@rel/domain/rules/geo';
 import type { RoutingGateway } from '../../gateways/routing';
 
 /** Under a second, since a visit may wait for the pass under way before it gets its own. */

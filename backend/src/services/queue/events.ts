@@ -1,4 +1,5 @@
-import type { Offer, OffReason } from '@rel/domain';
+import type { OffReason } from '@rel/domain/rules/queue';
+import type { Offer } from '@rel/domain/schemas/offer';
 import type { OfferRow } from '../../models/queue/offers';
 import type { LeadRow } from '../leads';
 

@@ -1,4 +1,5 @@
-import { DAY, later, millis, MISSES_TO_SWITCH_OFF, SECOND } from '@rel/domain';
+import { DAY, later, millis, SECOND } from '@rel/domain/rules/ist';
+import { MISSES_TO_SWITCH_OFF } from '@rel/domain/rules/queue';
 import type { Context } from '../../context';
 import { readClock, transact, type Trx } from '../../database';
 import { emit } from '../../events';

@@ -1,4 +1,4 @@
-import { MAX_DRIVE_MINUTES, type SkipReason, type WaitReason } from '@rel/domain';
+import { MAX_DRIVE_MINUTES, type SkipReason, type WaitReason } from '@rel/domain/rules/queue';
 import type { Candidate, DueLead, QueueView, Skip } from '../../models/queue/passes';
 import type { Drive, DriveTimes, Trip } from './driveTimes';
 

@@ -1,4 +1,8 @@
-import { istDay, lateRisk, notFound, type Offer, type Page, type PageQuery } from '@rel/domain';
+import { notFound } from '@rel/domain/failure';
+import { istDay } from '@rel/domain/rules/ist';
+import { lateRisk } from '@rel/domain/rules/queue';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { Offer } from '@rel/domain/schemas/offer';
 import type { Context } from '../../context';
 import type { Db } from '../../database';
 import { type BareOffer, findOffers, pageOffers } from '../../models/queue/offers';

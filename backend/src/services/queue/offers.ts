@@ -1,12 +1,6 @@
-import {
-  conflict,
-  type DeclineReason,
-  type Failure,
-  notFound,
-  type Offer,
-  type OfferState,
-  orNotFound,
-} from '@rel/domain';
+import { conflict, type Failure, notFound, orNotFound } from '@rel/domain/failure';
+import type { DeclineReason, OfferState } from '@rel/domain/rules/queue';
+import type { Offer } from '@rel/domain/schemas/offer';
 import type { Context } from '../../context';
 import { transact, type Trx } from '../../database';
 import { emit } from '../../events';

@@ -1,4 +1,5 @@
-import type { Page, PageQuery, RosterAgent } from '@rel/domain';
+import type { Page, PageQuery } from '@rel/domain/schemas/fields';
+import type { RosterAgent } from '@rel/domain/schemas/offer';
 import type { Context } from '../../context';
 import { pageRoster, type RosterShow } from '../../models/queue/roster';
 

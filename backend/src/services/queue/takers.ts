@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { millis } from '@rel/domain';
+import { millis } from '@rel/domain/rules/ist';
 import { lockRows, type Trx } from '../../database';
 import type { Candidate } from '../../models/queue/passes';
 import type { AgentRow } from '../accounts';

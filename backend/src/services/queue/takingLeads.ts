@@ -1,13 +1,7 @@
-import {
-  approxDriveMinutes,
-  conflict,
-  type Failure,
-  invalid,
-  MAX_DRIVE_MINUTES,
-  type Point,
-  type QueueStatus,
-  unauthorized,
-} from '@rel/domain';
+import { conflict, type Failure, invalid, unauthorized } from '@rel/domain/failure';
+import { approxDriveMinutes, type Point } from '@rel/domain/rules/geo';
+import { MAX_DRIVE_MINUTES } from '@rel/domain/rules/queue';
+import type { QueueStatus } from '@rel/domain/schemas/offer';
 import type { Context } from '../../context';
 import { publish, signal, transact, type Trx } from '../../database';
 import { emit } from '../../events';

@@ -1,4 +1,4 @@
-import type { OffReason } from '@rel/domain';
+import type { OffReason } from '@rel/domain/rules/queue';
 import { lockRows, type Trx } from '../../database';
 import { emit } from '../../events';
 import { insertRechecks, listDispatchesAt, lockQueue, setDispatchState } from '../../models/queue/dispatches';

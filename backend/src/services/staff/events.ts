@@ -1,4 +1,4 @@
-import type { PlatformSettings, StaffMember } from '@rel/domain';
+import type { PlatformSettings, StaffMember } from '@rel/domain/api/staff';
 
 export interface StaffEvents {
   'staff.added': { member: StaffMember };

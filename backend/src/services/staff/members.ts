@@ -1,12 +1,6 @@
-import {
-  conflict,
-  type Failure,
-  type IfVersion,
-  type NewStaffMember,
-  notFound,
-  type StaffChange,
-  type StaffMember,
-} from '@rel/domain';
+import type { NewStaffMember, StaffChange, StaffMember } from '@rel/domain/api/staff';
+import { conflict, type Failure, notFound } from '@rel/domain/failure';
+import type { IfVersion } from '@rel/domain/schemas/fields';
 import { StartupError } from '../../config/settings';
 import type { Context } from '../../context';
 import { advisoryLock, lockRow, requireVersion, transact, type Trx } from '../../database';

@@ -1,4 +1,6 @@
-import type { IfVersion, PlatformSettings, Reply } from '@rel/domain';
+import type { Reply } from '@rel/domain/api/contract';
+import type { PlatformSettings } from '@rel/domain/api/staff';
+import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { advisoryLock, requireVersion, transact } from '../../database';
 import { emit } from '../../events';

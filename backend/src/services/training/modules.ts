@@ -1,14 +1,7 @@
-import {
-  type Course,
-  type IfVersion,
-  type ModuleEntry,
-  orNotFound,
-  type Page,
-  type PageQuery,
-  PASS_MARK,
-  type TrainingModule,
-  type TrainingProgress,
-} from '@rel/domain';
+import type { Course, ModuleEntry, TrainingModule, TrainingProgress } from '@rel/domain/api/training';
+import { orNotFound } from '@rel/domain/failure';
+import { PASS_MARK } from '@rel/domain/rules/training';
+import type { IfVersion, Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { lockRow, requireVersion, transact } from '../../database';
 import { emit } from '../../events';

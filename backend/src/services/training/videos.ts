@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { addDays, invalid, istDay, istInstant } from '@rel/domain';
+import { invalid } from '@rel/domain/failure';
+import { addDays, istDay, istInstant } from '@rel/domain/rules/ist';
 import type { Context } from '../../context';
 import { transact } from '../../database';
 import { emit } from '../../events';
