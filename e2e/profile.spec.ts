@@ -63,7 +63,7 @@ test('deletion names what blocks it, asks before giving up commission, and empti
   const page = await openApp(agent, { path: '/more/profile' });
   await button(page, 'Delete account').click();
   await button(page, 'Delete my account').click();
-  await expect(page.getByText('Your lead Sample at Sample Heights is open')).toBeVisible();
+  await expect(page.getByText('The lead Sample at Sample Heights is open')).toBeVisible();
   await expectAccessible(page, 'deletion-blocked');
   await button(page, 'Keep my account').click();
 

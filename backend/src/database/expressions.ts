@@ -19,12 +19,6 @@ export function hasId(column: string, ids: string[]): RawBuilder<boolean> {
   return sql`${sql.ref(column)} = any(${idList(ids)})`;
 }
 
-export interface Changes<Row> {
-  /** To pass next time. */
-  snapshot: string;
-  rows: Row[];
-}
-
 /** `txid` holds the transaction that wrote a row. Ids commit out of order, so "after the last id" would lose rows. */
 export function committedSince(snapshot: string | null): RawBuilder<boolean> {
   const earlier = sql`${snapshot}::text::pg_snapshot`;

@@ -17,7 +17,7 @@ function deliveries(channel: 'sms' | 'push'): Job {
   };
 }
 
-export const accountJobs = (): Job[] => [
+const accountJobs = (): Job[] => [
   deliveries('sms'),
   deliveries('push'),
   {
@@ -32,7 +32,7 @@ export const accountJobs = (): Job[] => [
   },
 ];
 
-export const leadJobs: Job[] = [
+const leadJobs: Job[] = [
   {
     name: 'follow-ups',
     everyMs: 10 * SECOND,
@@ -46,7 +46,7 @@ export const leadJobs: Job[] = [
   { name: 'calls', everyMs: 10 * SECOND, run: giveUpOnCalls },
 ];
 
-export const buyerJobs: Job[] = [
+const buyerJobs: Job[] = [
   {
     name: 'registrations',
     everyMs: MINUTE,

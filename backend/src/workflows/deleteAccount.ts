@@ -49,7 +49,7 @@ async function checkDeletable(trx: Trx, agentId: string, forfeit: boolean): Prom
   const blockers: FieldProblem[] = [
     ...leads.map(({ buyer, project }) => ({
       field: 'leads',
-      message: `Your lead ${buyer.first_name} at ${project.name} is open. Mark it booked or lost`,
+      message: `The lead ${buyer.first_name} at ${project.name} is open. It must be booked, lost or released first`,
     })),
     ...invoices
       .filter(({ state }) => UNPAID_STATES.includes(state))
@@ -61,14 +61,14 @@ async function checkDeletable(trx: Trx, agentId: string, forfeit: boolean): Prom
   if (blockers.length)
     throw conflict(
       'DELETION_BLOCKED',
-      'Your account cannot be deleted while you have an open lead or an unpaid invoice',
+      'An account cannot be deleted while it has an open lead or an unpaid invoice',
       blockers,
     );
   if (forfeit || !bookings.length) return bookings;
   const owed = bookings.reduce((sum, { commission }) => sum + commission, 0);
   throw conflict(
     'FORFEIT_NEEDED',
-    `Deleting now gives up ${rupees(owed)} of commission that you have not invoiced. Confirm to go on`,
+    `Deleting now gives up ${rupees(owed)} of commission that is not invoiced. Confirm to go on`,
     bookings.map(({ buyer, project, commission }) => ({
       field: 'bookings',
       message: `${rupees(commission)} on ${buyer.first_name}'s booking at ${project.name}`,

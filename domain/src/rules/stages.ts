@@ -5,7 +5,7 @@ export type LeadStage = (typeof LEAD_STAGES)[number];
 
 /** The stages in which an agent holds the lead and still works on it. */
 export const HELD_STAGES = ['locked', 'visit_done', 'follow_up'] as const;
-export const OPEN_STAGES = ['offered', ...HELD_STAGES] as const;
+const OPEN_STAGES = ['offered', ...HELD_STAGES] as const;
 
 export const LEAD_STATUS: Record<LeadStage, Status> = {
   offered: { label: 'Being offered', tone: 'warning' },
