@@ -42,6 +42,7 @@ const ofClient =
   (verb: string) =>
   ({ registration }: OfClient): LogEntry => ({
     text: `${verb} ${clientAt(registration)}, registered by`,
+    agent_name: registration.agent_name,
     agent_id: registration.agent_id,
   });
 

@@ -1,10 +1,10 @@
 import type { StaffLogEntry } from '@rel/domain/api/staff';
-import { later, MINUTE } from '@rel/domain/rules/ist';
+import { MINUTE } from '@rel/domain/rules/ist';
 import type { Buyer } from '@rel/domain/schemas/lead';
-import { readClock, type Trx } from '../database';
+import type { Trx } from '../database';
 import type { Listener } from '../events';
 import { findAgent } from '../services/accounts';
-import { insertLogEntry, isLoggedSince } from '../services/staff';
+import { insertLogEntry, isLoggedWithin } from '../services/staff';
 import { refresh } from './refreshes';
 
 /** An open page fetches itself again as things change, which is not another look. */
@@ -19,6 +19,8 @@ export interface LogEntry {
   changes?: FieldChanges;
   /** The agent whom it concerns. Their name follows the text. */
   agent_id?: string | null;
+  /** Looked up unless given, which spares a list one statement for each of its rows. */
+  agent_name?: string | null;
 }
 
 /** Logs the event if a staff member caused it. */
@@ -34,12 +36,11 @@ export function log<Event>(
       text,
       changes = [],
       agent_id,
+      agent_name = agent_id && (await findAgent(trx, agent_id))?.name,
     }: LogEntry = typeof described === 'string' ? { text: described } : described;
-    const agent_name = agent_id && (await findAgent(trx, agent_id))?.name;
     const description = agent_name ? `${text} ${agent_name}` : text;
     const entry = { ...staffRequest, description, changes: JSON.stringify(changes), agent_id, agent_name };
-    const repeatedLook =
-      isLook && (await isLoggedSince(trx, entry, later(await readClock(trx), -ONE_LOOK_LASTS)));
+    const repeatedLook = isLook && (await isLoggedWithin(trx, entry, ONE_LOOK_LASTS));
     if (!repeatedLook) {
       await insertLogEntry(trx, entry);
       await refresh(trx, ['staff log'], []);

@@ -28,7 +28,7 @@ export async function listLeaderboardRows(
     union all
     (select id, name, 0, 0 from agents
       where id not in ${unranked(monthEnd)} and created_at < ${monthEnd} and (${after.points > 0} or id < ${after.agent_id})
-        and not exists (select from scores where agent_id = agents.id and month = ${month} and points > 0 offset 0)
+        and not exists (select from scores where agent_id = agents.id and month = ${month} and points > 0)
       order by id desc limit ${limit})
     limit ${limit}`.execute(db);
   return rows;

@@ -59,14 +59,7 @@ export async function leadExists(db: Db, id: string, agentId?: string): Promise<
 }
 
 export async function pageMemberLeads(db: Db, agencyId: string, page: PageQuery): Promise<Page<MemberLead>> {
-  // Materialized, or the planner walks everyone's leads by age in search of a small agency's few.
-  const theirs = db
-    .with(
-      (cte) => cte('theirs').materialized(),
-      (query) => query.selectFrom('leads').select(['id', 'created_at']).where(ofMembers(agencyId)),
-    )
-    .selectFrom('theirs')
-    .select('id');
+  const theirs = db.selectFrom('leads').select('id').where(ofMembers(agencyId));
   const { items, next_cursor } = await fetchPage(
     theirs,
     { keys: ['created_at', 'id'], direction: 'desc' },

@@ -53,7 +53,7 @@ export function findWhereabouts(db: Db, agentId: string): Promise<Point> {
 /** For a query on `projects`. Agents see verified ones, and others only through a lead of their own. */
 export function openToAgent(agentId: string): RawBuilder<boolean> {
   return sql`(projects.verified or exists (
-    select from leads own where own.project_id = projects.id and own.agent_id = ${agentId} offset 0))`;
+    select from leads own where own.project_id = projects.id and own.agent_id = ${agentId}))`;
 }
 
 export function isOpenToAgent(db: Db, projectId: string, agentId: string): Promise<boolean> {

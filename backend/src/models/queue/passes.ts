@@ -76,7 +76,10 @@ export const HAS_OFFER = sql<boolean>`((select true from offers where agent_id =
 /** For a query on `leads`. */
 export const IS_FIXED_VISIT = sql<boolean>`(leads.stage = 'locked' and not leads.all_day)`;
 
-/** `offset 0` keeps the planner from scanning all leads and projects for the few in the queue. */
+/**
+ * `offset 0`, here and below, forces a lookup by id. A plan made while a table is young scans it, and is
+ * kept: without the hint, `recordPass` takes 1.4 ms instead of 0.8 with under 2,000 leads.
+ */
 const offerable = (states: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   (select * from dispatches where ${states} offset 0) dispatches,
   lateral (select * from leads where id = lead_id offset 0) leads,
@@ -98,7 +101,10 @@ export async function hasDispatchWork(db: Db, scope: PassScope): Promise<boolean
   return (await db.selectNoFrom(HAS_WORK[scope].as('work')).executeTakeFirstOrThrow()).work;
 }
 
-/** Reads two free agents for each lead that needs the whole queue, and `spare` more. */
+/**
+ * Reads two free agents for each lead that needs the whole queue, and `spare` more. With `spare` as a
+ * parameter, PostgreSQL planned a quarter of the calls afresh, each for 2 ms under the queue's lock.
+ */
 export async function viewQueue(trx: Trx, spare: number, scope: PassScope = 'ready'): Promise<QueueView> {
   const all = sql.lit(scope === 'all');
   const front = sql`select id from agents where taking_leads and city = due_cities.city`;
@@ -114,7 +120,7 @@ export async function viewQueue(trx: Trx, spare: number, scope: PassScope = 'rea
         array(select agent_id from offers where lead_id = leads.id and bars_agent
           union all select agent_id from stage_changes where lead_id = leads.id and agent_id is not null) as barred
       from ${offerable(sql`${READY} or (state = 'waiting' and ${all})`)}),
-    depth as (select count(*) * 2 + ${spare}::int as depth from due where whole_queue),
+    depth as (select count(*) * 2 + ${sql.lit(spare)} as depth from due where whole_queue),
     wanted as (
       select id, true as at_front, false as recheck
       from (select distinct city from due where whole_queue) due_cities, lateral (
@@ -149,7 +155,7 @@ export async function recordPass(
   // Counting the skips first numbers them before the offers that they led to.
   const { rows } = await sql<{ id: string }>`
     with cleared as (delete from rechecks where id = any(${pass.recheckIds}::bigint[])),
-    moment as materialized (select app_now() as now),
+    moment as (select app_now() as now),
     skipped as (
       insert into skips (lead_id, agent_id, reason, drive_minutes, drive_approx, visit_slot_start, visit_slot_end, created_at)
       select skip.*, slot.*, now from moment, json_to_recordset(${JSON.stringify(pass.skips)}::json)

@@ -1,7 +1,16 @@
 import type { StaffLogEntry } from '@rel/domain/api/staff';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type Insertable, sql } from 'kysely';
-import { type Db, fetchPage, type Rewrite, rewriteText, rowsOf, type Tables, type Trx } from '../../database';
+import {
+  type Db,
+  fetchPage,
+  NOW,
+  type Rewrite,
+  rewriteText,
+  rowsOf,
+  type Tables,
+  type Trx,
+} from '../../database';
 
 export type NewLogEntry = Insertable<Tables['staff_log']> & { description: string };
 
@@ -14,11 +23,12 @@ export function pageStaffLog(db: Db, page: PageQuery): Promise<Page<StaffLogEntr
 
 export const { insert: insertLogEntry } = rowsOf('staff_log');
 
-export async function isLoggedSince(
+export async function isLoggedWithin(
   trx: Trx,
   { staff_id, path, description }: NewLogEntry,
-  since: string,
+  ms: number,
 ): Promise<boolean> {
+  const since = sql<string>`${NOW} - ${ms}::int * interval '1 millisecond'`;
   const same = trx
     .selectFrom('staff_log')
     .select('id')

@@ -92,7 +92,7 @@ export async function makeOffers(
     const takers = walks.flatMap(({ taker }) => taker?.agent ?? []);
 
     if (tooShallow) {
-      spare = view.depth * 8;
+      spare *= 8;
       continue;
     }
     if (untimed.length) return untimed;

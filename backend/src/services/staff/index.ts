@@ -1,6 +1,6 @@
 export {
   insertLogEntry,
-  isLoggedSince,
+  isLoggedWithin,
   listLoggedNames,
   pageStaffLog,
   redactLog,
