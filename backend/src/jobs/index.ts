@@ -4,6 +4,7 @@ import { endIdleSessions, pruneCodes, pruneIdempotencyKeys, startDueDeliveries }
 import { sweepLapsedRegistrations } from '../services/buyers';
 import { giveUpOnCalls, sendReminders } from '../services/leads';
 import type { Job } from './loop';
+import { projectJobs } from './projects';
 import { queueJobs } from './queue';
 
 function deliveries(channel: 'sms' | 'push'): Job {
@@ -55,4 +56,10 @@ const buyerJobs: Job[] = [
 ];
 
 /** Made afresh for each service, since some keep state between runs. */
-export const allJobs = (): Job[] => [...accountJobs(), ...queueJobs(), ...leadJobs, ...buyerJobs];
+export const allJobs = (): Job[] => [
+  ...accountJobs(),
+  ...queueJobs(),
+  ...projectJobs,
+  ...leadJobs,
+  ...buyerJobs,
+];

@@ -2,6 +2,7 @@ import type { projectRoutes } from '@rel/domain/api/projects';
 import {
   addPicture,
   browseProjects,
+  confirmPrices,
   createProject,
   describeRegister,
   editProject,
@@ -19,6 +20,7 @@ import {
   showProjectToStaff,
   unverifyProject,
   verifyProject,
+  verifyProjects,
 } from '../services/projects';
 import type { Handlers } from './handlers';
 
@@ -47,6 +49,10 @@ export const projectHandlers: Handlers<typeof projectRoutes> = {
     editProject(ctx, params.id, caller.staff.id, body),
   'POST /ops/projects/{id}/verify': ({ ctx, caller, params, body }) =>
     verifyProject(ctx, params.id, { ...body, staff_id: caller.staff.id }),
+  'POST /ops/projects/verify': ({ ctx, caller, body }) =>
+    verifyProjects(ctx, body.project_ids, { ...body, staff_id: caller.staff.id }),
+  'POST /ops/projects/{id}/confirm-prices': ({ ctx, params, body }) =>
+    confirmPrices(ctx, params.id, body.version),
   'POST /ops/projects/{id}/unverify': ({ ctx, caller, params, body }) =>
     unverifyProject(ctx, params.id, { ...body, staff_id: caller.staff.id }),
   'POST /ops/projects/{id}/pictures': ({ ctx, params, query, file }) =>
@@ -55,7 +61,8 @@ export const projectHandlers: Handlers<typeof projectRoutes> = {
   'PUT /ops/projects/{id}/brochure': ({ ctx, params, file }) => setBrochure(ctx, params.id, file.path),
   'DELETE /ops/projects/{id}/files/{name}': ({ ctx, params }) =>
     removeProjectFile(ctx, params.id, params.name),
-  'POST /ops/projects/import': ({ ctx, query, file }) => importSheet(ctx, file.path, query),
+  'POST /ops/projects/import': ({ ctx, caller, query, file }) =>
+    importSheet(ctx, file.path, { ...query, staff_id: caller.staff.id }),
   'GET /ops/register': ({ ctx }) => describeRegister(ctx),
   'POST /ops/register/import': ({ ctx, caller, query, file }) =>
     importRegister(ctx, file.path, { ...query, staff_id: caller.staff.id }),

@@ -42,10 +42,18 @@ export async function addProject(service, { configurations = null, ...columns } 
       possession: '2028-12-31',
       commission_bp: 200,
       configurations: JSON.stringify(
-        configurations ?? [
-          { type: '2 BHK', carpet_sqft: 900, price_min: 8_000_000, price_max: 9_000_000, sold_out: false },
-          { type: '3 BHK', carpet_sqft: 1300, price_min: 12_000_000, price_max: 14_000_000, sold_out: false },
-        ],
+        (
+          configurations ?? [
+            { type: '2 BHK', carpet_sqft: 900, price_min: 8_000_000, price_max: 9_000_000, sold_out: false },
+            {
+              type: '3 BHK',
+              carpet_sqft: 1300,
+              price_min: 12_000_000,
+              price_max: 14_000_000,
+              sold_out: false,
+            },
+          ]
+        ).map((unit) => ({ label: unit.type, ...unit })),
       ),
       ...columns,
     })

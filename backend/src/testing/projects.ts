@@ -5,6 +5,7 @@ export const reraNumber = (serial) => `PRM/KA/RERA/1251/446/PR/190826/${String(s
 
 export const TWO_BHK = {
   type: '2 BHK',
+
   carpet_sqft: 900,
   price_min: 8_000_000,
   price_max: 9_000_000,
@@ -27,7 +28,10 @@ export function projectBody(serial, fields = {}) {
   };
 }
 
-export const SHEET_HEADER = Object.values(SHEET_HEADINGS).map(([heading]) => heading);
+/** The columns that a new project needs. */
+export const SHEET_HEADER = Object.values(SHEET_HEADINGS)
+  .map(([heading]) => heading)
+  .slice(0, 13);
 
 /** A clean row of a project sheet. `cells`, keyed by heading, replace its own. */
 export function sheetRow(serial, cells = {}) {

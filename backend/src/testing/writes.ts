@@ -87,6 +87,9 @@ export const WRITES = [
   ['admin', 'POST /ops/projects', () => ({ whole: projectBody(1) })],
   ['admin', 'POST /ops/register/import', file(registerCsv([[reraNumber(1), 'APPROVED']]))],
   ['admin', 'POST /ops/projects/{id}/verify'],
+  ['admin', 'POST /ops/projects/{id}/unverify'],
+  ['admin', 'POST /ops/projects/verify', ({ last }) => ({ whole: { project_ids: [last.id] } })],
+  ['admin', 'POST /ops/projects/{id}/confirm-prices', () => ({ whole: {} })],
   ['owner', 'PUT /projects/{id}/saved'],
   [
     'admin',

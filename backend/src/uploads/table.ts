@@ -12,6 +12,8 @@ const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 const FEWEST_HEADINGS = 2;
 const HEADER_SEARCH_ROWS = 50;
 const MAX_CELL_LENGTH = 1000;
+const MAX_IGNORED_SHOWN = 30;
+const LONGEST_QUOTE = 40;
 
 /** Each field's heading, then the others that are accepted for it. */
 type Headings<Field extends string> = Record<Field, readonly [string, ...string[]]>;
@@ -40,6 +42,10 @@ function clean(cell = ''): string {
     .normalize();
 }
 
+export function quote(cell: string): string {
+  return `“${cell.length > LONGEST_QUOTE ? `${[...cell].slice(0, LONGEST_QUOTE).join('')}…` : cell}”`;
+}
+
 function findHeader<Field extends string>(rows: string[][], headings: Headings<Field>): Header<Field> {
   const fieldOf = new Map(
     (Object.keys(headings) as Field[]).flatMap((field) =>
@@ -55,36 +61,62 @@ function findHeader<Field extends string>(rows: string[][], headings: Headings<F
   return best;
 }
 
-/** The rows of the tab, or under the delimiter, that shows most of the headings. */
-async function readRows(content: Buffer, headings: Headings<string>): Promise<string[][]> {
-  const known = (rows: string[][]): number => findHeader(rows, headings).known;
+/** The rows of the tab, or under the delimiter, that shows most of the headings, and the other tabs that show some. */
+async function readRows(
+  content: Buffer,
+  headings: Headings<string>,
+  required: string[],
+): Promise<{ all: string[][]; otherTabs: string[] }> {
   const signature = content.toString('hex', 0, 4);
   if (signature === OLD_OFFICE_SIGNATURE)
     throw invalid('file', 'This is an .xls file, or it has a password. Save it as .xlsx or CSV, without one');
   if (signature !== ZIP_SIGNATURE) {
     const tried = DELIMITERS.map((delimiter) => ({
       delimiter,
-      known: known(readCsvTop(content, delimiter, HEADER_SEARCH_ROWS)),
+      ...findHeader(readCsvTop(content, delimiter, HEADER_SEARCH_ROWS), headings),
     }));
     const [best] = tried.sort((a, b) => b.known - a.known);
-    return best?.known ? readCsv(content, best.delimiter) : [];
+    return { all: best?.known ? readCsv(content, best.delimiter) : [], otherTabs: [] };
   }
-  const [first, second] = (await readXlsx(content)).sort((a, b) => known(b.rows) - known(a.rows));
-  if (first && second && known(second.rows) === Object.keys(headings).length)
-    throw invalid('file', `The tabs “${first.name}” and “${second.name}” both have these columns. Keep one`);
-  return first?.rows ?? [];
+  const [first, ...others] = (await readXlsx(content))
+    .map((tab) => ({ ...tab, ...findHeader(tab.rows, headings) }))
+    .filter(({ known }) => known >= FEWEST_HEADINGS)
+    .sort((a, b) => b.known - a.known);
+  const twin = others.find(
+    ({ known, fields }) => known === first?.known && required.every((field) => fields.includes(field)),
+  );
+  if (twin)
+    throw invalid('file', `The tabs “${first?.name}” and “${twin.name}” both have these columns. Keep one`);
+  return { all: first?.rows ?? [], otherTabs: others.map(({ name }) => name) };
 }
 
 function headerProblems<Field extends string>(
   header: Header<Field>,
   headings: Headings<Field>,
+  required: Field[],
 ): SheetProblem[] {
   return (Object.keys(headings) as Field[]).flatMap((field) => {
     const count = header.fields.filter((found) => found === field).length;
     const [column] = headings[field];
     const message = count ? `There is more than one ${column} column` : `The ${column} column is missing`;
-    return count === 1 ? [] : [{ row: header.index + 1, column, message }];
+    return count === 1 || (!count && !required.includes(field))
+      ? []
+      : [{ row: header.index + 1, column, message }];
   });
+}
+
+interface Table<Field extends string> {
+  rows: TableRow<Field>[];
+  problems: SheetProblem[];
+  /** The fields that have a column. The cells of the others are empty. */
+  present: Field[];
+  /** The columns, and the tabs like this one, that were not read. */
+  ignored: string[];
+}
+
+/** Undefined for a cell that is empty, or holds what people type to leave it so. */
+export function statedText(cell: string): string | undefined {
+  return /^([-–—]*|n\/?a)$/i.test(cell) ? undefined : cell;
 }
 
 /** Reads a CSV or xlsx file under any title, with its columns in any order. It blocks: use it in a file reader only. */
@@ -92,24 +124,35 @@ export async function readTable<Field extends string>(
   path: string,
   headings: Headings<Field>,
   maxRows: number,
-): Promise<{ rows: TableRow<Field>[]; problems: SheetProblem[] }> {
-  const all = await readRows(await fs.readFile(path), headings);
-  const header = findHeader(all, headings);
+  optional: NoInfer<Field>[] = [],
+): Promise<Table<Field>> {
   const fields = Object.keys(headings) as Field[];
+  const required = fields.filter((field) => !optional.includes(field));
+  const { all, otherTabs } = await readRows(await fs.readFile(path), headings, required);
+  const header = findHeader(all, headings);
   const names = fields.map((field) => headings[field][0]).join(', ');
   if (header.known < FEWEST_HEADINGS)
     throw invalid('file', `No header row was found. Use a CSV or xlsx file with the columns ${names}`);
-  const problems = headerProblems(header, headings);
+  const problems = headerProblems(header, headings, required);
   const rows: TableRow<Field>[] = [];
-  if (problems.length) return { rows, problems };
-
   const titles = (all[header.index] ?? []).map(clean);
+  const ignored = [
+    ...otherTabs.map((name) => `the tab “${name}”`),
+    ...titles
+      .filter((title, index) => title && !header.fields[index])
+      .slice(0, MAX_IGNORED_SHOWN)
+      .map((title) => `the column ${quote(title)}`),
+  ];
+  const table = { rows, problems, ignored, present: fields.filter((field) => header.fields.includes(field)) };
+  if (problems.length) return table;
+
+  const columns = fields.map((field) => [field, header.fields.indexOf(field)] as const);
   for (const [at, raw] of all.entries()) {
     if (at <= header.index || !raw.some(Boolean)) continue;
     const row = at + 1;
     const texts = raw.map(clean);
     const cells = {} as Record<Field, string>;
-    for (const [index, field] of header.fields.entries()) if (field) cells[field] = texts[index] ?? '';
+    for (const [field, index] of columns) cells[field] = texts[index] ?? '';
     const garbled = fields.find((field) => cells[field].includes('\ufffd'));
     const long = fields.find((field) => cells[field].length > MAX_CELL_LENGTH);
     if (fields.every((field) => !cells[field]) || titles.every((title, index) => title === texts[index]))
@@ -129,5 +172,5 @@ export async function readTable<Field extends string>(
     } else rows.push({ row, cells });
   }
   if (!rows.length && !problems.length) throw invalid('file', 'There are no rows under the header');
-  return { rows, problems };
+  return table;
 }

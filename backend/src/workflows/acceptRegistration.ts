@@ -1,5 +1,6 @@
 import type { StaffRegistration } from '@rel/domain/api/buyers';
 import { conflict } from '@rel/domain/failure';
+import { rangeOfType, type TypeRange } from '@rel/domain/rules/configurations';
 import { addDays, istDay, istInstant } from '@rel/domain/rules/ist';
 import { firstNameOf, VALID_DAYS } from '@rel/domain/rules/registrations';
 import type { Context } from '../context';
@@ -11,13 +12,14 @@ import {
   markDuplicate,
 } from '../services/buyers';
 import { estimateFor, openLead } from '../services/leads';
-import { lockVerifiedProject, type ProjectRow, type StoredConfiguration } from '../services/projects';
+import { lockVerifiedProject, type ProjectRow } from '../services/projects';
 
 /** A sold-out configuration counts only where all are. */
-function cheapestUnit({ name, configurations }: ProjectRow): StoredConfiguration {
+function cheapestType({ name, configurations }: ProjectRow): TypeRange {
   const [unit] = [...configurations].sort((a, b) => +a.sold_out - +b.sold_out || a.price_min - b.price_min);
-  if (!unit) throw conflict('CONFIGURATION_MISSING', `${name} has no configuration`);
-  return unit;
+  const range = unit && rangeOfType(configurations, unit.type);
+  if (!range) throw conflict('CONFIGURATION_MISSING', `${name} has no configuration`);
+  return range;
 }
 
 export function acceptRegistration(ctx: Context, id: string): Promise<StaffRegistration> {
@@ -29,7 +31,7 @@ export function acceptRegistration(ctx: Context, id: string): Promise<StaffRegis
     const first_name = firstNameOf(pending.buyer_name);
     const buyer = await insertBuyer(trx, { source: 'agent_own', first_name, phone_sealed, phone_digest });
     const lead = await openLead(trx, {
-      ...estimateFor(project, cheapestUnit(project)),
+      ...estimateFor(project, cheapestType(project)),
       agent_id,
       project_id,
       phone_digest,

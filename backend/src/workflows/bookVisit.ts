@@ -1,5 +1,6 @@
 import type { VisitEntry } from '@rel/domain/api/buyers';
 import { conflict, notFound } from '@rel/domain/failure';
+import { rangeOfType } from '@rel/domain/rules/configurations';
 import type { Lead } from '@rel/domain/schemas/lead';
 import type { Context } from '../context';
 import { lockRow, transact } from '../database';
@@ -16,10 +17,8 @@ export function bookVisit(ctx: Context, visit: VisitEntry): Promise<Lead> {
     if (buyer?.source !== 'platform') throw notFound('Buyer');
     if (buyer.state !== 'qualified') throw conflict('BUYER_NOT_QUALIFIED', 'Qualify the buyer first');
 
-    const wanted = project.configurations.find(
-      ({ type, sold_out }) => type === buyer.config_wanted && !sold_out,
-    );
-    if (!wanted)
+    const wanted = rangeOfType(project.configurations, buyer.config_wanted);
+    if (!wanted || wanted.sold_out)
       throw conflict('CONFIGURATION_MISSING', `This project has no ${buyer.config_wanted} for sale`);
 
     const claim = { phone_digest: buyer.phone_digest, project_id: project.id };

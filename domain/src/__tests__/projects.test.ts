@@ -36,7 +36,6 @@ test('the price per sq ft is the midpoint over the carpet area', () =>
 test.each([
   ['price_min', 8_500_000, ['₹ 85,00,000', '85 L', '8,500,000.00', 'Rs. 85 lakhs', '0.85 Cr']],
   ['price_min', 7_482_000, ['74.82 lakh', '74,82 lakh']],
-  ['type', '2 BHK', ['2BHK', '2-BHK', '2 Bedroom']],
   ['commission_pct', 2, ['2', '2%', '2.00 %']],
   ['commission_pct', 2.25, ['2.25', '2,25%']],
   ['commission_pct', 0.15, ['0.15%']],

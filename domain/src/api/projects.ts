@@ -4,6 +4,7 @@ import { PROJECT_SORTS } from '../rules/projects';
 import {
   configurationType,
   day,
+  id,
   ifVersion,
   instant,
   nothing,
@@ -19,6 +20,7 @@ import {
   listedProjectSchema,
   newProjectSchema,
   projectChangeSchema,
+  projectReasons,
   registerOutcomeSchema,
   sheetOutcomeSchema,
   staffProjectSchema,
@@ -66,7 +68,12 @@ export type BrowseQuery = z.output<typeof browseQuery>;
 
 const staffQuery = pageQuery.extend({
   q: optionalText(100).optional().describe('Words of the name, developer, locality or RERA number'),
-  state: z.enum(['all', 'verified', 'unverified', 'flagged']).default('all'),
+  state: z
+    .enum(['all', 'verified', 'unverified', 'flagged', 'ending', 'undated', 'old_prices'])
+    .default('all')
+    .describe(
+      'Of verified projects, `flagged` are absent from the register, `ending` are valid for at most 30 more days, and `undated` have no end date. `old_prices` are over 60 days old',
+    ),
 });
 export type StaffProjectQuery = z.output<typeof staffQuery>;
 
@@ -139,6 +146,21 @@ export const projectRoutes = {
     summary: 'Verify a project',
     access: 'staff',
     body: z.object({ checked_with_regulator: z.boolean().optional() }),
+    reply: staffProjectSchema,
+  },
+  'POST /ops/projects/verify': {
+    summary: 'Verify many projects. Those that cannot be are left as they are',
+    access: 'staff',
+    body: z.object({
+      project_ids: z.array(id).min(1, 'Choose a project').max(1000, 'Choose at most 1,000 projects'),
+      checked_with_regulator: z.boolean().optional(),
+    }),
+    reply: z.object({ verified: z.int(), refused: projectReasons }),
+  },
+  'POST /ops/projects/{id}/confirm-prices': {
+    summary: "Confirm that a project's prices hold today",
+    access: 'staff',
+    body: z.object(ifVersion),
     reply: staffProjectSchema,
   },
   'POST /ops/projects/{id}/unverify': {

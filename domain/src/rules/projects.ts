@@ -3,6 +3,9 @@ import { divideRounded } from './money';
 export const PROJECT_SORTS = ['score', 'earning', 'price', 'possession', 'distance'] as const;
 export type ProjectSort = (typeof PROJECT_SORTS)[number];
 
+/** Staff are shown the projects whose prices are older than this many days. */
+export const OLD_PRICES_DAYS = 60;
+
 /** What staff rate from 0 to 100. A weight is the factor's share of the score, in percent. */
 export const SCORE_FACTORS = [
   { key: 'developer_record', label: "Developer's record", weight: 25 },

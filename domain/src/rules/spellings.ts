@@ -1,4 +1,4 @@
-/** Numbers, days and coordinates as people type them. Each reader gives null for what it cannot be sure of. */
+/** Numbers, areas, days and coordinates as people type them. Each reader gives null for what it cannot be sure of. */
 import { addDays, addMonths } from './ist';
 
 const MONTHS = 'january february march april may june july august september october november december'.split(
@@ -16,6 +16,36 @@ export function readNumber(typed: string, unit: RegExp): number | null {
   return /^((\d+|\d{1,3}(,\d{2,3})*,\d{3})(\.\d+)?|\.\d+)$/.test(digits)
     ? Number(digits.replace(/,/g, ''))
     : null;
+}
+
+/** Each unit of area, without spaces or points, and the square feet in one. */
+const AREA_UNITS: [RegExp, number][] = [
+  [/^((sq|square)(ft|feet|foot)|sft|sqf|ft[2²])?$/, 1],
+  [/^((sq|square)(m|mts?|mtrs?|met(er|re)s?)|smt|m[2²])$/, 1 / 0.3048 ** 2],
+  [/^((sq|square)(yds?|yrds?|yards?)|yd[2²]|gaj)$/, 9],
+];
+
+/** Whole square feet, from "1015.5", "94.3 sq m" or "150 Sq. Yards". A range gives its middle. */
+export function readArea(typed: string): number | null {
+  const ends = typed
+    .toLowerCase()
+    .split(/[\u2010-\u2015-]|to/)
+    .map((end) => /^([\d,. ]*\d)(.*)$/.exec(end.trim().replace(/\s/g, ' ')) ?? []);
+  const unitOf = (end: string[] = []): string => end[2]?.replace(/[ .]/g, '') ?? '';
+  const areas = ends.map((end) => {
+    const unit = unitOf(end) || unitOf(ends.at(-1)) || unitOf(ends[0]);
+    const sqft = AREA_UNITS.find(([spelling]) => spelling.test(unit))?.[1];
+    return (readNumber(end[1] ?? '', /$/) ?? NaN) * (sqft ?? NaN);
+  });
+  const [from = NaN, to = from, ...more] = areas;
+  return from <= to && !more.length ? Math.round((from + to) / 2) : null;
+}
+
+/** A tick or a cross in words. `yes` and `no` are the column's own words for them. */
+export function readFlag(typed: string, yes: string[], no: string[]): boolean | null {
+  const word = typed.toLowerCase().replace(/[\s.-]/g, '');
+  if (['yes', 'y', 'true', '1', '✓', '✔', ...yes].includes(word)) return true;
+  return ['no', 'n', 'false', '0', ...no].includes(word) ? false : null;
 }
 
 function monthNumber(month: string): number {

@@ -1,13 +1,16 @@
 import { z } from 'zod';
+import { labelKey, readUnitType } from '../rules/configurations';
 import { LAKH, toBasisPoints } from '../rules/money';
 import { SCORE_FACTORS, type ScoreFactors } from '../rules/projects';
 import { EXAMPLE_REGULATOR_ID, toRegulatorId } from '../rules/regulator';
-import { amount, configurationType, day, id, instant, point, text, typed, versioned } from './fields';
+import { amount, day, id, instant, point, text, typed, versioned } from './fields';
 
-const MAX_CONFIGURATIONS = 20;
+export const MAX_CONFIGURATIONS = 50;
+export const TOO_MANY_CONFIGURATIONS = `A project has at most ${MAX_CONFIGURATIONS} configurations`;
 export const HIGHEST_COMMISSION_PCT = 20;
 const MARK = 'Use a whole number from 0 to 100';
 const AREA = 'Use whole square feet, from 100 to 1,00,000';
+const PAYOUT_DAYS = 'Use whole days, from 0 to 365';
 const LATITUDE = 'Use a latitude in degrees, such as 12.9698';
 const LONGITUDE = 'Use a longitude in degrees, such as 77.75';
 export const MINIMUM_ABOVE_MAXIMUM = 'The minimum price is above the maximum';
@@ -20,33 +23,54 @@ const scoreFactors = z.object(
   Object.fromEntries(SCORE_FACTORS.map(({ key }) => [key, mark])) as Record<keyof ScoreFactors, typeof mark>,
 );
 
+/** A configuration's name as typed, with the type that it names. */
+const named = text(80).transform((label, context) => {
+  const reading = readUnitType(label);
+  if ('type' in reading) return { label, type: reading.type };
+  context.addIssue({ code: 'custom', message: reading.problem });
+  return z.NEVER;
+});
+
 export const configurationFields = {
-  type: configurationType,
+  label: named,
   carpet_sqft: z.int(AREA).min(100, AREA).max(100_000, AREA),
   price_min: price,
   price_max: price,
   sold_out: z.boolean().default(false),
 };
 
+export const listedTwice = (label: string): string =>
+  `${label} is listed twice. Name what sets each apart, as in “${label} Large”`;
+
 const configurations = z
   .array(
     z
-      .object(configurationFields)
+      .object({
+        ...configurationFields,
+        label: named.optional().describe('As the developer lists it, such as "3 BHK + 2 Toilet"'),
+        type: named.optional().describe('Read from the label. Sent alone, it is the label too'),
+      })
       .refine((one) => one.price_min <= one.price_max, { error: MINIMUM_ABOVE_MAXIMUM, path: ['price_min'] }),
   )
   .min(1, 'Add at least one configuration')
-  .max(MAX_CONFIGURATIONS, `Use at most ${MAX_CONFIGURATIONS} configurations`)
-  .superRefine((all, context) =>
-    all.forEach(({ type }, index) => {
-      // A lead names only the type, so two of one type would leave its earning open.
-      if (all.findIndex((other) => other.type === type) < index)
-        context.addIssue({
-          code: 'custom',
-          path: [index, 'type'],
-          message: `${type} is listed twice. List it once, with its whole price range`,
-        });
-    }),
-  );
+  .max(MAX_CONFIGURATIONS, TOO_MANY_CONFIGURATIONS)
+  .transform((all, context) => {
+    const keys = new Set<string>();
+    return all.map(({ label, type, ...unit }, index) => {
+      function refuse(message: string): never {
+        context.addIssue({ code: 'custom', path: [index, type && !label ? 'type' : 'label'], message });
+        return z.NEVER;
+      }
+      const name = label ?? type;
+      if (!name) return refuse('This is required');
+      if (type && type.type !== name.type)
+        return refuse(`This names ${name.type}, but the type is ${type.type}`);
+      // A sheet finds a configuration by its label.
+      if (keys.has(labelKey(name.label))) return refuse(listedTwice(name.label));
+      keys.add(labelKey(name.label));
+      return { ...name, ...unit };
+    });
+  });
 
 /** The rules of a project's fields, for the API, the console's form and the project sheet. */
 export const projectFields = {
@@ -65,16 +89,22 @@ export const projectFields = {
     .refine((percent) => Math.abs(toBasisPoints(percent) - percent * 100) < 1e-6, 'Use at most two decimals'),
   score: mark,
   score_factors: scoreFactors,
+  rera_valid_until: day.nullable(),
+  completed: z.boolean(),
+  payout_days: z.int(PAYOUT_DAYS).min(0, PAYOUT_DAYS).max(365, PAYOUT_DAYS).nullable(),
 };
 
-export const newProjectSchema = z.object(projectFields).partial({ score: true, score_factors: true });
+export const newProjectSchema = z
+  .object(projectFields)
+  .partial({ score: true, score_factors: true, rera_valid_until: true, completed: true, payout_days: true });
 export type NewProject = z.output<typeof newProjectSchema>;
 
 export const projectChangeSchema = z.object(projectFields).partial();
 export type ProjectChange = z.output<typeof projectChangeSchema>;
 
 const configurationSchema = z.object({
-  type: z.string(),
+  type: z.string().describe('What filters and leads go by. Several configurations may share one'),
+  label: z.string().describe('As typed, and unique in its project'),
   carpet_sqft: z.int(),
   price_min: z.int(),
   price_max: z.int(),
@@ -95,6 +125,10 @@ const projectSchema = point.extend({
   possession: day,
   commission_pct: z.number(),
   photos: z.array(filePath),
+  rera_valid_until: day.nullable().describe("The registration's last day. Null when none is recorded"),
+  completed: z.boolean().describe('A completed project stays verified past that day'),
+  priced_at: instant.describe('When a price was last set or confirmed'),
+  payout_days: z.int().nullable().describe('The usual days from invoice to payout'),
 });
 export type Project = z.output<typeof projectSchema>;
 
@@ -114,23 +148,31 @@ export const listedProjectSchema = projectSchema.extend({
 });
 export type ListedProject = z.output<typeof listedProjectSchema>;
 
+const registerListing = z
+  .object({
+    imported_at: instant,
+    entry: z
+      .object({
+        name: z.string(),
+        promoter: z.string(),
+        status: z.string(),
+        approved: z.boolean(),
+        rera_valid_until: day.nullable(),
+        completed: z.boolean().nullable(),
+      })
+      .nullable()
+      .describe('Null when the register lacks this number'),
+  })
+  .nullable()
+  .describe("Null until the regulator's register is imported");
+
 const fullProjectSchema = projectSchema.extend({
   floor_plans: z.array(z.object({ path: filePath, type: z.string() })),
   brochure: filePath.nullable(),
   score_factors: scoreFactors.nullable(),
   rated_at: instant,
-  priced_at: instant,
   verified_at: instant.nullable(),
-  register: z
-    .object({
-      imported_at: instant,
-      entry: z
-        .object({ name: z.string(), promoter: z.string(), status: z.string(), approved: z.boolean() })
-        .nullable()
-        .describe('Null when the register lacks this number'),
-    })
-    .nullable()
-    .describe("Null until the regulator's register is imported"),
+  register: registerListing,
 });
 export type FullProject = z.output<typeof fullProjectSchema>;
 
@@ -149,12 +191,15 @@ export type AgentProject = z.output<typeof agentProjectSchema>;
 
 const flagged = z.boolean().describe('Verified, but absent from the latest register');
 
-export const staffRowSchema = projectSchema.extend({ flagged });
+const verify_obstacle = z.string().nullable().describe('Why it cannot be verified now');
+
+export const staffRowSchema = projectSchema.extend({ flagged, verify_obstacle, register: registerListing });
+export type StaffProjectRow = z.output<typeof staffRowSchema>;
 
 export const staffProjectSchema = fullProjectSchema.extend({
   ...versioned,
   flagged,
-  verify_obstacle: z.string().nullable().describe('Why it cannot be verified now'),
+  verify_obstacle,
   verifications: z
     .array(
       z.object({ verified: z.boolean(), staff_name: z.string(), reason: z.string(), created_at: instant }),
@@ -170,23 +215,48 @@ const sheetProblem = z.object({
 });
 export type SheetProblem = z.output<typeof sheetProblem>;
 
+const sheetDetail = z.object({
+  field: z.string().describe('A heading or a label, or both: "2 BHK, Min price"'),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+  reading: z.string().nullable().describe('How a label or an area was read'),
+  warning: z.string().nullable(),
+});
+export type SheetDetail = z.output<typeof sheetDetail>;
+
 export const sheetOutcomeSchema = z.object({
   created: z.int(),
   updated: z.int(),
   unchanged: z.int(),
+  confirmed: z.int().describe('Unchanged projects whose prices are now as of today'),
+  warned: z.int().describe('Projects with a warning'),
   changes: z
-    .array(z.object({ row: z.int(), name: z.string(), created: z.boolean(), columns: z.array(z.string()) }))
-    .describe('The first 200 projects that are new or differ, with the columns that differ'),
+    .array(
+      z.object({
+        row: z.int(),
+        name: z.string(),
+        created: z.boolean(),
+        columns: z.array(z.string()).describe('Those that differ'),
+        details: z.array(sheetDetail),
+      }),
+    )
+    .describe('The first 1,000 projects with a warning, then the first 200 others that are new or differ'),
+  ignored: z.array(z.string()).describe('The columns and tabs that were not read'),
   errors: z.array(sheetProblem).describe('The first 1,000. With any, nothing is saved'),
   error_count: z.int(),
 });
 export type SheetOutcome = z.output<typeof sheetOutcomeSchema>;
+
+export const projectReasons = z.array(z.object({ id, name: z.string(), reason: z.string() }));
+export type ProjectReason = z.output<typeof projectReasons>[number];
 
 export const registerOutcomeSchema = z.object({
   rows: z.int(),
   registered: z.int().describe('Approved, and a registration rather than an application'),
   skipped_rows: z.array(z.int()).describe('The first 100 rows that hold no RERA number'),
   unverified: z.int().describe('Projects that lose their verification'),
+  losing: projectReasons.describe('Those projects, by name'),
+  redated: z.int().describe("Projects that take the register's end date or completion"),
   flagged: z.int().describe('Verified projects that this register lacks'),
 });
 export type RegisterOutcome = z.output<typeof registerOutcomeSchema>;

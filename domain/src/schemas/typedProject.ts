@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { parseRupees } from '../rules/money';
-import { readAngle, readDay, readNumber, withDecimalPoint } from '../rules/spellings';
-import { typed } from './fields';
+import { readAngle, readArea, readDay, readFlag, readNumber, withDecimalPoint } from '../rules/spellings';
+import { day, typed } from './fields';
 import { configurationFields, HIGHEST_COMMISSION_PCT, projectFields } from './project';
 
 const price = typed(
@@ -21,6 +21,11 @@ const commission = z
   .pipe(typed(readPercent, 'Use a percentage, such as 2 or 2.25%'))
   .pipe(projectFields.commission_pct);
 
+const typedDay = typed(
+  readDay,
+  'Use a real date with the day first, such as 31-12-2028, or a month: Dec 2028',
+).pipe(day);
+
 /** A project's fields as text, in a sheet or a form. Each is read, then held to the API's own rule. */
 export const typedProjectFields = {
   name: projectFields.name,
@@ -33,19 +38,22 @@ export const typedProjectFields = {
   lng: typed((input) => readAngle(input, 'ew'), `Use one longitude, such as 77.75 or 77°45'00"E`).pipe(
     projectFields.lng,
   ),
-  possession: typed(
-    readDay,
-    'Use a real date with the day first, such as 31-12-2028, or a month: Dec 2028',
-  ).pipe(projectFields.possession),
+  possession: typedDay,
   commission_pct: commission,
   score: typed((input) => readNumber(input, /\/100$/), 'Use a whole number from 0 to 100').pipe(
     projectFields.score,
   ),
-  type: configurationFields.type,
+  label: configurationFields.label,
   carpet_sqft: typed(
-    (input) => readNumber(input, /(sq\.?(ft|feet)|sft)\.?$/i),
-    'Use one area in square feet, such as 1,250',
+    readArea,
+    'Use an area such as 1,250 or 1133 - 1384. Unless it is in square feet, add sq m or sq yd',
   ).pipe(configurationFields.carpet_sqft),
   price_min: price,
   price_max: price,
+  sold_out: typed((input) => readFlag(input, ['soldout', 'sold'], ['available', 'onsale']), 'Use Yes or No'),
+  rera_valid_until: typedDay,
+  completed: typed(
+    (input) => readFlag(input, ['completed'], ['ongoing', 'newprojectlaunch', 'underconstruction']),
+    'Use Yes or No',
+  ),
 };

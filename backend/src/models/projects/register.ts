@@ -1,21 +1,28 @@
+import type { Validity } from '@rel/domain/rules/regulator';
 import type { FullProject } from '@rel/domain/schemas/project';
 import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { type Db, NOW, type Tables, type Trx } from '../../database';
+import type { ProjectRow } from './projects';
 
 export type RegisterEntry = Tables['register_entries'];
 type Counts = { rows: number; registered: number };
 
-export async function lookUpInRegister(db: Db, regulatorId: string): Promise<FullProject['register']> {
-  const entry = db
+/** Gives what the register says of any of these numbers. */
+export async function lookUpInRegister(
+  db: Db,
+  numbers: string[],
+): Promise<(number: string) => FullProject['register']> {
+  const listed = db
     .selectFrom('register_entries')
-    .select(['name', 'promoter', 'status', 'approved'])
-    .where('regulator_id', '=', regulatorId);
+    .selectAll()
+    .where(sql<boolean>`regulator_id = any(${numbers}::text[])`);
   const found = await db
     .selectFrom('register_import')
-    .select(['imported_at', jsonObjectFrom(entry).as('entry')])
+    .select(['imported_at', jsonArrayFrom(listed).as('entries')])
     .executeTakeFirst();
-  return found ?? null;
+  const entries = new Map(found?.entries.map(({ regulator_id, ...entry }) => [regulator_id, entry]));
+  return (number) => (found ? { imported_at: found.imported_at, entry: entries.get(number) ?? null } : null);
 }
 
 export async function findRegisterImport(db: Db): Promise<(Counts & { imported_at: string }) | null> {
@@ -37,10 +44,12 @@ export async function replaceRegister(trx: Trx, batches: RegisterEntry[][], coun
     .execute();
 }
 
-export function listVerifiedNumbers(db: Db): Promise<{ id: string; name: string; regulator_id: string }[]> {
+export type NumberedProject = Pick<ProjectRow, 'id' | 'name' | 'regulator_id' | 'verified'> & Validity;
+
+export function listNumberedProjects(db: Db): Promise<NumberedProject[]> {
   return db
     .selectFrom('projects')
-    .select(['id', 'name', 'regulator_id'])
-    .where('verified', '=', true)
+    .select(['id', 'name', 'regulator_id', 'verified', 'rera_valid_until', 'completed'])
+    .orderBy(sql`lower(name)`)
     .execute();
 }

@@ -4,6 +4,7 @@ import type { Generated, JSONColumnType } from 'kysely';
 
 export interface StoredConfiguration {
   type: string;
+  label: string;
   carpet_sqft: number;
   price_min: number;
   price_max: number;
@@ -34,12 +35,15 @@ export interface ProjectTables {
     rated_at: Generated<string>;
     priced_at: Generated<string>;
     verified_at: string | null;
+    rera_valid_until: string | null;
+    completed: Generated<boolean>;
+    payout_days: number | null;
   };
   verifications: {
     id: Generated<number>;
     project_id: string;
     verified: boolean;
-    staff_id: string;
+    staff_id: string | null;
     staff_name: string;
     reason: string;
     created_at: Generated<string>;
@@ -51,6 +55,8 @@ export interface ProjectTables {
     promoter: string;
     status: string;
     approved: boolean;
+    rera_valid_until: string | null;
+    completed: boolean | null;
   };
   saved_projects: { agent_id: string; project_id: string };
 }

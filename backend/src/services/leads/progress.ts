@@ -1,5 +1,6 @@
 import type { OwnClientNeeds } from '@rel/domain/api/leads';
 import { conflict, invalid } from '@rel/domain/failure';
+import { rangeOfType } from '@rel/domain/rules/configurations';
 import { DAY, HOUR, millis } from '@rel/domain/rules/ist';
 import type { Slot } from '@rel/domain/rules/queue';
 import type { AgentLead } from '@rel/domain/schemas/leadWork';
@@ -50,7 +51,7 @@ export function fillInNeeds(ctx: Context, own: OwnLead, needs: OwnClientNeeds): 
     if (lead.source !== 'agent_own')
       throw conflict('NOT_OWN_CLIENT', "Only an own client's needs can be changed");
     const project = await requireProjectRow(trx, lead.project_id);
-    const wanted = project.configurations.find(({ type }) => type === needs.config_wanted);
+    const wanted = rangeOfType(project.configurations, needs.config_wanted);
     if (!wanted) throw invalid('config_wanted', `This project has no ${needs.config_wanted}`);
     await updateBuyer(trx, lead.buyer_id, needs);
     await amendLead(trx, lead.id, { ...needs, ...estimateFor(project, wanted) });

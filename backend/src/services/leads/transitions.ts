@@ -1,4 +1,5 @@
 import { conflict, type Failure, forbidden, notFound } from '@rel/domain/failure';
+import type { TypeRange } from '@rel/domain/rules/configurations';
 import { LEAD_CLOSED_MESSAGE } from '@rel/domain/rules/leadWork';
 import { estimateEarning } from '@rel/domain/rules/money';
 import {
@@ -22,7 +23,7 @@ import {
   writeStage,
 } from '../../models/leads/leads';
 import { markChatUnread } from '../../models/leads/messages';
-import type { ProjectRow, StoredConfiguration } from '../projects';
+import type { ProjectRow } from '../projects';
 import { revokeBuyerLinks } from './buyerLinks';
 
 export type Actor = { by: 'agent'; agent_id: string } | { by: 'staff' | 'system' };
@@ -30,7 +31,7 @@ export type Actor = { by: 'agent'; agent_id: string } | { by: 'staff' | 'system'
 /** The estimate and what it was worked out from, since prices and rates change later. */
 export function estimateFor(
   { commission_bp }: ProjectRow,
-  { type, price_min, price_max }: StoredConfiguration,
+  { type, price_min, price_max }: TypeRange,
 ): Pick<NewLead, 'est_earning' | 'earning_basis'> {
   return {
     est_earning: estimateEarning({ price_min, price_max }, commission_bp),

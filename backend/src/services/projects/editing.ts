@@ -1,17 +1,27 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Reply } from '@rel/domain/api/contract';
 import type { StaffProjectQuery } from '@rel/domain/api/projects';
 import { conflict, invalid } from '@rel/domain/failure';
+import { labelKey } from '@rel/domain/rules/configurations';
+import { istDay } from '@rel/domain/rules/ist';
 import { toBasisPoints } from '@rel/domain/rules/money';
 import { weightedScore } from '@rel/domain/rules/projects';
+import { lapseReason } from '@rel/domain/rules/regulator';
 import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { NewProject, ProjectChange, StaffProject } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
-import { readClock, requireVersion, type Trx, violates } from '../../database';
+import { NOW, readClock, requireVersion, type Trx, violates } from '../../database';
 import { emit } from '../../events';
-import { insertProject, pageProjects } from '../../models/projects/projects';
+import { insertProject, pageProjects, updateProject } from '../../models/projects/projects';
+import { lookUpInRegister } from '../../models/projects/register';
+import type { StoredConfiguration } from '../../models/projects/tables';
 import { listOpenCities } from '../accounts';
-import { changeCatalogue, changeProject, saveProjectChange, showProjectToStaff } from './changes';
+import {
+  changeCatalogue,
+  changeProject,
+  saveProjectChange,
+  showProjectToStaff,
+  verificationStatus,
+} from './changes';
 import { projectLocator } from './placement';
 import { clearVerifications } from './verification';
 import { toProject } from './views';
@@ -20,8 +30,17 @@ export async function listProjectsForStaff(
   { db }: Context,
   query: StaffProjectQuery,
 ): Promise<Reply<'GET /ops/projects'>> {
-  const { items, next_cursor } = await pageProjects(db, query);
-  return { items: items.map((row) => ({ ...toProject(row), flagged: row.flagged })), next_cursor };
+  const today = istDay(await readClock(db));
+  const { items, next_cursor } = await pageProjects(db, query, today);
+  const listing = await lookUpInRegister(
+    db,
+    items.map((row) => row.regulator_id),
+  );
+  const projects = items.map((row) => ({ ...toProject(row), register: listing(row.regulator_id) }));
+  return {
+    items: projects.map((project) => ({ ...project, ...verificationStatus(project, today) })),
+    next_cursor,
+  };
 }
 
 function refuseTakenNumber(error: unknown): never {
@@ -67,6 +86,14 @@ export function createProject(ctx: Context, project: NewProject): Promise<StaffP
   });
 }
 
+/** Whether a configuration is new or has another price. One that is only renamed keeps its position. */
+function isRepriced(before: StoredConfiguration[], after: StoredConfiguration[]): boolean {
+  return after.some(({ label, price_min, price_max }, index) => {
+    const old = before.find((unit) => labelKey(unit.label) === labelKey(label)) ?? before[index];
+    return old?.price_min !== price_min || old.price_max !== price_max;
+  });
+}
+
 export function editProject(
   ctx: Context,
   id: string,
@@ -79,17 +106,26 @@ export function editProject(
     const now = await readClock(trx);
     // Sending back the score that the factors gave must not drop them.
     const rating = !score_factors && score === row.score ? null : toRating(change);
-    const repriced = configurations && !isDeepStrictEqual(configurations, row.configurations);
-    await saveProjectChange(trx, row, {
+    const project = await saveProjectChange(trx, row, {
       ...fields,
       ...(await locate(trx, { ...row, ...fields })),
       ...(rating && { ...rating, rated_at: now }),
-      ...(repriced && { configurations: JSON.stringify(configurations), priced_at: now }),
+      ...(configurations && { configurations: JSON.stringify(configurations) }),
+      ...(configurations && isRepriced(row.configurations, configurations) && { priced_at: now }),
       ...(commission_pct && { commission_bp: toBasisPoints(commission_pct) }),
     }).catch(refuseTakenNumber);
-    if (row.verified && (fields.regulator_id ?? row.regulator_id) !== row.regulator_id)
-      await clearVerifications(trx, staff_id, [
-        { ...row, reason: `The RERA number changed from ${row.regulator_id}` },
-      ]);
+    const reason =
+      project.regulator_id === row.regulator_id
+        ? lapseReason(project, istDay(now))
+        : `The RERA number changed from ${row.regulator_id}`;
+    if (row.verified && reason) await clearVerifications(trx, staff_id, [{ ...project, reason }]);
+  });
+}
+
+export function confirmPrices(ctx: Context, id: string, version?: number): Promise<StaffProject> {
+  return changeProject(ctx, id, async (trx, row) => {
+    requireVersion(row, version);
+    const project = await updateProject(trx, id, { priced_at: NOW });
+    await emit(trx, 'project.prices_confirmed', { project, before: row });
   });
 }

@@ -1,12 +1,20 @@
+import type { Validity } from '@rel/domain/rules/regulator';
+import type { ProjectReason, SheetOutcome } from '@rel/domain/schemas/project';
 import type { ProjectRow } from '../../models/projects/projects';
 
 export interface ProjectEvents {
   'project.created': { project: ProjectRow };
   /** Its fields, pictures or brochure. */
   'project.edited': { project: ProjectRow; before: ProjectRow };
-  'project.verified': { project: ProjectRow };
-  'projects.unverified': { projects: { id: string; name: string; reason: string }[] };
+  'project.prices_confirmed': { project: ProjectRow; before: ProjectRow };
+  'projects.verified': { projects: ProjectReason[] };
+  'projects.unverified': { projects: ProjectReason[] };
   'project.saved': { agent_id: string };
-  'projects.imported': { created: number; updated: number; project_ids: string[] };
-  'register.imported': { rows: number; registered: number };
+  /** `project_ids` are those that existed and have changed. */
+  'projects.imported': SheetOutcome & { project_ids: string[] };
+  'register.imported': {
+    rows: number;
+    registered: number;
+    redated: { name: string; before: Validity; after: Validity }[];
+  };
 }

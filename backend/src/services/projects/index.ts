@@ -15,11 +15,17 @@ export {
 } from './browsing';
 export { verifiedProjects } from './catalogue';
 export { showProjectToStaff } from './changes';
-export { createProject, editProject, listProjectsForStaff } from './editing';
+export { confirmPrices, createProject, editProject, listProjectsForStaff } from './editing';
 export type { ProjectEvents } from './events';
 export { addPicture, orderPhotos, removeProjectFile, setBrochure } from './gallery';
 export { PROJECT_FOLDER, storeBrochure, storePicture } from './pictures';
 export { describeRegister, importRegister } from './registerImport';
 export { importSheet } from './sheetImport';
-export { lockVerifiedProject, unverifyProject, verifyProject } from './verification';
+export {
+  clearLapsedVerifications,
+  lockVerifiedProject,
+  unverifyProject,
+  verifyProject,
+  verifyProjects,
+} from './verification';
 export { hideUnverifiedDetails, requireProjectRow } from './views';

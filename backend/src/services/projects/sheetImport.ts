@@ -1,101 +1,111 @@
-import { isDeepStrictEqual } from 'node:util';
-import { SHEET_HEADINGS, type SheetField } from '@rel/domain/rules/projectSheet';
-import type { SheetOutcome } from '@rel/domain/schemas/project';
+import { istDay, istInstant } from '@rel/domain/rules/ist';
+import type { SheetOutcome, SheetProblem } from '@rel/domain/schemas/project';
 import type { Context } from '../../context';
-import { type Db, inBatches } from '../../database';
+import { type Db, inBatches, lockRows, readClock, type Trx } from '../../database';
 import { emit } from '../../events';
 import {
   findByRegulatorIds,
-  type ProjectCore,
+  insertSheetProjects,
   type SheetProject,
-  upsertProjects,
-} from '../../models/projects/projects';
+  updateSheetProjects,
+  writePricedAt,
+} from '../../models/projects/sheets';
 import { readIsolated } from '../../uploads/isolated';
-import { listOpenCities } from '../accounts';
+import { type City, listOpenCities } from '../accounts';
 import { changeCatalogue } from './changes';
-import { type Draft, SHARED_FIELDS } from './sheetRows';
+import { projectLocator } from './placement';
+import { type Merge, mergeKept, mergeNew } from './sheetMerge';
+import { listSheetChanges } from './sheetPreview';
+import { firstErrors, type ProjectSheet, reportTo } from './sheetRows';
+import { clearVerifications } from './verification';
 
-const MAX_CHANGES_SHOWN = 200;
-const UNIT_FIELDS = ['carpet_sqft', 'price_min', 'price_max'] as const;
-
-const noOutcome = (): SheetOutcome => ({
-  created: 0,
-  updated: 0,
-  unchanged: 0,
-  changes: [],
-  errors: [],
-  error_count: 0,
-});
-
-/** A sheet has no column for what is sold out, and the order of its rows means nothing. */
-function merge(
-  { project, first }: Draft,
-  stored: ProjectCore,
-): { merged: SheetProject; differing: SheetField[] } {
-  const before = { ...stored, commission_pct: stored.commission_bp / 100 };
-  const earlier = new Map(stored.configurations.map((unit) => [unit.type, unit]));
-  const units = project.configurations.map((unit) => ({
-    ...unit,
-    sold_out: earlier.get(unit.type)?.sold_out ?? false,
-  }));
-  const sameTypes = isDeepStrictEqual(new Set(earlier.keys()), new Set(units.map((unit) => unit.type)));
-  const unitChanges: SheetField[] = UNIT_FIELDS.filter((field) =>
-    units.some((unit) => (earlier.get(unit.type) ?? unit)[field] !== unit[field]),
-  );
-  if (!sameTypes) unitChanges.unshift('type');
-  return {
-    merged: { ...project, configurations: unitChanges.length ? units : stored.configurations },
-    differing: [...SHARED_FIELDS.filter((field) => first[field] !== before[field]), ...unitChanges],
-  };
+interface Plan {
+  now: string;
+  outcome: SheetOutcome;
+  created: Merge[];
+  updated: Merge[];
+  /** Unchanged but for the date of their prices. */
+  confirmed: Merge[];
 }
 
-async function compare(
-  db: Db,
-  drafts: Draft[],
-  save?: (projects: SheetProject[]) => Promise<void>,
-): Promise<SheetOutcome> {
-  const outcome = noOutcome();
+/** Sets a sheet against what is stored. With any error, the plan is empty. */
+async function planImport(db: Db, sheet: ProjectSheet, cities: City[]): Promise<Plan> {
+  const { drafts, present, ignored } = sheet;
+  const now = await readClock(db);
+  const problems: SheetProblem[] = [];
+  const context = {
+    now,
+    midnight: istInstant(istDay(now)),
+    present,
+    place: projectLocator(cities),
+    report: reportTo(problems),
+  };
+  const merges: Merge[] = [];
   for (const batch of inBatches(drafts)) {
     const found = await findByRegulatorIds(
       db,
-      batch.map(({ project }) => project.regulator_id),
+      batch.map((draft) => draft.regulator_id),
     );
     const stored = new Map(found.map((project) => [project.regulator_id, project]));
-    const changed: SheetProject[] = [];
     for (const draft of batch) {
-      const existing = stored.get(draft.project.regulator_id);
-      const { merged, differing } = existing
-        ? merge(draft, existing)
-        : { merged: draft.project, differing: [] };
-      const fate = existing ? (differing.length ? 'updated' : 'unchanged') : 'created';
-      outcome[fate]++;
-      if (fate === 'unchanged') continue;
-      changed.push(merged);
-      const columns = differing.map((field) => SHEET_HEADINGS[field][0]);
-      if (outcome.changes.length < MAX_CHANGES_SHOWN)
-        outcome.changes.push({ row: draft.row, name: merged.name, created: !existing, columns });
+      const kept = stored.get(draft.regulator_id);
+      const merge = kept ? mergeKept(draft, kept, context) : mergeNew(draft, context);
+      if (merge) merges.push(merge);
     }
-    if (changed.length) await save?.(changed);
   }
-  return outcome;
+  const error_count = sheet.error_count + problems.length;
+  const planned = error_count ? [] : merges;
+  const created = planned.filter(({ kept }) => !kept);
+  const updated = planned.filter(({ kept, differences }) => kept && differences.length);
+  const unchanged = planned.filter(({ differences }) => !differences.length);
+  const confirmed = unchanged.filter(({ kept, project }) => project.priced_at !== kept?.priced_at);
+  const outcome = {
+    created: created.length,
+    updated: updated.length,
+    unchanged: unchanged.length,
+    confirmed: confirmed.length,
+    ...listSheetChanges(planned),
+    ignored,
+    errors: firstErrors([...sheet.errors, ...problems]),
+    error_count,
+  };
+  return { now, outcome, created, updated, confirmed };
+}
+
+const idsOf = (merges: Merge[]): string[] => merges.flatMap(({ kept }) => kept?.id ?? []);
+const batchesOf = (merges: Merge[]): SheetProject[][] => inBatches(merges.map(({ project }) => project));
+
+async function savePlan(
+  trx: Trx,
+  { now, outcome, created, updated, confirmed }: Plan,
+  staff_id: string,
+): Promise<void> {
+  // Moving or unverifying a project takes the queue's lock, after which no project's row may be waited for.
+  const takesQueueLock = ({ kept, project, lapse }: Merge): boolean =>
+    Boolean(lapse) || kept?.lat !== project.lat || kept.lng !== project.lng;
+  const last = updated.filter(takesQueueLock);
+  for (const batch of batchesOf(created)) await insertSheetProjects(trx, batch, now);
+  for (const batch of inBatches(idsOf(confirmed))) await writePricedAt(trx, batch, now);
+  for (const batch of batchesOf(updated.filter((merge) => !takesQueueLock(merge))))
+    await updateSheetProjects(trx, batch, now);
+  await lockRows(trx, 'projects', idsOf(last));
+  for (const batch of batchesOf(last)) await updateSheetProjects(trx, batch, now);
+  const losing = last.flatMap(({ kept, lapse }) => (kept && lapse ? [{ ...kept, reason: lapse }] : []));
+  await emit(trx, 'projects.imported', { ...outcome, project_ids: idsOf([...updated, ...confirmed]) });
+  await clearVerifications(trx, staff_id, losing);
 }
 
 export async function importSheet(
   ctx: Context,
   path: string,
-  { dry_run }: { dry_run?: boolean },
+  { dry_run, staff_id }: { dry_run?: boolean; staff_id: string },
 ): Promise<SheetOutcome> {
-  const { drafts, ...problems } = await readIsolated('projectSheet', [path, await listOpenCities(ctx.db)]);
-  if (problems.error_count) return { ...noOutcome(), ...problems };
-  if (dry_run) return compare(ctx.db, drafts);
+  const cities = await listOpenCities(ctx.db);
+  const sheet = await readIsolated('projectSheet', [path, cities]);
+  if (dry_run || sheet.error_count) return (await planImport(ctx.db, sheet, cities)).outcome;
   return changeCatalogue(ctx, async (trx) => {
-    const project_ids: string[] = [];
-    const outcome = await compare(
-      trx,
-      drafts,
-      async (projects) => void project_ids.push(...(await upsertProjects(trx, projects))),
-    );
-    await emit(trx, 'projects.imported', { ...outcome, project_ids });
-    return outcome;
+    const plan = await planImport(trx, sheet, cities);
+    if (!plan.outcome.error_count) await savePlan(trx, plan, staff_id);
+    return plan.outcome;
   });
 }

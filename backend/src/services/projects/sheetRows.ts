@@ -1,23 +1,41 @@
-import { toBasisPoints } from '@rel/domain/rules/money';
+import { labelKey } from '@rel/domain/rules/configurations';
 import { localityKey } from '@rel/domain/rules/projects';
 import { SHEET_HEADINGS, type SheetField } from '@rel/domain/rules/projectSheet';
-import { MINIMUM_ABOVE_MAXIMUM, projectFields, type SheetProblem } from '@rel/domain/schemas/project';
+import {
+  listedTwice,
+  MAX_CONFIGURATIONS,
+  MINIMUM_ABOVE_MAXIMUM,
+  type SheetProblem,
+  TOO_MANY_CONFIGURATIONS,
+} from '@rel/domain/schemas/project';
 import { typedProjectFields } from '@rel/domain/schemas/typedProject';
-import { z } from 'zod';
-import type { SheetProject } from '../../models/projects/projects';
-import { readTable, type TableRow } from '../../uploads/table';
+import type { z } from 'zod';
+import { quote, readTable, statedText, type TableRow } from '../../uploads/table';
 import type { City } from '../accounts';
-import { projectLocator } from './placement';
+import { type Locator, projectLocator, withoutAddress } from './placement';
 
 /** 20,000 projects of four configurations. */
 const MAX_ROWS = 80_000;
 const MAX_ERRORS_SHOWN = 1000;
-const LONGEST_QUOTE = 40;
-const NAMES_NO_PROJECT =
-  "This row has no RERA number or developer. Repeat a project's details on each of its rows, and delete totals and notes";
-const rowSchema = z.object(typedProjectFields);
+const NO_NUMBER =
+  "This row has no RERA number. Repeat it on each of a project's rows, and delete totals and notes";
 
-/** What each row of a project repeats. */
+/** The regulator files areas in square metres, and plots are often sold in square yards. */
+const HEADINGS = {
+  ...SHEET_HEADINGS,
+  carpet_sqm: [
+    'Carpet sq m',
+    'Carpet area sq m',
+    'Carpet area sq mtr',
+    'Carpet area sq metres',
+    'Carpet area sq meters',
+  ],
+  carpet_sqyd: ['Carpet sq yd', 'Carpet area sq yd', 'Carpet area sq yards'],
+} as const;
+type Column = keyof typeof HEADINGS;
+const OPTIONAL = (Object.keys(HEADINGS) as Column[]).filter((column) => column !== 'regulator_id');
+
+/** What any row of a project may state, and its other rows may only repeat. */
 export const SHARED_FIELDS = [
   'name',
   'developer',
@@ -27,81 +45,153 @@ export const SHARED_FIELDS = [
   'possession',
   'commission_pct',
   'score',
+  'rera_valid_until',
+  'completed',
 ] as const;
+export const UNIT_FIELDS = ['carpet_sqft', 'price_min', 'price_max', 'sold_out'] as const;
+export type SharedField = (typeof SHARED_FIELDS)[number];
 
-type Values = z.output<typeof rowSchema>;
+/** A field is absent where its cell is empty, and null where its error has been reported. */
+type Stated<Field extends SheetField> = {
+  [Name in Field]?: z.output<(typeof typedProjectFields)[Name]> | null;
+};
 
-/** A project as the sheet gives it, with its first row. */
-export interface Draft {
-  project: SheetProject;
-  first: Values;
+export interface DraftUnit extends Stated<'label' | (typeof UNIT_FIELDS)[number]> {
   row: number;
+  /** Kept where the area was converted or rounded. */
+  typedArea?: string;
 }
 
-type Report = (row: number, field: SheetField, message: string) => void;
-
-function quoted(cell: string): string {
-  if (!cell) return '';
-  return `“${cell.length > LONGEST_QUOTE ? `${[...cell].slice(0, LONGEST_QUOTE).join('')}…` : cell}”: `;
+/** What a sheet states of one project. */
+export interface Draft {
+  regulator_id: string;
+  row: number;
+  stated: Stated<SharedField>;
+  /** The row that first states a field, where that is not the project's first. */
+  laterRows?: Partial<Record<SharedField, number>>;
+  units: DraftUnit[];
 }
 
-function readRow({ row, cells }: TableRow<SheetField>, report: Report): Values | undefined {
-  if (!cells.regulator_id && !cells.developer) return void report(row, 'regulator_id', NAMES_NO_PROJECT);
-  const { data, error } = rowSchema.safeParse(cells);
-  for (const [field, message] of new Map(
-    error?.issues.map(({ path, message }) => [path[0] as SheetField, message]),
-  ))
-    report(row, field, quoted(cells[field]) + message);
-  if (data && data.price_min > data.price_max) return void report(row, 'price_min', MINIMUM_ABOVE_MAXIMUM);
-  return data;
+export type Report = (row: number, field: SheetField, message: string) => void;
+
+export function reportTo(problems: SheetProblem[]): Report {
+  return (row, field, message) => void problems.push({ row, column: SHEET_HEADINGS[field][0], message });
 }
 
-const comparable = (value: string | number): string | number =>
-  typeof value === 'string' ? localityKey(value) : value;
+/** By row, then in the template's order of columns. */
+export function firstErrors(problems: SheetProblem[]): SheetProblem[] {
+  const columns: string[] = Object.values(SHEET_HEADINGS).map(([heading]) => heading);
+  return problems
+    .sort((a, b) => a.row - b.row || columns.indexOf(a.column) - columns.indexOf(b.column))
+    .slice(0, MAX_ERRORS_SHOWN);
+}
 
-function addRow(
-  drafts: Map<string, Draft>,
-  row: number,
-  values: Values & { city: string },
+export const rowOf = (draft: Draft, field: SharedField): number => draft.laterRows?.[field] ?? draft.row;
+
+function areaCell({ carpet_sqft, carpet_sqm, carpet_sqyd }: Record<Column, string>): string {
+  const inUnit = (cell: string, unit: string): string | undefined =>
+    statedText(/^[^a-z]*\d$/i.test(cell) ? `${cell} ${unit}` : cell);
+  return statedText(carpet_sqft) ?? inUnit(carpet_sqm, 'sq m') ?? inUnit(carpet_sqyd, 'sq yd') ?? '';
+}
+
+function readCells<Field extends SheetField>(
+  { row, cells }: TableRow<Column>,
+  fields: readonly Field[],
   report: Report,
-): void {
-  const { type, carpet_sqft, price_min, price_max, commission_pct, ...fields } = values;
-  const configuration = { type, carpet_sqft, price_min, price_max, sold_out: false };
-  const draft = drafts.get(values.regulator_id);
-  if (!draft) {
-    const project = {
-      ...fields,
-      commission_bp: toBasisPoints(commission_pct),
-      configurations: [configuration],
-    };
-    return void drafts.set(values.regulator_id, { project, first: values, row });
+): Stated<Field> {
+  const stated: Partial<Record<SheetField, unknown>> = {};
+  for (const field of fields) {
+    const cell = statedText(cells[field]);
+    if (cell === undefined) continue;
+    const { data = null, error } = typedProjectFields[field].safeParse(cell);
+    if (error) report(row, field, `${quote(cell)}: ${error.issues.at(-1)?.message}`);
+    stated[field] = data;
   }
-  for (const field of SHARED_FIELDS)
-    if (comparable(values[field]) !== comparable(draft.first[field]))
-      report(row, field, `This differs from row ${draft.row}, which has the same RERA number`);
-  const listed = [...draft.project.configurations, configuration];
-  const problem = projectFields.configurations.safeParse(listed).error?.issues[0];
-  if (problem) return report(row, 'type', problem.message);
-  draft.project.configurations = listed;
+  return stated as Stated<Field>;
 }
 
-/** The projects of a sheet, one for each RERA number, or else what is wrong with it, in row order. */
-export async function readProjectSheet(
-  path: string,
-  cities: City[],
-): Promise<{ drafts: Draft[]; errors: SheetProblem[]; error_count: number }> {
-  const { rows, problems } = await readTable(path, SHEET_HEADINGS, MAX_ROWS);
-  const report: Report = (row, field, message) =>
-    void problems.push({ row, column: SHEET_HEADINGS[field][0], message });
-  const place = projectLocator(cities);
-  const drafts = new Map<string, Draft>();
-  for (const tableRow of rows) {
-    const values = readRow(tableRow, report);
-    if (!values) continue;
-    const placement = place(values);
-    if ('problem' in placement) report(tableRow.row, placement.problem.field, placement.problem.message);
-    else addRow(drafts, tableRow.row, { ...values, ...placement }, report);
+function readShared(tableRow: TableRow<Column>, place: Locator, report: Report): Stated<SharedField> {
+  const stated = readCells(tableRow, SHARED_FIELDS, report);
+  const { lat, lng, locality } = stated;
+  if (locality) stated.locality = withoutAddress(locality);
+  if (typeof lat !== 'number' || typeof lng !== 'number') return stated;
+  const placement = place({ lat, lng, locality: locality ?? '' });
+  if (!('problem' in placement)) return locality ? { ...stated, locality: placement.locality } : stated;
+  report(tableRow.row, placement.problem.field, placement.problem.message);
+  return { ...stated, lat: null, lng: null };
+}
+
+function readUnit(tableRow: TableRow<Column>, report: Report): DraftUnit | undefined {
+  const { row, cells } = tableRow;
+  const stated = readCells(tableRow, ['label', ...UNIT_FIELDS], report);
+  if (!Object.keys(stated).length) return undefined;
+  const unit: DraftUnit = { row, ...stated };
+  if (unit.label === undefined) report(row, 'label', 'Name the configuration that this row is for');
+  if (unit.carpet_sqft && cells.carpet_sqft.replace(',', '') !== String(unit.carpet_sqft))
+    unit.typedArea = cells.carpet_sqft;
+  if (!unit.price_min || !unit.price_max || unit.price_min <= unit.price_max) return unit;
+  report(row, 'price_min', MINIMUM_ABOVE_MAXIMUM);
+  return { ...unit, price_min: null, price_max: null };
+}
+
+export const isSameValue = (a: unknown, b: unknown): boolean =>
+  a === b || (typeof a === 'string' && typeof b === 'string' && localityKey(a) === localityKey(b));
+
+function addShared(draft: Draft, row: number, stated: Stated<SharedField>, report: Report): void {
+  for (const field of SHARED_FIELDS) {
+    const [value, earlier] = [stated[field], draft.stated[field]];
+    if (value === undefined || (value === null && earlier !== undefined)) continue;
+    if (earlier === undefined || earlier === null) {
+      Object.assign(draft.stated, { [field]: value });
+      draft.laterRows = { ...draft.laterRows, [field]: row };
+    } else if (!isSameValue(value, earlier))
+      report(row, field, `This differs from row ${rowOf(draft, field)}, which has the same RERA number`);
   }
-  const errors = problems.sort((a, b) => a.row - b.row).slice(0, MAX_ERRORS_SHOWN);
-  return { drafts: errors.length ? [] : [...drafts.values()], errors, error_count: problems.length };
+}
+
+export interface ProjectSheet {
+  drafts: Draft[];
+  /** The first of them, in row order. */
+  errors: SheetProblem[];
+  error_count: number;
+  present: string[];
+  ignored: string[];
+}
+
+/** What a sheet states of each RERA number, and all that is wrong with it whatever is stored. */
+export async function readProjectSheet(path: string, cities: City[]): Promise<ProjectSheet> {
+  const { rows, problems, present, ignored } = await readTable(path, HEADINGS, MAX_ROWS, OPTIONAL);
+  const [report, place] = [reportTo(problems), projectLocator(cities)];
+  const drafts = new Map<string, Draft>();
+  const labelsSeen = new Set<string>();
+  for (const tableRow of rows) {
+    const { row, cells } = tableRow;
+    cells.carpet_sqft = areaCell(cells);
+    const { regulator_id } = readCells(tableRow, ['regulator_id'], report);
+    if (regulator_id === undefined) report(row, 'regulator_id', NO_NUMBER);
+    // A total or a note, whose other cells mean nothing.
+    if (regulator_id === undefined && !cells.developer && !cells.label) continue;
+    const [stated, unit] = [readShared(tableRow, place, report), readUnit(tableRow, report)];
+    if (!regulator_id) continue;
+    const draft = drafts.get(regulator_id) ?? { regulator_id, row, stated, units: [] };
+    if (draft.row < row) addShared(draft, row, stated, report);
+    drafts.set(regulator_id, draft);
+    if (unit?.label) {
+      const key = `${regulator_id} ${labelKey(unit.label.label)}`;
+      if (labelsSeen.has(key)) {
+        report(row, 'label', listedTwice(unit.label.label));
+        continue;
+      }
+      labelsSeen.add(key);
+    }
+    if (unit && draft.units.length > MAX_CONFIGURATIONS) report(row, 'label', TOO_MANY_CONFIGURATIONS);
+    else if (unit) draft.units.push(unit);
+  }
+  return {
+    drafts: [...drafts.values()],
+    errors: firstErrors(problems),
+    error_count: problems.length,
+    present: present.map((column) => (column.startsWith('carpet') ? 'carpet_sqft' : column)),
+    ignored,
+  };
 }

@@ -21,8 +21,14 @@ export function toProject(row: ProjectCore): Project {
     lng: row.lng,
     possession: row.possession,
     photos: row.photos,
+    rera_valid_until: row.rera_valid_until,
+    completed: row.completed,
+    // A row that was read as JSON spells its times another way.
+    priced_at: new Date(row.priced_at).toISOString(),
+    payout_days: row.payout_days,
     configurations: row.configurations.map((unit) => ({
       type: unit.type,
+      label: unit.label,
       carpet_sqft: unit.carpet_sqft,
       price_min: unit.price_min,
       price_max: unit.price_max,
@@ -39,11 +45,11 @@ export async function requireProjectRow(db: Db, id: string): Promise<ProjectRow>
 }
 
 export async function toFullProject(db: Db, row: ProjectRow): Promise<FullProject> {
-  const { floor_plans, brochure, score_factors, rated_at, priced_at, verified_at } = row;
+  const { floor_plans, brochure, score_factors, rated_at, verified_at } = row;
   return {
     ...toProject(row),
-    ...{ floor_plans, brochure, score_factors, rated_at, priced_at, verified_at },
-    register: await lookUpInRegister(db, row.regulator_id),
+    ...{ floor_plans, brochure, score_factors, rated_at, verified_at },
+    register: (await lookUpInRegister(db, [row.regulator_id]))(row.regulator_id),
   };
 }
 

@@ -1,12 +1,13 @@
-import { Box, DialogContentText, Link, Stack, Typography } from '@mui/material';
+import { Alert, Box, DialogContentText, Link, Stack, Typography } from '@mui/material';
 import { smallPicture } from '@rel/domain/rules/projects';
 import type { StaffProject } from '@rel/domain/schemas/project';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { ActionButton, FileButton } from '../../components/ActionButton';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
+import { AddPhotosButton } from './AddPhotosButton';
 
 const PICTURE_TYPES = 'image/jpeg,image/png,image/webp';
 
@@ -67,14 +68,15 @@ function Gallery({ empty, children }: { empty: string; children: ReactElement[] 
 export function MediaSections({ project }: { project: StaffProject }): ReactElement {
   const { id, photos, floor_plans, brochure, configurations } = project;
   const params = { id };
+  const [refusals, setRefusals] = useState<string[]>([]);
   const add = useApiMutation('POST /ops/projects/{id}/pictures');
   const order = useApiMutation('PUT /ops/projects/{id}/photo-order');
   const setBrochure = useApiMutation('PUT /ops/projects/{id}/brochure');
 
-  const addButton = (label: string, floor_plan?: string): ReactElement => (
+  const planButton = (floor_plan: string): ReactElement => (
     <FileButton
-      key={label}
-      label={label}
+      key={floor_plan}
+      label={`Add for ${floor_plan}`}
       successMessage="Picture added"
       accept={PICTURE_TYPES}
       run={(file) => add.mutateAsync({ params, query: { floor_plan }, file })}
@@ -103,7 +105,17 @@ export function MediaSections({ project }: { project: StaffProject }): ReactElem
 
   return (
     <>
-      <Section title="Photos" actions={addButton('Add a photo')}>
+      <Section
+        title="Photos"
+        actions={<AddPhotosButton projectId={id} accept={PICTURE_TYPES} onRefused={setRefusals} />}
+      >
+        {refusals.length > 0 && (
+          <Alert severity="error" onClose={() => setRefusals([])}>
+            {refusals.map((refusal, index) => (
+              <div key={index}>{refusal}</div>
+            ))}
+          </Alert>
+        )}
         <Gallery empty="No photos yet. The first is the cover of the project's card and its offers.">
           {photos.map((path, index) => (
             <Picture key={path} projectId={id} path={path} caption={index ? `Photo ${index + 1}` : 'Cover'}>
@@ -115,7 +127,7 @@ export function MediaSections({ project }: { project: StaffProject }): ReactElem
       </Section>
       <Section
         title="Floor plans"
-        actions={configurations.map(({ type }) => addButton(`Add for ${type}`, type))}
+        actions={[...new Set(configurations.map(({ type }) => type))].map(planButton)}
       >
         <Gallery empty="No floor plans yet.">
           {floor_plans.map(({ path, type }) => (

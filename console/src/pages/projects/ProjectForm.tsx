@@ -1,106 +1,15 @@
-import { Box, Button, FormHelperText, Stack } from '@mui/material';
-import { groupDigits } from '@rel/domain/rules/money';
+import { Box } from '@mui/material';
 import { EXAMPLE_REGULATOR_ID } from '@rel/domain/rules/regulator';
-import { projectFields, type StaffProject } from '@rel/domain/schemas/project';
-import { typedProjectFields } from '@rel/domain/schemas/typedProject';
+import type { StaffProject } from '@rel/domain/schemas/project';
 import type { ReactElement } from 'react';
-import { type Control, useFieldArray, useFormState } from 'react-hook-form';
 import { useNavigate } from 'react-router';
-import { z } from 'zod';
 import { CheckboxField } from '../../components/CheckboxField';
 import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { useApiMutation } from '../../hooks/useApi';
-
-const { type, carpet_sqft, price_min, price_max, ...shared } = typedProjectFields;
-
-const projectForm = z.object({
-  ...shared,
-  configurations: z
-    .array(z.object({ type, carpet_sqft, price_min, price_max, sold_out: z.boolean().optional() }))
-    .pipe(projectFields.configurations),
-});
-type Input = z.input<typeof projectForm>;
-type Output = z.output<typeof projectForm>;
-type FormControl = Control<Input, unknown, Output>;
-
-const EMPTY_CONFIGURATION = { type: '', carpet_sqft: '', price_min: '', price_max: '', sold_out: false };
-
-function toProjectInput(project?: StaffProject): Input {
-  const { name = '', developer = '', regulator_id = '', locality = '', possession = '' } = project ?? {};
-  return {
-    ...{ name, developer, regulator_id, locality, possession },
-    lat: String(project?.lat ?? ''),
-    lng: String(project?.lng ?? ''),
-    score: String(project?.score ?? ''),
-    commission_pct: project ? `${project.commission_pct}%` : '',
-    configurations: project?.configurations.map((unit) => ({
-      type: unit.type,
-      carpet_sqft: groupDigits(unit.carpet_sqft),
-      price_min: groupDigits(unit.price_min),
-      price_max: groupDigits(unit.price_max),
-      sold_out: unit.sold_out,
-    })) ?? [EMPTY_CONFIGURATION],
-  };
-}
-
-/** Sending an unchanged score would drop the five factors, so only what changed is sent. */
-function changedFields(values: Output, base: StaffProject): Partial<Output> {
-  const before = projectForm.safeParse(toProjectInput(base)).data;
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(before?.[field as keyof Output]),
-    ),
-  );
-}
-
-const twoColumns = { display: 'grid', gap: 2, gridTemplateColumns: { sm: '1fr 1fr' } };
-
-function ConfigurationFields({ control }: { control: FormControl }): ReactElement {
-  const { fields, append, remove } = useFieldArray({ control, name: 'configurations' });
-  const problem = useFormState({ control }).errors.configurations;
-  return (
-    <>
-      {fields.map(({ id }, index) => (
-        <Box
-          key={id}
-          component="fieldset"
-          sx={{ ...twoColumns, m: 0, p: 2, pb: 0.5, border: 1, borderColor: 'divider', borderRadius: 1 }}
-        >
-          <legend>Configuration {index + 1}</legend>
-          <Field
-            control={control}
-            name={`configurations.${index}.type`}
-            label="Type"
-            placeholder="2 BHK, Villa, Plot"
-          />
-          <Field control={control} name={`configurations.${index}.carpet_sqft`} label="Carpet sq ft" />
-          <Field
-            control={control}
-            name={`configurations.${index}.price_min`}
-            label="Min price"
-            placeholder="85 L"
-          />
-          <Field
-            control={control}
-            name={`configurations.${index}.price_max`}
-            label="Max price"
-            placeholder="1.25 Cr"
-          />
-          <Stack direction="row" sx={{ gridColumn: '1 / -1', mt: -1.5, justifyContent: 'space-between' }}>
-            <CheckboxField control={control} name={`configurations.${index}.sold_out`} label="Sold out" />
-            {fields.length > 1 && <Button onClick={() => remove(index)}>Remove</Button>}
-          </Stack>
-        </Box>
-      ))}
-      <FormHelperText error>{(problem?.root ?? problem)?.message}</FormHelperText>
-      <Button onClick={() => append(EMPTY_CONFIGURATION)} sx={{ alignSelf: 'start', mt: -2 }}>
-        Add a configuration
-      </Button>
-    </>
-  );
-}
+import { ConfigurationFields, twoColumns } from './ConfigurationFields';
+import { changedFields, type FormControl, projectForm, toProjectInput } from './projectValues';
 
 function ProjectFields({ control, project }: { control: FormControl; project?: StaffProject }): ReactElement {
   return (
@@ -120,7 +29,22 @@ function ProjectFields({ control, project }: { control: FormControl; project?: S
         <Field control={control} name="lng" label="Longitude" placeholder="77.75" />
         <Field control={control} name="possession" label="Possession" placeholder="31-12-2028 or Dec 2028" />
         <Field control={control} name="commission_pct" label="Commission %" />
+        <Field
+          control={control}
+          name="rera_valid_until"
+          label="RERA valid until"
+          placeholder="30-06-2029"
+          helperText="After this day it loses its verification, unless it is completed"
+        />
+        <Field
+          control={control}
+          name="payout_days"
+          label="Days to payout"
+          placeholder="45"
+          helperText="The usual days from an agent's invoice to its payment"
+        />
       </Box>
+      <CheckboxField control={control} name="completed" label="The project is completed" />
       <Field
         control={control}
         name="score"

@@ -1,17 +1,23 @@
-import { Button, Link, Stack, Typography } from '@mui/material';
+import { Button, Checkbox, Link, Stack, Typography } from '@mui/material';
 import type { StaffProjectQuery } from '@rel/domain/api/projects';
-import { formatIstMonth } from '@rel/domain/rules/ist';
-import type { ReactElement } from 'react';
+import { formatIstDate, formatIstMonth } from '@rel/domain/rules/ist';
+import { OLD_PRICES_DAYS } from '@rel/domain/rules/projects';
+import { ENDING_SOON_DAYS } from '@rel/domain/rules/regulator';
+import type { StaffProjectRow } from '@rel/domain/schemas/project';
+import { type ReactElement, useState } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Pill';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
+import { TwoLineCell } from '../../components/TwoLineCell';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useApiList } from '../../hooks/useApi';
 import { useSearch, useView } from '../../hooks/useListParams';
 import { NewProjectButton } from './ProjectForm';
 import { projectStatus } from './projectStatus';
+import { ValidUntil } from './ValidUntil';
+import { VerifyManyButton } from './VerifyManyButton';
 
 type State = StaffProjectQuery['state'];
 
@@ -20,12 +26,34 @@ const STATES: Record<State, { label: string }> = {
   verified: { label: 'Verified' },
   unverified: { label: 'Not verified' },
   flagged: { label: 'Not in register' },
+  ending: { label: `Ends within ${ENDING_SOON_DAYS} days` },
+  undated: { label: 'No end date' },
+  old_prices: { label: `Prices over ${OLD_PRICES_DAYS} days old` },
 };
+
+const isVerifiable = (project: StaffProjectRow): boolean => !project.verified && !project.verify_obstacle;
 
 export function ProjectsPage(): ReactElement {
   const [q] = useSearch();
   const [state, setState] = useView(STATES);
-  const pages = useApiList('GET /ops/projects', { query: { q, state } }, { keepPrevious: true });
+  const pages = useApiList(
+    'GET /ops/projects',
+    { query: { q, state, limit: state === 'unverified' ? 100 : undefined } },
+    { keepPrevious: true },
+  );
+  const [ticked, setTicked] = useState<string[]>([]);
+  const verifiable = pages.items.filter(isVerifiable);
+  const chosen = verifiable.filter(({ id }) => ticked.includes(id));
+  const allChosen = chosen.length === verifiable.length;
+  const tickBox = (project: StaffProjectRow): ReactElement => (
+    <Checkbox
+      size="small"
+      disabled={!isVerifiable(project)}
+      checked={chosen.includes(project)}
+      slotProps={{ input: { 'aria-label': `Choose ${project.name}` } }}
+      onChange={(_, on) => setTicked(on ? [...ticked, project.id] : ticked.filter((id) => id !== project.id))}
+    />
+  );
   return (
     <Page
       title="Projects"
@@ -45,6 +73,18 @@ export function ProjectsPage(): ReactElement {
         <SearchBox label="Name, developer, locality or RERA number" />
         <ViewToggle views={STATES} view={state} onChange={setState} />
       </Stack>
+      {state === 'unverified' && pages.items.length > 0 && (
+        <Stack direction="row" sx={{ gap: 1 }}>
+          <Button
+            size="small"
+            disabled={!verifiable.length}
+            onClick={() => setTicked(allChosen ? [] : verifiable.map(({ id }) => id))}
+          >
+            {allChosen && chosen.length ? 'Choose none' : 'Choose all shown'}
+          </Button>
+          <VerifyManyButton projects={chosen} />
+        </Stack>
+      )}
       <PagedTable
         label="Projects"
         pages={pages}
@@ -52,6 +92,7 @@ export function ProjectsPage(): ReactElement {
           q || state !== 'all' ? 'No project matches.' : 'No projects yet. Create one, or import a sheet.'
         }
         columns={{
+          ...(state === 'unverified' && { Choose: tickBox }),
           Project: ({ id, name, developer }) => (
             <>
               <Link component={RouterLink} to={`/projects/${id}`}>
@@ -63,11 +104,19 @@ export function ProjectsPage(): ReactElement {
             </>
           ),
           Locality: (project) => project.locality,
-          Configurations: (project) => project.configurations.map(({ type }) => type).join(', '),
+          Configurations: (project) =>
+            [...new Set(project.configurations.map(({ type }) => type))].join(', '),
           Possession: (project) => formatIstMonth(project.possession),
+          'RERA valid until': (project) => <ValidUntil {...project} />,
+          'Prices as of': (project) => formatIstDate(project.priced_at),
           Commission: (project) => `${project.commission_pct} %`,
           Score: (project) => project.score,
-          Status: (project) => <Pill {...projectStatus(project)} />,
+          Status: (project) => (
+            <TwoLineCell
+              first={<Pill {...projectStatus(project)} />}
+              second={state === 'unverified' && project.verify_obstacle}
+            />
+          ),
         }}
       />
     </Page>

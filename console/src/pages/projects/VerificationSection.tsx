@@ -11,6 +11,7 @@ import { DataTable } from '../../components/DataTable';
 import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
 import { projectStatus } from './projectStatus';
+import { ValidUntil } from './ValidUntil';
 
 interface ProjectProps {
   project: StaffProject;
@@ -35,6 +36,9 @@ function RegisterComparison({ project }: ProjectProps): ReactElement {
       rows={[
         { detail: 'Name', ours: project.name, theirs: entry.name },
         { detail: 'Promoter', ours: project.developer, theirs: entry.promoter },
+        ...(entry.rera_valid_until || entry.completed
+          ? [{ detail: 'Valid until', ours: <ValidUntil {...project} />, theirs: <ValidUntil {...entry} /> }]
+          : []),
         { detail: 'Status', ours: <Pill {...projectStatus(project)} />, theirs: status },
       ]}
       columns={{
