@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createClient } from '@rel/domain/client/http';
 import { HOUR, later } from '@rel/domain/rules/ist';
 import { addAgent, addBuyer, addLockedLead, addProject, slotIn } from '../testing/fixtures';
 import { refusal } from '../testing/harness';
@@ -6,9 +7,11 @@ import {
   addQueuedAgent,
   addQueuedAgents,
   kmAway,
+  switchOff,
   switchOn,
   withQueueService,
 } from '../testing/queueFixtures';
+import { advanceLead } from '../workflows/advanceLead';
 
 let service, queue;
 withQueueService((...given) => ([service, queue] = given));
@@ -42,7 +45,6 @@ test('a withdrawn lead pauses until it is offered again, and its agent keeps the
   const lead = await queue.visit();
 
   await queue.ops('withdraw', lead);
-  await queue.ops('new-slot', lead, await slotIn(service, 5 * HOUR));
   expect(await queue.trail(lead)).toMatchObject({
     dispatch: { state: 'withdrawn' },
     offers: [{ state: 'withdrawn' }],
@@ -52,6 +54,10 @@ test('a withdrawn lead pauses until it is offered again, and its agent keeps the
   await queue.ops('offer-again', lead);
   expect((await queue.trail(lead)).offers).toMatchObject([{}, { agent_id: second.id, state: 'pending' }]);
   expect(await queue.status(first)).toMatchObject({ position: 1 });
+
+  await queue.ops('withdraw', lead);
+  await queue.ops('new-slot', lead, await slotIn(service, 5 * HOUR));
+  expect((await queue.trail(lead)).dispatch.state).toBe('withdrawn');
 });
 
 test('a new round includes those who missed it, but not those who declined', async () => {
@@ -228,4 +234,90 @@ test('a search of agents pages by name past those whom the filter refuses, and f
   await agents[5].api('PATCH /me', { body: { name: 'B Sample' } });
   await agents[4].api('DELETE /me');
   expect(await initials({ q: 'élan' })).toBe('DEFGZ');
+});
+
+describe('a new slot', () => {
+  const giveSlot = async (lead, hours) => queue.ops('new-slot', lead, await slotIn(service, hours * HOUR));
+
+  test('asks again those who declined or missed the old one, and its reply names who has it', async () => {
+    const [first, second] = await addQueuedAgents(service, 2);
+    const lead = await queue.visit();
+    await queue.decline(first, { reason: 'bad_time' });
+    await queue.wait(61);
+
+    expect((await giveSlot(lead, 5)).offers.at(-1)).toMatchObject({ agent_id: first.id, state: 'pending' });
+    await queue.decline(first);
+    expect(await queue.holder(lead)).toBe(second.id);
+    await queue.decline(second);
+    // The same slot again is not a new question.
+    expect((await giveSlot(lead, 5)).dispatch.cause).toBe('Every agent in the queue was already offered it');
+  });
+
+  test('never asks an agent from whom it was released', async () => {
+    const [decliner, former] = await addQueuedAgents(service, 2);
+    const lead = await queue.visit();
+    await queue.decline(decliner);
+    await queue.accept(former);
+
+    await queue.ops('release', lead, await slotIn(service, 5 * HOUR));
+    expect(await queue.holder(lead)).toBe(decliner.id);
+    await switchOff(decliner);
+
+    expect((await giveSlot(lead, 6)).dispatch).toMatchObject({
+      state: 'waiting',
+      reasons: ['already_offered'],
+    });
+  });
+});
+
+test('Your turns says what became of each accepted lead', async () => {
+  const agent = await addQueuedAgent(service);
+  const project = await addProject(service);
+  const endings = [
+    (lead) => queue.ops('close', lead, { reason: 'Duplicate' }),
+    async (lead) => queue.ops('release', lead, await slotIn(service, 5 * HOUR)),
+    ({ id }) =>
+      advanceLead(service.ctx, { id, agent_id: agent.id }, { stage: 'lost', reason: 'Not interested' }),
+    () => undefined,
+  ];
+
+  for (const end of endings)
+    await queue
+      .visit({ project })
+      .then(() => queue.accept(agent))
+      .then(end);
+
+  const { items } = await agent.api('GET /me/turns');
+  expect(items.map(({ lead_fate }) => lead_fate)).toEqual(['held', 'lost', 'released', 'closed']);
+});
+
+test('a suspension is told only to whoever held a live sign-in, and only while it lasts', async () => {
+  const agent = await addQueuedAgent(service);
+  const refresh = (refresh_token) => service.anyone.api('POST /auth/refresh', { body: { refresh_token } });
+  const gone = await service.signedIn(agent.phone);
+  await gone.api('POST /auth/sign-out');
+  const spent = (await service.signedIn(agent.phone)).tokens().refresh_token;
+  await refresh((await refresh(spent)).refresh_token);
+  const refused = [];
+  const { api } = createClient(service.url, {
+    read: agent.tokens,
+    write: () => undefined,
+    refused: (failure) => void refused.push(failure),
+  });
+
+  await asStaff('POST /ops/agents/{id}/suspend', agent, { reason: 'Complaint' });
+
+  await refusal(api('GET /me'));
+  expect(refused).toMatchObject([
+    { status: 401, code: 'SUSPENDED', message: 'This account is suspended. Contact operations' },
+  ]);
+  const { refresh_token } = agent.tokens();
+  for (const token of [gone.tokens().refresh_token, spent, `${refresh_token}x`])
+    expect(await refusal(refresh(token))).toMatchObject({ status: 401, code: 'UNAUTHORIZED' });
+  const { phone } = agent;
+  await service.anyone.api('POST /auth/otp', { body: { phone } });
+  const verify = service.anyone.api('POST /auth/verify', { body: { phone, code: service.lastCode(phone) } });
+  expect(await refusal(verify)).toMatchObject({ status: 403, code: 'SUSPENDED' });
+  await asStaff('POST /ops/agents/{id}/restore', agent);
+  expect(await refusal(refresh(refresh_token))).toMatchObject({ code: 'UNAUTHORIZED' });
 });

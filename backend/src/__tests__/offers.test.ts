@@ -18,6 +18,8 @@ const send = (agent, verb, { id }, body = {}) =>
   agent.api(`POST /offers/{id}/${verb}`, { params: { id }, body });
 const reread = (agent, { id }) => agent.api('GET /offers/{id}', { params: { id } });
 
+const MONDAY_MORNING = istInstant('2027-01-11', '09:30');
+
 /** Two agents, of whom the first holds an offer. */
 async function offerToFirst() {
   const [first, second] = await addQueuedAgents(service, 2);
@@ -59,6 +61,7 @@ describe('a new offer', () => {
   });
 
   test("lists the agent's other visits that day, and warns of a drive that does not fit", async () => {
+    await service.clock.freeze(MONDAY_MORNING);
     const agent = await addQueuedAgent(service);
     const slotAt = (days, clock) => async () => {
       const visit_slot_start = istInstant(addDays(istDay(await service.clock.now()), days), clock);
@@ -73,18 +76,19 @@ describe('a new offer', () => {
 
     expect(await queue.offerOf(agent)).toMatchObject({
       other_visits: [{ project_name: 'Sample Gardens', ...before }],
-      late_risk: { leg: 'from_visit', minutes_short: 18, project_name: 'Sample Gardens' },
+      late_risk: { leg: 'from_visit', minutes_short: 1, project_name: 'Sample Gardens' },
     });
   });
 
   test('warns when the slot starts before the agent could arrive', async () => {
+    await service.clock.freeze(MONDAY_MORNING);
     const agent = await addQueuedAgent(service, kmAway(19.9));
 
     await queue.visit({ slot: await slotIn(service, 30 * MINUTE) });
 
     expect((await queue.offerOf(agent)).late_risk).toEqual({
       leg: 'from_here',
-      minutes_short: 18,
+      minutes_short: 29,
       project_name: null,
     });
   });
@@ -95,6 +99,30 @@ describe('a new offer', () => {
     for (let count = 0; count < 2; count++) await queue.wait(2).then(() => send(first, 'shown', offer));
 
     expect((await queue.trail(lead)).offers).toMatchObject([{ shown_at: later(offer.sent_at, 2000) }]);
+  });
+
+  test('is acknowledged by its notification, and then by its sheet for good', async () => {
+    const { first, lead, offer } = await offerToFirst();
+    const report = async (how) => {
+      await first.api('POST /offers/{id}/shown', { params: { id: offer.id }, body: { how } });
+      await queue.wait(1);
+      const [{ shown_at, shown_how }] = (await queue.trail(lead)).offers;
+      return [shown_at, shown_how];
+    };
+
+    expect(await report('notification')).toEqual([offer.sent_at, 'notification']);
+    expect(await report('sheet')).toEqual([offer.sent_at, 'sheet']);
+    expect(await report('notification')).toEqual([offer.sent_at, 'sheet']);
+  });
+
+  test('comes with the reply to a location, for as long as it is pending', async () => {
+    const { first, second, offer } = await offerToFirst();
+    const carried = async (agent) => (await agent.api('PUT /me/location', { body: kmAway(1) })).offer;
+
+    expect(await carried(first)).toEqual({ ...offer, test: false });
+    expect(await carried(second)).toBeNull();
+    await queue.wait(61);
+    expect(await carried(first)).toBeNull();
   });
 
   test('is 404 to another agent', async () => {

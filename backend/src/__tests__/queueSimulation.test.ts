@@ -28,6 +28,7 @@ test.each([
     'a lead comes back to an agent who passed it up',
     ['alter table offers alter bars_agent set default false'],
   ],
+  ['an agent is offered a lead outside their hours', rewriting('update', 'agents', 'new.off_hours = false')],
   ['a lead waits although an agent has come within reach', rewriting('insert', 'rechecks', 'return null')],
 ])('the simulation fails when %s', async (_broken, sabotage) => {
   await expect(simulate({ seed: 1, steps: 600, sabotage })).rejects.toThrow(/step \d+ \(\w+\) broke a rule/);

@@ -1,7 +1,14 @@
 import { HOUR, SECOND } from '@rel/domain/rules/ist';
 import type { Context } from '../context';
 import { STAFF } from '../database';
-import { dispatchLeads, expireOffers, forgetOldSkips, PositionUpdates } from '../services/queue';
+import {
+  dispatchLeads,
+  expireOffers,
+  forgetOldSkips,
+  PositionUpdates,
+  runTestOffers,
+  turnOfferHours,
+} from '../services/queue';
 import { staleReads } from '../subscribers/refreshes';
 import type { Job } from './loop';
 
@@ -54,6 +61,12 @@ export const queueJobs = (positions = new PositionUpdates()): Job[] => [
     wakeOn: ['queue.moved'],
     run: resting((ctx) => positions.send(ctx)),
   },
+  {
+    name: 'offer hours',
+    everyMs: LOOK_EVERY_MS,
+    run: async (ctx) => ((await turnOfferHours(ctx)) ? 0 : undefined),
+  },
+  { name: 'test offers', everyMs: LOOK_EVERY_MS, run: runTestOffers },
   // Locations age and slots begin without an event.
   {
     name: 'board',

@@ -10,11 +10,13 @@ import {
   describeOffer,
   describeQueueStatus,
   describeTrail,
+  endTestOffer,
   listAgents,
   listOffers,
   pageTurns,
   reportLocation,
   reportShown,
+  requestTestOffer,
   setTakingLeads,
   type TrailRows,
 } from '../services/queue';
@@ -52,7 +54,10 @@ export const queueHandlers: Handlers<typeof queueRoutes> = {
   'GET /offers/{id}': ({ ctx, caller, params }) => describeOffer(ctx.db, caller.agent_id, params.id),
   'POST /offers/{id}/accept': (call) => acceptOffer(call.ctx, answerOf(call)),
   'POST /offers/{id}/decline': (call) => declineOffer(call.ctx, answerOf(call), call.body.reason),
-  'POST /offers/{id}/shown': ({ ctx, caller, params }) => reportShown(ctx, caller.agent_id, params.id),
+  'POST /offers/{id}/shown': ({ ctx, caller, params, body }) =>
+    reportShown(ctx, caller.agent_id, params.id, body.how),
+  'POST /me/test-offer': ({ ctx, caller }) => requestTestOffer(ctx, caller.agent_id),
+  'DELETE /me/test-offer': ({ ctx, caller }) => endTestOffer(ctx, caller.agent_id),
 
   'GET /ops/board': ({ ctx }) => describeBoard(ctx).then(wordBoard),
   'GET /ops/leads/{id}': ({ ctx, params }) => describeTrail(ctx, params.id).then(wordTrail),

@@ -1,7 +1,7 @@
 import type { Agency } from '@rel/domain/api/accounts';
 import type { Subscribers } from '../events';
 import type { AccountEvents } from '../services/accounts';
-import { removeFromQueue } from '../services/queue';
+import { refreshOfferHours, removeFromQueue } from '../services/queue';
 import { notify } from './notices';
 import { type Agents, everyAgent, itsAgent, touches } from './refreshes';
 import { added, comparing, log, saved } from './staffLog';
@@ -17,7 +17,11 @@ const wholeAgency = touches(['agencies'], members);
 
 export const accountSubscribers: Subscribers<AccountEvents> = {
   'agent.onboarded': [profile],
-  'agent.edited': [notify('payee_changed', (event) => (event.payee_changed ? event : {})), profile],
+  'agent.edited': [
+    (trx, { agent_id }) => refreshOfferHours(trx, agent_id),
+    notify('payee_changed', (event) => (event.payee_changed ? event : {})),
+    profile,
+  ],
   'agent.signed_out': [(trx, { agent_id }) => removeFromQueue(trx, agent_id)],
   'agent.suspended': [
     log(({ agent_id, reason }) => ({ text: 'Suspended', agent_id, changes: added('Reason', reason) })),

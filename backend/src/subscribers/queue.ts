@@ -1,4 +1,5 @@
 import { offerPush } from '@rel/domain/rules/offerText';
+import type { Offer } from '@rel/domain/schemas/offer';
 import { frame, publish, signal, type Trx } from '../database';
 import type { Subscribers } from '../events';
 import { queuePushes } from '../services/accounts';
@@ -14,22 +15,28 @@ const queueMoved = [wakeJobs, touches(['queue'], itsAgent)];
 const offerEnded = [wakeJobs, touches(['offers', 'queue'], itsAgent)];
 
 /** Puts new offers on their agents' phones, by socket and by push. */
-async function deliver(
-  trx: Trx,
-  { offers, skipped_agent_ids }: QueueEvents['leads.dispatched'],
-): Promise<void> {
+async function deliver(trx: Trx, { offers }: { offers: Offer[] }): Promise<void> {
   const pushes = offers.map((offer) => ({ ...offer, content: offerPush(offer) }));
   const frames = offers.map((offer) => frame(offer.agent_id, 'offer.new', offer));
   await queuePushes(trx, pushes);
   await publish(trx, frames);
-  await refresh(trx, ['turns'], [...skipped_agent_ids, ...offers.flatMap(itsAgent)]);
 }
 
 export const queueSubscribers: Subscribers<QueueEvents> = {
   'queue.joined': queueMoved,
   'queue.left': [...queueMoved, notify('switched_off', (event) => (event.reason === 'misses' ? event : {}))],
   'queue.device_changed': [touches(['queue'], itsAgent)],
-  'leads.dispatched': [deliver, touches(['offers'])],
+  'leads.dispatched': [
+    deliver,
+    (trx, { offers, skipped_agent_ids }) =>
+      refresh(trx, ['turns'], [...skipped_agent_ids, ...offers.flatMap(itsAgent)]),
+    touches(['offers']),
+  ],
+  'queue.hours_applied': [(trx) => publish(trx, [signal('dispatch.wanted')]), touches(['queue'])],
+  'test_offers.sent': [deliver],
+  'test_offer.ended': [
+    (trx, { id, agent_id, state }) => publish(trx, [frame(agent_id, `offer.${state}`, { id })]),
+  ],
   'dispatch.paused': [
     log(({ lead }, trx) => leadLogEntry(trx, 'Withdrew', { lead, before: lead })),
     touches(['offers']),

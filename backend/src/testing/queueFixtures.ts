@@ -5,6 +5,9 @@ import { lockQueue } from '../models/queue/dispatches';
 import { timeToNextDeadline } from '../models/queue/offers';
 import { dispatchLeads } from '../services/queue/dispatcher';
 import { expireOffers } from '../services/queue/expiry';
+import { hasDueHours } from '../models/queue/offerHours';
+import { turnOfferHours } from '../services/queue/offerHours';
+import { runTestOffers } from '../services/queue/testOffers';
 import { addAgent, addVisit, WHITEFIELD } from './fixtures';
 import { startTestService } from './harness';
 
@@ -30,6 +33,8 @@ export async function addQueuedAgent(service, location = WHITEFIELD, form = {}) 
 
 /** Does all the work that the queue's jobs have due, so that a test can also see what did not happen. */
 export async function settle({ ctx }) {
+  while (await hasDueHours(ctx.db)) await turnOfferHours(ctx);
+  await runTestOffers(ctx);
   // The service's own sweep may hold an overdue offer for a moment.
   while (((await timeToNextDeadline(ctx.db)) ?? 0) < 0) await expireOffers(ctx);
   await dispatchLeads(ctx);

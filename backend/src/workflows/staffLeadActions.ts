@@ -14,12 +14,14 @@ import {
   transitionLead,
 } from '../services/leads';
 import {
+  describeTrail,
+  dispatchLeads,
   findDispatch,
   liftBars,
+  liftBarsForSlot,
   lockQueue,
-  markReleased,
+  markTakenAway,
   type OfferRow,
-  readTrail,
   setDispatchState,
   type TrailRows,
   updateOffer,
@@ -28,19 +30,23 @@ import {
 
 const BY_STAFF = { by: 'staff' } as const;
 
-/** A refusal rolls the withdrawal back with everything else. */
-function act(
+/**
+ * A refusal rolls the withdrawal back with everything else. The lead goes down the queue before the reply,
+ * which so says whether anyone could get it.
+ */
+async function act(
   ctx: Context,
   leadId: string,
   pendingOffer: 'withdraw' | 'keep',
   action: (trx: Trx, lead: LeadRow, withdrawn?: OfferRow) => Promise<unknown>,
 ): Promise<TrailRows> {
-  return transact(ctx, async (trx) => {
+  await transact(ctx, async (trx) => {
     await lockQueue(trx);
     const [withdrawn] = pendingOffer === 'withdraw' ? await withdrawOffers(trx, 'lead_id', [leadId]) : [];
     await action(trx, orNotFound(await lockRow(trx, 'leads', leadId), 'Lead'), withdrawn);
-    return readTrail(trx, leadId);
   });
+  await dispatchLeads(ctx);
+  return describeTrail(ctx, leadId);
 }
 
 async function requireOfferable(trx: Trx, lead: LeadRow): Promise<void> {
@@ -70,7 +76,7 @@ export function offerAgain(ctx: Context, leadId: string, new_round = false): Pro
   });
 }
 
-/** A paused lead stays paused. A pending offer shows the old slot, so it is withdrawn, and its agent is not barred. */
+/** A new slot is a new question, also for the agent whose offer shows the old one. A paused lead stays paused. */
 export function giveNewSlot(
   ctx: Context,
   leadId: string,
@@ -81,6 +87,7 @@ export function giveNewSlot(
     requireVersion(lead, version);
     await checkSlot(trx, slot);
     await transitionLead(trx, lead, 'new_slot', BY_STAFF, slot);
+    await liftBarsForSlot(trx, leadId, slot);
     if (!withdrawn) return;
     await updateOffer(trx, withdrawn.id, { bars_agent: false });
     await setDispatchState(trx, [leadId], 'ready');
@@ -98,15 +105,17 @@ export function releaseLead(
     if (lead.source !== 'platform') throw conflict('OWN_CLIENT', "An agent's own client cannot be released");
     await checkSlot(trx, slot);
     await requireOfferable(trx, { ...lead, ...slot });
-    await markReleased(trx, leadId);
+    await markTakenAway(trx, leadId, 'released');
+    await liftBarsForSlot(trx, leadId, slot);
     await transitionLead(trx, lead, 'release', BY_STAFF, { agent_id: null, ...slot });
   });
 }
 
 export function closeLead(ctx: Context, leadId: string, reason: string): Promise<TrailRows> {
-  return act(ctx, leadId, 'withdraw', async (trx, lead) =>
-    transitionLead(trx, lead, 'close', BY_STAFF, {
+  return act(ctx, leadId, 'withdraw', async (trx, lead) => {
+    await transitionLead(trx, lead, 'close', BY_STAFF, {
       lost_reason: await reasonForAgent(trx, leadId, reason),
-    }),
-  );
+    });
+    await markTakenAway(trx, leadId, 'closed');
+  });
 }

@@ -3,7 +3,7 @@ import type { RosterAgent } from '@rel/domain/schemas/offer';
 import type { Context } from '../context';
 import { transact } from '../database';
 import { emit } from '../events';
-import { endSessions, lockAgent, writeStatus } from '../services/accounts';
+import { endSessions, lockAgent, rememberSuspendedSessions, writeStatus } from '../services/accounts';
 import { findRosterAgent, removeFromQueue } from '../services/queue';
 
 /** A reason suspends, and null restores. A suspended agent keeps their leads until operations releases them. */
@@ -16,6 +16,7 @@ export function setSuspension(ctx: Context, agent_id: string, reason: string | n
       await emit(trx, 'agent.restored', { agent_id });
     } else {
       await removeFromQueue(trx, agent_id, 'suspended');
+      await rememberSuspendedSessions(trx, agent_id);
       await endSessions(trx, 'phone', phone);
       await writeStatus(trx, agent_id, 'suspended', reason);
       await emit(trx, 'agent.suspended', { agent_id, reason });

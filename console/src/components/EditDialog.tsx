@@ -12,7 +12,8 @@ interface EditDialogProps<Entity, Input extends FieldValues, Output> extends Edi
 > {
   title: string;
   submitLabel?: string;
-  successMessage: string;
+  /** Left out where `send` reports the result itself. */
+  successMessage?: string;
   children(control: NoInfer<Control<Input, unknown, Output>>): ReactNode;
 }
 
@@ -29,7 +30,7 @@ export function EditDialog<Entity extends Versioned, Input extends FieldValues, 
     ...options,
     async send(body, base) {
       await options.send(body, base);
-      showSnackbar(successMessage);
+      if (successMessage) showSnackbar(successMessage);
       onClose();
     },
   });

@@ -6,7 +6,7 @@ const slot = (from, to) => ({ visit_slot_start: at(from), visit_slot_end: at(to)
 const offer = {
   ...slot('12:00', '13:00'),
   project: { id: 'here', lat: 13, lng: 77.6 },
-  drive_minutes: 20,
+  traffic_minutes: 20,
   sent_at: at('08:00'),
 };
 /** 27 minutes from the offered project. */
@@ -31,4 +31,6 @@ test.each([
     { leg: 'to_visit', minutes_short: 27, project_name: '13:00' },
   ],
   ['the same project', [visit('12:00', '13:00', 'here')], null],
-])('the risk of being late: %s', (_case, visits, risk) => expect(lateRisk(offer, visits)).toEqual(risk));
+])('the risk of being late: %s', (_case, visits, risk) =>
+  expect(lateRisk(offer, visits, null)).toEqual(risk),
+);

@@ -26,7 +26,14 @@ test.each([
   [{ outcome: 'skipped', skip_reason: 'busy' }, 'You were answering another offer. You kept your place.'],
   [{ outcome: 'expired', missed: true }, 'Not answered in time, so it counted as a miss.'],
   [{ outcome: 'expired', missed: false }, 'It ran out while our service was down, so it was not a miss.'],
-  [{ outcome: 'accepted', lead_id: null }, 'You accepted it. Operations has since released it.'],
+  [{ outcome: 'expired', after_hours: true }, 'It ran out after your offer hours, so it was not a miss.'],
+  [
+    { outcome: 'skipped', skip_reason: 'off_hours' },
+    'It came outside your offer hours. You kept your place.',
+  ],
+  [{ outcome: 'accepted', lead_fate: 'held' }, 'Locked to you.'],
+  [{ outcome: 'accepted', lead_fate: 'closed' }, 'You accepted it. Operations has since closed it.'],
+  [{ outcome: 'accepted', lead_fate: 'released' }, 'You accepted it. Operations has since released it.'],
 ])('a turn like %j is explained', (turn, words) => {
   expect(turnExplanation(turn as never)).toBe(words);
 });

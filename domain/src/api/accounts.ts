@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { agentSchema, MUTABLE_KINDS, onboardingSchema, oneTimeCode, phoneEntry } from '../schemas/agent';
+import {
+  agentSchema,
+  MUTABLE_KINDS,
+  offerHoursSchema,
+  onboardingSchema,
+  oneTimeCode,
+  phoneEntry,
+} from '../schemas/agent';
 import {
   id,
   ifVersion,
@@ -28,6 +35,7 @@ export const profileChange = onboardingSchema
   .omit({ city: true })
   .extend({
     muted_kinds: z.array(z.enum(MUTABLE_KINDS)).max(20),
+    offer_hours: offerHoursSchema,
     code: oneTimeCode.describe('From POST /auth/otp; needed to change the PAN or the bank details'),
   })
   .partial();
@@ -77,6 +85,15 @@ export type MemberBooking = z.output<typeof memberBookingSchema>;
 export const agencyDraft = z.object({ name: text(120), admin_agent_id: id });
 export type AgencyDraft = z.output<typeof agencyDraft>;
 
+const byHour = z.array(z.number()).length(24);
+const trafficSchema = z.object({
+  min_km: z.number(),
+  max_km: z.number(),
+  exponent: z.number(),
+  minutes: z.object({ weekday: byHour, saturday: byHour, sunday: byHour }),
+  credit: z.string(),
+});
+
 const deletionQuery = z.object({
   forfeit: z
     .enum(['true', 'false'])
@@ -95,7 +112,11 @@ export const accountRoutes = {
       push_relay: z.boolean(),
       offer_seconds: z.int(),
       cities: z.array(
-        point.extend({ name: z.string(), localities: z.array(point.extend({ name: z.string() })) }),
+        point.extend({
+          name: z.string(),
+          localities: z.array(point.extend({ name: z.string() })),
+          traffic: trafficSchema.nullable().describe('Drive times by distance, hour and kind of day'),
+        }),
       ),
     }),
   },
@@ -106,13 +127,13 @@ export const accountRoutes = {
     reply: z.object({ expires_in: z.int() }),
   },
   'POST /auth/verify': {
-    summary: 'Sign in with a one-time code',
+    summary: 'Sign in with a one-time code; 403 SUSPENDED for a suspended agent',
     access: 'public',
     body: phoneEntry.extend({ code: oneTimeCode }),
     reply: tokensSchema.extend({ agent_exists: z.boolean(), ...identitySchema.shape }),
   },
   'POST /auth/refresh': {
-    summary: 'Trade a refresh token for a new pair',
+    summary: 'Trade a refresh token for a new pair; 401 SUSPENDED if a suspension ended this sign-in',
     access: 'public',
     body: z.object({ refresh_token: text(200) }),
     reply: tokensSchema,

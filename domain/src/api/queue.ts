@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DECLINE_REASONS } from '../rules/queue';
+import { DECLINE_REASONS, SHOWN_WAYS } from '../rules/queue';
 import {
   id,
   ifVersion,
@@ -34,7 +34,7 @@ export const queueRoutes = {
         .optional()
         .describe('Sent unasked: 409 NOT_REPORTING unless this sign-in sent the last location'),
     }),
-    reply: point.extend({ at: instant }),
+    reply: point.extend({ at: instant, offer: offerSchema.nullable().describe('The pending offer') }),
   },
   'PUT /me/taking-leads': {
     summary: 'Join or leave the queue',
@@ -89,10 +89,17 @@ export const queueRoutes = {
     reply: offerSchema,
   },
   'POST /offers/{id}/shown': {
-    summary: 'Report that the offer sheet is on screen',
+    summary: 'Acknowledge an offer: its sheet is on screen, or its notification is ringing',
     access: 'agent',
+    body: z.object({ how: z.enum(SHOWN_WAYS).default('sheet') }),
     reply: nothing,
   },
+  'POST /me/test-offer': {
+    summary: 'Ask for a test offer in 15 seconds, in place of any earlier one',
+    access: 'agent',
+    reply: z.object({ sends_at: instant }),
+  },
+  'DELETE /me/test-offer': { summary: 'End the test offer, sent or not', access: 'agent', reply: nothing },
 
   'GET /ops/board': {
     summary: 'The queue, the pending offers and the waiting leads',

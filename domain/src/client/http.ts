@@ -12,8 +12,8 @@ const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 export interface TokenStore {
   read(): Tokens | null | Promise<Tokens | null>;
   write(tokens: Tokens): void | Promise<void>;
-  /** The server refused the refresh token: this sign-in is over. */
-  refused(): void | Promise<void>;
+  /** The server refused the refresh token: this sign-in is over. The code is SUSPENDED if that is why. */
+  refused(failure: Failure): void | Promise<void>;
 }
 
 interface CallOptions {
@@ -117,7 +117,7 @@ export async function request<Data>(
   throw new Failure(status, envelope.error.code, envelope.error.message, envelope.error.details);
 }
 
-const isRefusal = (error: unknown): boolean => error instanceof Failure && error.status === 401;
+const isRefusal = (error: unknown): error is Failure => error instanceof Failure && error.status === 401;
 
 /** Hermes has no `crypto`, so the app passes its own `random`. */
 export function createClient(
@@ -141,7 +141,7 @@ export function createClient(
       if (await stillHeld()) await store.write(fresh);
       return fresh.access_token;
     } catch (error) {
-      if (isRefusal(error) && (await stillHeld())) await store.refused();
+      if (isRefusal(error) && (await stillHeld())) await store.refused(error);
       throw error;
     }
   }

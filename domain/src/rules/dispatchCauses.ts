@@ -16,6 +16,7 @@ const REASON_CAUSES: Record<WaitReason, string> = {
   too_far: `is over ${MAX_DRIVE_MINUTES} min away`,
   clash: 'has a visit then',
   busy: 'holds another offer',
+  off_hours: 'is outside their offer hours',
   already_offered: 'was already offered it',
 };
 

@@ -29,6 +29,11 @@ export function istMonth(at: Instant): string {
   return istDay(at).slice(0, 7);
 }
 
+/** 0 for Sunday. */
+export function istWeekday(at: Instant): number {
+  return new Date(millis(at) + IST_OFFSET).getUTCDay();
+}
+
 /** "14:30" */
 export function istClock(at: Instant): string {
   return later(at, IST_OFFSET).slice(11, 16);
@@ -68,7 +73,7 @@ export function formatIstDate(at: Instant): string {
 export function formatIstDay(at: Instant, now: Instant): string {
   const [day, today] = [istDay(at), istDay(now)];
   const date = formatIstDate(at).replace(` ${today.slice(0, 4)}`, '');
-  return NEAR_DAYS[daysBetween(today, day)] ?? `${WEEKDAY_NAMES[new Date(day).getUTCDay()]} ${date}`;
+  return NEAR_DAYS[daysBetween(today, day)] ?? `${WEEKDAY_NAMES[istWeekday(at)]} ${date}`;
 }
 
 /** "11 am", "2:30 pm" */

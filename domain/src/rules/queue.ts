@@ -1,6 +1,7 @@
-import { approxDriveMinutes, type Point } from './geo';
+import type { Point } from './geo';
 import { millis, MINUTE } from './ist';
 import type { Status } from '../palette';
+import { type Traffic, trafficMinutes } from './traffic';
 
 export const MAX_DRIVE_MINUTES = 60;
 export const MISSES_TO_SWITCH_OFF = 3;
@@ -16,6 +17,14 @@ export const OFFER_STATUS: Record<OfferState, Status> = {
   withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 };
 
+/** How a phone acknowledged an offer. */
+export const SHOWN_WAYS = ['sheet', 'notification'] as const;
+export type ShownHow = (typeof SHOWN_WAYS)[number];
+
+/** What became of an accepted lead. Its agent marks it `lost`; operations has `closed` or `released` it. */
+export const LEAD_FATES = ['held', 'booked', 'lost', 'closed', 'released'] as const;
+export type LeadFate = (typeof LEAD_FATES)[number];
+
 export const DECLINE_REASONS = ['too_far', 'bad_time', 'low_earning', 'unfamiliar_project'] as const;
 export type DeclineReason = (typeof DECLINE_REASONS)[number];
 
@@ -27,7 +36,7 @@ export const DECLINE_LABELS: Record<DeclineReason, string> = {
 };
 
 /** `clash` is a locked visit at another project in an overlapping slot; `busy` is another pending offer. */
-export const SKIP_REASONS = ['too_far', 'clash', 'busy'] as const;
+export const SKIP_REASONS = ['too_far', 'clash', 'busy', 'off_hours'] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
 export const WAIT_REASONS = [...SKIP_REASONS, 'already_offered'] as const;
@@ -59,19 +68,17 @@ export interface LateRisk {
   project_name: string | null;
 }
 
-/**
- * The worst leg of the day that an offered visit would make too tight, or null. Legs between two
- * projects are straight-line estimates.
- */
+/** The worst leg of the day that an offered visit would make too tight in its hour's traffic, or null. */
 export function lateRisk(
-  offer: Slot & { project: Point & { id: string }; drive_minutes: number; sent_at: string },
+  offer: Slot & { project: Point & { id: string }; traffic_minutes: number; sent_at: string },
   visits: (Slot & Point & { project_id: string; project_name: string })[],
+  traffic: Traffic | null,
 ): LateRisk | null {
   const shortBy = (drive: number, from: string, to: string): number =>
     Math.ceil(drive - (millis(to) - millis(from)) / MINUTE);
   const fromHere: LateRisk = {
     leg: 'from_here',
-    minutes_short: shortBy(offer.drive_minutes, offer.sent_at, offer.visit_slot_start),
+    minutes_short: shortBy(offer.traffic_minutes, offer.sent_at, offer.visit_slot_start),
     project_name: null,
   };
   const betweenVisits = visits
@@ -79,7 +86,7 @@ export function lateRisk(
     .map((visit): LateRisk => {
       const comesFirst = visit.visit_slot_start < offer.visit_slot_start;
       const [first, second] = comesFirst ? [visit, offer] : [offer, visit];
-      const drive = approxDriveMinutes(visit, offer.project);
+      const drive = trafficMinutes(traffic, visit, offer.project, second.visit_slot_start);
       return {
         leg: comesFirst ? 'from_visit' : 'to_visit',
         minutes_short: shortBy(drive, first.visit_slot_end, second.visit_slot_start),

@@ -1,10 +1,18 @@
 import { type Instant, millis, MINUTE } from './ist';
 import type { Status } from '../palette';
-import { MAX_DRIVE_MINUTES, OFFER_STATUS } from './queue';
+import { type LeadFate, MAX_DRIVE_MINUTES, OFFER_STATUS } from './queue';
 import type { Turn } from '../schemas/offer';
 
 /** Several updates must fail in a row before a location is called old. It still counts. */
 const OLD_LOCATION_AFTER = 5 * MINUTE;
+
+const FATES: Record<LeadFate, string> = {
+  held: 'Locked to you.',
+  booked: 'You accepted it, and the buyer booked.',
+  lost: 'You accepted it, and later marked it lost.',
+  closed: 'You accepted it. Operations has since closed it.',
+  released: 'You accepted it. Operations has since released it.',
+};
 
 export const SKIPPED: Status = { label: 'Skipped', tone: 'neutral' };
 
@@ -35,10 +43,11 @@ export function turnExplanation(turn: Turn): string {
     case 'pending':
       return 'Waiting for your answer.';
     case 'accepted':
-      return turn.lead_id ? 'Locked to you.' : 'You accepted it. Operations has since released it.';
+      return FATES[turn.lead_fate ?? 'held'];
     case 'declined':
       return 'You declined, and gave up your place.';
     case 'expired':
+      if (turn.after_hours) return 'It ran out after your offer hours, so it was not a miss.';
       return turn.missed
         ? 'Not answered in time, so it counted as a miss.'
         : 'It ran out while our service was down, so it was not a miss.';
@@ -49,6 +58,7 @@ export function turnExplanation(turn: Turn): string {
         too_far: `You were ${driveLabel(turn)}`,
         clash: 'You had a visit then',
         busy: 'You were answering another offer',
+        off_hours: 'It came outside your offer hours',
       };
       return `${reasons[turn.skip_reason ?? 'too_far']}. You kept your place.`;
     }

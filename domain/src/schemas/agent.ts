@@ -23,6 +23,21 @@ export type Onboarding = z.output<typeof onboardingSchema>;
 export const MUTABLE_KINDS = ['chat', 'follow_up', 'registration', 'booking'] as const;
 export type MutableKind = (typeof MUTABLE_KINDS)[number];
 
+const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time as HH:MM, such as 09:30');
+
+export const offerHoursSchema = z
+  .object({
+    days: z.array(z.int().min(0).max(6)).min(1, 'Choose at least one day').max(7).describe('0 is Sunday'),
+    from: clockTime,
+    to: clockTime.describe('Before `from`, it is on the next day. 00:00 to 00:00 is the whole day'),
+  })
+  .refine(({ from, to }) => from !== to || from === '00:00', {
+    path: ['to'],
+    message: 'Choose an end that differs from the start',
+  })
+  .nullable()
+  .describe('When offers may come, in IST. Null is at any time');
+
 export const agentSchema = z.object({
   id,
   phone: z.string(),
@@ -36,6 +51,7 @@ export const agentSchema = z.object({
   bank_account: z.string().describe('Masked'),
   areas: z.array(z.string()),
   muted_kinds: z.array(z.enum(MUTABLE_KINDS)),
+  offer_hours: offerHoursSchema,
   taking_leads: z.boolean(),
   queue_joined_at: instant.nullable(),
   last_location: point.extend({ at: instant }).nullable(),

@@ -2,8 +2,10 @@ import { z } from 'zod';
 import {
   DECLINE_REASONS,
   DISPATCH_STATES,
+  LEAD_FATES,
   OFF_REASONS,
   OFFER_STATES,
+  SHOWN_WAYS,
   SKIP_REASONS,
   WAIT_REASONS,
 } from '../rules/queue';
@@ -22,15 +24,27 @@ const offerRecord = z.object({
   drive_minutes: z.int(),
   drive_approx: z.boolean(),
   state: z.enum(OFFER_STATES),
-  shown_at: instant.nullable().describe('When a phone first reported the sheet on screen'),
+  shown_at: instant.nullable().describe('When a phone first showed it or rang for it'),
   ended_at: instant.nullable(),
   decline_reason: z.enum([...DECLINE_REASONS, 'switched_off']).nullable(),
-  missed: z.boolean().describe('Counted as a miss. False for one that expired while the service was down'),
+  missed: z
+    .boolean()
+    .describe('Counted as a miss. False for one that ran out after hours, or while the service was down'),
+});
+
+const afterHours = z.boolean().describe("It ran out after the agent's offer hours had ended");
+
+const staffOffer = offerRecord.extend({
+  agent_name: z.string(),
+  shown_how: z.enum(SHOWN_WAYS).nullable().describe('The sheet, once any phone has shown it'),
+  after_hours: afterHours,
 });
 
 /** An offer as its agent sees it. It names no buyer. */
 export const offerSchema = offerRecord.extend({
   ...slot,
+  test: z.boolean().describe('From POST /me/test-offer: a sample, with no lead behind it'),
+  traffic_minutes: z.int().describe("The likely drive to arrive at the slot's start, in that hour's traffic"),
   project: projectBriefSchema,
   config_wanted: z.string().nullable(),
   budget_max: z.int().nullable(),
@@ -82,9 +96,11 @@ export const turnSchema = z.object({
   outcome: z.enum([...OFFER_STATES, 'skipped']),
   skip_reason: z.enum(SKIP_REASONS).nullable(),
   missed: z.boolean(),
+  after_hours: afterHours,
   drive_minutes: z.int().nullable().describe('Null for a skip other than too_far'),
   drive_approx: z.boolean(),
   lead_id: id.nullable().describe('Only while the lead is theirs'),
+  lead_fate: z.enum(LEAD_FATES).nullable().describe('Null unless they accepted it'),
   project_name: z.string(),
   locality: z.string(),
   est_earning: z.int(),
@@ -113,7 +129,7 @@ export const leadTrailSchema = leadSchema.extend({
   ...versioned,
   agent_name: z.string().nullable(),
   dispatch: dispatchSchema.nullable().describe('Null unless the stage is offered'),
-  offers: z.array(offerRecord.extend({ agent_name: z.string() })).describe('Oldest first'),
+  offers: z.array(staffOffer).describe('Oldest first'),
   skips: z.array(skipSchema).describe('Oldest first; the newest 500'),
   server_time: instant,
 });
@@ -131,6 +147,7 @@ export const rosterAgentSchema = z.object({
   located_at: instant.nullable(),
   misses: z.int(),
   has_offer: z.boolean(),
+  off_hours: z.boolean().describe('In the queue, but outside their offer hours'),
   open_leads: z.int(),
   created_at: instant,
 });
@@ -142,7 +159,7 @@ const boardLead = { ...slot, lead_id: id, project_name: z.string(), buyer_name: 
 export const boardSchema = z.object({
   queue: z.array(rosterAgentSchema.extend({ position: z.int() })),
   queue_size: z.int(),
-  offers: z.array(offerRecord.extend({ ...boardLead, agent_name: z.string() })).describe('Soonest first'),
+  offers: z.array(staffOffer.extend(boardLead)).describe('Soonest first'),
   offer_count: z.int(),
   waiting: z.array(dispatchSchema.extend(boardLead)).describe('Earliest slot first, begun slots last'),
   waiting_count: z.int(),

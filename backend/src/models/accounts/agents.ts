@@ -1,5 +1,6 @@
 import { type Selectable, sql, type Updateable } from 'kysely';
 import { type Db, lockRow, NOW, rowsOf, type Tables, type Trx } from '../../database';
+import { forgetSuspendedSessions } from './suspendedSessions';
 
 export type AgentRow = Selectable<Tables['agents']>;
 
@@ -36,6 +37,7 @@ export async function writeStatus(
     suspended_reason,
     ...(status === 'deleted' && { phone: null }),
   });
+  if (status !== 'suspended') await forgetSuspendedSessions(trx, agent_id);
   if (status === 'active')
     await trx
       .updateTable('inactive_periods')
@@ -63,5 +65,6 @@ export async function eraseAgentRow(trx: Trx, id: string, phoneDigest: string): 
     agency_name: null,
     areas: [],
     muted_kinds: [],
+    offer_hours: null,
   });
 }

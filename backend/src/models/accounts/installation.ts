@@ -1,10 +1,11 @@
 import type { Point } from '@rel/domain/rules/geo';
+import type { Traffic } from '@rel/domain/rules/traffic';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { type Db, exists } from '../../database';
 
 type NamedPoint = Point & { name: string };
-export type City = NamedPoint & { localities: NamedPoint[] };
+export type City = NamedPoint & { localities: NamedPoint[]; traffic: Traffic | null };
 
 export function listOpenCities(db: Db): Promise<City[]> {
   return db
@@ -13,6 +14,7 @@ export function listOpenCities(db: Db): Promise<City[]> {
       'name',
       'lat',
       'lng',
+      'traffic',
       jsonArrayFrom(
         selectFrom('localities')
           .select(['localities.name', 'localities.lat', 'localities.lng'])

@@ -1,10 +1,19 @@
 import type { Notice } from '@rel/domain/api/accounts';
+import type { OfferHours } from '@rel/domain/rules/offerHours';
+import type { Traffic } from '@rel/domain/rules/traffic';
 import type { Agent, MutableKind } from '@rel/domain/schemas/agent';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface AccountTables {
   key_check: { digest: string };
-  cities: { name: string; lat: number; lng: number; gst_state_code: string; open: boolean };
+  cities: {
+    name: string;
+    lat: number;
+    lng: number;
+    gst_state_code: string;
+    open: boolean;
+    traffic: Traffic | null;
+  };
   localities: { city: string; name: string; lat: number; lng: number };
   agencies: {
     id: Generated<string>;
@@ -24,11 +33,13 @@ export interface AccountTables {
     bank_account_sealed: string;
     areas: string[];
     muted_kinds: Generated<MutableKind[]>;
+    offer_hours: JSONColumnType<OfferHours | null, string | null | undefined, string | null>;
 
     status: Generated<Agent['status']>;
     suspended_reason: string | null;
     created_at: Generated<string>;
   };
+  suspended_sessions: { id: string; generation: number; agent_id: string };
   inactive_periods: { agent_id: string; since: string; until: string | null };
   sign_in_codes: {
     id: Generated<number>;

@@ -3,7 +3,7 @@ import type { DispatchState } from '@rel/domain/rules/queue';
 import type { Board, Dispatch } from '@rel/domain/schemas/offer';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { type Db, NOW, type Tables } from '../../database';
-import { IS_PENDING, OFFER_RECORD } from './offers';
+import { IS_PENDING, STAFF_OFFER } from './offers';
 
 export const BOARD_ROWS = 100;
 
@@ -56,7 +56,7 @@ export function listPendingOffers(db: Db): Promise<Board['offers']> {
     .innerJoin('leads', 'leads.id', 'offers.lead_id')
     .innerJoin('projects', 'projects.id', 'leads.project_id')
     .innerJoin('buyers', 'buyers.id', 'leads.buyer_id')
-    .select([...OFFER_RECORD, ...BOARD_LEAD, 'agents.name as agent_name'])
+    .select([...STAFF_OFFER, ...BOARD_LEAD])
     .where(IS_PENDING)
     .orderBy('expires_at')
     .orderBy('offers.seq')

@@ -1,6 +1,8 @@
 import type { Point } from '@rel/domain/rules/geo';
 import { AGENT_SHARE_PCT } from '@rel/domain/rules/money';
-import type { Slot } from '@rel/domain/rules/queue';
+import type { OfferHours } from '@rel/domain/rules/offerHours';
+import type { ShownHow, Slot } from '@rel/domain/rules/queue';
+import type { Traffic } from '@rel/domain/rules/traffic';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
@@ -11,16 +13,19 @@ import { IS_FIXED_VISIT } from './passes';
 export type OfferRow = Selectable<Tables['offers']>;
 type Visit = Slot & Point & { project_id: string; project_name: string };
 /** `visits` are the agent's locked ones that are not over yet, earliest first, while the offer is pending. */
-export type BareOffer = Omit<Offer, 'other_visits' | 'late_risk'> & { visits: Visit[] | null };
+export type BareOffer = Omit<Offer, 'test' | 'other_visits' | 'late_risk'> & {
+  visits: Visit[] | null;
+  traffic: Traffic | null;
+};
 /** With the time against which its deadline is judged. */
 export type TimedOffer = OfferRow & { now: string };
 export type OverdueOffer = Pick<OfferRow, 'id' | 'lead_id' | 'agent_id' | 'expires_at'> & {
   misses: number;
-
+  offer_hours: OfferHours | null;
   now: string;
 };
 
-export const OFFER_RECORD = [
+const OFFER_RECORD = [
   'offers.id',
   'offers.lead_id',
   'offers.agent_id',
@@ -33,6 +38,13 @@ export const OFFER_RECORD = [
   'offers.ended_at',
   'offers.decline_reason',
   'offers.missed',
+] as const;
+
+export const STAFF_OFFER = [
+  ...OFFER_RECORD,
+  'offers.shown_how',
+  'offers.after_hours',
+  'agents.name as agent_name',
 ] as const;
 
 /** Written out, since a parameter would keep a prepared statement off the partial indexes. */
@@ -65,7 +77,13 @@ function selectOffers(db: Db): SelectQueryBuilder<Tables, 'offers' | 'leads' | '
       'budget_max',
       'config_wanted',
     ])
-    .select(VISITS.as('visits'))
+    .select(sql<number>`coalesce(traffic_minutes, drive_minutes)`.as('traffic_minutes'))
+    .select([
+      VISITS.as('visits'),
+      sql<Traffic | null>`(select traffic from cities where ${IS_PENDING} and name = projects.city)`.as(
+        'traffic',
+      ),
+    ])
     .select([PROJECT_BRIEF.as('project'), EARNING_BASIS.as('earning_basis'), NOW.as('server_time')]);
 }
 
@@ -133,7 +151,7 @@ export async function timeToNextDeadline(db: Db): Promise<number | null> {
 /** Never waits: an agent who is answering just now is left for the next sweep. */
 export async function lockOverdueOffers(trx: Trx): Promise<OverdueOffer[]> {
   const { rows } = await sql<OverdueOffer>`
-    select offers.id, lead_id, agent_id, expires_at, misses, ${NOW} as now
+    select offers.id, lead_id, agent_id, expires_at, misses, offer_hours, ${NOW} as now
     from offers join agents on agents.id = agent_id
     where ${IS_PENDING} and expires_at < ${NOW}
     order by expires_at, offers.seq
@@ -141,19 +159,32 @@ export async function lockOverdueOffers(trx: Trx): Promise<OverdueOffer[]> {
   return rows;
 }
 
-export async function markExpired(trx: Trx, ids: string[], missedIds: string[]): Promise<void> {
+export async function markExpired(
+  trx: Trx,
+  ids: string[],
+  missedIds: string[],
+  afterHoursIds: string[],
+): Promise<void> {
   await trx
     .updateTable('offers')
-    .set({ state: 'expired', ended_at: NOW, missed: sql`id = any(${missedIds}::uuid[])` })
+    .set({
+      state: 'expired',
+      ended_at: NOW,
+      missed: hasId('id', missedIds),
+      after_hours: hasId('id', afterHoursIds),
+    })
     .where(hasId('id', ids))
     .execute();
 }
 
 /** False when the offer is not this agent's. */
-export async function markShown(db: Db, agentId: string, id: string): Promise<boolean> {
+export async function markShown(db: Db, agentId: string, id: string, how: ShownHow): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('offers')
-    .set({ shown_at: sql`coalesce(shown_at, ${NOW})` })
+    .set({
+      shown_at: sql`coalesce(shown_at, ${NOW})`,
+      shown_how: how === 'sheet' ? how : sql`coalesce(shown_how, ${how})`,
+    })
     .where('id', '=', id)
     .where('agent_id', '=', agentId)
     .executeTakeFirstOrThrow();
@@ -170,17 +201,36 @@ export async function liftBars(trx: Trx, leadId: string): Promise<void> {
     .execute();
 }
 
-export async function markReleased(trx: Trx, leadId: string): Promise<void> {
+/** Lets in again everyone who was asked about another slot. An agent who held the lead stays barred. */
+export async function liftBarsForSlot(trx: Trx, leadId: string, slot: Slot): Promise<void> {
   await trx
     .updateTable('offers')
-    .set({ released: true })
+    .set({ bars_agent: false })
+    .where('lead_id', '=', leadId)
+    .where('state', '<>', 'accepted')
+    .where(
+      sql<boolean>`(visit_slot_start, visit_slot_end) <> (${slot.visit_slot_start}, ${slot.visit_slot_end})`,
+    )
+    .execute();
+}
+
+/** Records on its owner's offer, if it has one, that operations took the lead away. */
+export async function markTakenAway(trx: Trx, leadId: string, how: 'released' | 'closed'): Promise<void> {
+  await trx
+    .updateTable('offers')
+    .set(how, true)
     .where('lead_id', '=', leadId)
     .where('state', '=', 'accepted')
+    .where('released', '=', false)
     .execute();
 }
 
 /** Drive times to a few projects would give away where the agent was. */
 export async function eraseTurns(trx: Trx, agentId: string): Promise<void> {
   await trx.deleteFrom('skips').where('agent_id', '=', agentId).execute();
-  await trx.updateTable('offers').set({ drive_minutes: 0 }).where('agent_id', '=', agentId).execute();
+  await trx
+    .updateTable('offers')
+    .set({ drive_minutes: 0, traffic_minutes: 0 })
+    .where('agent_id', '=', agentId)
+    .execute();
 }

@@ -1,10 +1,12 @@
 import type { Point } from '@rel/domain/rules/geo';
 import type { SkipReason, WaitReason } from '@rel/domain/rules/queue';
+import type { Traffic } from '@rel/domain/rules/traffic';
 import { type RawBuilder, sql } from 'kysely';
 import { type Db, NOW, type Trx } from '../../database';
+import { IS_OFF_HOURS } from './offerHours';
 
-/** Agents who hold an offer are read, and so named in a trail, only from this many places at the front. */
-const BUSY_PLACES = 20;
+/** Agents who hold an offer or are off hours are read, and so named in a trail, only from this many places at the front. */
+const NAMED_PLACES = 20;
 /** What one pass takes on for waiting leads, so that it holds the queue's lock for only some milliseconds. */
 export const RECHECKS_PER_PASS = 100;
 const WALKS_AGAIN_PER_PASS = 20;
@@ -17,6 +19,8 @@ export interface QueueView {
   now: string;
   leads: DueLead[];
   agents: Candidate[];
+  /** `any_off_hours` counts the agents that the view leaves out too. */
+  cities: Record<string, { traffic: Traffic | null; any_off_hours: boolean | null }>;
   /** How many free agents of each city were asked for. Fewer means that its queue has no more. */
   depth: number;
   /** Counts the busy agents that the view leaves out too. */
@@ -45,6 +49,7 @@ export interface Candidate extends Point {
   city: string;
   joined_ms: number;
   busy: boolean;
+  off_hours: boolean;
   /** Within the front of the queue that was asked for, rather than only a recheck from further back. */
   at_front: boolean;
   recheck: boolean;
@@ -59,7 +64,7 @@ export interface Skip {
   drive_approx: boolean;
 }
 
-export type OfferDraft = Omit<Skip, 'reason'>;
+export type OfferDraft = Omit<Skip, 'reason'> & { traffic_minutes: number };
 
 export interface LeadOutcome {
   lead_id: string;
@@ -108,6 +113,8 @@ export async function hasDispatchWork(db: Db, scope: PassScope): Promise<boolean
 export async function viewQueue(trx: Trx, spare: number, scope: PassScope = 'ready'): Promise<QueueView> {
   const all = sql.lit(scope === 'all');
   const front = sql`select id from agents where taking_leads and city = due_cities.city`;
+  // Only the index agents_in_hours has this order, so thousands who are off hours cost nothing to pass.
+  const free = sql`${front} and off_hours < true and not ${IS_OFF_HOURS} and not ${HAS_OFFER} order by off_hours, queue_joined_at, id`;
   const { rows } = await sql<QueueView>`
     with again as (select lead_id from ${offerable(WALK_AGAIN)} and ${all} order by walk_again_at limit ${sql.lit(WALKS_AGAIN_PER_PASS)}),
     batch as (select * from rechecks where ${all} and agent_id in (select agent_id from rechecks order by id limit ${sql.lit(RECHECKS_PER_PASS)})),
@@ -124,12 +131,12 @@ export async function viewQueue(trx: Trx, spare: number, scope: PassScope = 'rea
     wanted as (
       select id, true as at_front, false as recheck
       from (select distinct city from due where whole_queue) due_cities, lateral (
-        (${front} and not ${HAS_OFFER} order by queue_joined_at, id limit (select depth from depth))
-        union all (${front} order by queue_joined_at, id limit ${sql.lit(BUSY_PLACES)})) front
+        (${free} limit (select depth from depth))
+        union all (${front} order by queue_joined_at, id limit ${sql.lit(NAMED_PLACES)})) front
       union all select agent_id, false, true from batch where exists (select from due where not whole_queue)),
     candidates as (
       select agents.id, city, last_lat as lat, last_lng as lng, ${epochMs('queue_joined_at')} as joined_ms,
-        at_front, recheck, ${HAS_OFFER} as busy,
+        at_front, recheck, ${HAS_OFFER} as busy, ${IS_OFF_HOURS} as off_hours,
         (select json_agg(json_build_object('project_id', project_id,
           'starts_ms', ${epochMs('visit_slot_start')}, 'ends_ms', ${epochMs('visit_slot_end')}))
           from leads where agent_id = agents.id and ${IS_FIXED_VISIT} and visit_slot_end > ${NOW}) as visits
@@ -138,6 +145,9 @@ export async function viewQueue(trx: Trx, spare: number, scope: PassScope = 'rea
     select ${NOW} as now, (select depth from depth),
       (select coalesce(json_agg(due order by starts_ms, created_at, id), '[]') from due) as leads,
       (select coalesce(json_agg(candidates order by joined_ms, id), '[]') from candidates) as agents,
+      (select coalesce(json_object_agg(name, json_build_object('traffic', traffic, 'any_off_hours',
+        (select off_hours from agents where taking_leads and city = cities.name order by off_hours desc limit 1))), '{}')
+        from cities where name in (select city from due)) as cities,
       (select count(*) from offers where state = 'pending') as pending_offers,
       (select count(*) from dispatches where state = 'waiting') as waiting_leads,
       exists (select from ${offerable(WALK_AGAIN)}) as walk_again_due,
@@ -168,10 +178,10 @@ export async function recordPass(
         left join (select lead_id, count(*) from skipped group by lead_id) added using (lead_id)
       on conflict (lead_id) do update set state = excluded.state, reasons = excluded.reasons,
         walk_again_at = excluded.walk_again_at, skip_count = dispatches.skip_count + excluded.skip_count)
-    insert into offers (lead_id, agent_id, drive_minutes, drive_approx, visit_slot_start, visit_slot_end, sent_at, expires_at)
+    insert into offers (lead_id, agent_id, drive_minutes, drive_approx, traffic_minutes, visit_slot_start, visit_slot_end, sent_at, expires_at)
     select draft.*, slot.*, now, now + ${offerSeconds}::int * interval '1 second'
     from moment, json_to_recordset(${JSON.stringify(pass.offers)}::json)
-      as draft (lead_id uuid, agent_id uuid, drive_minutes int, drive_approx boolean), ${slot}
+      as draft (lead_id uuid, agent_id uuid, drive_minutes int, drive_approx boolean, traffic_minutes int), ${slot}
     where (select count(*) from skipped) >= 0
     returning id`.execute(trx);
   return rows.map(({ id }) => id);

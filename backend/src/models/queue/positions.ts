@@ -4,7 +4,8 @@ import type { QueuePosition } from '@rel/domain/schemas/offer';
 import { sql, type UpdateObject } from 'kysely';
 import { type Db, hasId, idList, NOW, type Tables, type Trx } from '../../database';
 import type { AgentRow } from '../accounts';
-import { ANY_LEAD_WAITING } from './passes';
+import { ANY_LEAD_WAITING, HAS_OFFER } from './passes';
+import { HAS_TEST_OFFER } from './testOffers';
 
 const NEAR_PROJECTS = 8;
 
@@ -75,7 +76,7 @@ export function writeLocation(
   agentId: string,
   location: DeviceLocation,
   routine: boolean,
-): Promise<{ at: string; taken_over: boolean; any_lead_waiting: boolean } | undefined> {
+): Promise<{ at: string; taken_over: boolean; any_lead_waiting: boolean; has_offer: boolean } | undefined> {
   return (
     db
       // The subquery sees the row as it was, so an agent who has not moved gets no recheck.
@@ -86,6 +87,11 @@ export function writeLocation(
       )
       .updateTable('agents')
       .set(columnsOf(location))
+      // Their hours may have begun, and be waiting only for this.
+      .set(
+        'hours_check_at',
+        sql`case when off_hours then least(hours_check_at, ${NOW}) else hours_check_at end`,
+      )
       .where('id', '=', agentId)
       .where('taking_leads', '=', true)
       .$if(routine, (update) => update.where('located_by', '=', location.session_id))
@@ -96,6 +102,7 @@ export function writeLocation(
           'taken_over',
         ),
         ANY_LEAD_WAITING.as('any_lead_waiting'),
+        sql<boolean>`${HAS_OFFER} or ${HAS_TEST_OFFER}`.as('has_offer'),
       ])
       .executeTakeFirst()
   );

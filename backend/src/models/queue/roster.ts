@@ -3,6 +3,7 @@ import type { RosterAgent } from '@rel/domain/schemas/offer';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { contains, type Db, fetchPage, type Tables } from '../../database';
 import { HELD } from '../leads';
+import { IS_OFF_HOURS } from './offerHours';
 import { HAS_OFFER } from './passes';
 
 export type RosterShow = 'all' | 'taking_leads' | 'suspended';
@@ -20,6 +21,7 @@ function selectRoster(db: Db, show: RosterShow = 'all'): SelectQueryBuilder<Tabl
     .select(['id', 'name', 'phone', 'city', 'status', 'suspended_reason', 'taking_leads', 'queue_joined_at'])
     .select(['last_located_at as located_at', 'misses', 'created_at'])
     .select([HAS_OFFER.as('has_offer'), openLeads.as('open_leads')])
+    .select(sql<boolean>`taking_leads and ${IS_OFF_HOURS}`.as('off_hours'))
     .where('status', '<>', 'deleted')
     .where(SHOWN[show])
     .$narrowType<Pick<RosterAgent, 'phone' | 'status'>>();

@@ -1,4 +1,4 @@
-import type { OfferState, OffReason, SkipReason, Slot, WaitReason } from '@rel/domain/rules/queue';
+import type { OfferState, OffReason, ShownHow, SkipReason, Slot, WaitReason } from '@rel/domain/rules/queue';
 import type { Offer } from '@rel/domain/schemas/offer';
 import type { Generated } from 'kysely';
 
@@ -13,6 +13,9 @@ export interface QueueTables {
     misses: Generated<number>;
     off_reason: OffReason | null;
     off_at: string | null;
+    /** Holds until `hours_check_at`, and is kept up only while taking leads. */
+    off_hours: Generated<boolean>;
+    hours_check_at: string | null;
   };
   /** `Slot` is the slot at the time, as it is in skips. */
   offers: Slot & {
@@ -24,15 +27,21 @@ export interface QueueTables {
     expires_at: string;
     drive_minutes: number;
     drive_approx: boolean;
+    /** Null on offers from 0.1.0. */
+    traffic_minutes: number | null;
     state: Generated<OfferState>;
     shown_at: string | null;
+    shown_how: ShownHow | null;
     ended_at: string | null;
     decline_reason: Offer['decline_reason'];
     missed: Generated<boolean>;
-    /** Keeps this agent from being offered the lead again, until a new round lifts it. */
+    after_hours: Generated<boolean>;
+    /** Keeps this agent from being offered the lead again, until a new round or slot lifts it. */
     bars_agent: Generated<boolean>;
     /** Accepted, and since then released back to the queue. */
     released: Generated<boolean>;
+    /** Accepted, and since then closed by operations. */
+    closed: Generated<boolean>;
   };
   skips: Slot & {
     id: Generated<string>;
@@ -51,6 +60,13 @@ export interface QueueTables {
     walk_again_at: string | null;
     skip_count: Generated<number>;
     since: Generated<string>;
+  };
+  test_offers: {
+    agent_id: string;
+    id: Generated<string>;
+    sends_at: string;
+    sent_at: string | null;
+    expires_at: string | null;
   };
   rechecks: { id: Generated<number>; agent_id: string };
 }

@@ -1,4 +1,4 @@
-import type { Slot } from '@rel/domain/rules/queue';
+import type { LeadFate, Slot } from '@rel/domain/rules/queue';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Lead } from '@rel/domain/schemas/lead';
 import type { LeadTrail, Turn } from '@rel/domain/schemas/offer';
@@ -6,23 +6,28 @@ import { sql } from 'kysely';
 import { type Db, fetchPage, NOW } from '../../database';
 import { selectLeads } from '../leads';
 import { openToAgent } from '../projects';
-import { OFFER_RECORD } from './offers';
+import { STAFF_OFFER } from './offers';
 
 const MAX_SKIPS_SHOWN = 500;
 
 type TurnRow = Pick<
   Turn,
-  'id' | 'at' | 'outcome' | 'skip_reason' | 'missed' | 'drive_minutes' | 'drive_approx'
+  'id' | 'at' | 'outcome' | 'skip_reason' | 'missed' | 'after_hours' | 'drive_minutes' | 'drive_approx'
 > &
   Slot & { seq: number; lead_id: string; agent_id: string };
 
 const TURNS = sql<TurnRow>`(
   select id, seq, lead_id, agent_id, sent_at as at, state as outcome, null::text as skip_reason, missed, drive_minutes, drive_approx,
-    visit_slot_start, visit_slot_end
+    visit_slot_start, visit_slot_end, after_hours, released, closed
   from offers
   union all
-  select id, seq, lead_id, agent_id, created_at, 'skipped', reason, false, drive_minutes, drive_approx, visit_slot_start, visit_slot_end
+  select id, seq, lead_id, agent_id, created_at, 'skipped', reason, false, drive_minutes, drive_approx, visit_slot_start, visit_slot_end,
+    false, false, false
   from skips)`;
+
+const LEAD_FATE = sql<LeadFate | null>`case when outcome <> 'accepted' then null
+  when released then 'released' when closed then 'closed'
+  when leads.stage in ('booked', 'lost') then leads.stage else 'held' end`;
 
 export function pageTurns(db: Db, agentId: string, page: PageQuery): Promise<Page<Turn>> {
   const turns = db
@@ -42,6 +47,7 @@ export function pageTurns(db: Db, agentId: string, page: PageQuery): Promise<Pag
         string | null
       >`case when outcome = 'accepted' and leads.agent_id = turns.agent_id then leads.id end`.as('lead_id'),
     )
+    .select(['after_hours', LEAD_FATE.as('lead_fate')])
     .where('turns.agent_id', '=', agentId)
     .where(openToAgent(agentId));
   return fetchPage(turns, { keys: ['turns.seq'], direction: 'desc' }, page);
@@ -51,7 +57,7 @@ export function listOffersOfLead(db: Db, leadId: string): Promise<LeadTrail['off
   return db
     .selectFrom('offers')
     .innerJoin('agents', 'agents.id', 'offers.agent_id')
-    .select([...OFFER_RECORD, 'agents.name as agent_name'])
+    .select(STAFF_OFFER)
     .where('lead_id', '=', leadId)
     .orderBy('seq')
     .execute();

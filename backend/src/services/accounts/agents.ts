@@ -26,6 +26,7 @@ export async function describeAgent(ctx: Context, id: string): Promise<Agent> {
     bank_account: maskAllBut(ctx.vault.open(agent.bank_account_sealed), SHOWN_CHARACTERS),
     areas: agent.areas,
     muted_kinds: agent.muted_kinds,
+    offer_hours: agent.offer_hours,
     taking_leads: agent.taking_leads,
     queue_joined_at: agent.queue_joined_at,
     last_location: lat !== null && lng !== null && at ? { lat, lng, at } : null,

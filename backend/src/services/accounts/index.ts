@@ -16,6 +16,7 @@ export {
 export { type City, isActiveStaff, listOpenCities } from '../../models/accounts/installation';
 export { eraseNotices, insertNotice, type NewNotice } from '../../models/accounts/notices';
 export { hasSession, type SignedIn } from '../../models/accounts/sessions';
+export { rememberSuspendedSessions } from '../../models/accounts/suspendedSessions';
 export {
   approveMember,
   createAgency,

@@ -37,12 +37,21 @@ function payeeColumns(
   };
 }
 
-function personalColumns({ name, agency_name, areas, muted_kinds }: ProfileChange): AgentChange {
+function personalColumns({
+  name,
+  agency_name,
+  areas,
+  muted_kinds,
+  offer_hours: hours,
+}: ProfileChange): AgentChange {
   return {
     ...(name && { name }),
     ...(agency_name !== undefined && { agency_name: agency_name || null }),
     ...(areas && { areas: [...new Set(areas)] }),
     ...(muted_kinds && { muted_kinds: [...new Set(muted_kinds)] }),
+    ...(hours !== undefined && {
+      offer_hours: hours && JSON.stringify({ ...hours, days: [...new Set(hours.days)].sort() }),
+    }),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Tokens } from '@rel/domain/api/accounts';
 import type { Reply } from '@rel/domain/api/contract';
-import { forbidden, unauthorized } from '@rel/domain/failure';
+import { Failure, unauthorized } from '@rel/domain/failure';
 import { DAY, later } from '@rel/domain/rules/ist';
 import type { Context } from '../../context';
 import { advisoryLock, lockRow, publish, readClock, signal, transact, type Trx } from '../../database';
@@ -16,10 +16,14 @@ import {
   rotateSession,
   sessionsIdleSince,
 } from '../../models/accounts/sessions';
+import { endedBySuspension } from '../../models/accounts/suspendedSessions';
 import { redeemCode } from './codes';
 import { issueTokens, readRefreshToken } from './tokens';
 
 const IDLE_LIFE = 180 * DAY;
+
+const suspended = (status: 401 | 403): Failure =>
+  new Failure(status, 'SUSPENDED', 'This account is suspended. Contact operations');
 
 export async function signIn(
   ctx: Context,
@@ -31,7 +35,7 @@ export async function signIn(
   return transact(ctx, async (trx) => {
     const session = await insertSession(trx, phone);
     const caller = await findSignedIn(trx, session.id);
-    if (!caller) throw forbidden('This account is suspended. Contact operations');
+    if (!caller) throw suspended(403);
     return {
       ...issueTokens(ctx, session),
       agent_exists: caller.agent_id !== null,
@@ -68,6 +72,7 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
   const { id, generation } = readRefreshToken(ctx, refreshToken);
   const session = await rotateSession(ctx.db, id, generation);
   if (session) return issueTokens(ctx, session);
+  if (await endedBySuspension(ctx.db, id, generation)) throw suspended(401);
   // Its successor has been used, so someone holds a copy.
   await signOut(ctx, id);
   throw unauthorized();

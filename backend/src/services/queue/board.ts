@@ -29,7 +29,7 @@ export function describeBoard(ctx: Context): Promise<BoardRows> {
   });
 }
 
-export async function readTrail(db: Db, leadId: string): Promise<TrailRows> {
+async function readTrail(db: Db, leadId: string): Promise<TrailRows> {
   return {
     ...orNotFound(await findTrailLead(db, leadId), 'Lead'),
     dispatch: await findDispatchStatus(db, leadId),

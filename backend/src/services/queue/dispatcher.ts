@@ -1,4 +1,5 @@
 import { later, millis, MINUTE } from '@rel/domain/rules/ist';
+import { trafficMinutes } from '@rel/domain/rules/traffic';
 import type { Context, TrxContext } from '../../context';
 import { transact, type Trx } from '../../database';
 import { emit } from '../../events';
@@ -8,6 +9,7 @@ import {
   type Candidate,
   hasDispatchWork,
   type LeadOutcome,
+  type OfferDraft,
   type PassScope,
   type QueueView,
   RECHECKS_PER_PASS,
@@ -44,13 +46,20 @@ function outcomeOf(ctx: TrxContext, view: QueueView, walk: Walk): LeadOutcome[] 
   return [{ lead_id, state: 'waiting', reasons, walk_again_at: again === null ? null : later(again, 0) }];
 }
 
+function draftOf(view: QueueView, { lead, taker }: Walk): OfferDraft[] {
+  if (!taker) return [];
+  const { agent, drive } = taker;
+  const likely = trafficMinutes(view.cities[lead.city]?.traffic ?? null, agent, lead.project, lead.starts_ms);
+  // The router knows of detours that a straight line hides, and traffic never beats its empty roads.
+  const traffic_minutes = drive.drive_approx ? likely : Math.max(likely, drive.drive_minutes);
+  return [{ lead_id: lead.id, agent_id: agent.id, ...drive, traffic_minutes }];
+}
+
 async function sendOffers(trx: Trx, view: QueueView, walks: Walk[]): Promise<void> {
   const pass = {
     outcomes: walks.flatMap((walk) => outcomeOf(trx.ctx, view, walk)),
     skips: walks.flatMap(({ skips }) => skips),
-    offers: walks.flatMap(({ lead, taker }) =>
-      taker ? [{ lead_id: lead.id, agent_id: taker.agent.id, ...taker.drive }] : [],
-    ),
+    offers: walks.flatMap((walk) => draftOf(view, walk)),
     recheckIds: view.recheck_ids,
   };
   const ids = await recordPass(trx, pass, trx.ctx.settings.OFFER_SECONDS);

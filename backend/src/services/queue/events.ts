@@ -10,6 +10,10 @@ export interface QueueEvents {
   'queue.left': { agent_id: string; reason: OffReason };
   /** Another of the agent's devices now reports their location. */
   'queue.device_changed': { agent_id: string };
+  /** Some agents' offer hours may have begun or ended. */
+  'queue.hours_applied': object;
+  'test_offers.sent': { offers: Offer[] };
+  'test_offer.ended': { id: string; agent_id: string; state: 'expired' | 'withdrawn' };
   /** One pass of the dispatcher. */
   'leads.dispatched': { offers: Offer[]; skipped_agent_ids: string[] };
   'dispatch.paused': { lead: LeadRow };

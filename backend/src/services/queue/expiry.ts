@@ -1,4 +1,5 @@
 import { DAY, later, millis, SECOND } from '@rel/domain/rules/ist';
+import { withinOfferHours } from '@rel/domain/rules/offerHours';
 import { MISSES_TO_SWITCH_OFF } from '@rel/domain/rules/queue';
 import type { Context } from '../../context';
 import { readClock, transact, type Trx } from '../../database';
@@ -20,8 +21,12 @@ const SWEPT_IN_TIME = 5 * SECOND;
 const LONGEST_RETRY_MS = 250;
 const SKIPS_KEPT = 30 * DAY;
 
-function isMiss({ expires_at, now }: OverdueOffer): boolean {
-  return now <= later(expires_at, SWEPT_IN_TIME);
+function isAfterHours({ offer_hours, expires_at }: OverdueOffer): boolean {
+  return !withinOfferHours(offer_hours, expires_at);
+}
+
+function isMiss(offer: OverdueOffer): boolean {
+  return offer.now <= later(offer.expires_at, SWEPT_IN_TIME) && !isAfterHours(offer);
 }
 
 async function sweep(trx: Trx): Promise<boolean> {
@@ -35,6 +40,7 @@ async function sweep(trx: Trx): Promise<boolean> {
     trx,
     offers.map(({ id }) => id),
     missed.map(({ id }) => id),
+    offers.filter(isAfterHours).map(({ id }) => id),
   );
   await sendToBack(
     trx,

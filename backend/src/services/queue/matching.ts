@@ -3,7 +3,7 @@ import type { Candidate, DueLead, QueueView, Skip } from '../../models/queue/pas
 import type { Drive, DriveTimes, Trip } from './driveTimes';
 
 /** How many agents one walk names in the trail for each reason. */
-const MAX_NAMED: Record<SkipReason, number> = { too_far: 100, clash: 100, busy: 10 };
+const MAX_NAMED: Record<SkipReason, number> = { too_far: 100, clash: 100, busy: 10, off_hours: 10 };
 
 /** Once a lead's trail has this many skips, later walks add none. */
 const FULL_TRAIL = 100;
@@ -39,7 +39,8 @@ function clashes({ visits }: Candidate, lead: DueLead): boolean {
 function frontOf(view: QueueView, city: string): { agents: Candidate[]; whole: boolean; hidesBusy: boolean } {
   const agents = view.agents.filter((agent) => agent.at_front && agent.city === city);
   const busy = agents.filter((agent) => agent.busy).length;
-  return { agents, whole: agents.length - busy < view.depth, hidesBusy: view.pending_offers > busy };
+  const free = agents.filter((agent) => !agent.busy && !agent.off_hours).length;
+  return { agents, whole: free < view.depth, hidesBusy: view.pending_offers > busy };
 }
 
 /**
@@ -59,7 +60,7 @@ export function planOffers(
   function walkDown(lead: DueLead, agents: Candidate[]): Walk & { settled: boolean } {
     const walk: Walk = { lead, skips: [], reasons: new Set() };
     const barred = new Set(lead.barred);
-    const named = { too_far: 0, clash: 0, busy: 0 };
+    const named = { too_far: 0, clash: 0, busy: 0, off_hours: 0 };
     const untimed: Candidate[] = [];
     const skip = (agent: Candidate, reason: SkipReason, drive?: Drive): void => {
       walk.reasons.add(reason);
@@ -71,6 +72,7 @@ export function planOffers(
 
     for (const agent of agents) {
       if (barred.has(agent.id)) walk.reasons.add('already_offered');
+      else if (agent.off_hours) skip(agent, 'off_hours');
       else if (agent.busy || taken.has(agent) || unavailable.has(agent.id)) skip(agent, 'busy');
       else if (clashes(agent, lead)) skip(agent, 'clash');
       else {
@@ -97,6 +99,7 @@ export function planOffers(
       if (walk.settled || !lead.whole_queue) continue;
       if (!front.whole) return { ...plan, tooShallow: true };
       if (front.hidesBusy) walk.reasons.add('busy');
+      if (view.cities[city]?.any_off_hours) walk.reasons.add('off_hours');
     }
   }
   return plan;

@@ -1,5 +1,5 @@
 import { conflict, type Failure, notFound, orNotFound } from '@rel/domain/failure';
-import type { DeclineReason, OfferState } from '@rel/domain/rules/queue';
+import type { DeclineReason, OfferState, ShownHow } from '@rel/domain/rules/queue';
 import type { Offer } from '@rel/domain/schemas/offer';
 import type { Context } from '../../context';
 import { transact, type Trx } from '../../database';
@@ -16,6 +16,7 @@ import { clearMisses, sendToBack } from '../../models/queue/positions';
 import { type AgentRow, lockAgent } from '../accounts';
 import { findLead } from '../leads';
 import { describeOffer } from './offerViews';
+import { findTestOffer } from './testOffers';
 
 /** An agent's answer to an offer. `receivedAt` is the `performance.now()` at which it reached this process. */
 export interface Answer {
@@ -99,9 +100,9 @@ export function declineOffer(ctx: Context, answer: Answer, reason?: DeclineReaso
   });
 }
 
-export function reportShown(ctx: Context, agent_id: string, id: string): Promise<void> {
+export function reportShown(ctx: Context, agent_id: string, id: string, how: ShownHow): Promise<void> {
   return transact(ctx, async (trx) => {
-    if (!(await markShown(trx, agent_id, id))) throw notFound('Offer');
-    await emit(trx, 'offer.annotated', { agent_id });
+    if (await markShown(trx, agent_id, id, how)) await emit(trx, 'offer.annotated', { agent_id });
+    else if ((await findTestOffer(trx, agent_id))?.id !== id) throw notFound('Offer');
   });
 }

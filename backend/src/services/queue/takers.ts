@@ -26,7 +26,7 @@ async function lockPatiently(trx: Trx, ids: string[]): Promise<Map<string, Agent
 }
 
 /**
- * Locks the agents who are about to get offers. False if one has moved since the view was read, or has
+ * Locks the agents who are about to get offers. False if one has moved or gone off hours since the view was read, or has
  * a row that something else keeps locked: that agent is added to `stuck`.
  */
 export async function lockTakers(trx: Trx, takers: Candidate[], stuck: Set<string>): Promise<boolean> {
@@ -37,6 +37,11 @@ export async function lockTakers(trx: Trx, takers: Candidate[], stuck: Set<strin
   for (const { id } of takers) if (!rows.has(id)) stuck.add(id);
   return takers.every(({ id, lat, lng, joined_ms }) => {
     const row = rows.get(id);
-    return row?.last_lat === lat && row.last_lng === lng && millis(row.queue_joined_at ?? 0) === joined_ms;
+    return (
+      row?.last_lat === lat &&
+      !row.off_hours &&
+      row.last_lng === lng &&
+      millis(row.queue_joined_at ?? 0) === joined_ms
+    );
   });
 }

@@ -1,3 +1,4 @@
+import type { Reply } from '@rel/domain/api/contract';
 import { conflict, type Failure, invalid, unauthorized } from '@rel/domain/failure';
 import { approxDriveMinutes, type Point } from '@rel/domain/rules/geo';
 import { MAX_DRIVE_MINUTES } from '@rel/domain/rules/queue';
@@ -15,7 +16,9 @@ import {
 } from '../../models/queue/positions';
 import { hasSession, lockAgent } from '../accounts';
 import { DriveTimes } from './driveTimes';
+import { refreshOfferHours } from './offerHours';
 import { recordAnswer, stateNow } from './offers';
+import { listOffers } from './offerViews';
 import { leaveQueue } from './withdrawals';
 
 /** An agent on one of their devices. */
@@ -67,6 +70,7 @@ async function switchOn(
     throw unauthorized();
   if (!location && !agent.taking_leads) throw invalid('location', 'Share your location to take leads');
   await writeQueueEntry(trx, agentId, location && { ...location, session_id });
+  if (agent.offer_hours ?? agent.hours_check_at) await refreshOfferHours(trx, agentId);
   await insertRechecks(trx, [agentId]);
   await emit(trx, 'queue.joined', { agent_id: agentId });
 }
@@ -97,11 +101,14 @@ export async function reportLocation(
   ctx: Context,
   { agent_id, session_id }: AgentDevice,
   { routine = false, ...point }: Point & { routine?: boolean },
-): Promise<Point & { at: string }> {
+): Promise<Reply<'PUT /me/location'>> {
   const written = await writeLocation(ctx.db, agent_id, { ...point, session_id }, routine);
   if (!written && routine) throw notReporting();
   if (!written) throw conflict('NOT_TAKING_LEADS', 'A location is kept only while you are taking leads');
   if (written.taken_over) await transact(ctx, (trx) => emit(trx, 'queue.device_changed', { agent_id }));
   if (written.any_lead_waiting) await publish(ctx.db, [signal('dispatch.wanted')]);
-  return { ...point, at: written.at };
+  const [offer = null] = written.has_offer
+    ? (await listOffers(ctx, agent_id, { state: 'pending', limit: 1 })).items
+    : [];
+  return { ...point, at: written.at, offer };
 }

@@ -5,6 +5,7 @@ import { insertRechecks, listDispatchesAt, lockQueue, setDispatchState } from '.
 import { findPendingOffers, type TimedOffer, updateOffer } from '../../models/queue/offers';
 import { writeQueueExit } from '../../models/queue/positions';
 import { lockAgent } from '../accounts';
+import { withdrawTestOffer } from './testOffers';
 
 /** An answer under way comes first. The caller decides what becomes of the leads. */
 export async function withdrawOffers(
@@ -44,6 +45,7 @@ export async function removeFromQueue(
   await lockAgent(trx, agentId);
   for (const { lead_id } of await withdrawOffers(trx, 'agent_id', [agentId]))
     await setDispatchState(trx, [lead_id], 'ready');
+  await withdrawTestOffer(trx, agentId);
   await leaveQueue(trx, agentId, reason);
 }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { HOUR, later, MINUTE, SECOND } from '@rel/domain/rules/ist';
+import { HOUR, istClock, later, MINUTE, SECOND } from '@rel/domain/rules/ist';
+import { changeProfile } from '../../services/accounts/profile';
 import { declineOffer } from '../../services/queue/offers';
 import { reportLocation, setTakingLeads } from '../../services/queue/takingLeads';
 import { acceptOffer } from '../../workflows/acceptOffer';
@@ -33,6 +34,19 @@ export function movesOf(world) {
     let start = (Math.floor(book.now / (30 * MINUTE)) + 1 + Math.floor(random() * 5)) * 30 * MINUTE;
     while (book.leads.some((lead) => lead.start === start)) start += MINUTE;
     return { start, end: start + HOUR };
+  }
+
+  /** They begin or end within minutes, or have just done so. */
+  function hoursAroundNow() {
+    const edge = book.now + (random() * 8 - 1) * MINUTE;
+    const [from, to] = random.pick([
+      [edge, edge + 3 * HOUR],
+      [edge - HOUR, edge],
+      [edge + 20 * MINUTE, edge],
+      [edge, edge + 20 * MINUTE],
+    ]);
+    const days = [0, 1, 2, 3, 4, 5, 6].filter((day) => day === 0 || random() < 0.9);
+    return { days, from: istClock(from), to: istClock(to) };
   }
 
   async function answer(offer, state) {
@@ -77,7 +91,20 @@ export function movesOf(world) {
       active,
       (agent) => (book.switchOff(agent), onPhone(setTakingLeads, agent, { taking_leads: false })),
     ],
-    move: [12, () => book.queue, (agent) => onPhone(reportLocation, agent, (agent.at = world.somewhere()))],
+    move: [
+      12,
+      () => book.queue,
+      (agent) => onPhone(reportLocation, agent, book.locate(agent, world.somewhere())),
+    ],
+    setHours: [
+      3,
+      active,
+      (agent) => {
+        const offer_hours = random() < 0.25 ? null : hoursAroundNow();
+        book.setHours(agent, offer_hours);
+        return act(changeProfile, agent, { offer_hours });
+      },
+    ],
     accept: [7, pending, (offer) => answer(offer, 'accepted')],
     decline: [8, pending, (offer) => answer(offer, 'declined')],
     answerAtDeadline: [1, pending, around(0)],
@@ -100,7 +127,8 @@ export function movesOf(world) {
       2,
       held,
       (lead) => {
-        Object.assign(lead, freshSlot(), { owner: undefined, visited: false });
+        book.newSlot(lead, freshSlot());
+        Object.assign(lead, { owner: undefined, visited: false });
         return act(ops.releaseLead, lead, slotFields(lead));
       },
     ],

@@ -21,6 +21,34 @@ export class Rulebook {
     return { minutes: Math.ceil((km * 60) / 25), approx: true };
   }
 
+  /** How long the agent's offer hours have run at `at`, or null outside them.   */
+  hoursRun({ hours }, at) {
+    if (!hours) return Infinity;
+    const [from, to] = [hours.from, hours.to].map((clock) => Date.parse(`1970-01-01T${clock}Z`));
+    const sinceFirst = at + 19_800_000 - from;
+    const run = sinceFirst % 86_400_000;
+    const chosenDay = hours.days.includes(new Date(sinceFirst).getUTCDay());
+    return chosenDay && run < (to - from + 86_400_000) % 86_400_000 ? run : null;
+  }
+
+  /** Hours that begin with a location five minutes old wait two minutes for a fresh one. */
+  isOn(agent) {
+    const run = this.hoursRun(agent, this.now);
+    const awaits = (began) => began - agent.locatedAt >= 300_000 && this.now < began + 120_000;
+    return run !== null && !awaits(this.now - run) && !awaits(agent.editedOnAt);
+  }
+
+  setHours(agent, hours) {
+    const wasOn = this.isOn(agent);
+    agent.hours = hours;
+    agent.editedOnAt = !wasOn && this.hoursRun(agent, this.now) !== null ? this.now : undefined;
+  }
+
+  locate(agent, at) {
+    Object.assign(agent, { at, locatedAt: this.now });
+    return at;
+  }
+
   canTake(agent, lead) {
     const hasVisitThen = this.leads.some(
       (held) =>
@@ -31,6 +59,7 @@ export class Rulebook {
         lead.start < held.end,
     );
     return (
+      this.isOn(agent) &&
       !lead.offeredTo.has(agent) &&
       !this.offers.some((offer) => offer.agent === agent) &&
       !hasVisitThen &&
@@ -43,7 +72,8 @@ export class Rulebook {
     for (const offer of this.offers.filter(({ deadline }) => deadline < this.now)) {
       this.end(offer, 'expired');
       this.toBack(offer.agent);
-      if (this.now - offer.deadline <= 5000 && ++offer.agent.misses === 3) this.leave(offer.agent);
+      const missed = this.now - offer.deadline <= 5000 && this.hoursRun(offer.agent, offer.deadline) !== null;
+      if (missed && ++offer.agent.misses === 3) this.leave(offer.agent);
     }
     for (const lead of this.leads.toSorted((a, b) => a.start - b.start)) {
       if (lead.owner || lead.paused || lead.start <= this.now || this.offerOf(lead)) continue;
@@ -74,7 +104,8 @@ export class Rulebook {
   }
 
   switchOn(agent, at) {
-    Object.assign(agent, { at, misses: 0 });
+    this.locate(agent, at);
+    agent.misses = 0;
     if (!this.queue.includes(agent)) this.queue.push(agent);
   }
 
@@ -110,9 +141,8 @@ export class Rulebook {
   }
 
   newSlot(lead, slot) {
-    const offer = this.offerOf(lead);
-    this.end(offer, 'withdrawn');
-    lead.offeredTo.delete(offer?.agent);
+    this.end(this.offerOf(lead), 'withdrawn');
+    for (const [agent, state] of lead.offeredTo) if (state !== 'accepted') lead.offeredTo.delete(agent);
     Object.assign(lead, slot);
   }
 

@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { ReasonDialogButton } from '../../components/ReasonDialogButton';
 import { useApiMutation } from '../../hooks/useApi';
+import { showSnackbar } from '../../services/snackbar';
 import { SlotButton } from './SlotButton';
+import { dispatchOutcome } from './trailSteps';
 
 const LEAD_ACTIONS = {
-  withdraw: { label: 'Withdraw', successMessage: 'Withdrawn. The lead is paused until you offer it again' },
-  'offer-again': { label: 'Offer again', successMessage: 'The lead is back in the queue' },
-  'new-round': { label: 'New round', successMessage: 'A new round has begun, with those who missed it' },
+  withdraw: { label: 'Withdraw', done: 'Withdrawn' },
+  'offer-again': { label: 'Offer again', done: 'The lead is back in the queue' },
+  'new-round': { label: 'New round', done: 'A new round has begun, with those who missed it' },
 };
 
 export function LeadActionButton({
@@ -20,7 +22,10 @@ export function LeadActionButton({
   action: keyof typeof LEAD_ACTIONS;
 }): ReactElement {
   const { mutateAsync } = useApiMutation(`POST /ops/leads/{id}/${action}`);
-  return <ActionButton {...LEAD_ACTIONS[action]} run={() => mutateAsync({ params: { id } })} />;
+  const { label, done } = LEAD_ACTIONS[action];
+  const run = async (): Promise<void> =>
+    showSnackbar(`${done}. ${dispatchOutcome(await mutateAsync({ params: { id } }))}`);
+  return <ActionButton label={label} run={run} />;
 }
 
 interface LeadActionsProps {

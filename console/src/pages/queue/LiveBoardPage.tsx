@@ -122,9 +122,13 @@ function QueueTable({ board, now }: BoardSectionProps): ReactElement {
         Agent: ({ name, phone }) => <TwoLineCell first={name} second={phone} />,
         'In line since': ({ queue_joined_at }) => queue_joined_at && formatAge(queue_joined_at, now),
         Location: ({ located_at }) => <LocationAge at={located_at} now={now} />,
-        State: ({ has_offer, misses }) => (
+        State: ({ has_offer, off_hours, misses }) => (
           <Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap' }}>
-            <Pill label={has_offer ? 'Has an offer' : 'Free'} tone={has_offer ? 'primary' : 'neutral'} />
+            {has_offer ? (
+              <Pill label="Has an offer" tone="primary" />
+            ) : (
+              <Pill label={off_hours ? 'Off hours' : 'Free'} tone="neutral" />
+            )}
             {misses > 0 && (
               <Pill
                 label={`${misses} missed`}

@@ -9,20 +9,23 @@ import { ErrorAlert } from '../../components/QueryState';
 import { SLOT_DEFAULTS, SlotFields, slotForm } from '../../components/SlotFields';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useFieldLabel } from '../../hooks/useFieldLabel';
+import { showSnackbar } from '../../services/snackbar';
+import { dispatchOutcome } from './trailSteps';
 
 const SLOT_ACTIONS = {
   'new-slot': {
     label: 'New slot',
     title: 'Give the visit a new slot',
-    consequence: 'Agree the time with the buyer first. Agents are offered the visit at the new time.',
-    successMessage: 'The visit has its new slot',
+    consequence:
+      'Agree the time with the buyer first. Agents who declined or missed it can be asked again, but not one from whom it was released.',
+    done: 'The visit has its new slot',
   },
   release: {
     label: 'Release',
     title: 'Release the lead to the queue',
     consequence:
       'Its notes and chat go to the next agent. The present agent loses it, keeps their points, and is not offered it again.',
-    successMessage: 'Released to the queue',
+    done: 'Released to the queue',
   },
 };
 
@@ -49,11 +52,11 @@ function SlotDialog({ id, action, onClose }: SlotButtonProps & { onClose(): void
   const { mutateAsync } = useApiMutation(`POST /ops/leads/{id}/${action}`);
   // The board's rows carry no version.
   const { data: lead, error, refetch } = useApiQuery('GET /ops/leads/{id}', { params });
-  const { label, consequence, ...labels } = SLOT_ACTIONS[action];
+  const { label, title, consequence, done } = SLOT_ACTIONS[action];
   if (!lead)
     return (
       error && (
-        <Dialog open aria-label={labels.title} onClose={onClose}>
+        <Dialog open aria-label={title} onClose={onClose}>
           <DialogContent>
             <ErrorAlert failure={error} onRetry={refetch} />
           </DialogContent>
@@ -62,12 +65,12 @@ function SlotDialog({ id, action, onClose }: SlotButtonProps & { onClose(): void
     );
   return (
     <EditDialog
-      {...labels}
+      title={title}
       submitLabel={label}
       schema={slotForm}
       record={lead}
       toInput={(record) => ({ ...SLOT_DEFAULTS, ...currentVisit(record, lead.server_time) })}
-      send={(body) => mutateAsync({ params, body })}
+      send={async (body) => showSnackbar(`${done}. ${dispatchOutcome(await mutateAsync({ params, body }))}`)}
       onClose={onClose}
     >
       {(control) => (
