@@ -14,6 +14,7 @@ const ADDITIONS = [
   `update leads set source = 'agent_own' where stage in ('booked', 'visit_done')`,
   `update leads set visit_slot_end = visit_slot_start + interval '24 hours' where stage in ('visit_done', 'offered')`,
   `insert into verifications (project_id, staff_id, verified, reason) select projects.id, staff.id, true, '' from projects, staff`,
+  `update projects set locality = 'whitefield, Bangalore - 560066'`,
   `update agents set status = 'suspended' where not taking_leads`,
   `insert into staff_log (id, staff_id, action, path, created_at) overriding system value
     select 100, staff.id, 'Suspend', '/ops/agents/' || agents.id || '/suspend', '2027-02-03T00:00Z'
@@ -45,9 +46,11 @@ test("0.1.0's all-day visits, verifications and suspensions are filled in", asyn
     });
     await migrate(db);
 
-    const { leads, verifications, inactive_periods, staff } = await everyRow(db);
+    const { leads, verifications, inactive_periods, staff, projects } = await everyRow(db);
     expect(leads.filter(({ all_day }) => all_day)).toMatchObject([{ stage: 'visit_done' }]);
     expect(verifications).toMatchObject([{ staff_name: staff[0].name }]);
+    expect(projects[0]).toMatchObject({ locality: 'Whitefield', rera_valid_until: null, completed: false });
+    expect(projects[0].configurations.map(({ label }) => label)).toEqual(['2 BHK', '3 BHK']);
     expect(inactive_periods).toMatchObject([{ since: '2027-02-03T00:00:00+00:00', until: null }]);
   } finally {
     await close();
