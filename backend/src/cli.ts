@@ -39,6 +39,10 @@ program
   .description('make a phone an admin of the console; stop an embedded service first')
   .argument('<phone>', "a mobile number that is not an agent's")
   .action(async (phone: string) => (await import('./commands/admin')).admin(process.env, phone));
+program
+  .command('sms-templates')
+  .description('print each SMS as it must be registered with Indian operators (DLT); needs PUBLIC_URL')
+  .action(async () => (await import('./commands/templates')).templates(process.env));
 
 program.addHelpText(
   'afterAll',

@@ -20,7 +20,7 @@ const read = ({ id }) => lead('POST /messages/{message_id}/read', undefined, { m
 test('agent and buyer share one thread, which staff read, and each message is live', async () => {
   const [phone, desk] = [await agent.listen(), await service.admin.listen()];
   expect(textsTo(service, row)[0].text).toMatch(
-    /^Your visit to Sample Heights: \d+ \w+ \d{4}, .+ [ap]m\. Chat/,
+    /^Your visit to Sample Heights is on \d+ \w+ \d{4} at .+ [ap]m\. Chat/,
   );
   expect(await buyer.api('GET /buyer/visit')).toMatchObject({ visit_slot_start: row.visit_slot_start });
   const sent = [await lead('POST /messages', message('ನಮಸ್ಕಾರ 🙏')), await buyer.say('<i>नमस्ते</i>')];

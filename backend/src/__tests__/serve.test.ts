@@ -31,6 +31,22 @@ test.each([
   expect(() => readSettings({ ...TEST_SECRETS, [name]: value })).toThrow(`${name}: ${problem}`);
 });
 
+test('prints the templates to register, before there are any secrets', async () => {
+  const { code, output } = await runCommand(['sms-templates'], { PUBLIC_URL: 'https://leads.example.com/' })
+    .ended;
+  expect(code).toBe(0);
+  for (const line of [
+    'https://leads.example.com/chat?',
+    '{#numeric#} sec: https://leads.example.com/open',
+    'code=…,visit=…',
+  ])
+    expect(output).toContain(line);
+  expect(await runCommand(['sms-templates'], {}).ended).toEqual({
+    code: 1,
+    output: expect.stringContaining('PUBLIC_URL'),
+  });
+});
+
 test('reads origins as a browser sends them, and proxies of every kind', () => {
   const given = { CORS_ORIGINS: 'https://App.example.com:443/', TRUST_PROXY: 'loopback, 10.0.0.0/8, ::1' };
   expect(readSettings({ ...TEST_SECRETS, ...given })).toMatchObject({

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { TEXT_KINDS, type TextKind } from '@rel/domain/rules/texts';
 import { phone } from '@rel/domain/schemas/fields';
 import { isSupportedCountry, parsePhoneNumberWithError } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
@@ -8,7 +9,7 @@ export const LOOPBACK = /^(127(\.\d+){3}|localhost|\[?::1\]?)$/;
 const secret = z.string().min(32, 'Use 32 characters or more');
 const httpUrl = z
   .url({ protocol: /^https?$/, error: 'Use an http or https URL', abort: true })
-  // fetch refuses such a URL with an error that quotes all of it, an SMS's text included.
+  // fetch refuses such a URL with an error that quotes all of it.
   .refine((url) => !new URL(url).username && !new URL(url).password, 'Leave out "user:password@"');
 const baseUrl = httpUrl.transform((url) => url.replace(/\/+$/, ''));
 const origin = httpUrl
@@ -20,6 +21,17 @@ const proxy = z.union(
   'Use addresses, subnets such as 10.0.0.0/8, or loopback',
 );
 const list = z.string().transform((value) => value.split(',').map((part) => part.trim()));
+
+const dltId = z.string().regex(/^\d{1,30}$/, 'Use an id of digits only');
+const templateIds = list
+  .transform((pairs) => pairs.map((pair) => pair.split('=').map((part) => part.trim())))
+  .refine((pairs) => pairs.every((pair) => pair.length === 2), {
+    error: 'Use kind=id, with commas between',
+    abort: true,
+  })
+  .pipe(z.array(z.tuple([z.enum(TEXT_KINDS, `Use the kinds ${TEXT_KINDS.join(', ')}`), dltId])))
+  .refine((pairs) => new Map(pairs).size === pairs.length, 'Name each kind once')
+  .transform((pairs): Partial<Record<TextKind, string>> => Object.fromEntries(pairs));
 
 function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
   return z.coerce.number(`Use a whole number from ${min} to ${max}`).int().min(min).max(max);
@@ -36,6 +48,8 @@ const settingsSchema = z.object({
   TOKEN_SECRET: secret,
   DATA_KEY: secret,
   SMS_URL: httpUrl.optional(),
+  SMS_ENTITY_ID: dltId.optional(),
+  SMS_TEMPLATE_IDS: templateIds.default({}),
   SMS_COUNTRIES: list
     .pipe(z.array(z.string().toUpperCase().refine(isSupportedCountry, 'Use country codes such as AE,SG')))
     .default([]),
@@ -69,6 +83,14 @@ export function getsCodes({ SMS_COUNTRIES }: Settings, e164: string): boolean {
 
 /** A reason not to start that the operator can mend, so it is printed without a stack. */
 export class StartupError extends Error {}
+
+/** For a command that needs nothing else, and may be run before the secrets are made. */
+export function readPublicUrl({ PUBLIC_URL }: Environment): string {
+  const { data, error } = origin.safeParse(PUBLIC_URL);
+  if (error)
+    throw new StartupError(`Check PUBLIC_URL, in the environment or in .env: ${error.issues[0]?.message}`);
+  return data;
+}
 
 export function readSettings<Name extends keyof Settings = never>(
   environment: Environment,

@@ -1,10 +1,17 @@
 import { MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { pruneOutbox } from '../database';
-import { endIdleSessions, pruneCodes, pruneIdempotencyKeys, startDueDeliveries } from '../services/accounts';
+import {
+  endIdleSessions,
+  pruneCodes,
+  pruneIdempotencyKeys,
+  pruneTexts,
+  startDueDeliveries,
+} from '../services/accounts';
 import { sweepLapsedRegistrations } from '../services/buyers';
 import { giveUpOnCalls, sendReminders } from '../services/leads';
 import type { Job } from './loop';
 import { projectJobs } from './projects';
+import { offerTextsJob } from './offerTexts';
 import { queueJobs } from './queue';
 
 function deliveries(channel: 'sms' | 'push'): Job {
@@ -27,6 +34,7 @@ const accountJobs = (): Job[] => [
     async run(ctx): Promise<void> {
       await pruneOutbox(ctx.db);
       await pruneCodes(ctx);
+      await pruneTexts(ctx);
       await pruneIdempotencyKeys(ctx.db);
       await endIdleSessions(ctx);
     },
@@ -60,6 +68,7 @@ export const allJobs = (): Job[] => [
   ...accountJobs(),
   ...queueJobs(),
   ...projectJobs,
+  offerTextsJob(),
   ...leadJobs,
   ...buyerJobs,
 ];

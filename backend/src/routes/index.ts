@@ -8,6 +8,7 @@ import { leadHandlers } from './leads';
 import { projectHandlers } from './projects';
 import { queueHandlers } from './queue';
 import { staffHandlers } from './staff';
+import { textHandlers } from './texts';
 import { trainingHandlers } from './training';
 
 export const HANDLERS: Handlers<typeof ROUTES> = {
@@ -20,4 +21,5 @@ export const HANDLERS: Handlers<typeof ROUTES> = {
   ...billingHandlers,
   ...trainingHandlers,
   ...leaderboardHandlers,
+  ...textHandlers,
 };

@@ -1,8 +1,8 @@
 import { DAY, later } from '@rel/domain/rules/ist';
-import { TEXTS } from '@rel/domain/rules/texts';
+import { visitTime } from '@rel/domain/rules/texts';
 import { readClock, type Trx } from '../database';
 import type { Events, Subscribers } from '../events';
-import { deleteUnsentTexts, queueSms } from '../services/accounts';
+import { deleteUnsentTexts, deleteUnsentTextsTo, findAgent, queueText } from '../services/accounts';
 import {
   findBuyerContact,
   issueBuyerLink,
@@ -14,15 +14,23 @@ import {
 const REMIND_AFTER = DAY / 2;
 
 /** Each text carries a fresh link to the lead's chat. */
-async function textBuyer(trx: Trx, lead: LeadRow, kind: 'visit' | 'message'): Promise<void> {
+async function textBuyer(trx: Trx, lead: LeadRow, about: 'visit' | 'message'): Promise<void> {
   const now = await readClock(trx);
   const { phone_sealed, project_name: project } = await findBuyerContact(trx, lead.id);
-  const text = TEXTS[kind]({ project, lead, now, link: await issueBuyerLink(trx, lead.id, now) });
-  await queueSms(
-    trx,
-    { to: trx.ctx.vault.open(phone_sealed), text },
-    { lead_id: lead.id, expires_at: later(now, DAY) },
-  );
+  await queueText(trx, {
+    to: trx.ctx.vault.open(phone_sealed),
+    // An own client's expected day can pass before their registration is accepted.
+    kind: about === 'visit' && lead.visit_slot_end <= now ? 'undated_visit' : about,
+    values: { project, when: visitTime(lead), chat: await issueBuyerLink(trx, lead.id, now) },
+    lead_id: lead.id,
+  });
+}
+
+/** Each text says where the agent stands now, so it replaces any that still waits. */
+async function textAgent(trx: Trx, agentId: string, kind: 'switched_off' | 'suspended'): Promise<void> {
+  const to = (await findAgent(trx, agentId))?.phone;
+  await deleteUnsentTextsTo(trx, agentId);
+  if (to) await queueText(trx, { to, kind, values: {} });
 }
 
 async function textVisit(trx: Trx, { lead }: LeadChange): Promise<void> {
@@ -44,4 +52,10 @@ export const textSubscribers: Partial<Subscribers<Events>> = {
   'lead.accepted': [textVisit],
   'lead.visit_moved': [textVisit],
   'message.sent': [textNewMessage],
+  'queue.left': [
+    async (trx, { agent_id, reason }) => reason === 'misses' && textAgent(trx, agent_id, 'switched_off'),
+  ],
+  'queue.joined': [(trx, { agent_id }) => deleteUnsentTextsTo(trx, agent_id)],
+  'agent.suspended': [(trx, { agent_id }) => textAgent(trx, agent_id, 'suspended')],
+  'agent.restored': [(trx, { agent_id }) => deleteUnsentTextsTo(trx, agent_id)],
 };

@@ -145,7 +145,7 @@ export async function startTestService({ env = {}, gateways = {}, ...assembly } 
     engine: settings.DATABASE_URL || assembly.engine ? undefined : await inMemoryEngine(),
     log: winston.createLogger({ level: 'http', transports: [new winston.transports.Stream({ stream })] }),
     gateways: {
-      sms: { send: async (to, text) => void sms.push({ to, text }) },
+      sms: { send: async (to, text, terms) => void sms.push({ to, text, ...terms }) },
       ...(!settings.PUSH_URL && { push: { send: async (push) => void pushes.push(push) } }),
       ...gateways,
     },
@@ -170,8 +170,7 @@ export async function startTestService({ env = {}, gateways = {}, ...assembly } 
     anyone: userAt(url),
     admin: await signedIn(ADMIN_PHONE),
     signedIn,
-    lastCode: (phone) =>
-      /^\d{6}/.exec(sms.findLast(({ to, text }) => to === phone && /^\d{6}/.test(text)).text)[0],
+    lastCode: (phone) => sms.findLast(({ to, kind }) => to === phone && kind === 'code').text.slice(0, 6),
     async stop() {
       await service.stop();
       await postgres?.drop();

@@ -19,14 +19,16 @@ export const note = (text, kind = 'general') => ({ ...message(text), kind });
 
 export const textsTo = (service, { buyer }) => service.sms.filter(({ to }) => to === buyer.phone);
 
+export const tokenIn = (text) => text.split('/chat?t=')[1];
+
 /** The buyer, holding the link of their `nth` SMS. */
 export async function buyerOf(service, lead, nth = 1) {
   const { text } = await eventually(() => textsTo(service, lead)[nth - 1]);
-  const bearer = text.split('#')[1];
+  const bearer = tokenIn(text);
   const api = (key, input = {}) => request(service.url, key, input, { bearer, timeoutMs: 60_000 });
   return {
     api,
-    path: `/chat#${bearer}`,
+    path: `/chat?t=${bearer}`,
     say: (words) => api('POST /buyer/messages', { body: message(words) }),
   };
 }

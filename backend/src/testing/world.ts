@@ -6,7 +6,7 @@ import { startDueDeliveries } from '../services/accounts/deliveries';
 import { dispatchLeads } from '../services/queue/dispatcher';
 import { addPaidInvoice, addSignedBooking, fillInSettings } from './bookings';
 import { addAgent, addLockedLead, addProject, addVisit, freshPhone } from './fixtures';
-import { message, note, textsTo } from './leads';
+import { message, note, textsTo, tokenIn } from './leads';
 import { addQueuedAgent, kmAway } from './queueFixtures';
 
 /** A little of everything, owned by one agent. `ids` are keyed by the word before them in a path. */
@@ -62,7 +62,7 @@ export async function populate(service) {
     owner,
     other,
     agencyAdmin,
-    buyerToken: textsTo(service, lead)[0].text.split('#')[1],
+    buyerToken: tokenIn(textsTo(service, lead)[0].text),
     now: await service.clock.now(),
     ids: {
       agencies: agency.id,

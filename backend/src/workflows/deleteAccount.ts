@@ -11,6 +11,7 @@ import {
   eraseAgentRow,
   eraseNotices,
   eraseRequestsOf,
+  eraseTexts,
   lockAgent,
   nationalNumber,
   redactor,
@@ -132,10 +133,9 @@ export function deleteAccount(
     const leadIds = leads.map(({ id }) => id);
     await redactLeads(trx, { id: agent_id, phoneDigest }, leadIds, redact);
     // Nobody would read what their booked buyers wrote. A released lead's link is its new agent's.
-    await revokeBuyerLinks(
-      trx,
-      leads.flatMap(({ id, still_theirs }) => (still_theirs ? [id] : [])),
-    );
+    const stillTheirs = leads.flatMap(({ id, still_theirs }) => (still_theirs ? [id] : []));
+    await revokeBuyerLinks(trx, stillTheirs);
+    await eraseTexts(trx, phoneDigest, stillTheirs);
     await eraseRegistrations(
       trx,
       agent_id,

@@ -12,6 +12,9 @@ import { useEffect } from 'react';
 
 const POLL_INTERVAL = 3 * SECOND;
 
+// A link in an SMS may vary only in its query. After the #, a reload sends the token to no server.
+const linkToken = new URLSearchParams(location.search).get('t');
+if (linkToken && location.pathname.startsWith('/chat')) history.replaceState(null, '', `/chat#${linkToken}`);
 const bearer = location.hash.slice(1);
 const call: UntypedApi = (key, input = {}, options = {}) =>
   request(location.origin, key, input, { ...options, bearer });
@@ -48,7 +51,7 @@ export function useBuyerChat(): BuyerChatState {
     return () => clearInterval(poll);
   }, [expired, queryClient]);
 
-  // A newer link differs only in its hash, which does not make the browser reload.
+  // Two links from 0.1.0 differ only in their hash, which does not make the browser reload.
   useEffect(() => {
     const reload = (): void => location.reload();
     addEventListener('hashchange', reload);

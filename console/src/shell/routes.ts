@@ -9,6 +9,7 @@ import {
   mdiFileDocumentOutline,
   mdiGiftOutline,
   mdiHistory,
+  mdiMessageAlertOutline,
   mdiOfficeBuildingOutline,
   mdiSchoolOutline,
   mdiTimerOutline,
@@ -17,6 +18,7 @@ import {
 import type { ComponentType } from 'react';
 import { AgenciesPage } from '../pages/accounts/AgenciesPage';
 import { AgentsPage } from '../pages/accounts/AgentsPage';
+import { TextsPage } from '../pages/accounts/TextsPage';
 import { BookingPage } from '../pages/billing/BookingPage';
 import { BookingsPage } from '../pages/billing/BookingsPage';
 import { BuyerPage } from '../pages/buyers/BuyerPage';
@@ -67,6 +69,7 @@ export const ROUTES: ConsoleRoute[] = [
   { path: '/agencies', component: AgenciesPage, menu: { label: 'Agencies', icon: mdiDomain } },
   { path: '/training', component: TrainingPage, menu: { label: 'Training', icon: mdiSchoolOutline } },
   { path: '/milestones', component: MilestonesPage, menu: { label: 'Milestones', icon: mdiGiftOutline } },
+  { path: '/texts', component: TextsPage, menu: { label: 'Failed texts', icon: mdiMessageAlertOutline } },
   {
     path: '/staff',
     component: StaffPage,

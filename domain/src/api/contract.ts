@@ -8,6 +8,7 @@ import { leadEvents, leadRoutes } from './leads';
 import { projectRoutes } from './projects';
 import { queueEvents, queueRoutes } from './queue';
 import { staffRoutes } from './staff';
+import { textRoutes } from './texts';
 import { trainingRoutes } from './training';
 
 export const ROUTES = {
@@ -20,6 +21,7 @@ export const ROUTES = {
   ...billingRoutes,
   ...trainingRoutes,
   ...leaderboardRoutes,
+  ...textRoutes,
 };
 
 export const EVENTS = { ...accountEvents, ...queueEvents, ...leadEvents };

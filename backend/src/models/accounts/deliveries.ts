@@ -1,5 +1,5 @@
 import { type Insertable, type Selectable, sql } from 'kysely';
-import { type Db, hasId, NOW, rowsOf, type Tables } from '../../database';
+import { type Db, NOW, rowsOf, type Tables } from '../../database';
 
 export type Delivery = Selectable<Tables['deliveries']> & { now: string };
 
@@ -37,7 +37,3 @@ export function claimDeliveries(
 }
 
 export const { remove: deleteDelivery } = rowsOf('deliveries');
-
-export async function deleteUnsentTexts(db: Db, leadIds: string[]): Promise<void> {
-  await db.deleteFrom('deliveries').where(hasId('lead_id', leadIds)).execute();
-}

@@ -1,6 +1,8 @@
 import type { Notice } from '@rel/domain/api/accounts';
 import type { OfferHours } from '@rel/domain/rules/offerHours';
 import type { Traffic } from '@rel/domain/rules/traffic';
+import type { FailedText } from '@rel/domain/api/texts';
+import type { TextKind } from '@rel/domain/rules/texts';
 import type { Agent, MutableKind } from '@rel/domain/schemas/agent';
 import type { Generated, JSONColumnType } from 'kysely';
 
@@ -77,11 +79,25 @@ export interface AccountTables {
     channel: 'sms' | 'push';
     session_id: string | null;
     lead_id: string | null;
+    text_id: string | null;
     payload_sealed: string;
     attempts: Generated<number>;
     due_at: Generated<string>;
     expires_at: string;
     created_at: Generated<string>;
+  };
+  texts: {
+    id: Generated<string>;
+    kind: TextKind;
+    phone_digest: string;
+    phone_ending: string;
+    agent_id: string | null;
+    lead_id: string | null;
+    offer_id: string | null;
+    state: Generated<'queued' | 'sent' | 'delivered' | Exclude<FailedText['problem'], 'unreported'>>;
+    reason: string | null;
+    created_at: Generated<string>;
+    expires_at: string;
   };
   notices: {
     id: Generated<string>;

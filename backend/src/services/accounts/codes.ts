@@ -1,8 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { invalid, unavailable } from '@rel/domain/failure';
-import { HOUR, later, MINUTE, SECOND } from '@rel/domain/rules/ist';
+import { HOUR, later, SECOND } from '@rel/domain/rules/ist';
 import { TEXTS } from '@rel/domain/rules/texts';
-import { describeError } from '../../config/log';
 import { getsCodes } from '../../config/settings';
 import { sameSecret } from '../../config/vault';
 import type { Context } from '../../context';
@@ -19,8 +18,9 @@ import {
   updateCode,
 } from '../../models/accounts/codes';
 import { enforceRateLimit } from './rateLimits';
+import { prepareText, sendText } from './texts';
 
-const CODE_LIFE = 5 * MINUTE;
+const CODE_LIFE = TEXTS.code.validity;
 const TRIES_PER_CODE = 5;
 // Hourly. One address gets a quarter of a phone's allowance, so it cannot lock the owner out.
 // The limit for an address over all phones is generous, because mobile networks share addresses.
@@ -51,7 +51,7 @@ export async function sendCode(
     throw invalid('phone', "Codes aren't sent to this country. Use an Indian mobile number");
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const from = sourceOf(ctx, phone, address);
-  const stored = await transact(ctx, async (trx) => {
+  const { stored, text } = await transact(ctx, async (trx) => {
     await advisoryLock(trx, 'codes', from.phone_digest);
     await advisoryLock(trx, 'codes', from.address_digest);
     await enforceHourly(trx, 'sign_in_codes', [
@@ -59,12 +59,12 @@ export async function sendCode(
       [{ phone_digest: from.phone_digest }, CODES.phone],
       [{ address_digest: from.address_digest }, CODES.address],
     ]);
-    return insertCode(trx, { ...from, code_digest: ctx.vault.digest(phone + code) });
+    return {
+      stored: await insertCode(trx, { ...from, code_digest: ctx.vault.digest(phone + code) }),
+      text: await prepareText(trx, { to: phone, kind: 'code', values: { code } }),
+    };
   });
-  try {
-    await ctx.sms.send(phone, TEXTS.code(code));
-  } catch (error) {
-    ctx.log.error('sending a code failed', describeError(error));
+  if (!text || !(await sendText(ctx, text))) {
     // An outage must not use up the phone's allowance.
     await deleteCode(ctx.db, stored.id);
     throw unavailable('SMS_UNAVAILABLE', "The code couldn't be sent. Try again in a minute");

@@ -1,5 +1,6 @@
 import { millis, SECOND } from '@rel/domain/rules/ist';
 import type { PushContent } from '@rel/domain/rules/pushes';
+import type { TextKind } from '@rel/domain/rules/texts';
 import { describeError } from '../../config/log';
 import type { Context } from '../../context';
 import { publish, signal, type Trx } from '../../database';
@@ -11,15 +12,11 @@ import {
   insertDeliveries,
 } from '../../models/accounts/deliveries';
 import { findDevices } from '../../models/accounts/sessions';
+import { type OutgoingText, prepareText, sendText, type TextRequest } from './texts';
 
 const BATCH = 50;
 /** Bounds the open connections to a server that hangs. */
 const MAX_SENDS = 1000;
-
-interface Sms {
-  to: string;
-  text: string;
-}
 
 export interface PushRequest {
   agent_id: string;
@@ -27,19 +24,19 @@ export interface PushRequest {
   expires_at: string;
 }
 
-/** Sent after the transaction commits, and tried again until it expires. */
-export async function queueSms(
-  trx: Trx,
-  sms: Sms,
-  terms: { lead_id: string; expires_at: string },
-): Promise<void> {
+/** Sent after the transaction commits, and tried again for as long as its kind is valid. */
+export async function queueText<Kind extends TextKind>(trx: Trx, request: TextRequest<Kind>): Promise<void> {
+  const prepared = await prepareText(trx, request);
+  if (!prepared) return;
+  const { id, kind, to, text, expires_at } = prepared;
+  const payload_sealed = trx.ctx.vault.seal(JSON.stringify({ id, kind, to, text }));
   await insertDeliveries(trx, [
-    { channel: 'sms', payload_sealed: trx.ctx.vault.seal(JSON.stringify(sms)), ...terms },
+    { channel: 'sms', text_id: id, lead_id: request.lead_id, payload_sealed, expires_at },
   ]);
   await publish(trx, [signal('sms.queued')]);
 }
 
-/** One push for each device of each agent, sent like `queueSms`. */
+/** One push for each device of each agent, sent like `queueText`. */
 export async function queuePushes(trx: Trx, requests: PushRequest[]): Promise<void> {
   if (!requests.length) return;
   const devices = await findDevices(
@@ -67,10 +64,10 @@ async function attempt(
 ): Promise<void> {
   const ttl_seconds = Math.ceil((millis(expires_at) - millis(now)) / SECOND);
   try {
-    const payload = JSON.parse(ctx.vault.open(payload_sealed)) as Sms & Push;
+    const payload = JSON.parse(ctx.vault.open(payload_sealed)) as OutgoingText & Push;
     if (ttl_seconds <= 0) ctx.log.warn('delivery given up', { channel });
-    else if (channel === 'sms') await ctx.sms.send(payload.to, payload.text);
-    else await ctx.push.send({ ...payload, ttl_seconds });
+    else if (channel === 'push') await ctx.push.send({ ...payload, ttl_seconds });
+    else if (!(await sendText(ctx, { ...payload, expires_at, now }))) return;
     await deleteDelivery(ctx.db, id);
   } catch (error) {
     ctx.log.warn('delivery failed', { channel, ...describeError(error) });

@@ -7,7 +7,6 @@ export {
   lockAgent,
   writeStatus,
 } from '../../models/accounts/agents';
-export { deleteUnsentTexts } from '../../models/accounts/deliveries';
 export {
   eraseRequestsOf,
   type KeyedRequest,
@@ -17,6 +16,12 @@ export { type City, isActiveStaff, listOpenCities } from '../../models/accounts/
 export { eraseNotices, insertNotice, type NewNotice } from '../../models/accounts/notices';
 export { hasSession, type SignedIn } from '../../models/accounts/sessions';
 export { rememberSuspendedSessions } from '../../models/accounts/suspendedSessions';
+export {
+  deleteUnsentTexts,
+  deleteUnsentTextsTo,
+  eraseTexts,
+  pageFailedTexts,
+} from '../../models/accounts/texts';
 export {
   approveMember,
   createAgency,
@@ -28,7 +33,7 @@ export {
 } from './agencies';
 export { describeAgent, onboardAgent } from './agents';
 export { pruneCodes, sendCode } from './codes';
-export { queuePushes, queueSms, startDueDeliveries } from './deliveries';
+export { queuePushes, queueText, startDueDeliveries } from './deliveries';
 export type { AccountEvents } from './events';
 export { actOnce } from './idempotency';
 export { checkDataKey, describeInstallation } from './installation';
@@ -38,4 +43,5 @@ export { enforceRateLimit, limitPerUser, type Throttle, tooManyRequests } from '
 export { nationalNumber, redactor, REMOVED } from './redaction';
 export { endIdleSessions, endSessions, refreshSession, registerDevice, signIn, signOut } from './sessions';
 export { checkLink, signLink } from './signedLinks';
+export { missingTextIds, type OutgoingText, prepareText, pruneTexts, recordReport, sendText } from './texts';
 export { identify, readAccessToken } from './tokens';

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { unauthorized } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/rules/hiddenPhones';
 import { DAY, later } from '@rel/domain/rules/ist';
+import { chatLink } from '@rel/domain/rules/texts';
 import type { Context } from '../../context';
 import type { Trx } from '../../database';
 import {
@@ -14,6 +15,8 @@ import {
 import { deleteUnsentTexts } from '../accounts';
 
 const LINK_LIFE = 30 * DAY;
+/** 130 bits. */
+const TOKEN_LENGTH = 22;
 
 export async function openBuyerPhone(trx: Trx, leadId: string): Promise<string> {
   return trx.ctx.vault.open((await findBuyerContact(trx, leadId)).phone_sealed);
@@ -26,14 +29,14 @@ export async function reasonForAgent(trx: Trx, leadId: string, typed: string): P
 
 /** A new link to the lead's chat. */
 export async function issueBuyerLink(trx: Trx, lead_id: string, now: string): Promise<string> {
-  const token = randomBytes(16).toString('base64url');
+  // Letters and digits only: operators can garble a "_", and phones leave a last "-" out of the link.
+  const token = randomBytes(33).toString('base64url').replace(/[-_]/g, '').slice(0, TOKEN_LENGTH);
   await insertBuyerLink(trx, {
     token_digest: trx.ctx.vault.digest(token),
     lead_id,
     expires_at: later(now, LINK_LIFE),
   });
-  // After the #, the token reaches no server log.
-  return `${trx.ctx.publicUrl}/chat#${token}`;
+  return chatLink(trx.ctx.publicUrl, token);
 }
 
 export async function revokeBuyerLinks(trx: Trx, leadIds: string[]): Promise<void> {

@@ -23,6 +23,7 @@ export { dispatchLeads } from './dispatcher';
 export type { QueueEvents } from './events';
 export { expireOffers, forgetOldSkips } from './expiry';
 export { refreshOfferHours, turnOfferHours } from './offerHours';
+export { prepareOfferTexts } from './offerTexts';
 export { describeOffer, listOffers } from './offerViews';
 export {
   type Answer,
