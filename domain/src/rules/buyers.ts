@@ -27,5 +27,14 @@ export const READINESS_POINTS = {
   eachOptionalAnswer: 10,
 };
 
+export const CALL_OUTCOMES = [
+  'no_answer',
+  'call_back',
+  'not_interested',
+  'do_not_call',
+  'qualified',
+] as const;
+export type CallOutcome = (typeof CALL_OUTCOMES)[number];
+
 /** Counting the agents within reach of a project stops here. */
 export const MAX_AGENTS_COUNTED = 100;

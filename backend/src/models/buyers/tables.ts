@@ -1,7 +1,7 @@
-import type { BuyerState, Timing } from '@rel/domain/rules/buyers';
+import type { BuyerState, CallOutcome, Timing } from '@rel/domain/rules/buyers';
 import type { RegistrationState } from '@rel/domain/rules/registrations';
 import type { Buyer } from '@rel/domain/schemas/lead';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 export interface BuyerTables {
   buyers: {
@@ -21,7 +21,37 @@ export interface BuyerTables {
     consented_at: string | null;
     set_aside_reason: string | null;
     state: GeneratedAlways<BuyerState>;
+    city: Generated<string>;
+    call_due_at: string | null;
+    unanswered_calls: Generated<number>;
+    handover_note: string | null;
+    do_not_call: Generated<boolean>;
+    consent_withdrawn_at: string | null;
+    erased_at: string | null;
   };
+  enquiries: {
+    id: Generated<number>;
+    buyer_id: string;
+    enquired_at: Generated<string>;
+    source: string;
+    campaign: string | null;
+    consent: boolean | null;
+    asked: ColumnType<object, string | undefined, string>;
+    /** When the desk first qualified the buyer after this enquiry. It stays when they enquire again. */
+    qualified_at: string | null;
+    fingerprint: string | null;
+  };
+  column_mappings: { source: string; columns: ColumnType<object, string, string> };
+  desk_calls: {
+    id: Generated<number>;
+    buyer_id: string;
+    staff_name: string;
+    outcome: CallOutcome;
+    call_back_at: string | null;
+    note: string | null;
+    created_at: Generated<string>;
+  };
+  buyer_holds: { buyer_id: string; staff_id: string; held_until: string };
   registrations: {
     id: Generated<string>;
     seq: Generated<number>;
