@@ -61,6 +61,14 @@ test('the road decides, not the straight line, and its time is rounded up', asyn
   });
 });
 
+test('a detour that the router knows of is the least that traffic takes', async () => {
+  const agent = await agentAt(1, 1500);
+
+  await queue.visit();
+
+  expect(await queue.offerOf(agent)).toMatchObject({ drive_minutes: 25, traffic_minutes: 25 });
+});
+
 test('agents are asked about in queue order, a few at a time', async () => {
   for (let km = 1; km <= 12; km++) await agentAt(km, 600);
 

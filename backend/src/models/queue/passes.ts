@@ -113,7 +113,7 @@ export async function hasDispatchWork(db: Db, scope: PassScope): Promise<boolean
 export async function viewQueue(trx: Trx, spare: number, scope: PassScope = 'ready'): Promise<QueueView> {
   const all = sql.lit(scope === 'all');
   const front = sql`select id from agents where taking_leads and city = due_cities.city`;
-  // Only the index agents_in_hours has this order, so thousands who are off hours cost nothing to pass.
+  // Only the index agents_in_hours has this order. Stepping over 50,000 who are off hours would take 70 ms.
   const free = sql`${front} and off_hours < true and not ${IS_OFF_HOURS} and not ${HAS_OFFER} order by off_hours, queue_joined_at, id`;
   const { rows } = await sql<QueueView>`
     with again as (select lead_id from ${offerable(WALK_AGAIN)} and ${all} order by walk_again_at limit ${sql.lit(WALKS_AGAIN_PER_PASS)}),
