@@ -1,5 +1,6 @@
 import fs from 'node:fs';
-import sharp from 'sharp';
+
+import { addDays, istDay, istInstant } from '@rel/domain/rules/ist';
 import { addAgent, addProject } from '../backend/src/testing/fixtures';
 import { registerCsv, reraNumber, SHEET_HEADER, sheetRow, toCsv } from '../backend/src/testing/projects';
 import { button, expect, expectAccessible, test } from './fixtures';
@@ -34,6 +35,8 @@ test('staff create, rate, picture, verify and edit a project, then take the veri
     Possession: 'Dec 2028',
     'Commission %': '2%',
     Score: '70',
+    'RERA valid until': 'Jun 2099',
+    'Days to payout': '45',
     Type: '2bhk',
     'Carpet sq ft': '900',
     'Min price': '85',
@@ -56,19 +59,16 @@ test('staff create, rate, picture, verify and edit a project, then take the veri
   await button(dialog, 'Save').click();
   await expect(page.getByText('81 of 100')).toBeVisible();
 
-  for (const [label, picture, caption] of [
-    ['Add a photo', 'pool-2', 'Cover'],
-    ['Add a photo', 'towers-1', 'Photo 2'],
-    ['Add for 2 BHK', 'plan-2bhk', '2 BHK floor plan'],
-  ]) {
-    await upload(
-      page,
-      label,
-      'sample.png',
-      await sharp(`backend/src/demo/pictures/${picture}.webp`).png().toBuffer(),
-    );
-    await expect(page.getByRole('group', { name: caption })).toBeVisible();
-  }
+  const picture = (name) => fs.readFileSync(`backend/src/demo/pictures/${name}.webp`);
+  await page.getByLabel('Add photos').setInputFiles([
+    { name: 'pool.webp', mimeType: 'image/webp', buffer: picture('pool-2') },
+    { name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('No picture') },
+    { name: 'towers.webp', mimeType: 'image/webp', buffer: picture('towers-1') },
+  ]);
+  await expect(page.getByText('notes.png was not added')).toBeVisible();
+  await upload(page, 'Add for 2 BHK', 'plan.webp', picture('plan-2bhk'));
+  for (const name of ['Cover', 'Photo 2', '2 BHK floor plan'])
+    await expect(page.getByRole('group', { name })).toBeVisible();
   const second = await page.getByRole('link', { name: 'Open Photo 2' }).getAttribute('href');
   await button(page.getByRole('group', { name: 'Photo 2' }), 'Earlier').click();
   await expect(page.getByRole('link', { name: 'Open Cover' })).toHaveAttribute('href', second);
@@ -79,7 +79,14 @@ test('staff create, rate, picture, verify and edit a project, then take the veri
   await expect(page.getByRole('row', { name: /Verified Admin Checked with the regulator/ })).toBeVisible();
   await expectAccessible(page, 'project-pictures');
   const [listed] = (await agent.api('GET /projects')).items;
-  expect(listed).toMatchObject({ locality: 'Whitefield', lat: 12.97, possession: '2028-12-31', score: 81 });
+  expect(listed).toMatchObject({
+    locality: 'Whitefield',
+    lat: 12.97,
+    possession: '2028-12-31',
+    score: 81,
+    rera_valid_until: '2099-06-30',
+    payout_days: 45,
+  });
 
   await button(page, 'Edit').click();
   await dialog.getByLabel('Sold out').check();
@@ -89,7 +96,9 @@ test('staff create, rate, picture, verify and edit a project, then take the veri
   await fill(added, { Type: '2 BHK', 'Carpet sq ft': '1,300', 'Min price': '1.2 Cr', 'Max price': '1.4 Cr' });
   await button(dialog, 'Save').click();
   await expect(added.getByText('2 BHK is listed twice')).toBeVisible();
-  await fill(added, { Type: '3 BHK' });
+  await fill(added, { Type: '3B + 2T', 'Carpet sq ft': '120.8 sq m' });
+  await expect(added).toContainText(/Listed under 3 BHK.*Read as 1,300 sq ft/);
+  await expectAccessible(page, 'project-units');
   await button(dialog, 'Save').click();
   await expect(dialog.getByText('Commission %: was “2%”, now “3%”')).toBeVisible();
   await button(dialog, 'Save').click();
@@ -138,13 +147,26 @@ test('staff import a sheet and the register, and verify against it', async ({ se
   await expect(button(page, 'Import')).toBeHidden();
   await expectAccessible(page, 'sheet-errors');
   await upload(page, 'Choose a file', 'prices.csv', sheet('85 L'));
-  await expect(page.getByRole('row', { name: '5 Sample Court New' })).toBeVisible();
+  await expect(page.getByRole('row', { name: /^5 Sample Court New 2 BHK ?: 900 sq ft/ })).toBeVisible();
   expect(await stored()).toBe(2);
   await button(page, 'Import').click();
   await expect(page.getByText('Imported: 2 new, 0 updated')).toBeVisible();
   expect(await stored()).toBe(4);
   await upload(page, 'Choose a file', 'prices.csv', sheet('85 L'));
   await expect(page.getByText('Nothing to import')).toBeVisible();
+  await upload(
+    page,
+    'Choose a file',
+    'new-prices.csv',
+    toCsv([
+      ['RERA number', 'Configuration', 'Carpet sqft', 'Min price', 'Max price', 'Remarks'],
+      [reraNumber(1), '3BHK+3T', '1133 - 1384', '1.2 Cr', '1.4 Cr'],
+      [reraNumber(2), '2 BHK', '', '88 L', '106 Cr'],
+    ]),
+  );
+  await expect(page.getByRole('row').nth(1)).toContainText(/₹90 L → ₹106 Cr.*The price rises by 11,678 %/);
+  await expect(page.getByRole('row').nth(2)).toContainText('“1133 - 1384” is read as 1,259 sq ft');
+  await expectAccessible(page, 'sheet-preview');
 
   await toList();
   await page.getByRole('link', { name: "Regulator's register" }).click();
@@ -160,6 +182,7 @@ test('staff import a sheet and the register, and verify against it', async ({ se
     ]),
   );
   await expect(page.getByRole('definition')).toHaveText(['2', '1', '1', '1']);
+  await expect(page.getByRole('row', { name: /Sample Revoked.*“Revoked”/ })).toBeVisible();
   await expectAccessible(page, 'register');
   await button(page, 'Import').click();
   await expect(page.getByText(/Imported on .*, with 1 registered/)).toBeVisible();
@@ -179,4 +202,37 @@ test('staff import a sheet and the register, and verify against it', async ({ se
   await expectAccessible(page, 'project-verify');
   await button(dialog, 'This is the same project').click();
   await expect(page.getByRole('row', { name: /Approved in the register/ })).toBeVisible();
+});
+
+test('staff verify many at once, and list what ends soon or has old prices', async ({
+  service,
+  openConsole,
+}) => {
+  const today = istDay(await service.clock.now());
+  const unverified = (name, columns) => addProject(service, { name, verified: false, ...columns });
+  await unverified('Sample Ending', { rera_valid_until: addDays(today, 10) });
+  await unverified('Sample Lapsed', { rera_valid_until: addDays(today, -2) });
+  await unverified('Sample Undated', { priced_at: istInstant(addDays(today, -70)) });
+  const page = await openConsole('/projects?view=unverified');
+  await button(page, 'Choose all shown').click();
+  await expect(page.getByRole('checkbox', { name: 'Choose Sample Lapsed' })).toBeDisabled();
+  await expectAccessible(page, 'projects-unverified');
+  await button(page, 'Verify 2 projects').click();
+  await expectAccessible(page, 'projects-verify-many');
+  await button(page.getByRole('dialog'), 'I checked each with the regulator').click();
+  await expect(page.getByRole('row')).toHaveText([/Project/, /Sample Lapsed.*registration ended/]);
+
+  for (const [view, name] of [
+    ['Ends within 30 days', /Sample Ending/],
+    ['No end date', /Sample Undated/],
+    ['Prices over 60 days old', /Sample Undated/],
+  ]) {
+    await button(page, view).click();
+    await expect(page.getByRole('row')).toHaveText([/Project/, name]);
+  }
+  await page.getByRole('link', { name: 'Sample Undated' }).click();
+  await button(page, 'Confirm prices').click();
+  await expect(page.getByText('The prices are now as of today')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('No project matches')).toBeVisible();
 });

@@ -68,6 +68,44 @@ describe('creating and editing', () => {
     });
   });
 
+  test.each([
+    ['Whitefield, Bengaluru', 'Whitefield'],
+    ['whitefield Bangalore', 'Whitefield'],
+    ['Whitefield (East Bangalore)', 'Whitefield'],
+    ['Samplehalli, Bengaluru Rural, Karnataka - 562110', 'Samplehalli'],
+    ['North Bengaluru', 'North Bengaluru'],
+    ['Bengaluru', 'Bengaluru'],
+  ])('the locality "%s" is %s', async (locality, name) =>
+    expect((await create({ locality })).locality).toBe(name),
+  );
+
+  test("a lead's estimate is the midpoint of its type's whole range on sale", async () => {
+    const unit = (label, lakhsFrom, lakhsTo, sold_out = false) => ({
+      label,
+      carpet_sqft: 900,
+      price_min: lakhsFrom * 100_000,
+      price_max: lakhsTo * 100_000,
+      sold_out,
+    });
+    const configurations = [
+      unit('2 BHK Compact', 50, 60, true),
+      unit('2BHK+2T', 80, 90),
+      unit('2BHK+2T+Study', 95, 120),
+    ];
+    const project = await verify(await create({ configurations }));
+    expect(project.configurations).toMatchObject(
+      configurations.map(({ label }) => ({ label, type: '2 BHK' })),
+    );
+    const visit = await addVisit(service, { project });
+    await service.admin.api('POST /ops/leads/{id}/withdraw', { params: visit });
+    const buyer = await addBuyer(service, { source: 'agent_own' });
+    const own = await agent.api('PUT /leads/{id}/needs', {
+      params: await addLockedLead(service, agent, { project, buyer }),
+      body: { budget_max: 9_500_000, config_wanted: '2 BHK' },
+    });
+    expect([visit.est_earning, own.est_earning]).toEqual([140_000, 140_000]);
+  });
+
   test('a project lies within 80 km of the centre', async () => {
     const north = (km) => ({ lat: 12.9716 + km / 111.195, lng: 77.5946 });
     const project = await create(north(79.9));
@@ -84,6 +122,11 @@ describe('creating and editing', () => {
     [{ commission_pct: 2.125 }, 'commission_pct'],
     [{ configurations: [] }, 'configurations'],
     [{ configurations: [TWO_BHK, TWO_BHK] }, 'configurations.1.type'],
+    [{ configurations: [TWO_BHK, { ...TWO_BHK, label: '2bhk' }] }, 'configurations.1.label'],
+    [{ configurations: [{ ...TWO_BHK, label: '3 BHK Large' }] }, 'configurations.0.label'],
+    [{ configurations: [{ ...TWO_BHK, type: undefined }] }, 'configurations.0.label'],
+    [{ configurations: [{ ...TWO_BHK, type: 'Flats' }] }, 'configurations.0.type'],
+    [{ payout_days: -1 }, 'payout_days'],
     [{ configurations: [{ ...TWO_BHK, price_max: 7_000_000 }] }, 'configurations.0.price_min'],
   ])('%j is refused at %s', async (fields, field) =>
     expect(await refusal(create(fields))).toMatchObject({ status: 400, details: [{ field }] }),

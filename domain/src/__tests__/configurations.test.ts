@@ -6,9 +6,20 @@ test.each([
   ['1 BHK', ['1 BR', 'One Bedroom', '1 BHK + 1 Bath + Study', '1BHK(EWS)']],
   ['2 BHK', ['2-bhk', '2 B.H.K.', '2 Bed Room', '2B2T', '2B+2T+S', '02 BHK', '2.0 BHK', '2BHK_A', 'Two BHK']],
   ['2 BHK', ['Type 1 - 2 BHK', 'Tower 3, 2 BHK', 'T1-2BHK', 'A3 2BHK', 'Type 2 BHK', '2BHKType A', '2BHK2T']],
-  ['2.5 BHK', ['2½ BHK', '2 1/2 BHK', '2.5B - 2T', '2.5 Bedrooms + 2 Baths']],
+  ['2.5 BHK', ['2½ BHK', '2. 5 BHK', '2 1/2 BHK', '2.5B - 2T', '2.5 Bedrooms + 2 Baths']],
   ['3 BHK', ['3 BHK + 2 Toilet', '3 BHK + Studio', '3 BHK Villament', '3BHK-1B', '3 BHK (1450 sft)']],
-  ['3 BHK', ['3 BHK Penthouse', '3 BHK + Home office', '3 BHK Villa view', '3 BHK / 3 Bedroom']],
+  [
+    '3 BHK',
+    [
+      '3BHKLarge',
+      '3-B-H-K',
+      'Flat 101 - 3 BHK',
+      '3 BHK Penthouse',
+      '3 BHK + Home office',
+      '3 BHK Villa view',
+      '3 BHK / 3 Bedroom',
+    ],
+  ],
   ['Villa', ['VILLAS', '4 BHK Villa', 'Villa - 4BHK + 4T', '3 & 4 BHK Villas', 'Rowhouse', 'Town Houses']],
   ['Plot', ['Plots', 'Villa Plot', '30x40 Site', 'Park facing plot', 'Plotted Development']],
 ])('%s is read from %j', (type, labels) => {
@@ -18,7 +29,19 @@ test.each([
 test.each([
   [/names no type/, ['Apartment', 'Penthouse', 'Type 2B', '2', '2 RK', 'Club House', 'CA Site', '2 Brigade']],
   [/more than one type: 2 BHK, 3 BHK/, ['2/3 BHK', '2 & 3 BHK', '2-3 BHK', '2 to 3 BHK', '2BHK, 3BHK']],
-  [/more than one type/, ['1, 2, and 3 BHK', '3+1 BHK', 'Studio / 1 BHK', 'Villas & Plots', '4 BHK / Villa']],
+  [
+    /more than one type/,
+    [
+      '1, 2, and 3 BHK',
+      '3+1 BHK',
+      '2 3 BHK',
+      '1 BHK, 4 BHK Villa',
+      'Villa or 4 BHK',
+      'Studio / 1 BHK',
+      'Villas & Plots',
+      '4 BHK / Villa',
+    ],
+  ],
   [/1 to 9 bedrooms/, ['12 BHK', '0 BHK', '2.25 BHK']],
 ])('%s is the cause for %j', (cause, labels) => {
   for (const label of labels)

@@ -13,7 +13,7 @@ export const COMMON_CONFIGURATIONS = [
 ];
 
 const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five', 'six'];
-const ROOMS = String.raw`(?:b\.? ?h\.? ?k\.?|bed ?rooms?|beds?|bdrm?s?|br)`;
+const ROOMS = String.raw`(?:b[ .-]*h[ .-]*k(?:s\b|\.)?|(?:bed[ -]?rooms?|beds?|bdrm?s?|br)(?![a-z]))`;
 const TOILETS = String.raw`(?:toilets?|bath ?rooms?|baths?|ts?)`;
 const COUNT = String.raw`\d+(?:\.\d+)?`;
 const OR = String.raw`(?:[,/&]|\band\b|\bor\b)`;
@@ -22,25 +22,26 @@ const OR = String.raw`(?:[,/&]|\band\b|\bor\b)`;
 const RESPELLINGS: [RegExp, string][] = [
   [/[\u2010-\u2015_]/g, '-'],
   [/\s+/g, ' '],
-  [/(\d) ?½|(\d) 1\/2/g, '$1$2.5'],
+  [/(\d)(?: ?½| 1\/2| ?\. ?5(?!\d))/g, '$1.5'],
   [/\b0(\d)(?= ?b)|\b(\d)\.0\b/g, '$1$2'],
-  [new RegExp(String.raw`(\d)[ -]*${ROOMS}(?=$|[^a-z]|type)`, 'g'), '$1bhk '],
+  [new RegExp(String.raw`(\d)[ -]*${ROOMS}`, 'g'), '$1bhk '],
   [new RegExp(String.raw`(\d)[ -]*${TOILETS}(?![a-z])`, 'g'), '$1t'],
   // A bare "2B" may be a flat's number, so it counts as bedrooms only before its toilets.
   [/(\d) ?b[ +/-]*(?=\d(?:\.5)?t(?![a-z]))/g, '$1bhk '],
   [/\b1[ -]*r\.? ?k\b/g, '1rk'],
   [/\b(villa|plot|site|studio)s\b/g, '$1'],
+  [/ +/g, ' '],
 ];
 
-const NUMBERED_PART = /\b(?:type|tower|block|wing|phase|floor|unit|no)[ .:#-]*\d+(?![\d.]|bhk|rk)/g;
+const NUMBERED_PART = /\b(?:type|tower|block|wing|phase|floor|flat|unit|no)[ .:#-]*\d+(?![\d.]|bhk|rk)/g;
 /** "3bhk", or several that share the word: "2/3bhk", "2 & 3bhk", "3+1bhk". */
-const BEDROOMS = new RegExp(String.raw`(?:\b${COUNT} ?(?:(?:${OR}|[+-]|to) ?)+)*${COUNT}bhk`, 'g');
+const BEDROOMS = new RegExp(String.raw`(?:^\d |\b${COUNT} ?(?:(?:${OR}|[+-]|to) ?)+)*${COUNT}bhk`, 'g');
 const STUDIO = /\b(?:1rk|studio)\b/;
 const HOUSE = /\b(?:villa|bungalows?|(?:row|town|independent)[ -]?(?:house|home)s?)\b(?! (?:view|facing))/;
 const PLOT = /\b(?:plot|site|plotted)\b/;
 const NO_HOME = /\b(?:amenity|amenities|ca|commercial|industrial|park) (?:plot|site)|\bsite office/;
 const ALTERNATIVES = new RegExp(
-  String.raw`bhk (?:[a-z]+ )? ?(?:[/&]|and|or) ?[a-z]|[a-z] ?(?:[/&]|\band|\bor) ?\d`,
+  String.raw`bhk (?:[a-z]+ ?)?(?:[/&]|\band\b|\bor\b) ?[a-z]|[a-z] ?(?:[/&]|\band|\bor) ?\d`,
 );
 
 function respell(label: string): string {
@@ -56,10 +57,12 @@ function typesNamed(label: string): string[] {
     .replace(/\bvilla[ -]+(plot|site)\b/, 'plot')
     .replace(/(\+|with) ?studio/, '');
   if (NO_HOME.test(text)) return [];
-  const counts = (text.match(BEDROOMS) ?? []).flatMap((phrase) => phrase.match(/[\d.]+/g) ?? []);
+  const phrases = text.match(BEDROOMS) ?? [];
+  const counts = phrases.flatMap((phrase) => phrase.match(/[\d.]+/g) ?? []);
   const house = HOUSE.test(text);
   // A "4 BHK Villa" is a villa, but "4 BHK / Villa" is either.
-  const flats = house && !ALTERNATIVES.test(text.replace(BEDROOMS, '0bhk')) ? [] : counts;
+  const flats =
+    house && phrases.length < 2 && !ALTERNATIVES.test(text.replace(BEDROOMS, '0bhk')) ? [] : counts;
   const types = [
     STUDIO.test(text) && '1 RK',
     ...flats.map((count) => `${count} BHK`),

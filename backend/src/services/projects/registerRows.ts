@@ -45,14 +45,18 @@ export async function readRegister(
       rera_valid_until: statedText(cells.rera_valid_until),
       completed: statedText(cells.completed),
     });
-    for (const { path, message } of error?.issues ?? []) report(String(path[0]), message);
+    for (const { path, message } of error?.issues ?? [])
+      report(HEADINGS[path[0] as keyof typeof HEADINGS][0], message);
     const { rera_valid_until = null, completed = null } = data ?? {};
     const earlier = register.get(regulator_id);
     if (!status) report('status', 'The status is empty');
     else if (earlier?.approved === !approved)
       report('status', `An earlier row gives ${regulator_id} another status`);
     else if (earlier && (earlier.rera_valid_until !== rera_valid_until || earlier.completed !== completed))
-      report('rera_valid_until', `An earlier row gives ${regulator_id} another end date or completion`);
+      report(
+        HEADINGS.rera_valid_until[0],
+        `An earlier row gives ${regulator_id} another end date or completion`,
+      );
     else
       register.set(regulator_id, {
         regulator_id,
