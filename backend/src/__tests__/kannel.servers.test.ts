@@ -128,6 +128,18 @@ test('a kind without an id is still sent, and its refusal by the operator is rec
   expect(await recordOf(phone, 'rejected')).toMatchObject({ reason: '0x00000045/Submit failed' });
 });
 
+test('a code that Kannel gets to after the timeout arrives once, and works', async () => {
+  const [phone, smsbox] = [freshPhone(), boxes[1]];
+  process.kill(smsbox.pid, 'SIGSTOP');
+  await askForCode(phone).finally(() => process.kill(smsbox.pid, 'SIGCONT'));
+  await recordOf(phone, 'unconfirmed');
+  const text = await arrival(phone);
+  await service.anyone.api('POST /auth/verify', { body: { phone, code: text.text.slice(0, 6) } });
+  operator.report(text, 'DELIVRD');
+  await recordOf(phone, 'delivered');
+  expect(partsTo(phone)).toHaveLength(1);
+});
+
 test('Kannada in a text that 0.1.0 queued goes as UCS-2', async () => {
   const phone = freshPhone();
   await service.ctx.sms.send(phone, 'ಮನೆ ₹', { validityMs: 10 * SECOND });

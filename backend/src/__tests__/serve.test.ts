@@ -36,7 +36,7 @@ test('prints the templates to register, before there are any secrets', async () 
     .ended;
   expect(code).toBe(0);
   for (const line of [
-    'https://leads.example.com/chat?',
+    'https://leads.example.com/chat?\n',
     '{#numeric#} sec: https://leads.example.com/open',
     'code=…,visit=…',
   ])

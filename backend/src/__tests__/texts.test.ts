@@ -29,7 +29,7 @@ beforeEach(async () => {
   [answer, received] = [take, []];
   await service.db.deleteFrom('texts').execute();
 });
-afterAll(() => (kannel.close(), service.stop()));
+afterAll(() => (kannel.close().closeAllConnections(), service.stop()));
 
 const take = (response) => response.writeHead(202).end();
 const refuse = (response) => response.writeHead(503).end();

@@ -9,7 +9,7 @@ export function templates(environment: Environment): void {
   });
   console.log(`Whitelist these links on your DLT portal:
 
-  Dynamic   ${chatLink(url, '')}
+  Dynamic   ${chatLink(url, '').replace(/\?.*/, '?')}
   Static    ${appLink(url)}
 
 Register each template exactly, as English text in the category Service Implicit:

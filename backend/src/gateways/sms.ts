@@ -25,21 +25,27 @@ export interface SmsGateway {
 
 export class SmsUnconfirmed extends Error {}
 
-/** Not fetch, which cannot tell a request that never left from one that got no answer. */
-function statusOf(url: URL): Promise<number | undefined> {
+/**
+ * Not fetch, which cannot tell a request that never left from one that got no answer. The connection stays
+ * open for `lingerMs` after the timeout, since a stalled Kannel drops the request of a caller who has hung up.
+ */
+function statusOf(url: URL, lingerMs: number): Promise<number | undefined> {
   const secure = url.protocol === 'https:';
   return new Promise((resolve, reject) => {
     let connected = false;
+    const fail = (cause?: string): void => reject(connected ? new SmsUnconfirmed(cause) : new Error(cause));
     // A connection of its own, since a kept one can die in the same doubtful way.
-    (secure ? https : http)
-      .get(url, { agent: false, signal: AbortSignal.timeout(TIMEOUT_MS) }, (response) =>
+    const request = (secure ? https : http)
+      .get(url, { agent: false, signal: AbortSignal.timeout(TIMEOUT_MS + lingerMs) }, (response) =>
         resolve(response.resume().statusCode),
       )
       .on('socket', (socket) => socket.once(secure ? 'secureConnect' : 'connect', () => (connected = true)))
-      .on('error', ({ code }: NodeJS.ErrnoException) => {
-        const cause = code === 'ABORT_ERR' ? 'ETIMEDOUT' : code;
-        reject(connected ? new SmsUnconfirmed(cause) : new Error(cause));
-      });
+      .on('error', ({ code }: NodeJS.ErrnoException) => fail(code))
+      .on('close', () => clearTimeout(timeout));
+    const timeout = setTimeout(() => {
+      fail('ETIMEDOUT');
+      if (!connected) request.destroy();
+    }, TIMEOUT_MS);
   });
 }
 
@@ -65,7 +71,7 @@ export function kannelGateway(settings: Settings & { SMS_URL: string }): SmsGate
         query.set('dlr-mask', String(DELIVERED | UNDELIVERED | REJECTED));
         query.set('dlr-url', `${reportUrl}&status=%d&reply=%A`);
       }
-      const status = await statusOf(url);
+      const status = await statusOf(url, Math.min(MINUTE, Math.floor(validityMs / 4)));
       if (status === GATEWAY_TIMEOUT) throw new SmsUnconfirmed(`HTTP ${status}`);
       if (!status || status >= 300) throw new Error(`HTTP ${status}`);
     },
