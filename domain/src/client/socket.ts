@@ -7,6 +7,8 @@ const QUIET_BEFORE_PING_MS = 8000;
 const ANSWER_WITHIN_MS = 5000;
 const FIRST_RETRY_MS = 500;
 const SLOWEST_RETRY_MS = 8000;
+/** A link that keeps breaking within this time of its last break backs off. */
+const FLAPPING_MS = 5000;
 
 /** `ready` comes after each connect, when what was missed must be fetched; `lost` after each break. */
 type Frames = { [Type in EventType]: EventData<Type> } & { ready: undefined; lost: undefined };
@@ -22,6 +24,7 @@ export class ApiSocket {
   private failures = 0;
   private refusedToken: string | undefined;
   private awaitedSince: number | null = null;
+  private brokeAt = -Infinity;
   ready = false;
 
   constructor(
@@ -42,7 +45,13 @@ export class ApiSocket {
 
   close(): void {
     this.wanted = false;
+    this.refusedToken = undefined;
     this.drop();
+  }
+
+  /** For listeners that came after the connect: tells them to fetch what they show. */
+  repeatReady(): void {
+    if (this.ready) this.emit('ready');
   }
 
   /** Call when the network or the foreground comes back: reconnects at once, or tests the link that it has. */
@@ -82,7 +91,7 @@ export class ApiSocket {
     socket.onclose = ({ code }): void => {
       // Reconnecting would close another of this user's sockets, so it waits for `check`.
       if (code === SOCKET_REPLACED) return this.drop();
-      if (code !== SOCKET_REFUSED) return this.retry();
+      if (code !== SOCKET_REFUSED) return this.reconnect();
       // An expired token is renewed at once. A second refusal backs off.
       const again = this.refusedToken !== undefined;
       this.refusedToken = token;
@@ -106,6 +115,15 @@ export class ApiSocket {
     this.awaitedSince = Date.now();
     this.socket?.send('{"type":"ping"}');
     this.after(ANSWER_WITHIN_MS, () => this.retry());
+  }
+
+  /** The first try needs no timer, since Android stops timers in the background. */
+  private reconnect(): void {
+    if (!this.ready) return this.retry();
+    const flapping = Math.abs(Date.now() - this.brokeAt) < FLAPPING_MS;
+    this.brokeAt = Date.now();
+    if (flapping) this.retry();
+    else this.connect();
   }
 
   private retry(): void {

@@ -88,6 +88,7 @@ test.each([
   [1, [500, 1000, 2000, 4000, 8000, 8000]],
 ])('waits grow to a ceiling, spread by chance (%d)', (chance, expected) => {
   const random = jest.spyOn(Math, 'random').mockReturnValue(chance);
+  latest().onclose({ code: 1006 });
   const waits = expected.map(() => {
     const closedAt = Date.now();
     latest().onclose({ code: 1006 });
@@ -98,10 +99,19 @@ test.each([
   expect(waits).toEqual(expected);
 });
 
+test('a broken link is reopened with no timer, unless it has only just broken', async () => {
+  latest().onclose({ code: 1006 });
+  expect(sockets).toHaveLength(2);
+  await admit();
+  latest().onclose({ code: 1006 });
+  expect(sockets).toHaveLength(2);
+});
+
 test('regaining the network or the foreground cuts the wait short', () => {
   latest().onclose({ code: 1006 });
+  latest().onclose({ code: 1006 });
   link.check();
-  expect(sockets).toHaveLength(2);
+  expect(sockets).toHaveLength(3);
 });
 
 test('a refused token is renewed at once, but refusals in a row back off', async () => {
