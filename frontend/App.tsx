@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,16 +8,12 @@ import { SnackbarHost } from './src/components/common/SnackbarHost';
 import { TapShield } from './src/components/common/TapShield';
 import { usePalette } from './src/hooks/usePalette';
 import { Root } from './src/navigation/Root';
-import { watchConnection } from './src/services/connection';
-import { restoreSession } from './src/services/session';
 import { paperTheme } from './src/styles/theme';
 
 const PAPER_SETTINGS = { icon: PaperIcon };
 
 export default function App(): ReactElement {
   const palette = usePalette();
-  useEffect(restoreSession, []);
-  useEffect(watchConnection, []);
   return (
     <SafeAreaProvider>
       <PaperProvider theme={paperTheme(palette)} settings={PAPER_SETTINGS}>

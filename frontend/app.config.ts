@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const config: ExpoConfig = {
   name: 'Real Estate Lead',
   slug: 'real-estate-lead',
+  // The link in an offer's text hands over to this. It is also in src/services/appLink.ts.
+  scheme: 'realestatelead',
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -49,6 +51,7 @@ const config: ExpoConfig = {
         defaultChannel: 'updates',
       },
     ],
+    './plugins/withOfferAlarm',
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY }],
   ],
 };

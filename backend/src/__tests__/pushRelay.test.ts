@@ -55,6 +55,7 @@ test('with only PUSH_URL set, an offer is posted signed, with its seconds left a
       priority: 'high',
       sound: 'offer_alert.wav',
       channel: 'offers',
+      category: 'offer',
       collapse_key: `offer.new:${id}`,
     });
     expect(JSON.parse(posts[1].raw).ttl_seconds).toBe(49);

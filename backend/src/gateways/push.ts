@@ -1,6 +1,13 @@
 import { createHmac } from 'node:crypto';
 import { SECOND } from '@rel/domain/rules/ist';
-import { channelOf, collapseKey, OFFER_PUSH, OFFER_SOUND, type PushContent } from '@rel/domain/rules/pushes';
+import {
+  channelOf,
+  collapseKey,
+  OFFER_CATEGORY,
+  OFFER_PUSH,
+  OFFER_SOUND,
+  type PushContent,
+} from '@rel/domain/rules/pushes';
 import type { Log } from '../config/log';
 import { type Settings, StartupError } from '../config/settings';
 
@@ -33,6 +40,7 @@ function relaySender(url: string, key: string): PushSender {
         priority: urgent ? 'high' : 'normal',
         sound: urgent ? OFFER_SOUND : 'default',
         channel: channelOf(push),
+        category: urgent ? OFFER_CATEGORY : undefined,
         collapse_key: collapseKey(push),
       });
       // The relay holds this against its own clock, so it is the wall's time and not the database's.

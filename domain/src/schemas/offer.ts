@@ -40,16 +40,11 @@ const staffOffer = offerRecord.extend({
   after_hours: afterHours,
 });
 
-/** Checked as strictly, but typed loosely until the app's practice offer has these fields. */
-const newField = (schema: z.ZodType): z.ZodOptional<z.ZodAny> => schema as z.ZodOptional<z.ZodAny>;
-
 /** An offer as its agent sees it. It names no buyer. */
 export const offerSchema = offerRecord.extend({
   ...slot,
-  test: newField(z.boolean().describe('From POST /me/test-offer: a sample, with no lead behind it')),
-  traffic_minutes: newField(
-    z.int().describe("The likely drive to arrive at the slot's start, in that hour's traffic"),
-  ),
+  test: z.boolean().describe('From POST /me/test-offer: a sample, with no lead behind it'),
+  traffic_minutes: z.int().describe("The likely drive to arrive at the slot's start, in that hour's traffic"),
   project: projectBriefSchema,
   config_wanted: z.string().nullable(),
   budget_max: z.int().nullable(),

@@ -3,14 +3,16 @@ import { rupees } from '@rel/domain/rules/money';
 import type { ReactElement } from 'react';
 import { useNow, useApiQuery } from '../hooks/useApi';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useEarningsHidden } from '../stores/buyerMode';
 import { FigureCard } from './common/FigureCard';
 
-export function EarningsFigure(): ReactElement {
+export function EarningsFigure(): ReactElement | null {
   const { data } = useApiQuery('GET /me/earnings', {}, { offline: true });
   const month = istMonth(useNow());
   // A cached reply from last month means zero: a booking in this month would have refetched it.
   const earnings = data && data.month < month ? { commission: 0, paid: 0 } : data;
   const { navigate } = useAppNavigation();
+  if (useEarningsHidden()) return null;
   return (
     <FigureCard
       icon="currency-inr"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { saveAlertSetting } from '../services/offers/alertSettings';
 import { useOfferAlerts } from '../stores/offerAlerts';
 import { useSession } from '../stores/session';
@@ -10,6 +11,12 @@ const SWITCHES = [
   { alert: 'sound', label: 'Offer sound' },
   { alert: 'vibration', label: 'Offer vibration' },
 ] as const;
+
+const HINT = Platform.select({
+  android: 'Offers ring even on silent. Outside the app they use the alarm volume.',
+  ios: "While the app is open, offers ring even on silent. Outside it, your phone's notification settings also apply.",
+  default: 'Offers ring while this page is open.',
+});
 
 export function OfferAlertSwitches(): ReactElement | null {
   const alerts = useOfferAlerts();
@@ -30,8 +37,7 @@ export function OfferAlertSwitches(): ReactElement | null {
         />
       ))}
       <Text variant="bodySmall" tone="neutral">
-        While the app is open, offers ring even on silent. Outside it, they follow your phone's notification
-        settings.
+        {HINT}
       </Text>
     </>
   );

@@ -3,16 +3,17 @@ import { millis, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import type { QueueStatus } from '@rel/domain/schemas/offer';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { resetDevice, saveLocationSource, readDevice } from '../services/device';
+import { saveLocationSource, readDevice } from '../services/device';
 import { geolocation } from '../services/geolocation';
 import { updateLocation } from '../services/locationUpdates';
 import { queryClient } from '../services/queryClient';
-import { mergeQueuePosition, setTakingLeads } from '../services/queueStatus';
+import { isReporting, mergeQueuePosition, setTakingLeads } from '../services/queueStatus';
 import { useConnection } from '../stores/connection';
 import { useDevice } from '../stores/device';
-import { useSession } from '../stores/session';
 import { showSnackbar } from '../stores/snackbar';
+import { useTestOffer } from '../stores/testOffer';
 import { useSocketEvent } from './useApi';
+import { useOfferHoursStart } from './useOfferHoursStart';
 import { useQueueStatus } from './useQueueStatus';
 
 const OVERDUE_AFTER = MINUTE + 15 * SECOND;
@@ -21,7 +22,6 @@ const OVERDUE_AFTER = MINUTE + 15 * SECOND;
 function useDeviceWatch(): number {
   const [foregroundCount, setForegroundCount] = useState(0);
   useEffect(() => {
-    const { agentId } = useSession.getState();
     void readDevice();
     const unwatch = geolocation.watchPermission(() => void readDevice());
     const foreground = AppState.addEventListener('change', (state) => {
@@ -30,17 +30,9 @@ function useDeviceWatch(): number {
     return () => {
       unwatch();
       foreground.remove();
-      // Android also unmounts the app when it is swiped away, and the agent is then still in the queue.
-      if (useSession.getState().agentId === agentId) return;
-      resetDevice();
-      void geolocation.stopBackgroundLocation();
     };
   }, []);
   return foregroundCount;
-}
-
-function isReporting(status: QueueStatus | undefined): boolean {
-  return Boolean(status?.taking_leads && status.located_here);
 }
 
 function useLocationUpdates(status: QueueStatus | undefined, foregroundCount: number): void {
@@ -49,6 +41,8 @@ function useLocationUpdates(status: QueueStatus | undefined, foregroundCount: nu
   const reporting = isReporting(status);
   const fromPhone = location === 'granted' && !demoLocation;
   const known = taking !== undefined && location !== null;
+  const testing = useTestOffer(({ due }) => due !== null);
+  const offHours = useOfferHoursStart() !== null;
   const overdue =
     status?.last_location && millis(status.server_time) - millis(status.last_location.at) > OVERDUE_AFTER;
 
@@ -59,16 +53,17 @@ function useLocationUpdates(status: QueueStatus | undefined, foregroundCount: nu
   }, [reporting]);
 
   useEffect(() => {
-    if (reporting && overdue) void updateLocation();
-  }, [reporting, overdue, fromPhone]);
+    if (reporting && overdue && !offHours) void updateLocation();
+  }, [reporting, overdue, offHours, fromPhone]);
 
   useEffect(() => {
     if (!known) return;
     if (!taking || fromPhone) void saveLocationSource({ sharing: taking });
     // Android refuses to start the service from the background, so retry on each foreground.
-    if (reporting && fromPhone) geolocation.startBackgroundLocation().catch(() => undefined);
+    if ((reporting || testing) && fromPhone)
+      geolocation.startBackgroundLocation(reporting ? 'leads' : 'test').catch(() => undefined);
     else void geolocation.stopBackgroundLocation();
-  }, [known, taking, reporting, fromPhone, foregroundCount]);
+  }, [known, taking, reporting, testing, fromPhone, foregroundCount]);
 }
 
 /**

@@ -3,6 +3,7 @@ import { socket } from '../services/api';
 import { readDevice } from '../services/device';
 import { currentPosition } from '../services/location';
 import { sendLocation } from '../services/locationUpdates';
+import { allowPreciseLocation } from '../services/permissions';
 import { pushGateway } from '../services/push/gateway';
 import { showSnackbar } from '../stores/snackbar';
 import { useAppNavigation } from './useAppNavigation';
@@ -11,7 +12,13 @@ import { useAppNavigation } from './useAppNavigation';
 export const CAN_OPEN_SETTINGS = Platform.OS !== 'web';
 
 export type WarningAction =
-  'Reconnect' | 'Update now' | 'Allow notifications' | 'Open Settings' | 'See projects';
+  | 'Reconnect'
+  | 'Update now'
+  | 'Allow notifications'
+  | 'Open Settings'
+  | 'See projects'
+  | 'Use precise location'
+  | 'Will I get offers?';
 
 async function updateNow(): Promise<void> {
   const position = await currentPosition();
@@ -31,6 +38,8 @@ export function useWarningActions(): Record<WarningAction, () => void> {
     'Update now': () => void updateNow().catch((error: Error) => showSnackbar(error.message)),
     'Allow notifications': () => void pushGateway.requestPermission().then(readDevice),
     'Open Settings': () => void Linking.openSettings(),
+    'Use precise location': () => void allowPreciseLocation(),
+    'Will I get offers?': () => navigation.navigate('OfferCheck'),
     'See projects': () => navigation.navigate('ProjectsTab'),
   };
 }

@@ -23,13 +23,11 @@ function BackgroundSync(): null {
   useQueueSync();
   useLeadSync();
   useEffect(() => {
-    socket.open();
+    // The socket may have been up for hours, while no screen was there to hear it.
+    socket.repeatReady();
     // Once Home is up, so that the web build can still open any screen after losing its network.
     const preloading = setTimeout(preloadLazyScreens, PRELOAD_AFTER_MS);
-    return () => {
-      clearTimeout(preloading);
-      socket.close();
-    };
+    return () => clearTimeout(preloading);
   }, []);
   return null;
 }

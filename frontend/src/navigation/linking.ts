@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
+import { OPEN_PATH } from '../services/appLink';
 import type { TabParams } from './params';
 import { SCREEN_NAMES, TABS } from './screens';
 
@@ -14,8 +15,8 @@ export const LINKING: LinkingOptions<TabParams> = {
   prefixes: [],
   // Most starts are at Home, and need not wait for a hundred patterns to be compiled.
   getStateFromPath: (path, options) =>
-    path === '/'
-      ? { routes: [{ name: 'HomeTab', state: { routes: [{ name: 'Home', path }] } }] }
+    path === '/' || OPEN_PATH.test(path)
+      ? { routes: [{ name: 'HomeTab', state: { routes: [{ name: 'Home', path: '/' }] } }] }
       : getStateFromPath(path, options),
   config: {
     screens: Object.fromEntries(

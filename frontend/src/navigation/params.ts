@@ -8,6 +8,8 @@ import type { LeadTab } from '@rel/domain/rules/leadWork';
 export type ScreenParams = {
   Home: undefined;
   YourTurns: undefined;
+  OfferCheck: undefined;
+  OfferHours: undefined;
   Inbox: undefined;
   LeadsList: { tab?: LeadTab } | undefined;
   LeadDetail: { id: string };

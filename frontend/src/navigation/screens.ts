@@ -16,6 +16,8 @@ type Screens = {
 export const SCREENS: Screens = {
   Home: { title: 'Home', component: Home, HeaderRight: InboxBell },
   YourTurns: { title: 'Your turns', component: lazyScreen('YourTurns') },
+  OfferCheck: { title: 'Will I get offers?', component: lazyScreen('OfferCheck') },
+  OfferHours: { title: 'Offer hours', component: lazyScreen('OfferHours') },
   Inbox: { title: 'Inbox', component: lazyScreen('Inbox') },
   LeadsList: { title: 'Leads', component: lazyScreen('LeadsList') },
   LeadDetail: { title: 'Lead', component: lazyScreen('LeadDetail') },

@@ -6,6 +6,8 @@ export { default as InvoiceForm } from './billing/InvoiceForm';
 export { default as InvoicePdf } from './billing/InvoicePdf';
 export { default as RegisterClient } from './buyers/RegisterClient';
 export { default as Inbox } from './home/Inbox';
+export { default as OfferCheck } from './queue/check/OfferCheck';
+export { default as OfferHours } from './queue/hours/OfferHours';
 export { default as YourTurns } from './queue/YourTurns';
 export { default as Leaderboard } from './leaderboard/Leaderboard';
 export { default as Chat } from './leads/Chat';

@@ -29,11 +29,12 @@ async function readLocationSource(): Promise<Source> {
 
 /** Reads everything afresh, since the system's settings or another tab may have changed it. */
 export async function readDevice(): Promise<Device> {
-  const [location, notifications] = await Promise.all([
+  const [location, precise, notifications] = await Promise.all([
     geolocation.getPermission(),
+    geolocation.isPrecise(),
     pushGateway.permissionState(),
   ]);
-  useDevice.setState({ location, notifications, ...(await readLocationSource()) });
+  useDevice.setState({ location, precise, notifications, ...(await readLocationSource()) });
   return useDevice.getState();
 }
 

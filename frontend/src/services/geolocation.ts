@@ -11,18 +11,29 @@ export type LocationPermission = 'granted' | 'askable' | 'blocked';
 export interface Geolocation {
   getPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
+  /** False if the agent has allowed only an approximate location, which can be kilometres out. */
+  isPrecise(): Promise<boolean>;
   /** Calls back when a permission changes while the app stays in front. */
   watchPermission(onChange: () => void): () => void;
   /** Null when the position can't be found. `silent` forbids the system's "turn on location" dialog. */
   locate(options: { silent: boolean }): Promise<Point | null>;
   /** Call once, at module scope: the system may start the app with no screen, only to deliver a position. */
   onBackgroundLocation(listener: (position: Point) => Promise<void>): void;
-  startBackgroundLocation(): Promise<void>;
+  /** The service also keeps the app awake, which is all that a test offer needs it for. */
+  startBackgroundLocation(purpose: keyof typeof SERVICE_WORDS): Promise<void>;
   stopBackgroundLocation(): Promise<void>;
 }
 
 const TASK = 'taking-leads-location';
 const FIX_TIMEOUT = 15 * SECOND;
+
+const SERVICE_WORDS = {
+  leads: {
+    notificationTitle: 'Taking leads',
+    notificationBody: 'Your location is shared in your offer hours, until you switch off.',
+  },
+  test: { notificationTitle: 'Waiting for a test offer', notificationBody: 'Your location is not shared.' },
+};
 
 const pointOf = ({ coords }: Location.LocationObject): Point => ({
   lat: coords.latitude,
@@ -38,6 +49,11 @@ export const geolocation: Geolocation = {
   getPermission: () => Location.getForegroundPermissionsAsync().then(toPermission),
   requestPermission: () => Location.requestForegroundPermissionsAsync().then(toPermission),
   watchPermission: () => () => undefined,
+
+  async isPrecise() {
+    const { android, ios } = await Location.getForegroundPermissionsAsync();
+    return android?.accuracy !== 'coarse' && ios?.accuracy !== 'reduced';
+  },
 
   async locate({ silent }) {
     const fresh = Location.getCurrentPositionAsync({
@@ -58,7 +74,7 @@ export const geolocation: Geolocation = {
     });
   },
 
-  startBackgroundLocation: () =>
+  startBackgroundLocation: (purpose) =>
     Location.startLocationUpdatesAsync(TASK, {
       accuracy: Location.Accuracy.Balanced,
       // Android reads the first and iOS the second. With no minimum distance, updates come when standing still too.
@@ -67,11 +83,7 @@ export const geolocation: Geolocation = {
       distanceInterval: 0,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
-      foregroundService: {
-        notificationTitle: 'Taking leads',
-        notificationBody: 'Your location is shared until you switch off.',
-        notificationColor: LIGHT.primary,
-      },
+      foregroundService: { ...SERVICE_WORDS[purpose], notificationColor: LIGHT.primary },
     }),
 
   async stopBackgroundLocation() {

@@ -33,6 +33,8 @@ async function getPermission(): Promise<LocationPermission> {
 export const geolocation: Geolocation = {
   getPermission,
   locate,
+  // A browser does not say.
+  isPrecise: async () => true,
   requestPermission: () => locate().then(getPermission),
 
   watchPermission(onChange) {

@@ -6,6 +6,15 @@ import { queryClient } from './queryClient';
 
 const STATUS_KEY = apiQueryKey('GET /me/queue');
 
+export function cachedQueueStatus(): QueueStatus | undefined {
+  return queryClient.getQueryData<QueueStatus>(STATUS_KEY);
+}
+
+/** Whether this is the device that sends the agent's location. */
+export function isReporting(status: QueueStatus | undefined): boolean {
+  return Boolean(status?.taking_leads && status.located_here);
+}
+
 export function changeQueueStatus(change: (cached: QueueStatus) => QueueStatus): void {
   queryClient.setQueryData<QueueStatus>(STATUS_KEY, (cached) => cached && change(cached));
 }

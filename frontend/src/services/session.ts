@@ -1,9 +1,11 @@
 import type { Tokens } from '@rel/domain/api/accounts';
 import type { TokenStore } from '@rel/domain/client/http';
+import type { Failure } from '@rel/domain/failure';
 import { useConnection } from '../stores/connection';
-import { type SessionState, useSession } from '../stores/session';
+import { type SessionState, useSession, useSuspension } from '../stores/session';
 import { showSnackbar } from '../stores/snackbar';
 import { eraseAccount } from './accountStorage';
+import { onForegroundChange } from './foreground';
 import { clearPersistedQueries, queryClient } from './queryClient';
 import { secureStorage } from './secureStorage';
 
@@ -46,10 +48,13 @@ function store(signIn: StoredSignIn | null): void {
 
 export function restoreSession(): () => void {
   followStored();
-  return secureStorage.watch(followStored);
+  // An iPhone can start the app before its first unlock, when the secure store cannot be read.
+  const stops = [secureStorage.watch(followStored), onForegroundChange(followStored)];
+  return () => stops.forEach((stop) => stop());
 }
 
 export function beginSession({ access_token, refresh_token, agent_id }: StoredSignIn): void {
+  useSuspension.setState({ message: null });
   store({ access_token, refresh_token, agent_id });
 }
 
@@ -69,10 +74,11 @@ export const tokenStore: TokenStore = {
   read: readStored,
   write: (tokens) => store({ agent_id: readStored()?.agent_id ?? null, ...tokens }),
   /** Unsent notes stay, under their own account, for when the agent signs in again. */
-  async refused() {
+  async refused({ code, message }: Failure) {
     const agentId = readStored()?.agent_id;
     store(null);
-    showSnackbar('You were signed out. Sign in again');
+    if (code === 'SUSPENDED') useSuspension.setState({ message });
+    else showSnackbar('You were signed out. Sign in again');
     if (agentId) await clearPersistedQueries(agentId);
   },
 };

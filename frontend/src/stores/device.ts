@@ -8,6 +8,7 @@ export type DemoLocation = Point & { name: string };
 /** This device's permissions and location source. The permissions are null until they have been read. */
 export interface Device {
   location: LocationPermission | null;
+  precise: boolean;
   notifications: PushPermission | null;
   /** Location was granted here while taking leads. If it is then revoked, Taking leads is switched off. */
   sharing: boolean;
@@ -17,6 +18,7 @@ export interface Device {
 
 export const useDevice = create<Device>(() => ({
   location: null,
+  precise: true,
   notifications: null,
   sharing: false,
   demoLocation: null,

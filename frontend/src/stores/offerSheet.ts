@@ -12,6 +12,8 @@ export interface OpenOffer {
   answer: Answer | null;
   /** The answer has had to be sent again. */
   resending: boolean;
+  /** The agent has stopped this one's ringing. */
+  silenced?: boolean;
   /** How the offer before it ended, when this sheet covers that snackbar. */
   previous?: string;
 }

@@ -116,6 +116,7 @@ export const ICON_PATHS = {
   'volume-high': mdi.mdiVolumeHigh,
   'volume-off': mdi.mdiVolumeOff,
   'wallet-outline': mdi.mdiWalletOutline,
+  'weather-night': mdi.mdiWeatherNight,
   'wifi-off': mdi.mdiWifiOff,
 };
 

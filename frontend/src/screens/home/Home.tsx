@@ -14,6 +14,7 @@ import { useQueueStatus } from '../../hooks/useQueueStatus';
 import { useServerConfig } from '../../hooks/useServerConfig';
 import { SPACE } from '../../styles/theme';
 import { QueueCard } from '../queue/QueueCard';
+import { QueueLinks } from '../queue/QueueLinks';
 import { QueueWarnings } from '../queue/QueueWarnings';
 
 const DemoCard = lazyComponent(() => import('./demo/DemoCard'));
@@ -30,6 +31,7 @@ export function Home(): ReactElement {
             <QueueCard status={status} />
             <QueueWarnings status={status} />
             {demo && <DemoCard status={status} />}
+            <QueueLinks status={status} />
           </>
         )}
       </QueryView>

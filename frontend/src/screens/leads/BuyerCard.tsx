@@ -13,6 +13,7 @@ import { Text } from '../../components/common/Text';
 import { useNow } from '../../hooks/useApi';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ContactActions } from './ContactActions';
+import { useEarningsHidden } from '../../stores/buyerMode';
 import { NeedsDialog } from './NeedsDialog';
 
 const UNKNOWN = 'Not filled in';
@@ -23,6 +24,7 @@ export function BuyerCard({ lead }: { lead: AgentLead }): ReactElement {
   const { navigate } = useAppNavigation();
   const [editing, setEditing] = useState(false);
   const ownClient = buyer.source === 'agent_own';
+  const earningsHidden = useEarningsHidden();
   return (
     <Card>
       <View>
@@ -41,7 +43,7 @@ export function BuyerCard({ lead }: { lead: AgentLead }): ReactElement {
         {buyer.budget_max ? `Up to ${rupeesShort(buyer.budget_max)}` : UNKNOWN}
       </DetailRow>
       <DetailRow label="Looking for">{buyer.config_wanted ?? UNKNOWN}</DetailRow>
-      <DetailRow label="Estimated earning">{rupees(lead.est_earning)}</DetailRow>
+      {!earningsHidden && <DetailRow label="Estimated earning">{rupees(lead.est_earning)}</DetailRow>}
       {registered_until && isHeld(stage) ? (
         <DetailRow label="Registration">{validityLabel(registered_until, now)}</DetailRow>
       ) : null}

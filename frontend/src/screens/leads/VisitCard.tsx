@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { openDirections } from '../../services/directions';
 import { showSnackbar } from '../../stores/snackbar';
 import { DateTimeDialog } from './DateTimeDialog';
+import { LeaveBy } from './LeaveBy';
 
 export function VisitCard({ lead }: { lead: Lead }): ReactElement {
   const { id, project, visit_slot_start, visit_slot_end, all_day } = lead;
@@ -19,6 +20,7 @@ export function VisitCard({ lead }: { lead: Lead }): ReactElement {
   const { navigate } = useAppNavigation();
   const [moving, setMoving] = useState(false);
   const move = useApiMutation('PUT /leads/{id}/slot');
+  const upcoming = lead.stage === 'locked' && !all_day && millis(visit_slot_start) > now;
 
   async function moveTo(start: string): Promise<void> {
     const length = all_day ? HOUR : millis(visit_slot_end) - millis(visit_slot_start);
@@ -33,6 +35,7 @@ export function VisitCard({ lead }: { lead: Lead }): ReactElement {
       <Text tone="neutral">
         {project.name} · {project.locality}
       </Text>
+      {upcoming && <LeaveBy lead={lead} now={now} />}
       <PlaceMap place={project} />
       <Button
         mode="outlined"

@@ -1,21 +1,21 @@
-import { formatAge, SECOND } from '@rel/domain/rules/ist';
+import { formatAge, formatIstDateTime, SECOND } from '@rel/domain/rules/ist';
 import type { QueueStatus } from '@rel/domain/schemas/offer';
 import { countOf } from '@rel/domain/rules/text';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { ErrorCard } from '../../components/common/Callout';
+import { StyleSheet, View } from 'react-native';
+import { Callout, ErrorCard } from '../../components/common/Callout';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { Row } from '../../components/common/Row';
 import { Text } from '../../components/common/Text';
 import { useNow } from '../../hooks/useApi';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConnectionLost } from '../../hooks/useConnectionLost';
+import { useOfferHoursStart } from '../../hooks/useOfferHoursStart';
 import { usePalette } from '../../hooks/usePalette';
 import { useTakingLeads } from '../../hooks/useTakingLeads';
 import { OFFLINE_MESSAGE, useConnection } from '../../stores/connection';
 import { showSnackbar } from '../../stores/snackbar';
-import { SPACE, TOUCH_TARGET } from '../../styles/theme';
+import { SPACE } from '../../styles/theme';
 import { BigSwitch } from './BigSwitch';
 import { BlockerDialog } from './BlockerDialog';
 import { QueuePosition } from './QueuePosition';
@@ -34,26 +34,14 @@ function LocationLine({ at }: { at: string }): ReactElement {
   );
 }
 
-function TurnsLink(): ReactElement {
-  const { outline, primaryText, variant } = usePalette();
-  const navigation = useAppNavigation();
+function OffHoursLine({ until }: { until: string }): ReactElement {
+  const now = useNow();
   return (
-    <Pressable
-      role="button"
-      aria-label="Your turns"
-      onPress={() => navigation.navigate('YourTurns')}
-      style={({ pressed }) => [
-        styles.link,
-        { borderColor: outline },
-        pressed && { backgroundColor: variant },
-      ]}
-    >
-      <Icon name="history" size={20} color={primaryText} />
-      <Text variant="labelLarge" tone="primary" style={styles.fill}>
-        Your turns
-      </Text>
-      <Icon name="chevron-right" size={20} />
-    </Pressable>
+    <Callout
+      tone="neutral"
+      icon="weather-night"
+      text={`Next offers: ${formatIstDateTime(until, now)}. Until then you keep your place and send no location.`}
+    />
   );
 }
 
@@ -64,6 +52,8 @@ export function QueueCard({ status }: { status: QueueStatus }): ReactElement {
   const online = useConnection((connection) => connection.online);
   const connectionLost = useConnectionLost();
   const control = useTakingLeads(on);
+  const pausedUntil = useOfferHoursStart();
+  const onCaption = pausedUntil ? 'On, but outside your offer hours' : 'On. You are in the queue';
 
   function toggle(): void {
     if (!online) showSnackbar(`${OFFLINE_MESSAGE}. Connect to switch ${on ? 'off' : 'on'}`);
@@ -77,9 +67,7 @@ export function QueueCard({ status }: { status: QueueStatus }): ReactElement {
         <View style={on && { backgroundColor: primaryTint }}>
           <BigSwitch
             label="Taking leads"
-            caption={
-              control.busy ? WAITS[control.busy] : on ? 'On. You are in the queue' : 'Off. You get no offers'
-            }
+            caption={control.busy ? WAITS[control.busy] : on ? onCaption : 'Off. You get no offers'}
             on={on}
             busy={control.busy !== null}
             onPress={toggle}
@@ -94,12 +82,17 @@ export function QueueCard({ status }: { status: QueueStatus }): ReactElement {
           </Text>
         ) : (
           <View style={styles.place}>
-            <QueuePosition position={position} size={size} current={!connectionLost} />
+            <QueuePosition
+              position={position}
+              size={size}
+              current={!connectionLost}
+              paused={pausedUntil !== null}
+            />
+            {pausedUntil !== null && <OffHoursLine until={pausedUntil} />}
             {/* Only the device that sends the location knows its age to the minute. */}
-            {located_here && last_location && <LocationLine at={last_location.at} />}
+            {located_here && last_location && !pausedUntil && <LocationLine at={last_location.at} />}
           </View>
         )}
-        <TurnsLink />
       </Card>
       <ErrorCard failure={control.failure} />
       <BlockerDialog {...control} />
@@ -112,13 +105,5 @@ const styles = StyleSheet.create({
   invitation: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
   place: { padding: SPACE.md, gap: SPACE.sm },
   location: { gap: SPACE.xs },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: SPACE.md,
-    borderTopWidth: 1,
-  },
   fill: { flex: 1 },
 });

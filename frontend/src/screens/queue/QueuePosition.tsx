@@ -40,7 +40,8 @@ export function QueuePosition({
   position,
   size,
   current,
-}: QueuePositionProps & { current: boolean }): ReactElement {
+  paused,
+}: QueuePositionProps & { current: boolean; paused: boolean }): ReactElement {
   const ahead =
     position === 1
       ? 'You are first in line for the next visit near you.'
@@ -54,7 +55,9 @@ export function QueuePosition({
         of {size}
       </Text>
       {size > 1 && <Marks position={position} size={size} />}
-      <Text tone="neutral">{current ? ahead : 'Your place when the app was last connected.'}</Text>
+      {!paused && (
+        <Text tone="neutral">{current ? ahead : 'Your place when the app was last connected.'}</Text>
+      )}
     </View>
   );
 }

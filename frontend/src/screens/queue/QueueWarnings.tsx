@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Callout } from '../../components/common/Callout';
 import { useNow } from '../../hooks/useApi';
 import { useConnectionLost } from '../../hooks/useConnectionLost';
+import { useOfferHoursStart } from '../../hooks/useOfferHoursStart';
 import { useRowShiftGuard } from '../../hooks/useRowShiftGuard';
 import { useWarningActions } from '../../hooks/useWarningActions';
 import { refreshQueueStatus } from '../../services/queueStatus';
@@ -14,6 +15,8 @@ import { findWarnings } from './findWarnings';
 export function QueueWarnings({ status }: { status: QueueStatus }): ReactElement {
   const now = useNow(15 * SECOND);
   const notifications = useDevice((device) => device.notifications);
+  const approximate = useDevice(({ precise, demoLocation }) => !precise && !demoLocation);
+  const offHours = useOfferHoursStart() !== null;
   const connectionLost = useConnectionLost();
   const actions = useWarningActions();
 
@@ -24,7 +27,7 @@ export function QueueWarnings({ status }: { status: QueueStatus }): ReactElement
     if (staleAt) void refreshQueueStatus();
   }, [staleAt]);
 
-  const warnings = findWarnings({ status, notifications, connectionLost, now });
+  const warnings = findWarnings({ status, notifications, approximate, offHours, connectionLost, now });
   useRowShiftGuard(warnings.map(({ icon }) => icon));
   return (
     <>

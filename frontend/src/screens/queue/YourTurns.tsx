@@ -15,11 +15,12 @@ import { Row } from '../../components/common/Row';
 import { Text } from '../../components/common/Text';
 import { useNow, useApiList } from '../../hooks/useApi';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useEarningsHidden } from '../../stores/buyerMode';
 
 const RULES = {
   'First come, first offered':
     'Switching on puts you at the back of the queue. Each visit goes to the first agent who can take it.',
-  'Skipped, you keep your place': `A visit passes you by if you are over ${MAX_DRIVE_MINUTES} minutes away, have a visit elsewhere at that time, or are answering another offer.`,
+  'Skipped, you keep your place': `A visit passes you by if you are over ${MAX_DRIVE_MINUTES} minutes away, have a visit elsewhere at that time, are answering another offer, or are outside your offer hours.`,
   'After an offer, you go to the back':
     'That holds whether you accept it, decline it or let it run out, so that everyone gets a turn.',
   [`${MISSES_TO_SWITCH_OFF} misses in a row switch you off`]:
@@ -54,6 +55,7 @@ function QueueRules(): ReactElement {
 
 function TurnCard({ turn, now }: { turn: Turn; now: number }): ReactElement {
   const navigation = useAppNavigation();
+  const earningsHidden = useEarningsHidden();
   const { lead_id: id } = turn;
   return (
     <Card onPress={id ? () => navigation.navigate('LeadDetail', { id }) : undefined}>
@@ -66,9 +68,11 @@ function TurnCard({ turn, now }: { turn: Turn; now: number }): ReactElement {
             {turn.locality} · {formatSlot(turn, now)}
           </Text>
         </View>
-        <Text variant="titleMedium" tone={id ? 'success' : 'neutral'}>
-          {rupees(turn.est_earning)}
-        </Text>
+        {!earningsHidden && (
+          <Text variant="titleMedium" tone={id ? 'success' : 'neutral'}>
+            {rupees(turn.est_earning)}
+          </Text>
+        )}
       </Row>
       <Row>
         <Text style={styles.fill}>{turnExplanation(turn)}</Text>

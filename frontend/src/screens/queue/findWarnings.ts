@@ -17,6 +17,8 @@ export interface QueueWarning {
 interface WarningInput {
   status: QueueStatus;
   notifications: Device['notifications'];
+  approximate: boolean;
+  offHours: boolean;
   connectionLost: boolean;
   now: number;
 }
@@ -34,8 +36,24 @@ function switchedOff({ status: { off_reason, off_at }, now }: WarningInput): Que
   return { tone: 'warning', icon: 'power-plug-off-outline', text };
 }
 
-function connection({ connectionLost }: WarningInput): QueueWarning | null {
-  if (!connectionLost) return null;
+export function neverSwitchedOn({ taking_leads, off_reason }: QueueStatus): boolean {
+  return !taking_leads && !off_reason;
+}
+
+function firstCheck({ status }: WarningInput): QueueWarning | null {
+  if (!neverSwitchedOn(status)) return null;
+  const text = 'Many phones silence an app in a pocket. Before you switch on, take a minute to check yours.';
+  return { tone: 'primary', icon: 'cellphone', text, action: 'Will I get offers?' };
+}
+
+function approximateLocation({ status, approximate }: WarningInput): QueueWarning | null {
+  if (!approximate || !status.located_here) return null;
+  const text = 'Your location is approximate, so drive times can be kilometres out.';
+  return { tone: 'warning', icon: 'crosshairs-off', text, action: 'Use precise location' };
+}
+
+function connection({ connectionLost, offHours }: WarningInput): QueueWarning | null {
+  if (!connectionLost || offHours) return null;
   const text = 'Connection lost. You are still in the queue, so an offer sent now could run out unseen.';
   return { tone: 'error', icon: 'lan-disconnect', text, action: 'Reconnect' };
 }
@@ -73,9 +91,10 @@ function notificationsOff({ status, notifications }: WarningInput): QueueWarning
 function staleLocation({
   status: { last_location, located_here },
   connectionLost,
+  offHours,
   now,
 }: WarningInput): QueueWarning | null {
-  if (connectionLost || !last_location) return null;
+  if (connectionLost || offHours || !last_location) return null;
   if (isOldLocation(last_location.at, now)) {
     const text = `Your location is old, so offers go by where you were ${formatAge(last_location.at, now)}.`;
     return { tone: 'warning', icon: 'map-marker-alert-outline', text, action: 'Update now' };
@@ -85,8 +104,8 @@ function staleLocation({
   return { tone: 'primary', icon: 'crosshairs-gps', text, action: 'Update now' };
 }
 
-function outOfReach({ status }: WarningInput): QueueWarning | null {
-  if (status.project_in_reach !== false) return null;
+function outOfReach({ status, offHours }: WarningInput): QueueWarning | null {
+  if (status.project_in_reach !== false || offHours) return null;
   const text = `No verified project is within ${MAX_DRIVE_MINUTES} minutes of you, so visits will pass you by. You keep your place.`;
   return { tone: 'warning', icon: 'map-marker-distance', text, action: 'See projects' };
 }
@@ -94,7 +113,7 @@ function outOfReach({ status }: WarningInput): QueueWarning | null {
 /** What blocks offers or puts them at risk, the most serious first. */
 export function findWarnings(input: WarningInput): QueueWarning[] {
   const checks = input.status.taking_leads
-    ? [connection, misses, outOfReach, notificationsOff, staleLocation]
-    : [switchedOff, notificationsOff];
+    ? [connection, misses, outOfReach, notificationsOff, staleLocation, approximateLocation]
+    : [firstCheck, switchedOff, notificationsOff];
   return checks.flatMap((check) => check(input) ?? []);
 }

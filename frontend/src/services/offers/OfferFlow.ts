@@ -10,12 +10,18 @@ import { queryClient } from '../queryClient';
 import { deadlineFrom, msLeft } from './deadline';
 import { STATE_BY_ERROR_CODE, describeOutcome, type EndState, UNCONFIRMED } from './outcomes';
 import { retryRequest } from './retryRequest';
+import { endTestOffer, noteTestArrival } from './testOffer';
 
 const FINAL_CHECK_MS = 1500;
 /** The next connect tries again. */
 const SYNC_TRIES = 5;
 const SNACKBAR_READ_IN_MS = 4000;
 const STALE_AFTER_ACCEPT = ['GET /leads', 'GET /me/queue', 'GET /me/turns'];
+
+/** An agent has one pending offer at a time, so the older of two is over. A test gives way to a real one. */
+function outranks(shown: Offer, arriving: Offer): boolean {
+  return shown.test === arriving.test ? shown.sent_at > arriving.sent_at : arriving.test;
+}
 
 /**
  * One signed-in agent's offers, from arrival to ending. The socket, pushes, fetches and replies all
@@ -44,9 +50,10 @@ export class OfferFlow {
     const deadline = deadlineFrom(offer, { cached, roundTripMs });
     if (cached) return changeOpenOffer(id, { deadline });
     if (this.answers.has(id) || deadline.leftMs <= 0) return;
-    // An agent has one pending offer at a time, so the older of two is over.
+    if (offer.test) noteTestArrival(offer);
     const { open } = useOfferSheet.getState();
-    if (open && !open.practice && open.offer.sent_at > offer.sent_at) return;
+    if (open && !open.practice && outranks(open.offer, offer)) return;
+    if (open?.offer.test) this.finished.add(open.offer.id);
     const previous =
       Date.now() - this.lastOutcome.at < SNACKBAR_READ_IN_MS ? this.lastOutcome.text : undefined;
     useOfferSheet.setState({
@@ -56,6 +63,7 @@ export class OfferFlow {
   }
 
   end(id: string, state: EndState, leadId?: string): void {
+    if (openOffer(id)?.offer.test) return this.endTest(id);
     const answer = this.answers.get(id);
     const onScreen = openOffer(id) !== null;
     if (!this.finish(id)) return;
@@ -64,6 +72,11 @@ export class OfferFlow {
     if (!onScreen) return;
     if (state === 'accepted' && answer === 'accept' && leadId) pushScreen('LeadDetail', { id: leadId });
     if (state === 'declined' && answer === 'decline') useOfferSheet.setState({ declinedId: id });
+  }
+
+  /** Answered on this device, or over. */
+  isSettled(id: string): boolean {
+    return this.answers.has(id) || this.finished.has(id);
   }
 
   /**
@@ -80,7 +93,7 @@ export class OfferFlow {
         const { items } = await api('GET /offers', {}, options);
         for (const offer of items) this.receive(offer, Date.now() - askedAt);
         const { open } = useOfferSheet.getState();
-        if (open && !open.practice && !items.some(({ id }) => id === open.offer.id))
+        if (open && !open.practice && !open.offer.test && !items.some(({ id }) => id === open.offer.id))
           await this.fetchOffer(open.offer.id, options);
         return true;
       },
@@ -100,12 +113,17 @@ export class OfferFlow {
     );
   }
 
-  /** Also corrects the countdown, since the offer may have spent seconds on its way here. */
-  async reportShown(id: string): Promise<void> {
-    if (this.reported.has(id)) return;
-    this.reported.add(id);
+  /**
+   * Stops the server from texting the agent. Also corrects the countdown, since the offer may have spent
+   * seconds on its way here.
+   */
+  async reportShown(id: string, how: 'sheet' | 'notification'): Promise<void> {
+    const report = `${how}:${id}`;
+    const open = openOffer(id);
+    if (!open || open.offer.test || this.reported.has(report)) return;
+    this.reported.add(report);
     await Promise.allSettled([
-      retryRequest((options) => api('POST /offers/{id}/shown', { params: { id } }, options), {
+      retryRequest((options) => api('POST /offers/{id}/shown', { params: { id }, body: { how } }, options), {
         shouldRetry: () => !this.stopped,
       }),
       retryRequest((options) => this.fetchOffer(id, options), { shouldRetry: () => openOffer(id) !== null }),
@@ -115,6 +133,7 @@ export class OfferFlow {
   /** The answer is sent until the server has settled the offer, also after the sheet has closed. */
   async answer(id: string, answer: Answer): Promise<void> {
     if (!openOffer(id) || this.answers.has(id)) return;
+    if (openOffer(id)?.offer.test) return this.endTest(id);
     this.answers.set(id, answer);
     changeOpenOffer(id, { answer });
     const params = { id };
@@ -142,6 +161,7 @@ export class OfferFlow {
     const { open } = useOfferSheet.getState();
     if (!open || open.practice || msLeft(open.deadline) > 0 || this.checkingDeadline) return;
     const { id } = open.offer;
+    if (open.offer.test) return this.endTest(id);
     this.checkingDeadline = true;
     await this.fetchOffer(id, { timeoutMs: FINAL_CHECK_MS }).catch(() => undefined);
     this.checkingDeadline = false;
@@ -161,6 +181,12 @@ export class OfferFlow {
     const offer = await api('GET /offers/{id}', { params: { id } }, options);
     this.receive(offer, Date.now() - askedAt);
     return offer;
+  }
+
+  private endTest(id: string): void {
+    if (!this.finish(id)) return;
+    endTestOffer();
+    this.showOutcome('Test over. Your place in the queue is the same');
   }
 
   /** True for the first caller only. */

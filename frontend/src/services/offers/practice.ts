@@ -36,6 +36,8 @@ export function sampleOffer(now: number, seconds: number): Offer {
     missed: false,
     drive_minutes: 18,
     drive_approx: false,
+    traffic_minutes: 30,
+    test: false,
     visit_slot_start: start,
     visit_slot_end: later(start, HOUR),
     project: {

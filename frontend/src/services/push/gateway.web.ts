@@ -1,7 +1,7 @@
 import { collapseKey, OFFER_PUSH } from '@rel/domain/rules/pushes';
-import { type PushGateway, type PushMessage, type PushPermission, registerToken } from './contract';
+import { type PushGateway, type PushHandler, type PushPermission, registerToken } from './contract';
 
-const handlers = new Set<(message: PushMessage) => void>();
+const handlers = new Set<PushHandler>();
 const raised = new Map<string, Notification>();
 
 // Safari on an iPhone has no notifications for a page.
@@ -26,6 +26,9 @@ export const pushGateway: PushGateway = {
 
   permissionState: async () => currentPermission(),
 
+  soundAllowed: async () => true,
+  applyAlertSettings: async () => undefined,
+
   async requestPermission() {
     if (supported) await Notification.requestPermission();
     return currentPermission();
@@ -34,7 +37,7 @@ export const pushGateway: PushGateway = {
   onToken: () => () => undefined,
 
   async show(content) {
-    if (currentPermission() !== 'granted') return;
+    if (currentPermission() !== 'granted') return false;
     const { type, title, body, data } = content;
     const tag = collapseKey(content);
     const notification = new Notification(title, { body, tag, requireInteraction: type === OFFER_PUSH });
@@ -44,6 +47,7 @@ export const pushGateway: PushGateway = {
       notification.close();
       handlers.forEach((handler) => handler({ type, data, tapped: true }));
     };
+    return true;
   },
 
   async clear(matches) {

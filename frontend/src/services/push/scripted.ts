@@ -1,5 +1,11 @@
 import { collapseKey, type PushContent } from '@rel/domain/rules/pushes';
-import { type PushGateway, type PushMessage, type PushPermission, registerToken } from './contract';
+import {
+  type PushGateway,
+  type PushHandler,
+  type PushMessage,
+  type PushPermission,
+  registerToken,
+} from './contract';
 
 interface Script {
   permission?: PushPermission;
@@ -21,7 +27,7 @@ export function scriptedGateway({
   answer = 'granted',
   token = 'scripted-device',
 }: Script = {}): ScriptedGateway {
-  const handlers = new Set<(message: PushMessage) => void>();
+  const handlers = new Set<PushHandler>();
   const waiting: PushMessage[] = [];
   const tray = new Map<string, PushContent>();
   let state = permission;
@@ -38,6 +44,8 @@ export function scriptedGateway({
       return () => void handlers.delete(handler);
     },
     permissionState: async () => state,
+    soundAllowed: async () => true,
+    applyAlertSettings: async () => undefined,
     requestPermission: async () => (state = state === 'undetermined' ? answer : state),
     onToken(handler) {
       handler(token);
@@ -45,6 +53,7 @@ export function scriptedGateway({
     },
     async show(content) {
       if (state === 'granted') tray.set(collapseKey(content), content);
+      return state === 'granted';
     },
     async clear(matches) {
       [...tray.keys()].filter(matches).forEach((key) => tray.delete(key));

@@ -1,17 +1,29 @@
 import type { PushContent } from '@rel/domain/rules/pushes';
+import type { ShowOptions } from './contract';
 import { pushGateway } from './gateway';
 
-let latest: Promise<void> = Promise.resolve();
+let latest: Promise<unknown> = Promise.resolve();
 
 /** One at a time, so that a clear never runs before its show. Errors are ignored: the app shows the same. */
-function enqueue(step: () => Promise<void>): void {
-  latest = latest.then(step).catch(() => undefined);
+function enqueue(step: () => Promise<boolean | void>): Promise<boolean> {
+  const done = latest.then(step).then(Boolean, () => false);
+  latest = done;
+  return done;
 }
 
-export function raiseNotification(content: PushContent): void {
-  enqueue(() => pushGateway.show(content));
+/** False if the phone does not show it. */
+export function raiseNotification(content: PushContent, options?: ShowOptions): Promise<boolean> {
+  return enqueue(() => pushGateway.show(content, options));
 }
 
 export function clearNotifications(matches: (key: string) => boolean): void {
-  enqueue(() => pushGateway.clear(matches));
+  void enqueue(() => pushGateway.clear(matches));
+}
+
+export function applyAlertSettings(): void {
+  void enqueue(() => pushGateway.applyAlertSettings());
+}
+
+export async function traySettled(): Promise<void> {
+  await latest;
 }

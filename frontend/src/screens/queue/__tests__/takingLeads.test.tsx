@@ -11,7 +11,9 @@ import { currentPosition } from '../../../services/location';
 import { pushGateway } from '../../../services/push/gateway';
 import { mergeQueuePosition, refreshQueueStatus } from '../../../services/queueStatus';
 import { beginSession, clearSession } from '../../../services/session';
+import { startServices } from '../../../services/start';
 import { useConnection } from '../../../stores/connection';
+import '../../../testing/phone';
 import { answerWith, renderInApp } from '../../../testing/render';
 import { QueueCard } from '../QueueCard';
 import { QueueWarnings } from '../QueueWarnings';
@@ -28,7 +30,12 @@ jest.mock('expo-location', () => ({
   hasStartedLocationUpdatesAsync: jest.fn(),
 }));
 jest.mock('../../../services/push/gateway', () => ({
-  pushGateway: { permissionState: jest.fn(), requestPermission: jest.fn() },
+  pushGateway: {
+    permissionState: jest.fn(),
+    requestPermission: jest.fn(),
+    onMessage: () => () => undefined,
+    applyAlertSettings: async () => undefined,
+  },
 }));
 
 const HERE = { lat: 12.97, lng: 77.75 };
@@ -39,7 +46,7 @@ const [[TASK, runTask]] = jest.mocked(defineTask).mock.calls;
 const system = jest.mocked(Location);
 const push = jest.mocked(pushGateway);
 
-let phone, server, routes, requests, appStateListeners;
+let phone, server, routes, requests, appStateListeners, stopServices;
 
 const fixAt = ({ lat, lng }) => ({ coords: { latitude: lat, longitude: lng } });
 const now = () => new Date().toISOString();
@@ -100,6 +107,8 @@ beforeEach(() => {
   routes = {
     'GET /config': () => ({ offer_seconds: 60 }),
     'GET /auth/session': () => ({ server_time: now() }),
+    'GET /me': () => ({ offer_hours: null }),
+    'GET /offers': () => ({ items: [] }),
     'GET /me/queue': status,
     'PUT /me/taking-leads': ({ body: { taking_leads, location, reason = 'by_agent' } }) => {
       const last_location = taking_leads ? { ...location, at: now() } : null;
@@ -123,10 +132,12 @@ beforeEach(() => {
   requests = answerWith(routes);
   useConnection.setState({ live: true });
   beginSession({ access_token: 'access', refresh_token: 'refresh', agent_id: 'agent' });
+  stopServices = startServices();
 });
 
 afterEach(async () => {
   await act(clearSession);
+  stopServices();
 });
 
 test('the switch explains, asks for both permissions, and starts the foreground service', async () => {
@@ -268,4 +279,26 @@ test('a place is not put back by an older event, nor by a slower reply', async (
   mergeQueuePosition({ ...place, position: 9, server_time: later(now(), -5) });
   await pass(2 * SECOND);
   expect(screen.getByText('2nd of 41')).toBeTruthy();
+});
+
+test('an approximate location is pointed out, and the button asks for a precise one', async () => {
+  phone.permission = { ...GRANTED, android: { accuracy: 'coarse' } };
+  await switchOn();
+  await press('Use precise location');
+  await waitFor(() => expect(screen.queryByText(/location is approximate/)).toBeNull());
+  expect(system.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test("moving the phone's clock makes no location old", async () => {
+  await switchOn();
+  const stamp = now();
+  routes['GET /auth/session'] = () =>
+    new Promise((reply) => setTimeout(reply, 5 * SECOND, { server_time: stamp }));
+  jest.setSystemTime(Date.now() + 180 * MINUTE);
+  for (let step = 0; step < 20; step++) {
+    await pass(2 * SECOND);
+    expect(screen.queryByText(/location is old/)).toBeNull();
+  }
+  expect(screen.getByText('Location updated just now')).toBeTruthy();
+  expect(sent('GET /auth/session')).toHaveLength(2);
 });

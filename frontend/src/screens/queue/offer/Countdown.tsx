@@ -9,6 +9,7 @@ import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { type Deadline, msLeft, secondsLeft } from '../../../services/offers/deadline';
+import { useEarningsHidden } from '../../../stores/buyerMode';
 import { Announcement } from './Announcement';
 
 export const RING_SIZE = 96;
@@ -24,6 +25,7 @@ const RED_FROM = 10;
 /** The only part of the sheet that holds the time, so a tick redraws nothing else. */
 export function Countdown({ offer, deadline }: { offer: Offer; deadline: Deadline }): ReactElement {
   const palette = usePalette();
+  const hideEarning = useEarningsHidden();
   const step = useReducedMotion() ? SECOND : SWEEP_STEP_MS;
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
   const left = msLeft(deadline);
@@ -66,7 +68,9 @@ export function Countdown({ offer, deadline }: { offer: Offer; deadline: Deadlin
           {seconds}
         </Text>
       </View>
-      <Announcement text={passed ? `${passed} seconds left` : offerAnnouncement(offer, openedWith)} />
+      <Announcement
+        text={passed ? `${passed} seconds left` : offerAnnouncement(offer, openedWith, hideEarning)}
+      />
     </>
   );
 }

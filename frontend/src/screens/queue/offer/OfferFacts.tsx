@@ -1,6 +1,6 @@
 import { formatSlot, formatIstTime } from '@rel/domain/rules/ist';
-import { rupees, rupeesShort } from '@rel/domain/rules/money';
-import { earningLabel, lateRiskLabel } from '@rel/domain/rules/offerText';
+import { rupeesShort } from '@rel/domain/rules/money';
+import { lateRiskLabel, trafficLabel } from '@rel/domain/rules/offerText';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,10 +10,9 @@ import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
 import { RADIUS, SPACE } from '../../../styles/theme';
-import { RING_SIZE } from './Countdown';
+import { OfferEarning } from './OfferEarning';
 
 const TALL_FROM = 700;
-const DIGIT_EMS = 0.6;
 
 function Figure({ value, label }: { value: string; label: string }): ReactElement {
   return (
@@ -29,6 +28,7 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
 function Slot({ offer, tall }: { offer: Offer; tall: boolean }): ReactElement {
   const { primaryText, warningText, warningTint } = usePalette();
   const { late_risk, other_visits } = offer;
+  const drive = trafficLabel(offer.traffic_minutes);
   return (
     <Row style={[styles.slot, late_risk && [styles.tight, { backgroundColor: warningTint }]]}>
       <Icon
@@ -39,6 +39,7 @@ function Slot({ offer, tall }: { offer: Offer; tall: boolean }): ReactElement {
         <Text variant={tall ? 'titleLarge' : 'titleMedium'} bold>
           {formatSlot(offer, offer.server_time)}
         </Text>
+        {drive && <Text>{drive}</Text>}
         {late_risk && (
           <Text tone="warning" bold>
             {lateRiskLabel(late_risk)}
@@ -50,7 +51,7 @@ function Slot({ offer, tall }: { offer: Offer; tall: boolean }): ReactElement {
             {visit.project_name}
           </Text>
         ))}
-        {!other_visits.length && <Text tone="neutral">Your only visit that day</Text>}
+        {tall && !other_visits.length && <Text tone="neutral">Your only visit that day</Text>}
       </View>
     </Row>
   );
@@ -59,32 +60,11 @@ function Slot({ offer, tall }: { offer: Offer; tall: boolean }): ReactElement {
 /** In the order that an agent decides by: how much, where, how far and for whom, when. */
 export const OfferFacts = memo(function OfferFacts({ offer }: { offer: Offer }): ReactElement {
   const { outline } = usePalette();
-  const { width, height } = useWindowDimensions();
-  const tall = height >= TALL_FROM;
-  const earning = rupees(offer.est_earning);
-  // An amount cut short would be misread, and a browser does not shrink text to fit.
-  const fontSize = Math.min(tall ? 57 : 40, (width - 2 * SPACE.md) / (earning.length * DIGIT_EMS));
+  const tall = useWindowDimensions().height >= TALL_FROM;
   const { project, budget_max, config_wanted } = offer;
   return (
     <View style={[styles.facts, tall && styles.tall]}>
-      <View accessible>
-        <Text variant="labelLarge" tone="neutral" style={styles.besideRing}>
-          You could earn
-        </Text>
-        <Text
-          tone="success"
-          bold
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.3}
-          style={[styles.earning, { fontSize, lineHeight: fontSize * 1.15 }]}
-        >
-          {earning}
-        </Text>
-        <Text variant={tall ? 'bodyMedium' : 'bodySmall'} tone="neutral" style={styles.sum}>
-          {earningLabel(offer)}
-        </Text>
-      </View>
+      <OfferEarning offer={offer} tall={tall} />
       <View style={styles.project}>
         <Text variant={tall ? 'headlineSmall' : 'titleMedium'} bold>
           {project.name}
@@ -113,9 +93,6 @@ export const OfferFacts = memo(function OfferFacts({ offer }: { offer: Offer }):
 const styles = StyleSheet.create({
   facts: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.sm },
   tall: { paddingTop: SPACE.sm, paddingBottom: SPACE.md, gap: SPACE.md },
-  besideRing: { marginRight: RING_SIZE },
-  earning: { letterSpacing: -1 },
-  sum: { letterSpacing: 0 },
   project: { gap: SPACE.xs },
   locality: { flexShrink: 1 },
   figures: { borderTopWidth: 1, borderBottomWidth: 1, paddingVertical: 6 },

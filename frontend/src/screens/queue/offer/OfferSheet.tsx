@@ -1,10 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useForeground } from '../../../hooks/useForeground';
 import { usePalette } from '../../../hooks/usePalette';
 import { useRinging } from '../../../hooks/useRinging';
-import type { Answer, OpenOffer } from '../../../stores/offerSheet';
+import { type Answer, changeOpenOffer, type OpenOffer } from '../../../stores/offerSheet';
 import { RADIUS, SPACE } from '../../../styles/theme';
 import { AnswerBar } from './AnswerBar';
 import { Countdown, RING_SIZE } from './Countdown';
@@ -25,10 +25,9 @@ interface OfferSheetProps {
  * fixed.
  */
 export function OfferSheet({ title, open, onShown, onAnswer }: OfferSheetProps): ReactElement {
-  const { offer, deadline, answer } = open;
+  const { offer, deadline, answer, silenced } = open;
   const { card, ground } = usePalette();
   const foreground = useForeground();
-  const [silenced, setSilenced] = useState(false);
   const ringing = useRinging(!silenced && !answer);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -44,7 +43,7 @@ export function OfferSheet({ title, open, onShown, onAnswer }: OfferSheetProps):
           title={title}
           photo={offer.project.photo}
           ringing={ringing}
-          onSilence={() => setSilenced(true)}
+          onSilence={() => changeOpenOffer(offer.id, { silenced: true })}
         />
         <View style={[styles.card, { backgroundColor: card }]}>
           <View style={styles.ring}>{foreground && <Countdown offer={offer} deadline={deadline} />}</View>

@@ -3,24 +3,8 @@ import { AppState, Platform } from 'react-native';
 import { answerWith } from '../../../testing/render';
 import { pushGateway } from '../gateway';
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications/build/Notifications.types'),
-  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  getPresentedNotificationsAsync: jest.fn(),
-  getNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(async () => ({ status: 'denied', granted: false, canAskAgain: false })),
-  getDevicePushTokenAsync: jest.fn(async () => ({ data: 'first' })),
-  addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
-  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-notifications', () => require('../../../testing/notifications').fakeNotifications());
 
 const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
 const ALLOWED = { status: 'granted', granted: true, canAskAgain: true };
@@ -39,11 +23,11 @@ test('an offer is urgent, with its own sound, and a notice is ordinary', async (
   expect(offer).toMatchObject({
     identifier: 'offer.new:7',
     content: { sound: 'offer_alert.wav', priority: 'max', data: { type: 'offer.new', id: '7' } },
-    trigger: { channelId: 'offers' },
+    trigger: { channelId: 'offers_ring_buzz' },
   });
   expect(notice).toMatchObject({ content: { sound: true }, trigger: { channelId: 'updates' } });
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
-    'offers',
+    'offers_ring_buzz',
     expect.objectContaining({ importance: Notifications.AndroidImportance.MAX, sound: 'offer_alert.wav' }),
   );
 });
@@ -74,7 +58,7 @@ test.each([
 test("with Android's offers channel turned off, notifications count as denied", async () => {
   Notifications.getPermissionsAsync.mockResolvedValue(ALLOWED);
   Notifications.getNotificationChannelAsync.mockImplementation(async (id) => ({
-    importance: Notifications.AndroidImportance[id === 'offers' ? 'NONE' : 'DEFAULT'],
+    importance: Notifications.AndroidImportance[id === 'offers_ring_buzz' ? 'NONE' : 'DEFAULT'],
   }));
   expect(await pushGateway.permissionState()).toBe(Platform.OS === 'android' ? 'denied' : 'granted');
 });
@@ -88,12 +72,18 @@ test('the channels exist before the permission prompt', async () => {
 
 test('the tap that started the app is handed over once, then pushes and taps as they come', () => {
   const offer = notification('a', { type: 'offer.new', id: '7' });
-  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: offer });
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: offer,
+    actionIdentifier: 'default',
+  });
   const messages = [];
   pushGateway.onMessage((message) => messages.push(message));
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   Notifications.addNotificationReceivedListener.mock.calls[0][0](offer);
-  Notifications.addNotificationResponseReceivedListener.mock.calls[0][0]({ notification: offer });
+  Notifications.addNotificationResponseReceivedListener.mock.calls[0][0]({
+    notification: offer,
+    actionIdentifier: 'default',
+  });
   expect(messages).toEqual(
     [true, false, true].map((tapped) => ({ type: 'offer.new', data: { id: '7' }, tapped })),
   );
@@ -117,4 +107,19 @@ test("the device's token and its replacement are handed over, and registered wit
   Notifications.addPushTokenListener.mock.calls[0][0]({ data: 'second' });
   expect(tokens).toEqual(['first', 'second']);
   expect(requests[0].body).toEqual({ token: 'first', platform: Platform.OS });
+});
+
+test("with a relay, an iPhone lets the relay's copy ring alone, and rings by itself if none comes", async () => {
+  jest.useFakeTimers();
+  answerWith({ 'PUT /me/push-token': () => null });
+  await pushGateway.register('first');
+  async function raisedWith(tray) {
+    Notifications.scheduleNotificationAsync.mockClear();
+    Notifications.getPresentedNotificationsAsync.mockResolvedValue(tray);
+    await Promise.all([pushGateway.show(push('offer.new')), jest.advanceTimersByTimeAsync(2000)]);
+    return Notifications.scheduleNotificationAsync.mock.calls.length;
+  }
+  const relayed = notification('offer.new:7', { type: 'offer.new', id: '7' });
+  expect([await raisedWith([relayed]), await raisedWith([])]).toEqual([Platform.OS === 'ios' ? 0 : 1, 1]);
+  jest.useRealTimers();
 });

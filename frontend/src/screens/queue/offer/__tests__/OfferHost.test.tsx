@@ -10,8 +10,11 @@ import { socket } from '../../../../services/api';
 import { sampleOffer } from '../../../../services/offers/practice';
 import { pushGateway } from '../../../../services/push/gateway';
 import { pushScreen } from '../../../../services/pushScreen';
-import { useSession } from '../../../../stores/session';
+import { beginSession, clearSession } from '../../../../services/session';
+import { startServices } from '../../../../services/start';
+import { setEarningsHidden } from '../../../../stores/buyerMode';
 import { useSnackbar } from '../../../../stores/snackbar';
+import { setAppState } from '../../../../testing/phone';
 import { answerWith, renderInApp } from '../../../../testing/render';
 import { OfferHost } from '../OfferHost';
 
@@ -20,6 +23,8 @@ jest.mock('../../../../services/push/gateway', () => ({
 }));
 jest.mock('../../../../services/pushScreen');
 jest.mock('expo-keep-awake');
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-location', () => ({ hasStartedLocationUpdatesAsync: async () => false }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => undefined),
   createAudioPlayer: jest.fn(() => ({
@@ -31,8 +36,7 @@ jest.mock('expo-audio', () => ({
 }));
 
 const ACCEPT = 'POST /offers/o1/accept';
-const appListeners = new Set();
-let offer, routes, requests, serial;
+let offer, routes, requests, serial, stopServices;
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const hear = (type, data) => act(async () => socket.emit(type, data));
@@ -50,11 +54,11 @@ function unreachable() {
 }
 
 function navigation(state) {
-  AppState.currentState = state;
-  return act(async () => appListeners.forEach((listener) => listener(state)));
+  return act(async () => setAppState(state));
 }
 
 async function start() {
+  stopServices = startServices();
   renderInApp(
     <>
       <OfferAlertSwitches />
@@ -74,15 +78,11 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   AppState.currentState = 'active';
-  AppState.addEventListener = (_change, listener) => {
-    appListeners.add(listener);
-    return { remove: () => appListeners.delete(listener) };
-  };
   AccessibilityInfo.isReduceMotionEnabled = async () => true;
   AccessibilityInfo.announceForAccessibilityWithOptions = jest.fn();
   Object.assign(Vibration, { vibrate: jest.fn(), cancel: jest.fn() });
   Keyboard.dismiss = jest.fn();
-  useSession.setState({ phase: 'agent', agentId: `agent-${(serial = (serial ?? 0) + 1)}` });
+  beginSession({ access_token: 'a', refresh_token: 'r', agent_id: `agent-${(serial = (serial ?? 0) + 1)}` });
   useSnackbar.setState({ current: null, queued: null });
   offer = { ...sampleOffer(Date.now(), 60), id: 'o1', lead_id: 'l1' };
   routes = {
@@ -97,7 +97,13 @@ beforeEach(() => {
   requests = answerWith(routes);
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(async () => {
+  await act(async () => {
+    stopServices();
+    setEarningsHidden(false);
+  });
+  jest.useRealTimers();
+});
 
 test('one offer by socket, push and fetch is one sheet that rings once and holds the screen', async () => {
   await startWithOffer();
@@ -149,7 +155,7 @@ test('a screen reader hears the offer, then 30 and 10 seconds; with no server it
   routes['GET /offers/o1'] = unreachable;
   for (let second = 0; second < 60; second++) await pass(SECOND);
   expect(spoken()).toEqual([
-    'Earn about ₹1,19,000. Sample Heights, Whitefield. 18 minutes away. Tomorrow, 11 am – 12 pm. 60 seconds to answer',
+    'Earn about ₹1,19,000. Sample Heights, Whitefield. 18 minutes away. Tomorrow, 11 am – 12 pm. Allow about 30 min at that hour. 60 seconds to answer',
     '30 seconds left',
     '10 seconds left',
   ]);
@@ -169,6 +175,7 @@ test('with sound and vibration off it is silent, also after a restart', async ()
     fireEvent(screen.getByLabelText(name), 'valueChange', false);
   await pass(1);
   screen.unmount();
+  stopServices();
   await startWithOffer();
   expect(sheet()).toBeOnTheScreen();
   expect(createAudioPlayer).not.toHaveBeenCalled();
@@ -181,7 +188,7 @@ test('in the background an offer is a notification until it ends, and its ending
   await hear('offer.new', offer);
   expect([...pushGateway.tray.keys()]).toEqual(['offer.new:o1']);
   expect(createAudioPlayer).not.toHaveBeenCalled();
-  expect(sent('POST /offers/o1/shown')).toEqual([]);
+  expect(sent('POST /offers/o1/shown').map(({ body }) => body)).toEqual([{ how: 'notification' }]);
   await hear('offer.expired', { id: 'o1' });
   expect([pushGateway.tray.size, snackbar()]).toEqual([0, '']);
   await navigation('active');
@@ -258,7 +265,7 @@ test('a decline with no connection frees the screen and goes out later, but not 
   expect(sheet()).toBeNull();
   const tries = sent('POST /offers/o1/decline').length;
   expect(tries).toBeGreaterThan(1);
-  screen.unmount();
+  await act(clearSession);
   await pass(MINUTE);
   expect(sent('POST /offers/o1/decline')).toHaveLength(tries);
 });
@@ -289,4 +296,16 @@ test.each([
   expect(snackbar()).toBe('Seen in the app');
   pushGateway.fire({ type: 'message.new', data: { id: 'l1' }, tapped: true });
   expect(pushScreen).toHaveBeenCalledWith('Chat', { id: 'l1' });
+});
+
+test('shown to a buyer, the earning is neither seen, spoken nor in the tray until it is asked for', async () => {
+  setEarningsHidden(true);
+  await startWithOffer();
+  await navigation('background');
+  expect(JSON.stringify([spoken(), [...pushGateway.tray.values()]])).not.toMatch(/₹|earn/i);
+  expect(pushGateway.tray.get('offer.new:o1').title).toBe('Site visit offer');
+  await navigation('active');
+  expect(screen.queryByText(/1,19,000|commission/)).toBeNull();
+  press('Show earning');
+  expect(screen.getByText('₹1,19,000')).toBeOnTheScreen();
 });
