@@ -72,3 +72,41 @@ test('spellings of a locality count as one, and what is sold out has no count or
   });
   expect(entryPrices(projects)).toEqual({ '2 BHK': 8_000_000 });
 });
+
+const NUMBERED = [
+  project('a', { regulator_id: 'PRM/KA/RERA/1251/446/PR/190826/008878', locality: 'Sarjapur Road' }),
+  project('b', { regulator_id: 'PRM/KA/RERA/1251/309/PR/210331/004084', name: 'Prime 2100 Ph 2' }),
+  project('c', { regulator_id: 'PRM/KA/RERA/1250/303/PR/220105/005555', locality: 'Hosa Rd' }),
+];
+
+test.each([
+  ['PRM/KA/RERA/1251/446/PR/190826/008878', 'a'],
+  ['prm ka rera 1251 446 pr 190826 008878', 'a'],
+  ['RERA number: PRM/KA/RERA/1251/309/PR/210331/004084.', 'b'],
+  ['PRM/KA/RERA/1251/446/PR/190826/008879', ''],
+  ['prm/ka/rera/1251', 'ab'],
+  ['prm', 'abc'],
+  ['190826/008878', 'a'],
+  ['4084', 'b'],
+  ['2100', 'b'],
+  ['pr', 'b'],
+  ['ka', ''],
+  ['sarjapur rd', 'a'],
+  ['Sarjapura Rd.', 'a'],
+  ['hosa road', 'c'],
+  ['prime phase 2', 'b'],
+  ['constructor', ''],
+])('searching for "%s" finds "%s"', (q, found) => {
+  expect(ids(NUMBERED, { q }).join('')).toBe(found);
+});
+
+test('several configurations of one type count once', () => {
+  const units = [unit('3 BHK', 9_000_000, true), unit('3 BHK', 10_000_000), unit('3 BHK', 12_000_000)];
+  const projects = [project('a', { configurations: units })];
+  expect(countFacets(projects).configurations).toEqual([{ name: '3 BHK', count: 1 }]);
+  expect(searchProjects(projects, { sort: 'score' }).items[0].matching).toMatchObject({
+    types: ['3 BHK'],
+    price_min: 10_000_000,
+    price_max: 12_000_000,
+  });
+});

@@ -5,8 +5,15 @@ import { toSearchText } from './textSearch';
 
 interface ProjectKeys {
   text: string;
+  /** Apart from the text, or "pr" and "ka" would find every project. */
+  number: string;
   locality: string;
   possession: number;
+}
+
+/** A RERA number, or a part of one, without its slashes and spaces. */
+export function bareNumber(typed: string): string {
+  return typed.toUpperCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 const cache = new WeakMap<Project, ProjectKeys>();
@@ -20,7 +27,7 @@ export function keysOf(project: Project): ProjectKeys {
   if (!keys) {
     const locality = localityKey(project.locality);
     const text = toSearchText([project.name, project.developer, project.locality, locality]);
-    keys = { text, locality, possession: millis(project.possession) };
+    keys = { text, number: bareNumber(project.regulator_id), locality, possession: millis(project.possession) };
     cache.set(project, keys);
   }
   return keys;

@@ -2,7 +2,7 @@
 import type { BrowseQuery } from '../api/projects';
 import type { ListedProject, Project } from '../schemas/project';
 import { distanceKm, type Point } from './geo';
-import { keysOf } from './projectKeys';
+import { bareNumber, keysOf } from './projectKeys';
 import { localityKey, type ProjectSort, smallPicture } from './projects';
 import { toWords, wordMatcher } from './textSearch';
 
@@ -58,13 +58,21 @@ const highest = (units: Unit[], field: 'price_max' | 'est_earning'): number =>
 
 function textFilters(projects: readonly Project[], q: string): Filter[] {
   const words = toWords(q).slice(0, MAX_SEARCH_WORDS);
-  if (q && !words.length) return [() => false];
+  if (!words.length) return [() => false];
   return words.map((word) => {
     const matches = wordMatcher(word, (letters) =>
       projects.some((one) => keysOf(one).text.includes(letters)),
     );
     return (project) => matches(keysOf(project).text);
   });
+}
+
+/** A RERA number is found by its start or by any four digits, also when pasted with its caption. */
+function searchFilter(projects: readonly Project[], q: string): Filter {
+  const words = textFilters(projects, q);
+  const byWords: Filter = (project) => words.every((passes) => passes(project));
+  const number = /PRM(?:KA?|$).*|.*\d{4}.*/.exec(bareNumber(q).replace(/^.*(?=PRMKA)/, ''))?.[0];
+  return number ? (project) => keysOf(project).number.includes(number) || byWords(project) : byWords;
 }
 
 function filtersOf(projects: readonly Project[], search: ProjectSearch): Filter[] {
@@ -82,7 +90,7 @@ function filtersOf(projects: readonly Project[], search: ProjectSearch): Filter[
   // A project that is sold out is listed only while no price or configuration is asked for.
   if (search.config || search.price_min || search.price_max !== undefined)
     filters.push(({ configurations }) => configurations.some((unit) => unitFits(unit, search)));
-  return [...filters, ...textFilters(projects, q)];
+  return q ? [...filters, searchFilter(projects, q)] : filters;
 }
 
 function rankerOf(search: ProjectSearch): (project: Project) => number {
@@ -127,7 +135,7 @@ function toListed(project: Project, search: ProjectSearch): ListedProject {
     cover: project.photos[0] ? smallPicture(project.photos[0]) : null,
     saved: Boolean(savedIds?.has(project.id)),
     matching: {
-      types: units.map(({ type }) => type),
+      types: [...new Set(units.map(({ type }) => type))],
       price_min: lowest(units, 'price_min'),
       price_max: highest(units, 'price_max'),
       earning_min: lowest(units, 'est_earning'),

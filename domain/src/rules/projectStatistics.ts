@@ -24,7 +24,9 @@ export function countFacets(projects: readonly Project[]): Facets {
   const types = new Map<string, Facet>();
   for (const project of projects) {
     tally(localities, keysOf(project).locality, project.locality);
-    for (const { type, sold_out } of project.configurations) if (!sold_out) tally(types, type, type);
+    project.configurations.forEach(({ type, sold_out }, index, units) => {
+      if (!sold_out && units.findIndex((unit) => unit.type === type && !unit.sold_out) === index) tally(types, type, type);
+    });
   }
   return { localities: byName(localities), configurations: byName(types), total: projects.length };
 }

@@ -4,6 +4,26 @@ const MIN_TYPO_LENGTH = 4;
 /** A shorter word is often one letter from an unrelated one ("hill", "mill"), so an exact match wins. */
 const MIN_LENGTH_FOR_BOTH = 7;
 
+/** The short forms of addresses and project names. Either form finds the other. */
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    apt: 'apartment',
+    apts: 'apartments',
+    blk: 'block',
+    ext: 'extension',
+    extn: 'extension',
+    hts: 'heights',
+    hwy: 'highway',
+    jn: 'junction',
+    lyt: 'layout',
+    ngr: 'nagar',
+    ph: 'phase',
+    rd: 'road',
+    st: 'street',
+    stg: 'stage',
+  }),
+);
+
 /** Lower case, with no accents or punctuation, and initials joined: "J.P. Nagar" gives "jp" and "nagar". */
 export function toWords(text: string): string[] {
   const plain = text
@@ -16,7 +36,8 @@ export function toWords(text: string): string[] {
 
 /** The form that `wordMatcher` searches: every word after a space. */
 export function toSearchText(fields: string[]): string {
-  return ['', ...toWords(fields.join('|'))].join(' ');
+  const words = toWords(fields.join('|'));
+  return ['', ...words, ...words.flatMap((word) => ABBREVIATIONS.get(word) ?? [])].join(' ');
 }
 
 /** A pattern for `typed` with one letter wrong, added, missing or swapped. A word holds nothing to escape. */
@@ -36,6 +57,11 @@ export function wordMatcher(
   typed: string,
   isInAnyText: (letters: string) => boolean,
 ): (text: string) => boolean {
+  const inFull = ABBREVIATIONS.get(typed);
+  if (inFull) {
+    const either = new RegExp(` (?:${typed}|${inFull})`);
+    return (text) => either.test(text);
+  }
   if (typed.length < MIN_TYPO_LENGTH || /\d/.test(typed)) {
     const wordStart = ` ${typed}`;
     return (text) => text.includes(wordStart);
