@@ -46,6 +46,7 @@ async function bodyForAll(text) {
     config_wanted: '2 BHK',
     taking_leads: true,
     amount: 1000,
+    project_id: randomUUID(),
   };
 }
 

@@ -28,7 +28,7 @@ function excused(viewer, route, [who, written]) {
   if (route === 'GET /me/queue' && written !== 'PUT /me/location') return ['position', 'size'];
   if (sockets[viewer].frames.some(({ type }) => type === OWN_FRAMES[route])) return true;
   // Staff read a chat as a record, and do not follow it.
-  if (route === 'GET /ops/leads/{id}/messages' && written.endsWith('/messages')) return true;
+  if (route === 'GET /ops/leads/{id}/messages' && /\/(messages|project-cards)$/.test(written)) return true;
   // The phone itself reports it, and does not show it.
   if (route.startsWith('GET /offers')) return ['shown_at'];
   // Thousands arrive each minute. The phone knows its own, and the board is refreshed on a timer.

@@ -2,6 +2,7 @@ import type { ROUTES } from '@rel/domain/api/contract';
 import { accountHandlers } from './accounts';
 import { billingHandlers } from './billing';
 import { buyerHandlers } from './buyers';
+import { catalogueHandlers } from './catalogue';
 import type { Handlers } from './handlers';
 import { leaderboardHandlers } from './leaderboard';
 import { leadHandlers } from './leads';
@@ -15,6 +16,7 @@ export const HANDLERS: Handlers<typeof ROUTES> = {
   ...accountHandlers,
   ...queueHandlers,
   ...projectHandlers,
+  ...catalogueHandlers,
   ...leadHandlers,
   ...buyerHandlers,
   ...staffHandlers,

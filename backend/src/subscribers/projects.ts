@@ -1,7 +1,9 @@
+import { COST_RATE_FIELDS, COST_RATE_LABELS, formatCostRate } from '@rel/domain/rules/costRates';
 import { formatIstDate } from '@rel/domain/rules/ist';
 import { rupees } from '@rel/domain/rules/money';
 import type { Validity } from '@rel/domain/rules/regulator';
 import { countOf } from '@rel/domain/rules/text';
+import type { CostRates } from '@rel/domain/schemas/costSheet';
 import { EVERY_AGENT, type Trx } from '../database';
 import type { Subscribers } from '../events';
 import { listAgentsAtProjects, type ProjectEvents, type ProjectRow } from '../services/projects';
@@ -55,6 +57,15 @@ const projectChanges = comparing<ProjectRow>((...states) => ({
     ),
   ),
 }));
+
+const rateChanges = comparing<CostRates>(
+  Object.fromEntries(
+    COST_RATE_FIELDS.map((field) => [
+      COST_RATE_LABELS[field],
+      (rates: CostRates) => formatCostRate(rates, field),
+    ]),
+  ),
+);
 
 /** A project shows in everyone's browser, and in the work of those who have clients there. */
 async function refreshProjects(trx: Trx, ids: string[], sitesToo = true): Promise<void> {
@@ -134,6 +145,10 @@ export const projectSubscribers: Subscribers<ProjectEvents> = {
         .flatMap(({ name, before, after }) => named(name, validityChanges(after, before))),
     })),
     touches(['projects'], everyAgent),
+  ],
+  'cost_rates.saved': [
+    log(({ city, rates, before }) => saved(`cost sheet rates of ${city}`, rateChanges, rates, before)),
+    touches(['settings'], everyAgent),
   ],
   'project.saved': [touches(['projects'], itsAgent)],
 };

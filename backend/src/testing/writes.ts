@@ -39,6 +39,8 @@ export const WRITES = [
   ['owner', 'PATCH /me', () => ({ whole: { name: 'Sample Owner' } })],
   ['admin', 'PUT /ops/settings', body({ ...PLATFORM, legal_name: 'Sample Renamed Limited' })],
 
+  ['admin', 'PUT /ops/cost-rates', body({ as_of: '2025-09-01' })],
+
   ['admin', 'POST /ops/buyers'],
   ['admin', 'POST /ops/buyers/{id}/set-aside'],
   ['admin', 'POST /ops/buyers/{id}/qualify'],
@@ -55,6 +57,7 @@ export const WRITES = [
   ['owner', 'PUT /leads/{id}/slot', slot(5)],
   ['owner', 'POST /leads/{id}/notes'],
   ['owner', 'POST /leads/{id}/messages', body(message('Hello'))],
+  ['owner', 'POST /leads/{id}/project-cards'],
   ['owner', 'POST /leads/{id}/follow-ups'],
   ['owner', 'PATCH /leads/{id}/follow-ups/{follow_up_id}'],
   ['admin', 'POST /ops/leads/{id}/release', slot(6)],

@@ -4,6 +4,7 @@ import { type Instant, formatIstDateTime } from '@rel/domain/rules/ist';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import type { ReactElement } from 'react';
 import { usePalette } from '../hooks/usePalette';
+import { ProjectCardMessage } from './ProjectCardMessage';
 import { QueryState } from './QueryState';
 
 interface ChatLogProps {
@@ -33,19 +34,24 @@ export function ChatLog({ thread, side, names, now }: ChatLogProps): ReactElemen
                 Show earlier messages
               </Button>
             )}
-            {[...thread.items].reverse().map(({ id, sender, text, created_at }) => (
+            {[...thread.items].reverse().map(({ id, sender, text, project, created_at }) => (
               <Box
                 key={id}
                 sx={{
                   alignSelf: sender === side ? 'flex-end' : 'flex-start',
                   bgcolor: sender === side ? primaryTint : variant,
-                  maxWidth: '85%',
+                  maxWidth: project ? 400 : '85%',
+                  width: project ? '100%' : undefined,
                   borderRadius: 2,
                   px: 1.5,
                   py: 1,
                 }}
               >
-                <Typography sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{text}</Typography>
+                {project ? (
+                  <ProjectCardMessage card={project} />
+                ) : (
+                  <Typography sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{text}</Typography>
+                )}
                 <Typography variant="caption" color="textSecondary">
                   {names[sender]} · {formatIstDateTime(created_at, now)}
                 </Typography>

@@ -4,6 +4,7 @@ import {
   mdiAccountSearchOutline,
   mdiAccountTieOutline,
   mdiBadgeAccountOutline,
+  mdiCalculatorVariantOutline,
   mdiCogOutline,
   mdiDomain,
   mdiFileDocumentOutline,
@@ -27,6 +28,7 @@ import { RegistrationsPage } from '../pages/buyers/RegistrationsPage';
 import { MilestonesPage } from '../pages/leaderboard/MilestonesPage';
 import { LeadPage } from '../pages/leads/LeadPage';
 import { LeadsPage } from '../pages/leads/LeadsPage';
+import { CostRatesPage } from '../pages/projects/CostRatesPage';
 import { ProjectPage } from '../pages/projects/ProjectPage';
 import { ProjectsPage } from '../pages/projects/ProjectsPage';
 import { RegisterImportPage } from '../pages/projects/RegisterImportPage';
@@ -64,6 +66,11 @@ export const ROUTES: ConsoleRoute[] = [
   { path: '/projects/import', component: SheetImportPage },
   { path: '/projects/register', component: RegisterImportPage },
   { path: '/projects/:id', component: ProjectPage },
+  {
+    path: '/cost-rates',
+    component: CostRatesPage,
+    menu: { label: 'Cost rates', icon: mdiCalculatorVariantOutline },
+  },
   { path: '/bookings', component: BookingsPage, menu: { label: 'Bookings', icon: mdiFileDocumentOutline } },
   { path: '/bookings/:id', component: BookingPage },
   { path: '/agencies', component: AgenciesPage, menu: { label: 'Agencies', icon: mdiDomain } },

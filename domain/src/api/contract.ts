@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { accountEvents, accountRoutes } from './accounts';
 import { billingRoutes } from './billing';
 import { buyerRoutes } from './buyers';
+import { catalogueRoutes } from './catalogue';
 import type { demoRoutes } from './demo';
 import { leaderboardRoutes } from './leaderboard';
 import { leadEvents, leadRoutes } from './leads';
@@ -15,6 +16,7 @@ export const ROUTES = {
   ...accountRoutes,
   ...queueRoutes,
   ...projectRoutes,
+  ...catalogueRoutes,
   ...leadRoutes,
   ...buyerRoutes,
   ...staffRoutes,

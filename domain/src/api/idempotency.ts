@@ -19,6 +19,7 @@ const REPEATABLE = new Set<string>([
   'POST /leads/{id}/notes',
   'POST /leads/{id}/messages',
   'POST /leads/{id}/messages/{message_id}/read',
+  'POST /leads/{id}/project-cards',
   'POST /buyer/messages',
   'POST /switch/calls/{id}/end',
   'PUT /projects/{id}/saved',

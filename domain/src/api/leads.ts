@@ -139,7 +139,7 @@ export const leadRoutes = {
     body: followUpChange,
     reply: followUpSchema,
   },
-  'GET /leads/{id}/messages': { ...thread, access: 'agent', shows: ['leads'] },
+  'GET /leads/{id}/messages': { ...thread, access: 'agent', shows: ['leads', 'projects'] },
   'POST /leads/{id}/messages': { ...newMessage, summary: 'Write to the buyer', access: 'agent' },
   'POST /leads/{id}/messages/{message_id}/read': {
     summary: 'Mark a message and all older ones as read',
@@ -191,7 +191,7 @@ export const leadRoutes = {
     reply: pageOf(leadSchema.extend({ agent_name: z.string().nullable() })),
   },
   'GET /ops/leads/{id}/timeline': { ...timeline, access: 'staff', shows: ['leads', 'timeline'] },
-  'GET /ops/leads/{id}/messages': { ...thread, access: 'staff', shows: ['leads'] },
+  'GET /ops/leads/{id}/messages': { ...thread, access: 'staff', shows: ['leads', 'projects'] },
 } satisfies RouteTable;
 
 export const leadEvents = { 'message.new': messageSchema } satisfies EventTable;

@@ -27,7 +27,12 @@ export function keysOf(project: Project): ProjectKeys {
   if (!keys) {
     const locality = localityKey(project.locality);
     const text = toSearchText([project.name, project.developer, project.locality, locality]);
-    keys = { text, number: bareNumber(project.regulator_id), locality, possession: millis(project.possession) };
+    keys = {
+      text,
+      number: bareNumber(project.regulator_id),
+      locality,
+      possession: millis(project.possession),
+    };
     cache.set(project, keys);
   }
   return keys;

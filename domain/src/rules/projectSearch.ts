@@ -6,6 +6,7 @@ import { bareNumber, keysOf } from './projectKeys';
 import { localityKey, type ProjectSort, smallPicture } from './projects';
 import { toWords, wordMatcher } from './textSearch';
 
+export const MAX_PINS = 200;
 const MAX_SEARCH_WORDS = 8;
 
 /** Above any difference in score. */
@@ -164,4 +165,10 @@ export function searchProjects(
     total: matches.length,
     next: last ? { rank: last.rank, id: last.id } : null,
   };
+}
+
+/** The first `count` in the order by score. */
+export function bestProjects(projects: readonly Project[], count: number): Project[] {
+  const keys = projects.map((project) => ({ rank: -project.score, id: project.id, project }));
+  return firstInOrder(keys, count).map(({ project }) => project);
 }

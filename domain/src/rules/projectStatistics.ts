@@ -25,7 +25,8 @@ export function countFacets(projects: readonly Project[]): Facets {
   for (const project of projects) {
     tally(localities, keysOf(project).locality, project.locality);
     project.configurations.forEach(({ type, sold_out }, index, units) => {
-      if (!sold_out && units.findIndex((unit) => unit.type === type && !unit.sold_out) === index) tally(types, type, type);
+      if (!sold_out && units.findIndex((unit) => unit.type === type && !unit.sold_out) === index)
+        tally(types, type, type);
     });
   }
   return { localities: byName(localities), configurations: byName(types), total: projects.length };

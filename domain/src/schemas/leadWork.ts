@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CALL_OUTCOMES, NOTE_KINDS } from '../rules/leadWork';
 import { LEAD_STAGES } from '../rules/stages';
+import { buyerCardSchema } from './buyerCard';
 import { day, id, instant, reasonEntry, text } from './fields';
 import { leadSchema } from './lead';
 
@@ -41,6 +42,7 @@ export const messageSchema = z.object({
   lead_id: id,
   sender: z.enum(['agent', 'buyer']),
   text: z.string(),
+  project: buyerCardSchema.nullable().describe('A project that the agent sent. `text` then names it'),
   created_at: instant,
 });
 export type Message = z.output<typeof messageSchema>;

@@ -4,7 +4,12 @@ import { type Insertable, sql } from 'kysely';
 import { type Db, fetchPage, NOW, type Tables, type Trx } from '../../database';
 import { NEWEST_FIRST } from './timeline';
 
-const MESSAGE = ['id', 'lead_id', 'sender', 'text', 'created_at'] as const;
+/** Files get replaced and a verification can be taken back, so those are read as they are now. */
+const PROJECT_CARD = sql<Message['project']>`(
+  select messages.project_card || jsonb_build_object('verified', verified, 'photos', photos, 'brochure', brochure)
+  from projects where projects.id = (messages.project_card ->> 'id')::uuid)`;
+
+const MESSAGE = ['id', 'lead_id', 'sender', 'text', PROJECT_CARD.as('project'), 'created_at'] as const;
 
 export function pageMessages(db: Db, leadId: string, page: PageQuery): Promise<Page<Message>> {
   return fetchPage(

@@ -1,5 +1,6 @@
 import type { CallOutcome, NoteKind } from '@rel/domain/rules/leadWork';
 import type { LeadStage } from '@rel/domain/rules/stages';
+import type { BuyerCard } from '@rel/domain/schemas/buyerCard';
 import type { Buyer } from '@rel/domain/schemas/lead';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import type { Generated, JSONColumnType } from 'kysely';
@@ -63,6 +64,8 @@ export interface LeadTables {
     sender: Message['sender'];
     agent_id: string | null;
     text: string;
+    /** As it was sent. */
+    project_card: JSONColumnType<BuyerCard | null, string | null | undefined>;
     unread: boolean;
     alert_at: string | null;
     created_at: Generated<string>;

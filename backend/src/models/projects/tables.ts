@@ -1,4 +1,5 @@
 import type { ScoreFactors } from '@rel/domain/rules/projects';
+import type { CostRates } from '@rel/domain/schemas/costSheet';
 import type { FullProject } from '@rel/domain/schemas/project';
 import type { Generated, JSONColumnType } from 'kysely';
 
@@ -58,5 +59,6 @@ export interface ProjectTables {
     rera_valid_until: string | null;
     completed: boolean | null;
   };
+  cost_rates: { city: string; rates: JSONColumnType<CostRates>; version: Generated<number> };
   saved_projects: { agent_id: string; project_id: string };
 }

@@ -1,3 +1,4 @@
+import type { ProjectCardDraft } from '@rel/domain/api/catalogue';
 import { conflict, orNotFound, unauthorized } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/rules/hiddenPhones';
 import { HOUR, later, SECOND } from '@rel/domain/rules/ist';
@@ -8,6 +9,7 @@ import { emit } from '../../events';
 import type { LeadRow } from '../../models/leads/leads';
 import { findMessage, findSendingTime, insertMessage, markMessagesRead } from '../../models/leads/messages';
 import { enforceRateLimit, findAgent } from '../accounts';
+import { makeBuyerCard } from '../projects';
 import { openBuyerPhone } from './buyerLinks';
 import { lockOwnLead, type OwnLead, requireReachable } from './guards';
 
@@ -15,16 +17,14 @@ const MESSAGES_PER_HOUR = 200;
 /** Long enough for an open chat to mark the message read, which spares the agent a notice. */
 const ALERT_AFTER = 5 * SECOND;
 
-interface Writer {
+interface Posting {
+  id: string;
   sender: Message['sender'];
-  phone: string | undefined;
+  /** Called only for a new message, so that a retry gets the first reply whatever has changed since. */
+  compose(): Promise<{ text: string; project_card?: string }>;
 }
 
-async function post(
-  trx: Trx,
-  lead: LeadRow & OwnLead,
-  { id, text, sender, phone }: MessageDraft & Writer,
-): Promise<Message> {
+async function post(trx: Trx, lead: LeadRow & OwnLead, { id, sender, compose }: Posting): Promise<Message> {
   const earlier = await findMessage(trx, lead.id, id);
   if (earlier?.sender === sender) return earlier;
   if (earlier) throw conflict('ID_TAKEN', 'Another message has this id');
@@ -36,7 +36,7 @@ async function post(
     ...author,
     id,
     agent_id: unread ? null : lead.agent_id,
-    text: hidePhones(text, phone),
+    ...(await compose()),
     unread,
     alert_at: unread ? later(now, ALERT_AFTER) : null,
   });
@@ -44,20 +44,46 @@ async function post(
   return message;
 }
 
-export function writeToBuyer(ctx: Context, own: OwnLead, draft: MessageDraft): Promise<Message> {
+export function writeToBuyer(ctx: Context, own: OwnLead, { id, text }: MessageDraft): Promise<Message> {
   return transact(ctx, async (trx) => {
     const lead = await lockOwnLead(trx, own);
     const phone = (await findAgent(trx, own.agent_id))?.phone ?? undefined;
-    return post(trx, { ...lead, ...own }, { ...draft, sender: 'agent', phone });
+    return post(
+      trx,
+      { ...lead, ...own },
+      { id, sender: 'agent', compose: async () => ({ text: hidePhones(text, phone) }) },
+    );
   });
 }
 
-export function writeToAgent(ctx: Context, leadId: string, draft: MessageDraft): Promise<Message> {
+export function sendProjectCard(ctx: Context, own: OwnLead, draft: ProjectCardDraft): Promise<Message> {
+  return transact(ctx, async (trx) => {
+    const lead = await lockOwnLead(trx, own);
+    return post(
+      trx,
+      { ...lead, ...own },
+      {
+        id: draft.id,
+        sender: 'agent',
+        async compose() {
+          const card = await makeBuyerCard(trx, draft);
+          return { text: `Project: ${card.name}, ${card.locality}`, project_card: JSON.stringify(card) };
+        },
+      },
+    );
+  });
+}
+
+export function writeToAgent(ctx: Context, leadId: string, { id, text }: MessageDraft): Promise<Message> {
   return transact(ctx, async (trx) => {
     const lead = await lockRow(trx, 'leads', leadId);
     if (!lead?.agent_id) throw unauthorized('This link no longer works');
     const phone = await openBuyerPhone(trx, leadId);
-    return post(trx, { ...lead, agent_id: lead.agent_id }, { ...draft, sender: 'buyer', phone });
+    return post(
+      trx,
+      { ...lead, agent_id: lead.agent_id },
+      { id, sender: 'buyer', compose: async () => ({ text: hidePhones(text, phone) }) },
+    );
   });
 }
 

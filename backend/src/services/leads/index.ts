@@ -18,7 +18,7 @@ export {
   revokeBuyerLinks,
 } from './buyerLinks';
 export { connectCall, endCall, giveUpOnCalls, grantCall } from './calls';
-export { readChatThrough, writeToAgent, writeToBuyer } from './chat';
+export { readChatThrough, sendProjectCard, writeToAgent, writeToBuyer } from './chat';
 export type { LeadChange, LeadEvents } from './events';
 export { changeFollowUp, scheduleFollowUp } from './followUps';
 export { checkSlot, type OwnLead } from './guards';

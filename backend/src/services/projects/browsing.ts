@@ -2,7 +2,7 @@ import type { Reply } from '@rel/domain/api/contract';
 import type { BrowseQuery } from '@rel/domain/api/projects';
 import { invalid, notFound } from '@rel/domain/failure';
 import type { Point } from '@rel/domain/rules/geo';
-import { searchProjects } from '@rel/domain/rules/projectSearch';
+import { MAX_PINS, searchProjects } from '@rel/domain/rules/projectSearch';
 import { countFacets, localityMedians } from '@rel/domain/rules/projectStatistics';
 import { id, type PageQuery } from '@rel/domain/schemas/fields';
 import { type AgentProject, MINIMUM_ABOVE_MAXIMUM } from '@rel/domain/schemas/project';
@@ -19,8 +19,6 @@ import {
 } from '../../models/projects/catalogue';
 import { verifiedProjects } from './catalogue';
 import { requireProjectRow, toFullProject } from './views';
-
-const MAX_PINS = 200;
 
 export const sortKeySchema = z.object({ rank: z.number(), id });
 

@@ -13,11 +13,14 @@ export {
   showProjectToAgent,
   sortKeySchema,
 } from './browsing';
+export { makeBuyerCard } from './buyerCards';
 export { verifiedProjects } from './catalogue';
 export { showProjectToStaff } from './changes';
+export { saveCostRates, showCostRates } from './costRates';
 export { confirmPrices, createProject, editProject, listProjectsForStaff } from './editing';
 export type { ProjectEvents } from './events';
 export { addPicture, orderPhotos, removeProjectFile, setBrochure } from './gallery';
+export { describeCatalogue } from './phoneCopy';
 export { PROJECT_FOLDER, storeBrochure, storePicture } from './pictures';
 export { describeRegister, importRegister } from './registerImport';
 export { importSheet } from './sheetImport';
