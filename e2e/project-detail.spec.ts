@@ -1,11 +1,9 @@
 import { transact } from '../backend/src/database';
 import { replaceRegister } from '../backend/src/models/projects/register';
-import { addLockedLead } from '../backend/src/testing/fixtures';
+import { addAgent, addLockedLead, addProject } from '../backend/src/testing/fixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
-import { addCatalogue, card, checkbox } from './projects';
+import { addCatalogue, card, checkbox, detailOf, group, SMALL_PHONE } from './projects';
 
-const detailOf = ({ id }) => `/projects/project-detail?id=${id}`;
-const group = (page, name) => page.getByRole('group', { name, exact: true });
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
 /** Notes the addresses that the app hands to other apps, without opening them. */
@@ -37,6 +35,7 @@ test('a project shows what can be checked, calculates any price, and shares no c
     'Rated 10 Dec 2026',
     '3 Nov 2026',
     '31 Dec 2028',
+    'No date recorded',
     entry.name,
     entry.promoter,
   ])
@@ -53,6 +52,10 @@ test('a project shows what can be checked, calculates any price, and shares no c
   await expect(sum).toHaveText(
     "Midpoint of ₹80 L – ₹90 L₹85,00,000Project's commission× 2%Your share× 70%You earn₹1,19,000",
   );
+  await expect(page.getByRole('radiogroup', { name: 'Earning on' }).getByRole('radio')).toHaveText([
+    '2 BHK',
+    '3 BHK',
+  ]);
   await page.getByRole('radio', { name: '3 BHK' }).click();
   await expect(sum).toContainText('₹1,82,000');
   await page.getByLabel('Any unit price', { exact: true }).fill('74.82');
@@ -78,6 +81,7 @@ test('a project shows what can be checked, calculates any price, and shares no c
   await expectAccessible(page, 'project-share');
   await button(page, 'Copy').click();
   await expect.poll(() => clipboard(page)).toMatch(/^Alder Heights\n[^]*2 BHK, 900 sq ft: ₹80\sL/);
+  expect(await clipboard(page)).toContain(`${alder.regulator_id}\nCheck it at https://rera.karnataka.gov.in`);
   expect(await clipboard(page)).not.toMatch(/commission|earn|%|1,19,000|1\.19/i);
 
   await page.getByTestId('gallery').hover();
@@ -93,6 +97,46 @@ test('a project shows what can be checked, calculates any price, and shares no c
 
   await button(page, 'Register a client').click();
   await expect(page).toHaveURL(new RegExp(`register-client\\?project_id=${alder.id}`));
+});
+
+test('configurations group under their type, and one that sells out is not quoted', async ({
+  service,
+  openApp,
+}) => {
+  const unit = (label, carpet_sqft, price_min) => ({
+    type: '3 BHK',
+    label,
+    carpet_sqft,
+    price_min,
+    price_max: price_min + 1_000_000,
+    sold_out: false,
+  });
+  const configurations = [
+    unit('3 BHK + 2 Toilet', 1100, 11_000_000),
+    unit('3 BHK + 3 Toilet + Study', 1400, 15_000_000),
+  ];
+  const project = await addProject(service, {
+    configurations,
+    rera_valid_until: '2099-06-30',
+    payout_days: 45,
+  });
+  const page = await openApp(await addAgent(service), { path: detailOf(project), viewport: SMALL_PHONE });
+  await expect(group(page, '3 BHK')).toContainText(/2 Toilet.*You earn ₹1,61,000.*Study.*You earn ₹2,17,000/);
+  await expect(page.getByText('30 Jun 2099')).toBeVisible();
+  await expect(group(page, 'The sum')).toContainText(/₹1,61,000.*45 days/);
+  await group(page, '3 BHK').scrollIntoViewIfNeeded();
+  await expectAccessible(page, 'project-units');
+
+  const sellOut = (count) =>
+    service.admin.api('PATCH /ops/projects/{id}', {
+      params: { id: project.id },
+      body: { configurations: configurations.map((one, at) => ({ ...one, sold_out: at < count })) },
+    });
+  await sellOut(1);
+  await expect(group(page, 'The sum')).toContainText('₹2,17,000');
+  await sellOut(2);
+  await expect(page.getByText('Everything here is sold out')).toBeVisible();
+  await expect(page.getByText('You earn')).toHaveCount(0);
 });
 
 test("an unverified project opens only through the agent's own lead, with a warning", async ({

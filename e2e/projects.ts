@@ -57,6 +57,8 @@ export async function addCatalogue(service) {
   return { agent, alder, birch, cedar, dune, unverified };
 }
 
+export const detailOf = ({ id }) => `/projects/project-detail?id=${id}`;
+export const group = (page, name) => page.getByRole('group', { name, exact: true });
 export const cards = (page) => page.getByTestId('project card').filter({ visible: true });
 export const card = (page, name) => cards(page).filter({ hasText: name });
 export const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
@@ -72,3 +74,5 @@ export function expectListed(page, names) {
     );
   return expect.poll(listed).toBe(names);
 }
+
+export const SMALL_PHONE = { width: 360, height: 640 };

@@ -1,24 +1,22 @@
-import type { Failure } from '@rel/domain/failure';
-import type { AgentProject, ListedProject, Project } from '@rel/domain/schemas/project';
-import {
-  type InfiniteData,
-  type Query,
-  type QueryClient,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type Failure, notFound } from '@rel/domain/failure';
+import { istDay } from '@rel/domain/rules/ist';
+import { lapseReason } from '@rel/domain/rules/regulator';
+import { localityMedians } from '@rel/domain/rules/projectStatistics';
+import type { AgentProject, Project } from '@rel/domain/schemas/project';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { api } from '../services/api';
+import { CATALOGUE_KEY, dropCard, markSaved, type Saving, SAVING_KEY } from '../services/catalogue/sync';
 import { OFFLINE_MESSAGE, useConnection } from '../stores/connection';
 import { showSnackbar } from '../stores/snackbar';
-import { useApiQuery } from './useApi';
+import { useApiQuery, useNow } from './useApi';
+import { type KeptProjects, useCatalogue } from './useCatalogue';
 
-type Listing = { items: ListedProject[] };
-type ProjectReply = Listing | InfiniteData<Listing> | AgentProject;
 type Details = Omit<AgentProject, keyof Project | 'saved'>;
 
 export type CachedUnit = Project['configurations'][number] & { locality_median_per_sqft?: number | null };
 
-/** A whole project, or as much of it as a list held. */
+/** A whole project, or as much of it as its card holds. */
 export type CachedProject = Omit<Project, 'configurations'> &
   Partial<Details> & { configurations: CachedUnit[]; saved: boolean };
 
@@ -30,72 +28,90 @@ export interface ProjectQuery {
   refetch(): Promise<unknown>;
 }
 
-const ROUTES: unknown[] = ['GET /projects', 'GET /projects/map', 'GET /projects/{id}'];
+const NOT_LISTED = notFound('Project');
 
-/** Newest first. */
-function cachedReplies(cache: QueryClient): { query: Query; reply: ProjectReply }[] {
-  return cache
-    .getQueryCache()
-    .findAll({ predicate: ({ queryKey, state }) => ROUTES.includes(queryKey[0]) && state.data !== undefined })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map((query) => ({ query, reply: query.state.data as ProjectReply }));
+/** A card's facts, over whatever else an older reply knew. */
+function fromCard(
+  card: Project,
+  older: AgentProject | undefined,
+  kept: KeptProjects,
+): Omit<CachedProject, 'saved'> {
+  const medianOf = kept.whole
+    ? localityMedians(kept.cards, card)
+    : (type: string) => older?.configurations.find((unit) => unit.type === type)?.locality_median_per_sqft;
+  return {
+    ...older,
+    ...card,
+    photos: older && older.photos[0] === card.photos[0] ? older.photos : card.photos,
+    configurations: card.configurations.map((unit) => ({
+      ...unit,
+      locality_median_per_sqft: medianOf(unit.type),
+    })),
+  };
 }
 
-function projectsIn(reply: ProjectReply): CachedProject[] {
-  if ('pages' in reply) return reply.pages.flatMap(projectsIn);
-  return 'items' in reply ? reply.items : [reply];
-}
-
-/** Until its own reply comes, and offline, a project is shown from the list that it was opened from. */
+/** A project from its own reply or from its card on the phone, whichever is newer. */
 export function useProject(id: string | undefined): ProjectQuery {
-  const cache = useQueryClient();
-  const { data, dataUpdatedAt, error, isPaused, refetch } = useApiQuery(
+  const today = istDay(useNow());
+  const { data: kept, dataUpdatedAt: checkedAt, restoring } = useCatalogue();
+  const {
+    data: reply,
+    dataUpdatedAt,
+    error,
+    errorUpdatedAt,
+    isPaused,
+    refetch,
+  } = useApiQuery(
     'GET /projects/{id}',
     { params: { id: id ?? '' } },
     { offline: true, enabled: Boolean(id) },
   );
-  const own = { data, dataUpdatedAt, error, isPaused, refetch };
-  if (data || !id) return own;
-  for (const { query, reply } of cachedReplies(cache)) {
-    const listed = projectsIn(reply).find((project) => project.id === id);
-    if (listed) return { ...own, data: listed, dataUpdatedAt: query.state.dataUpdatedAt };
-  }
-  return own;
-}
+  const refused = error?.status === 404;
+  const card = useMemo(() => kept?.cards.find((one) => one.id === id), [kept, id]);
+  const cardIsNewer = card !== undefined && checkedAt > (refused ? errorUpdatedAt : dataUpdatedAt);
 
-type Saving = Pick<CachedProject, 'id' | 'saved'>;
+  const revoked = card !== undefined && !cardIsNewer && (refused || reply?.verified === false);
+  useEffect(() => {
+    if (revoked && id) dropCard(id);
+  }, [revoked, id]);
 
-function markSaved(cache: QueryClient, { id, saved }: Saving): void {
-  const mark = (reply: ProjectReply | ListedProject): object => {
-    if ('pages' in reply) return { ...reply, pages: reply.pages.map(mark) };
-    if ('items' in reply) return { ...reply, items: reply.items.map(mark) };
-    return reply.id === id ? { ...reply, saved } : reply;
+  const data = useMemo(() => {
+    const project = kept && card && cardIsNewer ? fromCard(card, reply, kept) : reply;
+    // The stored cards may yet say that it was revoked.
+    if (!project || restoring) return undefined;
+    const saved = kept ? kept.savedIds.has(project.id) : Boolean(reply?.saved);
+    return { ...project, saved, verified: project.verified && !lapseReason(project, today) };
+  }, [kept, card, cardIsNewer, reply, restoring, today]);
+
+  if (cardIsNewer)
+    return { data, dataUpdatedAt: checkedAt, error: refused ? null : error, isPaused, refetch };
+  const knownGone = !reply && kept?.whole && (isPaused || error?.retryable);
+  return {
+    data,
+    dataUpdatedAt,
+    error: knownGone ? NOT_LISTED : error,
+    isPaused: isPaused && !restoring,
+    refetch,
   };
-  for (const { query, reply } of cachedReplies(cache))
-    if (projectsIn(reply).some((project) => project.id === id))
-      cache.setQueryData(query.queryKey, mark(reply), { updatedAt: query.state.dataUpdatedAt });
 }
 
 /** Saves or unsaves a project with an optimistic update, rolled back on failure. */
 export function useToggleSaved(): (project: Saving) => void {
   const cache = useQueryClient();
   const { mutate } = useMutation<unknown, Failure, Saving>({
+    mutationKey: SAVING_KEY,
     // One at a time, so that a quick second tap cannot overtake the first.
     scope: { id: 'saved projects' },
     networkMode: 'always',
     mutationFn: ({ id, saved }) =>
       api(saved ? 'PUT /projects/{id}/saved' : 'DELETE /projects/{id}/saved', { params: { id } }),
-    onMutate: (wanted) => markSaved(cache, wanted),
+    onMutate: markSaved,
     onError({ message }, { id, saved }) {
-      markSaved(cache, { id, saved: !saved });
+      markSaved({ id, saved: !saved });
       showSnackbar(`${saved ? 'Not saved' : 'Still saved'}. ${message}`);
     },
-    onSuccess(_reply, wanted) {
-      // Set again, since a fetch that was in flight may have restored the old value.
-      if (cache.isMutating() === 1) markSaved(cache, wanted);
-      for (const route of ROUTES)
-        void cache.invalidateQueries({ queryKey: [route, { query: { saved: 'true' } }] });
-    },
+    // This also cancels a fetch in flight, which could bring back the old value.
+    onSuccess: () => void cache.invalidateQueries({ queryKey: CATALOGUE_KEY }),
   });
   return ({ id, saved }) =>
     useConnection.getState().online ? mutate({ id, saved: !saved }) : showSnackbar(OFFLINE_MESSAGE);

@@ -3,6 +3,7 @@ import { IsRestoringProvider, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { Portal } from 'react-native-paper';
+import { BackgroundCatalogue } from '../components/BackgroundCatalogue';
 import { OfflinePill } from '../components/common/OfflinePill';
 import { useLeadSync } from '../hooks/useLeadSync';
 import { usePalette } from '../hooks/usePalette';
@@ -38,6 +39,7 @@ function Background(): ReactElement | null {
     <>
       <OfferHost />
       <BackgroundSync />
+      <BackgroundCatalogue afterMs={PRELOAD_AFTER_MS} />
     </>
   );
 }

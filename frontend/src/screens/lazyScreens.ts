@@ -14,6 +14,7 @@ export { default as Chat } from './leads/Chat';
 export { default as LeadDetail } from './leads/LeadDetail';
 export { default as LeadsList } from './leads/LeadsList';
 export { default as Profile } from './accounts/profile/Profile';
+export { default as CatalogueSync } from './projects/CatalogueSync';
 export { default as CompareProjects } from './projects/CompareProjects';
 export { default as ProjectDetail } from './projects/ProjectDetail';
 export { default as ProjectPictures } from './projects/ProjectPictures';

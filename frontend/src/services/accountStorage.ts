@@ -21,7 +21,9 @@ export function accountStorage(agentId: string): AccountStorage {
   };
 }
 
-export async function eraseAccount(agentId: string): Promise<void> {
+export async function eraseAccount(agentId: string, namesStartingWith = ''): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(`${PREFIX}${agentId}:`)));
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => key.startsWith(`${PREFIX}${agentId}:${namesStartingWith}`)),
+  );
 }

@@ -2,11 +2,6 @@ import type { Point } from '@rel/domain/rules/geo';
 import { Linking, Platform } from 'react-native';
 import { showSnackbar } from '../stores/snackbar';
 
-/** Opens in any phone's maps app or browser, so it suits a message. */
-export function mapsLink({ lat, lng }: Point): string {
-  return `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
-}
-
 /** Hands the coordinates, and nothing else, to the phone's maps app. */
 export async function openDirections({ lat, lng }: Point): Promise<void> {
   const spot = `${lat},${lng}`;

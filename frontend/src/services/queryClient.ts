@@ -1,19 +1,28 @@
 import { QUERY_DEFAULTS } from '@rel/domain/client/queries';
+import { Failure } from '@rel/domain/failure';
 import { DAY } from '@rel/domain/rules/ist';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import { accountStorage } from './accountStorage';
+import { accountStorage, eraseAccount } from './accountStorage';
 
-const STORAGE_NAME = 'queries';
+/** Starts the name of every stored row that can be fetched again. */
+export const CACHE_NAME = 'queries';
 /** Change it when a persisted reply changes shape, so that an update drops the old ones. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 const KEEP_FOR = 21 * DAY;
 // Android reads at most 2 MB in one entry.
 const CHARACTERS_PER_ROUTE = 250_000;
 const PAGES_PER_LIST = 10;
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // What the server says is gone must not come back from the cache, offline or after a restart.
+    onError(error, query): void {
+      if (error instanceof Failure && error.status === 404)
+        query.setState({ data: undefined, dataUpdatedAt: 0 });
+    },
+  }),
   defaultOptions: { queries: { ...QUERY_DEFAULTS, gcTime: KEEP_FOR } },
 });
 
@@ -46,7 +55,7 @@ export function createPersistOptions(agentId: string): Omit<PersistQueryClientOp
   return {
     persister: createAsyncStoragePersister({
       storage: accountStorage(agentId),
-      key: STORAGE_NAME,
+      key: CACHE_NAME,
       serialize,
     }),
     maxAge: KEEP_FOR,
@@ -58,5 +67,5 @@ export function createPersistOptions(agentId: string): Omit<PersistQueryClientOp
 }
 
 export function clearPersistedQueries(agentId: string): Promise<void> {
-  return accountStorage(agentId).removeItem(STORAGE_NAME);
+  return eraseAccount(agentId, CACHE_NAME);
 }

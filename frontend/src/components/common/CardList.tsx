@@ -9,8 +9,24 @@ import { usePullToRefresh } from './Page';
 import { QueryView } from './QueryView';
 import { Skeleton } from './Skeleton';
 
+/** What a list needs of its pages, so that items found on the phone can stand in for them. */
+export type ListPages<Item> = Pick<
+  Pages<Item>,
+  | 'items'
+  | 'error'
+  | 'isPaused'
+  | 'hasNextPage'
+  | 'isFetching'
+  | 'isFetchingNextPage'
+  | 'isFetchNextPageError'
+> & {
+  data: unknown;
+  refetch(): Promise<unknown>;
+  fetchNextPage(options?: { cancelRefetch: boolean }): unknown;
+};
+
 interface CardListProps<Item> {
-  pages: Pages<Item, unknown>;
+  pages: ListPages<Item>;
   renderCard(item: Item): ReactElement;
   empty: EmptyViewProps;
   header?: ReactElement;

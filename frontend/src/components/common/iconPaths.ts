@@ -4,6 +4,7 @@ import * as mdi from '@mdi/js';
 export const ICON_PATHS = {
   account: mdi.mdiAccount,
   'account-circle-outline': mdi.mdiAccountCircleOutline,
+  'account-eye-outline': mdi.mdiAccountEyeOutline,
   'account-group': mdi.mdiAccountGroup,
   'account-group-outline': mdi.mdiAccountGroupOutline,
   'account-outline': mdi.mdiAccountOutline,

@@ -11,7 +11,7 @@ import { type CanvasProps, CLOSEST_ZOOM } from './pins';
 
 const WIDEST_ZOOM = 8;
 /** A chosen pin is kept this far from the bottom, where its card may stand. */
-const ROOM_FOR_CARD = 210;
+const ROOM_FOR_CARD = 260;
 const MARGIN = { x: 48, y: 28 };
 const LONE_PIN_ZOOM = { tiles: 14, plain: 11.5 };
 

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { millis, formatIstDateTime } from '@rel/domain/rules/ist';
 import { CHAT_DISCLOSURE } from '@rel/domain/rules/leadWork';
 import type { Palette } from '@rel/domain/palette';
+import type { BuyerCard } from '@rel/domain/schemas/buyerCard';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,7 @@ import { useLead } from '../../hooks/useLeads';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/params';
 import { RADIUS, SPACE } from '../../styles/theme';
+import type { BuyerCardView } from '../projects/buyer/BuyerCardView';
 import type { Composer } from './Composer';
 
 const AGENT = { id: 'agent' };
@@ -42,16 +44,18 @@ function chatTheme(palette: Palette): Theme {
   };
 }
 
-function toBubble({ id, sender, text, created_at }: Message): MessageType.Text {
-  return { id, type: 'text', author: { id: sender }, text, createdAt: millis(created_at) };
+function toBubble({ id, sender, text, project, created_at }: Message): MessageType.Text | MessageType.Custom {
+  const bubble = { id, author: { id: sender }, createdAt: millis(created_at) };
+  return project ? { ...bubble, type: 'custom', metadata: project } : { ...bubble, type: 'text', text };
 }
 
-type ThreadProps = ScreenProps<'Chat'> & { composer: typeof Composer };
+type ThreadProps = ScreenProps<'Chat'> & { composer: typeof Composer; projectCard: typeof BuyerCardView };
 
 export default function ChatThread({
   navigation,
   route,
   composer: MessageComposer,
+  projectCard: ProjectCard,
 }: ThreadProps): ReactElement {
   const { id } = route.params;
   const palette = usePalette();
@@ -95,6 +99,9 @@ export default function ChatThread({
               messages={thread.items.map(toBubble)}
               theme={chatTheme(palette)}
               usePreviewData={false}
+              renderCustomMessage={({ metadata }, width) => (
+                <ProjectCard card={metadata as BuyerCard} width={width} />
+              )}
               customDateHeaderText={(at) => formatIstDateTime(at, now)}
               // Not `onEndReached`: the library ignores it for good when a fast scroll lands on the very end.
               flatListProps={{ ListFooterComponent: earlier, ListEmptyComponent: emptyThread }}

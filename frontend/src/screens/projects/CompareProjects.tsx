@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePalette } from '../../hooks/usePalette';
 import { type CachedProject, useProject } from '../../hooks/useProject';
 import type { ScreenProps } from '../../navigation/params';
+import { useEarningsHidden } from '../../stores/buyerMode';
 import { RADIUS, READING_WIDTH, SPACE } from '../../styles/theme';
 import { compare, type ComparedRow } from './comparison';
 import { LastUpdated } from './parts/LastUpdated';
@@ -78,6 +79,7 @@ export default function CompareProjects({
   route: { params },
   navigation,
 }: ScreenProps<'CompareProjects'>): ReactElement {
+  const earningsHidden = useEarningsHidden();
   const ids = [...new Set(params?.ids?.split(',').filter(Boolean))];
   const requested = [useProject(ids[0]), useProject(ids[1]), useProject(ids[2])].slice(0, ids.length);
   const listed = requested.filter(({ error }) => error?.retryable !== false);
@@ -118,7 +120,7 @@ export default function CompareProjects({
             text="A project that you picked is no longer listed."
           />
         )}
-        {compare(projects).map(({ title, rows }) => (
+        {compare(projects, earningsHidden).map(({ title, rows }) => (
           <Card key={title} style={styles.section}>
             <Text variant="titleMedium" role="heading" aria-level={2} bold style={styles.inset}>
               {title}

@@ -1,4 +1,5 @@
-import { type ReactElement, useLayoutEffect } from 'react';
+import { toBuyerCard } from '@rel/domain/rules/buyerCard';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BottomBar } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
@@ -14,39 +15,57 @@ import { usePalette } from '../../hooks/usePalette';
 import { type CachedProject, useProject } from '../../hooks/useProject';
 import type { ScreenProps } from '../../navigation/params';
 import { openDirections } from '../../services/directions';
+import { useEarningsHidden } from '../../stores/buyerMode';
+import { useIsShortlisted } from '../../stores/shortlist';
 import { READING_WIDTH, SPACE } from '../../styles/theme';
-import { ActionTiles } from './detail/ActionTiles';
+import { CostSheetForm } from './buyer/CostSheetForm';
+import { SendSheet } from './buyer/SendSheet';
+import { useCostDraft } from './buyer/useCostDraft';
+import { ActionTiles, type BuyerAction } from './detail/ActionTiles';
 import { EarningCalculator } from './detail/EarningCalculator';
 import { PriceList } from './detail/PriceList';
 import { ProjectHeader } from './detail/ProjectHeader';
 import { Registration } from './detail/Registration';
 import { ScoreFactors } from './detail/ScoreFactors';
+import { ShareSheet } from './detail/ShareSheet';
+import { BuyerModeSwitch } from './parts/BuyerModeSwitch';
 import { CompareButton } from './parts/CompareTray';
 import { LastUpdated } from './parts/LastUpdated';
 import { SaveButton } from './parts/SaveButton';
-import { useIsShortlisted } from './shortlist';
 
 function Sections({ project, paused }: { project: CachedProject; paused: boolean }): ReactElement {
+  const earningsHidden = useEarningsHidden();
+  // Held here, so that closing a sheet loses nothing that was typed.
+  const draft = useCostDraft(project);
+  const costSheet = draft?.valid ? draft.sheet : null;
+  const [sheet, setSheet] = useState<BuyerAction | 'share costs'>();
+  const close = (): void => setSheet(undefined);
+
+  function openCostSheet(label: string): void {
+    draft?.chooseUnit(label);
+    setSheet('cost');
+  }
+
   return (
     <>
       {!project.verified && (
         <Callout
           tone="error"
           icon="alert-outline"
-          text="This project is not verified now. You see it because one of your leads is for it, and it takes no new clients."
+          text="This project is not verified now, and takes no new clients."
         />
       )}
       <ProjectHeader project={project} />
-      <ActionTiles project={project} />
-      {paused && !project.priced_at && (
+      <ActionTiles project={project} onOpen={setSheet} />
+      {paused && !project.floor_plans && (
         <Callout
           tone="neutral"
           icon="wifi-off"
           text="Floor plans, the score's factors and the register's entry will load when you are back online."
         />
       )}
-      <PriceList project={project} />
-      <EarningCalculator project={project} />
+      <PriceList project={project} onCostSheet={openCostSheet} />
+      {!earningsHidden && <EarningCalculator project={project} />}
       <ScoreFactors project={project} />
       <Registration project={project} />
       <Card title={project.locality} icon="map-marker-outline">
@@ -58,6 +77,24 @@ function Sections({ project, paused }: { project: CachedProject; paused: boolean
           onPress={() => void openDirections(project)}
         />
       </Card>
+      {sheet === 'cost' && (
+        <CostSheetForm
+          draft={draft}
+          onShare={() => setSheet('share costs')}
+          onSend={project.verified ? () => setSheet('send') : undefined}
+          onClose={close}
+        />
+      )}
+      {sheet === 'send' && (
+        <SendSheet
+          project={project}
+          costSheet={costSheet}
+          onShare={() => setSheet('share costs')}
+          onClose={close}
+        />
+      )}
+      {sheet === 'share' && <ShareSheet card={toBuyerCard(project, null)} onClose={close} />}
+      {sheet === 'share costs' && <ShareSheet card={toBuyerCard(project, costSheet)} onClose={close} />}
     </>
   );
 }
@@ -75,7 +112,12 @@ export default function ProjectDetail({
   useLayoutEffect(() => {
     navigation.setOptions({
       ...(project && { title: project.name }),
-      headerRight: () => project?.verified && <SaveButton project={project} color={onHeader} />,
+      headerRight: () => (
+        <Row style={styles.header}>
+          <BuyerModeSwitch />
+          {project?.verified && <SaveButton project={project} color={onHeader} />}
+        </Row>
+      ),
     });
   }, [navigation, project, onHeader]);
 
@@ -116,6 +158,7 @@ export default function ProjectDetail({
 }
 
 const styles = StyleSheet.create({
+  header: { gap: 0 },
   register: { flexGrow: 1 },
   actions: { width: '100%', maxWidth: READING_WIDTH, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 });

@@ -1,6 +1,7 @@
 import { type ReactElement, useLayoutEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/common/Icon';
+import { Row } from '../../components/common/Row';
 import { Text } from '../../components/common/Text';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/params';
@@ -11,7 +12,8 @@ import { FilterSheet } from './filters/FilterSheet';
 import { ResultsList } from './list/ResultsList';
 import { ResultsMap } from './list/ResultsMap';
 import { SortSheet } from './list/SortSheet';
-import { useFacets, useResults } from './list/useResults';
+import { useResults } from './list/useResults';
+import { BuyerModeSwitch } from './parts/BuyerModeSwitch';
 import { CompareTray } from './parts/CompareTray';
 import { Touchable } from './parts/Touchable';
 
@@ -21,23 +23,25 @@ const COVERED = { 'aria-hidden': true, inert: true };
 export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>): ReactElement {
   const { onHeader, ground } = usePalette();
   const results = useResults();
-  // Prefetched, so that the filter sheet opens complete, even offline.
-  useFacets();
+  const roomy = useWindowDimensions().width >= 360;
   const [onMap, setOnMap] = useState(false);
   const [sheet, setSheet] = useState<FacetKey[] | 'sort'>();
 
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <Touchable onPress={() => setOnMap(!onMap)} style={styles.switch}>
-          <Icon name={onMap ? 'view-agenda-outline' : 'map-outline'} size={20} color={onHeader} />
-          <Text variant="labelLarge" bold style={{ color: onHeader }}>
-            {onMap ? 'List' : 'Map'}
-          </Text>
-        </Touchable>
+        <Row style={styles.actions}>
+          <BuyerModeSwitch labelled={roomy} />
+          <Touchable onPress={() => setOnMap(!onMap)} style={styles.switch}>
+            <Icon name={onMap ? 'view-agenda-outline' : 'map-outline'} size={20} color={onHeader} />
+            <Text variant="labelLarge" bold style={{ color: onHeader }}>
+              {onMap ? 'List' : 'Map'}
+            </Text>
+          </Touchable>
+        </Row>
       ),
     });
-  }, [navigation, onMap, onHeader]);
+  }, [navigation, onMap, onHeader, roomy]);
 
   function open(which: typeof sheet): void {
     Keyboard.dismiss();
@@ -86,5 +90,6 @@ export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>
 const styles = StyleSheet.create({
   fill: { flex: 1 },
 
-  switch: { paddingHorizontal: SPACE.md, gap: 6 },
+  actions: { gap: 0 },
+  switch: { paddingLeft: SPACE.sm, paddingRight: SPACE.md, gap: 6 },
 });

@@ -1,8 +1,8 @@
 import { millis, formatIstMonth } from '@rel/domain/rules/ist';
-import { rupees } from '@rel/domain/rules/money';
+import { groupDigits, rupees } from '@rel/domain/rules/money';
 import { SCORE_FACTORS } from '@rel/domain/rules/projects';
 import type { CachedProject, CachedUnit } from '../../hooks/useProject';
-import { earningLabel, isSoldOut, formatPrices, spanOf, squareFeet } from './format';
+import { earningLabel, isSoldOut, formatPrices, type Span, spanOf, spanOfUnits, typesOf } from './format';
 
 /** `rank` is higher for the better value, and absent where nothing can be ranked. */
 interface Value {
@@ -18,6 +18,11 @@ export interface ComparedRow {
 const NOTHING: Value = { text: '—' };
 const SOLD_OUT: Value = { text: 'Sold out' };
 
+const [EARNING, COMMISSION] = ['You earn', 'Commission'];
+
+const priceOf = (span: Span): Value => ({ text: formatPrices(span), rank: -span.price_min });
+const earningOf = (span: Span): Value => ({ text: earningLabel(span), rank: span.earning_max });
+
 function row(label: string, values: Value[]): ComparedRow {
   const ranks = values.flatMap(({ rank }) => rank ?? []);
   const top = Math.max(...ranks);
@@ -25,60 +30,69 @@ function row(label: string, values: Value[]): ComparedRow {
   return { label, cells: values.map(({ text, rank }) => ({ text, best: differs && rank === top })) };
 }
 
+function rangeOf(values: number[], format: (value: number) => string): string {
+  return [...new Set([Math.min(...values), Math.max(...values)])].map(format).join(' – ');
+}
+
+/** A project may sell several configurations of the type, so a cell covers all that are on sale. */
 function unitRows(projects: CachedProject[], type: string): ComparedRow[] {
-  const units = projects.map(({ configurations }) => configurations.find((unit) => unit.type === type));
-  const each = (value: (unit: CachedUnit) => Value, ifSoldOut = NOTHING): Value[] =>
-    units.map((unit) => (!unit ? NOTHING : unit.sold_out ? ifSoldOut : value(unit)));
+  const each = (value: (units: CachedUnit[]) => Value, ifSoldOut = NOTHING): Value[] =>
+    projects.map(({ configurations }) => {
+      const units = configurations.filter((unit) => unit.type === type);
+      const onSale = units.filter(({ sold_out }) => !sold_out);
+      return onSale.length ? value(onSale) : units.length ? ifSoldOut : NOTHING;
+    });
   return [
     row(
       'Price',
-      each((unit) => ({ text: formatPrices(unit), rank: -unit.price_min }), SOLD_OUT),
+      each((units) => priceOf(spanOfUnits(units)), SOLD_OUT),
     ),
     row(
       'Carpet area',
-      each(({ carpet_sqft }) => ({ text: squareFeet(carpet_sqft), rank: carpet_sqft })),
+      each((units) => {
+        const areas = units.map(({ carpet_sqft }) => carpet_sqft);
+        return { text: `${rangeOf(areas, groupDigits)} sq ft`, rank: Math.max(...areas) };
+      }),
     ),
     row(
       'Price per sq ft',
-      each(({ price_per_sqft }) => ({ text: rupees(price_per_sqft), rank: -price_per_sqft })),
+      each((units) => {
+        const rates = units.map(({ price_per_sqft }) => price_per_sqft);
+        return { text: rangeOf(rates, rupees), rank: -Math.min(...rates) };
+      }),
     ),
     row(
-      'You earn',
-      each(({ est_earning }) => ({ text: rupees(est_earning), rank: est_earning })),
+      EARNING,
+      each((units) => earningOf(spanOfUnits(units))),
     ),
   ];
 }
 
 /** The comparison's sections, with the best value of each row marked unless all are equal. */
-export function compare(projects: CachedProject[]): { title: string; rows: ComparedRow[] }[] {
+export function compare(
+  projects: CachedProject[],
+  earningsHidden: boolean,
+): { title: string; rows: ComparedRow[] }[] {
   const across = (label: string, value: (project: CachedProject) => Value): ComparedRow =>
     row(label, projects.map(value));
   const onSale =
-    (value: (span: ReturnType<typeof spanOf>) => Value) =>
+    (value: (span: Span) => Value) =>
     (project: CachedProject): Value =>
       isSoldOut(project) ? SOLD_OUT : value(spanOf(project));
-  const types = [
-    ...new Set(projects.flatMap(({ configurations }) => configurations.map(({ type }) => type))),
-  ];
+  const types = typesOf(projects.flatMap(({ configurations }) => configurations));
   const factors = SCORE_FACTORS.map(({ key, label }) =>
     across(label, ({ score_factors: marks }) =>
       marks ? { text: String(marks[key]), rank: marks[key] } : NOTHING,
     ),
   );
-  return [
+  const sections = [
     {
       title: 'At a glance',
       rows: [
         across('Score', ({ score }) => ({ text: String(score), rank: score })),
-        across(
-          'Price',
-          onSale((span) => ({ text: formatPrices(span), rank: -span.price_min })),
-        ),
-        across(
-          'You earn',
-          onSale((span) => ({ text: earningLabel(span), rank: span.earning_max })),
-        ),
-        across('Commission', ({ commission_pct }) => ({ text: `${commission_pct}%`, rank: commission_pct })),
+        across('Price', onSale(priceOf)),
+        across(EARNING, onSale(earningOf)),
+        across(COMMISSION, ({ commission_pct }) => ({ text: `${commission_pct}%`, rank: commission_pct })),
         across('Possession', ({ possession }) => ({
           text: formatIstMonth(possession),
           rank: -millis(possession.slice(0, 7)),
@@ -93,4 +107,7 @@ export function compare(projects: CachedProject[]): { title: string; rows: Compa
       ? [{ title: 'Score factors', rows: factors }]
       : []),
   ];
+  const isShown = ({ label }: ComparedRow): boolean =>
+    !earningsHidden || (label !== EARNING && label !== COMMISSION);
+  return sections.map(({ title, rows }) => ({ title, rows: rows.filter(isShown) }));
 }

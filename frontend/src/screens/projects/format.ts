@@ -1,9 +1,6 @@
-import { formatIstMonth } from '@rel/domain/rules/ist';
 import { groupDigits, rupees, rupeesRange } from '@rel/domain/rules/money';
 import type { ListedProject } from '@rel/domain/schemas/project';
 import type { CachedProject, CachedUnit } from '../../hooks/useProject';
-import { mapsLink } from '../../services/directions';
-import { serverUrl } from '../../services/origin';
 
 export type Span = ListedProject['matching'];
 
@@ -29,12 +26,19 @@ export function unitsOnSale(project: CachedProject): CachedUnit[] {
   return project.configurations.filter((unit) => !unit.sold_out || isSoldOut(project));
 }
 
+export function typesOf(units: CachedUnit[]): string[] {
+  return [...new Set(units.map(({ type }) => type))];
+}
+
 export function spanOf(project: CachedProject): Span {
-  const units = unitsOnSale(project);
+  return spanOfUnits(unitsOnSale(project));
+}
+
+export function spanOfUnits(units: CachedUnit[]): Span {
   const prices = units.flatMap((unit) => [unit.price_min, unit.price_max]);
   const earnings = units.map((unit) => unit.est_earning);
   return {
-    types: units.map((unit) => unit.type),
+    types: typesOf(units),
     price_min: Math.min(...prices),
     price_max: Math.max(...prices),
     earning_min: Math.min(...earnings),
@@ -52,31 +56,14 @@ export function formatPrices({ price_min, price_max }: Pick<Span, 'price_min' | 
 }
 
 /** One figure is exact; only a range is shortened. */
-export function earningLabel({ earning_min, earning_max }: Span): string {
+export function earningLabel({
+  earning_min,
+  earning_max,
+}: Pick<Span, 'earning_min' | 'earning_max'>): string {
   return earning_min === earning_max ? rupees(earning_max) : unbrokenRange(earning_min, earning_max);
 }
 
 export function againstMedian(rate: number, median: number): string {
   const percent = Math.round((Math.abs(rate - median) / median) * 100);
   return percent ? `${percent}% ${rate < median ? 'below' : 'above'}` : 'In line with';
-}
-
-/** What a buyer is sent. It must never hold the commission or an earning. */
-export function buyerSummary(project: CachedProject): string {
-  const units = project.configurations.map(
-    (unit) =>
-      `• ${unit.type}, ${squareFeet(unit.carpet_sqft)}: ${unit.sold_out ? 'sold out' : formatPrices(unit)}`,
-  );
-  return [
-    [project.name, `${project.locality}, by ${project.developer}`],
-    units,
-    [
-      `Possession: ${formatIstMonth(project.possession)}`,
-      project.verified && `RERA number: ${project.regulator_id}`,
-      `Location: ${mapsLink(project)}`,
-      project.brochure && `Brochure: ${serverUrl(project.brochure)}`,
-    ],
-  ]
-    .map((lines) => lines.filter(Boolean).join('\n'))
-    .join('\n\n');
 }

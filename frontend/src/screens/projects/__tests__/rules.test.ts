@@ -1,5 +1,6 @@
+import { buyerCardText, toBuyerCard } from '@rel/domain/rules/buyerCard';
 import { compare } from '../comparison';
-import { againstMedian, buyerSummary, spanOf, formatUnitTypes } from '../format';
+import { againstMedian, spanOf, formatUnitTypes } from '../format';
 import { readPrice, toTypedPrice } from '../parts/typedPrice';
 import { PROJECT } from './sampleProject';
 
@@ -15,7 +16,22 @@ test.each([
   ['0.5 L', 'Crore', 50_000],
 ])('"%s" beside %s is %d rupees', (text, unit, amount) => {
   expect(readPrice({ text, unit })).toEqual({ amount });
-  expect(readPrice(toTypedPrice(amount, unit))).toEqual({ amount });
+  expect(readPrice(toTypedPrice(amount))).toEqual({ amount });
+});
+
+test.each([
+  ['60', 6_000_000],
+  ['90', 9_000_000],
+  ['150', 15_000_000],
+  ['1.2', 12_000_000],
+  ['.9', 9_000_000],
+  ['3', 30_000_000],
+])('"%s" with no unit chosen is %d rupees', (text, amount) => {
+  expect(readPrice({ text })).toEqual({ amount });
+});
+
+test('typing 90 over the "1" of a band up to one crore means lakh', () => {
+  expect(readPrice({ ...toTypedPrice(10_000_000), text: '90' })).toEqual({ amount: 9_000_000 });
 });
 
 test.each(['abc', '-5', '1.2.5', '1,5', '1e3', '1001', '9'.repeat(20)])('"%s" crore is refused', (text) => {
@@ -37,13 +53,13 @@ test("a sold-out configuration adds nothing to a project's prices or earning", (
 });
 
 test('a buyer is not given the RERA number of an unverified project', () => {
-  expect(buyerSummary({ ...PROJECT, verified: false })).not.toContain('RERA');
+  expect(buyerCardText(toBuyerCard({ ...PROJECT, verified: false }, null), String)).not.toMatch(/RERA/i);
 });
 
 test('a comparison marks no best among equals, nor one that nothing on sale contests', () => {
   const onSale = PROJECT.configurations.map((unit) => ({ ...unit, sold_out: false }));
   const rival = { ...PROJECT, score: 90, possession: '2028-12-01', configurations: onSale };
-  const marked = compare([PROJECT, rival]).flatMap(({ title, rows }) =>
+  const marked = compare([PROJECT, rival], false).flatMap(({ title, rows }) =>
     rows.flatMap(({ label, cells }) =>
       cells.flatMap(({ best }, column) => (best ? `${title}, ${label}: ${column}` : [])),
     ),

@@ -23,10 +23,10 @@ export const PROJECT = {
   possession: '2028-12-31',
   commission_pct: 2,
   photos: [],
-  rera_valid_until: null,
   completed: false,
-  priced_at: '2026-12-28T06:00:00.000Z',
+  rera_valid_until: null,
   payout_days: null,
+  priced_at: '2026-12-28T06:00:00.000Z',
   configurations: [
     unit('2 BHK', 900, 8_000_000, 9_000_000, 9444, 119_000, false),
     unit('3 BHK', 1300, 12_000_000, 14_000_000, 10_000, 182_000, true),

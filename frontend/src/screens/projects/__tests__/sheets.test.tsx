@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { toBuyerCard } from '@rel/domain/rules/buyerCard';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -19,7 +20,7 @@ jest.mock('@react-navigation/native', () => ({
 function openSheet({ focused = true } = {}) {
   mockFocused = focused;
   const onClose = jest.fn();
-  renderInApp(<ShareSheet project={PROJECT} onClose={onClose} />);
+  renderInApp(<ShareSheet card={toBuyerCard(PROJECT, null)} onClose={onClose} />);
   return onClose;
 }
 
@@ -46,6 +47,7 @@ test("the phone's share sheet gets the buyer's summary and nothing more", async 
     '',
     'Possession: Dec 2028',
     'RERA number: PRM/KA/RERA/1251/446/PR/190826/008878',
+    'Check it at https://rera.karnataka.gov.in',
     'Location: https://www.google.com/maps/search/?api=1&query=12.9698,77.75',
   ]);
 });

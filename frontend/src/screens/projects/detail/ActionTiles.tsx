@@ -1,18 +1,16 @@
-import { type ReactElement, useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../../../components/common/Icon';
 import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
 import type { CachedProject } from '../../../hooks/useProject';
 import { openDirections } from '../../../services/directions';
-import { serverUrl } from '../../../services/origin';
-import { OFFLINE_MESSAGE, useConnection } from '../../../stores/connection';
-import { showSnackbar } from '../../../stores/snackbar';
+import { toggleShortlisted, useIsShortlisted } from '../../../stores/shortlist';
 import { RADIUS, SPACE } from '../../../styles/theme';
+import { isSoldOut } from '../format';
 import { Touchable } from '../parts/Touchable';
-import { toggleShortlisted, useIsShortlisted } from '../shortlist';
-import { ShareSheet } from './ShareSheet';
+import { openBrochure } from './openBrochure';
 
 interface TileProps {
   icon: IconName;
@@ -42,19 +40,23 @@ function Tile({ icon, label, onPress, checked }: TileProps): ReactElement {
   );
 }
 
-function openBrochure(path: string): void {
-  if (!useConnection.getState().online) return showSnackbar(OFFLINE_MESSAGE);
-  Linking.openURL(serverUrl(path)).catch(() => showSnackbar('No app on this phone opens the brochure'));
-}
+export type BuyerAction = 'cost' | 'send' | 'share';
 
-export function ActionTiles({ project }: { project: CachedProject }): ReactElement {
-  const [sharing, setSharing] = useState(false);
+export function ActionTiles({
+  project,
+  onOpen,
+}: {
+  project: CachedProject;
+  onOpen(action: BuyerAction): void;
+}): ReactElement {
   const picked = useIsShortlisted(project.id);
   const { brochure } = project;
   return (
     <Row wrap style={styles.tiles}>
+      {!isSoldOut(project) && <Tile icon="currency-inr" label="Cost sheet" onPress={() => onOpen('cost')} />}
+      {project.verified && <Tile icon="send" label="Send to a buyer" onPress={() => onOpen('send')} />}
+      <Tile icon="share-variant" label="Share" onPress={() => onOpen('share')} />
       <Tile icon="directions" label="Directions" onPress={() => void openDirections(project)} />
-      <Tile icon="share-variant" label="Share" onPress={() => setSharing(true)} />
       {brochure ? (
         <Tile icon="file-document-outline" label="Brochure" onPress={() => openBrochure(brochure)} />
       ) : null}
@@ -62,9 +64,8 @@ export function ActionTiles({ project }: { project: CachedProject }): ReactEleme
         icon={picked ? 'check' : 'compare-horizontal'}
         label="Compare"
         checked={picked}
-        onPress={() => toggleShortlisted(project)}
+        onPress={() => toggleShortlisted(project.id)}
       />
-      {sharing && <ShareSheet project={project} onClose={() => setSharing(false)} />}
     </Row>
   );
 }
@@ -73,10 +74,10 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    minWidth: 64,
+    flexBasis: '30%',
     flexDirection: 'column',
     borderRadius: RADIUS.card,
     paddingVertical: SPACE.sm,
   },
-  label: { letterSpacing: 0 },
+  label: { letterSpacing: 0, textAlign: 'center' },
 });

@@ -1,4 +1,5 @@
 import { AGENT_SHARE_PCT, computeCommission, rupees, toBasisPoints } from '@rel/domain/rules/money';
+import { countOf } from '@rel/domain/rules/text';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
@@ -8,7 +9,7 @@ import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
 import type { CachedProject } from '../../../hooks/useProject';
 import { RADIUS, SPACE } from '../../../styles/theme';
-import { formatPrices, unitsOnSale } from '../format';
+import { formatPrices } from '../format';
 import { PriceField } from '../parts/PriceField';
 import { readPrice, type TypedPrice } from '../parts/typedPrice';
 
@@ -24,12 +25,18 @@ function Term({ label, value }: { label: string; value: string }): ReactElement 
 }
 
 /** The estimate as a sum that can be checked, for a configuration's midpoint or for any price. */
-export function EarningCalculator({ project }: { project: CachedProject }): ReactElement | null {
+export function EarningCalculator({ project }: { project: CachedProject }): ReactElement {
   const { successTint } = usePalette();
-  const [type, setType] = useState<string>();
-  const [typed, setTyped] = useState<TypedPrice>({ text: '', unit: 'Lakh' });
-  const unit = project.configurations.find((one) => one.type === type) ?? unitsOnSale(project)[0];
-  if (!unit) return null;
+  const [label, setLabel] = useState<string>();
+  const [typed, setTyped] = useState<TypedPrice>({ text: '' });
+  const onSale = project.configurations.filter(({ sold_out }) => !sold_out);
+  const unit = onSale.find((one) => one.label === label) ?? onSale[0];
+  if (!unit)
+    return (
+      <Card title="Your earning" icon="calculator-variant-outline">
+        <Text tone="neutral">Everything here is sold out, so there is nothing to earn on.</Text>
+      </Card>
+    );
   const { amount, error } = readPrice(typed);
   const estimating = amount === undefined && !error;
   const sum = estimating
@@ -49,11 +56,11 @@ export function EarningCalculator({ project }: { project: CachedProject }): Reac
     <Card title="Your earning" icon="calculator-variant-outline">
       <RadioChips
         label="Earning on"
-        options={project.configurations.map((one) => one.type)}
-        value={estimating ? unit.type : null}
+        options={onSale.map((one) => one.label)}
+        value={estimating ? unit.label : null}
         onChange={(chosen) => {
-          setType(chosen);
-          setTyped({ ...typed, text: '' });
+          setLabel(chosen);
+          setTyped({ text: '' });
         }}
       />
       <View role="group" aria-label="The sum" style={styles.sum}>
@@ -66,6 +73,9 @@ export function EarningCalculator({ project }: { project: CachedProject }): Reac
             {error ? '—' : rupees(sum.earning)}
           </Text>
         </Row>
+        {project.payout_days !== null && (
+          <Term label="Usual time from invoice to payout" value={countOf(project.payout_days, 'day')} />
+        )}
       </View>
       <Text variant="bodySmall" tone="neutral">
         {sum.note}

@@ -3,33 +3,51 @@ import { rupees } from '@rel/domain/rules/money';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
-import { Icon } from '../../../components/common/Icon';
 import { Pill } from '../../../components/common/Pill';
 import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePalette } from '../../../hooks/usePalette';
 import type { CachedProject, CachedUnit } from '../../../hooks/useProject';
+import { useEarningsHidden } from '../../../stores/buyerMode';
 import { SPACE } from '../../../styles/theme';
-import { againstMedian, formatPrices, squareFeet } from '../format';
-import { Touchable } from '../parts/Touchable';
+import { againstMedian, formatPrices, squareFeet, typesOf } from '../format';
+import { TextAction } from '../parts/Touchable';
 import { picturesOf } from './Gallery';
 
-function Unit({ project, unit }: { project: CachedProject; unit: CachedUnit }): ReactElement {
-  const { outline, primaryText } = usePalette();
+interface PriceListProps {
+  project: CachedProject;
+  onCostSheet(label: string): void;
+}
+
+function FloorPlanLink({ project, type }: { project: CachedProject; type: string }): ReactElement | null {
   const navigation = useAppNavigation();
-  const { type, sold_out, price_per_sqft: rate, locality_median_per_sqft: median } = unit;
   const plan = picturesOf(project).findIndex(({ planOf }) => planOf === type);
+  if (plan < 0) return null;
   return (
-    <View role="group" aria-label={type} style={[styles.unit, { borderColor: outline }]}>
-      <Row spread wrap style={styles.close}>
-        <Text variant="titleMedium" bold tone={sold_out ? 'neutral' : undefined}>
-          {type}
+    <TextAction
+      icon="floor-plan"
+      label="Floor plan"
+      aria-label={`${type} floor plan`}
+      onPress={() => navigation.navigate('ProjectPictures', { id: project.id, at: String(plan) })}
+    />
+  );
+}
+
+function Unit({ project, unit, onCostSheet }: PriceListProps & { unit: CachedUnit }): ReactElement {
+  const earningsHidden = useEarningsHidden();
+  const { type, label, sold_out, price_per_sqft: rate, locality_median_per_sqft: median } = unit;
+  const tone = sold_out ? 'neutral' : undefined;
+  return (
+    <View style={styles.unit}>
+      {label !== type && (
+        <Text variant="titleSmall" tone={tone}>
+          {label}
         </Text>
-        <Text variant="titleMedium" bold tone={sold_out ? 'neutral' : undefined}>
-          {formatPrices(unit)}
-        </Text>
-      </Row>
+      )}
+      <Text variant="titleMedium" bold tone={tone}>
+        {formatPrices(unit)}
+      </Text>
       <Row spread wrap style={styles.close}>
         <Text tone="neutral">
           {squareFeet(unit.carpet_sqft)}
@@ -40,44 +58,54 @@ function Unit({ project, unit }: { project: CachedProject; unit: CachedUnit }): 
       {median !== undefined && (
         <Text variant="bodySmall" tone="neutral">
           {median === null
-            ? `No other project in ${project.locality} to compare with`
+            ? `Nothing in ${project.locality} to compare with`
             : `${againstMedian(rate, median)} ${project.locality}'s median of ${rupees(median)} per sq ft`}
         </Text>
       )}
       <Row spread wrap style={styles.last}>
         <View>
-          {sold_out ? (
-            <Pill tone="error" label="Sold out" />
-          ) : (
+          {sold_out && <Pill tone="error" label="Sold out" />}
+          {!sold_out && !earningsHidden && (
             <Pill tone="success" label={`You earn ${rupees(unit.est_earning)}`} />
           )}
         </View>
-        {plan >= 0 && (
-          <Touchable
-            aria-label={`${type} floor plan`}
-            onPress={() => navigation.navigate('ProjectPictures', { id: project.id, at: String(plan) })}
-          >
-            <Icon name="floor-plan" size={18} color={primaryText} />
-            <Text variant="labelLarge" tone="primary">
-              Floor plan
-            </Text>
-          </Touchable>
+        {!sold_out && (
+          <TextAction
+            icon="currency-inr"
+            label="Cost sheet"
+            aria-label={`Cost sheet for ${label}`}
+            onPress={() => onCostSheet(label)}
+          />
         )}
       </Row>
     </View>
   );
 }
 
-export function PriceList({ project }: { project: CachedProject }): ReactElement {
+export function PriceList({ project, onCostSheet }: PriceListProps): ReactElement {
+  const { outline } = usePalette();
+  const { configurations, priced_at } = project;
   return (
     <Card title="Configurations and prices" icon="home-city-outline" style={styles.panel}>
-      {project.priced_at ? (
-        <Text variant="bodySmall" tone="neutral">
-          Prices as of {formatIstDate(project.priced_at)}
-        </Text>
-      ) : null}
-      {project.configurations.map((unit) => (
-        <Unit key={unit.type} project={project} unit={unit} />
+      <Text variant="bodySmall" tone="neutral">
+        Prices as of {formatIstDate(priced_at)}
+      </Text>
+      {typesOf(configurations).map((type) => (
+        <View key={type} role="group" aria-label={type} style={[styles.type, { borderColor: outline }]}>
+          <Row spread style={styles.heading}>
+            <Text variant="titleMedium" role="heading" aria-level={3} bold tone="primary">
+              {type}
+            </Text>
+            <FloorPlanLink project={project} type={type} />
+          </Row>
+          {configurations
+            .filter((unit) => unit.type === type)
+            .map((unit, index) => (
+              <View key={unit.label} style={index > 0 && [styles.later, { borderColor: outline }]}>
+                <Unit project={project} unit={unit} onCostSheet={onCostSheet} />
+              </View>
+            ))}
+        </View>
       ))}
     </Card>
   );
@@ -85,7 +113,10 @@ export function PriceList({ project }: { project: CachedProject }): ReactElement
 
 const styles = StyleSheet.create({
   panel: { paddingBottom: SPACE.sm },
-  unit: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 12, gap: 2 },
+  type: { borderTopWidth: StyleSheet.hairlineWidth },
+  heading: { minHeight: 40 },
+  later: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: SPACE.sm },
+  unit: { gap: 2 },
   close: { rowGap: 0 },
   last: { minHeight: 44, rowGap: 0 },
 });

@@ -44,7 +44,7 @@ function RegisterEntry({ project: { register, verified } }: { project: CachedPro
 
 export function Registration({ project }: { project: CachedProject }): ReactElement {
   const { variant, primaryText } = usePalette();
-  const { regulator_id, verified, verified_at, possession } = project;
+  const { regulator_id, verified, verified_at, possession, rera_valid_until, completed } = project;
   return (
     <Card title="RERA registration" icon="shield-check-outline">
       <Row style={[styles.number, { backgroundColor: variant }]}>
@@ -65,6 +65,10 @@ export function Registration({ project }: { project: CachedProject }): ReactElem
       {verified && verified_at ? (
         <DetailRow label="Verified on">{formatIstDate(verified_at)}</DetailRow>
       ) : null}
+      <DetailRow label="Registration valid until">
+        {rera_valid_until ? formatIstDate(rera_valid_until) : 'No date recorded'}
+      </DetailRow>
+      {completed && <DetailRow label="Construction">Completed</DetailRow>}
       <RegisterEntry project={project} />
       <DetailRow label="Possession date">{formatIstDate(possession)}</DetailRow>
     </Card>

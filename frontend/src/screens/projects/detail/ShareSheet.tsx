@@ -1,21 +1,25 @@
+import { buyerCardText } from '@rel/domain/rules/buyerCard';
+import type { BuyerCard } from '@rel/domain/schemas/buyerCard';
 import type { ReactElement } from 'react';
 import { Share, StyleSheet } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
 import { Card } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
-import type { CachedProject } from '../../../hooks/useProject';
+import { serverUrl } from '../../../services/origin';
+import { useEarningsHidden } from '../../../stores/buyerMode';
 import { showSnackbar } from '../../../stores/snackbar';
-import { buyerSummary } from '../format';
+
 import { Sheet } from '../parts/Sheet';
 import { copy } from './copy';
 
 /** Previews the exact text that the buyer will get. */
-export function ShareSheet({ project, onClose }: { project: CachedProject; onClose(): void }): ReactElement {
-  const message = buyerSummary(project);
+export function ShareSheet({ card, onClose }: { card: BuyerCard; onClose(): void }): ReactElement {
+  const earningsHidden = useEarningsHidden();
+  const message = buyerCardText(card, serverUrl);
 
   function send(): void {
-    Share.share({ title: project.name, message }).then(onClose, ({ name }: Error) => {
+    Share.share({ title: card.name, message }).then(onClose, ({ name }: Error) => {
       // A browser reports a share that was called off as an error.
       if (name !== 'AbortError') showSnackbar("Sharing isn't available here. Copy the text instead");
     });
@@ -37,7 +41,9 @@ export function ShareSheet({ project, onClose }: { project: CachedProject; onClo
         </>
       }
     >
-      <Callout tone="success" icon="eye-off-outline" text="Your commission and earning are left out." />
+      {!earningsHidden && (
+        <Callout tone="success" icon="eye-off-outline" text="Your commission and earning are left out." />
+      )}
       <Card>
         <Text selectable>{message}</Text>
       </Card>

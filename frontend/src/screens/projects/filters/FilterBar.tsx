@@ -22,7 +22,7 @@ interface FilterBarProps {
 export function FilterBar({ results, onOpen }: FilterBarProps): ReactElement {
   const { search, setSearch, criteria, updateCriteria, onlySaved, setOnlySaved } = results;
   const palette = usePalette();
-  const narrowPhone = useWindowDimensions().width < 360;
+  const narrowPhone = useWindowDimensions().width < 380;
   const today = istDay(useNow());
   const on = FACET_KEYS.filter((key) => isOn(key, criteria));
   const chip = (key: FacetKey): ReactElement => (

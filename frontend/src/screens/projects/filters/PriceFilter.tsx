@@ -19,7 +19,7 @@ const PAUSE_MS = 700;
 type Typed = Record<'min' | 'max', TypedPrice>;
 
 function toTyped({ price_min, price_max }: Budget): Typed {
-  return { min: toTypedPrice(price_min, 'Lakh'), max: toTypedPrice(price_max, 'Crore') };
+  return { min: toTypedPrice(price_min), max: toTypedPrice(price_max) };
 }
 
 function readBudget(typed: Typed): { budget: Budget; min?: string; max?: string } {

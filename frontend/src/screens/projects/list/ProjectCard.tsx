@@ -10,12 +10,12 @@ import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePalette } from '../../../hooks/usePalette';
+import { toggleShortlisted, useIsShortlisted } from '../../../stores/shortlist';
 import { RADIUS, SPACE } from '../../../styles/theme';
 import { formatPrices, formatUnitTypes } from '../format';
 import { EarningLine } from '../parts/EarningLine';
 import { SaveButton } from '../parts/SaveButton';
 import { Touchable } from '../parts/Touchable';
-import { toggleShortlisted, useIsShortlisted } from '../shortlist';
 
 /** Lower on a short phone, so that a whole card fits on its screen. */
 export function useCoverHeight(): number {
@@ -36,7 +36,7 @@ function CompareCheckbox({ project }: CardProps): ReactElement {
       role="checkbox"
       aria-checked={picked}
       aria-label={`Compare ${project.name}`}
-      onPress={() => toggleShortlisted(project)}
+      onPress={() => toggleShortlisted(project.id)}
     >
       <Icon
         name={picked ? 'checkbox-marked' : 'checkbox-blank-outline'}

@@ -1,20 +1,19 @@
 import type { ListedProject } from '@rel/domain/schemas/project';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../../components/common/CardList';
-import { EmptyView } from '../../../components/common/EmptyView';
-import { Icon } from '../../../components/common/Icon';
-import { Page } from '../../../components/common/Page';
+
 import { Row } from '../../../components/common/Row';
 import { Skeleton } from '../../../components/common/Skeleton';
 import { Text } from '../../../components/common/Text';
-import { usePalette } from '../../../hooks/usePalette';
+
 import { useRowShiftGuard } from '../../../hooks/useRowShiftGuard';
 import { SPACE } from '../../../styles/theme';
 import { projectCount } from '../format';
-import { LastUpdated } from '../parts/LastUpdated';
-import { Touchable } from '../parts/Touchable';
+
+import { TextAction, Touchable } from '../parts/Touchable';
 import { describeEmptyResults } from './emptyResults';
+import { Freshness } from './Freshness';
 import { ProjectCard, useCoverHeight } from './ProjectCard';
 import { SORT_OPTIONS } from './SortSheet';
 import type { Results } from './useResults';
@@ -27,16 +26,15 @@ interface ListProps {
 const renderCard = (project: ListedProject): ReactElement => <ProjectCard project={project} />;
 
 function ResultCount({
-  results: { pages, order, filtered, onlySaved, clear },
+  results: { total, order, filtered, onlySaved, clear },
   onSort,
 }: ListProps): ReactElement {
-  const { primaryText } = usePalette();
   const sortName = SORT_OPTIONS[order.sort].name;
   return (
     <Row spread wrap style={styles.tally}>
       <Row>
         <Text variant="titleSmall" role="status" accessibilityLiveRegion="polite">
-          {projectCount(pages.first?.total ?? 0)}
+          {total === undefined ? 'Searching…' : projectCount(total)}
         </Text>
         {(filtered || onlySaved) && (
           <Touchable aria-label="Clear all" onPress={clear}>
@@ -46,56 +44,33 @@ function ResultCount({
           </Touchable>
         )}
       </Row>
-      <Touchable aria-label={`Sort: ${sortName}`} onPress={onSort}>
-        <Icon name="swap-vertical" size={18} color={primaryText} />
-        <Text variant="labelLarge" tone="primary">
-          {sortName}
-        </Text>
-      </Touchable>
+      <TextAction icon="swap-vertical" label={sortName} aria-label={`Sort: ${sortName}`} onPress={onSort} />
     </Row>
   );
 }
 
 export function ResultsList({ results, onSort }: ListProps): ReactElement {
-  const { pages, query, unreachable } = results;
-  // New results start at the top, but only once they have come.
-  const wanted = JSON.stringify(query);
-  const [shown, setShown] = useState(wanted);
-  if (shown !== wanted && !pages.isPlaceholderData) setShown(wanted);
+  const { pages, query, waiting } = results;
+  const listing = JSON.stringify(query);
   useRowShiftGuard(
     pages.items.map(({ id }) => id),
-    shown,
+    listing,
   );
-
-  const skeleton = <Skeleton photoHeight={useCoverHeight()} />;
-  const empty = describeEmptyResults(results);
-  if (unreachable)
-    return (
-      <Page>
-        <EmptyView {...empty} />
-      </Page>
-    );
-
-  // The previous query's empty result must not show as this one's.
-  if (pages.isPlaceholderData && !pages.items.length) return <Page>{skeleton}</Page>;
   const header = (
     <>
-      <LastUpdated query={pages} />
+      <Freshness results={results} />
       {pages.items.length > 0 && <ResultCount results={results} onSort={onSort} />}
     </>
   );
   return (
-    <View
-      aria-busy={pages.isPlaceholderData}
-      style={[styles.list, pages.isPlaceholderData && styles.outdated]}
-    >
+    <View aria-busy={waiting} style={styles.list}>
       <CardList
-        listing={shown}
+        listing={listing}
         pages={pages}
         renderCard={renderCard}
         header={header}
-        empty={empty}
-        skeleton={skeleton}
+        empty={describeEmptyResults(results)}
+        skeleton={<Skeleton photoHeight={useCoverHeight()} />}
       />
     </View>
   );
@@ -103,6 +78,6 @@ export function ResultsList({ results, onSort }: ListProps): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  outdated: { opacity: 0.5 },
+
   tally: { marginVertical: -SPACE.md, rowGap: 0 },
 });

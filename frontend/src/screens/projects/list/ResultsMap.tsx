@@ -1,85 +1,109 @@
 import { useDebounced } from '@rel/domain/client/forms';
-import { rupeesShort } from '@rel/domain/rules/money';
+import { MAX_PINS } from '@rel/domain/rules/projectSearch';
 import type { ListedProject } from '@rel/domain/schemas/project';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/common/Card';
 import { EmptyView } from '../../../components/common/EmptyView';
 import { QueryView } from '../../../components/common/QueryView';
 import { Skeleton } from '../../../components/common/Skeleton';
 import { Text } from '../../../components/common/Text';
 import { PinMap } from '../../../components/map/PinMap';
-import type { Bounds, Pin } from '../../../components/map/pins';
+import type { Bounds } from '../../../components/map/pins';
 import { useApiQuery } from '../../../hooks/useApi';
+import { useEarningsHidden } from '../../../stores/buyerMode';
 import { SPACE } from '../../../styles/theme';
-import { earningLabel, isSoldOut, projectCount } from '../format';
-import { LastUpdated } from '../parts/LastUpdated';
+import { projectCount } from '../format';
+import { IconTouchable } from '../parts/Touchable';
 import { describeEmptyResults } from './emptyResults';
+import { Freshness } from './Freshness';
 import { ProjectCard } from './ProjectCard';
+import { groupBySite, type Site, toPin } from './sites';
 import type { Results } from './useResults';
 
 const CARD_WIDTH = 440;
 
-function toPin(project: ListedProject): Pin {
-  const { id, lat, lng, name, matching } = project;
-  if (isSoldOut(project)) return { id, lat, lng, label: 'Sold out', accessibilityLabel: `${name}, sold out` };
-  return {
-    id,
-    lat,
-    lng,
-    label: rupeesShort(matching.earning_max),
-    accessibilityLabel: `${name}, earn ${earningLabel(matching)}`,
-  };
+/** The first of the results that lie within `bounds`, and how many do. */
+function usePinned(
+  { source, waiting, query, pages, kept }: Results,
+  bounds: Bounds | undefined,
+): { items: ListedProject[]; total: number; final: boolean } {
+  const fromServer = source === 'server';
+  const { data, isPlaceholderData } = useApiQuery(
+    'GET /projects/map',
+    fromServer ? { query: { ...query, ...bounds } } : {},
+    {
+      enabled: fromServer,
+      keepPrevious: true,
+    },
+  );
+  // While the map is only moving, the pins of its last view stay.
+  if (fromServer && data && (bounds || !isPlaceholderData))
+    return {
+      ...data,
+      final: true,
+      items: data.items.map((item) => ({ ...item, saved: kept?.savedIds.has(item.id) ?? item.saved })),
+    };
+  const { south = -90, north = 90, west = -180, east = 180 } = bounds ?? {};
+  const inView = pages.items.filter(
+    ({ lat, lng }) => lat >= south && lat <= north && lng >= west && lng <= east,
+  );
+  return { items: inView.slice(0, MAX_PINS), total: inView.length, final: !fromServer && !waiting };
+}
+
+function SitePager({
+  site,
+  at,
+  onChoose,
+}: {
+  site: Site;
+  at: number;
+  onChoose(id: string): void;
+}): ReactElement {
+  const step = (by: number): void => onChoose((site[(at + by + site.length) % site.length] ?? site[0]).id);
+  return (
+    <Card style={styles.pager}>
+      <IconTouchable icon="chevron-left" label="Previous project here" onPress={() => step(-1)} />
+      <Text variant="labelLarge" aria-live="polite">
+        {at + 1} of {site.length} at this spot
+      </Text>
+      <IconTouchable icon="chevron-right" label="Next project here" onPress={() => step(1)} />
+    </Card>
+  );
 }
 
 /** The list's results as pins. Where there are too many, it shows the first of those in view. */
 export function ResultsMap({ results }: { results: Results }): ReactElement {
-  const { query, pages, unreachable } = results;
+  const { query, pages } = results;
+  const earningsHidden = useEarningsHidden();
+  const wanted = JSON.stringify(query);
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const [view, setView] = useState<Bounds>();
-  const [wanted, bounds] = [JSON.stringify(query), useDebounced(view)];
-  const everywhere = useApiQuery('GET /projects/map', { query }, { keepPrevious: true });
-  const crowded = Boolean(bounds && everywhere.data && everywhere.data.total > everywhere.data.items.length);
-  const inView = useApiQuery(
-    'GET /projects/map',
-    { query: { ...query, ...bounds } },
-    { enabled: crowded, keepPrevious: true },
-  );
+  const [view, setView] = useState<{ of: string; bounds: Bounds }>();
+  const settled = useDebounced(view);
+  const crowded = (results.total ?? pages.items.length) > MAX_PINS;
+  const bounds = crowded && settled?.of === wanted ? settled.bounds : undefined;
+  const { items, total, final } = usePinned(results, bounds);
 
-  // Fit the map to the pins once for each query, when its results arrive.
-  const arrived = everywhere.isSuccess && !everywhere.isPlaceholderData;
+  // The map is fitted to the pins once for each query, when all of them have come.
   const [framing, setFraming] = useState('');
-  if (arrived && framing !== wanted) {
-    setFraming(wanted);
-    setView(undefined);
-  }
+  if (final && framing !== wanted) setFraming(wanted);
 
-  const inViewShown = crowded && view && inView.isSuccess ? inView.data : undefined;
-  // Without a network, the pages that the list loaded stand in.
-  const listed = pages.first && { items: pages.items, total: pages.first.total };
-  const stuck = !arrived && (everywhere.isPaused || everywhere.isError);
-  const found = stuck ? listed : (inViewShown ?? everywhere.data);
-
-  if (unreachable || !found || results.total === 0)
+  if (!pages.items.length)
     return (
       <ScrollView contentContainerStyle={styles.waiting}>
         <QueryView query={pages} skeleton={<Skeleton count={1} photoHeight={240} />}>
-          {() =>
-            unreachable || !results.total ? (
-              <EmptyView {...describeEmptyResults(results)} />
-            ) : (
-              <Skeleton count={1} photoHeight={240} />
-            )
-          }
+          {() => <EmptyView {...describeEmptyResults(results)} />}
         </QueryView>
       </ScrollView>
     );
 
-  const { items, total } = found;
-  const chosen = items.find(({ id }) => id === chosenId);
+  const sites = groupBySite(items);
+  const site = sites.find((projects) => projects.some(({ id }) => id === chosenId));
+  const chosen = site?.find(({ id }) => id === chosenId);
   const caption =
     total > items.length
-      ? `${items.length} of ${projectCount(total)}${stuck ? '' : ' · zoom in for more'}`
-      : `${projectCount(total)}${inViewShown ? ' here' : ''} · pins show the highest earning`;
+      ? `${items.length} of ${projectCount(total)} · zoom in for more`
+      : `${projectCount(total)}${bounds ? ' here' : ''} · pins show the ${earningsHidden ? 'lowest price' : 'highest earning'}`;
   return (
     <View style={styles.fill}>
       <Text role="status" variant="bodySmall" tone="neutral" style={styles.caption}>
@@ -87,15 +111,18 @@ export function ResultsMap({ results }: { results: Results }): ReactElement {
       </Text>
       <PinMap
         label="Map of the projects"
-        pins={items.map(toPin)}
-        framing={stuck ? wanted : framing}
-        chosenId={chosen?.id}
+        pins={sites.map((projects) => toPin(projects, earningsHidden))}
+        framing={framing}
+        chosenId={site?.[0].id}
         onChoose={setChosenId}
-        onMove={setView}
+        onMove={(moved) => setView({ of: framing, bounds: moved })}
       />
       <View style={styles.overlay}>
         <View style={styles.stack}>
-          <LastUpdated query={pages} />
+          {!chosen && <Freshness results={results} />}
+          {site && chosen && site.length > 1 && (
+            <SitePager site={site} at={site.indexOf(chosen)} onChoose={setChosenId} />
+          )}
           {chosen && <ProjectCard project={chosen} compact />}
         </View>
       </View>
@@ -114,6 +141,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  stack: { width: '100%', maxWidth: CARD_WIDTH, padding: SPACE.sm, gap: SPACE.sm, pointerEvents: 'box-none' },
+  stack: { width: '100%', maxWidth: CARD_WIDTH, padding: SPACE.sm, gap: SPACE.xs, pointerEvents: 'box-none' },
+  pager: { flexDirection: 'row', alignItems: 'center', alignSelf: 'center', padding: 0 },
   caption: { paddingHorizontal: SPACE.md, paddingVertical: 6 },
 });

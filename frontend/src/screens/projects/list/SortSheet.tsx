@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { usePalette } from '../../../hooks/usePalette';
 import { currentPosition } from '../../../services/location';
+import { useEarningsHidden } from '../../../stores/buyerMode';
 import { SPACE } from '../../../styles/theme';
 import type { Order } from '../filters/criteria';
 import { Sheet } from '../parts/Sheet';
@@ -32,6 +33,8 @@ interface SortSheetProps {
 
 export function SortSheet({ order, onChoose, onClose }: SortSheetProps): ReactElement {
   const { primaryText } = usePalette();
+  const earningsHidden = useEarningsHidden();
+  const sorts = PROJECT_SORTS.filter((sort) => sort !== 'earning' || !earningsHidden);
   const [locating, setLocating] = useState<'waiting' | 'failed'>();
   const open = useRef(true);
   useEffect(() => () => void (open.current = false), []);
@@ -48,7 +51,7 @@ export function SortSheet({ order, onChoose, onClose }: SortSheetProps): ReactEl
   return (
     <Sheet title="Sort by" onClose={onClose}>
       <View role="radiogroup" aria-label="Sort by">
-        {PROJECT_SORTS.map((sort) => {
+        {sorts.map((sort) => {
           const { name, icon, hint } = SORT_OPTIONS[sort];
           const chosen = sort === order.sort;
           return (

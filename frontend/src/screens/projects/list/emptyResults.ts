@@ -1,22 +1,17 @@
 import type { EmptyViewProps } from '../../../components/common/EmptyView';
-import { OFFLINE_MESSAGE } from '../../../stores/connection';
+
 import type { Results } from './useResults';
 
 /** Why there is nothing to show, and the one step that helps. */
 export function describeEmptyResults(results: Results): EmptyViewProps {
-  const { unreachable, filtered, onlySaved, query, clear, setOrder, pages } = results;
-  if (unreachable) {
-    const showLoaded = (): void => {
-      clear();
-      setOrder({ sort: 'score' });
-    };
+  const { source, filtered, onlySaved, query, clear, pages } = results;
+  if (source === 'part')
     return {
       icon: 'wifi-off',
-      title: OFFLINE_MESSAGE,
-      hint: 'These results will load when you are back online.',
-      action: { label: 'Show what was loaded', onPress: showLoaded },
+      title: 'No match on this phone',
+      hint: 'The rest of the city will be searched when you are back online.',
+      action: filtered || onlySaved ? { label: 'Clear all', onPress: clear } : undefined,
     };
-  }
   if (filtered)
     return {
       icon: 'home-search-outline',

@@ -1,14 +1,39 @@
 import type { Reply } from '@rel/domain/api/contract';
 import { useDebounced } from '@rel/domain/client/forms';
-import type { Pages } from '@rel/domain/client/queries';
-import type { Failure } from '@rel/domain/failure';
+import { type ProjectSearch, searchProjects } from '@rel/domain/rules/projectSearch';
+import { countFacets } from '@rel/domain/rules/projectStatistics';
 import type { ListedProject } from '@rel/domain/schemas/project';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
+import type { ListPages } from '../../../components/common/CardList';
 import { useApiList, useApiQuery } from '../../../hooks/useApi';
+import { type KeptProjects, useCatalogue } from '../../../hooks/useCatalogue';
+import type { OfflineQuery } from '../../../hooks/useLeads';
+import { useEarningsHidden } from '../../../stores/buyerMode';
+import { useConnection } from '../../../stores/connection';
 import { type Criteria, FACET_KEYS, isOn, type Order, type ResultsQuery } from '../filters/criteria';
 
-export interface Results {
+const BY_SCORE: Order = { sort: 'score' };
+const NO_MORE_PAGES = {
+  hasNextPage: false,
+  isFetching: false,
+  isFetchingNextPage: false,
+  isFetchNextPageError: false,
+  fetchNextPage: (): void => undefined,
+};
+
+interface Found {
+  /** `phone` and `server` cover the whole city. `part` is the phone's share of a large one. */
+  source: 'phone' | 'server' | 'part';
+  /** The server has been asked, and has not answered yet. */
+  waiting: boolean;
+  pages: ListPages<ListedProject> & { dataUpdatedAt: number };
+  total: number | undefined;
+  kept: KeptProjects | undefined;
+  /** The same choices, as the API takes them. */
+  query: ResultsQuery;
+}
+
+export interface Results extends Found {
   search: string;
   setSearch(text: string): void;
   criteria: Criteria;
@@ -20,16 +45,63 @@ export interface Results {
   /** A search or a filter is on. */
   filtered: boolean;
   clear(): void;
-  query: ResultsQuery;
-  pages: Pages<ListedProject, Reply<'GET /projects'>>;
-  /** Offline, with a choice that was never loaded. */
-  unreachable: boolean;
-  /** Unknown while `pages` still holds the last choice's results. */
-  total: number | undefined;
 }
 
-export function useFacets(): UseQueryResult<Reply<'GET /projects/facets'>, Failure> {
-  return useApiQuery('GET /projects/facets', {}, { offline: true });
+export function useFacets(): OfflineQuery<Reply<'GET /projects/facets'>> {
+  const { data: kept, restoring } = useCatalogue();
+  const fromServer = useApiQuery('GET /projects/facets', {}, { enabled: !restoring && !kept?.whole });
+  const counted = useMemo(() => kept && countFacets(kept.cards), [kept]);
+  return kept?.whole
+    ? { ...fromServer, data: counted, error: null }
+    : { ...fromServer, data: fromServer.data ?? counted };
+}
+
+/** Searches on the phone. Where that holds only part of the city, its answer stands in until the server's comes. */
+function useSearch(criteria: Criteria, q: string | undefined, saved: boolean, { sort, from }: Order): Found {
+  const catalogue = useCatalogue();
+  const online = useConnection((connection) => connection.online);
+  const { data: kept, restoring } = catalogue;
+  const local = useMemo(() => {
+    const search: ProjectSearch = { ...criteria, q, saved, sort, origin: from, savedIds: kept?.savedIds };
+    return kept && searchProjects(kept.cards, search).items;
+  }, [kept, criteria, q, saved, sort, from]);
+
+  const query = { ...criteria, q, saved: saved ? 'true' : undefined, sort, ...from };
+  const complete = Boolean(kept && (kept.whole || (saved && kept.hasAllSaved)));
+  const typing = useDebounced(complete ? undefined : q) !== q;
+  const remote = useApiList('GET /projects', complete ? {} : { query }, {
+    enabled: !restoring && !complete && !typing,
+  });
+  const remoteItems = useMemo(
+    () =>
+      kept ? remote.items.map((item) => ({ ...item, saved: kept.savedIds.has(item.id) })) : remote.items,
+    [kept, remote.items],
+  );
+
+  const unreachable = !online || (remote.isError && !remote.isFetchNextPageError);
+  if (!local || (!complete && remote.data && !unreachable)) {
+    const pages = { ...remote, items: remoteItems };
+    return { source: 'server', waiting: false, pages, total: remote.first?.total, kept, query };
+  }
+  const waiting = !complete && !unreachable;
+  const pages = {
+    ...NO_MORE_PAGES,
+    // Finding nothing here says little while the server is still looking.
+    data: waiting && !local.length ? undefined : local,
+    items: local,
+    dataUpdatedAt: catalogue.dataUpdatedAt,
+    error: complete ? catalogue.error : remote.error,
+    isPaused: false,
+    refetch: () => Promise.all([catalogue.refetch(), complete || remote.refetch()]),
+  };
+  return {
+    source: complete ? 'phone' : 'part',
+    waiting,
+    pages,
+    total: waiting ? undefined : local.length,
+    kept,
+    query,
+  };
 }
 
 /** What the agent is looking for, and the projects that fit it. */
@@ -37,13 +109,12 @@ export function useResults(): Results {
   const [search, setSearch] = useState('');
   const [criteria, setCriteria] = useState<Criteria>({});
   const [onlySaved, setOnlySaved] = useState(false);
-  const [order, setOrder] = useState<Order>({ sort: 'score' });
-  const settled = useDebounced(search.trim());
-  const q = (search && settled) || undefined;
-  const query = { ...criteria, q, saved: onlySaved ? 'true' : undefined, sort: order.sort, ...order.from };
-  // A query is stored with its reply, and neither a search nor a position is to be stored.
-  const pages = useApiList('GET /projects', { query }, { offline: !q && !order.from, keepPrevious: true });
+  const [chosenOrder, setOrder] = useState(BY_SCORE);
+  // The order itself would tell a buyer which project pays most.
+  const order = useEarningsHidden() && chosenOrder.sort === 'earning' ? BY_SCORE : chosenOrder;
+  const q = useDeferredValue(search.trim()) || undefined;
   return {
+    ...useSearch(criteria, q, onlySaved, order),
     search,
     setSearch,
     criteria,
@@ -58,9 +129,5 @@ export function useResults(): Results {
       setCriteria({});
       setOnlySaved(false);
     },
-    query,
-    pages,
-    unreachable: pages.isPaused && pages.isPlaceholderData,
-    total: pages.isPlaceholderData ? undefined : pages.first?.total,
   };
 }

@@ -9,13 +9,15 @@ import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePalette } from '../../../hooks/usePalette';
+import { useProject } from '../../../hooks/useProject';
 import { useRowShiftGuard } from '../../../hooks/useRowShiftGuard';
+import { dropFromShortlist, useShortlist } from '../../../stores/shortlist';
 import { RADIUS, READING_WIDTH, SPACE, TOUCH_TARGET } from '../../../styles/theme';
-import { dropFromShortlist, useShortlist } from '../shortlist';
+
 import { Touchable } from './Touchable';
 
 export function CompareButton({ mode }: { mode: 'contained' | 'outlined' }): ReactElement {
-  const ids = useShortlist().picked.map(({ id }) => id);
+  const { ids } = useShortlist();
   const navigation = useAppNavigation();
   if (ids.length < 2) return <Text tone="neutral">Pick another to compare</Text>;
   return (
@@ -29,24 +31,31 @@ export function CompareButton({ mode }: { mode: 'contained' | 'outlined' }): Rea
   );
 }
 
+/** Showing a project also fetches its details, so the comparison is whole offline. */
+function Picked({ id }: { id: string }): ReactElement {
+  const { card, text } = usePalette();
+  const { name = 'this project', photos: [cover] = [] } = useProject(id).data ?? {};
+  return (
+    <Touchable aria-label={`Remove ${name}`} onPress={() => dropFromShortlist(id)}>
+      <Photo path={cover && smallPicture(cover)} style={styles.thumbnail} />
+      <View style={[styles.cross, { backgroundColor: text }]}>
+        <Icon name="close" size={14} color={card} />
+      </View>
+    </Touchable>
+  );
+}
+
 /** The projects picked for comparing, under the list for as long as there are any. */
 export function CompareTray(): ReactElement | null {
-  const { card, text } = usePalette();
-  const { picked } = useShortlist();
-
-  useRowShiftGuard(picked.map(({ id }) => id));
-  if (!picked.length) return null;
+  const { ids } = useShortlist();
+  useRowShiftGuard(ids);
+  if (!ids.length) return null;
   return (
     <BottomBar>
       <Row role="group" aria-label="Projects to compare" spread wrap style={styles.content}>
         <Row>
-          {picked.map(({ id, name, photos: [cover] }) => (
-            <Touchable key={id} aria-label={`Remove ${name}`} onPress={() => dropFromShortlist(id)}>
-              <Photo path={cover && smallPicture(cover)} style={styles.thumbnail} />
-              <View style={[styles.cross, { backgroundColor: text }]}>
-                <Icon name="close" size={14} color={card} />
-              </View>
-            </Touchable>
+          {ids.map((id) => (
+            <Picked key={id} id={id} />
           ))}
         </Row>
         <CompareButton mode="contained" />

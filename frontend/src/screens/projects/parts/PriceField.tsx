@@ -4,7 +4,7 @@ import { RadioChips } from '../../../components/common/Chip';
 import { Row } from '../../../components/common/Row';
 import { TextField } from '../../../components/common/TextField';
 import { SPACE, TOUCH_TARGET } from '../../../styles/theme';
-import { PRICE_UNITS, type TypedPrice } from './typedPrice';
+import { PRICE_UNITS, type TypedPrice, unitOf } from './typedPrice';
 
 interface PriceFieldProps {
   label: string;
@@ -31,7 +31,7 @@ export function PriceField({ label, value, error, onChange }: PriceFieldProps): 
       <RadioChips
         label={`Unit of ${label.toLowerCase()}`}
         options={PRICE_UNITS}
-        value={value.unit}
+        value={unitOf(value)}
         onChange={(unit) => onChange({ ...value, unit })}
       />
     </Row>
