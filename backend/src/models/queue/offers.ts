@@ -16,7 +16,6 @@ type Visit = Slot & Point & { project_id: string; project_name: string };
 export type BareOffer = Omit<Offer, 'test' | 'other_visits' | 'late_risk'> & {
   visits: Visit[] | null;
   traffic: Traffic | null;
-  traffic_minutes: number;
 };
 /** With the time against which its deadline is judged. */
 export type TimedOffer = OfferRow & { now: string };
