@@ -149,10 +149,10 @@ test("a reason from staff loses the buyer's number, however it is written, and a
   await service.admin.api('POST /ops/bookings/{id}/cancel', { params: { id: booking.id }, body });
   const { id } = await addLockedLead(service, agent, { buyer });
   await service.admin.api('POST /ops/leads/{id}/close', { params: { id }, body });
-  for (const route of ['GET /bookings', 'GET /me/notices', 'GET /leads'])
+  for (const [route, times] of Object.entries({ 'GET /bookings': 2, 'GET /me/notices': 3, 'GET /leads': 1 }))
     expect(
       JSON.stringify(await agent.api(route, { query: { tab: 'closed' } })).match(/Rang from[^"]*/g),
-    ).toEqual(Array(route === 'GET /leads' ? 1 : 2).fill('Rang from 971 5[number hidden]'));
+    ).toEqual(Array(times).fill('Rang from 971 5[number hidden]'));
 
   const enquiry = {
     first_name: 'Sample',

@@ -16,7 +16,7 @@ import type { Job } from './loop';
 const LOOK_EVERY_MS = 500;
 /** Offers that have stood still for this long are a fault. */
 const OFFERS_STUCK_AFTER_MS = 2500;
-const LONGEST_RECHECK_REST_MS = 250;
+const RECHECK_REST_MS = { shortest: 50, longest: 250 };
 
 type Rest = { restMs: number; more: boolean };
 
@@ -35,7 +35,8 @@ function resting(round: (ctx: Context) => Promise<Rest>): Job['run'] {
 async function recheckWaitingLeads(ctx: Context): Promise<Rest> {
   const started = performance.now();
   const more = await dispatchLeads(ctx, 'all');
-  return { more, restMs: Math.min(8 * (performance.now() - started), LONGEST_RECHECK_REST_MS) };
+  const restMs = Math.max(8 * (performance.now() - started), RECHECK_REST_MS.shortest);
+  return { more, restMs: Math.min(restMs, RECHECK_REST_MS.longest) };
 }
 
 const urgent = { everyMs: LOOK_EVERY_MS, stuckAfterMs: OFFERS_STUCK_AFTER_MS };

@@ -10,6 +10,8 @@ const NAMED_PLACES = 20;
 /** What one pass takes on for waiting leads, so that it holds the queue's lock for only some milliseconds. */
 export const RECHECKS_PER_PASS = 100;
 const WALKS_AGAIN_PER_PASS = 20;
+/** With no lead waiting, rechecks are only cleared, and that takes the lock, so it is done in bulk. */
+const RECHECKS_WORTH_CLEARING = 1000;
 
 /** `ready` leads have not been down the queue yet. `all` adds the waiting ones. */
 export type PassScope = 'ready' | 'all';
@@ -96,8 +98,7 @@ export const ANY_LEAD_WAITING = sql<boolean>`exists (select from ${offerable(sql
 
 const HAS_WORK = {
   ready: sql<boolean>`exists (select from ${offerable(READY)})`,
-  // With no lead waiting, rechecks are only cleared, a batch at a time.
-  all: sql<boolean>`exists (select from rechecks offset ${sql.lit(RECHECKS_PER_PASS)})
+  all: sql<boolean>`exists (select from rechecks offset ${sql.lit(RECHECKS_WORTH_CLEARING)})
     or (exists (select from rechecks) and ${ANY_LEAD_WAITING}) or exists (select from ${offerable(WALK_AGAIN)})`,
 };
 
@@ -117,7 +118,8 @@ export async function viewQueue(trx: Trx, spare: number, scope: PassScope = 'rea
   const free = sql`${front} and off_hours < true and not ${IS_OFF_HOURS} and not ${HAS_OFFER} order by off_hours, queue_joined_at, id`;
   const { rows } = await sql<QueueView>`
     with again as (select lead_id from ${offerable(WALK_AGAIN)} and ${all} order by walk_again_at limit ${sql.lit(WALKS_AGAIN_PER_PASS)}),
-    batch as (select * from rechecks where ${all} and agent_id in (select agent_id from rechecks order by id limit ${sql.lit(RECHECKS_PER_PASS)})),
+    batch as (select * from rechecks where ${all} and (not ${ANY_LEAD_WAITING}
+      or agent_id in (select agent_id from rechecks order by id limit ${sql.lit(RECHECKS_PER_PASS)}))),
     due as (
       select leads.id, projects.city, leads.created_at, reasons, skip_count,
         ${READY} or lead_id in (select lead_id from again) as whole_queue,
