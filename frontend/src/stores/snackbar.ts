@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useSession } from './session';
 
 export interface SnackbarMessage {
   text: string;
@@ -19,6 +20,12 @@ export const useSnackbar = create<SnackbarState>(() => ({
   queued: null,
   bottomOffset: 0,
 }));
+
+// What was said to one account is not for the next. Finishing onboarding stays within one.
+useSession.subscribe((_session, before) => {
+  if (before.phase === 'agent' || before.phase === 'signed_out')
+    useSnackbar.setState({ current: null, queued: null });
+});
 
 let serial = 0;
 

@@ -15,22 +15,24 @@ import { SPACE } from '../../styles/theme';
 function ScoreRow({ score, mine }: { score: Score; mine: boolean }): ReactElement {
   const { primaryTint } = usePalette();
   return (
-    <Card style={[styles.row, mine && { backgroundColor: primaryTint }]}>
-      <Row>
-        <Text variant="titleMedium" bold tone="primary" style={styles.rank}>{`#${score.rank}`}</Text>
-        <View style={styles.name}>
-          <Text variant="titleSmall" numberOfLines={2}>
-            {mine ? 'You' : score.name}
+    <View {...(mine && { role: 'group', 'aria-label': 'Your place' })}>
+      <Card style={[styles.row, mine && { backgroundColor: primaryTint }]}>
+        <Row>
+          <Text variant="titleMedium" bold tone="primary" style={styles.rank}>{`#${score.rank}`}</Text>
+          <View style={styles.name}>
+            <Text variant="titleSmall" numberOfLines={2}>
+              {mine ? 'You' : score.name}
+            </Text>
+            <Text variant="bodySmall" tone="neutral">
+              {countOf(score.closings, 'closing')}
+            </Text>
+          </View>
+          <Text variant="titleSmall" bold>
+            {countOf(score.points, 'point')}
           </Text>
-          <Text variant="bodySmall" tone="neutral">
-            {countOf(score.closings, 'closing')}
-          </Text>
-        </View>
-        <Text variant="titleSmall" bold>
-          {countOf(score.points, 'point')}
-        </Text>
-      </Row>
-    </Card>
+        </Row>
+      </Card>
+    </View>
   );
 }
 
@@ -68,8 +70,8 @@ export function Ranking(): ReactElement {
         empty={{ icon: 'trophy-outline', title: 'Nobody had joined yet' }}
         renderCard={(score) => <ScoreRow score={score} mine={score.agent_id === me?.agent_id} />}
       />
-      {me && (
-        <View role="group" aria-label="Your place" style={styles.mine}>
+      {me && !board.items.some(({ agent_id }) => agent_id === me.agent_id) && (
+        <View style={styles.mine}>
           <ScoreRow score={me} mine />
         </View>
       )}
