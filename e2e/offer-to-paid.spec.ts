@@ -49,6 +49,9 @@ test('a lead goes from offer to paid, across the app and the console', async ({
   await expect(app.getByLabel('Amount (₹)')).toHaveValue('70,000');
   await app.getByLabel('GST number (optional)').fill(gstinOf());
   await button(app, 'Raise invoice').click();
+  await expect(app.getByRole('alert')).toContainText('needs your business address');
+  await app.getByLabel('Business address').fill('2 Sample Lane, Bengaluru');
+  await button(app, 'Raise invoice').click();
 
   await button(desk, 'Approve').click();
   await button(desk, 'Show bank details').click();
@@ -61,9 +64,12 @@ test('a lead goes from offer to paid, across the app and the console', async ({
   await button(desk.getByRole('dialog'), 'Record payout').click();
   await expect(desk.getByText(ONBOARDING.bank_account)).toBeHidden();
 
+  await expect(app.getByText(/^₹81,200 received on/)).toBeVisible();
+  await expect(app.getByText('UTR0001')).toBeHidden();
+  await button(app, 'Details').click();
   for (const text of ['UTR0001', '− ₹1,400', '₹81,200']) await expect(shown(app, text)).toBeVisible();
   await expect(app.getByRole('listitem', { name: /: \d+ \w+ \d{4}$/ })).toHaveCount(5);
   await expectAccessible(app, 'bookings-paid');
   await app.goto('/');
-  await expect(app.getByRole('button', { name: /Earnings/i })).toContainText(/₹70,000.*₹70,000 paid/);
+  await expect(app.getByRole('button', { name: /Earnings/i })).toContainText(/₹70,000[^]*₹81,200 received/);
 });

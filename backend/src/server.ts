@@ -20,6 +20,7 @@ import { startRelay } from './jobs/relay';
 import { Hub } from './realtime/hub';
 import { serveSockets } from './realtime/sockets';
 import { checkDataKey } from './services/accounts';
+import { fillPayeeDigests } from './services/billing';
 import { AnswersUnderWay } from './services/queue';
 import { appointFirstAdmin } from './services/staff';
 import { SUBSCRIBERS } from './subscribers';
@@ -88,6 +89,7 @@ export async function startService(assembly: Assembly): Promise<Service> {
     };
     await migrate(ctx.db);
     await checkDataKey(ctx);
+    await fillPayeeDigests(ctx);
     await appointFirstAdmin(ctx);
     const extraRoutes = demo ? [await demo(ctx)] : [];
 

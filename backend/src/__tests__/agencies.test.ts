@@ -77,7 +77,15 @@ test("an admin reads members' payouts, never their PAN or bank details, and chan
     gst_number: gstinOf(),
   });
   const [open, lead] = [await addSignedBooking(service, member), await addLockedLead(service, member)];
-  await addSignedBooking(service, (await agencyOfTwo('Fourth Sample')).member);
+  const outsider = (await agencyOfTwo('Fourth Sample')).member;
+  await addSignedBooking(service, outsider);
+  for (const [route, count] of [
+    ['GET /agency/leads', 3],
+    ['GET /agency/payouts', 2],
+  ]) {
+    const countOf = async ({ id }) => (await admin.api(route, { query: { agent_id: id } })).items.length;
+    expect([await countOf(member), await countOf(admin), await countOf(outsider)]).toEqual([count, 0, 0]);
+  }
 
   const payouts = await admin.api('GET /agency/payouts');
   expect(payouts).toMatchObject({

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { istDay } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import * as tar from 'tar';
 import { decryptArchive, encryptArchive } from '../commands/archiveCipher';
@@ -8,8 +9,10 @@ import { createLog } from '../config/log';
 import { readSettings } from '../config/settings';
 import { openEngine } from '../database/open';
 import { fileStore, holdingRemovedFiles, storedFiles } from '../gateways/files';
+import { addSignedBooking, raise } from '../testing/bookings';
 import { addAgent } from '../testing/fixtures';
 import { startTestService, TEST_SECRETS } from '../testing/harness';
+import { readPdf } from '../testing/pdfText';
 import { freshInstallation, runCommand, scratchFolder } from '../testing/processes';
 import { everyRow, populate } from '../testing/world';
 
@@ -56,6 +59,11 @@ test(
     expect(await command(['backup', archive], from.env)).toEqual(DONE);
     expect(fs.readdirSync(from.env.DATA_DIR).sort()).toEqual(['database', 'files']);
     expect(await command(['backup', archive], from.env)).toEqual(refusedWith('exists already'));
+    const invoiceAgain = async (service) => {
+      const owner = { ...world.owner, ...(await service.signedIn(world.owner.phone)) };
+      return (await raise(owner, await addSignedBooking(service, owner))).number;
+    };
+    const lostNumber = await serving(from, invoiceAgain);
     expect(() => tar.list({ file: archive, sync: true, strict: true })).toThrow();
 
     const cutShort = path.join(from.folder, 'short.backup');
@@ -76,7 +84,11 @@ test(
       expect(await everyRow(service.db)).toEqual({
         ...rows,
         sessions: expect.arrayContaining(rows.sessions),
+        invoice_series: rows.invoice_series.map((series) => ({ ...series, open: false })),
       });
+      const number = await invoiceAgain(service);
+      expect([lostNumber.slice(-4), number.slice(-4)]).toEqual(['0002', '0001']);
+      expect(number).not.toBe(rows.invoices[0].number);
       const owner = await service.signedIn(world.owner.phone);
       const onLead = { params: { id: world.ids.leads } };
       await owner.api('POST /leads/{id}/stage', { ...onLead, body: { stage: 'follow_up' } });
@@ -123,7 +135,24 @@ test.each(fs.readdirSync(RELEASES))(
         rows.agents.find(({ id }) => id === rows.invoices[0].agent_id).phone,
       );
       expect((await payee.api('GET /me')).bank_account).toBe('••••••7890');
-      expect((await payee.api('GET /bookings')).totals.paid).toBe(70_000);
+      const {
+        items: [
+          {
+            invoices: [invoice],
+          },
+        ],
+        totals,
+      } = await payee.api('GET /bookings');
+      expect([totals.paid, invoice.paid_on]).toEqual([70_000, istDay(invoice.paid_at)]);
+      expect((await readPdf(invoice.pdf_url.replace(installation.env.PUBLIC_URL, service.url))).text).toMatch(
+        /R[\dA-F]{4}-.* Bengaluru, state code 29 .*a home \(SAC 997222\)/,
+      );
+      expect(rows.payee_digests).toContainEqual(
+        expect.objectContaining({
+          agent_id: rows.invoices[0].agent_id,
+          pan_digest: rows.invoices[0].pan_digest,
+        }),
+      );
 
       const leadOf = ({ lead_id }) => rows.leads.find(({ id }) => id === lead_id);
       for (const lead of rows.leads)

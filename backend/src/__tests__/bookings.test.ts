@@ -86,7 +86,7 @@ test('a booking goes through its five steps in order, none skipped or repeated, 
   expect(await statusOf(staff.approve())).toBe(409);
   await expectStep('invoice_approved', 4);
 
-  expect(await staff.pay()).toMatchObject({
+  expect(await staff.pay({ paid_ref: 'UTR0001' })).toMatchObject({
     state: 'paid',
     total: 82_600,
     tax_withheld: 1400,
@@ -261,10 +261,20 @@ test("earnings are this IST month's commission less cancelled bookings, and tota
   await travelTo(service, '2031-01-31T18:29:59Z');
   const agent = await addAgent(service);
   const january = await addSignedBooking(service, agent);
-  expect(await agent.api('GET /me/earnings')).toEqual({ month: '2031-01', commission: 70_000, paid: 0 });
+  expect(await agent.api('GET /me/earnings')).toEqual({
+    month: '2031-01',
+    commission: 70_000,
+    paid: 0,
+    received: 0,
+  });
 
   await service.clock.advance(1000);
-  expect(await agent.api('GET /me/earnings')).toEqual({ month: '2031-02', commission: 0, paid: 0 });
+  expect(await agent.api('GET /me/earnings')).toEqual({
+    month: '2031-02',
+    commission: 0,
+    paid: 0,
+    received: 0,
+  });
   await deciding(service, await raise(agent, january, { amount: 1 })).reject();
   await raise(agent, january, { amount: 65_000 });
   await addPaidInvoice(service, agent, await addSignedBooking(service, agent), {
@@ -275,8 +285,9 @@ test("earnings are this IST month's commission less cancelled bookings, and tota
   await cancel(await addBooking(service, agent));
   expect(await agent.api('GET /me/earnings')).toEqual({
     month: '2031-02',
-    commission: 210_000,
+    commission: 200_000,
     paid: 60_000,
+    received: 69_400,
   });
 
   const first = await agent.api('GET /bookings', { query: { limit: 3 } });

@@ -8,7 +8,7 @@ import {
   raise,
   travelTo,
 } from '../testing/bookings';
-import { addAgent, addProject, ONBOARDING } from '../testing/fixtures';
+import { addAgent, addBuyer, addProject, ONBOARDING } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
 import { readPdf } from '../testing/pdfText';
 
@@ -73,7 +73,13 @@ test('the PDF of ₹70,005 with a Karnataka GST number shows ₹6,300.45 twice, 
       '6 Jan 2030',
       'SAC 997222',
     ],
-    ...['Bengaluru, state code 29', 'Sample Heights', '₹70,005.00', 'Rounding ₹0.10', 'Total ₹82,606.00'],
+    ...[
+      'Bengaluru, Karnataka, state code 29',
+      'Sample Heights',
+      '₹70,005.00',
+      'Rounding ₹0.10',
+      'Total ₹82,606.00',
+    ],
     ...Object.values(PLATFORM),
   ];
   for (const particular of particulars) expect(text).toContain(particular);
@@ -171,4 +177,49 @@ test('an invoice keeps its parties as they were; staff see the payee only while 
 
   const stored = JSON.stringify(await service.db.selectFrom('invoices').selectAll().execute());
   for (const secret of [pan, bank_account]) expect(stored).not.toContain(secret);
+});
+
+test('a GST number needs an address, and a plot has its own SAC', async () => {
+  const unit = (type) => ({
+    type,
+    carpet_sqft: 1200,
+    price_min: 5_000_000,
+    price_max: 6_000_000,
+    sold_out: false,
+  });
+  const sacOf = async (types, config_wanted) => {
+    const project = await addProject(service, { configurations: types.map(unit) });
+    const { agent, booking } = await signedBooking(
+      {},
+      { project, buyer: await addBuyer(service, { config_wanted }), config_wanted },
+    );
+    const gst_number = gstinOf(ONBOARDING.pan, '33');
+    expect((await refusal(raise(agent, booking, { gst_number, address: ' ' }))).details).toMatchObject([
+      { field: 'address' },
+    ]);
+    const { text } = await readPdf(
+      (await raise(agent, booking, { gst_number, address: '3 Sample Street, Chennai' })).pdf_url,
+    );
+    expect(text).toContain('3 Sample Street, Chennai');
+    return /sale of a (.*?\))/.exec(text)[1];
+  };
+  expect(await sacOf(['Plot'], '2 BHK')).toBe('plot (SAC 997223)');
+  expect(await sacOf(['Plot', 'Villa'], 'Plot')).toBe('plot (SAC 997223)');
+  expect(await sacOf(['Plot', 'Villa'], 'Villa')).toBe('home (SAC 997222)');
+  expect(await sacOf(['Villa'], 'Plot')).toBe('home (SAC 997222)');
+});
+
+test('an agent withdraws an invoice until it is approved, and then invoices in full', async () => {
+  const { agent, booking } = await signedBooking();
+  const withdraw = ({ id }, who = agent) => who.api('POST /invoices/{id}/withdraw', { params: { id } });
+  const slip = await raise(agent, booking, { amount: 7000 });
+  expect((await agent.api('GET /me/earnings')).commission).toBe(7000);
+  expect((await refusal(withdraw(slip, await addAgent(service)))).status).toBe(404);
+  expect(await withdraw(slip)).toMatchObject({ state: 'rejected', withdrawn: true, number: slip.number });
+  expect((await readPdf(slip.pdf_url)).text).toContain('Withdrawn: not payable');
+  expect((await refusal(deciding(service, slip).approve())).message).toContain('is withdrawn');
+  expect((await agent.api('GET /bookings')).totals.due).toBe(70_000);
+
+  const full = await deciding(service, await raise(agent, booking)).approve();
+  expect((await refusal(withdraw(full))).code).toBe('WRONG_STATE');
 });

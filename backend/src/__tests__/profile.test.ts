@@ -48,6 +48,12 @@ test.each([
   ]);
 });
 
+test('a wrong code is refused even when the details are unchanged', async () => {
+  const agent = await addAgent(service);
+  const { bank_ifsc } = await agent.api('GET /me');
+  expect((await refusal(patch(agent, { bank_ifsc, code: '000000' }))).details[0].field).toBe('code');
+});
+
 test('a changed account is encrypted at rest and keeps its leading zeros', async () => {
   const agent = await addAgent(service);
   await patch(agent, { bank_account: '000011112222', code: await freshCode(agent) });

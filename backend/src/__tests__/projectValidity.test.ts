@@ -1,6 +1,6 @@
 import { addDays, istInstant } from '@rel/domain/rules/ist';
 import { allJobs } from '../jobs';
-import { clearLapsedVerifications } from '../services/projects';
+import { clearLapsedVerifications } from '../services/projects/verification';
 import { addAgent, addProject, addVisit, WHITEFIELD } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
 import { projectBody, reraNumber, toCsv } from '../testing/projects';

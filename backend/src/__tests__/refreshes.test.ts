@@ -43,6 +43,8 @@ let service, world, sockets, replies;
 const READS = Object.entries(VIEWERS).flatMap(([viewer, access]) =>
   Object.keys(ROUTES)
     .filter((route) => route.startsWith('GET') && access.includes(ROUTES[route].access))
+    // A download is not on a screen.
+    .filter((route) => ROUTES[route].reply !== 'raw')
     // The world's leads, bookings and offers are the owner's.
     .filter((route) => viewer !== 'other' || !/(leads|bookings|invoices|offers)\/\{id\}/.test(route))
     .map((route) => ({ viewer, route })),

@@ -1,3 +1,5 @@
+import { DEFAULT_BANK_COLUMNS } from '@rel/domain/rules/bankFile';
+import { DEFAULT_TAX_RULE } from '@rel/domain/rules/withholding';
 import { addBooking, addSignedBooking, PLATFORM, raise } from '../testing/bookings';
 import { addAgent, addBuyer, addProject, freshPhone, ONBOARDING } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
@@ -21,7 +23,9 @@ test('settings are checked and stored clean, and agents read the regulator numbe
   expect((await refusal(save(ofProject))).details[0].field).toBe('regulator_agent_id');
   await save({ legal_name: 'Earlier name' });
   await save({ regulator_agent_id: ` ${PLATFORM.regulator_agent_id.toLowerCase()}` });
-  expect(await admin.api('GET /ops/settings')).toEqual({ settings: { ...PLATFORM, version: 2 } });
+  expect(await admin.api('GET /ops/settings')).toEqual({
+    settings: { ...PLATFORM, ...DEFAULT_TAX_RULE, bank_columns: DEFAULT_BANK_COLUMNS, version: 2 },
+  });
   expect((await agent.api('GET /platform')).regulator_agent_id).toBe(PLATFORM.regulator_agent_id);
 });
 

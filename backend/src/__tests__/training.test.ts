@@ -32,6 +32,26 @@ test('the pass mark is 70 %, and a retake never lowers progress', async () => {
   expect(scoreQuiz(Array(23).fill(QUESTION), Array(16).fill(1))).toBe(69);
 });
 
+test('watching is progress of its own, and a score for a quiz that has since changed is refused', async () => {
+  const agent = await addAgent(service);
+  const edited = await create({ video_id: module.video_id });
+  const params = { id: edited.id };
+  const post = (version) =>
+    agent.api('POST /training/{id}/progress', { params, body: { percent: 100, version } });
+  await agent.api('PUT /training/{id}/watched', { params });
+  const { version } = await service.admin.api('PUT /ops/training/{id}', {
+    params,
+    body: { ...edited, quiz: [{ ...QUESTION, answer: 0 }] },
+  });
+  expect((await refusal(post(edited.version))).code).toBe('STALE');
+  expect(await agent.api('GET /training/{id}', { params })).toMatchObject({ watched: true, progress: null });
+  await post(version);
+  expect(await agent.api('GET /training/{id}', { params })).toMatchObject({
+    watched: true,
+    progress: { passed: true },
+  });
+});
+
 test('a file that is no video, a missing video and an answer that is no option are refused', async () => {
   expect((await refusal(upload('<html>'))).message).toBe('Upload an MP4 or WebM video');
   expect((await refusal(create({ video_id: `${module.id}.mp4` }))).message).toBe('Upload the video first');

@@ -24,6 +24,7 @@ import {
 import { isKnownMigration, migrate, NEWER_DATA } from '../database/migrate';
 import { fileStore, holdingRemovedFiles, storedFiles } from '../gateways/files';
 import { checkDataKey } from '../services/accounts';
+import { closeInvoiceSeries } from '../services/billing';
 import { decryptArchive, encryptArchive } from './archiveCipher';
 import { withDatabase } from './withDatabase';
 
@@ -163,6 +164,7 @@ export function restore(environment: Environment, archive: string): Promise<void
       if (fs.existsSync(files)) fs.cpSync(files, fileStore(settings.DATA_DIR).root, { recursive: true });
     });
     await migrate(db);
+    await closeInvoiceSeries(db);
     console.log(`Restored ${archive}.`);
   });
 }

@@ -19,6 +19,7 @@ const LOCK_ORDER = [
   'buyers',
   'claim',
   'queue',
+  'payouts',
   'agents',
   'sessions',
   'leads',

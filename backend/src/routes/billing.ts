@@ -12,12 +12,12 @@ import {
   findDocumentKey,
   listBookings,
   listOpsBookings,
-  payInvoice,
   raiseInvoice,
   recordAgreement,
   rejectInvoice,
   renderInvoice,
-  revealPayee,
+  setExpectedDay,
+  withdrawInvoice,
 } from '../services/billing';
 import type { Handlers } from './handlers';
 
@@ -27,6 +27,8 @@ export const billingHandlers: Handlers<typeof billingRoutes> = {
   'POST /bookings/{id}/invoices': ({ ctx, caller, params, body }) =>
     raiseInvoice(ctx, caller.agent_id, params.id, body),
   'GET /invoices/{id}': ({ ctx, caller, params }) => describeInvoice(ctx, caller.agent_id, params.id),
+  'POST /invoices/{id}/withdraw': ({ ctx, caller, params }) =>
+    withdrawInvoice(ctx, caller.agent_id, params.id),
   'GET /invoices/{id}/pdf': async ({ ctx, params, query, response }) => {
     if (query.view) return void response.sendFile('index.html', { root: PDF_VIEWER });
     const { number, pdf } = await renderInvoice(ctx, params.id);
@@ -42,9 +44,8 @@ export const billingHandlers: Handlers<typeof billingRoutes> = {
   'PUT /ops/bookings/{id}/document': ({ ctx, params, file }) => attachDocument(ctx, params.id, file.path),
   'GET /agreements/{id}': async ({ ctx, params, response }) =>
     response.sendFile(await findDocumentKey(ctx, params.id), { root: ctx.files.root }),
+  'PUT /ops/bookings/{id}/expected': ({ ctx, params, body }) => setExpectedDay(ctx, params.id, body),
   'POST /ops/bookings/{id}/cancel': ({ ctx, params, body }) => cancelBooking(ctx, params.id, body.reason),
   'POST /ops/invoices/{id}/approve': ({ ctx, params }) => approveInvoice(ctx, params.id),
   'POST /ops/invoices/{id}/reject': ({ ctx, params, body }) => rejectInvoice(ctx, params.id, body.reason),
-  'GET /ops/invoices/{id}/payee': ({ ctx, params }) => revealPayee(ctx, params.id),
-  'POST /ops/invoices/{id}/pay': ({ ctx, params, body }) => payInvoice(ctx, params.id, body),
 };

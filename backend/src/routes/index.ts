@@ -6,6 +6,7 @@ import { catalogueHandlers } from './catalogue';
 import type { Handlers } from './handlers';
 import { leaderboardHandlers } from './leaderboard';
 import { leadHandlers } from './leads';
+import { payoutHandlers } from './payouts';
 import { projectHandlers } from './projects';
 import { queueHandlers } from './queue';
 import { staffHandlers } from './staff';
@@ -21,6 +22,7 @@ export const HANDLERS: Handlers<typeof ROUTES> = {
   ...buyerHandlers,
   ...staffHandlers,
   ...billingHandlers,
+  ...payoutHandlers,
   ...trainingHandlers,
   ...leaderboardHandlers,
   ...textHandlers,

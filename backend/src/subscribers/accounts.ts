@@ -1,6 +1,7 @@
 import type { Agency } from '@rel/domain/api/accounts';
-import type { Subscribers } from '../events';
+import type { Listener, Subscribers } from '../events';
 import type { AccountEvents } from '../services/accounts';
+import { notePayee } from '../services/billing';
 import { refreshOfferHours, removeFromQueue } from '../services/queue';
 import { notify } from './notices';
 import { type Agents, everyAgent, itsAgent, touches } from './refreshes';
@@ -12,12 +13,14 @@ const agencyChanges = comparing<Agency>({
 });
 
 const members = ({ agency }: { agency?: Agency }): Agents => agency?.members.map(({ id }) => id) ?? [];
+const payee: Listener<{ agent_id: string }> = (trx, { agent_id }) => notePayee(trx, agent_id);
 const profile = touches(['agents'], itsAgent);
 const wholeAgency = touches(['agencies'], members);
 
 export const accountSubscribers: Subscribers<AccountEvents> = {
-  'agent.onboarded': [profile],
+  'agent.onboarded': [payee, profile],
   'agent.edited': [
+    payee,
     (trx, { agent_id }) => refreshOfferHours(trx, agent_id),
     notify('payee_changed', (event) => (event.payee_changed ? event : {})),
     profile,

@@ -6,21 +6,37 @@ import {
   NOTICES,
   wordNotice,
 } from '@rel/domain/rules/notices';
-import { frame, publish, type Trx } from '../database';
+import { frame, inBatches, publish, type Trx } from '../database';
 import type { Listener } from '../events';
-import { findAgent, insertNotice, type NewNotice, queuePushes } from '../services/accounts';
+import { insertNotices, type NewNotice, queuePushes, readMutedKinds } from '../services/accounts';
 
-/** Puts a notice in the agent's inbox and, unless they muted its kind, rings their phone. */
-export async function sendNotice(trx: Trx, draft: NewNotice): Promise<void> {
-  const agent = await findAgent(trx, draft.agent_id);
-  if (!agent || agent.status === 'deleted') return;
-  const notice = wordNotice(await insertNotice(trx, draft));
-  const muted = agent.muted_kinds.some((kind) => kind === notice.kind);
-  await publish(trx, [frame(agent.id, 'notice.new', { ...notice, muted })]);
-  if (!muted)
-    await queuePushes(trx, [
-      { agent_id: agent.id, content: noticePush(notice), expires_at: later(notice.created_at, DAY) },
-    ]);
+/** Puts each notice in its agent's inbox and, unless they muted its kind, rings their phone. */
+export async function sendNotice(trx: Trx, ...drafts: NewNotice[]): Promise<void> {
+  for (const batch of inBatches(drafts)) {
+    const mutedKinds = await readMutedKinds(
+      trx,
+      batch.map(({ agent_id }) => agent_id),
+    );
+    const stored = await insertNotices(
+      trx,
+      batch.filter(({ agent_id }) => mutedKinds.has(agent_id)),
+    );
+    const sent = stored.map(({ agent_id, ...notice }) => ({
+      agent_id,
+      notice: wordNotice(notice),
+      muted: Boolean(mutedKinds.get(agent_id)?.includes(notice.kind)),
+    }));
+    await publish(
+      trx,
+      sent.map(({ agent_id, notice, muted }) => frame(agent_id, 'notice.new', { ...notice, muted })),
+    );
+    await queuePushes(
+      trx,
+      sent.flatMap(({ agent_id, notice, muted }) =>
+        muted ? [] : [{ agent_id, content: noticePush(notice), expires_at: later(notice.created_at, DAY) }],
+      ),
+    );
+  }
 }
 
 /** Whom a notice is for, the lead that it opens, and its details. Without an agent, none is sent. */

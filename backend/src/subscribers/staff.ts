@@ -1,4 +1,5 @@
 import type { PlatformSettings, StaffMember } from '@rel/domain/api/staff';
+import { rupees } from '@rel/domain/rules/money';
 import type { Subscribers } from '../events';
 import type { StaffEvents } from '../services/staff';
 import { everyAgent, touches } from './refreshes';
@@ -14,6 +15,10 @@ const settingsChanges = comparing<PlatformSettings>({
   Address: (settings) => settings.address,
   GSTIN: (settings) => settings.gstin,
   'RERA agent number': (settings) => settings.regulator_agent_id,
+  'Tax rate': (settings) => `${settings.tax_pct}%`,
+  'Tax threshold': (settings) => rupees(settings.tax_threshold),
+  "Bank's columns": (settings) =>
+    settings.bank_columns.map(({ field, heading }) => `${heading} (${field})`).join(', '),
 });
 
 export const staffSubscribers: Subscribers<StaffEvents> = {

@@ -21,5 +21,6 @@ export const trainingSubscribers: Subscribers<TrainingEvents> = {
     modules,
   ],
   'module.removed': [log(({ module }) => `Deleted the module ${module.title}`), modules],
+  'video.watched': [touches(['training'], itsAgent)],
   'quiz.scored': [touches(['training'], itsAgent)],
 };

@@ -34,11 +34,14 @@ export async function addSignedBooking(service, agent, options = {}) {
 }
 
 export function raise(agent, booking, body = {}) {
+  const address = 'gst_number' in body ? '2 Sample Lane, Bengaluru' : undefined;
   return agent.api('POST /bookings/{id}/invoices', {
     params: { id: booking.id },
-    body: { amount: 70_000, ...body },
+    body: { amount: 70_000, address, ...body },
   });
 }
+
+let references = 0;
 
 /** Operations' three decisions on an invoice. */
 export function deciding(service, { id }) {
@@ -46,8 +49,15 @@ export function deciding(service, { id }) {
   return {
     approve: () => post('approve', {}),
     reject: (reason = 'The transfer bounced') => post('reject', { reason }),
-    pay: (body = {}) => post('pay', { paid_ref: 'UTR0001', tax_withheld: 1400, ...body }),
+    pay: (body = {}) => post('pay', { paid_ref: `SAMPLE${++references}`, tax_withheld: 1400, ...body }),
   };
+}
+
+export async function addApprovedInvoice(service, agent, body = {}, bookingOptions = {}) {
+  return deciding(
+    service,
+    await raise(agent, await addSignedBooking(service, agent, bookingOptions), body),
+  ).approve();
 }
 
 export async function addPaidInvoice(service, agent, booking, body = {}) {

@@ -3,6 +3,7 @@ import { DAY, HOUR, later } from '@rel/domain/rules/ist';
 import { PLATFORM } from './bookings';
 import { addAgent, WHITEFIELD } from './fixtures';
 import { message } from './leads';
+import { paidRow, replyCsv } from './payouts';
 import { projectBody, registerCsv, reraNumber, SHEET_HEADER, sheetRow, toCsv, TWO_BHK } from './projects';
 import { kmAway, settle } from './queueFixtures';
 import { sampleCall } from './sampleCalls';
@@ -22,6 +23,11 @@ const about = (who, name) => (world) => ({ params: { [name]: world[who].id } });
 const OWN_CLIENT = [
   ['owner', 'POST /registrations'],
   ['admin', 'POST /ops/registrations/{id}/accept'],
+];
+const START_RUN = [
+  'admin',
+  'POST /ops/payout-runs',
+  ({ ids }) => ({ body: { invoice_ids: [ids.invoices] } }),
 ];
 const BOOKED = [
   ['owner', 'POST /leads/{id}/stage', body({ stage: 'visit_done' })],
@@ -76,8 +82,25 @@ export const WRITES = [
   ['admin', 'PATCH /ops/bookings/{id}', body({ unit_value: 8_000_000 })],
   ['admin', 'POST /ops/bookings/{id}/agreement'],
   ['admin', 'PUT /ops/bookings/{id}/document', file('%PDF- Sample agreement')],
+  ['admin', 'PUT /ops/bookings/{id}/expected'],
+  ['owner', 'POST /bookings/{id}/invoices'],
+  ['owner', 'POST /invoices/{id}/withdraw'],
   ['owner', 'POST /bookings/{id}/invoices'],
   ['admin', 'POST /ops/invoices/{id}/reject'],
+  ['owner', 'POST /bookings/{id}/invoices'],
+  ['admin', 'POST /ops/invoices/{id}/approve'],
+  START_RUN,
+  ['admin', 'POST /ops/payout-runs/{id}/abandon'],
+  START_RUN,
+  [
+    'admin',
+    'POST /ops/payout-runs/{id}/results',
+    ({ last, now }) => file(replyCsv([paidRow(last.lines[0], now)]))(),
+  ],
+  ['admin', 'PATCH /ops/invoices/{id}/payout', body({ paid_ref: 'CORRECTED1' })],
+  ...OWN_CLIENT,
+  ...BOOKED,
+  ['admin', 'POST /ops/bookings/{id}/agreement'],
   ['owner', 'POST /bookings/{id}/invoices'],
   ['admin', 'POST /ops/invoices/{id}/approve'],
   ['admin', 'POST /ops/invoices/{id}/pay'],
@@ -116,6 +139,7 @@ export const WRITES = [
 
   ['admin', 'POST /ops/videos', demoFile('videos/closing.mp4')],
   ['admin', 'POST /ops/training'],
+  ['owner', 'PUT /training/{id}/watched'],
   ['owner', 'POST /training/{id}/progress', body({ percent: 100 })],
   ['admin', 'PUT /ops/training/{id}', body({ title: 'Sample Renamed' })],
   ['admin', 'DELETE /ops/training/{id}'],
@@ -171,7 +195,8 @@ export async function write(service, world, [who, route, differences = () => ({}
   await settle(service);
   const { ids, owner } = world;
   const kind = route.split('/').at(-1);
-  if (route.startsWith('POST') && (kind in ids || kind === 'staff')) ids[kind] = reply.id ?? reply.video_id;
+  if (route.startsWith('POST') && (kind in ids || ['staff', 'payout-runs'].includes(kind)))
+    ids[kind] = reply.id ?? reply.video_id;
   if (route.includes('/registrations/') && reply.lead_id) ids.leads = reply.lead_id;
   if (fields?.stage === 'booked')
     ids.bookings = (await owner.api('GET /bookings')).items.find(({ lead_id }) => lead_id === ids.leads).id;

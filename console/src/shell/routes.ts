@@ -5,6 +5,7 @@ import {
   mdiAccountTieOutline,
   mdiBadgeAccountOutline,
   mdiCalculatorVariantOutline,
+  mdiBankTransfer,
   mdiCogOutline,
   mdiDomain,
   mdiFileDocumentOutline,
@@ -22,6 +23,8 @@ import { AgentsPage } from '../pages/accounts/AgentsPage';
 import { TextsPage } from '../pages/accounts/TextsPage';
 import { BookingPage } from '../pages/billing/BookingPage';
 import { BookingsPage } from '../pages/billing/BookingsPage';
+import { PayoutRunPage } from '../pages/billing/PayoutRunPage';
+import { PayoutRunsPage } from '../pages/billing/PayoutRunsPage';
 import { BuyerPage } from '../pages/buyers/BuyerPage';
 import { BuyersPage } from '../pages/buyers/BuyersPage';
 import { RegistrationsPage } from '../pages/buyers/RegistrationsPage';
@@ -73,6 +76,8 @@ export const ROUTES: ConsoleRoute[] = [
   },
   { path: '/bookings', component: BookingsPage, menu: { label: 'Bookings', icon: mdiFileDocumentOutline } },
   { path: '/bookings/:id', component: BookingPage },
+  { path: '/payout-runs', component: PayoutRunsPage, menu: { label: 'Payout runs', icon: mdiBankTransfer } },
+  { path: '/payout-runs/:id', component: PayoutRunPage },
   { path: '/agencies', component: AgenciesPage, menu: { label: 'Agencies', icon: mdiDomain } },
   { path: '/training', component: TrainingPage, menu: { label: 'Training', icon: mdiSchoolOutline } },
   { path: '/milestones', component: MilestonesPage, menu: { label: 'Milestones', icon: mdiGiftOutline } },

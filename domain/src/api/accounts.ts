@@ -75,9 +75,17 @@ const memberLeadSchema = leadSchema.extend({ agent_name: z.string() });
 export type MemberLead = z.output<typeof memberLeadSchema>;
 
 /** Lists what an admin may see: a GST number holds the PAN, and the PDF shows both it and the bank. */
-export const memberBookingSchema = bookingSchema.omit({ cancel_reason: true }).extend({
+export const memberBookingSchema = bookingSchema.omit({ cancel_reason: true, expected_reason: true }).extend({
   invoices: z.array(
-    invoiceSchema.pick({ id: true, number: true, amount: true, state: true, net: true, paid_at: true }),
+    invoiceSchema.pick({
+      id: true,
+      number: true,
+      amount: true,
+      state: true,
+      withdrawn: true,
+      net: true,
+      paid_at: true,
+    }),
   ),
 });
 export type MemberBooking = z.output<typeof memberBookingSchema>;
@@ -100,6 +108,9 @@ const deletionQuery = z.object({
     .optional()
     .describe('Gives up the commission on bookings that are neither paid nor cancelled'),
 });
+
+const memberQuery = pageQuery.extend({ agent_id: id.optional().describe("Only this member's") });
+export type MemberQuery = z.output<typeof memberQuery>;
 
 export const accountRoutes = {
   'GET /config': {
@@ -207,14 +218,14 @@ export const accountRoutes = {
     summary: "The members' leads, newest first",
     access: 'agency_admin',
     shows: ['agents', 'agencies', 'leads'],
-    query: pageQuery,
+    query: memberQuery,
     reply: pageOf(memberLeadSchema),
   },
   'GET /agency/payouts': {
     summary: "The members' bookings and what is paid on them, newest first",
     access: 'agency_admin',
     shows: ['agents', 'agencies', 'bookings'],
-    query: pageQuery,
+    query: memberQuery,
     reply: pageOf(memberBookingSchema).extend({ totals: totalsSchema }),
   },
   'GET /ops/agency-requests': {

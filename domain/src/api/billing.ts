@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { BOOKING_STAGES, INVOICE_STATES } from '../rules/bookingStages';
 import { gstin } from '../rules/gst';
-import { MAX_RUPEES, rupees } from '../rules/money';
+import { rupees } from '../rules/money';
 import {
   amount,
+  day,
   id,
   ifVersion,
   instant,
@@ -11,7 +12,6 @@ import {
   pageOf,
   pageQuery,
   reasonEntry,
-  text,
   versioned,
 } from '../schemas/fields';
 import { projectBriefSchema } from '../schemas/lead';
@@ -29,12 +29,14 @@ export const invoiceSchema = z.object({
   pdf_url: z.string().describe('Works for ten minutes, without a token'),
   state: z.enum(INVOICE_STATES),
   reject_reason: z.string().nullable(),
+  withdrawn: z.boolean().describe('Rejected by its own agent'),
   paid_ref: z.string().nullable(),
   tax_withheld: z.int().nullable(),
   net: z.int().nullable().describe('Total less the tax withheld, once paid'),
   created_at: instant,
   approved_at: instant.nullable(),
-  paid_at: instant.nullable(),
+  paid_at: instant.nullable().describe('When the payout was recorded'),
+  paid_on: day.nullable().describe("The payout's value date"),
 });
 export type Invoice = z.output<typeof invoiceSchema>;
 
@@ -49,6 +51,12 @@ export const bookingSchema = z.object({
   booked_at: instant,
   agreement_signed_at: instant.nullable(),
   updated_at: instant,
+  expected_on: day
+    .nullable()
+    .describe(
+      "While unpaid: the day that staff set, or the project's usual days after the invoice's day, or after today if there is no invoice",
+    ),
+  expected_reason: z.string().nullable().describe('Why staff set another day'),
   agent: z.object({ id, name: z.string() }),
   buyer: z.object({ first_name: z.string(), masked_ref: z.string() }),
   project: projectBriefSchema,
@@ -68,7 +76,7 @@ export const totalsSchema = z.object({
 });
 export type Totals = z.output<typeof totalsSchema>;
 
-const payeeSchema = z.object({
+export const payeeSchema = z.object({
   name: z.string(),
   pan: z.string(),
   bank_ifsc: z.string(),
@@ -91,18 +99,22 @@ export const invoiceRequest = z.object({
 });
 export type InvoiceRequest = z.output<typeof invoiceRequest>;
 
+/** GST rule 46(a). */
+export function requireSupplierAddress(
+  { gst_number, address }: InvoiceRequest,
+  context: z.RefinementCtx,
+): void {
+  if (gst_number && !address)
+    context.addIssue({
+      code: 'custom',
+      path: ['address'],
+      message: 'An invoice with a GST number needs your business address',
+    });
+}
+
 export function overCommission(commission: number): string {
   return `The amount cannot be more than your commission of ${rupees(commission)}`;
 }
-
-export const payoutSchema = z.object({
-  paid_ref: text(100),
-  tax_withheld: z
-    .int('Use whole rupees')
-    .min(0, 'Use zero or more')
-    .max(MAX_RUPEES, 'This amount is too large'),
-});
-export type Payout = z.output<typeof payoutSchema>;
 
 const opsBookingQuery = pageQuery.extend({
   stage: z.enum(BOOKING_STAGES).optional(),
@@ -110,15 +122,30 @@ const opsBookingQuery = pageQuery.extend({
     .enum(['submitted', 'approved'])
     .optional()
     .describe('Only bookings with an invoice in this state'),
+  overdue: z
+    .literal('true')
+    .optional()
+    .describe('Only unpaid bookings past their expected day, oldest first'),
 });
 export type OpsBookingQuery = z.output<typeof opsBookingQuery>;
+
+const bookingQuery = pageQuery.extend({
+  status: z
+    .enum(['due', 'paid'])
+    .optional()
+    .describe('Due is neither paid nor cancelled. The totals ignore it'),
+});
+export type BookingQuery = z.output<typeof bookingQuery>;
+
+export const expectedDay = z.object({ expected_on: day, ...reasonEntry.shape });
+export type ExpectedDay = z.output<typeof expectedDay>;
 
 export const billingRoutes = {
   'GET /bookings': {
     summary: "The agent's bookings, newest first",
     access: 'agent',
     shows: ['agents', 'bookings'],
-    query: pageQuery,
+    query: bookingQuery,
     reply: pageOf(bookingSchema).extend({ totals: totalsSchema }),
   },
   'GET /bookings/{id}': {
@@ -130,7 +157,7 @@ export const billingRoutes = {
   'POST /bookings/{id}/invoices': {
     summary: 'Raise an invoice',
     access: 'agent',
-    body: invoiceRequest,
+    body: invoiceRequest.superRefine(requireSupplierAddress),
     reply: invoiceSchema,
     status: 201,
   },
@@ -138,6 +165,11 @@ export const billingRoutes = {
     summary: 'An invoice, with a fresh link to its PDF',
     access: 'agent',
     shows: ['bookings'],
+    reply: invoiceSchema,
+  },
+  'POST /invoices/{id}/withdraw': {
+    summary: 'Withdraw an invoice that is not yet approved',
+    access: 'agent',
     reply: invoiceSchema,
   },
   'GET /invoices/{id}/pdf': {
@@ -150,10 +182,17 @@ export const billingRoutes = {
   },
   'GET /pdf-viewer/{name}': { summary: 'A script of the PDF page', access: 'public', reply: 'raw' },
   'GET /me/earnings': {
-    summary: "The commission on this month's bookings, less cancelled ones",
+    summary: 'What the agent earned this month, and what they were paid this month',
     access: 'agent',
     shows: ['bookings'],
-    reply: z.object({ month: z.string(), commission: z.int(), paid: z.int() }),
+    reply: z.object({
+      month: z.string(),
+      commission: z
+        .int()
+        .describe("On this month's bookings, less cancelled ones: the invoiced amount once there is one"),
+      paid: z.int().describe('The payouts with a value date in this month, before tax'),
+      received: z.int().describe('What reached the bank from those payouts'),
+    }),
   },
   'GET /ops/bookings': {
     summary: 'All bookings, newest first',
@@ -190,6 +229,12 @@ export const billingRoutes = {
     access: 'signed_link',
     reply: 'raw',
   },
+  'PUT /ops/bookings/{id}/expected': {
+    summary: "Set the day on which a booking's payment is expected",
+    access: 'staff',
+    body: expectedDay,
+    reply: opsBookingSchema,
+  },
   'POST /ops/bookings/{id}/cancel': {
     summary: 'Cancel a booking',
     access: 'staff',
@@ -201,18 +246,6 @@ export const billingRoutes = {
     summary: 'Reject an invoice',
     access: 'staff',
     body: reasonEntry,
-    reply: invoiceSchema,
-  },
-  'GET /ops/invoices/{id}/payee': {
-    summary: "See an approved invoice's payee and bank details",
-    access: 'staff',
-    shows: [],
-    reply: payeeSchema,
-  },
-  'POST /ops/invoices/{id}/pay': {
-    summary: 'Record a payout',
-    access: 'staff',
-    body: payoutSchema,
     reply: invoiceSchema,
   },
 } satisfies RouteTable;

@@ -6,6 +6,7 @@ import { catalogueRoutes } from './catalogue';
 import type { demoRoutes } from './demo';
 import { leaderboardRoutes } from './leaderboard';
 import { leadEvents, leadRoutes } from './leads';
+import { payoutRoutes } from './payouts';
 import { projectRoutes } from './projects';
 import { queueEvents, queueRoutes } from './queue';
 import { staffRoutes } from './staff';
@@ -21,6 +22,7 @@ export const ROUTES = {
   ...buyerRoutes,
   ...staffRoutes,
   ...billingRoutes,
+  ...payoutRoutes,
   ...trainingRoutes,
   ...leaderboardRoutes,
   ...textRoutes,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { BANK_FIELDS } from '../rules/bankFile';
 import { gstin } from '../rules/gst';
+import { MAX_RUPEES } from '../rules/money';
 import { regulatorIdKind } from '../rules/regulator';
 import {
   code,
@@ -17,6 +19,20 @@ import type { RouteTable } from './spec';
 
 const AGENT_NUMBER = "Enter the platform's RERA agent number, such as PRM/KA/RERA/1251/309/AG/010125/000001";
 
+const bankColumn = z.object({
+  field: z.enum(BANK_FIELDS, 'Choose what this column holds'),
+  heading: text(60).regex(/^[\p{L}\d].*$/u, 'Start with a letter or a digit, and keep to one line'),
+});
+
+const bankColumns = z
+  .array(bankColumn)
+  .length(BANK_FIELDS.length, `Give all of ${BANK_FIELDS.join(', ')}`)
+  .superRefine((columns, context) => {
+    for (const [index, { field }] of columns.entries())
+      if (columns.findIndex((column) => column.field === field) < index)
+        context.addIssue({ code: 'custom', path: [index, 'field'], message: 'An earlier column holds this' });
+  });
+
 export const platformSettingsSchema = z.object({
   legal_name: text(150),
   address: text(300),
@@ -25,9 +41,29 @@ export const platformSettingsSchema = z.object({
     (number) => (regulatorIdKind(number) ?? 'agent') === 'agent',
     "This is a project's or an application's number, not an agent's",
   ),
+  tax_pct: z
+    .number()
+    .min(0, 'Use zero or more')
+    .max(30, 'Use at most 30')
+    .multipleOf(0.01, 'Use at most two decimals')
+    .describe('The rate of tax withheld'),
+  tax_threshold: z
+    .int('Use whole rupees')
+    .min(0, 'Use zero or more')
+    .max(MAX_RUPEES, 'This amount is too large')
+    .describe("No tax is withheld while a PAN's total for the financial year is at most this"),
+  bank_columns: bankColumns.describe("The columns of a payout run's file, in order"),
 });
 
 export type PlatformSettings = z.output<typeof platformSettingsSchema>;
+
+/** The payout settings stay as they are when they are left out. */
+const settingsChange = platformSettingsSchema.partial({
+  tax_pct: true,
+  tax_threshold: true,
+  bank_columns: true,
+});
+export type SettingsChange = z.output<typeof settingsChange>;
 
 export const newStaffMember = z.object({ name: text(100), phone, admin: z.boolean().default(false) });
 export type NewStaffMember = z.output<typeof newStaffMember>;
@@ -90,7 +126,7 @@ export const staffRoutes = {
   'PUT /ops/settings': {
     summary: "Change the platform's settings",
     access: 'admin',
-    body: platformSettingsSchema.extend(ifVersion),
+    body: settingsChange.extend(ifVersion),
     reply: platformSettingsSchema.extend(versioned),
   },
   'GET /ops/staff': {

@@ -32,7 +32,10 @@ export type TrainingModule = z.output<typeof moduleSchema>;
 const progressSchema = z.object({ agent_id: id, module_id: id, percent: z.int(), passed: z.boolean() });
 export type TrainingProgress = z.output<typeof progressSchema>;
 
-const courseSchema = moduleSchema.extend({ progress: progressSchema.nullable() });
+const courseSchema = moduleSchema.extend({
+  watched: z.boolean().describe('The video was played to its end'),
+  progress: progressSchema.nullable(),
+});
 export type Course = z.output<typeof courseSchema>;
 
 export const trainingRoutes = {
@@ -52,14 +55,22 @@ export const trainingRoutes = {
   'POST /training/{id}/progress': {
     summary: 'Post a quiz score; the best one stands',
     access: 'agent',
-    body: z.object({ percent: z.int().min(0).max(100) }),
+    body: z.object({ percent: z.int().min(0).max(100), ...ifVersion }),
     reply: progressSchema,
+  },
+  'PUT /training/{id}/watched': {
+    summary: "Record that a module's video was played to its end",
+    access: 'agent',
+    reply: nothing,
   },
   'GET /videos/{name}': {
     summary: 'A training video, as video_url links to it',
     access: 'signed_link',
     query: z.object({
-      view: z.literal('page').optional().describe('A web page that plays it, for webviews'),
+      view: z
+        .enum(['page', 'script'])
+        .optional()
+        .describe("A web page that plays it, for webviews, or that page's script"),
     }),
     reply: 'raw',
   },

@@ -1,4 +1,5 @@
 import type { Invoice } from '../api/billing';
+import { formatIstDate } from './ist';
 import { rupees } from './money';
 import type { Status } from '../palette';
 
@@ -30,18 +31,27 @@ const STAGE_STATUS: Record<BookingStage, Status> = {
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
 
-export const INVOICE_STATUS: Record<InvoiceState, Status> = {
+const INVOICE_STATUS: Record<InvoiceState, Status> = {
   submitted: { label: 'Submitted', tone: 'primary' },
   approved: { label: 'Approved', tone: 'primary' },
   rejected: { label: 'Rejected', tone: 'error' },
   paid: { label: 'Paid', tone: 'success' },
 };
 
-interface InvoiceProgress {
+/** A withdrawn invoice is one that its own agent rejected. */
+interface Outcome {
   state: InvoiceState;
+  withdrawn: boolean;
+}
+
+export function invoiceStatus({ state, withdrawn }: Outcome): Status {
+  return withdrawn ? { label: 'Withdrawn', tone: 'neutral' } : INVOICE_STATUS[state];
+}
+
+interface InvoiceProgress extends Outcome {
   created_at: string;
   approved_at: string | null;
-  paid_at: string | null;
+  paid_on: string | null;
 }
 
 interface Progress {
@@ -59,12 +69,13 @@ export function currentInvoice<One extends { state: InvoiceState }>(booking: {
 }
 
 /** A stage never goes back, so after a rejection it is the invoices that say where the money is. */
-export function bookingStatus(
-  booking: Pick<Progress, 'stage'> & { invoices: { state: InvoiceState }[] },
-): Status {
+export function bookingStatus(booking: Pick<Progress, 'stage'> & { invoices: Outcome[] }): Status {
   if (FINAL_STAGES.includes(booking.stage) || !booking.invoices.length) return STAGE_STATUS[booking.stage];
   const invoice = currentInvoice(booking);
-  if (!invoice) return { label: 'Invoice rejected', tone: 'error' };
+  if (!invoice)
+    return booking.invoices[0]?.withdrawn
+      ? { label: 'Invoice withdrawn', tone: 'warning' }
+      : { label: 'Invoice rejected', tone: 'error' };
   return STAGE_STATUS[invoice.state === 'approved' ? 'invoice_approved' : 'invoiced'];
 }
 
@@ -76,7 +87,7 @@ export function bookingTimeline(booking: Progress): { label: string; at: string 
     ['agreement_signed', booking.agreement_signed_at],
     ['invoiced', invoice?.created_at],
     ['invoice_approved', invoice?.approved_at],
-    ['paid', invoice?.paid_at],
+    ['paid', invoice?.paid_on],
   ];
   return reached.map(([stage, at]) => ({ label: STAGE_STATUS[stage].label, at: at ?? null }));
 }
@@ -97,6 +108,7 @@ export function invoiceFigures({
   tax_withheld,
   net,
   paid_ref,
+  paid_on,
 }: Invoice): Record<string, string> {
   return {
     Amount: rupees(amount),
@@ -104,6 +116,26 @@ export function invoiceFigures({
     ...(net === null
       ? total > amount && { Total: rupees(total) }
       : { 'Tax withheld': `− ${rupees(tax_withheld ?? 0)}`, 'Net paid': rupees(net) }),
+    ...(paid_on && { 'Paid on': formatIstDate(paid_on) }),
     ...(paid_ref && { Reference: paid_ref }),
   };
+}
+
+/** What a booking brings its agent before tax: the invoiced amount once there is one. */
+export function bookingAmount(booking: {
+  commission: number;
+  invoices: Pick<Invoice, 'state' | 'amount'>[];
+}): number {
+  return currentInvoice(booking)?.amount ?? booking.commission;
+}
+
+/** Whose step is next, or null once the booking is paid or cancelled. */
+export function waitingFor(
+  booking: Pick<Progress, 'stage'> & { invoices: Pick<Invoice, 'state'>[] },
+): 'developer' | 'agent' | 'operations' | 'finance' | null {
+  if (FINAL_STAGES.includes(booking.stage)) return null;
+  if (booking.stage === 'booked') return 'developer';
+  const invoice = currentInvoice(booking);
+  if (!invoice) return 'agent';
+  return invoice.state === 'approved' ? 'finance' : 'operations';
 }

@@ -4,7 +4,6 @@ import { code } from '../schemas/fields';
 const ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const GSTIN = /^(?:0[1-9]|[12]\d|3[0-8]|97)[A-Z]{5}\d{4}[A-Z][1-9A-Z]Z[\dA-Z]$/;
 const GST_PCT = 18;
-const WITHHELD_PCT = 2n;
 
 /** The fifteenth character of a GST number, from its first fourteen: Luhn's rule in base 36. */
 export function gstinCheckCharacter(body: string): string {
@@ -50,11 +49,6 @@ export function addGst(
   const taxes = taxLines(amount, gstNumber, projectStateCode);
   const paise = taxes.reduce((sum, line) => sum + line.paise, amount * 100);
   return { taxes, total: divideRounded(BigInt(paise), 100n) };
-}
-
-/** What the payout form offers as the tax to withhold, from the amount before GST. */
-export function suggestWithholding(amount: number): number {
-  return divideRounded(BigInt(amount) * WITHHELD_PCT, 100n);
 }
 
 /** 630045 → "₹6,300.45" */

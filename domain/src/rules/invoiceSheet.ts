@@ -1,4 +1,5 @@
 import type { Invoice, Payee } from '../api/billing';
+import { invoiceStatus } from './bookingStages';
 import { paiseInRupees } from './gst';
 import { formatIstDate } from './ist';
 import { rupees } from './money';
@@ -16,9 +17,15 @@ export interface Particulars {
   state_code: string;
   buyer_ref: string;
   unit_value: number;
+  /** An invoice from 0.1.0 has neither of these, and keeps its wording. */
+  state_name?: string;
+  sold?: keyof typeof SAC;
 }
 
-type StoredInvoice = Pick<Invoice, 'number' | 'state' | 'amount' | 'taxes' | 'total' | 'created_at'> & {
+type StoredInvoice = Pick<
+  Invoice,
+  'number' | 'state' | 'amount' | 'taxes' | 'total' | 'created_at' | 'withdrawn'
+> & {
   particulars: Particulars;
 };
 
@@ -37,7 +44,8 @@ export interface InvoiceSheet {
   footnote: string;
 }
 
-const SAC = '997222';
+/** Brokerage on a building, and on land. */
+const SAC = { home: '997222', plot: '997223' };
 
 const SHOWN_CHARACTERS = 4;
 
@@ -52,10 +60,11 @@ function supplierLines(payee: Payee | null, city: string): string[] {
   ];
 }
 
-function amountLines({ amount, taxes, total }: StoredInvoice): [string, string][] {
+function amountLines({ amount, taxes, total, particulars }: StoredInvoice): [string, string][] {
+  const { sold = 'home' } = particulars;
   const rounding = taxes.reduce((rest, { paise }) => rest - paise, (total - amount) * 100);
   const lines: [string, number][] = [
-    [`Commission on the sale of a home (SAC ${SAC})`, amount * 100],
+    [`Commission on the sale of a ${sold} (SAC ${SAC[sold]})`, amount * 100],
     ...taxes.map(({ name, pct, paise }): [string, number] => [`${name} at ${pct}%`, paise]),
   ];
   if (rounding) lines.push(['Rounding', rounding]);
@@ -69,13 +78,16 @@ export function wordInvoice(invoice: StoredInvoice, payee: Payee | null): Invoic
     title: taxed ? 'Tax invoice' : 'Invoice',
     number: invoice.number,
     issuedAt: invoice.created_at,
-    stamp: invoice.state === 'rejected' ? 'Rejected: not payable' : null,
+    stamp: invoice.state === 'rejected' ? `${invoiceStatus(invoice).label}: not payable` : null,
     supplier: supplierLines(payee, sale.city),
     recipient: [sale.legal_name, sale.address, `GSTIN ${sale.gstin}`],
     facts: [
       ['Invoice number', invoice.number],
       ['Date', formatIstDate(invoice.created_at)],
-      ['Place of supply', `${sale.city}, state code ${sale.state_code}`],
+      [
+        'Place of supply',
+        [sale.city, sale.state_name, `state code ${sale.state_code}`].filter(Boolean).join(', '),
+      ],
       ['Project', sale.project],
       ['Project RERA number', sale.project_regulator_id],
       ['Platform RERA agent number', sale.regulator_agent_id],

@@ -134,6 +134,16 @@ export const NOTICES = {
     ({ number, net, reference }: { number: string; net: number; reference: string | null }) =>
       `${rupees(net)} was paid on invoice ${number}, reference ${reference}.`,
   ),
+  payout_corrected: ofBooking(
+    'Payout corrected',
+    ({ number, net, reason }: { number: string; net: number; reason: string }) =>
+      `the record of invoice ${number} was corrected, and shows ${rupees(net)} paid. ${reason}`,
+  ),
+  payment_rescheduled: ofBooking(
+    'Expected payment date changed',
+    ({ day, reason }: { day: string; reason: string }) =>
+      `payment is now expected by ${formatIstDate(day)}. ${reason}`,
+  ),
 };
 export type NoticeName = keyof typeof NOTICES;
 export type NoticeDetails<Name extends NoticeName> = Parameters<(typeof NOTICES)[Name]['body']>[0];

@@ -16,3 +16,6 @@ export function scoreQuiz(quiz: { answer: number }[], chosen: (number | undefine
     (100 * quiz.filter(({ answer }, index) => chosen[index] === answer).length) / quiz.length,
   );
 }
+
+/** What the player's page posts to the app. */
+export const VIDEO_ENDED = 'video ended';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { panProblem } from '../rules/pan';
 import { code, id, instant, optionalText, phone, point, text } from './fields';
 
 export const oneTimeCode = code(/^\d{6}$/, 'Enter the six digits from the SMS');
@@ -9,7 +10,13 @@ export const onboardingSchema = z.object({
   name: text(100),
   city: text(60),
   agency_name: optionalText(120).nullish(),
-  pan: code(/^[A-Z]{5}\d{4}[A-Z]$/, 'A PAN has 5 letters, 4 digits and a letter, such as ABCPE1234F'),
+  pan: code(
+    /^[A-Z]{5}\d{4}[A-Z]$/,
+    'A PAN has 5 letters, 4 digits and a letter, such as ABCPE1234F',
+  ).superRefine((pan, context) => {
+    const message = panProblem(pan);
+    if (message) context.addIssue({ code: 'custom', message });
+  }),
   bank_ifsc: code(
     /^[A-Z]{4}0[A-Z\d]{6}$/,
     'An IFSC has 4 letters, a zero and 6 more characters, such as HDFC0001234',

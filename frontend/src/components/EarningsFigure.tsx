@@ -9,8 +9,8 @@ import { FigureCard } from './common/FigureCard';
 export function EarningsFigure(): ReactElement | null {
   const { data } = useApiQuery('GET /me/earnings', {}, { offline: true });
   const month = istMonth(useNow());
-  // A cached reply from last month means zero: a booking in this month would have refetched it.
-  const earnings = data && data.month < month ? { commission: 0, paid: 0 } : data;
+  // A cached reply from last month means zero: a booking or payout in this month would have refetched it.
+  const earnings = data && data.month < month ? { commission: 0, received: 0 } : data;
   const { navigate } = useAppNavigation();
   if (useEarningsHidden()) return null;
   return (
@@ -18,7 +18,9 @@ export function EarningsFigure(): ReactElement | null {
       icon="currency-inr"
       label="Earnings"
       value={earnings ? rupees(earnings.commission) : '–'}
-      subtitle={earnings ? `This month · ${rupees(earnings.paid)} paid` : 'This month'}
+      subtitle={
+        earnings ? `Earned this month\n${rupees(earnings.received)} received this month` : 'Earned this month'
+      }
       tone="success"
       onPress={() => navigate('BookingsTab')}
     />

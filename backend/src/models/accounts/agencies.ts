@@ -4,9 +4,10 @@ import { type NotNull, type RawBuilder, type SelectQueryBuilder, sql } from 'kys
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { type Db, fetchPage, hasId, rowsOf, type Tables, type Trx } from '../../database';
 
-/** For a table that has `agent_id`. */
-export function ofMembers(agencyId: string): RawBuilder<boolean> {
-  return sql`agent_id = any(array(select id from agents where agency_id = ${agencyId}))`;
+/** For a table that has `agent_id`. With `onlyId`, that agent's rows, if they are a member. */
+export function ofMembers(agencyId: string, onlyId?: string): RawBuilder<boolean> {
+  const only = onlyId ? sql`and id = ${onlyId}` : sql``;
+  return sql`agent_id = any(array(select id from agents where agency_id = ${agencyId} ${only}))`;
 }
 
 function selectAgencies(db: Db): SelectQueryBuilder<Tables, 'agencies', Agency> {

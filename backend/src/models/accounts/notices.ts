@@ -27,8 +27,28 @@ const NOTICE = [
 
 export type NewNotice = Insertable<Tables['notices']>;
 
-export function insertNotice(db: Db, notice: NewNotice): Promise<StoredNotice> {
-  return db.insertInto('notices').values(notice).returning(NOTICE).executeTakeFirstOrThrow();
+/** By agent, without those who have deleted their account. */
+export async function readMutedKinds(db: Db, agentIds: string[]): Promise<Map<string, string[]>> {
+  const agents = await db
+    .selectFrom('agents')
+    .select(['id', 'muted_kinds'])
+    .where(hasId('id', agentIds))
+    .where('status', '<>', 'deleted')
+    .execute();
+  return new Map(agents.map(({ id, muted_kinds }) => [id, muted_kinds]));
+}
+
+export async function insertNotices(
+  db: Db,
+  notices: NewNotice[],
+): Promise<(StoredNotice & { agent_id: string })[]> {
+  return notices.length
+    ? db
+        .insertInto('notices')
+        .values(notices)
+        .returning([...NOTICE, 'agent_id'])
+        .execute()
+    : [];
 }
 
 export function pageNotices(db: Db, agentId: string, page: PageQuery): Promise<Page<StoredNotice>> {

@@ -1,4 +1,4 @@
-import type { MemberLead } from '@rel/domain/api/accounts';
+import type { MemberLead, MemberQuery } from '@rel/domain/api/accounts';
 import type { LeadsQuery } from '@rel/domain/api/leads';
 import type { LeadTab } from '@rel/domain/rules/leadWork';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
@@ -58,8 +58,12 @@ export async function leadExists(db: Db, id: string, agentId?: string): Promise<
   return Boolean(await (agentId ? lead.where('agent_id', '=', agentId) : lead).executeTakeFirst());
 }
 
-export async function pageMemberLeads(db: Db, agencyId: string, page: PageQuery): Promise<Page<MemberLead>> {
-  const theirs = db.selectFrom('leads').select('id').where(ofMembers(agencyId));
+export async function pageMemberLeads(
+  db: Db,
+  agencyId: string,
+  page: MemberQuery,
+): Promise<Page<MemberLead>> {
+  const theirs = db.selectFrom('leads').select('id').where(ofMembers(agencyId, page.agent_id));
   const { items, next_cursor } = await fetchPage(
     theirs,
     { keys: ['created_at', 'id'], direction: 'desc' },

@@ -1,18 +1,29 @@
-import type { PlatformSettings } from '@rel/domain/api/staff';
+import type { PlatformSettings, SettingsChange } from '@rel/domain/api/staff';
 import type { Db } from '../../database';
 
-export function findPlatformSettings(db: Db): Promise<(PlatformSettings & { version: number }) | undefined> {
-  return db
-    .selectFrom('platform_settings')
-    .select(['legal_name', 'address', 'gstin', 'regulator_agent_id', 'version'])
-    .executeTakeFirst();
+const SETTINGS = [
+  'legal_name',
+  'address',
+  'gstin',
+  'regulator_agent_id',
+  'tax_pct',
+  'tax_threshold',
+  'bank_columns',
+  'version',
+] as const;
+
+type SettingsRow = PlatformSettings & { version: number };
+
+export function findPlatformSettings(db: Db): Promise<SettingsRow | undefined> {
+  return db.selectFrom('platform_settings').select(SETTINGS).executeTakeFirst();
 }
 
-export function writePlatformSettings(db: Db, settings: PlatformSettings): Promise<{ version: number }> {
+export function writePlatformSettings(db: Db, change: SettingsChange): Promise<SettingsRow> {
+  const row = { ...change, bank_columns: change.bank_columns && JSON.stringify(change.bank_columns) };
   return db
     .insertInto('platform_settings')
-    .values(settings)
-    .onConflict((conflict) => conflict.column('only_row').doUpdateSet(settings))
-    .returning('version')
+    .values(row)
+    .onConflict((conflict) => conflict.column('only_row').doUpdateSet(row))
+    .returning(SETTINGS)
     .executeTakeFirstOrThrow();
 }

@@ -1,4 +1,4 @@
-import type { StaffLogEntry } from '@rel/domain/api/staff';
+import type { PlatformSettings, StaffLogEntry } from '@rel/domain/api/staff';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface StaffTables {
@@ -30,5 +30,8 @@ export interface StaffTables {
     address: string;
     gstin: string;
     regulator_agent_id: string;
+    tax_pct: Generated<number>;
+    tax_threshold: Generated<number>;
+    bank_columns: JSONColumnType<PlatformSettings['bank_columns'], string | undefined>;
   };
 }

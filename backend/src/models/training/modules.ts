@@ -44,27 +44,44 @@ export function isVideoInUse(db: Db, videoId: string): Promise<boolean> {
   return exists(db, sql`training_modules where video_id = ${videoId}`);
 }
 
-export async function bestScores(db: Db, agentId: string): Promise<Map<string, number>> {
+/** By module. `percent` is the best score, once there is one. */
+export type ProgressByModule = Map<string, { percent: number | null; watched: boolean }>;
+
+export async function readProgress(db: Db, agentId: string): Promise<ProgressByModule> {
   const rows = await db
     .selectFrom('training_progress')
-    .select(['module_id', 'percent'])
+    .select(['module_id', 'percent', 'watched'])
     .where('agent_id', '=', agentId)
     .execute();
-  return new Map(rows.map(({ module_id, percent }) => [module_id, percent]));
+  return new Map(rows.map((row) => [row.module_id, row]));
 }
 
-/** The best score so far, or undefined when there is no such module. */
+/** Returns the best score so far. */
 export async function keepBestScore(
-  db: Db,
-  agentId: string,
-  moduleId: string,
+  trx: Trx,
+  agent_id: string,
+  module_id: string,
   percent: number,
-): Promise<number | undefined> {
-  const { rows } = await sql<{ percent: number }>`
-    insert into training_progress select ${agentId}, id, ${percent} from training_modules where id = ${moduleId} for key share
-    on conflict (agent_id, module_id) do update set percent = greatest(training_progress.percent, excluded.percent)
-    returning percent`.execute(db);
-  return rows[0]?.percent;
+): Promise<number> {
+  const best = await trx
+    .insertInto('training_progress')
+    .values({ agent_id, module_id, percent })
+    .onConflict((held) =>
+      held
+        .columns(['agent_id', 'module_id'])
+        .doUpdateSet({ percent: sql`greatest(training_progress.percent, excluded.percent)` }),
+    )
+    .returning('percent')
+    .executeTakeFirstOrThrow();
+  return best.percent ?? percent;
+}
+
+export async function writeWatched(trx: Trx, agent_id: string, module_id: string): Promise<void> {
+  await trx
+    .insertInto('training_progress')
+    .values({ agent_id, module_id, watched: true })
+    .onConflict((held) => held.columns(['agent_id', 'module_id']).doUpdateSet({ watched: true }))
+    .execute();
 }
 
 export async function deleteProgress(trx: Trx, agentId: string): Promise<void> {

@@ -8,5 +8,10 @@ export interface TrainingTables {
     seq: Generated<number>;
     quiz: JSONColumnType<ModuleEntry['quiz']>;
   };
-  training_progress: { agent_id: string; module_id: string; percent: number };
+  training_progress: {
+    agent_id: string;
+    module_id: string;
+    percent: number | null;
+    watched: Generated<boolean>;
+  };
 }

@@ -13,7 +13,7 @@ export {
   pruneIdempotencyKeys,
 } from '../../models/accounts/idempotencyKeys';
 export { type City, isActiveStaff, listOpenCities } from '../../models/accounts/installation';
-export { eraseNotices, insertNotice, type NewNotice } from '../../models/accounts/notices';
+export { eraseNotices, insertNotices, type NewNotice, readMutedKinds } from '../../models/accounts/notices';
 export { hasSession, type SignedIn } from '../../models/accounts/sessions';
 export { rememberSuspendedSessions } from '../../models/accounts/suspendedSessions';
 export {

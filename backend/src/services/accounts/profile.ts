@@ -59,10 +59,10 @@ export async function changeProfile(ctx: Context, agentId: string, change: Profi
   const agent = check(await findAgent(ctx.db, agentId), change);
   const payee = payeeColumns(ctx, agent, change);
   const changesPayee = Object.keys(payee).length > 0;
-  if (changesPayee) {
-    if (!change.code) throw invalid('code', 'Changing your PAN or bank details needs a fresh one-time code');
-    await redeemCode(ctx, agent.phone, change.code, agentId);
-  }
+  if (changesPayee && !change.code)
+    throw invalid('code', 'Changing your PAN or bank details needs a fresh one-time code');
+  // Also when nothing changes, so that a wrong code is never answered with success.
+  if (change.code) await redeemCode(ctx, agent.phone, change.code, agentId);
   await transact(ctx, async (trx) => {
     const { name } = check(await lockAgent(trx, agentId), change);
     await updateAgent(trx, agentId, { name, ...personalColumns(change), ...payee });

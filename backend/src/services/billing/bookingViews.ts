@@ -1,11 +1,12 @@
-import { memberBookingSchema } from '@rel/domain/api/accounts';
-import type { Booking, Invoice, OpsBooking, OpsBookingQuery, Payee } from '@rel/domain/api/billing';
+import { memberBookingSchema, type MemberQuery } from '@rel/domain/api/accounts';
+import type { Booking, BookingQuery, Invoice, OpsBooking, OpsBookingQuery } from '@rel/domain/api/billing';
 import type { Reply } from '@rel/domain/api/contract';
 import { notFound, orNotFound } from '@rel/domain/failure';
 import { wordInvoice } from '@rel/domain/rules/invoiceSheet';
 import { addMonths, istInstant, istMonth, later, MINUTE } from '@rel/domain/rules/ist';
-import type { Page, PageQuery } from '@rel/domain/schemas/fields';
-import type { Context, TrxContext } from '../../context';
+import { sumPayouts } from '@rel/domain/rules/statement';
+import type { Page } from '@rel/domain/schemas/fields';
+import type { Context } from '../../context';
 import { readClock } from '../../database';
 import {
   type BookingScope,
@@ -15,17 +16,23 @@ import {
   sumBookings,
 } from '../../models/billing/bookings';
 import { findInvoice, type InvoiceRow, listInvoices } from '../../models/billing/invoices';
+import { listPaid } from '../../models/billing/payouts';
 import { signLink } from '../accounts';
+import { openPayee } from './payees';
 
-const LINK_LIFE = 10 * MINUTE;
-
-/** Null once the agent has deleted their account. */
-export function openPayee(ctx: TrxContext, invoice: InvoiceRow): Payee | null {
-  return invoice.payee_sealed ? (JSON.parse(ctx.vault.open(invoice.payee_sealed)) as Payee) : null;
-}
+export const LINK_LIFE = 10 * MINUTE;
 
 export function presentInvoice(ctx: Context, row: InvoiceRow, now: string): Invoice {
-  const { agent_id, financial_year, serial, payee_sealed, particulars, ...shown } = row;
+  const {
+    agent_id,
+    financial_year,
+    serial,
+    payee_sealed,
+    pan_digest,
+    account_digest,
+    particulars,
+    ...shown
+  } = row;
   const payee = openPayee(ctx, row);
   return {
     ...shown,
@@ -42,8 +49,10 @@ async function presentBookings(ctx: Context, rows: JoinedBooking[]): Promise<Ops
     ctx.db,
     rows.map(({ id }) => id),
   );
-  return rows.map(({ agent_id, commission_bp, document_key, ...shown }) => ({
+  return rows.map(({ agent_id, commission_bp, document_key, due_on, ...shown }) => ({
     ...shown,
+    expected_on: due_on,
+    expected_reason: due_on && shown.expected_reason,
     commission_pct: commission_bp / 100,
     document_url: document_key && signLink(ctx, `/agreements/${shown.id}`, later(now, LINK_LIFE)),
     invoices: invoices
@@ -83,11 +92,11 @@ export async function listOpsBookings(
 export async function listBookings(
   ctx: Context,
   scope: BookingScope,
-  page: PageQuery,
+  page: BookingQuery,
 ): Promise<Reply<'GET /bookings'>> {
   const { items, next_cursor } = await listOpsBookings(ctx, { ...page, ...scope });
-  const { due, paid } = await sumBookings(ctx.db, scope);
-  return { items: items.map(withoutDocument), next_cursor, totals: { due, paid } };
+
+  return { items: items.map(withoutDocument), next_cursor, totals: await sumBookings(ctx.db, scope) };
 }
 
 export async function describeInvoice(ctx: Context, agentId: string, id: string): Promise<Invoice> {
@@ -102,17 +111,22 @@ export async function describeEarnings(
   now: string,
 ): Promise<Reply<'GET /me/earnings'>> {
   const month = istMonth(now);
-  const period = { from: istInstant(`${month}-01`), before: istInstant(`${addMonths(month, 1)}-01`) };
-  const { commission, paid } = await sumBookings(ctx.db, { agent_id: agentId }, period);
-  return { month, commission, paid };
+  const [from, before] = [`${month}-01`, `${addMonths(month, 1)}-01`];
+  const booked = await sumBookings(
+    ctx.db,
+    { agent_id: agentId },
+    { from: istInstant(from), before: istInstant(before) },
+  );
+  const { amount, net } = sumPayouts(await listPaid(ctx.db, { from, before }, agentId));
+  return { month, commission: booked.due + booked.paid, paid: amount, received: net };
 }
 
 export async function listMemberPayouts(
   ctx: Context,
   agencyId: string,
-  page: PageQuery,
+  { agent_id, ...page }: MemberQuery,
 ): Promise<Reply<'GET /agency/payouts'>> {
-  const bookings = await listBookings(ctx, { agency_id: agencyId }, page);
+  const bookings = await listBookings(ctx, { agency_id: agencyId, agent_id }, page);
   // Parsing drops every field that the schema does not list.
   return { ...bookings, items: bookings.items.map((booking) => memberBookingSchema.parse(booking)) };
 }

@@ -1,6 +1,7 @@
-import type { OpsBooking } from '@rel/domain/api/billing';
-import { conflict, orNotFound } from '@rel/domain/failure';
+import type { ExpectedDay, OpsBooking } from '@rel/domain/api/billing';
+import { conflict, invalid, orNotFound } from '@rel/domain/failure';
 import { bookingStatus, currentInvoice, FINAL_STAGES } from '@rel/domain/rules/bookingStages';
+import { istDay } from '@rel/domain/rules/ist';
 import { computeCommission } from '@rel/domain/rules/money';
 import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
@@ -14,6 +15,7 @@ import {
   updateBooking,
 } from '../../models/billing/bookings';
 import { type InvoiceRow, listInvoices, updateInvoice } from '../../models/billing/invoices';
+import { isInOpenRun } from '../../models/billing/runs';
 import { lockAgent } from '../accounts';
 import { type LeadRow, reasonForAgent } from '../leads';
 import { requireProjectRow } from '../projects';
@@ -92,6 +94,39 @@ export function recordAgreement(ctx: Context, id: string): Promise<OpsBooking> {
   });
 }
 
+export function setExpectedDay(
+  ctx: Context,
+  id: string,
+  { expected_on, reason }: ExpectedDay,
+): Promise<OpsBooking> {
+  return changeAsStaff(ctx, id, async (trx, before) => {
+    refuseUnless(
+      !FINAL_STAGES.includes(before.stage),
+      before,
+      'A payment is expected only on an unpaid booking',
+    );
+    if (expected_on < istDay(before.booked_at))
+      throw invalid('expected_on', 'This is before the day of booking');
+    const { due_on: was } = await readBooking(trx, id);
+    const expected_reason = await reasonForAgent(trx, before.lead_id, reason);
+    await emit(trx, 'booking.rescheduled', {
+      booking: await updateBooking(trx, id, { expected_on, expected_reason }),
+      was,
+      day: expected_on,
+      reason: expected_reason,
+    });
+  });
+}
+
+/** The caller holds the booking's lock, which a run takes too. */
+export async function requireOutsideRun(trx: Trx, invoice: InvoiceRow): Promise<void> {
+  if (await isInOpenRun(trx, invoice.id))
+    throw conflict(
+      'IN_PAYOUT_RUN',
+      `Invoice ${invoice.number} is in an open payout run. Record the bank's reply, or abandon the run`,
+    );
+}
+
 export async function cancelLockedBooking(
   trx: Trx,
   before: LockedBooking,
@@ -103,8 +138,10 @@ export async function cancelLockedBooking(
     'A booking can be cancelled once, until it is paid',
   );
   const invoice = currentInvoice(before);
-  if (invoice)
+  if (invoice) {
+    await requireOutsideRun(trx, invoice);
     await updateInvoice(trx, invoice.id, { state: 'rejected', reject_reason: 'The booking was cancelled' });
+  }
   const booking = await updateBooking(trx, before.id, { stage: 'cancelled', cancel_reason });
   await emit(trx, 'booking.cancelled', { booking });
 }

@@ -4,7 +4,13 @@ export {
   type JoinedBooking,
   listUnsettledBookings,
 } from '../../models/billing/bookings';
-export { type InvoiceRow, listInvoices, listInvoicesOfAgent } from '../../models/billing/invoices';
+export {
+  closeInvoiceSeries,
+  type InvoiceRow,
+  listInvoices,
+  listInvoicesOfAgent,
+} from '../../models/billing/invoices';
+export { pageRuns } from '../../models/billing/runs';
 export { attachDocument, findDocumentKey } from './agreements';
 export {
   describeBooking,
@@ -14,7 +20,6 @@ export {
   listBookings,
   listMemberPayouts,
   listOpsBookings,
-  openPayee,
   renderInvoice,
 } from './bookingViews';
 export {
@@ -24,7 +29,14 @@ export {
   lockBooking,
   openBooking,
   recordAgreement,
+  setExpectedDay,
 } from './bookings';
-export type { BillingEvents, BookingEvent } from './events';
-export { currentPayee, raiseInvoice } from './invoices';
-export { approveInvoice, payInvoice, rejectInvoice, revealPayee } from './payouts';
+export type { BillingEvents, BookingEvent, InvoiceEvent } from './events';
+export { raiseInvoice } from './invoices';
+export { describePayable, listToPay, revealPayee } from './payables';
+export { currentPayee, fillPayeeDigests, notePayee, openPayee } from './payees';
+export { approveInvoice, correctPayout, payInvoice, rejectInvoice, withdrawInvoice } from './payouts';
+export { recordResults } from './runResults';
+export { abandonRun, describeRun, downloadRun, startRun } from './runs';
+export { describeStatement, renderStatement } from './statements';
+export { downloadTaxReport } from './taxReport';

@@ -2,48 +2,51 @@ import { type Invoice, type InvoiceRequest, overCommission, type Payee } from '@
 import { conflict, invalid, notFound } from '@rel/domain/failure';
 import { invoiceBlocker } from '@rel/domain/rules/bookingStages';
 import { addGst, panInGstin } from '@rel/domain/rules/gst';
-import { addMonths, istMonth } from '@rel/domain/rules/ist';
-import type { Context, TrxContext } from '../../context';
+import { GST_STATES } from '@rel/domain/rules/gstStates';
+import type { Particulars } from '@rel/domain/rules/invoiceSheet';
+import { financialYear, formatFinancialYear } from '@rel/domain/rules/withholding';
+import type { Context } from '../../context';
 import { readClock, transact, type Trx } from '../../database';
 import { emit } from '../../events';
 import { updateBooking } from '../../models/billing/bookings';
-import { insertInvoice, nextSerial, readSale } from '../../models/billing/invoices';
-import { type AgentRow, findAgent } from '../accounts';
+import {
+  findOpenSeries,
+  insertInvoice,
+  insertSeries,
+  nextSerials,
+  readSale,
+} from '../../models/billing/invoices';
+import { findAgent } from '../accounts';
 import { findPlatformSettings } from '../staff';
 import { lockBooking } from './bookings';
 import { presentInvoice } from './bookingViews';
+import { randomCode } from './codes';
+import { currentPayee, digestPayee } from './payees';
 
-const MONTHS_BEFORE_APRIL = 3;
 // The PDF's fonts would draw these letters as empty boxes.
 const UNPRINTABLE = /(?![\p{Script=Latin}\p{Script=Kannada}\p{Script=Devanagari}\p{Script=Common}])\p{L}/u;
 const SCRIPTS = 'An invoice can show only English, Kannada and Devanagari letters';
 
-/**
- * "R3FA9-2627-0001": four characters of the agent's id, the financial year, and a serial. The first part
- * tells agents' invoices apart, and keeps someone who joins again from repeating their old numbers.
- */
+const SERIES_LENGTH = 6;
+
+/** "K7M2QX-2627-0001": the agent's series, the financial year, and a serial. GST allows 16 characters. */
 async function takeNumber(
   trx: Trx,
   agentId: string,
   now: string,
 ): Promise<{ financial_year: number; serial: number; number: string }> {
-  const financial_year = Number(addMonths(istMonth(now), -MONTHS_BEFORE_APRIL).slice(0, 4));
-  const serial = await nextSerial(trx, agentId, financial_year);
-  const years = [financial_year, financial_year + 1].map((year) => String(year).slice(2)).join('');
-  const number = `R${agentId.slice(0, 4).toUpperCase()}-${years}-${String(serial).padStart(4, '0')}`;
-  return { financial_year, serial, number };
+  let series = await findOpenSeries(trx, agentId);
+  while (!series) series = await insertSeries(trx, agentId, randomCode(SERIES_LENGTH));
+  const financial_year = financialYear(now);
+  const prefix = `${series}-${formatFinancialYear(financial_year).slice(2).replace('-', '')}-`;
+  const { serial, in_series } = await nextSerials(trx, agentId, financial_year, prefix);
+  return { financial_year, serial, number: prefix + String(in_series).padStart(4, '0') };
 }
 
-/** The agent as their profile has them today. Only an invoice adds a GST number and an address. */
-export function currentPayee(ctx: TrxContext, agent: AgentRow): Payee {
-  return {
-    name: agent.name,
-    pan: ctx.vault.open(agent.pan_sealed),
-    bank_ifsc: agent.bank_ifsc,
-    bank_account: ctx.vault.open(agent.bank_account_sealed),
-    gst_number: null,
-    address: null,
-  };
+/** A booking does not say which unit was sold, so in a mixed project the buyer's wish decides. */
+function isPlot(wanted: string | null, offered: { type: string }[]): boolean {
+  const plots = offered.filter(({ type }) => type === 'Plot').length;
+  return plots > 0 && (plots === offered.length || wanted === 'Plot');
 }
 
 async function readPayee(trx: Trx, agentId: string, request: InvoiceRequest): Promise<Payee> {
@@ -80,8 +83,17 @@ export function raiseInvoice(
         'SETTINGS_MISSING',
         "Operations has not yet filled in the platform's billing settings, which an invoice needs. Ask them to",
       );
-    const { version, ...recipient } = platform;
-    const sale = await readSale(trx, bookingId);
+    const { legal_name, address, gstin, regulator_agent_id } = platform;
+    const { wanted, offered, ...sale } = await readSale(trx, bookingId);
+    const particulars: Particulars = {
+      legal_name,
+      address,
+      gstin,
+      regulator_agent_id,
+      ...sale,
+      state_name: GST_STATES[sale.state_code],
+      sold: isPlot(wanted, offered) ? 'plot' : 'home',
+    };
     const { taxes, total } = addGst(request.amount, payee.gst_number, sale.state_code);
     const now = await readClock(trx);
     const invoice = await insertInvoice(trx, {
@@ -92,7 +104,8 @@ export function raiseInvoice(
       taxes: JSON.stringify(taxes),
       total,
       payee_sealed: ctx.vault.seal(JSON.stringify(payee)),
-      particulars: JSON.stringify({ ...recipient, ...sale }),
+      ...digestPayee(ctx, payee),
+      particulars: JSON.stringify(particulars),
       created_at: now,
     });
     // After a bounced transfer the booking is already further on, and stays there.

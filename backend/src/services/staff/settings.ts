@@ -1,5 +1,5 @@
 import type { Reply } from '@rel/domain/api/contract';
-import type { PlatformSettings } from '@rel/domain/api/staff';
+import type { SettingsChange } from '@rel/domain/api/staff';
 import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { advisoryLock, requireVersion, transact } from '../../database';
@@ -17,13 +17,14 @@ export async function showPlatformToAgent(ctx: Context): Promise<Reply<'GET /pla
 
 export function savePlatformSettings(
   ctx: Context,
-  { version, ...settings }: IfVersion<PlatformSettings>,
+  { version, ...change }: IfVersion<SettingsChange>,
 ): Promise<Reply<'PUT /ops/settings'>> {
   return transact(ctx, async (trx) => {
     await advisoryLock(trx, 'settings');
     const before = await findPlatformSettings(trx);
     requireVersion(before, version);
+    const settings = await writePlatformSettings(trx, change);
     await emit(trx, 'settings.saved', { settings, before });
-    return { ...settings, ...(await writePlatformSettings(trx, settings)) };
+    return settings;
   });
 }

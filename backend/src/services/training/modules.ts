@@ -1,19 +1,21 @@
 import type { Course, ModuleEntry, TrainingModule, TrainingProgress } from '@rel/domain/api/training';
-import { orNotFound } from '@rel/domain/failure';
+import { conflict, orNotFound } from '@rel/domain/failure';
 import { PASS_MARK } from '@rel/domain/rules/training';
 import type { IfVersion, Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
 import { lockRow, requireVersion, transact } from '../../database';
 import { emit } from '../../events';
 import {
-  bestScores,
   deleteModule,
   findModule,
   insertModule,
   keepBestScore,
   type ModuleRow,
   pageModules,
+  type ProgressByModule,
+  readProgress,
   updateModule,
+  writeWatched,
 } from '../../models/training/modules';
 import type { SignedIn } from '../accounts';
 import { dropVideoIfUnused, playerLink, requireVideo } from './videos';
@@ -28,9 +30,9 @@ function progressOf(agent_id: string, module_id: string, percent: number): Train
   return { agent_id, module_id, percent, passed: percent >= PASS_MARK };
 }
 
-function asCourse(module: TrainingModule, agentId: string, scores: Map<string, number>): Course {
-  const percent = scores.get(module.id);
-  return { ...module, progress: percent === undefined ? null : progressOf(agentId, module.id, percent) };
+function asCourse(module: TrainingModule, agentId: string, progress: ProgressByModule): Course {
+  const { percent = null, watched = false } = progress.get(module.id) ?? {};
+  return { ...module, watched, progress: percent === null ? null : progressOf(agentId, module.id, percent) };
 }
 
 export async function listModules(ctx: Context, now: string, page: PageQuery): Promise<Page<TrainingModule>> {
@@ -44,25 +46,36 @@ export async function listCourses(
   page: PageQuery,
 ): Promise<Page<Course>> {
   const { items, next_cursor } = await listModules(ctx, now, page);
-  const scores = await bestScores(ctx.db, agent_id);
-  return { items: items.map((module) => asCourse(module, agent_id, scores)), next_cursor };
+  const progress = await readProgress(ctx.db, agent_id);
+  return { items: items.map((module) => asCourse(module, agent_id, progress)), next_cursor };
 }
 
 export async function describeCourse(ctx: Context, { agent_id, now }: Learner, id: string): Promise<Course> {
   const module = orNotFound(await findModule(ctx.db, id), 'Module');
-  return asCourse(withVideo(ctx, module, now), agent_id, await bestScores(ctx.db, agent_id));
+  return asCourse(withVideo(ctx, module, now), agent_id, await readProgress(ctx.db, agent_id));
 }
 
 export function postProgress(
   ctx: Context,
   agent_id: string,
   id: string,
-  percent: number,
+  { percent, version }: IfVersion<{ percent: number }>,
 ): Promise<TrainingProgress> {
   return transact(ctx, async (trx) => {
-    const best = orNotFound(await keepBestScore(trx, agent_id, id, percent), 'Module');
+    const module = orNotFound(await lockRow(trx, 'training_modules', id, 'share'), 'Module');
+    if (version !== undefined && version !== module.version)
+      throw conflict('STALE', 'This module has just changed. Check your answers and submit them again');
+    const best = await keepBestScore(trx, agent_id, id, percent);
     await emit(trx, 'quiz.scored', { agent_id });
     return progressOf(agent_id, id, best);
+  });
+}
+
+export function markWatched(ctx: Context, agent_id: string, id: string): Promise<void> {
+  return transact(ctx, async (trx) => {
+    orNotFound(await lockRow(trx, 'training_modules', id, 'share'), 'Module');
+    await writeWatched(trx, agent_id, id);
+    await emit(trx, 'video.watched', { agent_id });
   });
 }
 

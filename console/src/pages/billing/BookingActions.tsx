@@ -1,14 +1,16 @@
 import { Typography } from '@mui/material';
-import type { OpsBooking } from '@rel/domain/api/billing';
+import { expectedDay, type OpsBooking } from '@rel/domain/api/billing';
 import { FINAL_STAGES } from '@rel/domain/rules/bookingStages';
 import { groupDigits, rupees } from '@rel/domain/rules/money';
 import { typedHomePrice } from '@rel/domain/schemas/lead';
 import type { ReactElement } from 'react';
+import { Watch } from 'react-hook-form';
 import { z } from 'zod';
 import { FileButton } from '../../components/ActionButton';
 import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
+import { HiddenPhonesWarning } from '../../components/HiddenPhonesWarning';
 import { ReasonDialogButton } from '../../components/ReasonDialogButton';
 import { useApiMutation } from '../../hooks/useApi';
 
@@ -17,6 +19,7 @@ export function BookingActions({ booking }: { booking: OpsBooking }): ReactEleme
   const correct = useApiMutation('PATCH /ops/bookings/{id}');
   const sign = useApiMutation('POST /ops/bookings/{id}/agreement');
   const attach = useApiMutation('PUT /ops/bookings/{id}/document');
+  const reschedule = useApiMutation('PUT /ops/bookings/{id}/expected');
   const cancel = useApiMutation('POST /ops/bookings/{id}/cancel');
   return (
     <>
@@ -56,6 +59,30 @@ export function BookingActions({ booking }: { booking: OpsBooking }): ReactEleme
         accept=".pdf,.jpg,.jpeg,.png"
         run={(file) => attach.mutateAsync({ params, file })}
       />
+      {!FINAL_STAGES.includes(booking.stage) && (
+        <FormDialogButton
+          label="Set expected date"
+          submitLabel="Save"
+          successMessage="Expected date set"
+          schema={expectedDay}
+          defaults={{ expected_on: booking.expected_on ?? '', reason: '' }}
+          send={(body) => reschedule.mutateAsync({ params, body })}
+        >
+          {(control) => (
+            <>
+              <Field control={control} name="expected_on" label="Payment expected by" type="date" />
+              <Field
+                control={control}
+                name="reason"
+                label="Reason"
+                helperText="The agent reads this"
+                multiline
+              />
+              <Watch control={control} name="reason" render={(text) => <HiddenPhonesWarning text={text} />} />
+            </>
+          )}
+        </FormDialogButton>
+      )}
       {!FINAL_STAGES.includes(booking.stage) && (
         <ReasonDialogButton
           label="Cancel booking"

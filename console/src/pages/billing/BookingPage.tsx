@@ -35,6 +35,8 @@ function Details({ booking }: { booking: OpsBooking }): ReactElement {
             'Unit value': rupees(booking.unit_value),
             Commission: `${rupees(booking.commission)} (${booking.commission_pct}% × the agent's ${AGENT_SHARE_PCT}%)`,
             ...Object.fromEntries(steps),
+            'Payment expected': booking.expected_on && formatIstDate(booking.expected_on),
+            'Date changed because': booking.expected_reason,
             Document: document_url && (
               <Link href={document_url} target="_blank" rel="noreferrer">
                 Open the agreement
@@ -44,7 +46,7 @@ function Details({ booking }: { booking: OpsBooking }): ReactElement {
         />
       </Section>
       {booking.invoices.map((invoice) => (
-        <InvoiceSection key={invoice.id} invoice={invoice} />
+        <InvoiceSection key={invoice.id} invoice={invoice} commission={booking.commission} />
       ))}
     </Page>
   );

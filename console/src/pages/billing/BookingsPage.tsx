@@ -1,5 +1,6 @@
 import { Link } from '@mui/material';
-import { bookingStatus, currentInvoice } from '@rel/domain/rules/bookingStages';
+import type { OpsBooking } from '@rel/domain/api/billing';
+import { bookingAmount, bookingStatus, currentInvoice, waitingFor } from '@rel/domain/rules/bookingStages';
 import { formatIstDate } from '@rel/domain/rules/ist';
 import { rupees } from '@rel/domain/rules/money';
 import type { ReactElement } from 'react';
@@ -7,9 +8,12 @@ import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Pill';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
+import { TwoLineCell } from '../../components/TwoLineCell';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useApiList } from '../../hooks/useApi';
 import { useView } from '../../hooks/useListParams';
+import { shortfall } from './payableWarnings';
+import { ToPay } from './ToPay';
 
 const VIEWS = {
   all: { label: 'All', query: {}, empty: 'A booking shows here when an agent marks a lead as booked.' },
@@ -19,33 +23,51 @@ const VIEWS = {
     empty: 'No booking awaits its agreement.',
   },
   approve: { label: 'To approve', query: { invoice: 'submitted' }, empty: 'No invoice awaits approval.' },
-  pay: { label: 'To pay', query: { invoice: 'approved' }, empty: 'No invoice awaits its payout.' },
+  pay: { label: 'To pay' },
+  overdue: { label: 'Overdue', query: { overdue: 'true' }, empty: 'No payment is past its expected day.' },
 } as const;
+
+function Amount({ booking }: { booking: OpsBooking }): ReactElement {
+  const amount = bookingAmount(booking);
+  return <TwoLineCell first={rupees(amount)} second={shortfall({ ...booking, amount })} />;
+}
+
+function BookingsTable({ view }: { view: Exclude<keyof typeof VIEWS, 'pay'> }): ReactElement {
+  return (
+    <PagedTable
+      label="Bookings"
+      pages={useApiList('GET /ops/bookings', { query: VIEWS[view].query })}
+      empty={VIEWS[view].empty}
+      columns={{
+        Booking: ({ id, buyer, project }) => (
+          <Link component={RouterLink} to={`/bookings/${id}`}>
+            {buyer.first_name} at {project.name}
+          </Link>
+        ),
+        Agent: ({ agent }) => agent.name,
+        Booked: ({ booked_at }) => formatIstDate(booked_at),
+        'Unit value': ({ unit_value }) => rupees(unit_value),
+        Amount: (booking) => <Amount booking={booking} />,
+        Invoice: (booking) => currentInvoice(booking)?.number,
+        'Payment expected': (booking) =>
+          waitingFor(booking) && (
+            <TwoLineCell
+              first={booking.expected_on ? formatIstDate(booking.expected_on) : 'Not set'}
+              second={`Waits for: ${waitingFor(booking)}`}
+            />
+          ),
+        Status: (booking) => <Pill {...bookingStatus(booking)} />,
+      }}
+    />
+  );
+}
 
 export function BookingsPage(): ReactElement {
   const [view, setView] = useView(VIEWS);
-  const pages = useApiList('GET /ops/bookings', { query: VIEWS[view].query });
   return (
     <Page title="Bookings">
       <ViewToggle views={VIEWS} view={view} onChange={setView} />
-      <PagedTable
-        label="Bookings"
-        pages={pages}
-        empty={VIEWS[view].empty}
-        columns={{
-          Booking: ({ id, buyer, project }) => (
-            <Link component={RouterLink} to={`/bookings/${id}`}>
-              {buyer.first_name} at {project.name}
-            </Link>
-          ),
-          Agent: ({ agent }) => agent.name,
-          Booked: ({ booked_at }) => formatIstDate(booked_at),
-          'Unit value': ({ unit_value }) => rupees(unit_value),
-          Commission: ({ commission }) => rupees(commission),
-          Invoice: (booking) => currentInvoice(booking)?.number,
-          Status: (booking) => <Pill {...bookingStatus(booking)} />,
-        }}
-      />
+      {view === 'pay' ? <ToPay /> : <BookingsTable view={view} />}
     </Page>
   );
 }

@@ -1,61 +1,40 @@
-import { Link } from '@mui/material';
-import { type Invoice, type Payee, payoutSchema } from '@rel/domain/api/billing';
-import { INVOICE_STATUS, invoiceFigures, UNPAID_STATES } from '@rel/domain/rules/bookingStages';
-import { suggestWithholding } from '@rel/domain/rules/gst';
+import { Alert, Link } from '@mui/material';
+import type { Invoice, Payee } from '@rel/domain/api/billing';
+import { invoiceFigures, invoiceStatus, UNPAID_STATES } from '@rel/domain/rules/bookingStages';
 import { formatIstDate } from '@rel/domain/rules/ist';
-import { groupDigits, parseRupees, rupees } from '@rel/domain/rules/money';
-import { typed } from '@rel/domain/schemas/fields';
 import type { ReactElement } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
-import type { z } from 'zod';
+import { Link as RouterLink } from 'react-router';
 import { ActionButton } from '../../components/ActionButton';
+import { BulletList } from '../../components/BulletList';
 import { DescriptionList } from '../../components/DescriptionList';
 import { Pill } from '../../components/Pill';
-import { Field } from '../../components/Field';
-import { FormDialogButton } from '../../components/FormDialogButton';
+import { ErrorAlert } from '../../components/QueryState';
 import { ReasonDialogButton } from '../../components/ReasonDialogButton';
 import { Section } from '../../components/Page';
-import { useApiMutation } from '../../hooks/useApi';
-
-const payoutForm = payoutSchema.extend({ tax_withheld: typed(parseRupees, 'Enter whole rupees, or 0') });
-
-interface PayoutProps {
-  total: number;
-  control: Control<z.input<typeof payoutForm>, unknown, z.output<typeof payoutForm>>;
-}
-
-function PayoutFields({ total, control }: PayoutProps): ReactElement {
-  const withheld = parseRupees(useWatch({ control, name: 'tax_withheld' }));
-  const net = withheld !== null && withheld <= total ? rupees(total - withheld) : '–';
-  return (
-    <>
-      <Field
-        control={control}
-        name="tax_withheld"
-        label="Tax withheld (₹)"
-        helperText="2% of the amount before GST is suggested"
-      />
-      <DescriptionList items={{ 'Invoice total': rupees(total), 'Net to transfer': <b>{net}</b> }} />
-      <Field
-        control={control}
-        name="paid_ref"
-        label="Payment reference"
-        helperText="The bank's UTR. Record it once the transfer has cleared: a payout is final"
-      />
-    </>
-  );
-}
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { payableWarnings, shortfall } from './payableWarnings';
+import { CorrectPayoutButton, RecordPayoutButton } from './PayoutDialogs';
 
 function payeeDetails({ name, pan, bank_ifsc, bank_account }: Payee): Record<string, string> {
   return { Payee: name, PAN: pan, IFSC: bank_ifsc, 'Account number': bank_account };
 }
 
-export function InvoiceSection({ invoice }: { invoice: Invoice }): ReactElement {
+export function InvoiceSection({
+  invoice,
+  commission,
+}: {
+  invoice: Invoice;
+  commission: number;
+}): ReactElement {
   const { state } = invoice;
   const params = { id: invoice.id };
   const approve = useApiMutation('POST /ops/invoices/{id}/approve');
   const reject = useApiMutation('POST /ops/invoices/{id}/reject');
-  const pay = useApiMutation('POST /ops/invoices/{id}/pay');
+  const query = useApiQuery('GET /ops/invoices/{id}/payable', { params }, { enabled: state === 'approved' });
+  const payable = state === 'approved' ? query.data : undefined;
+  const runId = payable?.run_id;
+  const warnings = payable ? payableWarnings(payable) : [];
+  const short = state !== 'rejected' && shortfall({ ...invoice, commission });
   // Not a query: every read is logged, so none may happen without a click.
   const payee = useApiMutation('GET /ops/invoices/{id}/payee');
   const actions = (
@@ -70,16 +49,9 @@ export function InvoiceSection({ invoice }: { invoice: Invoice }): ReactElement 
       )}
       {state === 'approved' && (
         <>
-          <FormDialogButton
-            label="Record payout"
-            successMessage="Payout recorded"
-            button={{ variant: 'contained' }}
-            schema={payoutForm}
-            defaults={{ paid_ref: '', tax_withheld: groupDigits(suggestWithholding(invoice.amount)) }}
-            send={(body) => pay.mutateAsync({ params, body })}
-          >
-            {(control) => <PayoutFields total={invoice.total} control={control} />}
-          </FormDialogButton>
+          {payable && !runId && (
+            <RecordPayoutButton invoice={invoice} suggestedToday={payable.suggested_tax} />
+          )}
           {!payee.data && (
             <ActionButton
               label="Show bank details"
@@ -89,7 +61,8 @@ export function InvoiceSection({ invoice }: { invoice: Invoice }): ReactElement 
           )}
         </>
       )}
-      {UNPAID_STATES.includes(state) && (
+      {state === 'paid' && <CorrectPayoutButton invoice={invoice} />}
+      {UNPAID_STATES.includes(state) && !runId && (
         <ReasonDialogButton
           label="Reject"
           successMessage="Invoice rejected"
@@ -102,9 +75,25 @@ export function InvoiceSection({ invoice }: { invoice: Invoice }): ReactElement 
   );
   return (
     <Section title={`Invoice ${invoice.number}`} actions={actions}>
+      {state === 'approved' && <ErrorAlert failure={query.error} onRetry={query.refetch} />}
+      {short && <Alert severity="warning">This invoice is {short}.</Alert>}
+      {warnings.length > 0 && (
+        <Alert severity="warning">
+          <BulletList items={warnings} />
+        </Alert>
+      )}
+      {runId && (
+        <Alert severity="info">
+          It is in{' '}
+          <Link component={RouterLink} to={`/payout-runs/${runId}`} color="inherit">
+            an open payout run
+          </Link>
+          , so it cannot be paid or rejected on its own.
+        </Alert>
+      )}
       <DescriptionList
         items={{
-          Status: <Pill {...INVOICE_STATUS[state]} />,
+          Status: <Pill {...invoiceStatus(invoice)} />,
           'Rejected because': invoice.reject_reason,
           Raised: formatIstDate(invoice.created_at),
           'GST number': invoice.gst_number,

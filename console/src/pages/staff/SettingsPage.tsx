@@ -1,6 +1,10 @@
-import { Box } from '@mui/material';
+import { Box, Stack, Typography } from '@mui/material';
 import type { Reply } from '@rel/domain/api/contract';
 import { platformSettingsSchema } from '@rel/domain/api/staff';
+import { BANK_FIELD_NAMES, BANK_FIELDS, DEFAULT_BANK_COLUMNS } from '@rel/domain/rules/bankFile';
+import { groupDigits, parseRupees } from '@rel/domain/rules/money';
+import { DEFAULT_TAX_RULE } from '@rel/domain/rules/withholding';
+import { typed } from '@rel/domain/schemas/fields';
 import type { ReactElement } from 'react';
 import { Field } from '../../components/Field';
 import { Form } from '../../components/Form';
@@ -10,18 +14,39 @@ import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useEditForm } from '../../hooks/useEditForm';
 import { showSnackbar } from '../../services/snackbar';
 
-const EMPTY_SETTINGS = { legal_name: '', address: '', gstin: '', regulator_agent_id: '', version: 0 };
+const EMPTY_SETTINGS = {
+  legal_name: '',
+  address: '',
+  gstin: '',
+  regulator_agent_id: '',
+  ...DEFAULT_TAX_RULE,
+  bank_columns: DEFAULT_BANK_COLUMNS,
+  version: 0,
+};
+const COLUMN_CHOICES = BANK_FIELDS.map((value) => ({ value, label: BANK_FIELD_NAMES[value] }));
+
+const readPercent = (input: string): number | null =>
+  /^\s*\d+(\.\d+)?\s*%?\s*$/.test(input) ? parseFloat(input) : null;
+
+const { shape } = platformSettingsSchema;
+const settingsForm = platformSettingsSchema.extend({
+  tax_pct: typed(readPercent, 'Enter a percentage, such as 2').pipe(shape.tax_pct),
+  tax_threshold: typed(parseRupees, 'Enter whole rupees, or 0').pipe(shape.tax_threshold),
+});
 
 function SettingsForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
   const save = useApiMutation('PUT /ops/settings');
   const { form, submission, conflicts, resetTo } = useEditForm({
-    schema: platformSettingsSchema,
+    schema: settingsForm,
     record: settings ?? EMPTY_SETTINGS,
-    toInput: ({ legal_name, address, gstin, regulator_agent_id }) => ({
+    toInput: ({ legal_name, address, gstin, regulator_agent_id, tax_pct, tax_threshold, bank_columns }) => ({
       legal_name,
       address,
       gstin,
       regulator_agent_id,
+      tax_pct: String(tax_pct),
+      tax_threshold: groupDigits(tax_threshold),
+      bank_columns,
     }),
     async send(body): Promise<void> {
       resetTo(await save.mutateAsync({ body }));
@@ -45,6 +70,30 @@ function SettingsForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
         label="RERA agent number"
         helperText="Agents work under it, and see it in their profile and on accepted registrations"
       />
+      <Typography component="h3" variant="subtitle2">
+        Tax withheld
+      </Typography>
+      <Field control={control} name="tax_pct" label="Rate (%)" />
+      <Field
+        control={control}
+        name="tax_threshold"
+        label="Threshold (₹)"
+        helperText="Nothing is withheld while a PAN's total for the financial year is at most this"
+      />
+      <Typography component="h3" variant="subtitle2">
+        Columns of the bank's bulk upload
+      </Typography>
+      {BANK_FIELDS.map((_, index) => (
+        <Stack key={index} direction="row" sx={{ gap: 2 }}>
+          <Field
+            control={control}
+            name={`bank_columns.${index}.field`}
+            label={`Column ${index + 1}`}
+            options={COLUMN_CHOICES}
+          />
+          <Field control={control} name={`bank_columns.${index}.heading`} label={`Heading ${index + 1}`} />
+        </Stack>
+      ))}
     </Form>
   );
 }

@@ -2,7 +2,7 @@ import { Button, Stack, Typography } from '@mui/material';
 import { type ModuleEntry, moduleEntry, type TrainingModule } from '@rel/domain/api/training';
 import { TOPIC_NAMES, TOPICS } from '@rel/domain/rules/training';
 import type { ReactElement } from 'react';
-import { type Control, useController, useFieldArray } from 'react-hook-form';
+import { type Control, useController, useFieldArray, Watch } from 'react-hook-form';
 import { z } from 'zod';
 import { FileButton } from '../../components/ActionButton';
 import { EditDialogButton } from '../../components/EditDialog';
@@ -12,13 +12,28 @@ import { Section } from '../../components/Page';
 import { useApiMutation } from '../../hooks/useApi';
 import { useFieldLabel } from '../../hooks/useFieldLabel';
 
-const MAX_OPTIONS = 6;
 const EMPTY_QUESTION = { q: '', options: '', answer: '' };
 
-/** Options are typed one to a line, and the answer by its line's number. */
+const toOptions = (lines = ''): string[] =>
+  lines
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
+
+/** Options are typed one to a line, so a problem with one of them is shown on the whole field. */
+const optionLines = z
+  .string()
+  .transform(toOptions)
+  .superRefine((options, context) => {
+    const [issue] = moduleEntry.shape.quiz.element.shape.options.safeParse(options).error?.issues ?? [];
+    const which = issue?.path.length ? `Option ${Number(issue.path[0]) + 1}: ` : '';
+    if (issue) context.addIssue({ code: 'custom', message: which + issue.message });
+  });
+
+/** The answer is an option's number, counted from 1. */
 const questionForm = z.object({
   q: z.string(),
-  options: z.string().transform((lines) => lines.split('\n').filter((line) => line.trim())),
+  options: optionLines,
   answer: z
     .string()
     .min(1, 'Choose the right option')
@@ -77,11 +92,17 @@ function ModuleFields({
             multiline
             minRows={2}
           />
-          <Field
+          <Watch
             control={control}
-            name={`quiz.${index}.answer`}
-            label="Right option"
-            options={Array.from({ length: MAX_OPTIONS }, (_, line) => String(line + 1))}
+            name={`quiz.${index}.options`}
+            render={(lines) => (
+              <Field
+                control={control}
+                name={`quiz.${index}.answer`}
+                label="Right option"
+                options={toOptions(lines).map((label, at) => ({ value: String(at + 1), label }))}
+              />
+            )}
           />
         </Section>
       ))}

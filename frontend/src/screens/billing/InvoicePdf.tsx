@@ -4,8 +4,10 @@ import { Button } from '../../components/common/Button';
 import { Page } from '../../components/common/Page';
 import { QueryView } from '../../components/common/QueryView';
 import { WebFrame } from '../../components/common/WebFrame';
+import { EarningsHidden } from '../../components/EarningsHidden';
 import { useApiQuery } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/params';
+import { useEarningsHidden } from '../../stores/buyerMode';
 import { showSnackbar } from '../../stores/snackbar';
 import { SPACE } from '../../styles/theme';
 import { toServerUrl } from '../../utils/toServerUrl';
@@ -27,6 +29,7 @@ export default function InvoicePdf({ route }: ScreenProps<'InvoicePdf'>): ReactE
       await Linking.openURL(toServerUrl(data.pdf_url)).catch(() => showSnackbar('No app could open the PDF'));
   }
 
+  if (useEarningsHidden()) return <EarningsHidden />;
   if (!invoice) {
     return (
       <Page>

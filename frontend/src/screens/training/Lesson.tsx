@@ -1,5 +1,5 @@
 import type { Course } from '@rel/domain/api/training';
-import { PASS_MARK, scoreQuiz } from '@rel/domain/rules/training';
+import { PASS_MARK, scoreQuiz, VIDEO_ENDED } from '@rel/domain/rules/training';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
@@ -16,7 +16,13 @@ import { RADIUS } from '../../styles/theme';
 import { toServerUrl } from '../../utils/toServerUrl';
 import { Progress } from './Progress';
 
-function Quiz({ course: { id, quiz } }: { course: Course }): ReactElement {
+function Quiz({
+  course: { id, version, quiz },
+  changed,
+}: {
+  course: Course;
+  changed: boolean;
+}): ReactElement {
   const [chosen, setChosen] = useState<(number | undefined)[]>(quiz.map(() => undefined));
   const post = useApiMutation('POST /training/{id}/progress');
   const percent = scoreQuiz(quiz, chosen);
@@ -29,6 +35,13 @@ function Quiz({ course: { id, quiz } }: { course: Course }): ReactElement {
 
   return (
     <Card title="Quiz" icon="help-circle-outline">
+      {changed && !post.isSuccess && (
+        <Callout
+          tone="warning"
+          icon="information-outline"
+          text="Operations has just changed this quiz. Answer it again."
+        />
+      )}
       {quiz.map(({ q, options }, question) => (
         <View key={question}>
           <Text variant="titleSmall">{`${question + 1}. ${q}`}</Text>
@@ -54,9 +67,32 @@ function Quiz({ course: { id, quiz } }: { course: Course }): ReactElement {
         needsNetwork
         disabled={chosen.includes(undefined)}
         busy={post.isPending}
-        onPress={() => post.mutate({ params: { id }, body: { percent } })}
+        onPress={() => post.mutate({ params: { id }, body: { percent, version } })}
       />
     </Card>
+  );
+}
+
+function Module({ course }: { course: Course }): ReactElement {
+  const quiz = JSON.stringify(course.quiz);
+  const [quizAtFirst] = useState(quiz);
+  const watch = useApiMutation('PUT /training/{id}/watched');
+  const markWatched = (): void => watch.mutate({ params: { id: course.id } });
+  return (
+    <>
+      <Card title={course.title}>
+        <Progress course={course} />
+        <View style={styles.video}>
+          <WebFrame
+            url={toServerUrl(course.video_url)}
+            title={`Video: ${course.title}`}
+            onMessage={(message) => message === VIDEO_ENDED && markWatched()}
+          />
+        </View>
+        <ErrorCard failure={watch.error} onRetry={markWatched} />
+      </Card>
+      <Quiz key={quiz} course={course} changed={quiz !== quizAtFirst} />
+    </>
   );
 }
 
@@ -64,17 +100,7 @@ export default function Lesson({ route }: ScreenProps<'Lesson'>): ReactElement {
   return (
     <Page>
       <QueryView query={useApiQuery('GET /training/{id}', { params: { id: route.params.id } })}>
-        {(course) => (
-          <>
-            <Card title={course.title}>
-              <Progress course={course} />
-              <View style={styles.video}>
-                <WebFrame url={toServerUrl(course.video_url)} title={`Video: ${course.title}`} />
-              </View>
-            </Card>
-            <Quiz key={JSON.stringify(course.quiz)} course={course} />
-          </>
-        )}
+        {(course) => <Module key={course.id} course={course} />}
       </QueryView>
     </Page>
   );

@@ -5,7 +5,7 @@ import { Pill } from '../../components/common/Pill';
 import { Row } from '../../components/common/Row';
 import { Text } from '../../components/common/Text';
 
-export function Progress({ course: { topic, progress } }: { course: Course }): ReactElement {
+export function Progress({ course: { topic, watched, progress } }: { course: Course }): ReactElement {
   return (
     <Row spread wrap>
       <Text tone="neutral">{TOPIC_NAMES[topic]}</Text>
@@ -15,7 +15,7 @@ export function Progress({ course: { topic, progress } }: { course: Course }): R
           tone={progress.passed ? 'success' : 'warning'}
         />
       ) : (
-        <Pill label="Not started" tone="neutral" />
+        <Pill label={watched ? 'Video watched' : 'Not started'} tone={watched ? 'primary' : 'neutral'} />
       )}
     </Row>
   );

@@ -1,5 +1,5 @@
 import type { MemberBooking, MemberLead } from '@rel/domain/api/accounts';
-import { bookingStatus, currentInvoice } from '@rel/domain/rules/bookingStages';
+import { bookingAmount, bookingStatus, currentInvoice } from '@rel/domain/rules/bookingStages';
 import { formatIstDate } from '@rel/domain/rules/ist';
 import { rupees } from '@rel/domain/rules/money';
 import type { Status } from '@rel/domain/palette';
@@ -54,8 +54,9 @@ export function MemberPayoutCard({ booking }: { booking: MemberBooking }): React
       status={bookingStatus(booking)}
       at={booking.updated_at}
     >
-      <DetailRow label="Commission">{rupees(booking.commission)}</DetailRow>
-      {invoice && <DetailRow label={`Invoice ${invoice.number}`}>{rupees(invoice.amount)}</DetailRow>}
+      <DetailRow label={invoice ? `Invoice ${invoice.number}` : 'Commission'}>
+        {rupees(bookingAmount(booking))}
+      </DetailRow>
       {invoice && invoice.net !== null && <DetailRow label="Net paid">{rupees(invoice.net)}</DetailRow>}
     </MemberCard>
   );
