@@ -69,6 +69,8 @@ test('staff create, rate, picture, verify and edit a project, then take the veri
   await upload(page, 'Add for 2 BHK', 'plan.webp', picture('plan-2bhk'));
   for (const name of ['Cover', 'Photo 2', '2 BHK floor plan'])
     await expect(page.getByRole('group', { name })).toBeVisible();
+  await page.getByRole('group', { name: 'Cover' }).scrollIntoViewIfNeeded();
+  await expectAccessible(page, 'project-photos');
   const second = await page.getByRole('link', { name: 'Open Photo 2' }).getAttribute('href');
   await button(page.getByRole('group', { name: 'Photo 2' }), 'Earlier').click();
   await expect(page.getByRole('link', { name: 'Open Cover' })).toHaveAttribute('href', second);

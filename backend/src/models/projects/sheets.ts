@@ -50,3 +50,11 @@ export async function updateSheetProjects(trx: Trx, projects: SheetProject[], no
 export async function writePricedAt(trx: Trx, ids: string[], priced_at: string): Promise<void> {
   await trx.updateTable('projects').set({ priced_at }).where(hasId('id', ids)).execute();
 }
+
+/** Grows with every write to a project, since each raises a version and no project is deleted. */
+export async function sumOfVersions(db: Db): Promise<number> {
+  const { rows } = await sql<{ sum: number }>`select coalesce(sum(version), 0) as sum from projects`.execute(
+    db,
+  );
+  return rows[0]?.sum ?? 0;
+}

@@ -7,6 +7,7 @@ import {
   findByRegulatorIds,
   insertSheetProjects,
   type SheetProject,
+  sumOfVersions,
   updateSheetProjects,
   writePricedAt,
 } from '../../models/projects/sheets';
@@ -102,9 +103,12 @@ export async function importSheet(
 ): Promise<SheetOutcome> {
   const cities = await listOpenCities(ctx.db);
   const sheet = await readIsolated('projectSheet', [path, cities]);
-  if (dry_run || sheet.error_count) return (await planImport(ctx.db, sheet, cities)).outcome;
+  // Planned before the transaction, which holds the embedded database's one connection, and again only if stale.
+  const versions = await sumOfVersions(ctx.db);
+  const early = await planImport(ctx.db, sheet, cities);
+  if (dry_run || early.outcome.error_count) return early.outcome;
   return changeCatalogue(ctx, async (trx) => {
-    const plan = await planImport(trx, sheet, cities);
+    const plan = (await sumOfVersions(trx)) === versions ? early : await planImport(trx, sheet, cities);
     if (!plan.outcome.error_count) await savePlan(trx, plan, staff_id);
     return plan.outcome;
   });

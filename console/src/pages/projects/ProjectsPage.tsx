@@ -93,22 +93,26 @@ export function ProjectsPage(): ReactElement {
         }
         columns={{
           ...(state === 'unverified' && { Choose: tickBox }),
-          Project: ({ id, name, developer }) => (
+          Project: ({ id, name, developer, locality }) => (
             <>
               <Link component={RouterLink} to={`/projects/${id}`}>
                 {name}
               </Link>
               <Typography variant="body2" color="textSecondary">
-                {developer}
+                {developer}, {locality}
               </Typography>
             </>
           ),
-          Locality: (project) => project.locality,
-          Configurations: (project) =>
-            [...new Set(project.configurations.map(({ type }) => type))].join(', '),
+
+          Configurations: (project) => (
+            <TwoLineCell
+              first={[...new Set(project.configurations.map(({ type }) => type))].join(', ')}
+              second={`Priced ${formatIstDate(project.priced_at)}`}
+            />
+          ),
           Possession: (project) => formatIstMonth(project.possession),
           'RERA valid until': (project) => <ValidUntil {...project} />,
-          'Prices as of': (project) => formatIstDate(project.priced_at),
+
           Commission: (project) => `${project.commission_pct} %`,
           Score: (project) => project.score,
           Status: (project) => (
