@@ -19,7 +19,7 @@ const HEADINGS = {
     'Valid until',
     'Valid till',
     'Completion date',
-    'Proposed completion date',
+    
   ],
   completed: SHEET_HEADINGS.completed,
 } as const;
