@@ -130,9 +130,10 @@ export async function readTable<Field extends string>(
   const required = fields.filter((field) => !optional.includes(field));
   const { all, otherTabs } = await readRows(await fs.readFile(path), headings, required);
   const header = findHeader(all, headings);
-  const names = fields.map((field) => headings[field][0]).join(', ');
+  const names = required.map((field) => headings[field][0]).join(', ');
+  const columns = required.length < FEWEST_HEADINGS ? `${names} and those of the template` : names;
   if (header.known < FEWEST_HEADINGS)
-    throw invalid('file', `No header row was found. Use a CSV or xlsx file with the columns ${names}`);
+    throw invalid('file', `No header row was found. Use a CSV or xlsx file with the columns ${columns}`);
   const problems = headerProblems(header, headings, required);
   const rows: TableRow<Field>[] = [];
   const titles = (all[header.index] ?? []).map(clean);
@@ -146,13 +147,13 @@ export async function readTable<Field extends string>(
   const table = { rows, problems, ignored, present: fields.filter((field) => header.fields.includes(field)) };
   if (problems.length) return table;
 
-  const columns = fields.map((field) => [field, header.fields.indexOf(field)] as const);
+  const positions = fields.map((field) => [field, header.fields.indexOf(field)] as const);
   for (const [at, raw] of all.entries()) {
     if (at <= header.index || !raw.some(Boolean)) continue;
     const row = at + 1;
     const texts = raw.map(clean);
     const cells = {} as Record<Field, string>;
-    for (const [field, index] of columns) cells[field] = texts[index] ?? '';
+    for (const [field, index] of positions) cells[field] = texts[index] ?? '';
     const garbled = fields.find((field) => cells[field].includes('\ufffd'));
     const long = fields.find((field) => cells[field].length > MAX_CELL_LENGTH);
     if (fields.every((field) => !cells[field]) || titles.every((title, index) => title === texts[index]))
