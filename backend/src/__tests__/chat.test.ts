@@ -28,10 +28,11 @@ test('agent and buyer share one thread, which staff read, and each message is li
     { sender: 'agent', text: 'ನಮಸ್ಕಾರ 🙏' },
     { sender: 'buyer', text: '<i>नमस्ते</i>' },
   ]);
-  for (const socket of [phone, desk]) {
-    expect([await socket.next('message.new'), await socket.next('message.new')]).toEqual(sent);
-    socket.close();
-  }
+  expect([await phone.next('message.new'), await phone.next('message.new')]).toEqual(sent);
+  // Not every member may read a chat, so staff are told only that it changed.
+  expect(await desk.next('chat.changed')).toEqual({ lead_id: row.id });
+  expect(JSON.stringify(desk.frames)).not.toContain(sent[0].text);
+  for (const socket of [phone, desk]) socket.close();
   for (const thread of [
     await lead('GET /messages'),
     await buyer.api('GET /buyer/messages'),

@@ -1,5 +1,7 @@
 import { DEFAULT_BANK_COLUMNS } from '@rel/domain/rules/bankFile';
 import { DEFAULT_TAX_RULE } from '@rel/domain/rules/withholding';
+import { routeUrl } from '@rel/domain/client/http';
+import { upsertAdmin } from '../models/staff/members';
 import { addBooking, addSignedBooking, PLATFORM, raise } from '../testing/bookings';
 import { addAgent, addBuyer, addProject, freshPhone, ONBOARDING } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
@@ -67,6 +69,58 @@ test('the last admin can be neither removed nor demoted', async () => {
   expect((await refusal(admin.api('DELETE /ops/staff/{id}', { params: { id: staff.id } }))).code).toBe(
     'LAST_ADMIN',
   );
+});
+
+test('nobody gets finance unless it is named: no new member, admin or returning member', async () => {
+  const usual = ['pre-sales', 'dispatch', 'projects'];
+  const boss = await hire(freshPhone(), { admin: true });
+  expect(boss.roles).toEqual(usual);
+  expect(await refusal((await service.signedIn(boss.phone)).api('GET /ops/bookings'))).toMatchObject({
+    status: 403,
+    message: 'This is for staff with the role Finance',
+  });
+
+  const rolesOf = async (phone) =>
+    (await (await service.signedIn(phone)).api('GET /auth/session')).staff.roles;
+  for (const bringBack of [hire, (phone) => upsertAdmin(service.db, phone)]) {
+    const { id, phone } = await hire(freshPhone(), { roles: ['finance'] });
+    await admin.api('DELETE /ops/staff/{id}', { params: { id } });
+    await bringBack(phone);
+    expect(await rolesOf(phone)).toEqual(usual);
+  }
+  const first = freshPhone();
+  await upsertAdmin(service.db, first);
+  expect(await rolesOf(first)).toEqual(usual);
+});
+
+test('a change of roles counts at once, also for a stored reply, and is logged', async () => {
+  const { id, phone, roles } = await hire(freshPhone(), { roles: ['finance', 'dispatch', 'finance'] });
+  expect(roles).toEqual(['dispatch', 'finance']);
+  const edit = (change) =>
+    admin.api('PUT /ops/staff/{id}', {
+      params: { id },
+      body: { name: 'Sample Clerk', admin: false, ...change },
+    });
+  expect((await edit({})).roles).toEqual(roles);
+
+  const clerk = await service.signedIn(phone);
+  const socket = await clerk.listen();
+  const params = { id: (await addBooking(service, await addAgent(service))).id };
+  const cancel = () =>
+    fetch(routeUrl(service.url, 'POST /ops/bookings/{id}/cancel', { params }), {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${clerk.tokens().access_token}`, 'Idempotency-Key': id },
+      body: JSON.stringify({ reason: 'Sample reason' }),
+    });
+  expect([(await cancel()).status, (await cancel()).status]).toEqual([200, 200]);
+
+  socket.frames.length = 0;
+  await edit({ roles: ['dispatch'] });
+  expect((await cancel()).status).toBe(403);
+  await socket.next('data.stale', ({ routes }) => routes.includes('GET /auth/session'));
+  expect((await admin.api('GET /ops/log')).items[0].changes).toEqual([
+    { field: 'Roles', from: 'Dispatch, Finance', to: 'Dispatch' },
+  ]);
 });
 
 test('the front page counts what waits', async () => {

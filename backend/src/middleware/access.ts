@@ -1,6 +1,7 @@
 import type { Identity } from '@rel/domain/api/accounts';
-import type { Access } from '@rel/domain/api/spec';
+import type { Access, RouteSpec } from '@rel/domain/api/spec';
 import { forbidden, unauthorized } from '@rel/domain/failure';
+import { mayCall, whoMayCall } from '@rel/domain/rules/roles';
 import type { Request } from 'express';
 import { sameSecret } from '../config/vault';
 import type { Context } from '../context';
@@ -27,9 +28,10 @@ async function agent(ctx: Context, request: Request): Promise<AgentCaller> {
   return caller as AgentCaller;
 }
 
-async function staff(ctx: Context, request: Request): Promise<StaffCaller> {
+async function staff(ctx: Context, request: Request, spec: RouteSpec): Promise<StaffCaller> {
   const caller = await identify(ctx, bearer(request));
   if (!caller.staff) throw forbidden('This is for operations staff');
+  if (!mayCall(caller.staff, spec)) throw forbidden(`This is for ${whoMayCall(spec)}`);
   return caller as StaffCaller;
 }
 
@@ -58,14 +60,10 @@ export const GUARDS = {
     return { ...caller, agency_id };
   },
   staff,
-  async admin(ctx, request): Promise<StaffCaller> {
-    const caller = await staff(ctx, request);
-    if (!caller.staff.admin) throw forbidden('This is for admins');
-    return caller;
-  },
+  admin: staff,
   buyer: (ctx, request): Promise<{ lead_id: string }> => identifyBuyer(ctx, bearer(request)),
   switch: (ctx, request): void => requireSecret(request, ctx.settings.CALL_SECRET),
   signed_link: (ctx, request): Promise<void> => checkLink(ctx, request.path, request.query),
-} satisfies Record<Access, (ctx: Context, request: Request) => unknown>;
+} satisfies Record<Access, (ctx: Context, request: Request, spec: RouteSpec) => unknown>;
 
 export type Caller<Rule extends Access> = Awaited<ReturnType<(typeof GUARDS)[Rule]>>;

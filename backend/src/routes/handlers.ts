@@ -59,7 +59,7 @@ function serve(
     const sender = userOf(ctx, spec.access, request);
     const throttle = sender ? await admit(sender) : unthrottled;
     // The caller is checked first, so that strangers cannot make the service read bodies or files.
-    const caller = await throttle<unknown>(() => GUARDS[spec.access](ctx, request));
+    const caller = await throttle<unknown>(() => GUARDS[spec.access](ctx, request, spec));
     const params = validate(paramsShape, request.params);
     const query = spec.query && validate(spec.query, request.query);
     const body = spec.body && validate(spec.body, await readBody(request, response));

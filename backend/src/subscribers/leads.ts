@@ -81,7 +81,10 @@ export const leadSubscribers: Subscribers<LeadEvents> = {
   'follow_up.due': [notify('follow_up_due', toOwner)],
   'message.sent': [
     (trx, { lead, message }) =>
-      publish(trx, [frame(lead.agent_id, 'message.new', message), frame(STAFF, 'message.new', message)]),
+      publish(trx, [
+        frame(lead.agent_id, 'message.new', message),
+        frame(STAFF, 'chat.changed', { lead_id: lead.id }),
+      ]),
     touches(['chat'], ({ lead, message }) => (message.sender === 'buyer' ? itsAgent(lead) : [])),
   ],
   'messages.read': [touches(['chat'], itsAgent)],

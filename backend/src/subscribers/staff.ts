@@ -1,5 +1,6 @@
 import type { PlatformSettings, StaffMember } from '@rel/domain/api/staff';
 import { rupees } from '@rel/domain/rules/money';
+import { listRoles } from '@rel/domain/rules/roles';
 import type { Subscribers } from '../events';
 import type { StaffEvents } from '../services/staff';
 import { everyAgent, touches } from './refreshes';
@@ -8,6 +9,7 @@ import { comparing, log, saved } from './staffLog';
 const staffChanges = comparing<StaffMember>({
   Name: (member) => member.name,
   Admin: (member) => member.admin,
+  Roles: (member) => listRoles(member.roles),
 });
 
 const settingsChanges = comparing<PlatformSettings>({

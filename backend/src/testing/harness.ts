@@ -152,6 +152,10 @@ export async function startTestService({ env = {}, gateways = {}, ...assembly } 
     ...assembly,
   });
   const { ctx, url } = service;
+  // No admin has finance until it is granted.
+  await sql`update staff set roles = roles || '{finance}' where phone = ${ADMIN_PHONE} and 'finance' <> all(roles)`.execute(
+    ctx.db,
+  );
 
   /** Another signed-in device of this phone, without the code. */
   const signedIn = async (phone) => ({

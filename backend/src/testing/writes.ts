@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { DAY, HOUR, later } from '@rel/domain/rules/ist';
+import { STAFF_ROLES } from '@rel/domain/rules/roles';
 import { PLATFORM } from './bookings';
 import { addAgent, WHITEFIELD } from './fixtures';
 import { message } from './leads';
@@ -173,7 +174,7 @@ export async function worldForWrites(service) {
   await service.clock.freeze();
   const world = await populate(service);
   const { id, phone } = await service.admin.api('POST /ops/staff', {
-    body: { name: 'Sample Colleague', phone: '+919000000002', admin: true },
+    body: { roles: STAFF_ROLES, name: 'Sample Colleague', phone: '+919000000002', admin: true },
   });
   return {
     ...world,

@@ -10,9 +10,12 @@ import {
   Toolbar,
   Typography,
 } from '@mui/material';
+import { whoMayCall } from '@rel/domain/rules/roles';
 import { type ReactElement, useEffect } from 'react';
-import { BrowserRouter, NavLink, Route, Routes } from 'react-router';
+import { BrowserRouter, matchRoutes, NavLink, Route, Routes } from 'react-router';
 import { Page } from '../components/Page';
+import { QueryState } from '../components/QueryState';
+import { MayOpenContext, specOf, useMayCall } from '../hooks/useAccess';
 import { useApiMutation, useApiQuery } from '../hooks/useApi';
 import { usePalette } from '../hooks/usePalette';
 import { socket } from '../services/api';
@@ -23,7 +26,8 @@ import { ROUTES } from './routes';
 
 const HEADER_HEIGHT = 48;
 
-function Menu({ admin }: { admin: boolean }): ReactElement {
+function Menu(): ReactElement {
+  const mayCall = useMayCall();
   const { primaryTint, primaryText } = usePalette();
   return (
     <List
@@ -42,9 +46,9 @@ function Menu({ admin }: { admin: boolean }): ReactElement {
       }}
     >
       {ROUTES.map(
-        ({ path, menu }) =>
+        ({ path, needs, menu }) =>
           menu &&
-          (admin || !menu.adminOnly) && (
+          mayCall(needs) && (
             <ListItemButton
               key={path}
               component={NavLink}
@@ -69,13 +73,39 @@ function Menu({ admin }: { admin: boolean }): ReactElement {
   );
 }
 
-function AdminOnlyPage(): ReactElement {
-  return <Page title="This page is for admins">Ask an admin, or choose a page from the menu.</Page>;
+function Pages(): ReactElement {
+  const mayCall = useMayCall();
+  function mayOpen(address: string): boolean {
+    const page = matchRoutes(ROUTES, address)?.[0]?.route;
+    return Boolean(page && mayCall(page.needs));
+  }
+  return (
+    <MayOpenContext value={mayOpen}>
+      <Routes>
+        {ROUTES.map(({ path, component: Component, needs }) => (
+          <Route
+            key={path}
+            path={path}
+            element={
+              mayCall(needs) ? (
+                <Component />
+              ) : (
+                <Page title={`This page is for ${whoMayCall(specOf(needs))}`}>
+                  Ask an admin, or choose a page from the menu.
+                </Page>
+              )
+            }
+          />
+        ))}
+        <Route path="*" element={<Page title="Page not found">Choose a page from the menu.</Page>} />
+      </Routes>
+    </MayOpenContext>
+  );
 }
 
 export function ConsoleLayout(): ReactElement {
   const { header, onHeader } = usePalette();
-  const staff = useApiQuery('GET /auth/session').data?.staff;
+  const session = useApiQuery('GET /auth/session');
   const signOut = useApiMutation('POST /auth/sign-out');
   useEffect(() => {
     socket.open();
@@ -89,7 +119,7 @@ export function ConsoleLayout(): ReactElement {
       <AppBar position="sticky" elevation={0} sx={{ bgcolor: header, color: onHeader }}>
         <Toolbar variant="dense" sx={{ gap: 2 }}>
           <Typography sx={{ flex: 1, fontWeight: 700 }}>Real Estate Lead · Operations</Typography>
-          <Typography variant="body2">{staff?.name}</Typography>
+          <Typography variant="body2">{session.data?.staff?.name}</Typography>
           <Button
             color="inherit"
             onClick={() =>
@@ -104,18 +134,9 @@ export function ConsoleLayout(): ReactElement {
         </Toolbar>
       </AppBar>
       <Box sx={{ display: { md: 'flex' } }}>
-        <Menu admin={staff?.admin ?? false} />
+        <Menu />
         <Box component="main" sx={{ flex: 1, minWidth: 0, p: { xs: 2, md: 3 } }}>
-          <Routes>
-            {ROUTES.map(({ path, component, menu }) => (
-              <Route
-                key={path}
-                path={path}
-                Component={menu?.adminOnly && staff && !staff.admin ? AdminOnlyPage : component}
-              />
-            ))}
-            <Route path="*" element={<Page title="Page not found">Choose a page from the menu.</Page>} />
-          </Routes>
+          {session.data ? <Pages /> : <QueryState query={session}>{() => null}</QueryState>}
         </Box>
       </Box>
     </BrowserRouter>

@@ -18,6 +18,7 @@ import {
   mdiViewDashboardOutline,
 } from '@mdi/js';
 import type { ComponentType } from 'react';
+import type { StaffRoute } from '../hooks/useAccess';
 import { AgenciesPage } from '../pages/accounts/AgenciesPage';
 import { AgentsPage } from '../pages/accounts/AgentsPage';
 import { TextsPage } from '../pages/accounts/TextsPage';
@@ -47,50 +48,121 @@ interface ConsoleRoute {
   /** Under /ops, such as "/leads/:id". */
   path: string;
   component: ComponentType;
+  /** Its main API route. Only a member who may call that sees the page. */
+  needs: StaffRoute;
   /** Its entry in the side menu; `icon` is a path from @mdi/js. */
-  menu?: { label: string; icon: string; adminOnly?: true };
+  menu?: { label: string; icon: string };
 }
 
 /** In the menu's order. */
 export const ROUTES: ConsoleRoute[] = [
-  { path: '/', component: OverviewPage, menu: { label: 'Waiting', icon: mdiViewDashboardOutline } },
-  { path: '/board', component: LiveBoardPage, menu: { label: 'Live board', icon: mdiTimerOutline } },
-  { path: '/agents', component: AgentsPage, menu: { label: 'Agents', icon: mdiAccountTieOutline } },
-  { path: '/buyers', component: BuyersPage, menu: { label: 'Buyers', icon: mdiAccountSearchOutline } },
-  { path: '/buyers/:id', component: BuyerPage },
-  { path: '/leads', component: LeadsPage, menu: { label: 'Leads', icon: mdiAccountGroupOutline } },
-  { path: '/leads/:id', component: LeadPage },
+  {
+    path: '/',
+    component: OverviewPage,
+    needs: 'GET /ops/waiting',
+    menu: { label: 'Waiting', icon: mdiViewDashboardOutline },
+  },
+  {
+    path: '/board',
+    component: LiveBoardPage,
+    needs: 'GET /ops/board',
+    menu: { label: 'Live board', icon: mdiTimerOutline },
+  },
+  {
+    path: '/agents',
+    component: AgentsPage,
+    needs: 'GET /ops/agents',
+    menu: { label: 'Agents', icon: mdiAccountTieOutline },
+  },
+  {
+    path: '/buyers',
+    component: BuyersPage,
+    needs: 'GET /ops/buyers',
+    menu: { label: 'Buyers', icon: mdiAccountSearchOutline },
+  },
+  { path: '/buyers/:id', component: BuyerPage, needs: 'GET /ops/buyers/{id}' },
+  {
+    path: '/leads',
+    component: LeadsPage,
+    needs: 'GET /ops/leads',
+    menu: { label: 'Leads', icon: mdiAccountGroupOutline },
+  },
+  { path: '/leads/:id', component: LeadPage, needs: 'GET /ops/leads/{id}' },
   {
     path: '/registrations',
     component: RegistrationsPage,
+    needs: 'GET /ops/registrations',
     menu: { label: 'Own clients', icon: mdiAccountCheckOutline },
   },
-  { path: '/projects', component: ProjectsPage, menu: { label: 'Projects', icon: mdiOfficeBuildingOutline } },
-  { path: '/projects/import', component: SheetImportPage },
-  { path: '/projects/register', component: RegisterImportPage },
-  { path: '/projects/:id', component: ProjectPage },
+  {
+    path: '/projects',
+    component: ProjectsPage,
+    needs: 'POST /ops/projects',
+    menu: { label: 'Projects', icon: mdiOfficeBuildingOutline },
+  },
+  { path: '/projects/import', component: SheetImportPage, needs: 'POST /ops/projects/import' },
+  { path: '/projects/register', component: RegisterImportPage, needs: 'GET /ops/register' },
+  { path: '/projects/:id', component: ProjectPage, needs: 'GET /ops/projects/{id}' },
   {
     path: '/cost-rates',
     component: CostRatesPage,
+    needs: 'GET /ops/cost-rates',
     menu: { label: 'Cost rates', icon: mdiCalculatorVariantOutline },
   },
-  { path: '/bookings', component: BookingsPage, menu: { label: 'Bookings', icon: mdiFileDocumentOutline } },
-  { path: '/bookings/:id', component: BookingPage },
-  { path: '/payout-runs', component: PayoutRunsPage, menu: { label: 'Payout runs', icon: mdiBankTransfer } },
-  { path: '/payout-runs/:id', component: PayoutRunPage },
-  { path: '/agencies', component: AgenciesPage, menu: { label: 'Agencies', icon: mdiDomain } },
-  { path: '/training', component: TrainingPage, menu: { label: 'Training', icon: mdiSchoolOutline } },
-  { path: '/milestones', component: MilestonesPage, menu: { label: 'Milestones', icon: mdiGiftOutline } },
-  { path: '/texts', component: TextsPage, menu: { label: 'Failed texts', icon: mdiMessageAlertOutline } },
+  {
+    path: '/bookings',
+    component: BookingsPage,
+    needs: 'GET /ops/bookings',
+    menu: { label: 'Bookings', icon: mdiFileDocumentOutline },
+  },
+  { path: '/bookings/:id', component: BookingPage, needs: 'GET /ops/bookings/{id}' },
+  {
+    path: '/payout-runs',
+    component: PayoutRunsPage,
+    needs: 'GET /ops/payout-runs',
+    menu: { label: 'Payout runs', icon: mdiBankTransfer },
+  },
+  { path: '/payout-runs/:id', component: PayoutRunPage, needs: 'GET /ops/payout-runs/{id}' },
+  {
+    path: '/agencies',
+    component: AgenciesPage,
+    needs: 'GET /ops/agencies',
+    menu: { label: 'Agencies', icon: mdiDomain },
+  },
+  {
+    path: '/training',
+    component: TrainingPage,
+    needs: 'GET /ops/training',
+    menu: { label: 'Training', icon: mdiSchoolOutline },
+  },
+  {
+    path: '/milestones',
+    component: MilestonesPage,
+    needs: 'GET /ops/milestones',
+    menu: { label: 'Milestones', icon: mdiGiftOutline },
+  },
+  {
+    path: '/texts',
+    component: TextsPage,
+    needs: 'GET /ops/texts/failed',
+    menu: { label: 'Failed texts', icon: mdiMessageAlertOutline },
+  },
   {
     path: '/staff',
     component: StaffPage,
-    menu: { label: 'Staff', icon: mdiBadgeAccountOutline, adminOnly: true },
+    needs: 'GET /ops/staff',
+    menu: { label: 'Staff', icon: mdiBadgeAccountOutline },
   },
   {
     path: '/settings',
     component: SettingsPage,
-    menu: { label: 'Settings', icon: mdiCogOutline, adminOnly: true },
+    needs: 'PUT /ops/settings',
+    menu: { label: 'Settings', icon: mdiCogOutline },
   },
-  { path: '/log', component: StaffLogPage, menu: { label: 'Staff log', icon: mdiHistory, adminOnly: true } },
+  {
+    path: '/log',
+    component: StaffLogPage,
+    needs: 'GET /ops/log',
+    menu: { label: 'Staff log', icon: mdiHistory },
+  },
 ];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { STAFF_ROLES } from '../rules/roles';
 import {
   agentSchema,
   MUTABLE_KINDS,
@@ -27,7 +28,9 @@ export type Tokens = z.output<typeof tokensSchema>;
 
 const identitySchema = z.object({
   agent_id: id.nullable(),
-  staff: z.object({ id, name: z.string(), admin: z.boolean() }).nullable(),
+  staff: z
+    .object({ id, name: z.string(), admin: z.boolean(), roles: z.array(z.enum(STAFF_ROLES)) })
+    .nullable(),
 });
 export type Identity = z.output<typeof identitySchema>;
 
@@ -191,6 +194,7 @@ export const accountRoutes = {
   'DELETE /ops/agents/{id}': {
     summary: "Delete a suspended agent's account at their request, by the rules of DELETE /me",
     access: 'staff',
+    roles: ['dispatch'],
     query: deletionQuery,
     reply: nothing,
   },
@@ -231,6 +235,7 @@ export const accountRoutes = {
   'GET /ops/agency-requests': {
     summary: 'Agents who named an agency and are not yet in one, oldest first',
     access: 'staff',
+    roles: ['dispatch'],
     shows: ['agents', 'agencies'],
     query: pageQuery,
     reply: pageOf(requestSchema),
@@ -238,11 +243,13 @@ export const accountRoutes = {
   'DELETE /ops/agency-requests/{agent_id}': {
     summary: 'Decline a request to join an agency',
     access: 'staff',
+    roles: ['dispatch'],
     reply: nothing,
   },
   'GET /ops/agencies': {
     summary: 'Agencies by name',
     access: 'staff',
+    roles: ['dispatch'],
     shows: ['agents', 'agencies'],
     query: pageQuery,
     reply: pageOf(agencySchema),
@@ -250,6 +257,7 @@ export const accountRoutes = {
   'POST /ops/agencies': {
     summary: 'Create an agency, with an agent who asked for one as its admin',
     access: 'staff',
+    roles: ['dispatch'],
     body: agencyDraft,
     reply: agencySchema,
     status: 201,
@@ -257,17 +265,20 @@ export const accountRoutes = {
   'PATCH /ops/agencies/{id}': {
     summary: 'Rename an agency or make a member its admin',
     access: 'staff',
+    roles: ['dispatch'],
     body: agencyDraft.partial().extend(ifVersion),
     reply: agencySchema,
   },
   'PUT /ops/agencies/{id}/members/{agent_id}': {
     summary: "Approve an agent's request to join an agency",
     access: 'staff',
+    roles: ['dispatch'],
     reply: agencySchema,
   },
   'DELETE /ops/agencies/{id}/members/{agent_id}': {
     summary: 'Remove a member from an agency',
     access: 'staff',
+    roles: ['dispatch'],
     reply: agencySchema,
   },
 } satisfies RouteTable;

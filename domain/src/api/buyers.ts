@@ -93,6 +93,7 @@ export const buyerRoutes = {
   'GET /ops/buyers': {
     summary: 'Platform buyers: new ones by readiness, any other list newest first',
     access: 'staff',
+    roles: ['pre-sales'],
     shows: ['buyers', 'projects'],
     query: buyerQuery,
     reply: pageOf(ratedBuyerSchema),
@@ -100,6 +101,7 @@ export const buyerRoutes = {
   'POST /ops/buyers': {
     summary: 'Add a buyer',
     access: 'staff',
+    roles: ['pre-sales'],
     body: newBuyer,
     reply: platformBuyerSchema,
     status: 201,
@@ -107,29 +109,34 @@ export const buyerRoutes = {
   'GET /ops/buyers/{id}': {
     summary: 'A buyer with their phone and visits',
     access: 'staff',
+    roles: ['pre-sales', 'dispatch'],
     shows: ['buyers', 'projects', 'leads'],
     reply: ratedBuyerSchema.extend({ phone: z.string(), leads: z.array(leadSchema) }),
   },
   'PUT /ops/buyers/{id}': {
     summary: "Change a buyer's name and needs",
     access: 'staff',
+    roles: ['pre-sales'],
     body: buyerNeeds.extend(ifVersion),
     reply: platformBuyerSchema,
   },
   'POST /ops/buyers/{id}/qualify': {
     summary: 'Qualify a buyer',
     access: 'staff',
+    roles: ['pre-sales'],
     reply: platformBuyerSchema,
   },
   'POST /ops/buyers/{id}/set-aside': {
     summary: 'Set a buyer aside',
     access: 'staff',
+    roles: ['pre-sales'],
     body: reasonEntry,
     reply: platformBuyerSchema,
   },
   'GET /ops/buyers/{id}/suggestions': {
     summary: "Verified projects with the buyer's configuration in budget, their areas first, then by score",
     access: 'staff',
+    roles: ['pre-sales'],
     shows: ['buyers', 'projects', 'queue'],
     query: pageQuery,
     reply: pageOf(suggestionSchema),
@@ -137,6 +144,7 @@ export const buyerRoutes = {
   'POST /ops/leads': {
     summary: 'Book a site visit',
     access: 'staff',
+    roles: ['pre-sales'],
     body: visitEntry,
     reply: leadSchema,
     status: 201,
@@ -159,6 +167,7 @@ export const buyerRoutes = {
   'GET /ops/registrations': {
     summary: 'Registrations: pending ones oldest first, any other list newest first',
     access: 'staff',
+    roles: ['pre-sales'],
     shows: ['agents', 'registrations', 'leads', 'settings'],
     query: registrationQuery,
     reply: pageOf(staffRegistrationSchema),
@@ -166,11 +175,13 @@ export const buyerRoutes = {
   'POST /ops/registrations/{id}/accept': {
     summary: 'Accept a registration',
     access: 'staff',
+    roles: ['pre-sales'],
     reply: staffRegistrationSchema,
   },
   'POST /ops/registrations/{id}/reject': {
     summary: 'Reject a registration as a duplicate',
     access: 'staff',
+    roles: ['pre-sales'],
     reply: staffRegistrationSchema,
   },
 } satisfies RouteTable;

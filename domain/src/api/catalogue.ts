@@ -68,12 +68,14 @@ export const catalogueRoutes = {
   'GET /ops/cost-rates': {
     summary: "Each city's rates for cost sheets",
     access: 'staff',
+    roles: ['projects'],
     shows: ['settings'],
     reply: z.object({ cities: z.array(cityRatesSchema) }),
   },
   'PUT /ops/cost-rates': {
     summary: "Set a city's rates for cost sheets",
     access: 'staff',
+    roles: ['projects'],
     body: costRatesSchema.extend({ city: text(80), ...ifVersion }),
     reply: cityRatesSchema,
   },

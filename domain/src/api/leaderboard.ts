@@ -46,6 +46,7 @@ export const leaderboardRoutes = {
   'GET /ops/milestones': {
     summary: 'The milestones',
     access: 'staff',
+    roles: ['dispatch'],
     shows: ['milestones'],
     query: pageQuery,
     reply: pageOf(milestoneSchema),
@@ -53,6 +54,7 @@ export const leaderboardRoutes = {
   'GET /ops/milestones/{id}': {
     summary: 'A milestone, and who has unlocked it, most closings first',
     access: 'staff',
+    roles: ['dispatch'],
     shows: ['agents', 'milestones', 'points'],
     query: pageQuery,
     reply: pageOf(closerSchema).extend({
@@ -63,6 +65,7 @@ export const leaderboardRoutes = {
   'POST /ops/milestones': {
     summary: 'Add a milestone',
     access: 'staff',
+    roles: ['dispatch'],
     body: milestoneEntry,
     reply: milestoneSchema,
     status: 201,
@@ -70,8 +73,14 @@ export const leaderboardRoutes = {
   'PUT /ops/milestones/{id}': {
     summary: 'Change a milestone',
     access: 'staff',
+    roles: ['dispatch'],
     body: milestoneEntry.extend(ifVersion),
     reply: milestoneSchema,
   },
-  'DELETE /ops/milestones/{id}': { summary: 'Delete a milestone', access: 'staff', reply: nothing },
+  'DELETE /ops/milestones/{id}': {
+    summary: 'Delete a milestone',
+    access: 'staff',
+    roles: ['dispatch'],
+    reply: nothing,
+  },
 } satisfies RouteTable;

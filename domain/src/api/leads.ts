@@ -186,12 +186,26 @@ export const leadRoutes = {
   'GET /ops/leads': {
     summary: 'Search all leads, newest first',
     access: 'staff',
+    roles: ['pre-sales', 'dispatch', 'finance'],
     shows: ['agents', 'leads'],
     query: staffLeadsQuery,
     reply: pageOf(leadSchema.extend({ agent_name: z.string().nullable() })),
   },
-  'GET /ops/leads/{id}/timeline': { ...timeline, access: 'staff', shows: ['leads', 'timeline'] },
-  'GET /ops/leads/{id}/messages': { ...thread, access: 'staff', shows: ['leads', 'projects'] },
+  'GET /ops/leads/{id}/timeline': {
+    ...timeline,
+    access: 'staff',
+    roles: ['pre-sales', 'dispatch', 'finance'],
+    shows: ['leads', 'timeline'],
+  },
+  'GET /ops/leads/{id}/messages': {
+    ...thread,
+    access: 'staff',
+    roles: ['pre-sales', 'dispatch', 'finance'],
+    shows: ['leads', 'projects'],
+  },
 } satisfies RouteTable;
 
-export const leadEvents = { 'message.new': messageSchema } satisfies EventTable;
+export const leadEvents = {
+  'chat.changed': z.object({ lead_id: id }).describe('For staff, not all of whom may read a chat'),
+  'message.new': messageSchema,
+} satisfies EventTable;

@@ -1,5 +1,6 @@
 import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
+import { whoMayCall } from '../rules/roles';
 import { EVENTS, ROUTES } from './contract';
 import { takesIdempotencyKey } from './idempotency';
 import { keyHeader, paramsSchema } from './inputs';
@@ -38,6 +39,7 @@ function describeRoute(key: string, spec: RouteSpec): RouteConfig {
     method: method.toLowerCase() as RouteConfig['method'],
     path,
     summary: spec.summary,
+    description: spec.roles && `For ${whoMayCall(spec)}.`,
     tags: [spec.access],
     security: ['public', 'signed_link'].includes(spec.access) ? [] : [{ bearer: [] }],
     request: {

@@ -128,6 +128,7 @@ export const payoutRoutes = {
   'GET /ops/payables': {
     summary: 'Approved invoices that are in no open run, oldest first: as many as one run takes',
     access: 'staff',
+    roles: ['finance'],
     shows: ['agents', 'bookings', 'settings'],
     reply: z.object({
       items: z.array(payableSchema),
@@ -138,6 +139,7 @@ export const payoutRoutes = {
   'GET /ops/invoices/{id}/payable': {
     summary: 'What is payable on an approved invoice, without its bank details',
     access: 'staff',
+    roles: ['finance'],
     shows: ['agents', 'bookings', 'settings'],
     query: z.object({ paid_on: day.optional().describe('The value date, which decides the financial year') }),
     reply: payableSchema.extend({ run_id: id.nullable().describe('The open run that holds it') }),
@@ -145,24 +147,28 @@ export const payoutRoutes = {
   'GET /ops/invoices/{id}/payee': {
     summary: "See an approved invoice's payee and bank details",
     access: 'staff',
+    roles: ['finance'],
     shows: [],
     reply: payeeSchema.extend({ suggested_tax, checks: payeeChecks }),
   },
   'POST /ops/invoices/{id}/pay': {
     summary: 'Record a payout',
     access: 'staff',
+    roles: ['finance'],
     body: payoutSchema,
     reply: invoiceSchema,
   },
   'PATCH /ops/invoices/{id}/payout': {
     summary: "Correct a payout's reference, date or tax",
     access: 'staff',
+    roles: ['finance'],
     body: correctionSchema,
     reply: invoiceSchema,
   },
   'GET /ops/payout-runs': {
     summary: 'Payout runs, newest first',
     access: 'staff',
+    roles: ['finance'],
     shows: ['bookings'],
     query: pageQuery,
     reply: pageOf(runSchema),
@@ -170,6 +176,7 @@ export const payoutRoutes = {
   'POST /ops/payout-runs': {
     summary: 'Start a payout run',
     access: 'staff',
+    roles: ['finance'],
     body: z.object({
       invoice_ids: z
         .array(id)
@@ -184,18 +191,21 @@ export const payoutRoutes = {
   'GET /ops/payout-runs/{id}': {
     summary: 'A payout run',
     access: 'staff',
+    roles: ['finance'],
     shows: ['agents', 'bookings'],
     reply: runDetailSchema,
   },
   'GET /ops/payout-runs/{id}/file': {
     summary: "Download a payout run's CSV for the bank, with the lines that have no result yet",
     access: 'staff',
+    roles: ['finance'],
     shows: [],
     reply: 'raw',
   },
   'POST /ops/payout-runs/{id}/results': {
     summary: "Record the bank's reply to a payout run, from CSV or xlsx",
     access: 'staff',
+    roles: ['finance'],
     query: z.object({
       dry_run: flag.describe('Preview it, and save nothing'),
       shared_transfer: flag.describe('Confirms that one UTR may have paid several invoices'),
@@ -206,11 +216,13 @@ export const payoutRoutes = {
   'POST /ops/payout-runs/{id}/abandon': {
     summary: 'Abandon a payout run',
     access: 'staff',
+    roles: ['finance'],
     reply: runDetailSchema,
   },
   'GET /ops/tax-withheld': {
     summary: "Download a quarter's tax withheld by PAN, as CSV",
     access: 'staff',
+    roles: ['finance'],
     shows: [],
     query: z.object({
       year,

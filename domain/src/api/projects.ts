@@ -119,6 +119,7 @@ export const projectRoutes = {
   'GET /ops/projects': {
     summary: 'All projects, by name',
     access: 'staff',
+    roles: 'any',
     shows: ['projects'],
     query: staffQuery,
     reply: pageOf(staffRowSchema),
@@ -126,6 +127,7 @@ export const projectRoutes = {
   'POST /ops/projects': {
     summary: 'Create a project',
     access: 'staff',
+    roles: ['projects'],
     body: newProjectSchema,
     reply: staffProjectSchema,
     status: 201,
@@ -133,24 +135,28 @@ export const projectRoutes = {
   'GET /ops/projects/{id}': {
     summary: 'A project, with its verifications',
     access: 'staff',
+    roles: ['projects'],
     shows: ['projects'],
     reply: staffProjectSchema,
   },
   'PATCH /ops/projects/{id}': {
     summary: 'Edit or rate a project',
     access: 'staff',
+    roles: ['projects'],
     body: projectChangeSchema.extend(ifVersion),
     reply: staffProjectSchema,
   },
   'POST /ops/projects/{id}/verify': {
     summary: 'Verify a project',
     access: 'staff',
+    roles: ['projects'],
     body: z.object({ checked_with_regulator: z.boolean().optional() }),
     reply: staffProjectSchema,
   },
   'POST /ops/projects/verify': {
     summary: 'Verify many projects. Those that cannot be are left as they are',
     access: 'staff',
+    roles: ['projects'],
     body: z.object({
       project_ids: z.array(id).min(1, 'Choose a project').max(1000, 'Choose at most 1,000 projects'),
       checked_with_regulator: z.boolean().optional(),
@@ -160,18 +166,21 @@ export const projectRoutes = {
   'POST /ops/projects/{id}/confirm-prices': {
     summary: "Confirm that a project's prices hold today",
     access: 'staff',
+    roles: ['projects'],
     body: z.object(ifVersion),
     reply: staffProjectSchema,
   },
   'POST /ops/projects/{id}/unverify': {
     summary: "Take back a project's verification",
     access: 'staff',
+    roles: ['projects'],
     body: reasonEntry,
     reply: staffProjectSchema,
   },
   'POST /ops/projects/{id}/pictures': {
     summary: 'Add a photo or a floor plan',
     access: 'staff',
+    roles: ['projects'],
     query: z.object({
       floor_plan: configurationType.optional().describe('The configuration that it is a plan of'),
     }),
@@ -181,23 +190,27 @@ export const projectRoutes = {
   'PUT /ops/projects/{id}/photo-order': {
     summary: "Order a project's photos",
     access: 'staff',
+    roles: ['projects'],
     body: z.object({ photos: z.array(text(200)).describe('All of them, the cover first') }),
     reply: staffProjectSchema,
   },
   'PUT /ops/projects/{id}/brochure': {
     summary: 'Set the brochure',
     access: 'staff',
+    roles: ['projects'],
     uploadMb: 20,
     reply: staffProjectSchema,
   },
   'DELETE /ops/projects/{id}/files/{name}': {
     summary: 'Remove a photo, floor plan or brochure',
     access: 'staff',
+    roles: ['projects'],
     reply: staffProjectSchema,
   },
   'POST /ops/projects/import': {
     summary: 'Import a project sheet',
     access: 'staff',
+    roles: ['projects'],
     query: importQuery,
     uploadMb: 20,
     reply: sheetOutcomeSchema,
@@ -205,6 +218,7 @@ export const projectRoutes = {
   'GET /ops/register': {
     summary: "The last import of the regulator's register, if any",
     access: 'staff',
+    roles: ['projects'],
     shows: ['projects'],
     reply: z.object({
       latest: z.object({ imported_at: instant, rows: z.int(), registered: z.int() }).nullable(),
@@ -213,6 +227,7 @@ export const projectRoutes = {
   'POST /ops/register/import': {
     summary: "Import the regulator's register",
     access: 'staff',
+    roles: ['projects'],
     query: importQuery,
     uploadMb: 20,
     reply: registerOutcomeSchema,

@@ -104,51 +104,60 @@ export const queueRoutes = {
   'GET /ops/board': {
     summary: 'The queue, the pending offers and the waiting leads',
     access: 'staff',
+    roles: ['dispatch'],
     shows: ['agents', 'queue', 'offers', 'leads'],
     reply: boardSchema,
   },
   'GET /ops/leads/{id}': {
     summary: 'A lead with its offers and skips',
     access: 'staff',
+    roles: ['pre-sales', 'dispatch', 'finance'],
     shows: ['agents', 'queue', 'offers', 'leads'],
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/withdraw': {
     summary: 'Withdraw a lead from the queue',
     access: 'staff',
+    roles: ['dispatch'],
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/offer-again': {
     summary: 'Offer a paused lead again',
     access: 'staff',
+    roles: ['dispatch'],
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/new-round': {
     summary: 'Start a new round of offers',
     access: 'staff',
+    roles: ['dispatch'],
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/new-slot': {
     summary: 'Give an unassigned lead a new slot',
     access: 'staff',
+    roles: ['dispatch'],
     body: slotEntry.extend(ifVersion),
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/release': {
     summary: 'Release a lead back to the queue',
     access: 'staff',
+    roles: ['dispatch'],
     body: slotEntry.extend(ifVersion),
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/close': {
     summary: 'Close a lead as lost',
     access: 'staff',
+    roles: ['dispatch'],
     body: reasonEntry,
     reply: leadTrailSchema,
   },
   'GET /ops/agents': {
     summary: 'Agents by name',
     access: 'staff',
+    roles: ['pre-sales', 'dispatch', 'finance'],
     shows: ['agents', 'queue', 'offers', 'leads'],
     query: pageQuery.extend({
       q: optionalText(100).optional().describe('Part of a name or phone number'),
@@ -159,12 +168,14 @@ export const queueRoutes = {
   'POST /ops/agents/{id}/suspend': {
     summary: 'Suspend an agent',
     access: 'staff',
+    roles: ['dispatch'],
     body: reasonEntry,
     reply: rosterAgentSchema,
   },
   'POST /ops/agents/{id}/restore': {
     summary: 'Restore a suspended agent',
     access: 'staff',
+    roles: ['dispatch'],
     reply: rosterAgentSchema,
   },
 } satisfies RouteTable;

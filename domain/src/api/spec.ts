@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { AllowedRoles } from '../rules/roles';
 
 /**
  * Who may call a route. `signed_in` is any sign-in, even before onboarding; `buyer` is a buyer's
@@ -34,6 +35,7 @@ export type RefreshTopic =
 export interface RouteSpec {
   summary: string;
   access: Access;
+  roles?: AllowedRoles;
   /** A read is fetched again when an event touches one of these. */
   shows?: RefreshTopic[];
   query?: z.ZodObject;
@@ -47,11 +49,24 @@ export interface RouteSpec {
   hourlyLimit?: number;
 }
 
+/** Add `roles: ['finance']`, naming each role that may call it, or `roles: 'any'` for every member. */
+interface StaffRouteMustDeclareItsRoles {
+  access: 'staff';
+  roles: AllowedRoles;
+}
+
+interface OnlyStaffRoutesHaveRoles {
+  access: Exclude<Access, 'staff'>;
+  roles?: never;
+}
+
+type DeclaredRoute = RouteSpec & (StaffRouteMustDeclareItsRoles | OnlyStaffRoutesHaveRoles);
+
 /** Keyed by method and path. A parameter named `id` or `…_id` must be a UUID. */
-export type RouteTable = Record<`${'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, RouteSpec> &
+export type RouteTable = Record<`${'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, DeclaredRoute> &
   Record<
     `GET /${string}`,
-    RouteSpec & ({ shows: RefreshTopic[] } | { access: 'public' | 'buyer' | 'signed_link' })
+    DeclaredRoute & ({ shows: RefreshTopic[] } | { access: 'public' | 'buyer' | 'signed_link' })
   >;
 
 /** Socket events, keyed by type. */

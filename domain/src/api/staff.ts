@@ -3,6 +3,7 @@ import { BANK_FIELDS } from '../rules/bankFile';
 import { gstin } from '../rules/gst';
 import { MAX_RUPEES } from '../rules/money';
 import { regulatorIdKind } from '../rules/regulator';
+import { DEFAULT_ROLES, STAFF_ROLES } from '../rules/roles';
 import {
   code,
   id,
@@ -65,10 +66,23 @@ const settingsChange = platformSettingsSchema.partial({
 });
 export type SettingsChange = z.output<typeof settingsChange>;
 
-export const newStaffMember = z.object({ name: text(100), phone, admin: z.boolean().default(false) });
+const roleList = z.array(z.enum(STAFF_ROLES));
+/** Each once, and always in the same order. */
+const chosenRoles = roleList.max(20).overwrite((roles) => STAFF_ROLES.filter((role) => roles.includes(role)));
+
+export const newStaffMember = z.object({
+  name: text(100),
+  phone,
+  admin: z.boolean().default(false),
+  roles: chosenRoles.default(DEFAULT_ROLES),
+});
 export type NewStaffMember = z.output<typeof newStaffMember>;
 
-export const staffChange = z.object({ name: text(100), admin: z.boolean() });
+export const staffChange = z.object({
+  name: text(100),
+  admin: z.boolean(),
+  roles: chosenRoles.optional().describe('Left as they are if not given'),
+});
 export type StaffChange = z.output<typeof staffChange>;
 
 const staffMemberSchema = z.object({
@@ -77,6 +91,7 @@ const staffMemberSchema = z.object({
   name: z.string(),
   phone: z.string(),
   admin: z.boolean(),
+  roles: roleList,
   created_at: instant,
 });
 export type StaffMember = z.output<typeof staffMemberSchema>;
@@ -108,6 +123,7 @@ export const staffRoutes = {
   'GET /ops/waiting': {
     summary: 'How much work waits in each area',
     access: 'staff',
+    roles: 'any',
     shows: ['agents', 'agencies', 'projects', 'buyers', 'registrations', 'leads', 'offers', 'bookings'],
     reply: waitingSchema,
   },
@@ -120,6 +136,7 @@ export const staffRoutes = {
   'GET /ops/settings': {
     summary: "The platform's settings, or null until they are filled in",
     access: 'staff',
+    roles: 'any',
     shows: ['settings'],
     reply: z.object({ settings: platformSettingsSchema.extend(versioned).nullable() }),
   },
@@ -144,7 +161,7 @@ export const staffRoutes = {
     status: 201,
   },
   'PUT /ops/staff/{id}': {
-    summary: "Change a staff member's name or role",
+    summary: "Change a staff member's name or roles",
     access: 'admin',
     body: staffChange.extend(ifVersion),
     reply: staffMemberSchema,

@@ -26,6 +26,7 @@ export const textRoutes = {
   'GET /ops/texts/failed': {
     summary: "The past week's SMS that failed or may have, latest first",
     access: 'staff',
+    roles: ['pre-sales', 'dispatch'],
     shows: ['agents', 'buyers', 'leads'],
     query: pageQuery,
     reply: pageOf(failedTextSchema),
@@ -33,6 +34,7 @@ export const textRoutes = {
   'GET /ops/texts/missing-ids': {
     summary: 'Which of the ids that Indian operators require are not in the settings',
     access: 'staff',
+    roles: ['pre-sales', 'dispatch'],
     shows: [],
     reply: missingIdsSchema,
   },

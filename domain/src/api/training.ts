@@ -77,6 +77,7 @@ export const trainingRoutes = {
   'GET /ops/training': {
     summary: 'The training modules',
     access: 'staff',
+    roles: ['dispatch'],
     shows: ['training'],
     query: pageQuery,
     reply: pageOf(moduleSchema),
@@ -84,6 +85,7 @@ export const trainingRoutes = {
   'POST /ops/videos': {
     summary: 'Upload a training video',
     access: 'staff',
+    roles: ['dispatch'],
     uploadMb: 200,
     reply: z.object({ video_id: z.string() }),
     status: 201,
@@ -91,6 +93,7 @@ export const trainingRoutes = {
   'POST /ops/training': {
     summary: 'Create a training module',
     access: 'staff',
+    roles: ['dispatch'],
     body: moduleEntry,
     reply: moduleSchema,
     status: 201,
@@ -98,8 +101,14 @@ export const trainingRoutes = {
   'PUT /ops/training/{id}': {
     summary: 'Change a training module',
     access: 'staff',
+    roles: ['dispatch'],
     body: moduleEntry.extend(ifVersion),
     reply: moduleSchema,
   },
-  'DELETE /ops/training/{id}': { summary: 'Delete a training module', access: 'staff', reply: nothing },
+  'DELETE /ops/training/{id}': {
+    summary: 'Delete a training module',
+    access: 'staff',
+    roles: ['dispatch'],
+    reply: nothing,
+  },
 } satisfies RouteTable;

@@ -28,7 +28,8 @@ export function insertSession(db: Db, phone: string): Promise<Session> {
 export async function findSignedIn(db: Db, id: string): Promise<SignedIn | undefined> {
   const { rows } = await sql<SignedIn>`
     select sessions.id as session_id, sessions.phone, agents.id as agent_id, app_now() as now,
-      (select json_build_object('id', id, 'name', name, 'admin', admin) from staff where phone = sessions.phone and active) as staff
+      (select json_build_object('id', id, 'name', name, 'admin', admin, 'roles', roles)
+        from staff where phone = sessions.phone and active) as staff
     from sessions left join agents using (phone)
     where sessions.id = ${id} and agents.status is distinct from 'suspended'`.execute(db);
   return rows[0];

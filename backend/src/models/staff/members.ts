@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { sql, type Updateable } from 'kysely';
 import { type Db, exists, fetchPage, type Tables, type Trx } from '../../database';
 
-const MEMBER = ['id', 'version', 'name', 'phone', 'admin', 'created_at'] as const;
+const MEMBER = ['id', 'version', 'name', 'phone', 'admin', 'roles', 'created_at'] as const;
 
 export function pageStaff(db: Db, page: PageQuery): Promise<Page<StaffMember>> {
   const query = db.selectFrom('staff').select(MEMBER).where('active', '=', true);
@@ -37,6 +37,13 @@ export async function upsertAdmin(db: Db, phone: string): Promise<void> {
   await db
     .insertInto('staff')
     .values({ phone, name: 'Admin', admin: true })
-    .onConflict((conflict) => conflict.column('phone').doUpdateSet({ admin: true, active: true }))
+    .onConflict((conflict) =>
+      conflict.column('phone').doUpdateSet({
+        admin: true,
+        active: true,
+        // A removed member does not get finance back by returning.
+        roles: sql`case when staff.active then staff.roles else excluded.roles end`,
+      }),
+    )
     .execute();
 }

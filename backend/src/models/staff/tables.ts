@@ -1,4 +1,5 @@
 import type { PlatformSettings, StaffLogEntry } from '@rel/domain/api/staff';
+import type { StaffRole } from '@rel/domain/rules/roles';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface StaffTables {
@@ -8,6 +9,7 @@ export interface StaffTables {
     phone: string;
     name: string;
     admin: Generated<boolean>;
+    roles: Generated<StaffRole[]>;
     active: Generated<boolean>;
     created_at: Generated<string>;
   };

@@ -8,6 +8,7 @@ import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
+import { useMayCall } from '../../hooks/useAccess';
 import { useNow, useApiList } from '../../hooks/useApi';
 import { useSearch, useView } from '../../hooks/useListParams';
 import { LocationAge } from '../../components/LocationAge';
@@ -29,6 +30,7 @@ export function AgentsPage(): ReactElement {
   const [q] = useSearch();
   const [show, setShow] = useView(VIEWS);
   const pages = useApiList('GET /ops/agents', { query: { q, show } }, { keepPrevious: true });
+  const mayCall = useMayCall();
   const now = useNow();
   return (
     <Page title="Agents">
@@ -50,7 +52,9 @@ export function AgentsPage(): ReactElement {
           ),
           'Open leads': ({ open_leads }) => open_leads,
           Joined: ({ created_at }) => formatIstDate(created_at),
-          Actions: (agent) => <AgentActions agent={agent} />,
+          ...(mayCall('POST /ops/agents/{id}/suspend') && {
+            Actions: (agent: RosterAgent) => <AgentActions agent={agent} />,
+          }),
         }}
       />
     </Page>

@@ -1,12 +1,11 @@
-import { Link } from '@mui/material';
 import { rupeesRange } from '@rel/domain/rules/money';
 import { MAX_AGENTS_COUNTED } from '@rel/domain/rules/buyers';
 import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
-import { Link as RouterLink } from 'react-router';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { PagedTable } from '../../components/DataTable';
 import { Section } from '../../components/Page';
+import { PageLink } from '../../components/PageLink';
 import { SearchBox } from '../../components/SearchBox';
 import { SLOT_DEFAULTS, SlotFields, slotForm } from '../../components/SlotFields';
 import { useApiMutation, useApiList } from '../../hooks/useApi';
@@ -18,11 +17,7 @@ interface ProjectRef {
 }
 
 function projectLink({ id, name }: ProjectRef): ReactElement {
-  return (
-    <Link component={RouterLink} to={`/projects/${id}`}>
-      {name}
-    </Link>
-  );
+  return <PageLink to={`/projects/${id}`}>{name}</PageLink>;
 }
 
 function BookButton({ buyer, project }: { buyer: PlatformBuyer; project: ProjectRef }): ReactElement {

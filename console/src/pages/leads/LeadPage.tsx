@@ -1,4 +1,4 @@
-import { Box, Link, Typography } from '@mui/material';
+import { Box, Typography } from '@mui/material';
 import { refreshRoutes } from '@rel/domain/client/queries';
 import { formatIstDateTime, formatSlot } from '@rel/domain/rules/ist';
 import { entryTitle } from '@rel/domain/rules/leadWork';
@@ -6,13 +6,14 @@ import { rupees, rupeesShort } from '@rel/domain/rules/money';
 import { LEAD_STATUS } from '@rel/domain/rules/stages';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Link as RouterLink, useParams } from 'react-router';
+import { useParams } from 'react-router';
 import { ChatLog } from '../../components/ChatLog';
 import { DescriptionList } from '../../components/DescriptionList';
 import { Pill } from '../../components/Pill';
 import { PagedTable } from '../../components/DataTable';
 import { QueryState } from '../../components/QueryState';
 import { Page, Section } from '../../components/Page';
+import { PageLink } from '../../components/PageLink';
 import { useSocketEvent, useNow, useApiList, useApiQuery } from '../../hooks/useApi';
 import { QueueTrail } from '../queue/QueueTrail';
 
@@ -24,7 +25,7 @@ export function LeadPage(): ReactElement {
   const timeline = useApiList('GET /ops/leads/{id}/timeline', { params: { id } });
   const thread = useApiList('GET /ops/leads/{id}/messages', { params: { id } });
   useSocketEvent(
-    'message.new',
+    'chat.changed',
     ({ lead_id }) => lead_id === id && void refreshRoutes(queryClient, ['GET /ops/leads/{id}/messages']),
   );
   return (
@@ -37,19 +38,13 @@ export function LeadPage(): ReactElement {
                 items={{
                   Buyer:
                     buyer.source === 'platform' ? (
-                      <Link component={RouterLink} to={`/buyers/${lead.buyer_id}`}>
-                        {buyer.masked_ref}, platform buyer
-                      </Link>
+                      <PageLink to={`/buyers/${lead.buyer_id}`}>{buyer.masked_ref}, platform buyer</PageLink>
                     ) : (
                       `${buyer.masked_ref}, the agent's own client`
                     ),
                   Budget: buyer.budget_max && `Up to ${rupeesShort(buyer.budget_max)}`,
                   'Looking for': buyer.config_wanted,
-                  Project: (
-                    <Link component={RouterLink} to={`/projects/${project.id}`}>
-                      {project.name}
-                    </Link>
-                  ),
+                  Project: <PageLink to={`/projects/${project.id}`}>{project.name}</PageLink>,
                   Visit: formatSlot(lead, now),
                   Agent: lead.agent_name,
                   'Estimated earning': rupees(lead.est_earning),

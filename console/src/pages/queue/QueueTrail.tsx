@@ -5,6 +5,7 @@ import { DISPATCH_STATUS } from '@rel/domain/rules/queue';
 import { HELD_STAGES } from '@rel/domain/rules/stages';
 import { countOf } from '@rel/domain/rules/text';
 import { type ReactElement, useState } from 'react';
+import { Allowed } from '../../components/Allowed';
 import { Pill } from '../../components/Pill';
 import { DataTable } from '../../components/DataTable';
 import { QueryState } from '../../components/QueryState';
@@ -26,7 +27,13 @@ export function QueueTrail({ leadId }: { leadId: string }): ReactElement {
   const held = HELD_STAGES.some((stage) => stage === lead?.stage);
   const collapsible = lead && lead.skips.length > MAX_SKIPS_SHOWN;
   const actions = lead && (held || lead.dispatch) && (
-    <LeadActions id={leadId} dispatch={lead.dispatch} releasable={held && lead.buyer.source === 'platform'} />
+    <Allowed route="POST /ops/leads/{id}/close">
+      <LeadActions
+        id={leadId}
+        dispatch={lead.dispatch}
+        releasable={held && lead.buyer.source === 'platform'}
+      />
+    </Allowed>
   );
   return (
     <Section title="Queue trail" actions={actions}>

@@ -2,10 +2,11 @@ import { Alert, Box, Card, CardActionArea, Typography } from '@mui/material';
 import type { Waiting } from '@rel/domain/api/staff';
 import { SECOND } from '@rel/domain/rules/ist';
 import { groupDigits } from '@rel/domain/rules/money';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, use, useEffect } from 'react';
 import { Link } from 'react-router';
 import { QueryState } from '../../components/QueryState';
 import { Page } from '../../components/Page';
+import { MayOpenContext } from '../../hooks/useAccess';
 import { useApiQuery } from '../../hooks/useApi';
 
 const REFETCH_INTERVAL = 30 * SECOND;
@@ -24,6 +25,7 @@ const AREAS: { count: keyof Waiting; label: string; to: string }[] = [
 export function OverviewPage(): ReactElement {
   const query = useApiQuery('GET /ops/waiting', {}, { staleTime: 0 });
   const settings = useApiQuery('GET /ops/settings').data?.settings;
+  const mayOpen = use(MayOpenContext);
   const { refetch } = query;
 
   useEffect(() => {
@@ -39,7 +41,7 @@ export function OverviewPage(): ReactElement {
       <QueryState query={query}>
         {(waiting) => (
           <Box sx={{ display: 'grid', gridTemplateColumns: 'repeat(auto-fill, minmax(220px, 1fr))', gap: 2 }}>
-            {AREAS.map(({ count, label, to }) => (
+            {AREAS.filter(({ to }) => mayOpen(to)).map(({ count, label, to }) => (
               <Card key={count}>
                 <CardActionArea component={Link} to={to} sx={{ p: 2, height: '100%' }}>
                   <Typography component="p" variant="overline" color="textSecondary">

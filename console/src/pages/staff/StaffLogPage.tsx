@@ -1,11 +1,11 @@
-import { Link, Typography } from '@mui/material';
+import { Typography } from '@mui/material';
 import type { StaffLogEntry } from '@rel/domain/api/staff';
 import { formatIstDate, formatIstTime } from '@rel/domain/rules/ist';
 import type { ReactElement } from 'react';
-import { Link as RouterLink } from 'react-router';
 import { BulletList } from '../../components/BulletList';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
+import { PageLink } from '../../components/PageLink';
 import { useApiList } from '../../hooks/useApi';
 
 const RECORD_WITH_A_PAGE = /^\/ops(\/(?:bookings|buyers|leads|projects)\/[\da-f-]{36})/;
@@ -14,13 +14,7 @@ const RECORD_WITH_A_PAGE = /^\/ops(\/(?:bookings|buyers|leads|projects)\/[\da-f-
 function Description({ description, action, path }: StaffLogEntry): ReactElement {
   const page = RECORD_WITH_A_PAGE.exec(path)?.[1];
   const text = description ?? `${action}: ${path}`;
-  return page ? (
-    <Link component={RouterLink} to={page}>
-      {text}
-    </Link>
-  ) : (
-    <>{text}</>
-  );
+  return page ? <PageLink to={page}>{text}</PageLink> : <>{text}</>;
 }
 
 function formatChange({ field, from, to }: StaffLogEntry['changes'][number]): string {

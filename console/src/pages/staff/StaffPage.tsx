@@ -1,17 +1,16 @@
 import { Stack, Typography } from '@mui/material';
 import { newStaffMember, staffChange, type StaffMember } from '@rel/domain/api/staff';
 import { formatIstDate } from '@rel/domain/rules/ist';
+import { DEFAULT_ROLES, listRoles } from '@rel/domain/rules/roles';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { CheckboxField } from '../../components/CheckboxField';
 import { EditDialogButton } from '../../components/EditDialog';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { useApiMutation, useApiList } from '../../hooks/useApi';
-
-const ADMIN_LABEL = 'Admin: manages staff and settings, and reads the log';
+import { RoleFields } from './RoleFields';
 
 function AddMember(): ReactElement {
   const add = useApiMutation('POST /ops/staff');
@@ -21,14 +20,14 @@ function AddMember(): ReactElement {
       successMessage="Added. They can now sign in with this phone"
       button={{ variant: 'contained' }}
       schema={newStaffMember}
-      defaults={{ name: '', phone: '', admin: false }}
+      defaults={{ name: '', phone: '', admin: false, roles: DEFAULT_ROLES }}
       send={(body) => add.mutateAsync({ body })}
     >
       {(control) => (
         <>
           <Field control={control} name="name" label="Name" autoFocus />
           <Field control={control} name="phone" label="Mobile number" type="tel" />
-          <CheckboxField control={control} name="admin" label={ADMIN_LABEL} />
+          <RoleFields control={control} />
         </>
       )}
     </FormDialogButton>
@@ -46,13 +45,13 @@ function MemberActions({ member }: { member: StaffMember }): ReactElement {
         successMessage="Saved"
         schema={staffChange}
         record={member}
-        toInput={(record) => ({ name: record.name, admin: record.admin })}
+        toInput={(record) => ({ name: record.name, admin: record.admin, roles: record.roles })}
         send={(body) => edit.mutateAsync({ params: { id }, body })}
       >
         {(control) => (
           <>
             <Field control={control} name="name" label="Name" />
-            <CheckboxField control={control} name="admin" label={ADMIN_LABEL} />
+            <RoleFields control={control} />
           </>
         )}
       </EditDialogButton>
@@ -85,7 +84,8 @@ export function StaffPage(): ReactElement {
         columns={{
           Name: ({ name }) => name,
           Phone: ({ phone }) => phone,
-          Role: ({ admin }) => (admin ? 'Admin' : 'Staff'),
+          Roles: ({ admin, roles }) =>
+            [admin && 'Admin', listRoles(roles)].filter(Boolean).join(', ') || 'None',
           Added: ({ created_at }) => formatIstDate(created_at),
           Actions: (member) => <MemberActions member={member} />,
         }}
