@@ -128,3 +128,26 @@ test('a suspended agent is told so', async ({ service, openApp }) => {
   await expect(page.getByRole('alert')).toContainText('suspended');
   await expectAccessible(page, 'suspended');
 });
+
+test('while the phone is shown to a buyer, the earning appears only after a tap', async ({
+  service,
+  openApp,
+}) => {
+  const agent = await queuedAgent(service, 'Sample Asha');
+  const before = (blank) => blank.addInitScript(() => localStorage.setItem('show-to-buyer', 'on'));
+  const page = await openApp(agent, { before, viewport: SMALL });
+  await expect(page.getByText('Rank')).toBeVisible();
+  await expect(page.getByText('Earnings')).toBeHidden();
+  await sendOffer(service, agent);
+  await expect(button(page, 'Show earning')).toBeVisible();
+  await expect(sheetOf(page)).not.toContainText('1,19,000');
+  await expectAccessible(page, 'offer-for-buyer');
+  await button(page, 'Show earning').click();
+  await expect(sheetOf(page)).toContainText('₹1,19,000');
+  await button(page, 'Accept').click();
+  await expect(page.getByText('Looking for')).toBeVisible();
+  await expect(page.getByText('1,19,000')).toBeHidden();
+  await page.goto('/your-turns');
+  await expect(page.getByText('Locked to you')).toBeVisible();
+  await expect(page.getByText('1,19,000')).toBeHidden();
+});

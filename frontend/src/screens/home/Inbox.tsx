@@ -13,6 +13,7 @@ import { useApiMutation, useNow } from '../../hooks/useApi';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNotices } from '../../hooks/useNotices';
 import { usePalette } from '../../hooks/usePalette';
+import { useEarningsHidden } from '../../stores/buyerMode';
 import { useConnection } from '../../stores/connection';
 import { SPACE } from '../../styles/theme';
 
@@ -37,6 +38,8 @@ function useOpenNotice({ kind, lead_id }: Notice): (() => void) | undefined {
 function NoticeCard({ notice, fresh, now }: { notice: Notice; fresh: boolean; now: number }): ReactElement {
   const { primaryText, primaryTint, quietText, variant } = usePalette();
   const open = useOpenNotice(notice);
+  // A booking's notice names the commission.
+  const bodyHidden = useEarningsHidden() && notice.kind === 'booking';
   return (
     <Card onPress={open}>
       <Row style={styles.notice}>
@@ -47,7 +50,7 @@ function NoticeCard({ notice, fresh, now }: { notice: Notice; fresh: boolean; no
           <Text variant="titleMedium" bold={fresh}>
             {notice.title}
           </Text>
-          <Text tone="neutral">{notice.body}</Text>
+          {!bodyHidden && <Text tone="neutral">{notice.body}</Text>}
           <Row spread wrap>
             <Text variant="bodySmall" tone="neutral">
               {formatIstDateTime(notice.created_at, now)}

@@ -309,3 +309,16 @@ test('shown to a buyer, the earning is neither seen, spoken nor in the tray unti
   press('Show earning');
   expect(screen.getByText('₹1,19,000')).toBeOnTheScreen();
 });
+
+test('swiped away, the app still rings for an offer, and its sheet is there when the app is reopened', async () => {
+  await start();
+  await navigation('background');
+  screen.unmount();
+  await hear('offer.new', offer);
+  expect([...pushGateway.tray.keys()]).toEqual(['offer.new:o1']);
+  await navigation('active');
+  renderInApp(<OfferHost />);
+  await pass(1);
+  expect([sheet() !== null, pushGateway.tray.size]).toEqual([true, 0]);
+  expect(sent('POST /offers/o1/shown').map(({ body }) => body.how)).toEqual(['notification', 'sheet']);
+});
