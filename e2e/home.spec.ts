@@ -140,8 +140,9 @@ test('idle, Home sends only its location; it warns of distance, age and a lost c
 }) => {
   await addProject(service);
   const agent = await addAgent(service);
-  let wire;
+  let wire, catalogueLoaded;
   const before = async (blank) => {
+    catalogueLoaded = blank.waitForResponse(/\/catalogue\?/, { timeout: 0 });
     await blank.clock.install();
     wire = await tapSocket(blank);
   };
@@ -160,6 +161,7 @@ test('idle, Home sends only its location; it warns of distance, age and a lost c
   const aMinutePasses = () => Promise.all([page.waitForResponse('**/me/location'), pass(MINUTE)]);
   await expect.poll(() => wire.received.some(({ data }) => data?.position === 1)).toBe(true);
   await aMinutePasses();
+  await catalogueLoaded;
 
   const calls = [];
   page.on(
