@@ -1,4 +1,4 @@
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useCallback, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/common/Icon';
 import { Row } from '../../components/common/Row';
@@ -43,10 +43,10 @@ export default function ProjectsList({ navigation }: ScreenProps<'ProjectsList'>
     });
   }, [navigation, onMap, onHeader, roomy]);
 
-  function open(which: typeof sheet): void {
+  const open = useCallback((which: typeof sheet): void => {
     Keyboard.dismiss();
     setSheet(which);
-  }
+  }, []);
   const close = (): void => setSheet(undefined);
 
   return (

@@ -1,5 +1,5 @@
 import { istDay } from '@rel/domain/rules/ist';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { Icon } from '../../../components/common/Icon';
@@ -19,6 +19,16 @@ interface FilterBarProps {
   onOpen(facets: FacetKey[]): void;
 }
 
+const FacetChip = memo(function FacetChip({
+  facet,
+  onOpen,
+  ...chip
+}: Pick<FilterBarProps, 'onOpen'> & { facet: FacetKey; label: string; chosen: boolean }): ReactElement {
+  return <Chip role="button" opens {...chip} onPress={() => onOpen([facet])} />;
+});
+
+const ProjectSearchField = memo(SearchField);
+
 export function FilterBar({ results, onOpen }: FilterBarProps): ReactElement {
   const { search, setSearch, criteria, updateCriteria, onlySaved, setOnlySaved } = results;
   const palette = usePalette();
@@ -26,20 +36,19 @@ export function FilterBar({ results, onOpen }: FilterBarProps): ReactElement {
   const today = istDay(useNow());
   const on = FACET_KEYS.filter((key) => isOn(key, criteria));
   const chip = (key: FacetKey): ReactElement => (
-    <Chip
+    <FacetChip
       key={key}
-      role="button"
-      opens
+      facet={key}
       label={FACETS[key].summary(criteria, today) ?? FACETS[key].name}
       chosen={on.includes(key)}
-      onPress={() => onOpen([key])}
+      onOpen={onOpen}
     />
   );
   return (
     <View style={[styles.bar, { borderColor: palette.outline }]}>
       <Row style={styles.gutter}>
         <View style={styles.search}>
-          <SearchField
+          <ProjectSearchField
             label={narrowPhone ? 'Search projects' : 'Project, developer or locality'}
             value={search}
             onChange={setSearch}

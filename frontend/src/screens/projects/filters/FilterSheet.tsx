@@ -1,5 +1,5 @@
 import { istDay } from '@rel/domain/rules/ist';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { CheckboxChips, RadioChips } from '../../../components/common/Chip';
@@ -10,7 +10,15 @@ import { SPACE } from '../../../styles/theme';
 import { projectCount } from '../format';
 import { useFacets } from '../list/useResults';
 import { Sheet } from '../parts/Sheet';
-import { toFilterValue, type CriteriaProps, type FacetKey, FACETS, isOn, formatPossession } from './criteria';
+import {
+  toFilterValue,
+  type CriteriaProps,
+  type FacetKey,
+  FACETS,
+  isOn,
+  formatPossession,
+  sameChoice,
+} from './criteria';
 import { LocalityFilter } from './LocalityFilter';
 import { PriceFilter } from './PriceFilter';
 
@@ -29,11 +37,9 @@ function closingLabel(total: number | undefined): string {
   return total ? `Show ${projectCount(total)}` : 'No projects match';
 }
 
-/** Each choice applies at once, so closing the sheet in any way loses nothing. */
-export function FilterSheet({ facets, criteria, onChange, total, onClose }: FilterSheetProps): ReactElement {
+function Choices({ facet, criteria, onChange }: CriteriaProps & { facet: FacetKey }): ReactNode {
   const offered = useFacets();
   const today = istDay(useNow());
-  const [resetCount, setResetCount] = useState(0);
   const yearEnds = YEARS_AHEAD.map((ahead) => `${Number(today.slice(0, 4)) + ahead}-12-31`);
   const config = criteria.config ?? [];
 
@@ -55,7 +61,7 @@ export function FilterSheet({ facets, criteria, onChange, total, onClose }: Filt
         )}
       </QueryView>
     ),
-    price: <PriceFilter key={resetCount} criteria={criteria} onChange={onChange} />,
+    price: <PriceFilter criteria={criteria} onChange={onChange} />,
     score: (
       <RadioChips
         label="Minimum score"
@@ -75,6 +81,20 @@ export function FilterSheet({ facets, criteria, onChange, total, onClose }: Filt
       />
     ),
   };
+
+  return sections[facet];
+}
+
+/** A tap redraws only its own filter, since drawing is most of the time from a tap to its results. */
+const FacetChoices = memo(
+  Choices,
+  (before, after) =>
+    before.onChange === after.onChange && sameChoice(after.facet, before.criteria, after.criteria),
+);
+
+/** Each choice applies at once, so closing the sheet in any way loses nothing. */
+export function FilterSheet({ facets, criteria, onChange, total, onClose }: FilterSheetProps): ReactElement {
+  const [resetCount, setResetCount] = useState(0);
 
   function clear(): void {
     onChange(Object.assign({}, ...facets.map((key) => FACETS[key].blank)));
@@ -111,7 +131,12 @@ export function FilterSheet({ facets, criteria, onChange, total, onClose }: Filt
               {FACETS[key].name}
             </Text>
           )}
-          {sections[key]}
+          <FacetChoices
+            key={key === 'price' ? resetCount : 0}
+            facet={key}
+            criteria={criteria}
+            onChange={onChange}
+          />
         </View>
       ))}
     </Sheet>

@@ -1,5 +1,5 @@
 import { localityKey } from '@rel/domain/rules/projects';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { Row } from '../../../components/common/Row';
@@ -26,6 +26,19 @@ export function MyAreasChip({ criteria, onChange }: CriteriaProps): ReactElement
   );
 }
 
+const LocalityChip = memo(function LocalityChip({
+  name,
+  chosen,
+  onChange,
+}: Pick<CriteriaProps, 'onChange'> & { name: string; chosen: boolean }): ReactElement {
+  const toggle = (): void =>
+    onChange(({ locality = [] }) => {
+      const others = locality.filter((other) => localityKey(other) !== localityKey(name));
+      return { locality: toFilterValue(chosen ? others : [...others, name]) };
+    });
+  return <Chip label={name} chosen={chosen} onPress={toggle} />;
+});
+
 export function LocalityFilter(
   props: CriteriaProps & { known: { name: string; count: number }[] },
 ): ReactElement {
@@ -49,12 +62,14 @@ export function LocalityFilter(
       )}
       <Row wrap role="group" aria-label="Localities" style={styles.choices}>
         <MyAreasChip criteria={criteria} onChange={onChange} />
-        {shown.map(([key, name]) => {
-          const others = chosen.filter((other) => localityKey(other) !== key);
-          const on = others.length < chosen.length;
-          const toggle = (): void => onChange({ locality: toFilterValue(on ? others : [...others, name]) });
-          return <Chip key={key} label={name} chosen={on} onPress={toggle} />;
-        })}
+        {shown.map(([key, name]) => (
+          <LocalityChip
+            key={key}
+            name={name}
+            chosen={chosen.some((one) => localityKey(one) === key)}
+            onChange={onChange}
+          />
+        ))}
       </Row>
       {search && !busiest.length ? (
         <Text tone="neutral">No locality with a project has that name.</Text>

@@ -26,7 +26,7 @@ export type ResultsQuery = NonNullable<CallInput<'GET /projects/map'>['query']>;
 
 export interface CriteriaProps {
   criteria: Criteria;
-  onChange(changes: Criteria): void;
+  onChange(changes: Criteria | ((before: Criteria) => Criteria)): void;
 }
 
 export function formatBudget({ price_min, price_max }: Budget): string | undefined {
@@ -76,6 +76,10 @@ export const FACET_KEYS = Object.keys(FACETS) as FacetKey[];
 
 export function isOn(key: FacetKey, criteria: Criteria): boolean {
   return Object.keys(FACETS[key].blank).some((field) => criteria[field as keyof Criteria] !== undefined);
+}
+
+export function sameChoice(key: FacetKey, one: Criteria, other: Criteria): boolean {
+  return (Object.keys(FACETS[key].blank) as (keyof Criteria)[]).every((field) => one[field] === other[field]);
 }
 
 /** Sorted, and absent when empty, so that the same filter always has the same query key. */

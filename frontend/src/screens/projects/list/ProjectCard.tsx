@@ -1,5 +1,6 @@
 import { formatIstMonth } from '@rel/domain/rules/ist';
 import type { ListedProject } from '@rel/domain/schemas/project';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
@@ -76,6 +77,13 @@ function ProjectSummary({ project, compact }: CardProps): ReactElement {
   );
 }
 
+/** Each search makes new objects, but a card that stays on screen mostly says the same. */
+function sameCard(before: CardProps, after: CardProps): boolean {
+  return (
+    before.compact === after.compact && replaceEqualDeep(before.project, after.project) === before.project
+  );
+}
+
 export const ProjectCard = memo(function ProjectCard({ project, compact }: CardProps): ReactElement {
   const { variant, outline } = usePalette();
   const navigation = useAppNavigation();
@@ -107,7 +115,7 @@ export const ProjectCard = memo(function ProjectCard({ project, compact }: CardP
       </Row>
     </Card>
   );
-});
+}, sameCard);
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, flexGrow: 1 },

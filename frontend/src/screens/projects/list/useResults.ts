@@ -3,14 +3,21 @@ import { useDebounced } from '@rel/domain/client/forms';
 import { type ProjectSearch, searchProjects } from '@rel/domain/rules/projectSearch';
 import { countFacets } from '@rel/domain/rules/projectStatistics';
 import type { ListedProject } from '@rel/domain/schemas/project';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import type { ListPages } from '../../../components/common/CardList';
 import { useApiList, useApiQuery } from '../../../hooks/useApi';
 import { type KeptProjects, useCatalogue } from '../../../hooks/useCatalogue';
 import type { OfflineQuery } from '../../../hooks/useLeads';
 import { useEarningsHidden } from '../../../stores/buyerMode';
 import { useConnection } from '../../../stores/connection';
-import { type Criteria, FACET_KEYS, isOn, type Order, type ResultsQuery } from '../filters/criteria';
+import {
+  type Criteria,
+  type CriteriaProps,
+  FACET_KEYS,
+  isOn,
+  type Order,
+  type ResultsQuery,
+} from '../filters/criteria';
 
 const BY_SCORE: Order = { sort: 'score' };
 const NO_MORE_PAGES = {
@@ -37,7 +44,7 @@ export interface Results extends Found {
   search: string;
   setSearch(text: string): void;
   criteria: Criteria;
-  updateCriteria(changes: Criteria): void;
+  updateCriteria: CriteriaProps['onChange'];
   onlySaved: boolean;
   setOnlySaved(only: boolean): void;
   order: Order;
@@ -112,13 +119,21 @@ export function useResults(): Results {
   const [chosenOrder, setOrder] = useState(BY_SCORE);
   // The order itself would tell a buyer which project pays most.
   const order = useEarningsHidden() && chosenOrder.sort === 'earning' ? BY_SCORE : chosenOrder;
+  const updateCriteria = useCallback<Results['updateCriteria']>(
+    (changes) =>
+      setCriteria((before) => ({
+        ...before,
+        ...(typeof changes === 'function' ? changes(before) : changes),
+      })),
+    [],
+  );
   const q = useDeferredValue(search.trim()) || undefined;
   return {
     ...useSearch(criteria, q, onlySaved, order),
     search,
     setSearch,
     criteria,
-    updateCriteria: (changes) => setCriteria((before) => ({ ...before, ...changes })),
+    updateCriteria,
     onlySaved,
     setOnlySaved,
     order,
