@@ -55,10 +55,18 @@ test("a cost sheet follows what is typed and the city's rates, and reaches the b
   const buyer = await open(null, { ...PHONE, path: (await buyerOf(service, lead)).path });
   await desk.goto(`/ops/leads/${lead.id}`);
   for (const [name, viewer] of Object.entries({ page, buyer, desk })) {
-    const sent = group(viewer, 'Alder Heights');
-    await expect(sent).toContainText(/2 BHK, 900 sq ft₹80 L – ₹90 L[^]*₹1,49,08,000.*₹1,05,484.*5 Jan 2027/);
-    await expect(sent).not.toContainText(/earn|commission/i);
+    await expect(group(viewer, 'Alder Heights')).toContainText(
+      'Prices₹80 L – ₹1.4 Cr3 BHK, all-inabout ₹1.49 Cr',
+    );
     await expectAccessible(viewer, `project-card-${name}`);
+    await button(viewer, 'Prices and cost sheet').click();
+    const details = viewer.getByRole('dialog');
+    await expect(details).toContainText(
+      /2 BHK, 900 sq ft₹80 L – ₹90 L[^]*₹1,49,08,000.*₹1,05,484.*5 Jan 2027/,
+    );
+    await expect(details).not.toContainText(/earn|commission/i);
+    await expectAccessible(viewer, `project-card-open-${name}`);
+    await button(viewer, 'Close').last().click();
   }
   await expect(buyer.getByRole('link', { name: 'Brochure' })).toHaveAttribute('href', alder.brochure);
   await expect(buyer.getByRole('link', { name: 'Map' })).toHaveAttribute('href', /query=12.9698,77.75$/);

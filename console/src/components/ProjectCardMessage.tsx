@@ -1,15 +1,28 @@
-import { Alert, Box, Button, Link, Stack, Typography } from '@mui/material';
+import {
+  Alert,
+  Box,
+  Button,
+  Dialog,
+  DialogActions,
+  DialogContent,
+  DialogTitle,
+  Link,
+  Stack,
+  Typography,
+} from '@mui/material';
 import {
   describeDates,
   describeUnit,
+  detailsTitle,
   NO_LONGER_VERIFIED,
+  priceLines,
   REGULATOR_WEBSITE,
-  unitPrice,
+  summaryLines,
 } from '@rel/domain/rules/buyerCard';
 import { costDisclaimer, type CostLine, costSections } from '@rel/domain/rules/costSheet';
 import { smallPicture } from '@rel/domain/rules/projects';
 import type { BuyerCard } from '@rel/domain/schemas/buyerCard';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 /** The buyer's address holds their key to the chat, so it is not passed on. */
 const NEW_TAB = { target: '_blank', rel: 'noreferrer' };
@@ -44,8 +57,50 @@ function Lines({ lines }: { lines: CostLine[] }): ReactElement {
   );
 }
 
+function DetailsDialog({ card, onClose }: { card: BuyerCard; onClose(): void }): ReactElement {
+  const { cost_sheet: sheet } = card;
+  return (
+    <Dialog
+      open
+      fullWidth
+      maxWidth="xs"
+      onClose={onClose}
+      slotProps={{ paper: { sx: { m: 1, width: '100%' } } }}
+    >
+      <DialogTitle sx={{ overflowWrap: 'anywhere' }}>{card.name}</DialogTitle>
+      <DialogContent tabIndex={0} sx={{ display: 'grid', gap: 1.5, overflowWrap: 'anywhere' }}>
+        <Lines lines={priceLines(card)} />
+        <Typography variant="caption" color="textSecondary">
+          {describeDates(card)}
+          <br />
+          RERA {card.regulator_id}
+        </Typography>
+        {sheet && (
+          <>
+            <Typography variant="body2" sx={{ fontWeight: 700 }}>
+              Cost sheet for {describeUnit(sheet)}
+            </Typography>
+            <Lines lines={costSections(sheet).flat()} />
+            <Typography variant="caption" color="textSecondary">
+              {costDisclaimer(sheet)}
+            </Typography>
+          </>
+        )}
+      </DialogContent>
+      <DialogActions sx={{ '& > *': { minHeight: 44 } }}>
+        <Button href={REGULATOR_WEBSITE} {...NEW_TAB}>
+          Check with RERA
+        </Button>
+        <Button onClick={onClose}>Close</Button>
+      </DialogActions>
+    </Dialog>
+  );
+}
+
+/** A project that the agent sent. It is short, because a chat opens at its end. */
 export function ProjectCardMessage({ card }: { card: BuyerCard }): ReactElement {
-  const { name, photos, brochure, cost_sheet: sheet } = card;
+  const { name, photos, brochure } = card;
+  const [open, setOpen] = useState(false);
   return (
     <Stack role="group" aria-label={name} sx={{ gap: 1, py: 0.5, overflowWrap: 'anywhere' }}>
       {!card.verified && (
@@ -65,7 +120,7 @@ export function ProjectCardMessage({ card }: { card: BuyerCard }): ReactElement 
                 sx={{
                   display: 'block',
                   width: '100%',
-                  aspectRatio: 1.8,
+                  height: 120,
                   objectFit: 'cover',
                   borderRadius: 1,
                 }}
@@ -80,38 +135,21 @@ export function ProjectCardMessage({ card }: { card: BuyerCard }): ReactElement 
           {card.locality} · {card.developer}
         </Typography>
       </div>
-      <Lines
-        lines={card.configurations.map((unit) => ({ label: describeUnit(unit), value: unitPrice(unit) }))}
-      />
-      <Typography variant="caption" color="textSecondary">
-        {describeDates(card)}
-        <br />
-        RERA {card.regulator_id}
-      </Typography>
-      {sheet && (
-        <>
-          <Typography variant="body2" sx={{ fontWeight: 700 }}>
-            Cost sheet for {describeUnit(sheet)}
-          </Typography>
-          <Lines lines={costSections(sheet).flat()} />
-          <Typography variant="caption" color="textSecondary">
-            {costDisclaimer(sheet)}
-          </Typography>
-        </>
-      )}
-      <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1, '& a': { minHeight: 44, flexGrow: 1 } }}>
-        <Button variant="contained" href={card.map_link} {...NEW_TAB}>
+      <Lines lines={summaryLines(card)} />
+      <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1, '& > *': { minHeight: 44, flexGrow: 1 } }}>
+        <Button variant="contained" fullWidth onClick={() => setOpen(true)}>
+          {detailsTitle(card)}
+        </Button>
+        <Button variant="outlined" color="inherit" href={card.map_link} {...NEW_TAB}>
           Map
         </Button>
         {brochure && (
-          <Button variant="contained" href={brochure} {...NEW_TAB}>
+          <Button variant="outlined" color="inherit" href={brochure} {...NEW_TAB}>
             Brochure
           </Button>
         )}
-        <Button variant="contained" href={REGULATOR_WEBSITE} {...NEW_TAB}>
-          Check RERA
-        </Button>
       </Stack>
+      {open && <DetailsDialog card={card} onClose={() => setOpen(false)} />}
     </Stack>
   );
 }

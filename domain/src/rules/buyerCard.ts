@@ -1,9 +1,9 @@
 import type { BuyerCard } from '../schemas/buyerCard';
 import type { CostSheet } from '../schemas/costSheet';
 import type { Project } from '../schemas/project';
-import { costDisclaimer, costSections } from './costSheet';
+import { costDisclaimer, type CostLine, costSections } from './costSheet';
 import { formatIstDate, formatIstMonth } from './ist';
-import { groupDigits, rupeesRange } from './money';
+import { groupDigits, rupeesRange, rupeesShort } from './money';
 
 export const REGULATOR_WEBSITE = 'https://rera.karnataka.gov.in';
 export const NO_LONGER_VERIFIED =
@@ -34,8 +34,28 @@ export function describeUnit({ label, carpet_sqft }: Pick<CostSheet, 'label' | '
   return `${label}, ${groupDigits(carpet_sqft)} sq ft`;
 }
 
-export function unitPrice({ sold_out, price_min, price_max }: BuyerCard['configurations'][number]): string {
+function unitPrice({ sold_out, price_min, price_max }: BuyerCard['configurations'][number]): string {
   return sold_out ? 'sold out' : rupeesRange(price_min, price_max);
+}
+
+/** What a chat shows before the card is opened. */
+export function summaryLines({ configurations, cost_sheet: sheet }: BuyerCard): CostLine[] {
+  const prices = configurations.flatMap((unit) => (unit.sold_out ? [] : [unit.price_min, unit.price_max]));
+  const range = {
+    label: 'Prices',
+    value: prices.length ? rupeesRange(Math.min(...prices), Math.max(...prices)) : 'Sold out',
+  };
+  return sheet
+    ? [range, { label: `${sheet.label}, all-in`, value: `about ${rupeesShort(sheet.total)}` }]
+    : [range];
+}
+
+export function detailsTitle({ cost_sheet }: BuyerCard): string {
+  return cost_sheet ? 'Prices and cost sheet' : 'All prices';
+}
+
+export function priceLines({ configurations }: BuyerCard): CostLine[] {
+  return configurations.map((unit) => ({ label: describeUnit(unit), value: unitPrice(unit) }));
 }
 
 export function describeDates({ possession, priced_at }: BuyerCard): string {

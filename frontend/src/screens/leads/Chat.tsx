@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { lazyComponent } from '../../components/common/lazyComponent';
 import { useLead } from '../../hooks/useLeads';
 import type { ScreenProps } from '../../navigation/params';
-import { BuyerCardView } from '../projects/buyer/BuyerCardView';
+import { BuyerCardBubble } from '../projects/buyer/BuyerCardView';
 import { Composer } from './Composer';
 import { LeadUnavailable } from './LeadUnavailable';
 
@@ -11,5 +11,5 @@ const ChatThread = lazyComponent(() => import('./ChatThread'));
 /** The composer and the card are props, so that the chat library's chunk shares no code with this one. */
 export default function Chat(props: ScreenProps<'Chat'>): ReactElement {
   if (useLead(props.route.params.id).error?.status === 404) return <LeadUnavailable />;
-  return <ChatThread {...props} composer={Composer} projectCard={BuyerCardView} />;
+  return <ChatThread {...props} composer={Composer} projectCard={BuyerCardBubble} />;
 }

@@ -18,7 +18,7 @@ import { useLead } from '../../hooks/useLeads';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/params';
 import { RADIUS, SPACE } from '../../styles/theme';
-import type { BuyerCardView } from '../projects/buyer/BuyerCardView';
+import type { BuyerCardBubble } from '../projects/buyer/BuyerCardView';
 import type { Composer } from './Composer';
 
 const AGENT = { id: 'agent' };
@@ -49,7 +49,7 @@ function toBubble({ id, sender, text, project, created_at }: Message): MessageTy
   return project ? { ...bubble, type: 'custom', metadata: project } : { ...bubble, type: 'text', text };
 }
 
-type ThreadProps = ScreenProps<'Chat'> & { composer: typeof Composer; projectCard: typeof BuyerCardView };
+type ThreadProps = ScreenProps<'Chat'> & { composer: typeof Composer; projectCard: typeof BuyerCardBubble };
 
 export default function ChatThread({
   navigation,
