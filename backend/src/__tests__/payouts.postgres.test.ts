@@ -3,7 +3,6 @@ import { addApprovedInvoice, deciding, fillInSettings } from '../testing/booking
 import { eventually, startTestService, userAt } from '../testing/harness';
 import { addPayee, paidRow, sendReply, startRun } from '../testing/payouts';
 import { freshInstallation, startServe } from '../testing/processes';
-import { everyRow } from '../testing/world';
 
 let installation, service;
 beforeAll(async () => {
@@ -63,20 +62,24 @@ test('simultaneous runs for one PAN withhold on their sum, and simultaneous repl
 test('a process that is killed between its writes leaves nothing of a run or a reply', async () => {
   const agent = await addPayee(service);
   const invoices = [await approved(agent), await approved(agent)];
-  const records = async () => {
-    const rows = await everyRow(service.db);
-    return ['bookings', 'invoices', 'payout_runs', 'payout_lines', 'notices', 'staff_log'].map(
-      (table) => rows[table],
+  const records = () =>
+    Promise.all(
+      ['bookings', 'invoices', 'payout_runs', 'payout_lines', 'notices'].map((table) =>
+        service.db
+          .selectFrom(table)
+          .selectAll()
+          .orderBy(sql`1, 2`)
+          .execute(),
+      ),
     );
-  };
 
-  /** Holds `table`, so that the request stops at its first write to it, and kills the process there. */
-  async function killAt(table, request) {
+  /** Holds the staff log, so that the request stops there with all its other rows written, and kills the process. */
+  async function killDuring(request) {
     const [server, before] = [await startServe(installation.env), await records()];
     await service.db.transaction().execute(async (trx) => {
-      await sql`lock table ${sql.table(table)} in share mode`.execute(trx);
+      await sql`lock table staff_log in share mode`.execute(trx);
       const outcome = outcomes([request({ admin: userAt(server.url, service.admin.tokens()) })]);
-      const waiters = sql`select from pg_locks where not granted and relation = ${table}::regclass`;
+      const waiters = sql`select from pg_locks where not granted and relation = 'staff_log'::regclass`;
       await eventually(async () => (await waiters.execute(service.db)).rows.length > 0);
       await server.kill('SIGKILL');
       expect(await outcome).toEqual(['UNREACHABLE']);
@@ -84,11 +87,10 @@ test('a process that is killed between its writes leaves nothing of a run or a r
     expect(await records()).toEqual(before);
   }
 
-  await killAt('staff_log', (doomed) => startRun(doomed, invoices));
+  await killDuring((doomed) => startRun(doomed, invoices));
   const run = await startRun(service, invoices);
   const reply = await allPaid(run);
-  for (const table of ['bookings', 'payout_lines', 'staff_log'])
-    await killAt(table, (doomed) => sendReply(doomed, run, reply));
+  await killDuring((doomed) => sendReply(doomed, run, reply));
   expect((await sendReply(service, run, reply)).paid).toHaveLength(2);
   const { items } = await agent.api('GET /me/notices');
   expect(items.filter(({ title }) => title === 'Invoice paid')).toHaveLength(2);

@@ -159,12 +159,13 @@ export function restore(environment: Environment, archive: string): Promise<void
         for (const table of tables) await loadRows(trx, table, linesOf(path.join(scratch, rowsFile(table))));
       });
       await writeSequences(trx, sequences);
+      if (tables.includes('invoice_series')) await closeInvoiceSeries(trx);
       await checkDataKey({ db: trx, vault: createVault(settings) });
       const files = path.join(scratch, 'files');
       if (fs.existsSync(files)) fs.cpSync(files, fileStore(settings.DATA_DIR).root, { recursive: true });
     });
     await migrate(db);
-    await closeInvoiceSeries(db);
+
     console.log(`Restored ${archive}.`);
   });
 }

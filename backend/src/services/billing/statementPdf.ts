@@ -10,8 +10,9 @@ import { FULL, GAP, MARGIN, type Pdf, rule, WIDTH, write } from './pdfLayout';
 
 const TEXT_WIDTH = 203;
 const FIGURE_WIDTH = (WIDTH - TEXT_WIDTH) / 4;
-/** For the tallest row, so that none is split between pages. */
-const ROW_ROOM = 150;
+const LINE_HEIGHT = 15;
+/** Even of the widest letters. */
+const LETTERS_PER_LINE = 20;
 const SIZE = 9;
 
 /** The first of `texts` is level with the figures, and the rest go under it. */
@@ -38,6 +39,12 @@ const figuresOf = ({ amount, gst, tax_withheld, net }: Statement['totals']): str
 const headings = (pdf: Pdf, top: number): number =>
   row(pdf, top, ['Invoice'], ['Amount', 'GST', 'Tax withheld', 'Net paid'], true);
 
+/** Starts a new page if a row of these texts might not fit, so that none is split. */
+function makeRoom(pdf: Pdf, top: number, texts: string[]): number {
+  const lines = texts.reduce((sum, text) => sum + Math.ceil(text.length / LETTERS_PER_LINE), 1);
+  return top + lines * LINE_HEIGHT > pdf.page.height - MARGIN ? headings(pdf.addPage(), MARGIN + GAP) : top;
+}
+
 export function drawStatement(
   { year, lines, totals }: Statement,
   { payee, payer }: { payee: string; payer?: string },
@@ -54,15 +61,15 @@ export function drawStatement(
   );
   y = headings(pdf, y + GAP);
   for (const line of lines) {
-    if (y > pdf.page.height - MARGIN - ROW_ROOM) y = headings(pdf.addPage(), MARGIN + GAP);
-    y = row(
-      pdf,
-      y,
-      [line.number, line.project, `Paid ${formatIstDate(line.paid_on)}, reference ${line.paid_ref}`],
-      figuresOf(line),
-    );
+    const texts = [
+      line.number,
+      line.project,
+      `Paid ${formatIstDate(line.paid_on)}, reference ${line.paid_ref}`,
+    ];
+    y = row(pdf, makeRoom(pdf, y, texts), texts, figuresOf(line));
   }
-  row(pdf, y, [`Total of ${countOf(lines.length, 'invoice')}`], figuresOf(totals), true);
+  const total = [`Total of ${countOf(lines.length, 'invoice')}`];
+  row(pdf, makeRoom(pdf, y, total), total, figuresOf(totals), true);
   pdf.end();
   return buffer(pdf);
 }
