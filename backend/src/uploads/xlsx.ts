@@ -61,8 +61,13 @@ function prepareWorkbook(content: Buffer): Buffer {
   return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
+/** With its time of day, if it has one. A workbook's times name no zone, and fall a little short of whole seconds. */
+function dateText(date: Date): string {
+  return later(date.getTime(), 500).slice(0, 16).replace('T', ' ').replace(' 00:00', '');
+}
+
 function cellText(cell: unknown): string {
-  if (cell instanceof Date) return cell.toISOString().slice(0, 10);
+  if (cell instanceof Date) return dateText(cell);
   return String(typeof cell === 'number' ? tidy(cell) : (cell ?? ''));
 }
 
