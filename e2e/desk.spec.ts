@@ -22,16 +22,19 @@ test("an enquiry is qualified and becomes an offer on an agent's screen", async 
   };
   await addProject(service, { name: 'Sample Crest', configurations: [dear] });
   const app = await openApp(await queuedAgent(service, 'Sample Agent'));
-  const buyer = await open(null, { ...PHONE, path: '/enquiry' });
+  const buyer = await open(null, { ...PHONE, path: '/enquiry?utm_source=Hoarding&campaign=Diwali' });
   await buyer.getByLabel('First name').fill('Asha');
   await buyer.getByLabel('Mobile number').fill('081234 56789');
   await buyer.getByLabel('Budget').fill('90');
   await buyer.getByLabel('Configuration').selectOption('2 BHK');
-  await buyer.getByLabel('Areas (optional)').fill('White');
+  await buyer.getByLabel('Areas').fill('White');
   await buyer.getByRole('option', { name: 'Whitefield' }).click();
   for (const [typed, key] of [
     ['hebbal ', 'Tab'],
     ['varthur', 'Enter'],
+    ['J P Nagar', 'Enter'],
+    ['Kadugodi', 'Enter'],
+    ['Kodathi', 'Tab'],
     ['', 'Tab'],
   ]) {
     await buyer.getByRole('combobox', { name: 'Areas' }).click();
@@ -56,7 +59,10 @@ test("an enquiry is qualified and becomes an offer on an agent's screen", async 
   await expect(desk.getByRole('row', { name: /Asha.*90 Budget fits/ })).toBeVisible();
   await expectAccessible(desk, 'ops-buyers');
   await desk.getByRole('link', { name: 'Asha' }).click();
-  await expect(desk.getByText('Whitefield, Hebbal, Varthur', { exact: true })).toBeVisible();
+  await expect(
+    desk.getByText('Whitefield, Hebbal, Varthur, JP Nagar, Kadugodi, Kodathi', { exact: true }),
+  ).toBeVisible();
+  await expect(desk.getByRole('table', { name: 'Enquiries' })).toContainText(/hoarding.*Diwali.*Given/);
   await button(desk, 'Qualify').click();
   await expect(desk.getByRole('row', { name: /Sample Heights Whitefield \(wanted\).* 84 1 / })).toBeVisible();
   await expectAccessible(desk, 'ops-buyer');
@@ -73,6 +79,56 @@ test("an enquiry is qualified and becomes an offer on an agent's screen", async 
   await button(desk.getByRole('row', { name: /Sample Crest.*₹95 L/ }), 'Book visit').click();
   await submitDialog(desk, 'Book visit', { Day });
   await expect(desk.getByRole('table', { name: 'Visits' })).toContainText('Sample Crest');
+});
+
+test('a caller imports a file, maps a column, calls down the list, and erases a buyer', async ({
+  service,
+  openConsole,
+}) => {
+  await addProject(service);
+  const rows = [
+    'Name,Ring,Budget,BHK',
+    'ASHA RAO,9000020001,80-90 L,2bhk',
+    'Uma,9000020002,not sure,',
+    'Lost,9.19E+11,,',
+  ];
+  const desk = await openConsole('/buyers/import');
+  await desk.getByRole('combobox', { name: 'Source' }).fill('Fair');
+  await desk
+    .getByLabel('Choose a file')
+    .setInputFiles({ name: 'fair.csv', mimeType: 'text/csv', buffer: Buffer.from(rows.join('\n')) });
+  await expect(desk.getByText('No column is known to hold the mobile number')).toBeVisible();
+  await desk.getByLabel('Ring').selectOption('Mobile number');
+  await expect(desk.getByRole('row', { name: /4 Mobile number A spreadsheet has rounded/ })).toBeVisible();
+  await expectAccessible(desk, 'ops-enquiry-import');
+  await button(desk, 'Import').click();
+  await expect(desk.getByText('The enquiries are imported')).toBeVisible();
+
+  await desk.getByRole('link', { name: 'Buyers' }).click();
+  await expect(desk.getByRole('row', { name: /Uma Not known yet.*fair/ })).toBeVisible();
+  await button(desk, 'Next buyer').click();
+  await expect(desk.getByRole('heading', { name: 'Asha' })).toBeVisible();
+  await button(desk, 'Record call').click();
+  await desk.getByLabel('Outcome').selectOption('Call back');
+  await desk.getByLabel('Call back at').fill(`${addDays(istDay(await service.clock.now()), 1)}T16:30`);
+  await expectAccessible(desk, 'ops-record-call');
+  await submitDialog(desk, 'Record call', { Note: 'Driving' });
+  await expect(desk.getByRole('row', { name: /Call back: Tomorrow, 4:30 pm Driving/ })).toBeVisible();
+
+  await button(desk, 'Next buyer').click();
+  await expect(desk.getByText('Budget: not sure')).toBeVisible();
+  await button(desk, 'Edit').click();
+  await submitDialog(desk, 'Save', { 'Mobile number': '90000 20003' });
+  await expect(desk.getByRole('link', { name: '+919000020003' })).toBeVisible();
+  await service.anyone.api('POST /enquiries', {
+    body: { phone: '9000020003', config_wanted: 'Villa', consent: true },
+  });
+  await expect(desk.getByText('This buyer has enquired again')).toBeVisible();
+  await expectAccessible(desk, 'ops-returning-buyer');
+  await button(desk, 'Erase').click();
+  await submitDialog(desk, 'Erase');
+  await expect(desk.getByRole('table', { name: 'Buyers' }).getByRole('link')).toHaveText(['Asha']);
+  await expectAccessible(desk, 'ops-buyers-due');
 });
 
 async function registerMeera(page, phone, today) {
@@ -147,6 +203,7 @@ test('registrations are listed offline before their tab was opened, and search f
 });
 
 test('an admin fills in the settings, adds and removes staff, and finds it in the log', async ({
+  open,
   openConsole,
 }) => {
   const desk = await openConsole('/settings');
@@ -154,9 +211,20 @@ test('an admin fills in the settings, adds and removes staff, and finds it in th
   await desk.getByLabel('Address').fill(PLATFORM.address);
   await desk.getByLabel('GST number').fill(PLATFORM.gstin.toLowerCase());
   await desk.getByLabel('RERA agent number').fill(PLATFORM.regulator_agent_id);
+  await desk.getByLabel('Privacy email').fill('privacy@sample.example');
+  await desk.getByLabel('Months that buyers are kept').fill('24');
   await button(desk, 'Save').click();
   await expect(desk.getByLabel('GST number')).toHaveValue(PLATFORM.gstin);
   await expectAccessible(desk, 'ops-settings');
+
+  const enquiry = await open(null, { ...PHONE, path: '/enquiry' });
+  const opening = enquiry.context().waitForEvent('page');
+  await enquiry.getByRole('link', { name: 'Privacy notice' }).click();
+  const notice = await opening;
+  await expect(notice.getByRole('main')).toContainText(
+    new RegExp(`${PLATFORM.legal_name}.*privacy@sample.example.*once 24 months`),
+  );
+  await expectAccessible(notice, 'privacy');
 
   await desk.getByRole('link', { name: 'Staff', exact: true }).click();
   await button(desk, 'Add staff member').click();

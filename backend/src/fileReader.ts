@@ -7,6 +7,7 @@ import { Failure } from '@rel/domain/failure';
 /** Loaded on demand, so that a sheet does not wait for sharp. Each gives an object of plain data. */
 const READERS = {
   bankReply: async () => (await import('./services/billing/replyRows')).readBankReply,
+  enquiries: async () => (await import('./services/buyers/enquiryRows')).readEnquiries,
   picture: async () => (await import('./uploads/picture')).readPicture,
   projectSheet: async () => (await import('./services/projects/sheetRows')).readProjectSheet,
   register: async () => (await import('./services/projects/registerRows')).readRegister,

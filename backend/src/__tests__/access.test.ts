@@ -30,6 +30,7 @@ const PUBLIC = [
   'POST /auth/verify',
   'POST /auth/refresh',
   'POST /enquiries',
+  'GET /privacy',
   'GET /project-files/{name}',
   'GET /pdf-viewer/{name}',
 ];

@@ -161,6 +161,9 @@ test.each(fs.readdirSync(RELEASES))(
         const { visit_slot_start, visit_slot_end } = leadOf(turn);
         expect(turn).toMatchObject({ visit_slot_start, visit_slot_end });
       }
+      expect(rows.enquiries.map(({ buyer_id }) => buyer_id).sort()).toEqual(
+        rows.buyers.flatMap(({ id, source }) => (source === 'platform' ? id : [])).sort(),
+      );
       expect(rows.messages[0].agent_id).toBe(leadOf(rows.messages[0]).agent_id);
       const { items: log } = await service.admin.api('GET /ops/log');
       if (name.startsWith('0.1.0'))

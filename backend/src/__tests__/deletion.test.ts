@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fs from 'node:fs';
-import path from 'node:path';
 import { addDays, istDay } from '@rel/domain/rules/ist';
-import { sql } from 'kysely';
 import {
   addBooking,
   addPaidInvoice,
@@ -16,6 +13,7 @@ import { addAgent, addLockedLead, addProject, addVisit, slotIn } from '../testin
 import { eventually, refusal, startTestService } from '../testing/harness';
 import { buyerOf } from '../testing/leads';
 import { readPdf } from '../testing/pdfText';
+import { dumpEverything, whereFound } from '../testing/traces';
 
 let service;
 beforeAll(async () => {
@@ -30,30 +28,6 @@ const move = (agent, lead, body) => agent.api('POST /leads/{id}/stage', { ...at(
 const joinQueue = (agent, location) =>
   agent.api('PUT /me/taking-leads', { body: { taking_leads: true, location } });
 const offerTo = (agent) => eventually(async () => (await agent.api('GET /offers')).items[0]);
-
-/** Every row of every table, with what is encrypted opened, and every stored file. */
-async function dumpEverything() {
-  const { db, vault, files } = service.ctx;
-  const { rows: tables } = await sql`select tablename from pg_tables where schemaname = 'public'`.execute(db);
-  const dump = {};
-  for (const { tablename } of tables) {
-    const { rows } = await sql`select * from ${sql.table(tablename)}`.execute(db);
-    dump[tablename] = JSON.stringify(rows, (column, value) =>
-      column.endsWith('_sealed') && value ? vault.open(value) : value,
-    );
-  }
-  for (const entry of fs.readdirSync(files.root, { recursive: true, withFileTypes: true }))
-    if (entry.isFile()) dump[entry.name] = fs.readFileSync(path.join(entry.parentPath, entry.name), 'latin1');
-  return dump;
-}
-
-function whereFound(dump, details) {
-  return Object.entries(dump).flatMap(([place, text]) =>
-    details
-      .filter((detail) => text.toLowerCase().includes(detail.toLowerCase()))
-      .map((detail) => ({ place, detail })),
-  );
-}
 
 test('open leads and unpaid invoices block it, all are listed, and a refusal changes nothing', async () => {
   const agent = await addAgent(service);
@@ -160,7 +134,7 @@ test("afterwards the agent's details are in no table, file or PDF; the invoices 
     ...[form.bank_account, newAccount, gst_number, 'Xanthic', String(home.lat), String(home.lng)],
   ];
   // The search must be able to find each of them.
-  expect(new Set(whereFound(await dumpEverything(), details).map(({ detail }) => detail))).toEqual(
+  expect(new Set(whereFound(await dumpEverything(service), details).map(({ detail }) => detail))).toEqual(
     new Set(details),
   );
 
@@ -176,7 +150,7 @@ test("afterwards the agent's details are in no table, file or PDF; the invoices 
   );
   expect(
     whereFound(
-      { ...(await dumpEverything()), ...Object.fromEntries(pdfs), log: service.logLines.join() },
+      { ...(await dumpEverything(service)), ...Object.fromEntries(pdfs), log: service.logLines.join() },
       details,
     ),
   ).toEqual([]);
@@ -254,7 +228,7 @@ test('an agent who registered themself as a client is gone from there too, and o
 
   await remove(agent);
   const details = ['Ysolde', 'Varnik', '9648205731', service.ctx.vault.digest(self.phone)];
-  expect(whereFound(await dumpEverything(), details)).toEqual([]);
+  expect(whereFound(await dumpEverything(service), details)).toEqual([]);
   const { items } = await service.admin.api('GET /ops/registrations');
   expect(items.find(({ id }) => id === client.id)).toMatchObject({
     buyer_name: 'Meera (via [removed])',

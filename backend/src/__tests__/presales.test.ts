@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import {
   addAgent,
   addBuyer,
+  addLockedLead,
   addProject,
   addVisit,
   freshPhone,
@@ -10,6 +11,7 @@ import {
   WHITEFIELD,
 } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
+import { buyerOf } from '../testing/leads';
 
 let service, project;
 
@@ -46,7 +48,7 @@ test('new enquiries are ranked by readiness, page by page, with the reasons', as
   expect(ranked[2].reasons).toEqual([
     { points: 0, text: 'Budget is too low: a verified 2 BHK starts at ₹80 L' },
     { points: 20, text: 'Plans to buy within 3 months' },
-    { points: 10, text: 'Gave no areas' },
+    { points: 10, text: 'Gave a timing' },
   ]);
   expect(ranked[3].reasons[0].text).toBe('No verified project has a Villa for sale');
 });
@@ -170,6 +172,99 @@ test('suggestions are verified, in budget and for sale, wanted areas first, with
     select 'crowd' || n, 'Sample', 'Bengaluru', '', '', '', '{}', true, now(), case when n > 500 then 13.24 else 12.8 end, 77.72
     from generate_series(1, 560) as n`.execute(service.db);
   expect((await suggest({})).items.map(({ agents_in_reach }) => agents_in_reach)).toEqual([60, 100]);
+});
+
+test('a returning buyer is among the new again, with what they asked beside what the desk knew', async () => {
+  const phone = freshPhone();
+  await enquire({
+    phone,
+    source: 'Hoarding',
+    campaign: 'Diwali',
+    areas: ['J P Nagar', 'Kadugodi', 'jp nagar'],
+  });
+  const [buyer] = await list({ q: phone });
+  await onBuyer('POST /ops/buyers/{id}/qualify', buyer);
+  await enquire({ phone, config_wanted: 'Villa' });
+  expect(await onBuyer('GET /ops/buyers/{id}', buyer)).toMatchObject({
+    state: 'new',
+    config_wanted: '2 BHK',
+    areas: ['JP Nagar', 'Kadugodi'],
+    last_enquiry: { source: 'website', count: 2 },
+    enquiries: [
+      { source: 'website', consent: true, asked: { config_wanted: 'Villa' }, earlier_status: 'Qualified' },
+      { source: 'hoarding', campaign: 'Diwali', earlier_status: null },
+    ],
+  });
+  const stamps =
+    await sql`select qualified_at from enquiries where buyer_id = ${buyer.id} order by id`.execute(
+      service.db,
+    );
+  expect(stamps.rows).toEqual([{ qualified_at: expect.any(String) }, { qualified_at: null }]);
+});
+
+test('a phone is enough to enquire, and needs are required to be qualified', async () => {
+  const phone = freshPhone();
+  await service.anyone.api('POST /enquiries', { body: { phone, consent: true } });
+  const [buyer] = await list({ q: phone });
+  expect(buyer.reasons.map(({ text }) => text)).toEqual([
+    'The configuration is not known yet',
+    'Areas and timing are not known yet',
+  ]);
+  expect((await refusal(onBuyer('POST /ops/buyers/{id}/qualify', buyer))).code).toBe('NEEDS_MISSING');
+  await onBuyer('PUT /ops/buyers/{id}', buyer, { body: NEEDS });
+  await onBuyer('POST /ops/buyers/{id}/qualify', buyer);
+  expect((await refusal(onBuyer('PUT /ops/buyers/{id}', buyer, { body: {} }))).code).toBe('NEEDS_MISSING');
+});
+
+test("a corrected phone gets the visit's text and holds its lead, and the wrong one's link ends", async () => {
+  const agent = await addAgent(service);
+  const lead = await addLockedLead(service, agent, { project });
+  const stranger = await buyerOf(service, lead);
+  const correct = (phone) => onBuyer('PUT /ops/buyers/{id}', lead.buyer, { body: { ...NEEDS, phone } });
+  const register = (buyer_phone) =>
+    agent.api('POST /registrations', {
+      body: { buyer_name: 'Sample', buyer_phone, project_id: project.id, expected_visit: '2100-01-01' },
+    });
+  const [phone, registered] = [freshPhone(), freshPhone()];
+  await register(registered);
+  expect((await refusal(correct(registered))).code).toBe('CLIENT_REGISTERED');
+  expect((await refusal(correct((await addBuyer(service)).phone))).code).toBe('BUYER_EXISTS');
+
+  await correct(phone);
+  expect((await refusal(stranger.api('GET /buyer/visit'))).status).toBe(401);
+  await (await buyerOf(service, { buyer: { phone } })).say('Hello');
+  expect((await register(phone)).state).toBe('rejected_duplicate');
+  expect((await register(lead.buyer.phone)).state).toBe('pending');
+});
+
+test("a buyer is scored on, and offered, their own city's projects", async () => {
+  await sql`insert into cities (name, lat, lng, gst_state_code, open) values ('Mysuru', 12.3, 76.65, '29', true)`.execute(
+    service.db,
+  );
+  await sql`insert into localities values ('Mysuru', 'Gokulam', 12.33, 76.63)`.execute(service.db);
+  const configurations = [
+    { type: '4 BHK', carpet_sqft: 2000, price_min: 8_000_000, price_max: 9_000_000, sold_out: false },
+  ];
+  await addProject(service, { name: 'Sample Palace', city: 'Mysuru', locality: 'Gokulam', configurations });
+  const add = (more) =>
+    service.admin.api('POST /ops/buyers', {
+      body: { ...NEEDS, config_wanted: '4 BHK', phone: freshPhone(), ...more },
+    });
+  const seen = [];
+  for (const more of [{ areas: ['Whitefield'] }, { areas: ['gokulam'] }, { city: 'Mysuru' }]) {
+    const { city, reasons, id } = await onBuyer('GET /ops/buyers/{id}', await add(more));
+    seen.push([
+      city,
+      reasons[0].points,
+      (await onBuyer('GET /ops/buyers/{id}/suggestions', { id })).items.length,
+    ]);
+  }
+  expect(seen).toEqual([
+    ['Bengaluru', 0, 0],
+    ['Mysuru', 50, 1],
+    ['Mysuru', 50, 1],
+  ]);
+  expect((await refusal(add({ city: 'Atlantis' }))).details[0].field).toBe('city');
 });
 
 test('enquiries from one address are limited', async () => {

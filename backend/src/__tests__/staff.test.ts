@@ -26,7 +26,14 @@ test('settings are checked and stored clean, and agents read the regulator numbe
   await save({ legal_name: 'Earlier name' });
   await save({ regulator_agent_id: ` ${PLATFORM.regulator_agent_id.toLowerCase()}` });
   expect(await admin.api('GET /ops/settings')).toEqual({
-    settings: { ...PLATFORM, ...DEFAULT_TAX_RULE, bank_columns: DEFAULT_BANK_COLUMNS, version: 2 },
+    settings: {
+      ...PLATFORM,
+      ...DEFAULT_TAX_RULE,
+      bank_columns: DEFAULT_BANK_COLUMNS,
+      privacy_email: null,
+      retention_months: 36,
+      version: 2,
+    },
   });
   expect((await agent.api('GET /platform')).regulator_agent_id).toBe(PLATFORM.regulator_agent_id);
 });

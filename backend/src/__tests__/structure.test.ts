@@ -86,6 +86,7 @@ test("each of a lead's transitions is open to one actor, from its own stages", (
     'new_slot by staff from offered',
     'release by staff from locked visit_done follow_up',
     'close by staff from offered locked visit_done follow_up',
+    'withdraw_consent by system from offered locked visit_done follow_up',
     'expire by system from locked visit_done follow_up',
   ]);
 });

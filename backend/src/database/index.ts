@@ -5,6 +5,7 @@ export { type Rewrite, rewriteText } from './freeText';
 export { advisoryLock, lockRow, lockRows } from './locks';
 export {
   deleteFrames,
+  deleteFramesAbout,
   EVERY_AGENT,
   frame,
   isLocal,

@@ -16,6 +16,8 @@ const LOCK_ORDER = [
   'codes',
   'catalogue',
   'projects',
+  'enquiry import',
+  'call list',
   'buyers',
   'claim',
   'queue',

@@ -110,3 +110,9 @@ export async function deleteFrames(trx: Trx, agentId: string, leadIds: string[])
   await sql`delete from outbox where audience = ${agentId}
     or (type in ('message.new', 'notice.new') and data ->> 'lead_id' = any(${leadIds}::text[]))`.execute(trx);
 }
+
+/** The frames of these notices, and of these leads' chat and notices. */
+export async function deleteFramesAbout(trx: Trx, ids: string[]): Promise<void> {
+  await sql`delete from outbox where type in ('message.new', 'notice.new')
+    and array[data ->> 'id', data ->> 'lead_id'] && ${ids}::text[]`.execute(trx);
+}

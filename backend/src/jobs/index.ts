@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@rel/domain/rules/ist';
+import { HOUR, MINUTE, SECOND } from '@rel/domain/rules/ist';
 import { pruneOutbox } from '../database';
 import {
   endIdleSessions,
@@ -9,9 +9,10 @@ import {
 } from '../services/accounts';
 import { sweepLapsedRegistrations } from '../services/buyers';
 import { giveUpOnCalls, sendReminders } from '../services/leads';
+import { eraseIdleBuyers } from '../workflows/eraseBuyer';
 import type { Job } from './loop';
-import { projectJobs } from './projects';
 import { offerTextsJob } from './offerTexts';
+import { projectJobs } from './projects';
 import { queueJobs } from './queue';
 
 function deliveries(channel: 'sms' | 'push'): Job {
@@ -61,6 +62,7 @@ const buyerJobs: Job[] = [
     everyMs: MINUTE,
     run: async (ctx) => ((await sweepLapsedRegistrations(ctx)) ? 0 : undefined),
   },
+  { name: 'retention', everyMs: HOUR, run: async (ctx) => ((await eraseIdleBuyers(ctx)) ? 0 : undefined) },
 ];
 
 /** Made afresh for each service, since some keep state between runs. */

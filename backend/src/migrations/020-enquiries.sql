@@ -35,6 +35,8 @@ create table enquiries (
   consent boolean,
   -- The name and needs as they were given. Erasing the buyer empties it.
   asked jsonb not null default '{}',
+  -- What the desk had decided when the buyer came back.
+  earlier_status text,
   -- When the desk first qualified the buyer after this enquiry, whatever became of them since.
   qualified_at timestamptz,
   -- A keyed hash of an imported row, so that no row is imported twice.

@@ -7,6 +7,7 @@ import type { Handlers } from './handlers';
 import { leaderboardHandlers } from './leaderboard';
 import { leadHandlers } from './leads';
 import { payoutHandlers } from './payouts';
+import { privacyHandlers } from './privacy';
 import { projectHandlers } from './projects';
 import { queueHandlers } from './queue';
 import { staffHandlers } from './staff';
@@ -26,4 +27,5 @@ export const HANDLERS: Handlers<typeof ROUTES> = {
   ...trainingHandlers,
   ...leaderboardHandlers,
   ...textHandlers,
+  ...privacyHandlers,
 };

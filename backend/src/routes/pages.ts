@@ -23,7 +23,7 @@ export function pagesRouter(): Router {
   return Router()
     .use('/ops', files(CONSOLE_BUILD))
     .get(/^\/ops(\/[^.]*)?$/, page(CONSOLE_BUILD, 'index.html'))
-    .get(['/chat', '/enquiry'], page(CONSOLE_BUILD, 'buyer.html'))
+    .get(['/chat', '/enquiry', '/privacy'], page(CONSOLE_BUILD, 'buyer.html'))
     .use(files(APP_BUILD))
     .get(/^\/(?!api\/)[^.]*$/, page(APP_BUILD, 'index.html'));
 }

@@ -1,4 +1,5 @@
 import { TIMING_LABELS } from '@rel/domain/rules/buyers';
+import { DESK_OUTCOME_LABELS } from '@rel/domain/rules/deskCalls';
 import { rupees } from '@rel/domain/rules/money';
 import type { NoticeDetails, NoticeName } from '@rel/domain/rules/notices';
 import { PENDING_DAYS, VALID_DAYS } from '@rel/domain/rules/registrations';
@@ -18,6 +19,8 @@ const buyerChanges = comparing<PlatformBuyer>({
   Configuration: (buyer) => buyer.config_wanted,
   Areas: (buyer) => buyer.areas.join(', '),
   Timing: (buyer) => buyer.timing && TIMING_LABELS[buyer.timing],
+  City: (buyer) => buyer.city,
+  'Handover note': (buyer) => buyer.handover_note,
 });
 
 type OfClient = BuyerEvents['registration.submitted'];
@@ -52,6 +55,10 @@ async function closeItsLead(trx: Trx, { registration: { lead_id } }: OfClient): 
     await transitionLead(trx, lead, 'expire', { by: 'system' }, { lost_reason: 'The registration expired' });
 }
 
+async function refreshItsLeads(trx: Trx, { buyer }: { buyer: PlatformBuyer }): Promise<void> {
+  await refresh(trx, ['buyers', 'leads', 'bookings'], await listAgentsOfBuyer(trx, buyer.id));
+}
+
 export const buyerSubscribers: Subscribers<BuyerEvents> = {
   'buyer.added': [
     log(({ buyer }) => saved(`buyer ${buyerName(buyer)}`, buyerChanges, buyer)),
@@ -59,9 +66,46 @@ export const buyerSubscribers: Subscribers<BuyerEvents> = {
   ],
   'buyer.edited': [
     (trx, { buyer }) => updateOfferedBudget(trx, buyer.id, buyer.budget_max),
-    log(({ buyer, before }) => saved(`buyer ${buyerName(before)}`, buyerChanges, buyer, before)),
-    async (trx, { buyer }) =>
-      refresh(trx, ['buyers', 'leads', 'bookings'], await listAgentsOfBuyer(trx, buyer.id)),
+    log(({ buyer, before, phone_changed }) => ({
+      text: `Changed the buyer ${buyerName(before)}`,
+      changes: [...buyerChanges(buyer, before), ...(phone_changed ? added('Phone', 'Corrected') : [])],
+    })),
+    refreshItsLeads,
+  ],
+  'buyer.enquired': [touches(['buyers'])],
+  'buyers.imported': [
+    log(({ source, created, repeats, error_count }) => ({
+      text: `Imported enquiries from ${source}`,
+      changes: Object.entries({
+        'New buyers': created,
+        Repeats: repeats,
+        'Rows left out': error_count,
+      }).flatMap(([field, count]) => added(field, String(count))),
+    })),
+    touches(['buyers']),
+  ],
+  'buyer.taken': [touches(['buyers'])],
+  'buyer.called': [
+    log(({ buyer, call }) => ({
+      text: `Called the buyer ${buyerName(buyer)}`,
+      changes: added('Outcome', DESK_OUTCOME_LABELS[call.outcome]),
+    })),
+    (trx, event) =>
+      event.call.outcome === 'qualified' ? refreshItsLeads(trx, event) : refresh(trx, ['buyers'], []),
+  ],
+  'buyer.calls_allowed': [
+    log(({ buyer }) => `Allowed calls again to the buyer ${buyerName(buyer)}`),
+    touches(['buyers']),
+  ],
+  'buyer.consent_withdrawn': [
+    touches(['buyers', 'registrations', 'leads', 'timeline'], ({ agentIds }) => agentIds),
+  ],
+  'buyer.erased': [
+    log(({ references }) => `Erased the buyer ${references.join(', ')}`),
+    touches(
+      ['buyers', 'registrations', 'leads', 'timeline', 'chat', 'bookings', 'notices', 'staff log'],
+      ({ agentIds }) => agentIds,
+    ),
   ],
   'buyer.qualified': [log(({ buyer }) => `Qualified the buyer ${buyerName(buyer)}`), touches(['buyers'])],
   'buyer.set_aside': [

@@ -74,6 +74,7 @@ export const leadSubscribers: Subscribers<LeadEvents> = {
   'lead.released': [...changed, notify('lead_released', toFormerOwner), logged('Released')],
   'lead.closed': [...changed, notify('lead_closed', toFormerOwner), logged('Closed')],
   'lead.expired': changed,
+  'lead.phone_corrected': [],
   'lead.needs_changed': [owners],
   'note.added': [touches(['timeline'], itsAgent)],
   'call.updated': [touches(['timeline'], itsAgent)],

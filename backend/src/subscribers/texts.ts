@@ -51,6 +51,7 @@ export const textSubscribers: Partial<Subscribers<Events>> = {
   'lead.opened': [textVisit],
   'lead.accepted': [textVisit],
   'lead.visit_moved': [textVisit],
+  'lead.phone_corrected': [textVisit],
   'message.sent': [textNewMessage],
   'queue.left': [
     async (trx, { agent_id, reason }) => reason === 'misses' && textAgent(trx, agent_id, 'switched_off'),

@@ -48,7 +48,11 @@ export const WRITES = [
 
   ['admin', 'PUT /ops/cost-rates', body({ as_of: '2025-09-01' })],
 
+  ['admin', 'POST /ops/buyers/import', file('Name,Mobile\nSample Imported,9000010001')],
   ['admin', 'POST /ops/buyers'],
+  ['admin', 'POST /ops/buyers/next'],
+  ['admin', 'POST /ops/buyers/{id}/calls', body({ outcome: 'do_not_call' })],
+  ['admin', 'POST /ops/buyers/{id}/allow-calls'],
   ['admin', 'POST /ops/buyers/{id}/set-aside'],
   ['admin', 'POST /ops/buyers/{id}/qualify'],
   ['admin', 'POST /ops/leads'],
@@ -69,6 +73,7 @@ export const WRITES = [
   ['owner', 'PATCH /leads/{id}/follow-ups/{follow_up_id}'],
   ['admin', 'POST /ops/leads/{id}/release', slot(6)],
   ['admin', 'POST /ops/leads/{id}/close'],
+  ['admin', 'DELETE /ops/buyers/{id}'],
   ['other', 'PUT /me/location', body(kmAway(61))],
   ['other', 'PUT /me/taking-leads', body({ taking_leads: false })],
   ['other', 'PUT /me/taking-leads', body({ taking_leads: true, location: WHITEFIELD })],

@@ -10,8 +10,10 @@ const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 /** With fewer known headings than this, a row is not taken for a header that lacks some. */
 const FEWEST_HEADINGS = 2;
-const HEADER_SEARCH_ROWS = 50;
-const MAX_CELL_LENGTH = 1000;
+export const HEADER_SEARCH_ROWS = 50;
+export const MAX_CELL_LENGTH = 1000;
+export const TOO_MANY_CELLS =
+  'This row has more cells than the header. Put a value that holds a comma in quotation marks';
 const MAX_IGNORED_SHOWN = 30;
 const LONGEST_QUOTE = 40;
 
@@ -34,7 +36,11 @@ interface Header<Field extends string> {
 const headingKey = (heading: string): string =>
   heading.toLowerCase().replace(/\((₹|rs\.?|inr)\)|[^a-z\d]/g, '');
 
-function clean(cell = ''): string {
+export function tooManyRows(maxRows: number): Failure {
+  return new Failure(413, 'TOO_LARGE', `The file has more than ${groupDigits(maxRows)} rows`);
+}
+
+export function clean(cell = ''): string {
   return decodeHTMLStrict(cell)
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -62,9 +68,9 @@ function findHeader<Field extends string>(rows: string[][], headings: Headings<F
 }
 
 /** The rows of the tab, or under the delimiter, that shows most of the headings, and the other tabs that show some. */
-async function readRows(
+export async function readRows(
   content: Buffer,
-  headings: Headings<string>,
+  headerOf: (rows: string[][]) => Header<string>,
   required: string[],
 ): Promise<{ all: string[][]; otherTabs: string[] }> {
   const signature = content.toString('hex', 0, 4);
@@ -73,13 +79,13 @@ async function readRows(
   if (signature !== ZIP_SIGNATURE) {
     const tried = DELIMITERS.map((delimiter) => ({
       delimiter,
-      ...findHeader(readCsvTop(content, delimiter, HEADER_SEARCH_ROWS), headings),
+      ...headerOf(readCsvTop(content, delimiter, HEADER_SEARCH_ROWS)),
     }));
     const [best] = tried.sort((a, b) => b.known - a.known);
     return { all: best?.known ? readCsv(content, best.delimiter) : [], otherTabs: [] };
   }
   const [first, ...others] = (await readXlsx(content))
-    .map((tab) => ({ ...tab, ...findHeader(tab.rows, headings) }))
+    .map((tab) => ({ ...tab, ...headerOf(tab.rows) }))
     .filter(({ known }) => known >= FEWEST_HEADINGS)
     .sort((a, b) => b.known - a.known);
   const twin = others.find(
@@ -128,7 +134,11 @@ export async function readTable<Field extends string>(
 ): Promise<Table<Field>> {
   const fields = Object.keys(headings) as Field[];
   const required = fields.filter((field) => !optional.includes(field));
-  const { all, otherTabs } = await readRows(await fs.readFile(path), headings, required);
+  const { all, otherTabs } = await readRows(
+    await fs.readFile(path),
+    (rows) => findHeader(rows, headings),
+    required,
+  );
   const header = findHeader(all, headings);
   const names = required.map((field) => headings[field][0]).join(', ');
   const columns = required.length < FEWEST_HEADINGS ? `${names} and those of the template` : names;
@@ -158,12 +168,9 @@ export async function readTable<Field extends string>(
     const long = fields.find((field) => cells[field].length > MAX_CELL_LENGTH);
     if (fields.every((field) => !cells[field]) || titles.every((title, index) => title === texts[index]))
       continue;
-    if (rows.length + problems.length === maxRows)
-      throw new Failure(413, 'TOO_LARGE', `The file has more than ${groupDigits(maxRows)} rows`);
+    if (rows.length + problems.length === maxRows) throw tooManyRows(maxRows);
     if (texts.slice(titles.length).some(Boolean)) {
-      const message =
-        'This row has more cells than the header. Put a value that holds a comma in quotation marks';
-      problems.push({ row, column: titles.at(-1)?.slice(0, MAX_CELL_LENGTH) ?? '', message });
+      problems.push({ row, column: titles.at(-1)?.slice(0, MAX_CELL_LENGTH) ?? '', message: TOO_MANY_CELLS });
     } else if (garbled) {
       const message = 'This holds a character that cannot be read. Save the file as “CSV UTF-8” or as .xlsx';
       problems.push({ row, column: headings[garbled][0], message });

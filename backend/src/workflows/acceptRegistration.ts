@@ -29,7 +29,13 @@ export function acceptRegistration(ctx: Context, id: string): Promise<StaffRegis
     const project = await lockVerifiedProject(trx, project_id);
     if (await hasLeadInWindow(trx, pending, now)) return markDuplicate(trx, id);
     const first_name = firstNameOf(pending.buyer_name);
-    const buyer = await insertBuyer(trx, { source: 'agent_own', first_name, phone_sealed, phone_digest });
+    const buyer = await insertBuyer(trx, {
+      source: 'agent_own',
+      first_name,
+      phone_sealed,
+      phone_digest,
+      city: project.city,
+    });
     const lead = await openLead(trx, {
       ...estimateFor(project, cheapestType(project)),
       agent_id,

@@ -1,9 +1,11 @@
-import { Autocomplete, createFilterOptions, TextField } from '@mui/material';
+import { Autocomplete, TextField } from '@mui/material';
 import { COMMON_CONFIGURATIONS } from '@rel/domain/rules/configurations';
 import { groupDigits } from '@rel/domain/rules/money';
 import { TIMING_LABELS, TIMINGS } from '@rel/domain/rules/buyers';
 import { toE164 } from '@rel/domain/rules/phone';
+import { localityKey } from '@rel/domain/rules/projects';
 import { buyerNeeds, type PlatformBuyer } from '@rel/domain/schemas/buyer';
+import { configurationType } from '@rel/domain/schemas/fields';
 import { typedHomePrice } from '@rel/domain/schemas/lead';
 import { type ReactElement, useState } from 'react';
 import { type Control, type Path, useController, useWatch } from 'react-hook-form';
@@ -13,8 +15,17 @@ import { useFieldLabel } from '../hooks/useFieldLabel';
 import { Field } from './Field';
 import { HiddenPhonesWarning } from './HiddenPhonesWarning';
 
+/** A field that may be left empty. */
+function orEmpty<Value>(schema: z.ZodType<Value, string>): z.ZodType<Value | null, string> {
+  return z
+    .string()
+    .transform((typed): string | null => typed.trim() || null)
+    .pipe(schema.nullable());
+}
+
 export const needsForm = buyerNeeds.extend({
-  budget_max: typedHomePrice,
+  budget_max: orEmpty(typedHomePrice),
+  config_wanted: orEmpty(configurationType),
   timing: z.enum(['', ...TIMINGS]).transform((timing) => timing || null),
 });
 type NeedsInput = z.input<typeof needsForm>;
@@ -26,12 +37,20 @@ export function toNeedsInput(buyer?: PlatformBuyer): NeedsInput {
     config_wanted: buyer?.config_wanted ?? '',
     areas: buyer?.areas ?? [],
     timing: buyer?.timing ?? '',
+    city: buyer?.city ?? '',
   };
 }
 
 const TIMING_OPTIONS = TIMINGS.map((value) => ({ value, label: TIMING_LABELS[value] }));
-// Phone keyboards add a space after an autocompleted word.
-const matchAreas = createFilterOptions<string>({ trim: true });
+
+/** The listed areas that hold what is typed, however it is spaced, and then what is typed. */
+function matchAreas(listed: string[], { inputValue }: { inputValue: string }): string[] {
+  const key = localityKey(inputValue);
+  const matches = listed.filter((area) => localityKey(area).includes(key));
+  return !key || matches.some((area) => localityKey(area) === key)
+    ? matches
+    : [...matches, inputValue.trim()];
+}
 
 /** What the server will hide in the name. `phone` is the buyer's number, where the form has no field for it. */
 export function BuyerNameWarning<Input extends NeedsInput, Output>({
@@ -65,6 +84,8 @@ export function NeedsFields<Input extends NeedsInput, Output>({
   const [typingArea, setTypingArea] = useState(false);
   const chosenType = String(useWatch(named('config_wanted')));
   const cities = useApiQuery('GET /config').data?.cities ?? [];
+  const city = useWatch(named('city'));
+  const inCity = cities.filter(({ name }) => !city || name === city);
   return (
     <>
       <Field {...named('budget_max')} label="Budget" helperText="The most to spend, such as 85 L or 1.2 Cr" />
@@ -73,8 +94,13 @@ export function NeedsFields<Input extends NeedsInput, Output>({
         label="Configuration"
         options={[...new Set([...COMMON_CONFIGURATIONS, chosenType])].filter(Boolean)}
       />
+      {cities.length > 1 && (
+        <Field {...named('city')} label="City" options={cities.map(({ name }) => name)} />
+      )}
       <Autocomplete
         multiple
+        freeSolo
+        forcePopupIcon
         filterSelectedOptions
         // An area that is typed but not picked from the list would be dropped on leaving the field.
         autoHighlight={typingArea}
@@ -82,19 +108,19 @@ export function NeedsFields<Input extends NeedsInput, Output>({
         onInputChange={(_, typed) => setTypingArea(typed.trim() !== '')}
         filterOptions={matchAreas}
         size="small"
-        options={cities.flatMap(({ localities }) => localities.map(({ name }) => name))}
+        options={[...new Set(inCity.flatMap(({ localities }) => localities.map(({ name }) => name)))]}
         value={areas.field.value as string[]}
         onChange={(_, chosen) => areas.field.onChange(chosen)}
         renderInput={(input) => (
           <TextField
             {...input}
-            label="Areas (optional)"
+            label="Areas"
             error={areas.fieldState.invalid}
             helperText={areas.fieldState.error?.message}
           />
         )}
       />
-      <Field {...named('timing')} label="Planning to buy (optional)" options={TIMING_OPTIONS} />
+      <Field {...named('timing')} label="Planning to buy" options={TIMING_OPTIONS} />
     </>
   );
 }

@@ -28,6 +28,7 @@ import { PayoutRunPage } from '../pages/billing/PayoutRunPage';
 import { PayoutRunsPage } from '../pages/billing/PayoutRunsPage';
 import { BuyerPage } from '../pages/buyers/BuyerPage';
 import { BuyersPage } from '../pages/buyers/BuyersPage';
+import { EnquiryImportPage } from '../pages/buyers/EnquiryImportPage';
 import { RegistrationsPage } from '../pages/buyers/RegistrationsPage';
 import { MilestonesPage } from '../pages/leaderboard/MilestonesPage';
 import { LeadPage } from '../pages/leads/LeadPage';
@@ -80,6 +81,7 @@ export const ROUTES: ConsoleRoute[] = [
     needs: 'GET /ops/buyers',
     menu: { label: 'Buyers', icon: mdiAccountSearchOutline },
   },
+  { path: '/buyers/import', component: EnquiryImportPage, needs: 'POST /ops/buyers/import' },
   { path: '/buyers/:id', component: BuyerPage, needs: 'GET /ops/buyers/{id}' },
   {
     path: '/leads',

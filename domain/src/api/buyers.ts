@@ -2,7 +2,20 @@ import { z } from 'zod';
 import { BUYER_STATES, MAX_AGENTS_COUNTED } from '../rules/buyers';
 import { REGISTRATION_STATES } from '../rules/registrations';
 import { LEAD_STAGES } from '../rules/stages';
-import { buyerNeeds, enquirySchema, newBuyer, platformBuyerSchema, ratedBuyerSchema } from '../schemas/buyer';
+import {
+  buyerChange,
+  enquirySchema,
+  newBuyer,
+  platformBuyerSchema,
+  ratedBuyerSchema,
+} from '../schemas/buyer';
+import {
+  deskCallEntry,
+  deskCallSchema,
+  enquiryImportQuery,
+  enquiryImportSchema,
+  storedEnquirySchema,
+} from '../schemas/enquiry';
 import {
   day,
   id,
@@ -24,6 +37,14 @@ const buyerQuery = pageQuery.extend({
   q: optionalText(100).optional().describe('A phone number, a reference, or the start of a name'),
 });
 export type BuyerQuery = z.output<typeof buyerQuery>;
+
+const buyerDetailSchema = ratedBuyerSchema.extend({
+  phone: z.string(),
+  leads: z.array(leadSchema),
+  enquiries: z.array(storedEnquirySchema).describe('The latest 50, newest first'),
+  calls: z.array(deskCallSchema).describe('The latest 50, newest first'),
+});
+export type BuyerDetail = z.output<typeof buyerDetailSchema>;
 
 const visitEntry = z.object({
   buyer_id: id,
@@ -106,18 +127,52 @@ export const buyerRoutes = {
     reply: platformBuyerSchema,
     status: 201,
   },
+  'POST /ops/buyers/import': {
+    summary: 'Import enquiries from a file',
+    access: 'staff',
+    roles: ['pre-sales'],
+    query: enquiryImportQuery,
+    uploadMb: 20,
+    reply: enquiryImportSchema,
+  },
+  'GET /ops/enquiry-sources': {
+    summary: 'The sources that files were imported for',
+    access: 'staff',
+    roles: ['pre-sales'],
+    shows: ['buyers'],
+    reply: z.object({ sources: z.array(z.string()) }),
+  },
+  'POST /ops/buyers/next': {
+    summary: 'Take the best buyer who is due for a call, or the one whom the caller has already',
+    access: 'staff',
+    roles: ['pre-sales'],
+    reply: z.object({ buyer: buyerDetailSchema.nullable() }),
+  },
+  'POST /ops/buyers/{id}/calls': {
+    summary: 'Record a call to a buyer',
+    access: 'staff',
+    roles: ['pre-sales'],
+    body: deskCallEntry,
+    reply: platformBuyerSchema,
+  },
+  'POST /ops/buyers/{id}/allow-calls': {
+    summary: 'Put a buyer back among the new, who has asked to be called again',
+    access: 'staff',
+    roles: ['pre-sales'],
+    reply: platformBuyerSchema,
+  },
   'GET /ops/buyers/{id}': {
-    summary: 'A buyer with their phone and visits',
+    summary: 'A buyer with their phone, enquiries, calls and visits',
     access: 'staff',
     roles: ['pre-sales', 'dispatch'],
     shows: ['buyers', 'projects', 'leads'],
-    reply: ratedBuyerSchema.extend({ phone: z.string(), leads: z.array(leadSchema) }),
+    reply: buyerDetailSchema,
   },
   'PUT /ops/buyers/{id}': {
-    summary: "Change a buyer's name and needs",
+    summary: "Replace a buyer's needs. Their name, phone, city and handover note change only if sent",
     access: 'staff',
     roles: ['pre-sales'],
-    body: buyerNeeds.extend(ifVersion),
+    body: buyerChange.extend(ifVersion),
     reply: platformBuyerSchema,
   },
   'POST /ops/buyers/{id}/qualify': {
@@ -134,7 +189,8 @@ export const buyerRoutes = {
     reply: platformBuyerSchema,
   },
   'GET /ops/buyers/{id}/suggestions': {
-    summary: "Verified projects with the buyer's configuration in budget, their areas first, then by score",
+    summary:
+      "The city's verified projects with the buyer's configuration in budget, their areas first, then by score",
     access: 'staff',
     roles: ['pre-sales'],
     shows: ['buyers', 'projects', 'queue'],

@@ -7,6 +7,7 @@ import type { demoRoutes } from './demo';
 import { leaderboardRoutes } from './leaderboard';
 import { leadEvents, leadRoutes } from './leads';
 import { payoutRoutes } from './payouts';
+import { privacyRoutes } from './privacy';
 import { projectRoutes } from './projects';
 import { queueEvents, queueRoutes } from './queue';
 import { staffRoutes } from './staff';
@@ -26,6 +27,7 @@ export const ROUTES = {
   ...trainingRoutes,
   ...leaderboardRoutes,
   ...textRoutes,
+  ...privacyRoutes,
 };
 
 export const EVENTS = { ...accountEvents, ...queueEvents, ...leadEvents };

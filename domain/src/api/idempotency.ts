@@ -21,6 +21,7 @@ const REPEATABLE = new Set<string>([
   'POST /leads/{id}/messages/{message_id}/read',
   'POST /leads/{id}/project-cards',
   'POST /buyer/messages',
+  'POST /ops/buyers/next',
   'POST /switch/calls/{id}/end',
   'PUT /training/{id}/watched',
   'PUT /projects/{id}/saved',

@@ -54,15 +54,27 @@ export const platformSettingsSchema = z.object({
     .max(MAX_RUPEES, 'This amount is too large')
     .describe("No tax is withheld while a PAN's total for the financial year is at most this"),
   bank_columns: bankColumns.describe("The columns of a payout run's file, in order"),
+  privacy_email: z
+    .email('Enter an email address')
+    .max(200)
+    .nullable()
+    .describe('Shown in the privacy notice'),
+  retention_months: z
+    .int('Use whole months')
+    .min(6, 'Use at least 6 months')
+    .max(120, 'Use at most 120 months')
+    .describe('A buyer is erased once nothing has happened for this long'),
 });
 
 export type PlatformSettings = z.output<typeof platformSettingsSchema>;
 
-/** The payout settings stay as they are when they are left out. */
+/** The payout and privacy settings stay as they are when they are left out. */
 const settingsChange = platformSettingsSchema.partial({
   tax_pct: true,
   tax_threshold: true,
   bank_columns: true,
+  privacy_email: true,
+  retention_months: true,
 });
 export type SettingsChange = z.output<typeof settingsChange>;
 

@@ -1,4 +1,5 @@
 import type { Status } from '../palette';
+import { CRORE } from './money';
 
 export const BUYER_STATES = ['new', 'qualified', 'set_aside'] as const;
 export type BuyerState = (typeof BUYER_STATES)[number];
@@ -27,14 +28,26 @@ export const READINESS_POINTS = {
   eachOptionalAnswer: 10,
 };
 
-export const CALL_OUTCOMES = [
-  'no_answer',
-  'call_back',
-  'not_interested',
-  'do_not_call',
-  'qualified',
-] as const;
-export type CallOutcome = (typeof CALL_OUTCOMES)[number];
+// Agents read the budget, and no mobile number typed there by mistake is this small.
+export const MAX_BUDGET = 500 * CRORE;
+export const MAX_AREAS = 25;
+
+/** Stands in for a name that an enquiry did not give. */
+export const NO_NAME = 'Buyer';
+
+/** For a buyer whose enquiry names no city, and no area of another. */
+export const DEFAULT_CITY = 'Bengaluru';
+
+export const DEFAULT_RETENTION_MONTHS = 36;
+
+/** "2 BHK up to ₹90 L", or as much of that as is known. */
+export function describeNeeds(
+  { config_wanted, budget_max }: { config_wanted?: string | null; budget_max?: number | null },
+  format: (amount: number) => string,
+): string | null {
+  if (!budget_max) return config_wanted ?? null;
+  return `${config_wanted ?? 'A home'} up to ${format(budget_max)}`;
+}
 
 /** Counting the agents within reach of a project stops here. */
 export const MAX_AGENTS_COUNTED = 100;

@@ -1,24 +1,25 @@
-import type { PlatformBuyer, RatedBuyer } from '../schemas/buyer';
+import type { RatedBuyer } from '../schemas/buyer';
 import { TIMING_LABELS } from './buyers';
 import { rupeesShort } from './money';
 
 export type ReadinessParts = Record<'budget' | 'timing' | 'answers', number>;
-export type ScoredBuyer = PlatformBuyer & { parts: ReadinessParts };
+export type ScoredBuyer = Omit<RatedBuyer, 'readiness' | 'reasons'> & { parts: ReadinessParts };
 
 export type AssessedBuyer = ScoredBuyer & {
   readiness: number;
-  /** The lowest price of the wanted configuration in a verified project. */
+  /** The lowest price of the wanted configuration in a verified project of their city. */
   entry_price: number | undefined;
 };
 
-function budgetReason({ config_wanted: type, entry_price, parts }: AssessedBuyer): string {
+function budgetReason({ config_wanted: type, budget_max, entry_price, parts }: AssessedBuyer): string {
+  if (!type || !budget_max) return `The ${type ? 'budget' : 'configuration'} is not known yet`;
   if (!entry_price) return `No verified project has a ${type} for sale`;
   return `Budget ${parts.budget ? 'fits' : 'is too low'}: a verified ${type} starts at ${rupeesShort(entry_price)}`;
 }
 
 function answersReason({ areas, timing }: AssessedBuyer): string {
-  const missing = [...(areas.length ? [] : ['areas']), ...(timing ? [] : ['timing'])];
-  return missing.length ? `Gave no ${missing.join(' or ')}` : 'Answered everything';
+  const given = [...(areas.length ? ['areas'] : []), ...(timing ? ['a timing'] : [])];
+  return given.length ? `Gave ${given.join(' and ')}` : 'Areas and timing are not known yet';
 }
 
 /** Puts a sentence beside each part of a buyer's readiness. */

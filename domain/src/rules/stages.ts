@@ -35,6 +35,7 @@ export const LEAD_TRANSITIONS = {
   new_slot: { by: 'staff', from: ['offered'], event: 'lead.slot_changed' },
   release: { by: 'staff', from: HELD_STAGES, to: 'offered', event: 'lead.released' },
   close: { by: 'staff', from: OPEN_STAGES, to: 'lost', event: 'lead.closed' },
+  withdraw_consent: { by: 'system', from: OPEN_STAGES, to: 'lost', event: 'lead.closed' },
   expire: { by: 'system', from: HELD_STAGES, to: 'lost', event: 'lead.expired' },
 } as const satisfies Record<string, Transition>;
 export type LeadAction = keyof typeof LEAD_TRANSITIONS;
@@ -56,4 +57,8 @@ export const NEXT_STAGES = Object.fromEntries(
 
 export function isHeld(stage: LeadStage): boolean {
   return HELD_STAGES.some((held) => held === stage);
+}
+
+export function isOpen(stage: LeadStage): boolean {
+  return stage === 'offered' || isHeld(stage);
 }

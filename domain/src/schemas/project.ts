@@ -208,7 +208,7 @@ export const staffProjectSchema = fullProjectSchema.extend({
 });
 export type StaffProject = z.output<typeof staffProjectSchema>;
 
-const sheetProblem = z.object({
+export const sheetProblem = z.object({
   row: z.int().describe('As the spreadsheet numbers it'),
   column: z.string(),
   message: z.string(),

@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 import type { Db } from '../../database';
 import { PROJECT_BRIEF } from '../projects';
 
-export function listBriefs(db: Db, ids: string[]): Promise<{ city: string; project: ProjectBrief }[]> {
+export function listBriefs(db: Db, ids: string[]): Promise<{ project: ProjectBrief }[]> {
   return db
     .selectFrom('projects')
-    .select(['city', PROJECT_BRIEF.as('project')])
+    .select(PROJECT_BRIEF.as('project'))
     .where(sql<boolean>`id = any(${ids}::uuid[]) and verified`)
     .execute();
 }

@@ -1,5 +1,8 @@
-import type { BuyerState, CallOutcome, Timing } from '@rel/domain/rules/buyers';
+import type { BuyerState, Timing } from '@rel/domain/rules/buyers';
+import type { DeskOutcome } from '@rel/domain/rules/deskCalls';
+import type { ColumnMapping } from '@rel/domain/rules/enquiryColumns';
 import type { RegistrationState } from '@rel/domain/rules/registrations';
+import type { Asked } from '@rel/domain/schemas/enquiry';
 import type { Buyer } from '@rel/domain/schemas/lead';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
@@ -36,17 +39,18 @@ export interface BuyerTables {
     source: string;
     campaign: string | null;
     consent: boolean | null;
-    asked: ColumnType<object, string | undefined, string>;
+    asked: ColumnType<Asked, string | undefined, string>;
+    earlier_status: string | null;
     /** When the desk first qualified the buyer after this enquiry. It stays when they enquire again. */
     qualified_at: string | null;
     fingerprint: string | null;
   };
-  column_mappings: { source: string; columns: ColumnType<object, string, string> };
+  column_mappings: { source: string; columns: ColumnType<ColumnMapping, string, string> };
   desk_calls: {
     id: Generated<number>;
     buyer_id: string;
     staff_name: string;
-    outcome: CallOutcome;
+    outcome: DeskOutcome;
     call_back_at: string | null;
     note: string | null;
     created_at: Generated<string>;

@@ -9,6 +9,8 @@ const SETTINGS = [
   'tax_pct',
   'tax_threshold',
   'bank_columns',
+  'privacy_email',
+  'retention_months',
   'version',
 ] as const;
 

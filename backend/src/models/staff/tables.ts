@@ -35,5 +35,7 @@ export interface StaffTables {
     tax_pct: Generated<number>;
     tax_threshold: Generated<number>;
     bank_columns: JSONColumnType<PlatformSettings['bank_columns'], string | undefined>;
+    privacy_email: string | null;
+    retention_months: Generated<number>;
   };
 }

@@ -5,6 +5,7 @@ import { describeError } from '../../config/log';
 import type { Context } from '../../context';
 import { publish, signal, type Trx } from '../../database';
 import type { Push } from '../../gateways/push';
+import { hasWithdrawnConsent } from '../../models/accounts/buyerErasure';
 import {
   claimDeliveries,
   deleteDelivery,
@@ -26,6 +27,7 @@ export interface PushRequest {
 
 /** Sent after the transaction commits, and tried again for as long as its kind is valid. */
 export async function queueText<Kind extends TextKind>(trx: Trx, request: TextRequest<Kind>): Promise<void> {
+  if (request.lead_id && (await hasWithdrawnConsent(trx, request.lead_id))) return;
   const prepared = await prepareText(trx, request);
   if (!prepared) return;
   const { id, kind, to, text, expires_at } = prepared;

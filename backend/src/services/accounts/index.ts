@@ -8,6 +8,11 @@ export {
   writeStatus,
 } from '../../models/accounts/agents';
 export {
+  eraseBuyerFromNotices,
+  eraseRepliesNaming,
+  hasWithdrawnConsent,
+} from '../../models/accounts/buyerErasure';
+export {
   eraseRequestsOf,
   type KeyedRequest,
   pruneIdempotencyKeys,

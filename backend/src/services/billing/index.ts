@@ -4,6 +4,7 @@ export {
   type JoinedBooking,
   listUnsettledBookings,
 } from '../../models/billing/bookings';
+export { eraseBuyerFromBookings, listBookingIdsOfLeads } from '../../models/billing/buyerErasure';
 export {
   closeInvoiceSeries,
   type InvoiceRow,

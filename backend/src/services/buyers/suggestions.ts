@@ -42,7 +42,7 @@ export async function suggestProjects(
   buyerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Suggestion>> {
-  const { areas, budget_max, config_wanted } = orNotFound(await findBuyer(db, buyerId), 'Buyer');
+  const { areas, budget_max, config_wanted, city } = orNotFound(await findBuyer(db, buyerId), 'Buyer');
   const search: ProjectSearch = {
     config: [config_wanted ?? ''],
     price_max: budget_max ?? 0,
@@ -50,7 +50,7 @@ export async function suggestProjects(
     preferredLocalities: areas,
   };
   const after = cursor ? decodeCursor(cursor, sortKeySchema) : null;
-  const { items: page, next } = searchProjects(await verifiedProjects(db), search, { after, limit });
+  const { items: page, next } = searchProjects(await verifiedProjects(db, city), search, { after, limit });
   const briefs = await listBriefs(
     db,
     page.map(({ id }) => id),
@@ -61,7 +61,7 @@ export async function suggestProjects(
   for (const { id, matching } of page) {
     const brief = briefs.find(({ project }) => project.id === id);
     if (!brief) continue;
-    const { city, project } = brief;
+    const { project } = brief;
     items.push({
       project,
       price_min: matching.price_min,

@@ -16,7 +16,7 @@ import {
   updateCall,
 } from '../../models/leads/calls';
 import { findAgentByPhone, lockAgent, nationalNumber } from '../accounts';
-import { lockOwnLead, type OwnLead, requireReachable } from './guards';
+import { lockOwnLead, type OwnLead, requireConsent, requireReachable } from './guards';
 
 const DIAL_WITHIN = DIAL_WITHIN_MINUTES * MINUTE;
 /** Longer than the switch lets a call last. */
@@ -27,6 +27,7 @@ export function grantCall(ctx: Context, own: OwnLead): Promise<Reply<'POST /lead
   return transact(ctx, async (trx) => {
     await lockAgent(trx, own.agent_id);
     requireReachable(await lockOwnLead(trx, own));
+    await requireConsent(trx, own.id);
     // By the lead, so that its buyer always sees the same number ring.
     const dial_target = numbers[parseInt(own.id.slice(0, 8), 16) % numbers.length];
     if (!dial_target || !CALL_SECRET)

@@ -11,7 +11,7 @@ import { findMessage, findSendingTime, insertMessage, markMessagesRead } from '.
 import { enforceRateLimit, findAgent } from '../accounts';
 import { makeBuyerCard } from '../projects';
 import { openBuyerPhone } from './buyerLinks';
-import { lockOwnLead, type OwnLead, requireReachable } from './guards';
+import { lockOwnLead, type OwnLead, requireConsent, requireReachable } from './guards';
 
 const MESSAGES_PER_HOUR = 200;
 /** Long enough for an open chat to mark the message read, which spares the agent a notice. */
@@ -29,6 +29,7 @@ async function post(trx: Trx, lead: LeadRow & OwnLead, { id, sender, compose }: 
   if (earlier?.sender === sender) return earlier;
   if (earlier) throw conflict('ID_TAKEN', 'Another message has this id');
   requireReachable(lead);
+  await requireConsent(trx, lead.id);
   const [now, author, unread] = [await readClock(trx), { lead_id: lead.id, sender }, sender === 'buyer'];
   const oldestCounted = await findSendingTime(trx, author, MESSAGES_PER_HOUR);
   enforceRateLimit(oldestCounted, HOUR, now, 'Too many messages in this hour');

@@ -14,6 +14,7 @@ export interface LeadEvents extends Record<
   Required<LeadChange>
 > {
   'lead.opened': LeadChange;
+  'lead.phone_corrected': { lead: LeadRow };
   'lead.needs_changed': { lead: LeadRow };
   'note.added': { agent_id: string };
   'call.updated': { agent_id: string };

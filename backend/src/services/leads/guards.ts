@@ -5,6 +5,7 @@ import type { Slot } from '@rel/domain/rules/queue';
 import { isHeld } from '@rel/domain/rules/stages';
 import { lockRow, readClock, type Trx } from '../../database';
 import type { LeadRow } from '../../models/leads/leads';
+import { hasWithdrawnConsent } from '../accounts';
 
 /** A lead as one agent asks for it: anyone else's is not found. */
 export interface OwnLead {
@@ -40,4 +41,9 @@ export async function checkSlot(
 ): Promise<void> {
   if (start <= (await readClock(trx))) throw invalid('visit_slot_start', 'Choose a time in the future');
   if (end <= start) throw invalid('visit_slot_end', 'The visit must end after it starts');
+}
+
+export async function requireConsent(trx: Trx, leadId: string): Promise<void> {
+  if (await hasWithdrawnConsent(trx, leadId))
+    throw conflict('CONSENT_WITHDRAWN', 'The buyer has withdrawn their consent to be contacted');
 }

@@ -1,6 +1,12 @@
 export { pageAgentLeads, pageMemberLeads } from '../../models/leads/agentLeads';
+export {
+  eraseBuyerFromLeads,
+  listAgentsOfLeads,
+  listLeadIdsOfPhone,
+  setLeadsPhone,
+} from '../../models/leads/buyerErasure';
 export { findBuyerContact } from '../../models/leads/buyerLinks';
-export { findWaitingCalls } from '../../models/leads/calls';
+export { failWaitingCall, findWaitingCalls } from '../../models/leads/calls';
 export { listHeldLeads, listLeadsEverHeld, redactLeads } from '../../models/leads/erasure';
 export {
   findLead,

@@ -1,3 +1,4 @@
+export { eraseBuyerFromLog, listFormerNames } from '../../models/staff/buyerErasure';
 export {
   insertLogEntry,
   isLoggedWithin,
@@ -10,4 +11,5 @@ export { findPlatformSettings } from '../../models/staff/settings';
 export { countWaiting } from '../../models/staff/waiting';
 export type { StaffEvents } from './events';
 export { addStaffMember, appointFirstAdmin, editStaffMember, removeStaffMember } from './members';
+export { showPrivacySettings } from './privacy';
 export { savePlatformSettings, showPlatformSettings, showPlatformToAgent } from './settings';

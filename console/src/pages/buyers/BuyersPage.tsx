@@ -1,7 +1,7 @@
 import { Button, Link, Stack } from '@mui/material';
 import { formatAge } from '@rel/domain/rules/ist';
 import { rupeesShort } from '@rel/domain/rules/money';
-import { BUYER_STATUS } from '@rel/domain/rules/buyers';
+import { BUYER_STATUS, describeNeeds } from '@rel/domain/rules/buyers';
 import { newBuyer } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useNavigate } from 'react-router';
@@ -12,9 +12,11 @@ import { FormDialogButton } from '../../components/FormDialogButton';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
+import { TwoLineCell } from '../../components/TwoLineCell';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useApiMutation, useNow, useApiList } from '../../hooks/useApi';
 import { useSearch, useView } from '../../hooks/useListParams';
+import { callStatus, NextBuyerButton } from './Calling';
 import { ReadinessReasons } from './ReadinessReasons';
 
 const buyerForm = newBuyer.extend(needsForm.shape);
@@ -26,9 +28,8 @@ function AddBuyer(): ReactElement {
     <FormDialogButton
       label="Add buyer"
       successMessage="Buyer added"
-      button={{ variant: 'contained' }}
       schema={buyerForm}
-      defaults={{ ...toNeedsInput(), phone: '' }}
+      defaults={{ ...toNeedsInput(), phone: '', source: '' }}
       send={async (body) => navigate(`/buyers/${(await add.mutateAsync({ body })).id}`)}
     >
       {(control) => (
@@ -37,6 +38,7 @@ function AddBuyer(): ReactElement {
           <BuyerNameWarning control={control} />
           <Field control={control} name="phone" label="Mobile number" type="tel" />
           <NeedsFields control={control} />
+          <Field control={control} name="source" label="Source" helperText="Such as walk-in or referral" />
         </>
       )}
     </FormDialogButton>
@@ -56,7 +58,11 @@ export function BuyersPage(): ReactElement {
           <Button href="/enquiry" target="_blank" variant="outlined" size="small">
             Enquiry page
           </Button>
+          <Button component={RouterLink} to="/buyers/import" variant="outlined" size="small">
+            Import
+          </Button>
           <AddBuyer />
+          <NextBuyerButton />
         </>
       }
     >
@@ -70,7 +76,7 @@ export function BuyersPage(): ReactElement {
         empty={
           q
             ? 'No buyer matches.'
-            : 'No buyer is in this list. New ones come from the enquiry page, or Add buyer.'
+            : 'No buyer is in this list. New ones come from the enquiry page, Import or Add buyer.'
         }
         columns={{
           Buyer: ({ id, first_name }) => (
@@ -78,11 +84,18 @@ export function BuyersPage(): ReactElement {
               {first_name}
             </Link>
           ),
-          Wants: ({ config_wanted, budget_max }) => `${config_wanted} up to ${rupeesShort(budget_max ?? 0)}`,
+          Wants: (buyer) => describeNeeds(buyer, rupeesShort) ?? 'Not known yet',
           Readiness: ({ readiness }) => <strong>{readiness}</strong>,
           Why: ({ reasons }) => <ReadinessReasons reasons={reasons} />,
-          Added: ({ created_at }) => formatAge(created_at, now),
-          Status: (buyer) => <Pill {...BUYER_STATUS[buyer.state]} />,
+          Enquired: ({ last_enquiry: last, created_at }) => (
+            <TwoLineCell
+              first={formatAge(last?.enquired_at ?? created_at, now)}
+              second={last && `${last.source}${last.count > 1 ? `, ${last.count} enquiries` : ''}`}
+            />
+          ),
+          Status: (buyer) => (
+            <TwoLineCell first={<Pill {...BUYER_STATUS[buyer.state]} />} second={callStatus(buyer, now)} />
+          ),
         }}
       />
     </Page>

@@ -9,7 +9,7 @@ import { DescriptionList } from '../../components/DescriptionList';
 import { QueryState } from '../../components/QueryState';
 import { Page } from '../../components/Page';
 import { useApiQuery } from '../../hooks/useApi';
-import { FileImport } from './FileImport';
+import { FileImport } from '../../components/FileImport';
 
 function ImportSummary({ saved, ...outcome }: RegisterOutcome & { saved: boolean }): ReactElement {
   const previewSeverity = outcome.unverified ? 'warning' : 'info';

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { DataTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
 import { TwoLineCell } from '../../components/TwoLineCell';
-import { FileImport } from './FileImport';
+import { FileImport } from '../../components/FileImport';
 
 const TEMPLATE_URL = `data:text/csv;charset=utf-8,${encodeURIComponent(SHEET_TEMPLATE)}`;
 

@@ -2,10 +2,12 @@ import { Box, Stack, Typography } from '@mui/material';
 import type { Reply } from '@rel/domain/api/contract';
 import { platformSettingsSchema } from '@rel/domain/api/staff';
 import { BANK_FIELD_NAMES, BANK_FIELDS, DEFAULT_BANK_COLUMNS } from '@rel/domain/rules/bankFile';
+import { DEFAULT_RETENTION_MONTHS } from '@rel/domain/rules/buyers';
 import { groupDigits, parseRupees } from '@rel/domain/rules/money';
 import { DEFAULT_TAX_RULE } from '@rel/domain/rules/withholding';
 import { typed } from '@rel/domain/schemas/fields';
 import type { ReactElement } from 'react';
+import { z } from 'zod';
 import { Field } from '../../components/Field';
 import { Form } from '../../components/Form';
 import { QueryState } from '../../components/QueryState';
@@ -21,6 +23,8 @@ const EMPTY_SETTINGS = {
   regulator_agent_id: '',
   ...DEFAULT_TAX_RULE,
   bank_columns: DEFAULT_BANK_COLUMNS,
+  privacy_email: null,
+  retention_months: DEFAULT_RETENTION_MONTHS,
   version: 0,
 };
 const COLUMN_CHOICES = BANK_FIELDS.map((value) => ({ value, label: BANK_FIELD_NAMES[value] }));
@@ -32,6 +36,11 @@ const { shape } = platformSettingsSchema;
 const settingsForm = platformSettingsSchema.extend({
   tax_pct: typed(readPercent, 'Enter a percentage, such as 2').pipe(shape.tax_pct),
   tax_threshold: typed(parseRupees, 'Enter whole rupees, or 0').pipe(shape.tax_threshold),
+  privacy_email: z
+    .string()
+    .transform((email) => email.trim() || null)
+    .pipe(shape.privacy_email),
+  retention_months: z.string().transform(Number).pipe(shape.retention_months),
 });
 
 function SettingsForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
@@ -39,7 +48,17 @@ function SettingsForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
   const { form, submission, conflicts, resetTo } = useEditForm({
     schema: settingsForm,
     record: settings ?? EMPTY_SETTINGS,
-    toInput: ({ legal_name, address, gstin, regulator_agent_id, tax_pct, tax_threshold, bank_columns }) => ({
+    toInput: ({
+      legal_name,
+      address,
+      gstin,
+      regulator_agent_id,
+      tax_pct,
+      tax_threshold,
+      bank_columns,
+      privacy_email,
+      retention_months,
+    }) => ({
       legal_name,
       address,
       gstin,
@@ -47,6 +66,8 @@ function SettingsForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
       tax_pct: String(tax_pct),
       tax_threshold: groupDigits(tax_threshold),
       bank_columns,
+      privacy_email: privacy_email ?? '',
+      retention_months: String(retention_months),
     }),
     async send(body): Promise<void> {
       resetTo(await save.mutateAsync({ body }));
@@ -69,6 +90,22 @@ function SettingsForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
         name="regulator_agent_id"
         label="RERA agent number"
         helperText="Agents work under it, and see it in their profile and on accepted registrations"
+      />
+      <Typography component="h3" variant="subtitle2">
+        Privacy notice
+      </Typography>
+      <Field
+        control={control}
+        name="privacy_email"
+        label="Privacy email"
+        type="email"
+        helperText="Where people write about their details"
+      />
+      <Field
+        control={control}
+        name="retention_months"
+        label="Months that buyers are kept"
+        helperText="A buyer is erased for good once nothing has happened for this long"
       />
       <Typography component="h3" variant="subtitle2">
         Tax withheld

@@ -1,15 +1,18 @@
 import { Button, LinearProgress, Stack } from '@mui/material';
 import type { Reply } from '@rel/domain/api/contract';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { FileButton } from '../../components/ActionButton';
-import { ErrorAlert } from '../../components/QueryState';
-import { Section } from '../../components/Page';
-import { useApiMutation } from '../../hooks/useApi';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { FileButton } from './ActionButton';
+import { ErrorAlert } from './QueryState';
+import { Section } from './Page';
+import { useApiMutation } from '../hooks/useApi';
 
-type ImportRoute = 'POST /ops/projects/import' | 'POST /ops/register/import';
+type ImportRoute = 'POST /ops/projects/import' | 'POST /ops/register/import' | 'POST /ops/buyers/import';
 
 interface FileImportProps<Route extends ImportRoute> {
   route: Route;
+  /** More of the route's query. A change previews the file again. */
+  options?: Record<string, string>;
+  onChoose?(): void;
   /** Whether a previewed file has anything to save. */
   canImport(outcome: Reply<Route>): boolean;
   children(outcome: Reply<Route>, saved: boolean): ReactNode;
@@ -18,6 +21,8 @@ interface FileImportProps<Route extends ImportRoute> {
 /** Choosing a file previews it. Nothing is saved until Import is pressed. */
 export function FileImport<Route extends ImportRoute>({
   route,
+  options = {},
+  onChoose,
   canImport,
   children,
 }: FileImportProps<Route>): ReactElement {
@@ -26,15 +31,20 @@ export function FileImport<Route extends ImportRoute>({
   const outcome = send.data as Reply<Route> | undefined;
   const saved = send.isSuccess && !send.variables.query?.dry_run;
 
-  async function preview(chosen: File): Promise<void> {
+  async function choose(chosen: File): Promise<void> {
     // A copy, so that what is imported is what was previewed, even if the file is edited meanwhile.
-    const copy = new File([await chosen.arrayBuffer()], chosen.name);
-    setFile(copy);
-    send.mutate({ query: { dry_run: 'true' }, file: copy });
+    setFile(new File([await chosen.arrayBuffer()], chosen.name));
+    onChoose?.();
   }
 
+  const { mutate } = send;
+  const optionsKey = JSON.stringify(options);
+  useEffect(() => {
+    if (file) mutate({ query: { ...(JSON.parse(optionsKey) as object), dry_run: 'true' }, file });
+  }, [mutate, file, optionsKey]);
+
   const importButton = outcome && !saved && canImport(outcome) && file && (
-    <Button variant="contained" size="small" onClick={() => send.mutate({ file })}>
+    <Button variant="contained" size="small" onClick={() => mutate({ query: options, file })}>
       Import
     </Button>
   );
@@ -46,7 +56,7 @@ export function FileImport<Route extends ImportRoute>({
           variant={importButton ? 'outlined' : 'contained'}
           accept=".csv,.tsv,.txt,.xlsx"
           disabled={send.isPending}
-          run={preview}
+          run={choose}
         />
       </Stack>
       {file && (
