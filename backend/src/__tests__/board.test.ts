@@ -11,6 +11,7 @@ import {
   switchOn,
   withQueueService,
 } from '../testing/queueFixtures';
+import { doneWithCode } from '../testing/leads';
 import { advanceLead } from '../workflows/advanceLead';
 
 let service, queue;
@@ -114,7 +115,7 @@ test('a released lead takes its notes and chat along, and its former agent keeps
     params,
     body: { id: randomUUID(), text: 'See you at the gate' },
   });
-  await former.api('POST /leads/{id}/stage', { params, body: { stage: 'visit_done' } });
+  await former.api('POST /leads/{id}/stage', { params, body: await doneWithCode(service, params) });
   const slot = await slotIn(service, 50 * HOUR);
 
   const body = { first_name: 'Sample', budget_max: 9_000_000, config_wanted: '3 BHK' };

@@ -12,6 +12,7 @@ import {
 } from '../testing/bookings';
 import { addAgent, addBuyer, addLockedLead, addProject } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
+import { doneWithCode } from '../testing/leads';
 
 let service;
 beforeAll(async () => {
@@ -160,7 +161,7 @@ test('cancelling needs a reason, rejects the open invoice, and is final', async 
 test("cancelling takes back the booking's points, and leaves the visit's", async () => {
   const agent = await addAgent(service);
   const lead = await addLockedLead(service, agent);
-  for (const body of [{ stage: 'visit_done' }, { stage: 'booked', unit_value: 5_000_000 }])
+  for (const body of [await doneWithCode(service, lead), { stage: 'booked', unit_value: 5_000_000 }])
     await agent.api('POST /leads/{id}/stage', { ...at(lead), body });
   const earned = () =>
     service.db

@@ -2,7 +2,7 @@ import { DAY } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import { travelTo } from '../testing/bookings';
 import { addAgent, addBuyer, addLockedLead, slotIn } from '../testing/fixtures';
-import { on } from '../testing/leads';
+import { doneWithCode, on } from '../testing/leads';
 import { addQueuedAgent, addQueuedAgents, kmAway, withQueueService } from '../testing/queueFixtures';
 
 let service, queue;
@@ -78,8 +78,9 @@ test("suspending or deleting a month's winner later leaves that month's ranks", 
   await travelTo(service, '2031-01-15T06:00:00.000Z');
   const [winner, second] = [await addAgent(service), await addAgent(service)];
   for (const agent of [winner, winner, second]) {
-    const lead = on(agent, await addLockedLead(service, agent));
-    await lead('POST /stage', { stage: 'visit_done' });
+    const row = await addLockedLead(service, agent);
+    const lead = on(agent, row);
+    await lead('POST /stage', await doneWithCode(service, row));
     await lead('POST /stage', { stage: 'lost', reason: 'Bought elsewhere' });
   }
 

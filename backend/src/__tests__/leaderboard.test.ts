@@ -2,6 +2,7 @@ import { transact } from '../database';
 import { awardPoints } from '../services/leaderboard/points';
 import { addAgent, addLockedLead } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
+import { doneWithCode } from '../testing/leads';
 
 let service;
 beforeEach(async () => {
@@ -13,7 +14,8 @@ afterEach(() => service.stop());
 const move = (agent, { id }, body) => agent.api('POST /leads/{id}/stage', { params: { id }, body });
 
 async function visited(agent) {
-  return move(agent, await addLockedLead(service, agent), { stage: 'visit_done' });
+  const lead = await addLockedLead(service, agent);
+  return move(agent, lead, await doneWithCode(service, lead));
 }
 
 const booked = async (agent) => move(agent, await visited(agent), { stage: 'booked', unit_value: 5_000_000 });
@@ -75,7 +77,8 @@ test('February begins at 31 January 18:30 UTC, and a cancellation takes points f
 test('a repeated stage change earns nothing twice, however they race', async () => {
   const agent = await addAgent(service);
   const lead = await addLockedLead(service, agent);
-  await Promise.allSettled(Array.from({ length: 8 }, () => move(agent, lead, { stage: 'visit_done' })));
+  const done = await doneWithCode(service, lead);
+  await Promise.allSettled(Array.from({ length: 8 }, () => move(agent, lead, done)));
   await Promise.allSettled(
     Array.from({ length: 8 }, () => move(agent, lead, { stage: 'booked', unit_value: 5_000_000 })),
   );

@@ -4,7 +4,7 @@ import { LEAD_STAGES } from '@rel/domain/rules/stages';
 import { sql } from 'kysely';
 import { addAgent, addBuyer, addLockedLead, addProject, slotIn } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
-import { note, on, textsTo } from '../testing/leads';
+import { doneWithCode, note, on, textsTo } from '../testing/leads';
 import { sendReminders } from '../services/leads/reminders';
 
 let service, agent;
@@ -26,8 +26,8 @@ describe('lists', () => {
       await leadFor(`own ${stage}`, { stage, source: 'agent_own' });
     }
     await addLockedLead(service, await addAgent(service));
-    expect(await namesIn({})).toEqual(['follow_up', 'visit_done', 'locked']);
-    expect(await namesIn({ tab: 'own' })).toEqual(['own follow_up', 'own visit_done', 'own locked']);
+    expect(await namesIn({})).toEqual(['locked', 'follow_up', 'visit_done']);
+    expect(await namesIn({ tab: 'own' })).toEqual(['own locked', 'own follow_up', 'own visit_done']);
     expect(await namesIn({ tab: 'closed' })).toEqual(['own lost', 'lost', 'own booked', 'booked']);
 
     const first = await agent.api('GET /leads/open', { query: { limit: 4 } });
@@ -99,7 +99,12 @@ describe('stages', () => {
     for (const from of LEAD_STAGES.slice(1))
       for (const stage of LEAD_STAGES) {
         const lead = await addLockedLead(service, agent, { stage: from, project });
-        await on(agent, lead)('POST /stage', { stage, unit_value: 5_000_000, reason: 'Sample' }).then(
+        await on(agent, lead)('POST /stage', {
+          ...(await doneWithCode(service, lead)),
+          stage,
+          unit_value: 5_000_000,
+          reason: 'Sample',
+        }).then(
           (moved) => allowed.push(`${from} > ${moved.stage}`),
           (error) => expect(error).toMatchObject({ status: 409, code: 'WRONG_STAGE' }),
         );
@@ -140,8 +145,9 @@ describe('stages', () => {
   });
 
   test('booking twice at once makes one booking, and the points are earned once', async () => {
-    const lead = on(agent, await addLockedLead(service, agent));
-    await lead('POST /stage', { stage: 'visit_done' });
+    const row = await addLockedLead(service, agent);
+    const lead = on(agent, row);
+    await lead('POST /stage', await doneWithCode(service, row));
     const book = () => lead('POST /stage', { stage: 'booked', unit_value: 5_000_000 });
     const tries = await Promise.allSettled([book(), book(), book()]);
     expect(tries.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
@@ -223,7 +229,7 @@ describe('notes', () => {
     const lead = on(agent, { id });
     const followUp = await lead('POST /follow-ups', { due_at: await inFuture(DAY) });
     await lead('POST /notes', note('First'));
-    await lead('POST /stage', { stage: 'visit_done' });
+    await lead('POST /stage', await doneWithCode(service, { id }));
     await lead('PATCH /follow-ups/{follow_up_id}', { done: true }, { follow_up_id: followUp.id });
     await lead('POST /notes', note('Second'));
     const page = (cursor) =>

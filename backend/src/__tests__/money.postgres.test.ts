@@ -1,6 +1,7 @@
 import { addBooking, addSignedBooking, deciding, fillInSettings, raise } from '../testing/bookings';
 import { addAgent, addLockedLead, addProject, addVisit, WHITEFIELD } from '../testing/fixtures';
 import { eventually, startTestService } from '../testing/harness';
+import { doneWithCode } from '../testing/leads';
 
 const ROUNDS = 10;
 
@@ -30,7 +31,8 @@ test('of ten simultaneous tries at each step, one counts', async () => {
   const agent = await addAgent(service);
   const lead = await addLockedLead(service, agent);
   const move = (body) => agent.api('POST /leads/{id}/stage', { params: { id: lead.id }, body });
-  await outcomes(times(10, () => move({ stage: 'visit_done' })));
+  const done = await doneWithCode(service, lead);
+  await outcomes(times(10, () => move(done)));
   await outcomes(times(10, () => move({ stage: 'booked', unit_value: 5_000_000 })));
   const { items } = await agent.api('GET /bookings');
   expect(items).toHaveLength(1);

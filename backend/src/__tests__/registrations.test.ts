@@ -2,6 +2,7 @@ import { addDays, DAY, istDay, istInstant, later, MINUTE } from '@rel/domain/rul
 import { fillInSettings, PLATFORM } from '../testing/bookings';
 import { addAgent, addBuyer, addLockedLead, addProject, addVisit, freshPhone } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
+import { doneWithCode } from '../testing/leads';
 
 let service, project, agent, rival;
 
@@ -195,7 +196,7 @@ test("a pending one expires with its agent's deletion", async () => {
 
 test('one that lapses without a booking expires and loses its lead; a booked one stays accepted', async () => {
   const [booked, idle] = [await accepted(freshPhone()), await accepted(freshPhone())];
-  await moveOn(booked.lead_id, { stage: 'visit_done' });
+  await moveOn(booked.lead_id, await doneWithCode(service, { id: booked.lead_id }));
   await moveOn(booked.lead_id, { stage: 'booked', unit_value: 8_000_000 });
   await jumpTo(istInstant(addDays(START, 91)));
   await eventually(async () => (await newest()).state === 'expired');

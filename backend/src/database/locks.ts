@@ -25,6 +25,7 @@ const LOCK_ORDER = [
   'agents',
   'sessions',
   'leads',
+  'buyer visits',
   'bookings',
   'call_logs',
   'training_modules',

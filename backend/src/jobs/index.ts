@@ -14,6 +14,7 @@ import type { Job } from './loop';
 import { offerTextsJob } from './offerTexts';
 import { projectJobs } from './projects';
 import { queueJobs } from './queue';
+import { visitJobs } from './visits';
 
 function deliveries(channel: 'sms' | 'push'): Job {
   const sending = new Map<number, Promise<unknown>>();
@@ -72,5 +73,6 @@ export const allJobs = (): Job[] => [
   ...projectJobs,
   offerTextsJob(),
   ...leadJobs,
+  ...visitJobs,
   ...buyerJobs,
 ];

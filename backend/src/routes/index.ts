@@ -13,6 +13,7 @@ import { queueHandlers } from './queue';
 import { staffHandlers } from './staff';
 import { textHandlers } from './texts';
 import { trainingHandlers } from './training';
+import { visitHandlers } from './visits';
 
 export const HANDLERS: Handlers<typeof ROUTES> = {
   ...accountHandlers,
@@ -20,6 +21,7 @@ export const HANDLERS: Handlers<typeof ROUTES> = {
   ...projectHandlers,
   ...catalogueHandlers,
   ...leadHandlers,
+  ...visitHandlers,
   ...buyerHandlers,
   ...staffHandlers,
   ...billingHandlers,

@@ -13,7 +13,7 @@ import type {
   InvoiceRow,
   JoinedBooking,
 } from '../services/billing';
-import { revokeBookingPoints } from '../services/leaderboard';
+import { revokePoints } from '../services/leaderboard';
 import { notify, sendNotice } from './notices';
 import { itsAgent, touches } from './refreshes';
 import { added, buyerName, comparing, type FieldChanges, log, type LogEntry } from './staffLog';
@@ -102,7 +102,7 @@ export const billingSubscribers: Subscribers<BillingEvents> = {
     bookings,
   ],
   'booking.cancelled': [
-    (trx, { booking }) => revokeBookingPoints(trx, booking.lead_id),
+    (trx, { booking: { lead_id, agent_id } }) => revokePoints(trx, { lead_id, agent_id, event: 'booked' }),
     tell('booking_cancelled', ({ booking }) => ({ reason: booking.cancel_reason })),
     log(({ booking }) => ofBooking('Cancelled', booking, added('Reason', booking.cancel_reason))),
     bookings,

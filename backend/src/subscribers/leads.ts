@@ -1,10 +1,17 @@
 import { formatIstDate, formatIstTime } from '@rel/domain/rules/ist';
 import { LEAD_STATUS } from '@rel/domain/rules/stages';
+import type { VISIT_NOTICES } from '@rel/domain/rules/visitNotices';
 import type { Lead } from '@rel/domain/schemas/lead';
 import { frame, publish, signal, STAFF, type Trx } from '../database';
 import type { Listener, Subscribers } from '../events';
-import { awardPoints } from '../services/leaderboard';
-import { describeLead, type LeadChange, type LeadEvents, type LeadRow } from '../services/leads';
+import { awardPoints, revokePoints } from '../services/leaderboard';
+import {
+  describeLead,
+  type LeadChange,
+  type LeadEvents,
+  type LeadRow,
+  trackUnreadByBuyer,
+} from '../services/leads';
 import { deleteDispatch, insertRechecks, openDispatch } from '../services/queue';
 import { type Addressed, notify } from './notices';
 import { itsAgent, touches } from './refreshes';
@@ -31,7 +38,7 @@ async function syncQueue(trx: Trx, { lead, before }: LeadChange): Promise<void> 
   if (lead.stage === 'offered') await openDispatch(trx, lead.id);
   else if (before?.stage === 'offered') await deleteDispatch(trx, lead.id);
   // The visit's slot is free again, so a waiting lead may now fit its agent.
-  if (before?.stage === 'locked' && before.agent_id) await insertRechecks(trx, [before.agent_id]);
+  if (before?.visit_pending && before.agent_id) await insertRechecks(trx, [before.agent_id]);
   await publish(trx, [signal('dispatch.wanted')]);
 }
 
@@ -39,6 +46,22 @@ const award =
   (event: 'visit_done' | 'booked'): Listener<LeadChange> =>
   async (trx, { lead: { id, agent_id } }) =>
     agent_id && awardPoints(trx, { agent_id, lead_id: id, event });
+
+/** A visit that nobody confirmed, on a lead that needs another agent, did not happen. */
+async function revokeUnprovenVisit(trx: Trx, { before }: Required<LeadChange>): Promise<void> {
+  const { id: lead_id, agent_id, visit_confirmed } = before;
+  if (agent_id && !visit_confirmed) await revokePoints(trx, { lead_id, agent_id, event: 'visit_done' });
+}
+
+const tellOwner = (template: keyof typeof VISIT_NOTICES): Listener<LeadChange> =>
+  notify(template, async ({ lead: { id, agent_id, visit_slot_start: start, all_day } }, trx) => {
+    const { buyer, project } = await describeLead(trx, id);
+    return {
+      agent_id,
+      lead_id: id,
+      details: { buyer: buyer.first_name, project: project.name, start, all_day },
+    };
+  });
 
 async function toFormerOwner(
   { lead, before }: Required<LeadChange>,
@@ -62,7 +85,11 @@ export const leadSubscribers: Subscribers<LeadEvents> = {
   // An own client's lead is logged as its registration.
   'lead.opened': [
     ...changed,
-    async (trx, event) => event.lead.source === 'platform' && logged('Booked')(trx, event),
+    async (trx, event) => {
+      if (event.lead.source !== 'platform' || event.lead.code_required) return;
+      await logged('Booked')(trx, event);
+      await tellOwner('visit_added')(trx, event);
+    },
   ],
   'lead.accepted': changed,
   'lead.visited': [...changed, award('visit_done')],
@@ -71,16 +98,41 @@ export const leadSubscribers: Subscribers<LeadEvents> = {
   'lead.lost': changed,
   'lead.visit_moved': changed,
   'lead.slot_changed': [...changed, logged('Moved')],
-  'lead.released': [...changed, notify('lead_released', toFormerOwner), logged('Released')],
+  'lead.rescheduled': [...changed, tellOwner('visit_rescheduled'), logged('Moved')],
+  'lead.visit_confirmed': [
+    ...changed,
+    award('visit_done'),
+    tellOwner('visit_confirmed'),
+    logged('Confirmed'),
+  ],
+  'lead.handed_back': changed,
+  'lead.reopened': changed,
+  'lead.unbooked': changed,
+  'lead.buyer_asked': [
+    owners,
+    async (trx, event) =>
+      event.lead.buyer_request && tellOwner(`buyer_${event.lead.buyer_request}`)(trx, event),
+  ],
+  'lead.released': [
+    ...changed,
+    revokeUnprovenVisit,
+    notify('lead_released', toFormerOwner),
+    logged('Released'),
+  ],
   'lead.closed': [...changed, notify('lead_closed', toFormerOwner), logged('Closed')],
   'lead.expired': changed,
   'lead.phone_corrected': [],
-  'lead.needs_changed': [owners],
+  'lead.client_edited': [touches(['leads', 'bookings'], ({ lead }) => [lead.agent_id])],
+  'visit.code_refused': [touches(['leads'], itsAgent)],
+  'visit.soon': [tellOwner('visit_soon')],
+  'visit.overdue': [tellOwner('visit_overdue'), owners],
+  'messages.unread_by_buyer': [],
   'note.added': [touches(['timeline'], itsAgent)],
   'call.updated': [touches(['timeline'], itsAgent)],
   'follow_up.updated': [touches(['leads'], itsAgent)],
   'follow_up.due': [notify('follow_up_due', toOwner)],
   'message.sent': [
+    trackUnreadByBuyer,
     (trx, { lead, message }) =>
       publish(trx, [
         frame(lead.agent_id, 'message.new', message),

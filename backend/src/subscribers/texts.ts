@@ -1,29 +1,31 @@
-import { DAY, later } from '@rel/domain/rules/ist';
-import { visitTime } from '@rel/domain/rules/texts';
+import { codeAndTime, visitTime } from '@rel/domain/rules/texts';
+import { expectsVisit, visitState } from '@rel/domain/rules/visits';
 import { readClock, type Trx } from '../database';
 import type { Events, Subscribers } from '../events';
 import { deleteUnsentTexts, deleteUnsentTextsTo, findAgent, queueText } from '../services/accounts';
-import {
-  findBuyerContact,
-  issueBuyerLink,
-  type LeadChange,
-  type LeadRow,
-  linkSentAt,
-} from '../services/leads';
+import { findBuyerContact, issueBuyerLink, type LeadChange, type LeadRow } from '../services/leads';
 
-const REMIND_AFTER = DAY / 2;
+type BuyerText =
+  | 'coded_visit'
+  | 'visit'
+  | 'undated_visit'
+  | 'finding_agent'
+  | 'needs_time'
+  | 'cancelled'
+  | 'reminder'
+  | 'message';
 
-/** Each text carries a fresh link to the lead's chat. */
-async function textBuyer(trx: Trx, lead: LeadRow, about: 'visit' | 'message'): Promise<void> {
-  const now = await readClock(trx);
+/** Each text carries a fresh link to the buyer's page. */
+async function textBuyer(trx: Trx, lead: LeadRow, kind: BuyerText): Promise<void> {
   const { phone_sealed, project_name: project } = await findBuyerContact(trx, lead.id);
-  await queueText(trx, {
-    to: trx.ctx.vault.open(phone_sealed),
-    // An own client's expected day can pass before their registration is accepted.
-    kind: about === 'visit' && lead.visit_slot_end <= now ? 'undated_visit' : about,
-    values: { project, when: visitTime(lead), chat: await issueBuyerLink(trx, lead.id, now) },
-    lead_id: lead.id,
-  });
+  const values = {
+    project,
+    when: visitTime(lead),
+    code: lead.visit_code,
+    code_and_time: codeAndTime(lead.visit_code, lead),
+    chat: await issueBuyerLink(trx, lead.id, await readClock(trx)),
+  };
+  await queueText(trx, { to: trx.ctx.vault.open(phone_sealed), kind, values, lead_id: lead.id });
 }
 
 /** Each text says where the agent stands now, so it replaces any that still waits. */
@@ -33,17 +35,23 @@ async function textAgent(trx: Trx, agentId: string, kind: 'switched_off' | 'susp
   if (to) await queueText(trx, { to, kind, values: {} });
 }
 
-async function textVisit(trx: Trx, { lead }: LeadChange): Promise<void> {
-  if (!lead.agent_id) return;
-  // An earlier text could arrive after this one.
-  await deleteUnsentTexts(trx, [lead.id]);
-  await textBuyer(trx, lead, 'visit');
+function newsOfVisit({ lead, before }: LeadChange, now: string): BuyerText | undefined {
+  const state = visitState(lead, now);
+  if (state === 'cancelled') return before && expectsVisit(before, now) ? state : undefined;
+  if (state === 'done') return undefined;
+  // A buyer has just agreed their first time with the desk, and hears once an agent accepts.
+  if (state !== 'planned') return before && state;
+  if (lead.visit_slot_end > now) return lead.stage === 'locked' ? 'coded_visit' : 'visit';
+  // An own client's expected day can pass before their registration is accepted.
+  return before?.stage === 'lost' ? undefined : 'undated_visit';
 }
 
-async function textNewMessage(trx: Trx, { lead, message }: Events['message.sent']): Promise<void> {
-  if (message.sender === 'buyer') return;
-  const lastSent = await linkSentAt(trx, lead.id, 1);
-  if (!lastSent || later(lastSent, REMIND_AFTER) <= message.created_at) await textBuyer(trx, lead, 'message');
+async function textVisit(trx: Trx, change: LeadChange): Promise<void> {
+  const kind = newsOfVisit(change, await readClock(trx));
+  if (!kind) return;
+  // An earlier text could arrive after this one.
+  await deleteUnsentTexts(trx, [change.lead.id]);
+  await textBuyer(trx, change.lead, kind);
 }
 
 /** Every SMS that follows from an event, whatever its subject. */
@@ -52,7 +60,16 @@ export const textSubscribers: Partial<Subscribers<Events>> = {
   'lead.accepted': [textVisit],
   'lead.visit_moved': [textVisit],
   'lead.phone_corrected': [textVisit],
-  'message.sent': [textNewMessage],
+  'lead.slot_changed': [textVisit],
+  'lead.rescheduled': [textVisit],
+  'lead.handed_back': [textVisit],
+  'lead.released': [textVisit],
+  'lead.reopened': [textVisit],
+  'lead.lost': [textVisit],
+  'lead.closed': [textVisit],
+  'lead.expired': [textVisit],
+  'visit.soon': [(trx, { lead }) => textBuyer(trx, lead, 'reminder')],
+  'messages.unread_by_buyer': [(trx, { lead }) => textBuyer(trx, lead, 'message')],
   'queue.left': [
     async (trx, { agent_id, reason }) => reason === 'misses' && textAgent(trx, agent_id, 'switched_off'),
   ],

@@ -1,6 +1,6 @@
 import { gstinCheckCharacter } from '@rel/domain/rules/gst';
 import { transact } from '../database';
-import { writeStage } from '../models/leads/leads';
+import { writeTransition } from '../models/leads/leads';
 import { openBooking } from '../services/billing/bookings';
 import { addLockedLead, ONBOARDING } from './fixtures';
 
@@ -24,7 +24,11 @@ export function fillInSettings(service) {
 export async function addBooking(service, agent, { unit_value = 5_000_000, ...leadOptions } = {}) {
   const lead = await addLockedLead(service, agent, leadOptions);
   return transact(service.ctx, async (trx) =>
-    openBooking(trx, await writeStage(trx, lead.id, { stage: 'booked' }), unit_value),
+    openBooking(
+      trx,
+      await writeTransition(trx, lead.id, { stage: 'booked' }, { stage: 'booked' }),
+      unit_value,
+    ),
   );
 }
 

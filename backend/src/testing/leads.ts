@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { request } from '@rel/domain/client/http';
+import { DAY, istDay, later } from '@rel/domain/rules/ist';
+import { findLeadRow } from '../models/leads/leads';
+import { freshPhone } from './fixtures';
 import { eventually } from './harness';
 
 export const VIRTUAL_NUMBER = '+918045670001';
@@ -41,4 +44,33 @@ export function switchAt(service, bearer = CALL_SETTINGS.CALL_SECRET) {
     end: ({ id }, outcome, duration_s) =>
       api('POST /switch/calls/{id}/end', { params: { id }, body: { outcome, duration_s } }),
   };
+}
+
+/** What the buyer would tell their agent at the site. */
+export async function codeOf(service, { id }) {
+  return (await findLeadRow(service.db, id)).visit_code;
+}
+
+/** The body that marks a visit done at any time. */
+export const doneWithCode = async (service, lead) => ({
+  stage: 'visit_done',
+  visit_code: await codeOf(service, lead),
+});
+
+/** The buyer's `nth` SMS of one kind, once it has gone. */
+export const textOf = (service, lead, kind, nth = 1) =>
+  eventually(() => textsTo(service, lead).filter((text) => text.kind === kind)[nth - 1]);
+
+/** An own client whose registration is accepted, as their lead. */
+export async function addOwnClient(
+  service,
+  agent,
+  project,
+  { phone = freshPhone(), name = 'Sample Client' } = {},
+) {
+  const expected_visit = istDay(later(await service.clock.now(), 2 * DAY));
+  const body = { buyer_name: name, buyer_phone: phone, project_id: project.id, expected_visit };
+  const { id } = await agent.api('POST /registrations', { body });
+  const { lead_id } = await service.admin.api('POST /ops/registrations/{id}/accept', { params: { id } });
+  return { id: lead_id, buyer: { phone } };
 }

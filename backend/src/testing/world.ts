@@ -6,7 +6,7 @@ import { startDueDeliveries } from '../services/accounts/deliveries';
 import { dispatchLeads } from '../services/queue/dispatcher';
 import { addPaidInvoice, addSignedBooking, fillInSettings } from './bookings';
 import { addAgent, addLockedLead, addProject, addVisit, freshPhone } from './fixtures';
-import { message, note, textsTo, tokenIn } from './leads';
+import { doneWithCode, message, note, textsTo, tokenIn } from './leads';
 import { addQueuedAgent, kmAway } from './queueFixtures';
 
 /** A little of everything, owned by one agent. `ids` are keyed by the word before them in a path. */
@@ -26,7 +26,7 @@ export async function populate(service) {
   const invoice = await addPaidInvoice(service, owner, booking);
   const lead = await addLockedLead(service, owner, { project });
   const onLead = (part, body) => owner.api(`POST /leads/{id}/${part}`, { params: { id: lead.id }, body });
-  await onLead('stage', { stage: 'visit_done' });
+  await onLead('stage', await doneWithCode(service, lead));
   await onLead('notes', note('Line one\nline "two" \\ \u2028 ₹'));
   const chat = await onLead('messages', message('नमस्ते'));
   const followUp = await onLead('follow-ups', { due_at: later(await service.clock.now(), DAY) });

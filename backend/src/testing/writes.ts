@@ -3,7 +3,7 @@ import { DAY, HOUR, later } from '@rel/domain/rules/ist';
 import { STAFF_ROLES } from '@rel/domain/rules/roles';
 import { PLATFORM } from './bookings';
 import { addAgent, WHITEFIELD } from './fixtures';
-import { message } from './leads';
+import { doneWithCode, message } from './leads';
 import { paidRow, replyCsv } from './payouts';
 import { projectBody, registerCsv, reraNumber, SHEET_HEADER, sheetRow, toCsv, TWO_BHK } from './projects';
 import { kmAway, settle } from './queueFixtures';
@@ -31,7 +31,11 @@ const START_RUN = [
   ({ ids }) => ({ body: { invoice_ids: [ids.invoices] } }),
 ];
 const BOOKED = [
-  ['owner', 'POST /leads/{id}/stage', body({ stage: 'visit_done' })],
+  [
+    'owner',
+    'POST /leads/{id}/stage',
+    async ({ service, ids }) => ({ body: await doneWithCode(service, { id: ids.leads }) }),
+  ],
   ['owner', 'POST /leads/{id}/stage', body({ stage: 'booked', unit_value: 9_000_000 })],
 ];
 
@@ -66,6 +70,7 @@ export const WRITES = [
   ['admin', 'PUT /ops/buyers/{id}', body({ first_name: 'Renamed', budget_max: 9_900_000 })],
   ['admin', 'PATCH /ops/projects/{id}', () => ({ whole: { name: 'Sample Towers', commission_pct: 3 } })],
   ['owner', 'PUT /leads/{id}/slot', slot(5)],
+  ['admin', 'POST /ops/leads/{id}/new-slot', slot(7)],
   ['owner', 'POST /leads/{id}/notes'],
   ['owner', 'POST /leads/{id}/messages', body(message('Hello'))],
   ['owner', 'POST /leads/{id}/project-cards'],
@@ -83,6 +88,10 @@ export const WRITES = [
   ...OWN_CLIENT,
   ['owner', 'PUT /leads/{id}/needs'],
   ['owner', 'POST /leads/{id}/stage', body({ stage: 'lost', reason: 'Bought elsewhere' })],
+  ['owner', 'PUT /leads/{id}/name', body({ first_name: 'Corrected' })],
+  ['owner', 'POST /leads/{id}/reopen'],
+  ['owner', 'PUT /leads/{id}/slot', slot(0.01)],
+  ['admin', 'POST /ops/leads/{id}/confirm-visit'],
   ...OWN_CLIENT,
   ...BOOKED,
   ['admin', 'PATCH /ops/bookings/{id}', body({ unit_value: 8_000_000 })],
@@ -192,7 +201,7 @@ export async function worldForWrites(service) {
 /** Makes one of `WRITES`, lets the queue settle, and notes the ids of what is new. */
 export async function write(service, world, [who, route, differences = () => ({})]) {
   const sample = sampleCall(route, world);
-  const { params, body: fields, whole, ...rest } = differences(world);
+  const { params, body: fields, whole, ...rest } = await differences({ ...world, service });
   const reply = await world[who].api(route, {
     params: { ...sample.params, ...params },
     body: whole ?? (sample.body && { ...sample.body, ...fields }),

@@ -1,15 +1,19 @@
 import { conflict, orNotFound } from '@rel/domain/failure';
 import type { Slot } from '@rel/domain/rules/queue';
+import { isHeld } from '@rel/domain/rules/stages';
 import type { IfVersion } from '@rel/domain/schemas/fields';
 import type { Context } from '../context';
 import { lockRow, readClock, requireVersion, transact, type Trx } from '../database';
 import { emit } from '../events';
+import { lockAgent } from '../services/accounts';
 import {
   checkSlot,
   describeLead,
+  findLeadRow,
   type LeadRow,
   reasonForAgent,
   refusalAt,
+  requireFreeSlot,
   requireTransition,
   transitionLead,
 } from '../services/leads';
@@ -43,6 +47,9 @@ async function act(
   await transact(ctx, async (trx) => {
     await lockQueue(trx);
     const [withdrawn] = pendingOffer === 'withdraw' ? await withdrawOffers(trx, 'lead_id', [leadId]) : [];
+    // With the queue locked and no offer pending, the lead cannot change hands.
+    const agentId = pendingOffer === 'withdraw' && (await findLeadRow(trx, leadId))?.agent_id;
+    if (agentId) await lockAgent(trx, agentId);
     await action(trx, orNotFound(await lockRow(trx, 'leads', leadId), 'Lead'), withdrawn);
   });
   await dispatchLeads(ctx);
@@ -76,17 +83,23 @@ export function offerAgain(ctx: Context, leadId: string, new_round = false): Pro
   });
 }
 
-/** A new slot is a new question, also for the agent whose offer shows the old one. A paused lead stays paused. */
+/**
+ * A new slot is a new question, also for the agent whose offer shows the old one. A paused lead stays paused,
+ * and an agent who holds the lead keeps it.
+ */
 export function giveNewSlot(
   ctx: Context,
   leadId: string,
   { version, ...slot }: IfVersion<Slot>,
 ): Promise<TrailRows> {
   return act(ctx, leadId, 'withdraw', async (trx, lead, withdrawn) => {
-    requireTransition(lead, 'new_slot', BY_STAFF);
+    const action = isHeld(lead.stage) ? 'reschedule' : 'new_slot';
+    requireTransition(lead, action, BY_STAFF);
     requireVersion(lead, version);
     await checkSlot(trx, slot);
-    await transitionLead(trx, lead, 'new_slot', BY_STAFF, slot);
+    await requireFreeSlot(trx, { ...lead, ...slot });
+    await transitionLead(trx, lead, action, BY_STAFF, slot);
+    if (action === 'reschedule') return;
     await liftBarsForSlot(trx, leadId, slot);
     if (!withdrawn) return;
     await updateOffer(trx, withdrawn.id, { bars_agent: false });
@@ -105,9 +118,10 @@ export function releaseLead(
     if (lead.source !== 'platform') throw conflict('OWN_CLIENT', "An agent's own client cannot be released");
     await checkSlot(trx, slot);
     await requireOfferable(trx, { ...lead, ...slot });
+    await requireFreeSlot(trx, { ...lead, ...slot, agent_id: null });
     await markTakenAway(trx, leadId, 'released');
     await liftBarsForSlot(trx, leadId, slot);
-    await transitionLead(trx, lead, 'release', BY_STAFF, { agent_id: null, ...slot });
+    await transitionLead(trx, lead, 'release', BY_STAFF, slot);
   });
 }
 

@@ -51,6 +51,7 @@ const visitEntry = z.object({
   project_id: id,
   visit_slot_start: instant,
   visit_slot_end: instant,
+  agent_id: id.optional().describe('An agent who holds this buyer: the visit goes to them, not to the queue'),
 });
 export type VisitEntry = z.output<typeof visitEntry>;
 

@@ -13,6 +13,7 @@ import { queueEvents, queueRoutes } from './queue';
 import { staffRoutes } from './staff';
 import { textRoutes } from './texts';
 import { trainingRoutes } from './training';
+import { visitRoutes } from './visits';
 
 export const ROUTES = {
   ...accountRoutes,
@@ -20,6 +21,7 @@ export const ROUTES = {
   ...projectRoutes,
   ...catalogueRoutes,
   ...leadRoutes,
+  ...visitRoutes,
   ...buyerRoutes,
   ...staffRoutes,
   ...billingRoutes,

@@ -22,6 +22,7 @@ const REPEATABLE = new Set<string>([
   'POST /leads/{id}/project-cards',
   'POST /buyer/messages',
   'POST /ops/buyers/next',
+  'POST /buyer/requests',
   'POST /switch/calls/{id}/end',
   'PUT /training/{id}/watched',
   'PUT /projects/{id}/saved',

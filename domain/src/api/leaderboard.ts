@@ -10,7 +10,7 @@ const scoreSchema = z.object({
   month,
   points: z.int(),
   closings: z.int(),
-  rank: z.int(),
+  rank: z.int().nullable().describe('Null with no points'),
 });
 export type Score = z.output<typeof scoreSchema>;
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { CALL_OUTCOMES, LEAD_TABS } from '../rules/leadWork';
+import { CALL_OUTCOMES, LEAD_TABS, LEAD_VIEWS } from '../rules/leadWork';
 import {
   amount,
+  code,
   configurationType,
   id,
   instant,
@@ -9,6 +10,7 @@ import {
   optionalText,
   pageOf,
   pageQuery,
+  point,
   slotEntry,
   text,
 } from '../schemas/fields';
@@ -35,12 +37,22 @@ export type LeadsQuery = z.output<typeof leadsQuery>;
 
 const staffLeadsQuery = pageQuery.extend({
   q: search.describe("The start of a buyer's name, their reference or phone, or part of a project's name"),
+  show: z
+    .enum(LEAD_VIEWS)
+    .default('all')
+    .describe("Visits past their slot with no outcome, buyers' requests, or visits done with no proof"),
 });
 export type StaffLeadsQuery = z.output<typeof staffLeadsQuery>;
 
+export const visitCode = code(/^\d{4}$/, "Enter the buyer's four digits");
+
 const stageMove = z.object({
   stage: z.enum(LEAD_STAGES),
+  visit_code: visitCode.optional().describe("For visit_done: the buyer's code, which confirms the visit"),
+  location: point.optional().describe('For visit_done. Only its distance from the site is kept'),
   unit_value: amount.optional().describe('Required for booked'),
+  unit_number: optionalText(30).optional().describe('For booked'),
+  confirm_value: z.boolean().optional().describe('For booked, after 409 UNUSUAL_VALUE'),
   reason: lostReason.optional().describe('Required for lost'),
 });
 export type StageMove = z.output<typeof stageMove>;
@@ -58,7 +70,7 @@ const callReport = z.object({ outcome: z.enum(CALL_OUTCOMES), duration_s: z.int(
 export type CallReport = z.output<typeof callReport>;
 
 const timeline = {
-  summary: "A lead's notes, calls, stage changes and finished follow-ups, newest first",
+  summary: "A lead's notes, calls, changes and finished follow-ups, newest first",
   query: pageQuery,
   reply: pageOf(timelineEntrySchema),
 };
@@ -67,33 +79,34 @@ const newMessage = { body: messageDraftSchema, reply: messageSchema, status: 201
 
 export const leadRoutes = {
   'GET /leads': {
-    summary: "The agent's leads, newest first",
+    summary: "The agent's leads: open ones by what is due next, closed ones newest first",
     access: 'agent',
-    shows: ['leads', 'registrations', 'chat'],
+    shows: ['leads', 'registrations', 'bookings', 'chat'],
     query: leadsQuery,
     reply: pageOf(agentLeadSchema),
   },
   'GET /leads/open': {
     summary: 'Every open lead with what a phone keeps of it for offline use',
     access: 'agent',
-    shows: ['leads', 'registrations', 'chat', 'timeline'],
+    shows: ['leads', 'registrations', 'bookings', 'chat', 'timeline'],
     query: pageQuery,
     reply: pageOf(offlineLeadSchema),
   },
   'GET /leads/{id}': {
     summary: 'A lead with its buyer and project',
     access: 'agent',
-    shows: ['leads', 'registrations', 'chat'],
+    shows: ['leads', 'registrations', 'bookings', 'chat'],
     reply: agentLeadSchema,
   },
   'POST /leads/{id}/stage': {
-    summary: 'Move a lead to a later stage',
+    summary:
+      'Move a lead to a later stage; 400 WRONG_CODE, or 409 with VISIT_NOT_DUE, CODE_LOCKED, CODE_REQUIRED or UNUSUAL_VALUE',
     access: 'agent',
     body: stageMove,
     reply: agentLeadSchema,
   },
   'PUT /leads/{id}/slot': {
-    summary: 'Move the visit, and tell the buyer by SMS',
+    summary: 'Move the visit, and tell the buyer by SMS; 409 VISIT_CLASH',
     access: 'agent',
     body: slotEntry,
     reply: agentLeadSchema,
@@ -104,7 +117,13 @@ export const leadRoutes = {
     body: needsSchema,
     reply: agentLeadSchema,
   },
-  'GET /leads/{id}/timeline': { ...timeline, access: 'agent', shows: ['leads', 'timeline'] },
+  'PUT /leads/{id}/name': {
+    summary: "Correct an own client's name",
+    access: 'agent',
+    body: z.object({ first_name: text(100) }),
+    reply: agentLeadSchema,
+  },
+  'GET /leads/{id}/timeline': { ...timeline, access: 'agent', shows: ['leads', 'timeline', 'agents'] },
   'GET /leads/{id}/notes': {
     summary: "A lead's notes, newest first",
     access: 'agent',
@@ -159,16 +178,6 @@ export const leadRoutes = {
     query: pageQuery,
     reply: pageOf(callLogSchema),
   },
-  'GET /buyer/visit': {
-    summary: "The visit that a buyer's link leads to",
-    access: 'buyer',
-    reply: slotEntry.extend({
-      all_day: z.boolean(),
-      project_name: z.string(),
-      locality: z.string(),
-      server_time: instant,
-    }),
-  },
   'GET /buyer/messages': { ...thread, access: 'buyer' },
   'POST /buyer/messages': { ...newMessage, summary: 'Write to the agent', access: 'buyer' },
   'POST /switch/calls': {
@@ -195,7 +204,7 @@ export const leadRoutes = {
     ...timeline,
     access: 'staff',
     roles: ['pre-sales', 'dispatch', 'finance'],
-    shows: ['leads', 'timeline'],
+    shows: ['leads', 'timeline', 'agents'],
   },
   'GET /ops/leads/{id}/messages': {
     ...thread,

@@ -134,7 +134,7 @@ export const queueRoutes = {
     reply: leadTrailSchema,
   },
   'POST /ops/leads/{id}/new-slot': {
-    summary: 'Give an unassigned lead a new slot',
+    summary: 'Give a lead a new slot. An agent who holds it keeps it; 409 VISIT_CLASH',
     access: 'staff',
     roles: ['dispatch'],
     body: slotEntry.extend(ifVersion),

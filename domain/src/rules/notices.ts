@@ -2,6 +2,7 @@ import type { Notice } from '../api/accounts';
 import { formatIstDate } from './ist';
 import { rupees } from './money';
 import type { PushContent } from './pushes';
+import { VISIT_NOTICES } from './visitNotices';
 
 interface Template<Details> {
   kind: Notice['kind'];
@@ -86,6 +87,7 @@ export const NOTICES = {
     (details: Parameters<typeof visit>[0] & { reason: string | null }) =>
       `${visit(details)} Reason: ${details.reason}`,
   ),
+  ...VISIT_NOTICES,
   follow_up_due: template('follow_up', 'Follow-up due', buyerAt),
   new_message: template('chat', 'New message from a buyer', buyerAt),
 

@@ -35,7 +35,7 @@ export const DECLINE_LABELS: Record<DeclineReason, string> = {
   unfamiliar_project: 'Unfamiliar project',
 };
 
-/** `clash` is a locked visit at another project in an overlapping slot; `busy` is another pending offer. */
+/** `clash` is a pending visit at another project in an overlapping slot; `busy` is another pending offer. */
 export const SKIP_REASONS = ['too_far', 'clash', 'busy', 'off_hours'] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 

@@ -26,7 +26,7 @@ export function validityLabel(validUntil: string, now: number): string {
 }
 
 const WORD = /[^\s.,&]+\.?/g;
-const TITLE = /^(mr|mrs|ms|miss|dr|prof|sri|shri|smt|and)\.?$/i;
+const TITLE = /^(mr|mrs|ms|miss|dr|prof|sri|shri|smt|md|mohd|and)\.?$/i;
 const INITIALS = /^(\p{L}|.{1,3}\.|[A-Z]{2})$/u;
 
 /** The name that a client goes by: "Dr. K. S. Ramesh Rao" gives "Ramesh". */

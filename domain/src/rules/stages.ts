@@ -9,22 +9,24 @@ const OPEN_STAGES = ['offered', ...HELD_STAGES] as const;
 
 export const LEAD_STATUS: Record<LeadStage, Status> = {
   offered: { label: 'Being offered', tone: 'warning' },
-  locked: { label: 'Locked', tone: 'primary' },
+  locked: { label: 'Visit booked', tone: 'primary' },
   visit_done: { label: 'Visit done', tone: 'primary' },
   follow_up: { label: 'Follow-up', tone: 'warning' },
   booked: { label: 'Booked', tone: 'success' },
   lost: { label: 'Lost', tone: 'neutral' },
 };
 
+export const ACTOR_ROLES = ['agent', 'staff', 'buyer', 'system'] as const;
+
 interface Transition {
-  by: 'agent' | 'staff' | 'system';
+  by: (typeof ACTOR_ROLES)[number];
   from: readonly LeadStage[];
   /** Left out where the stage stays. */
   to?: LeadStage;
   event: `lead.${string}`;
 }
 
-/** Every change to a lead's stage, owner or slot. */
+/** Every change to a lead's stage, owner or slot, and what its buyer can ask for. Each is a line in its timeline. */
 export const LEAD_TRANSITIONS = {
   accept: { by: 'agent', from: ['offered'], to: 'locked', event: 'lead.accepted' },
   visit_done: { by: 'agent', from: ['locked'], to: 'visit_done', event: 'lead.visited' },
@@ -32,13 +34,27 @@ export const LEAD_TRANSITIONS = {
   booked: { by: 'agent', from: ['visit_done', 'follow_up'], to: 'booked', event: 'lead.booked' },
   lost: { by: 'agent', from: HELD_STAGES, to: 'lost', event: 'lead.lost' },
   move_visit: { by: 'agent', from: HELD_STAGES, event: 'lead.visit_moved' },
+  hand_back: { by: 'agent', from: ['locked'], to: 'offered', event: 'lead.handed_back' },
+  no_show_move: { by: 'agent', from: ['locked'], event: 'lead.visit_moved' },
+  no_show_return: { by: 'agent', from: ['locked'], to: 'offered', event: 'lead.handed_back' },
+  reopen_visit: { by: 'agent', from: ['lost'], to: 'locked', event: 'lead.reopened' },
+  reopen_follow_up: { by: 'agent', from: ['lost'], to: 'follow_up', event: 'lead.reopened' },
+  running_late: { by: 'buyer', from: OPEN_STAGES, event: 'lead.buyer_asked' },
+  another_day: { by: 'buyer', from: OPEN_STAGES, event: 'lead.buyer_asked' },
+  cancel: { by: 'buyer', from: OPEN_STAGES, event: 'lead.buyer_asked' },
   new_slot: { by: 'staff', from: ['offered'], event: 'lead.slot_changed' },
+  reschedule: { by: 'staff', from: HELD_STAGES, event: 'lead.rescheduled' },
+  confirm_visit: { by: 'staff', from: ['locked'], to: 'visit_done', event: 'lead.visit_confirmed' },
+  unbook: { by: 'staff', from: ['booked'], to: 'follow_up', event: 'lead.unbooked' },
+  unbook_and_close: { by: 'staff', from: ['booked'], to: 'lost', event: 'lead.unbooked' },
   release: { by: 'staff', from: HELD_STAGES, to: 'offered', event: 'lead.released' },
   close: { by: 'staff', from: OPEN_STAGES, to: 'lost', event: 'lead.closed' },
   withdraw_consent: { by: 'system', from: OPEN_STAGES, to: 'lost', event: 'lead.closed' },
   expire: { by: 'system', from: HELD_STAGES, to: 'lost', event: 'lead.expired' },
 } as const satisfies Record<string, Transition>;
 export type LeadAction = keyof typeof LEAD_TRANSITIONS;
+
+export const LEAD_ACTIONS = Object.keys(LEAD_TRANSITIONS) as LeadAction[];
 
 export function transitionOf(action: LeadAction): Transition {
   return LEAD_TRANSITIONS[action];

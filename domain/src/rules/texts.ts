@@ -13,15 +13,45 @@ export const TEXTS = {
     wording: '{code} is your Real Estate Lead code. It lasts five minutes. Never share it.',
     validity: 5 * MINUTE,
   },
+  coded_visit: {
+    label: "A buyer's visit, with its code",
+    wording:
+      'Your Real Estate Lead visit code is {code_and_time} at {project}. Give it to your agent at the site. Details: {chat}',
+    validity: DAY,
+  },
   visit: {
-    label: "A buyer's visit",
+    label: "A buyer's further visit",
     wording: 'Your visit to {project} is on {when}. Chat with your Real Estate Lead agent: {chat}',
     validity: DAY,
   },
   undated_visit: {
     label: "A buyer's visit whose day has passed",
-    wording: 'Your visit to {project}. Chat with your Real Estate Lead agent: {chat}',
+    wording: 'Your visit to {project} has the code {code}. Chat with your Real Estate Lead agent: {chat}',
     validity: DAY,
+  },
+  finding_agent: {
+    label: "A buyer's visit that waits for an agent",
+    wording:
+      'Your visit to {project} is on {when}. Real Estate Lead is finding your agent and will text you: {chat}',
+    validity: DAY,
+  },
+  needs_time: {
+    label: "A buyer's visit that needs a new time",
+    wording: 'Your visit to {project} needs a new time. The Real Estate Lead team will call you: {chat}',
+    validity: DAY,
+  },
+  cancelled: {
+    label: "A buyer's visit is cancelled",
+    wording:
+      'Your visit to {project} on {when} is cancelled. To plan another, contact Real Estate Lead: {chat}',
+    validity: DAY,
+  },
+  reminder: {
+    label: "A buyer's visit is coming up",
+    wording:
+      'Reminder from Real Estate Lead: your visit to {project} is on {when}. Directions and details: {chat}',
+    // One that waited any longer could arrive at night.
+    validity: 30 * MINUTE,
   },
   message: {
     label: 'A message for a buyer',
@@ -53,6 +83,7 @@ const TAGS = {
   seconds: 'numeric',
   project: 'alphanumeric',
   when: 'alphanumeric',
+  code_and_time: 'alphanumeric',
   chat: 'url',
 } as const;
 
@@ -117,6 +148,7 @@ export function describeTemplate(kind: TextKind, publicUrl: string): { template:
     seconds: '50',
     project: 'Sample Heights',
     when: '9 Jan 2027 at 11 am',
+    code_and_time: '1234 for 9 Jan at 11 am',
     chat: chatLink(publicUrl, 'SampleSampleSample1234'),
   };
   return {
@@ -128,4 +160,9 @@ export function describeTemplate(kind: TextKind, publicUrl: string): { template:
 /** A visit's time for `{when}`. */
 export function visitTime({ visit_slot_start: start, all_day }: Slot & { all_day: boolean }): string {
   return all_day ? formatIstDate(start) : `${formatIstDate(start)} at ${formatIstTime(start)}`;
+}
+
+/** The two share a variable, since a template has only three. The year does not fit, and a visit is within one. */
+export function codeAndTime(code: string, slot: Parameters<typeof visitTime>[0]): string {
+  return `${code} for ${visitTime(slot).replace(/ \d{4}/, '')}`;
 }

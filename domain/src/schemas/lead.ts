@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LAKH } from '../rules/money';
 import { LEAD_STAGES } from '../rules/stages';
+import { BUYER_REQUESTS } from '../rules/visits';
 import { id, instant, point, typedAmount } from './fields';
 
 /** What a lead, offer or booking shows of its project. */
@@ -37,6 +38,17 @@ export const leadSchema = z.object({
   est_earning: z.int(),
   stage: z.enum(LEAD_STAGES),
   lost_reason: z.string().nullable(),
+  visit_pending: z
+    .boolean()
+    .describe("An agent holds the slot's visit, first or further, and it is not marked done"),
+  visited_at: instant.nullable().describe('When the visit was marked done'),
+  visit_confirmed: z.boolean().describe("Done with the buyer's code, or on staff's word"),
+  visit_distance_m: z.int().nullable().describe('From the site, when the agent marked it done'),
+  code_required: z.boolean().describe('The agent added this visit, so it counts only when confirmed'),
+  buyer_request: z
+    .enum(BUYER_REQUESTS)
+    .nullable()
+    .describe('Stands until the visit is moved, done or closed'),
   created_at: instant,
   buyer: buyerSchema,
   project: projectBriefSchema,

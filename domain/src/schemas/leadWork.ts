@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { CALL_OUTCOMES, NOTE_KINDS } from '../rules/leadWork';
-import { LEAD_STAGES } from '../rules/stages';
+import { ACTOR_ROLES, LEAD_ACTIONS, LEAD_STAGES } from '../rules/stages';
 import { buyerCardSchema } from './buyerCard';
-import { day, id, instant, reasonEntry, text } from './fields';
+import { day, id, instant, reasonEntry, slotEntry, text } from './fields';
 import { leadSchema } from './lead';
 
 /** What a person writes in a note or a chat message. */
@@ -11,7 +11,16 @@ export const lostReason = reasonEntry.shape.reason;
 
 export const agentLeadSchema = leadSchema.extend({
   next_follow_up_at: instant.nullable(),
+  next_due_at: instant.nullable().describe('The next follow-up or the pending visit, whichever is first'),
   unread_messages: z.int(),
+  code_tries_left: z.int(),
+  other_leads: z
+    .array(z.object({ id, project_name: z.string(), stage: z.enum(LEAD_STAGES) }))
+    .describe("The agent's other leads for this buyer"),
+  booking: z
+    .object({ id, unit_value: z.int(), unit_number: z.string().nullable(), commission: z.int() })
+    .nullable()
+    .describe('The booking that stands'),
   registered_until: day.nullable().describe("The last day of an own client's accepted registration"),
 });
 export type AgentLead = z.output<typeof agentLeadSchema>;
@@ -41,6 +50,8 @@ export const messageSchema = z.object({
   id,
   lead_id: id,
   sender: z.enum(['agent', 'buyer']),
+  agent_id: id.nullable().describe('The agent who wrote it, who may no longer hold the lead'),
+  agent_name: z.string().nullable().describe("That agent's first name"),
   text: z.string(),
   project: buyerCardSchema.nullable().describe('A project that the agent sent. `text` then names it'),
   created_at: instant,
@@ -48,19 +59,34 @@ export const messageSchema = z.object({
 export type Message = z.output<typeof messageSchema>;
 
 const callResult = {
+  dialled: z.boolean().describe('The dial target has been used'),
   duration_s: z.int(),
   outcome: z.enum(CALL_OUTCOMES).nullable().describe('Null until the switch reports it'),
 };
 export const callLogSchema = z.object({ id, lead_id: id, started_at: instant, ...callResult });
 export type CallLog = z.output<typeof callLogSchema>;
 
+const change = {
+  action: z
+    .enum(['open', ...LEAD_ACTIONS])
+    .nullable()
+    .describe('Null for a line from 0.1.0'),
+  reason: z.string().nullable(),
+  slot: slotEntry.extend({ all_day: z.boolean() }).nullable().describe('The slot that it set'),
+};
+
 export const timelineEntrySchema = z.object({
   id: z.string(),
   created_at: instant,
+  actor: z
+    .object({ role: z.enum(ACTOR_ROLES), agent_id: id.nullable(), name: z.string().nullable() })
+    .nullable()
+    .describe('Null where 0.1.0 did not record it'),
   event: z.discriminatedUnion('type', [
     z.object({ type: z.literal('note'), kind: z.enum(NOTE_KINDS), text: z.string() }),
     z.object({ type: z.literal('call'), ...callResult }),
-    z.object({ type: z.literal('stage'), stage: z.enum(LEAD_STAGES) }),
+    z.object({ type: z.literal('stage'), stage: z.enum(LEAD_STAGES), ...change }),
+    z.object({ type: z.literal('visit'), ...change }),
     z.object({ type: z.literal('follow_up') }),
   ]),
 });

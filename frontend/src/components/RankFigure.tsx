@@ -12,7 +12,7 @@ export function RankFigure(): ReactElement {
     <FigureCard
       icon="trophy-outline"
       label="Rank"
-      value={me ? ordinal(me.rank) : '–'}
+      value={me?.rank ? ordinal(me.rank) : '–'}
       subtitle={me ? `This month · ${countOf(me.points, 'point')}` : 'This month'}
       onPress={() => navigation.navigate('Leaderboard')}
     />

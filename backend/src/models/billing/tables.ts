@@ -11,6 +11,7 @@ export interface BillingTables {
     lead_id: string;
     agent_id: string;
     unit_value: number;
+    unit_number: string | null;
     /** The project's rate on the day of booking. */
     commission_bp: number;
     commission: number;

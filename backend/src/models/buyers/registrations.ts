@@ -85,6 +85,10 @@ export const {
   update: updateRegistration,
 } = rowsOf('registrations');
 
+export function readRegistrationOfLead(db: Db, leadId: string): Promise<RegistrationRow> {
+  return db.selectFrom('registrations').selectAll().where('lead_id', '=', leadId).executeTakeFirstOrThrow();
+}
+
 /** The pending or valid registration of a claim, if there is one. */
 export function findHolder(trx: Trx, claim: Claim): Promise<RegistrationRow | undefined> {
   return trx

@@ -100,17 +100,12 @@ export async function insertPoints(trx: Trx, row: LedgerRow): Promise<void> {
     .execute();
 }
 
-/** Returns who had earned them, if anyone. */
 export async function deletePoints(
   trx: Trx,
-  leadId: string,
-  event: LedgerRow['event'],
-): Promise<string | undefined> {
-  const row = await trx
+  { lead_id, event, agent_id }: Omit<LedgerRow, 'points'>,
+): Promise<void> {
+  await trx
     .deleteFrom('points')
-    .where('lead_id', '=', leadId)
-    .where('event', '=', event)
-    .returning('agent_id')
-    .executeTakeFirst();
-  return row?.agent_id;
+    .where((row) => row.and({ lead_id, event, agent_id }))
+    .execute();
 }

@@ -1,10 +1,11 @@
 import type { MemberLead, MemberQuery } from '@rel/domain/api/accounts';
 import type { LeadsQuery } from '@rel/domain/api/leads';
 import type { LeadTab } from '@rel/domain/rules/leadWork';
+import { CODE_TRIES } from '@rel/domain/rules/visits';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { contains, type Db, fetchPage, hasId, type Tables } from '../../database';
+import { contains, type Db, fetchPage, hasId, NOW, type Tables } from '../../database';
 import { ofMembers } from '../accounts';
 import { selectLeads } from './leads';
 
@@ -18,10 +19,30 @@ const IN_TAB = {
   closed: sql<boolean>`leads.stage in ('booked', 'lost')`,
 } satisfies Record<LeadTab, unknown>;
 
+const NEXT_FOLLOW_UP = sql<
+  string | null
+>`(select min(due_at) from follow_ups where lead_id = leads.id and done_at is null)`;
+// A first visit stays due until it has an outcome.
+const NEXT_DUE = sql<string | null>`least(${NEXT_FOLLOW_UP},
+  case when leads.visit_pending and (leads.stage = 'locked' or visit_slot_end > ${NOW}) then visit_slot_start end)`;
+const NEXT_DUE_FIRST = {
+  keys: [sql`coalesce(${NEXT_DUE}, 'infinity')`, sql`-extract(epoch from leads.created_at)`, 'leads.id'],
+  direction: 'asc' as const,
+};
+
 const WORK = [
-  sql<string | null>`(select min(due_at) from follow_ups where lead_id = leads.id and done_at is null)`.as(
-    'next_follow_up_at',
+  NEXT_FOLLOW_UP.as('next_follow_up_at'),
+  NEXT_DUE.as('next_due_at'),
+  sql<number>`${sql.lit(CODE_TRIES)} - leads.wrong_codes`.as('code_tries_left'),
+  sql<AgentLead['other_leads']>`(
+    select coalesce(json_agg(json_build_object('id', other.id, 'stage', other.stage,
+      'project_name', (select name from projects where id = other.project_id)) order by other.created_at, other.id), '[]')
+    from leads other where other.buyer_id = leads.buyer_id and other.agent_id = leads.agent_id and other.id <> leads.id)`.as(
+    'other_leads',
   ),
+  sql<AgentLead['booking']>`(
+    select json_build_object('id', id, 'unit_value', unit_value, 'unit_number', unit_number, 'commission', commission)
+    from bookings where lead_id = leads.id and stage <> 'cancelled')`.as('booking'),
   sql<number>`(select count(*) from messages where lead_id = leads.id and unread)`.as('unread_messages'),
   sql<string | null>`case when leads.source = 'agent_own'
     then (select valid_until from registrations where lead_id = leads.id and state = 'accepted') end`.as(
@@ -45,7 +66,7 @@ export function pageAgentLeads(db: Db, agentId: string, query: LeadsQuery): Prom
   const fullName = sql`(select buyer_name from registrations where lead_id = leads.id)`;
   const names = sql`concat_ws(' ', buyers.first_name, buyers.masked_ref, projects.name, ${fullName})`;
   const matching = query.q ? inTab.where(contains(names, query.q)) : inTab;
-  return fetchPage(matching, NEWEST_LEADS_FIRST, query);
+  return fetchPage(matching, query.tab === 'closed' ? NEWEST_LEADS_FIRST : NEXT_DUE_FIRST, query);
 }
 
 export function pageHeldLeads(db: Db, agentId: string, page: PageQuery): Promise<Page<AgentLead>> {

@@ -30,9 +30,3 @@ export function findBuyerContact(
     .where('leads.id', '=', leadId)
     .executeTakeFirstOrThrow();
 }
-
-/** Latest first. */
-export async function findLinkExpiries(db: Db, leadId: string, limit: number): Promise<string[]> {
-  const links = db.selectFrom('buyer_links').select('expires_at').where('lead_id', '=', leadId);
-  return (await links.orderBy('expires_at', 'desc').limit(limit).execute()).map((link) => link.expires_at);
-}

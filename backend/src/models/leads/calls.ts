@@ -9,7 +9,9 @@ export type CallRow = Selectable<Tables['call_logs']>;
 const WAITING = sql<boolean>`outcome is null and not reached_switch`;
 
 export function pageCalls(db: Db, leadId: string, page: PageQuery): Promise<Page<CallLog>> {
-  const calls = db.selectFrom('call_logs').select(['id', 'lead_id', 'started_at', 'duration_s', 'outcome']);
+  const calls = db
+    .selectFrom('call_logs')
+    .select(['id', 'lead_id', 'started_at', 'reached_switch as dialled', 'duration_s', 'outcome']);
   return fetchPage(calls.where('lead_id', '=', leadId), NEWEST_FIRST, page);
 }
 

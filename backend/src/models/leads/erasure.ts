@@ -32,6 +32,7 @@ export async function redactLeads(
 ): Promise<void> {
   const ofLeads = hasId('lead_id', leadIds);
   await rewriteText(trx, ['leads', 'lost_reason'], hasId('id', leadIds), rewrite.anywhere);
+  await rewriteText(trx, ['stage_changes', 'reason'], ofLeads, rewrite.anywhere);
   await rewriteText(trx, ['notes', 'text'], ofLeads, rewrite.anywhere);
   await rewriteText(trx, ['messages', 'text'], ofLeads, rewrite.anywhere);
   await rewriteText(trx, ['messages', 'text'], sql`${ofLeads} and agent_id = ${agent.id}`, rewrite.ownChat);

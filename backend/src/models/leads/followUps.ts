@@ -45,6 +45,7 @@ export function writeFollowUp(trx: Trx, id: string, { due_at, done }: FollowUpCh
     .set({
       ...(due_at && { due_at, reminded: false }),
       done_at: done ? NOW : null,
+      done_by: done ? sql`(select agent_id from leads where id = lead_id)` : null,
       seq: sql`nextval('timeline_seq')`,
     })
     .where('id', '=', id)

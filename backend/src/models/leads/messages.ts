@@ -1,3 +1,4 @@
+import { firstNameOf } from '@rel/domain/rules/registrations';
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import { type Insertable, sql } from 'kysely';
@@ -9,27 +10,46 @@ const PROJECT_CARD = sql<Message['project']>`(
   select messages.project_card || jsonb_build_object('verified', verified, 'photos', photos, 'brochure', brochure)
   from projects where projects.id = (messages.project_card ->> 'id')::uuid)`;
 
-const MESSAGE = ['id', 'lead_id', 'sender', 'text', PROJECT_CARD.as('project'), 'created_at'] as const;
+const AGENT_NAME = sql<string | null>`(select name from agents where agents.id = messages.agent_id)`;
+const MESSAGE = [
+  'id',
+  'lead_id',
+  'sender',
+  'agent_id',
+  AGENT_NAME.as('agent_name'),
+  'text',
+  PROJECT_CARD.as('project'),
+  'created_at',
+] as const;
 
-export function pageMessages(db: Db, leadId: string, page: PageQuery): Promise<Page<Message>> {
-  return fetchPage(
+/** Buyers read the chat too, and know their agent by first name alone. */
+function withFirstName(message: Message): Message {
+  return { ...message, agent_name: message.agent_name && firstNameOf(message.agent_name) };
+}
+
+export async function pageMessages(db: Db, leadId: string, page: PageQuery): Promise<Page<Message>> {
+  const { items, next_cursor } = await fetchPage(
     db.selectFrom('messages').select(MESSAGE).where('lead_id', '=', leadId),
     NEWEST_FIRST,
     page,
   );
+  return { items: items.map(withFirstName), next_cursor };
 }
 
-export function findMessage(db: Db, leadId: string, id: string): Promise<Message | undefined> {
-  return db
+export async function findMessage(db: Db, leadId: string, id: string): Promise<Message | undefined> {
+  const message = await db
     .selectFrom('messages')
     .select(MESSAGE)
     .where('lead_id', '=', leadId)
     .where('id', '=', id)
     .executeTakeFirst();
+  return message && withFirstName(message);
 }
 
-export function insertMessage(trx: Trx, message: Insertable<Tables['messages']>): Promise<Message> {
-  return trx.insertInto('messages').values(message).returning(MESSAGE).executeTakeFirstOrThrow();
+export async function insertMessage(trx: Trx, message: Insertable<Tables['messages']>): Promise<Message> {
+  return withFirstName(
+    await trx.insertInto('messages').values(message).returning(MESSAGE).executeTakeFirstOrThrow(),
+  );
 }
 
 /** When the sender wrote their `nth` latest message. */

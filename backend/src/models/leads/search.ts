@@ -1,12 +1,20 @@
 import type { Reply } from '@rel/domain/api/contract';
+import type { LeadView } from '@rel/domain/rules/leadWork';
 import type { PageQuery } from '@rel/domain/schemas/fields';
 import { type RawBuilder, sql } from 'kysely';
 import { contains, type Db, decodeKeys, fetchPage } from '../../database';
 import { NEWEST_LEADS_FIRST } from './agentLeads';
 import { selectLeads } from './leads';
+import { IS_OVERDUE } from './visits';
 
 const FEW_LEADS = 2000;
 const FEW_PROJECTS = 50;
+
+const IN_VIEW = {
+  overdue: IS_OVERDUE,
+  requests: sql<boolean>`leads.buyer_request is not null`,
+  unconfirmed: sql<boolean>`leads.visited_at is not null and not leads.visit_confirmed`,
+};
 
 /**
  * The ids among which this page's leads are. A few matches are looked up and sorted. Many are so common
@@ -37,13 +45,19 @@ function candidates(words: string, projectIds: string[], { cursor, limit }: Page
 
 export async function pageAllLeads(
   db: Db,
-  filter: { phone_digest?: string; words?: string },
+  filter: { phone_digest?: string; words?: string; show: LeadView },
   page: PageQuery,
 ): Promise<Reply<'GET /ops/leads'>> {
   let leads = selectLeads(db).select(
     sql<string | null>`(select name from agents where id = leads.agent_id)`.as('agent_name'),
   );
+  if (filter.show !== 'all') leads = leads.where(IN_VIEW[filter.show]);
   if (filter.phone_digest) leads = leads.where('leads.phone_digest', '=', filter.phone_digest);
+  // A view has few leads, which the page's candidates would leave out.
+  else if (filter.words && filter.show !== 'all')
+    leads = leads.where(
+      contains(sql`concat_ws(' ', buyers.first_name, buyers.masked_ref, projects.name)`, filter.words),
+    );
   else if (filter.words) {
     const named = db
       .selectFrom('projects')

@@ -1,9 +1,11 @@
 import type { CallOutcome, NoteKind } from '@rel/domain/rules/leadWork';
-import type { LeadStage } from '@rel/domain/rules/stages';
+import type { Slot } from '@rel/domain/rules/queue';
+import type { ACTOR_ROLES, LeadAction, LeadStage } from '@rel/domain/rules/stages';
+import type { BuyerRequest } from '@rel/domain/rules/visits';
 import type { BuyerCard } from '@rel/domain/schemas/buyerCard';
 import type { Buyer } from '@rel/domain/schemas/lead';
 import type { Message } from '@rel/domain/schemas/leadWork';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 interface OfLead {
   lead_id: string;
@@ -36,13 +38,39 @@ export interface LeadTables {
     }>;
     stage: LeadStage;
     lost_reason: string | null;
+    /** The buyer's proof of the visit. No reply to an agent holds it. */
+    visit_code: Generated<string>;
+    wrong_codes: Generated<number>;
+    code_required: Generated<boolean>;
+    visited_at: string | null;
+    visit_confirmed: Generated<boolean>;
+    visit_distance_m: number | null;
+    /** The slot was set after the first visit was done. */
+    visit_again: Generated<boolean>;
+    visit_pending: GeneratedAlways<boolean>;
+    buyer_request: BuyerRequest | null;
+    reminded: Generated<boolean>;
+    outcome_asked: Generated<boolean>;
+    /** When to text the buyer about a message that they have not read. */
+    buyer_alert_at: string | null;
+    /** How many such texts went on the day of the last one. */
+    buyer_alerts: Generated<number>;
+    buyer_alerted_on: string | null;
     created_at: Generated<string>;
   };
   stage_changes: {
     id: Generated<number>;
     lead_id: string;
+    /** Who holds the lead afterwards. */
     agent_id: string | null;
-    stage: LeadStage;
+    /** Null where it stayed. */
+    stage: LeadStage | null;
+    action: LeadAction | 'open' | null;
+    actor: (typeof ACTOR_ROLES)[number] | null;
+    actor_id: string | null;
+    staff_name: string | null;
+    reason: string | null;
+    slot: JSONColumnType<Slot | null, string | null | undefined>;
     created_at: Generated<string>;
   };
   buyer_links: { token_digest: string; lead_id: string; expires_at: string };
@@ -58,6 +86,7 @@ export interface LeadTables {
     due_at: string;
     reminded: Generated<boolean>;
     done_at: string | null;
+    done_by: string | null;
   };
   messages: OfLead & {
     id: string;

@@ -11,23 +11,35 @@ type NewNote = Omit<Note, 'created_at'>;
 
 export const NEWEST_FIRST = { keys: ['seq'], direction: 'desc' as const };
 
+const agentActor = (column: string): unknown => sql`(
+  select json_build_object('role', 'agent', 'agent_id', id, 'name', name) from agents where id = ${sql.ref(column)})`;
+
 function entriesOf(leadId: unknown, noteText = sql`text`): RawBuilder<TimelineEntry & { seq: number }> {
+  const change = sql`'action', action, 'reason', reason, 'slot', slot`;
   return sql`(
-    select id::text, seq, created_at, json_build_object('type', 'note', 'kind', kind, 'text', ${noteText}) as event
+    select id::text, seq, created_at, ${agentActor('author_id')} as actor,
+      json_build_object('type', 'note', 'kind', kind, 'text', ${noteText}) as event
     from notes where lead_id = ${leadId}
     union all
-    select id::text, seq, started_at, json_build_object('type', 'call', 'outcome', outcome, 'duration_s', duration_s)
+    select id::text, seq, started_at, ${agentActor('agent_id')},
+      json_build_object('type', 'call', 'dialled', reached_switch, 'outcome', outcome, 'duration_s', duration_s)
     from call_logs where lead_id = ${leadId}
     union all
-    select id::text, seq, created_at, json_build_object('type', 'stage', 'stage', stage)
+    select id::text, seq, created_at,
+      case when actor = 'agent' then ${agentActor('actor_id')}
+        when actor is not null then json_build_object('role', actor, 'agent_id', null, 'name', staff_name) end,
+      case when stage is null then json_build_object('type', 'visit', ${change})
+        else json_build_object('type', 'stage', 'stage', stage, ${change}) end
     from stage_changes where lead_id = ${leadId}
     union all
-    select id::text, seq, done_at, json_build_object('type', 'follow_up')
+    select id::text, seq, done_at, ${agentActor('done_by')}, json_build_object('type', 'follow_up')
     from follow_ups where lead_id = ${leadId} and done_at is not null)`;
 }
 
 export function pageTimeline(db: Db, leadId: string, page: PageQuery): Promise<Page<TimelineEntry>> {
-  const entries = db.selectFrom(entriesOf(leadId).as('entries')).select(['id', 'created_at', 'event']);
+  const entries = db
+    .selectFrom(entriesOf(leadId).as('entries'))
+    .select(['id', 'created_at', 'actor', 'event']);
   return fetchPage(entries, NEWEST_FIRST, page);
 }
 
@@ -38,7 +50,7 @@ export async function findLatestEntries(
 ): Promise<(TimelineEntry & { lead_id: string })[]> {
   const shortened = sql`left(text, ${KEPT_CHARACTERS}) || case when length(text) > ${KEPT_CHARACTERS} then '…' else '' end`;
   const { rows } = await sql<TimelineEntry & { lead_id: string }>`
-    select wanted.lead_id, latest.id, latest.created_at, latest.event
+    select wanted.lead_id, latest.id, latest.created_at, latest.actor, latest.event
     from unnest(${leadIds}::uuid[]) as wanted (lead_id), lateral (
       select * from ${entriesOf(sql`wanted.lead_id`, shortened)} as entries order by seq desc limit ${KEPT_ENTRIES}
     ) as latest
@@ -58,4 +70,23 @@ export function insertNoteOnce(db: Db, note: NewNote): Promise<Note> {
 
 export function pageNotes(db: Db, leadId: string, page: PageQuery): Promise<Page<Note>> {
   return fetchPage(db.selectFrom('notes').select(NOTE).where('lead_id', '=', leadId), NEWEST_FIRST, page);
+}
+
+/** When the lead's `nth` latest line was written, of those that set a slot for this agent or, without one, of the buyer's. */
+export async function findLineTime(
+  db: Db,
+  leadId: string,
+  agentId: string | null,
+  nth: number,
+): Promise<string | undefined> {
+  const lines = db.selectFrom('stage_changes').select('created_at').where('lead_id', '=', leadId);
+  const counted = agentId
+    ? lines.where('agent_id', '=', agentId).where('slot', 'is not', null)
+    : lines.where('actor', '=', 'buyer');
+  const [line] = await counted
+    .orderBy('id', 'desc')
+    .offset(nth - 1)
+    .limit(1)
+    .execute();
+  return line?.created_at;
 }

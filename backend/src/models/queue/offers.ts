@@ -7,8 +7,8 @@ import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Offer } from '@rel/domain/schemas/offer';
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { clockAt, type Db, fetchPage, hasId, NOW, type Tables, type Trx } from '../../database';
+import { IS_FIXED_VISIT } from '../leads';
 import { openToAgent, PROJECT_BRIEF } from '../projects';
-import { IS_FIXED_VISIT } from './passes';
 
 export type OfferRow = Selectable<Tables['offers']>;
 type Visit = Slot & Point & { project_id: string; project_name: string };

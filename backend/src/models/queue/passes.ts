@@ -1,8 +1,10 @@
 import type { Point } from '@rel/domain/rules/geo';
 import type { SkipReason, WaitReason } from '@rel/domain/rules/queue';
 import type { Traffic } from '@rel/domain/rules/traffic';
+import type { BusyTime } from '@rel/domain/rules/visits';
 import { type RawBuilder, sql } from 'kysely';
 import { type Db, NOW, type Trx } from '../../database';
+import { IS_FIXED_VISIT } from '../leads';
 import { IS_OFF_HOURS } from './offerHours';
 
 /** Agents who hold an offer or are off hours are read, and so named in a trail, only from this many places at the front. */
@@ -55,7 +57,7 @@ export interface Candidate extends Point {
   /** Within the front of the queue that was asked for, rather than only a recheck from further back. */
   at_front: boolean;
   recheck: boolean;
-  visits: { project_id: string; starts_ms: number; ends_ms: number }[] | null;
+  visits: BusyTime[] | null;
 }
 
 export interface Skip {
@@ -79,9 +81,6 @@ const epochMs = (column: string): unknown => sql`(date_part('epoch', ${sql.ref(c
 
 /** For a query on `agents`. A subquery, unlike `exists`, is never planned as a scan of all offers. */
 export const HAS_OFFER = sql<boolean>`((select true from offers where agent_id = agents.id and state = 'pending') is not null)`;
-
-/** For a query on `leads`. */
-export const IS_FIXED_VISIT = sql<boolean>`(leads.stage = 'locked' and not leads.all_day)`;
 
 /**
  * `offset 0`, here and below, forces a lookup by id. A plan made while a table is young scans it, and is

@@ -17,7 +17,8 @@ import {
 import { type InvoiceRow, listInvoices, updateInvoice } from '../../models/billing/invoices';
 import { isInOpenRun } from '../../models/billing/runs';
 import { lockAgent } from '../accounts';
-import { type LeadRow, reasonForAgent } from '../leads';
+import { lockClaim } from '../buyers';
+import { findLeadRow, isClaimGone, type LeadRow, reasonForAgent, transitionLead } from '../leads';
 import { requireProjectRow } from '../projects';
 import { describeOpsBooking } from './bookingViews';
 
@@ -39,6 +40,7 @@ export async function openBooking(
   trx: Trx,
   lead: LeadRow & { agent_id: string },
   unit_value: number,
+  unit_number: string | null = null,
 ): Promise<BookingRow> {
   const { commission_bp } = await requireProjectRow(trx, lead.project_id);
   const commission = computeCommission(unit_value, commission_bp);
@@ -46,6 +48,7 @@ export async function openBooking(
     lead_id: lead.id,
     agent_id: lead.agent_id,
     unit_value,
+    unit_number,
     commission_bp,
     commission,
   });
@@ -146,8 +149,17 @@ export async function cancelLockedBooking(
   await emit(trx, 'booking.cancelled', { booking });
 }
 
-export function cancelBooking(ctx: Context, id: string, reason: string): Promise<OpsBooking> {
-  return changeAsStaff(ctx, id, async (trx, booking) =>
-    cancelLockedBooking(trx, booking, await reasonForAgent(trx, booking.lead_id, reason)),
-  );
+/** Its lead goes back to follow-up, unless the buyer has since moved on at that project. */
+export async function cancelBooking(ctx: Context, id: string, typed: string): Promise<OpsBooking> {
+  await transact(ctx, async (trx) => {
+    const { agent_id, lead_id } = orNotFound(await findBooking(trx, id, {}), 'Booking');
+    await lockClaim(trx, orNotFound(await findLeadRow(trx, lead_id), 'Lead'), agent_id);
+    const lead = orNotFound(await lockRow(trx, 'leads', lead_id), 'Lead');
+    const reason = await reasonForAgent(trx, lead_id, typed);
+    await cancelLockedBooking(trx, await lockBooking(trx, id), reason);
+    if (await isClaimGone(trx, lead))
+      await transitionLead(trx, lead, 'unbook_and_close', { by: 'staff' }, { lost_reason: reason });
+    else await transitionLead(trx, lead, 'unbook', { by: 'staff' }, { reason });
+  });
+  return describeOpsBooking(ctx, id);
 }

@@ -23,7 +23,9 @@ export { importEnquiries, listImportSources } from './enquiryImport';
 export type { BuyerEvents } from './events';
 export { listBuyers, showBuyer } from './readiness';
 export {
+  acceptedOn,
   decideRegistration,
+  extendRegistration,
   hasLeadInWindow,
   listOwnRegistrations,
   listRegistrations,

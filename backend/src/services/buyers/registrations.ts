@@ -8,7 +8,12 @@ import type {
 import { conflict, invalid, orNotFound, TooManyRequests, unauthorized } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/rules/hiddenPhones';
 import { addDays, DAY, istDay, istInstant, later, millis, SECOND } from '@rel/domain/rules/ist';
-import { DUPLICATE_DAYS, PENDING_DAYS, REGISTRATIONS_A_DAY } from '@rel/domain/rules/registrations';
+import {
+  DUPLICATE_DAYS,
+  PENDING_DAYS,
+  REGISTRATIONS_A_DAY,
+  VALID_DAYS,
+} from '@rel/domain/rules/registrations';
 import { maskAllBut } from '@rel/domain/rules/text';
 import type { Page } from '@rel/domain/schemas/fields';
 import type { Context } from '../../context';
@@ -23,6 +28,7 @@ import {
   pageRegistrations,
   pageRegistrationsOf,
   readRegistration,
+  readRegistrationOfLead,
   type RegistrationRow,
   type SealedRegistration,
 } from '../../models/buyers/registrations';
@@ -84,6 +90,8 @@ export function registerClient(
     await lockVerifiedProject(trx, project_id);
     const { holder, agent, now } = await lockClaim(trx, claim, agent_id);
     if (agent?.status !== 'active') throw unauthorized();
+    if (agent.phone === buyer_phone)
+      throw invalid('buyer_phone', "This is your own number. Enter your client's");
     if (expected_visit < istDay(now)) throw invalid('expected_visit', 'Choose today or a later day');
     await checkDailyLimit(trx, agent_id, now);
 
@@ -126,4 +134,28 @@ export function markDuplicate(trx: Trx, id: string): Promise<void> {
 
 export function rejectRegistration(ctx: Context, id: string): Promise<StaffRegistration> {
   return decideRegistration(ctx, id, (trx) => markDuplicate(trx, id));
+}
+
+export function acceptedOn(now: string): Pick<RegistrationRow, 'state' | 'valid_until' | 'lapses_at'> {
+  const valid_until = addDays(istDay(now), VALID_DAYS);
+  return { state: 'accepted', valid_until, lapses_at: istInstant(addDays(valid_until, 1)) };
+}
+
+/** Registers an accepted client at the project of `lead` too. The caller has locked that claim, and found it free. */
+export async function extendRegistration(
+  trx: Trx,
+  fromLeadId: string,
+  lead: Claim & { id: string; visit_slot_start: string },
+  now: string,
+): Promise<void> {
+  const { agent_id, buyer_name, phone_sealed, phone_digest } = await readRegistrationOfLead(trx, fromLeadId);
+  await checkDailyLimit(trx, agent_id, now);
+  const { id } = await insertRegistration(trx, {
+    ...{ agent_id, buyer_name, phone_sealed, phone_digest },
+    ...acceptedOn(now),
+    project_id: lead.project_id,
+    expected_visit: istDay(lead.visit_slot_start),
+    lead_id: lead.id,
+  });
+  await emit(trx, 'registration.submitted', { registration: await readRegistration(trx, id) });
 }

@@ -4,13 +4,13 @@ import { deletePoints, insertPoints, type LedgerRow } from '../../models/leaderb
 
 const POINTS = { visit_done: 10, booked: 100 };
 
-/** A lead earns for each event once, however often it happens. */
+/** A lead earns an agent points for each event once, however often it happens. */
 export async function awardPoints(trx: Trx, earned: Omit<LedgerRow, 'points'>): Promise<void> {
   await insertPoints(trx, { ...earned, points: POINTS[earned.event] });
   await emit(trx, 'points.changed', earned);
 }
 
-export async function revokeBookingPoints(trx: Trx, leadId: string): Promise<void> {
-  const agent_id = await deletePoints(trx, leadId, 'booked');
-  if (agent_id) await emit(trx, 'points.changed', { agent_id });
+export async function revokePoints(trx: Trx, earned: Omit<LedgerRow, 'points'>): Promise<void> {
+  await deletePoints(trx, earned);
+  await emit(trx, 'points.changed', earned);
 }

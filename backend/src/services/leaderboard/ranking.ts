@@ -42,7 +42,9 @@ export async function showLeaderboard(
   const ranked = (row: LeaderboardRow): Score => ({
     ...row,
     month,
-    rank: counts.reduce((rank, { points, agents }) => (points > row.points ? rank + agents : rank), 1),
+    rank: row.points
+      ? counts.reduce((rank, { points, agents }) => (points > row.points ? rank + agents : rank), 1)
+      : null,
   });
   return {
     items: rows.map(ranked),

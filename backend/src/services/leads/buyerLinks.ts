@@ -9,7 +9,6 @@ import {
   deleteBuyerLinks,
   findBuyerContact,
   findBuyerLink,
-  findLinkExpiries,
   insertBuyerLink,
 } from '../../models/leads/buyerLinks';
 import { deleteUnsentTexts } from '../accounts';
@@ -42,12 +41,6 @@ export async function issueBuyerLink(trx: Trx, lead_id: string, now: string): Pr
 export async function revokeBuyerLinks(trx: Trx, leadIds: string[]): Promise<void> {
   await deleteBuyerLinks(trx, leadIds);
   await deleteUnsentTexts(trx, leadIds);
-}
-
-/** When the buyer was sent their `nth` latest link to this lead. */
-export async function linkSentAt(trx: Trx, leadId: string, nth: number): Promise<string | undefined> {
-  const expiry = (await findLinkExpiries(trx, leadId, nth))[nth - 1];
-  return expiry && later(expiry, -LINK_LIFE);
 }
 
 export async function identifyBuyer(ctx: Context, token: string): Promise<{ lead_id: string }> {

@@ -52,10 +52,14 @@ export async function connectCall(
   );
   if (agent?.status !== 'active' || !dial_target) throw notFound('Call');
   const grantedSince = later(await readClock(db), -DIAL_WITHIN);
-  const call = orNotFound(
-    await claimWaitingCall(db, { agent_id: agent.id, dial_target }, grantedSince),
-    'Call',
-  );
+  const call = await transact(ctx, async (trx) => {
+    const claimed = orNotFound(
+      await claimWaitingCall(trx, { agent_id: agent.id, dial_target }, grantedSince),
+      'Call',
+    );
+    await emit(trx, 'call.updated', claimed);
+    return claimed;
+  });
   return {
     id: call.id,
     connect_to: ctx.vault.open((await findBuyerContact(db, call.lead_id)).phone_sealed),

@@ -1,5 +1,5 @@
 import type { ProjectCardDraft } from '@rel/domain/api/catalogue';
-import { conflict, orNotFound, unauthorized } from '@rel/domain/failure';
+import { conflict, orNotFound } from '@rel/domain/failure';
 import { hidePhones } from '@rel/domain/rules/hiddenPhones';
 import { HOUR, later, SECOND } from '@rel/domain/rules/ist';
 import type { Message, MessageDraft } from '@rel/domain/schemas/leadWork';
@@ -78,7 +78,7 @@ export function sendProjectCard(ctx: Context, own: OwnLead, draft: ProjectCardDr
 export function writeToAgent(ctx: Context, leadId: string, { id, text }: MessageDraft): Promise<Message> {
   return transact(ctx, async (trx) => {
     const lead = await lockRow(trx, 'leads', leadId);
-    if (!lead?.agent_id) throw unauthorized('This link no longer works');
+    if (!lead?.agent_id) throw conflict('WRONG_STAGE', 'You can chat once your visit has an agent');
     const phone = await openBuyerPhone(trx, leadId);
     return post(
       trx,

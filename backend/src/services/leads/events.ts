@@ -15,7 +15,13 @@ export interface LeadEvents extends Record<
 > {
   'lead.opened': LeadChange;
   'lead.phone_corrected': { lead: LeadRow };
-  'lead.needs_changed': { lead: LeadRow };
+  'lead.client_edited': { lead: LeadRow };
+  'visit.code_refused': { agent_id: string };
+  'visit.soon': { lead: LeadRow };
+  /** Its slot is over, and it has no outcome. */
+  'visit.overdue': { lead: LeadRow };
+  /** The buyer has not read the agent's message. */
+  'messages.unread_by_buyer': { lead: LeadRow };
   'note.added': { agent_id: string };
   'call.updated': { agent_id: string };
   'follow_up.updated': { agent_id: string };

@@ -1,9 +1,8 @@
 import { conflict, invalid, notFound } from '@rel/domain/failure';
 import { DAY, later } from '@rel/domain/rules/ist';
 import { LEAD_CLOSED_MESSAGE } from '@rel/domain/rules/leadWork';
-import type { Slot } from '@rel/domain/rules/queue';
 import { isHeld } from '@rel/domain/rules/stages';
-import { lockRow, readClock, type Trx } from '../../database';
+import { lockRow, type Trx } from '../../database';
 import type { LeadRow } from '../../models/leads/leads';
 import { hasWithdrawnConsent } from '../accounts';
 
@@ -35,12 +34,8 @@ export function requireUpcoming(field: string, at: string, now: string): void {
   if (at > later(now, 366 * DAY)) throw invalid(field, 'Choose a time within a year');
 }
 
-export async function checkSlot(
-  trx: Trx,
-  { visit_slot_start: start, visit_slot_end: end }: Slot,
-): Promise<void> {
-  if (start <= (await readClock(trx))) throw invalid('visit_slot_start', 'Choose a time in the future');
-  if (end <= start) throw invalid('visit_slot_end', 'The visit must end after it starts');
+export function requireOwnClient({ source }: LeadRow, refusal: string): void {
+  if (source !== 'agent_own') throw conflict('NOT_OWN_CLIENT', refusal);
 }
 
 export async function requireConsent(trx: Trx, leadId: string): Promise<void> {

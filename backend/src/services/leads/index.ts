@@ -10,30 +10,33 @@ export { failWaitingCall, findWaitingCalls } from '../../models/leads/calls';
 export { listHeldLeads, listLeadsEverHeld, redactLeads } from '../../models/leads/erasure';
 export {
   findLead,
+  findLeadRow,
   type LeadRow,
   listAgentsOfBuyer,
   listLeadsOfBuyer,
   updateOfferedBudget,
 } from '../../models/leads/leads';
+export { countLeadsSince, isClaimGone, listHoldersOfBuyer } from '../../models/leads/visits';
 export {
   identifyBuyer,
   issueBuyerLink,
-  linkSentAt,
   openBuyerPhone,
   reasonForAgent,
   revokeBuyerLinks,
 } from './buyerLinks';
+export { askAboutVisit, describeVisit, showChatToBuyer } from './buyerPage';
 export { connectCall, endCall, giveUpOnCalls, grantCall } from './calls';
 export { readChatThrough, sendProjectCard, writeToAgent, writeToBuyer } from './chat';
 export type { LeadChange, LeadEvents } from './events';
 export { changeFollowUp, scheduleFollowUp } from './followUps';
-export { checkSlot, type OwnLead } from './guards';
+export { lockOpenLead, lockOwnLead, type OwnLead, requireOwnClient } from './guards';
 export { addNote } from './notes';
-export { changeOwnLead, fillInNeeds, moveVisit } from './progress';
+export { changeOwnLead, fillInNeeds, moveVisit, renameClient } from './progress';
+export { alertBuyers, promptVisits, trackUnreadByBuyer } from './prompts';
+export { confirmVisit, markVisitDone } from './proof';
 export {
   describeLead,
   describeOwnLead,
-  describeVisit,
   listCalls,
   listFollowUps,
   listMessages,
@@ -44,6 +47,15 @@ export {
 } from './reading';
 export { sendReminders } from './reminders';
 export {
+  checkAgentSlot,
+  checkSlot,
+  limitTextsToBuyer,
+  requireFreeSlot,
+  requireRoomForLead,
+  sentSlot,
+} from './slots';
+export {
+  cheapestType,
   estimateFor,
   openLead,
   refusalAt,
@@ -51,3 +63,4 @@ export {
   transitionLead,
   wrongStage,
 } from './transitions';
+export { linkToSlip, renderCalendar, renderSlip } from './visitPapers';

@@ -6,7 +6,7 @@ import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import type { Lead } from '@rel/domain/schemas/lead';
 import type { AgentLead, OfflineLead } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../../context';
-import { type Db, readClock } from '../../database';
+import type { Db } from '../../database';
 import { findAgentLead, leadExists, pageHeldLeads } from '../../models/leads/agentLeads';
 import { pageCalls } from '../../models/leads/calls';
 import { findPendingFollowUps, pageFollowUps } from '../../models/leads/followUps';
@@ -60,22 +60,10 @@ export async function listOfflineLeads(
 
 export function searchAllLeads(
   { db, vault }: Context,
-  { q, ...page }: StaffLeadsQuery,
+  { q, show, ...page }: StaffLeadsQuery,
 ): Promise<Reply<'GET /ops/leads'>> {
   const phone = q && toE164(q);
-  return pageAllLeads(db, phone ? { phone_digest: vault.digest(phone) } : { words: q }, page);
-}
-
-export async function describeVisit({ db }: Context, leadId: string): Promise<Reply<'GET /buyer/visit'>> {
-  const { project, visit_slot_start, visit_slot_end, all_day } = await describeLead(db, leadId);
-  return {
-    project_name: project.name,
-    locality: project.locality,
-    visit_slot_start,
-    visit_slot_end,
-    all_day,
-    server_time: await readClock(db),
-  };
+  return pageAllLeads(db, phone ? { show, phone_digest: vault.digest(phone) } : { show, words: q }, page);
 }
 
 export async function describeLead(db: Db, id: string): Promise<Lead> {

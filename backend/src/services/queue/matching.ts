@@ -1,4 +1,5 @@
 import { MAX_DRIVE_MINUTES, type SkipReason, type WaitReason } from '@rel/domain/rules/queue';
+import { clashes } from '@rel/domain/rules/visits';
 import type { Candidate, DueLead, QueueView, Skip } from '../../models/queue/passes';
 import type { Drive, DriveTimes, Trip } from './driveTimes';
 
@@ -26,13 +27,8 @@ export interface Plan {
   tooShallow: boolean;
 }
 
-function clashes({ visits }: Candidate, lead: DueLead): boolean {
-  return (visits ?? []).some(
-    (visit) =>
-      visit.project_id !== lead.project.id &&
-      visit.starts_ms < lead.ends_ms &&
-      lead.starts_ms < visit.ends_ms,
-  );
+function hasClash({ visits }: Candidate, { project, starts_ms, ends_ms }: DueLead): boolean {
+  return (visits ?? []).some((visit) => clashes(visit, { project_id: project.id, starts_ms, ends_ms }));
 }
 
 /** `whole` is true when the city has no other free agent. */
@@ -74,7 +70,7 @@ export function planOffers(
       if (barred.has(agent.id)) walk.reasons.add('already_offered');
       else if (agent.off_hours) skip(agent, 'off_hours');
       else if (agent.busy || taken.has(agent) || unavailable.has(agent.id)) skip(agent, 'busy');
-      else if (clashes(agent, lead)) skip(agent, 'clash');
+      else if (hasClash(agent, lead)) skip(agent, 'clash');
       else {
         const drive = times.lookUp({ from: agent, to: lead.project });
         if (!drive) untimed.push(agent);

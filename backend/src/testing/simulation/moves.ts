@@ -8,6 +8,7 @@ import { advanceLead } from '../../workflows/advanceLead';
 import * as ops from '../../workflows/staffLeadActions';
 import { setSuspension } from '../../workflows/suspendAgent';
 import { addLockedLead } from '../fixtures';
+import { doneWithCode } from '../leads';
 
 const MAX_OPEN_LEADS = 14;
 
@@ -135,12 +136,12 @@ export function movesOf(world) {
     visitDone: [
       2,
       () => held().filter(({ visited }) => !visited),
-      (lead) => {
+      async (lead) => {
         lead.visited = true;
         return advanceLead(
           world.service.ctx,
           { id: lead.id, agent_id: lead.owner.id },
-          { stage: 'visit_done' },
+          await doneWithCode(world.service, lead),
         );
       },
     ],

@@ -18,7 +18,9 @@ function ScoreRow({ score, mine }: { score: Score; mine: boolean }): ReactElemen
     <View {...(mine && { role: 'group', 'aria-label': 'Your place' })}>
       <Card style={[styles.row, mine && { backgroundColor: primaryTint }]}>
         <Row>
-          <Text variant="titleMedium" bold tone="primary" style={styles.rank}>{`#${score.rank}`}</Text>
+          <Text variant="titleMedium" bold tone="primary" style={styles.rank}>
+            {score.rank ? `#${score.rank}` : '–'}
+          </Text>
           <View style={styles.name}>
             <Text variant="titleSmall" numberOfLines={2}>
               {mine ? 'You' : score.name}
