@@ -86,7 +86,7 @@ export const leadSubscribers: Subscribers<LeadEvents> = {
   'lead.opened': [
     ...changed,
     async (trx, event) => {
-      if (event.lead.source !== 'platform' || event.lead.code_required) return;
+      if (event.lead.source !== 'platform' || !trx.ctx.staffRequest) return;
       await logged('Booked')(trx, event);
       await tellOwner('visit_added')(trx, event);
     },

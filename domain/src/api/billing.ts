@@ -44,6 +44,7 @@ export const bookingSchema = z.object({
   id,
   lead_id: id,
   unit_value: z.int(),
+  unit_number: z.string().nullable(),
   commission_pct: z.number().describe("The project's rate on the day of booking"),
   commission: z.int(),
   stage: z.enum(BOOKING_STAGES),
