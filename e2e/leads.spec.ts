@@ -70,7 +70,7 @@ test('check 1: a fresh account sees the empty message, and leads then arrive in 
     },
   });
   await service.admin.api('POST /ops/registrations/{id}/accept', { params: { id } });
-  await expect(card(page, 'Meera')).toContainText(/Sample Heights.*Locked.*No follow-up set/);
+  await expect(card(page, 'Meera')).toContainText(/Sample Heights.*Visit booked.*No follow-up set/);
   await expect(card(page, 'ಕಾವ್ಯ')).toBeVisible();
   await expectAccessible(page, 'leads-list');
   await page.getByRole('searchbox').fill('lakeside');
@@ -82,7 +82,7 @@ test('check 1: a fresh account sees the empty message, and leads then arrive in 
   await expect(card(page, 'Arjun')).toContainText('Lost');
 
   await tab(page, 'Own clients').click();
-  const farah = card(page, 'Farah.*Locked');
+  const farah = card(page, 'Farah.*Visit booked');
   await expect(farah).toBeVisible();
   await expectAccessible(page, 'leads-own');
   await farah.click();
@@ -274,10 +274,10 @@ test('agent, buyer and operations see one chat, with markup as text and numbers 
 
   const start = istInstant(addDays(istDay(await service.clock.now()), 3), '17:00');
   await on(agent, lead)('PUT /slot', { visit_slot_start: start, visit_slot_end: later(start, 2 * HOUR) });
-  await expect(web.getByText('Your visit to')).toContainText('5 pm – 7 pm');
+  await expect(web.getByText('5 pm – 7 pm')).toBeVisible();
 
   await on(agent, lead)('POST /stage', { stage: 'lost', reason: 'Sample' });
-  await expect(web.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
+  await expect(web.getByText('This visit is cancelled')).toBeVisible();
 });
 
 test('a long chat is read back to its start, and closes when the lead is released', async ({

@@ -1,4 +1,4 @@
-import { addAgent, addLockedLead } from '../backend/src/testing/fixtures';
+import { addAgent, addLockedLead, slotIn } from '../backend/src/testing/fixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
 
 // The service runs in this process. At 18:29:59 UTC it is in the next month already, and the phone is not.
@@ -80,7 +80,7 @@ test('check 12: the month rolls over at 18:30:00 UTC, and the last one is kept',
     [agent, ['visit_done', 'booked']],
     [rival, ['visit_done']],
   ]) {
-    const { id } = await addLockedLead(service, worker);
+    const { id } = await addLockedLead(service, worker, await slotIn(service, 0));
     for (const stage of stages)
       await worker.api('POST /leads/{id}/stage', { params: { id }, body: { stage, unit_value: 5_000_000 } });
   }

@@ -13,7 +13,7 @@ import {
   WHITEFIELD,
 } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
-import { buyerOf, CALL_SETTINGS, note, on, switchAt } from '../testing/leads';
+import { addOwnClient, buyerOf, CALL_SETTINGS, codeOf, note, on, switchAt } from '../testing/leads';
 import { readPdf } from '../testing/pdfText';
 import { switchOn } from '../testing/queueFixtures';
 
@@ -40,6 +40,8 @@ async function bodyForAll(text) {
     ...note(text),
     ...(await slotIn(service, 2 * DAY)),
     ...WHITEFIELD,
+    reason: text,
+    first_name: text,
     due_at: later(await service.clock.now(), HOUR),
     stage: 'visit_done',
     budget_max: 9_000_000,
@@ -119,11 +121,23 @@ test("a buyer's number reaches no agent by any route, event, push or PDF, and no
   }
   const last = ['DELETE /me', 'POST /auth/sign-out'];
   const reads = AGENT_ROUTES.filter((key) => key.startsWith('GET'));
-  const writes = AGENT_ROUTES.filter((key) => !reads.includes(key) && !last.includes(key));
+  const handBack = 'POST /leads/{id}/hand-back';
+  const writes = AGENT_ROUTES.filter((key) => ![...reads, ...last, handBack].includes(key));
   await walk(reads.filter((key) => !key.includes('{')));
   await walk(writes);
   await walk(reads);
   await walk(writes.filter((key) => key.includes('_id}')));
+  // These need a lead in a state of its own.
+  const missed = await addLockedLead(service, agent, await slotIn(service, -MINUTE));
+  await ask('POST /leads/{id}/no-show', { params: missed, body: await slotIn(service, 9 * DAY) });
+  const params = await addOwnClient(service, agent, await addProject(service), { phone: PLANTED.own });
+  await ask('POST /leads/{id}/another-project', {
+    params,
+    body: { project_id: (await addProject(service)).id, ...(await slotIn(service, 8 * DAY)) },
+  });
+  await ask('POST /leads/{id}/stage', { params, body: { ...body, stage: 'lost' } });
+  await ask('POST /leads/{id}/reopen', { params, body: {} });
+  await walk([handBack]);
   for (const key of last) await ask(key, {});
   await socket.closed;
 
@@ -180,7 +194,11 @@ test("another agent's lead is 404 on every route and silent on the socket", asyn
   const lead = await addLockedLead(service, owner, {
     buyer: await addBuyer(service, { source: 'agent_own' }),
   });
-  const body = await bodyForAll('Sample');
+  const body = {
+    ...(await bodyForAll('Sample')),
+    project_id: (await addProject(service)).id,
+    visit_code: await codeOf(service, lead),
+  };
   const params = {
     id: lead.id,
     follow_up_id: (await on(owner, lead)('POST /follow-ups', body)).id,
@@ -192,7 +210,8 @@ test("another agent's lead is 404 on every route and silent on the socket", asyn
       key,
       { status: 404, message: 'Lead not found' },
     ]);
-    await owner.api(key, input);
+    // The owner may be refused too, but never as a stranger.
+    await owner.api(key, input).catch(({ status }) => expect([key, status]).toEqual([key, 409]));
   }
 
   // Events keep their order, so by the time this one arrives any stray one has too.

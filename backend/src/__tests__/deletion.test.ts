@@ -11,7 +11,7 @@ import {
 } from '../testing/bookings';
 import { addAgent, addLockedLead, addProject, addVisit, slotIn } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
-import { buyerOf } from '../testing/leads';
+import { buyerOf, doneWithCode } from '../testing/leads';
 import { readPdf } from '../testing/pdfText';
 import { dumpEverything, whereFound } from '../testing/traces';
 
@@ -197,7 +197,8 @@ test('an agency goes with its last member', async () => {
 
 test("a booked buyer's link ends with their agent's account, and a released lead's new link does not", async () => {
   const [agent, successor] = [await addAgent(service), await addAgent(service)];
-  const booked = await addLockedLead(service, agent, { stage: 'visit_done' });
+  const booked = await addLockedLead(service, agent);
+  await move(agent, booked, await doneWithCode(service, booked));
   await move(agent, booked, { stage: 'booked', unit_value: 5_000_000 });
   const devanahalli = { lat: 13.2437, lng: 77.7172 };
   const released = await addLockedLead(service, agent, { project: await addProject(service, devanahalli) });
@@ -220,7 +221,14 @@ test('an agent who registered themself as a client is gone from there too, and o
   const expected_visit = addDays(istDay(await service.clock.now()), 2);
   const register = (buyer_name, buyer_phone) =>
     agent.api('POST /registrations', { body: { buyer_name, buyer_phone, project_id, expected_visit } });
-  const own = await register(self.name, self.phone);
+  // 0.1.0 took an agent's own number, which is now refused.
+  const own = await register(self.name, '+919648205733');
+  const { vault } = service.ctx;
+  await service.db
+    .updateTable('registrations')
+    .set({ phone_sealed: vault.seal(self.phone), phone_digest: vault.digest(self.phone) })
+    .where('id', '=', own.id)
+    .execute();
   const client = await register('Meera (via Ysolde Varnik)', '+919648205732');
   const { lead_id } = await service.admin.api('POST /ops/registrations/{id}/accept', at(own));
   await move(agent, { id: lead_id }, { stage: 'lost', reason: 'Only trying the form' });

@@ -41,13 +41,13 @@ test('every active agent is on the board, and equal points share a rank', async 
     [1, 110, 1],
     [2, 10, 0],
     [2, 10, 0],
-    [4, 0, 0],
-    [4, 0, 0],
-    [4, 0, 0],
+    [null, 0, 0],
+    [null, 0, 0],
+    [null, 0, 0],
   ]);
   expect((await agents[3].api('GET /leaderboard', { query: { limit: 1 } })).me).toMatchObject({
     agent_id: agents[3].id,
-    rank: 4,
+    rank: null,
     month: '2027-01',
   });
 });
@@ -59,8 +59,8 @@ test('February begins at 31 January 18:30 UTC, and a cancellation takes points f
   await service.clock.advance(1000);
   await addAgent(service);
   expect(await board(agent)).toEqual([
-    [1, 0, 0],
-    [1, 0, 0],
+    [null, 0, 0],
+    [null, 0, 0],
   ]);
   expect(await board(agent, { month: '2027-01' })).toEqual([[1, 110, 1]]);
 
@@ -123,7 +123,7 @@ test('an agent has no rank in a month that ended before they joined', async () =
   await service.clock.advance(1000);
   const inFebruary = await addAgent(service);
   const ownRow = async (agent, month) => (await agent.api('GET /leaderboard', { query: { month } })).me;
-  expect(await ownRow(inJanuary, '2027-01')).toMatchObject({ rank: 1, points: 0 });
+  expect(await ownRow(inJanuary, '2027-01')).toMatchObject({ rank: null, points: 0 });
   expect(await ownRow(inFebruary, '2027-01')).toBeNull();
   expect(await ownRow(inFebruary, '2027-02')).toMatchObject({ rank: 1, points: 0 });
 });

@@ -20,10 +20,15 @@ const hire = (phone, form = {}) =>
 test('settings are checked and stored clean, and agents read the regulator number', async () => {
   const agent = await addAgent(service);
   const save = (form) => admin.api('PUT /ops/settings', { body: { ...PLATFORM, ...form } });
-  expect(await agent.api('GET /platform')).toEqual({ legal_name: null, regulator_agent_id: null });
+  expect(await agent.api('GET /platform')).toEqual({
+    legal_name: null,
+    regulator_agent_id: null,
+    operations_phone: null,
+  });
   const ofProject = { regulator_agent_id: 'PRM/KA/RERA/1251/446/PR/190826/008878' };
   expect((await refusal(save(ofProject))).details[0].field).toBe('regulator_agent_id');
-  await save({ legal_name: 'Earlier name' });
+  expect((await refusal(save({ operations_phone: '4567 0000' }))).details[0].field).toBe('operations_phone');
+  await save({ legal_name: 'Earlier name', operations_phone: '080 4567 0000' });
   await save({ regulator_agent_id: ` ${PLATFORM.regulator_agent_id.toLowerCase()}` });
   expect(await admin.api('GET /ops/settings')).toEqual({
     settings: {
@@ -35,7 +40,10 @@ test('settings are checked and stored clean, and agents read the regulator numbe
       version: 2,
     },
   });
-  expect((await agent.api('GET /platform')).regulator_agent_id).toBe(PLATFORM.regulator_agent_id);
+  expect(await agent.api('GET /platform')).toMatchObject({
+    regulator_agent_id: PLATFORM.regulator_agent_id,
+    operations_phone: '+918045670000',
+  });
 });
 
 test('a phone is staff or an agent, never both, and is listed once', async () => {
@@ -144,6 +152,8 @@ test('the front page counts what waits', async () => {
   expect(await admin.api('GET /ops/waiting')).toEqual({
     new_buyers: 1,
     unassigned_leads: 0,
+    buyer_requests: 0,
+    overdue_visits: 0,
     pending_registrations: 1,
     unverified_projects: 1,
     unsigned_agreements: 1,

@@ -52,7 +52,7 @@ describe('being busy', () => {
       visit_pending: true,
       next_due_at: slot.visit_slot_start,
     });
-    await textOf(service, row, 'visit');
+    await textOf(service, row, 'further_visit');
     await switchOn(agent);
     const visit = await addVisit(service, { slot });
     await settle(service);

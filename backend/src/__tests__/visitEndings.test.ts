@@ -58,7 +58,7 @@ describe('handing back', () => {
     await agent.api('PUT /me/taking-leads', { body: { taking_leads: false } });
 
     const next = await nextAgent(row);
-    await textOf(service, row, 'coded_visit', 2);
+    await textOf(service, row, 'visit', 2);
     expect(await buyer.api('GET /buyer/visit')).toMatchObject({
       state: 'planned',
       agent_first_name: 'Meena',
@@ -89,13 +89,13 @@ test('a no-show, once the slot has begun, gets a new time or goes back to the de
   const slot = await slotIn(service, 3 * DAY);
   for (const body of [slot, {}]) expect(await codeFrom(lead('POST /no-show', body))).toBe('VISIT_NOT_DUE');
   const [kept, returned] = [await begun(), await begun()];
-  await textOf(service, kept, 'coded_visit');
+  await textOf(service, kept, 'visit');
   expect(
     (await refusal(on(agent, kept)('POST /no-show', { visit_slot_start: slot.visit_slot_start }))).status,
   ).toBe(400);
   expect(await on(agent, kept)('POST /no-show', slot)).toMatchObject({ ...slot, stage: 'locked' });
   expect(await lastLine(kept)).toEqual(['The buyer did not come: new time set', 'Ravi Sample', null]);
-  await textOf(service, kept, 'coded_visit', 2);
+  await textOf(service, kept, 'visit', 2);
 
   expect(await on(agent, returned)('POST /no-show', {})).toBeNull();
   expect(await trail(returned)).toMatchObject({ agent_id: null, dispatch: { state: 'slot_begun' } });
@@ -103,10 +103,10 @@ test('a no-show, once the slot has begun, gets a new time or goes back to the de
 });
 
 test("staff's new slot moves an accepted visit, and both sides hear of it", async () => {
-  await textOf(service, row, 'coded_visit');
+  await textOf(service, row, 'visit');
   const slot = await slotIn(service, 4 * DAY);
   expect(await ops('new-slot', row, slot)).toMatchObject({ ...slot, stage: 'locked', agent_id: agent.id });
-  await textOf(service, row, 'coded_visit', 2);
+  await textOf(service, row, 'visit', 2);
   expect((await agent.api('GET /me/notices')).items).toMatchObject([
     { title: 'Operations moved a visit of yours', lead_id: row.id },
   ]);
@@ -200,7 +200,7 @@ test('a lost own client is reopened where they were, while the registration is v
   expect(await codeFrom(own('POST /reopen', {}))).toBe('WRONG_STAGE');
   await lose(own);
   expect(await own('POST /reopen', {})).toMatchObject({ stage: 'locked', lost_reason: null });
-  await eventually(() => textsTo(service, client).at(-1)?.kind === 'coded_visit');
+  await eventually(() => textsTo(service, client).at(-1)?.kind === 'visit');
   await own('POST /stage', await doneWithCode(service, client));
   await lose(own);
   expect(await own('POST /reopen', {})).toMatchObject({ stage: 'follow_up', visit_pending: false });

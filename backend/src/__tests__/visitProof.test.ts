@@ -25,7 +25,7 @@ const listed = async (show) =>
 test("the buyer's text and page hold the code, which confirms the visit at any time", async () => {
   const { visit_code } = await (await buyerOf(service, row)).api('GET /buyer/visit');
   expect(visit_code).toMatch(/^\d{4}$/);
-  expect((await textOf(service, row, 'coded_visit')).text).toContain(`code is ${visit_code} for`);
+  expect((await textOf(service, row, 'visit')).text).toContain(`code is ${visit_code} for`);
   const done = await lead('POST /stage', { stage: 'visit_done', visit_code, location: kmAway(2) });
   expect(done).toMatchObject({ stage: 'visit_done', visit_confirmed: true, visit_pending: false });
   expect(done.visit_distance_m / 1000).toBeCloseTo(2, 1);

@@ -78,3 +78,5 @@ insert into stage_changes (lead_id, agent_id, stage, action, actor) select id, a
 
 -- Each agent who really does a lead's visit earns for it.
 alter table points drop constraint points_pkey, add primary key (lead_id, event, agent_id);
+
+alter table platform_settings add operations_phone text not null default '';

@@ -19,6 +19,7 @@ const settingsChanges = comparing<PlatformSettings>({
   'RERA agent number': (settings) => settings.regulator_agent_id,
   'Privacy email': (settings) => settings.privacy_email,
   'Months that buyers are kept': (settings) => settings.retention_months,
+  "Operations' phone": (settings) => settings.operations_phone,
   'Tax rate': (settings) => `${settings.tax_pct}%`,
   'Tax threshold': (settings) => rupees(settings.tax_threshold),
   "Bank's columns": (settings) =>

@@ -6,8 +6,8 @@ import { deleteUnsentTexts, deleteUnsentTextsTo, findAgent, queueText } from '..
 import { findBuyerContact, issueBuyerLink, type LeadChange, type LeadRow } from '../services/leads';
 
 type BuyerText =
-  | 'coded_visit'
   | 'visit'
+  | 'further_visit'
   | 'undated_visit'
   | 'finding_agent'
   | 'needs_time'
@@ -41,7 +41,7 @@ function newsOfVisit({ lead, before }: LeadChange, now: string): BuyerText | und
   if (state === 'done') return undefined;
   // A buyer has just agreed their first time with the desk, and hears once an agent accepts.
   if (state !== 'planned') return before && state;
-  if (lead.visit_slot_end > now) return lead.stage === 'locked' ? 'coded_visit' : 'visit';
+  if (lead.visit_slot_end > now) return lead.stage === 'locked' ? 'visit' : 'further_visit';
   // An own client's expected day can pass before their registration is accepted.
   return before?.stage === 'lost' ? undefined : 'undated_visit';
 }

@@ -6,6 +6,7 @@ import { ApiSocket } from '@rel/domain/client/socket';
 import type { Failure } from '@rel/domain/failure';
 import { SECOND } from '@rel/domain/rules/ist';
 import { randomId } from '@rel/domain/rules/leadWork';
+import type { BuyerRequest } from '@rel/domain/rules/visits';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -29,12 +30,14 @@ interface BuyerChatState {
   thread: Pages<Message>;
   draft: Draft;
   expired: boolean;
+  ask(request: BuyerRequest): Promise<unknown>;
 }
 
 export function useBuyerChat(): BuyerChatState {
   const visit = useApiQuery('GET /buyer/visit');
   const thread = useApiList('GET /buyer/messages');
   const send = useApiMutation('POST /buyer/messages');
+  const ask = useApiMutation('POST /buyer/requests');
   const draft = useDraft(
     (body) => send.mutateAsync({ body }),
     () => randomId(crypto),
@@ -58,5 +61,11 @@ export function useBuyerChat(): BuyerChatState {
     return () => removeEventListener('hashchange', reload);
   }, []);
 
-  return { visit, thread, draft, expired };
+  return {
+    visit,
+    thread,
+    draft,
+    expired,
+    ask: (wanted) => ask.mutateAsync({ body: { request: wanted } }).then(() => visit.refetch()),
+  };
 }

@@ -1,8 +1,8 @@
-import { Box, Button, Stack, Typography } from '@mui/material';
+import { Box, Button, Link, Stack, Typography } from '@mui/material';
 import type { Pages } from '@rel/domain/client/queries';
 import { type Instant, formatIstDateTime } from '@rel/domain/rules/ist';
 import type { Message } from '@rel/domain/schemas/leadWork';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { usePalette } from '../hooks/usePalette';
 import { ProjectCardMessage } from './ProjectCardMessage';
 import { QueryState } from './QueryState';
@@ -11,11 +11,26 @@ interface ChatLogProps {
   thread: Pages<Message>;
   /** Whose messages are aligned to the right. */
   side: Message['sender'];
-  names: Record<Message['sender'], string>;
+  buyerName: string;
   now: Instant;
 }
 
-export function ChatLog({ thread, side, names, now }: ChatLogProps): ReactElement {
+/** A web address, less the punctuation that ends its sentence. */
+const WEB_ADDRESS = /(https?:\/\/[^\s<>]*[^\s<>.,;:!?)'"])/i;
+
+function withLinks(text: string): ReactNode[] {
+  return text.split(WEB_ADDRESS).map((part, index) =>
+    index % 2 ? (
+      <Link key={index} href={part} target="_blank" rel="noopener noreferrer" sx={{ color: 'inherit' }}>
+        {part}
+      </Link>
+    ) : (
+      part
+    ),
+  );
+}
+
+export function ChatLog({ thread, side, buyerName, now }: ChatLogProps): ReactElement {
   const { primaryTint, variant } = usePalette();
   return (
     <QueryState query={thread}>
@@ -34,7 +49,7 @@ export function ChatLog({ thread, side, names, now }: ChatLogProps): ReactElemen
                 Show earlier messages
               </Button>
             )}
-            {[...thread.items].reverse().map(({ id, sender, text, project, created_at }) => (
+            {[...thread.items].reverse().map(({ id, sender, agent_name, text, project, created_at }) => (
               <Box
                 key={id}
                 sx={{
@@ -50,10 +65,13 @@ export function ChatLog({ thread, side, names, now }: ChatLogProps): ReactElemen
                 {project ? (
                   <ProjectCardMessage card={project} />
                 ) : (
-                  <Typography sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{text}</Typography>
+                  <Typography sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
+                    {withLinks(text)}
+                  </Typography>
                 )}
                 <Typography variant="caption" color="textSecondary">
-                  {names[sender]} · {formatIstDateTime(created_at, now)}
+                  {sender === 'buyer' ? buyerName : (agent_name ?? 'Agent')} ·{' '}
+                  {formatIstDateTime(created_at, now)}
                 </Typography>
               </Box>
             ))}

@@ -51,5 +51,7 @@ test.each(TEXT_KINDS)('%s can be registered, and every text of it matches its te
 });
 
 test.each(Object.entries(NAMES))('the project %j is written as %j', (project, written) => {
-  expect(wordText('undated_visit', { project, chat: '' }, SITE)).toContain(`visit to ${written}. Chat`);
+  expect(wordText('undated_visit', { project, code: '1234', chat: '' }, SITE)).toContain(
+    `visit to ${written} has the code`,
+  );
 });

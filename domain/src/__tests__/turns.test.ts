@@ -33,7 +33,7 @@ test.each([
   ],
   [{ outcome: 'accepted', lead_fate: 'held' }, 'Locked to you.'],
   [{ outcome: 'accepted', lead_fate: 'closed' }, 'You accepted it. Operations has since closed it.'],
-  [{ outcome: 'accepted', lead_fate: 'released' }, 'You accepted it. Operations has since released it.'],
+  [{ outcome: 'accepted', lead_fate: 'released' }, 'You accepted it. It has since gone back to the queue.'],
 ])('a turn like %j is explained', (turn, words) => {
   expect(turnExplanation(turn as never)).toBe(words);
 });

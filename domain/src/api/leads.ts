@@ -88,7 +88,7 @@ export const leadRoutes = {
   'GET /leads/open': {
     summary: 'Every open lead with what a phone keeps of it for offline use',
     access: 'agent',
-    shows: ['leads', 'registrations', 'bookings', 'chat', 'timeline'],
+    shows: ['leads', 'registrations', 'bookings', 'chat', 'timeline', 'agents'],
     query: pageQuery,
     reply: pageOf(offlineLeadSchema),
   },

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { BANK_FIELDS } from '../rules/bankFile';
 import { gstin } from '../rules/gst';
 import { MAX_RUPEES } from '../rules/money';
+import { toOfficeNumber } from '../rules/phone';
 import { regulatorIdKind } from '../rules/regulator';
 import { DEFAULT_ROLES, STAFF_ROLES } from '../rules/roles';
 import {
@@ -42,6 +43,15 @@ export const platformSettingsSchema = z.object({
     (number) => (regulatorIdKind(number) ?? 'agent') === 'agent',
     "This is a project's or an application's number, not an agent's",
   ),
+  operations_phone: z
+    .string()
+    .max(100)
+    .refine(
+      (typed) => !typed.trim() || toOfficeNumber(typed),
+      'Enter a number with its area code, such as 080 4567 0000',
+    )
+    .overwrite((typed) => toOfficeNumber(typed) ?? '')
+    .describe('Buyers and agents are told to call it. Empty for none'),
   tax_pct: z
     .number()
     .min(0, 'Use zero or more')
@@ -68,8 +78,9 @@ export const platformSettingsSchema = z.object({
 
 export type PlatformSettings = z.output<typeof platformSettingsSchema>;
 
-/** The payout and privacy settings stay as they are when they are left out. */
+/** The phone, payout and privacy settings stay as they are when they are left out. */
 const settingsChange = platformSettingsSchema.partial({
+  operations_phone: true,
   tax_pct: true,
   tax_threshold: true,
   bank_columns: true,
@@ -122,6 +133,8 @@ export type StaffLogEntry = z.output<typeof logEntrySchema>;
 const waitingSchema = z.object({
   new_buyers: z.int(),
   unassigned_leads: z.int(),
+  buyer_requests: z.int(),
+  overdue_visits: z.int(),
   pending_registrations: z.int(),
   unverified_projects: z.int(),
   unsigned_agreements: z.int(),
@@ -140,10 +153,14 @@ export const staffRoutes = {
     reply: waitingSchema,
   },
   'GET /platform': {
-    summary: "The platform's name and the regulator agent number that agents work under",
+    summary: "The platform's name, its phone, and the regulator agent number that agents work under",
     access: 'agent',
     shows: ['settings'],
-    reply: z.object({ legal_name: z.string().nullable(), regulator_agent_id: z.string().nullable() }),
+    reply: z.object({
+      legal_name: z.string().nullable(),
+      regulator_agent_id: z.string().nullable(),
+      operations_phone: z.string().nullable(),
+    }),
   },
   'GET /ops/settings': {
     summary: "The platform's settings, or null until they are filled in",

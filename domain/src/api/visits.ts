@@ -26,7 +26,11 @@ const buyerVisitSchema = slotEntry.extend({
   regulator_id: z.string(),
   photo: z.string().nullable().describe('A path on this server'),
   site: point,
-  platform: z.object({ legal_name: z.string().nullable(), regulator_agent_id: z.string().nullable() }),
+  platform: z.object({
+    legal_name: z.string().nullable(),
+    regulator_agent_id: z.string().nullable(),
+    operations_phone: z.string().nullable(),
+  }),
   calendar_url: z.string(),
   server_time: instant,
 });
@@ -34,7 +38,7 @@ export type BuyerVisit = z.output<typeof buyerVisitSchema>;
 
 const slipLink = {
   summary: "A link, good for an hour, to the visit slip for the developer's desk",
-  shows: [],
+
   reply: z.object({ url: z.string() }),
 };
 
@@ -67,17 +71,24 @@ export const visitRoutes = {
     reply: agentLeadSchema,
     status: 201,
   },
-  'GET /leads/{id}/slip': { ...slipLink, access: 'agent' },
-  'GET /ops/leads/{id}/slip': { ...slipLink, access: 'staff' },
+  'GET /leads/{id}/slip': { ...slipLink, access: 'agent', shows: ['leads'] },
+  'GET /ops/leads/{id}/slip': {
+    ...slipLink,
+    access: 'staff',
+    roles: ['pre-sales', 'dispatch', 'finance'],
+    shows: ['leads'],
+  },
   'GET /slips/{id}': { summary: 'A visit slip, as a web page', access: 'signed_link', reply: 'raw' },
   'POST /ops/leads/{id}/confirm-visit': {
     summary: "Record on staff's word that the visit took place; 409 VISIT_NOT_DUE",
     access: 'staff',
+    roles: ['dispatch'],
     reply: leadSchema,
   },
   'GET /ops/buyers/{id}/agents': {
     summary: 'The agents who hold an open lead for this buyer, to whose day a visit can be added',
     access: 'staff',
+    roles: ['pre-sales'],
     shows: ['leads', 'agents'],
     reply: z.object({
       agents: z.array(z.object({ id, name: z.string(), project_names: z.array(z.string()) })),

@@ -19,3 +19,8 @@ export function distanceKm(from: Point, to: Point): number {
 export function approxDriveMinutes(from: Point, to: Point): number {
   return Math.ceil((distanceKm(from, to) / STRAIGHT_LINE_KMH) * 60);
 }
+
+/** Directions from wherever the reader is. A phone opens it in its maps app. */
+export function directionsUrl({ lat, lng }: Point): string {
+  return `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;
+}

@@ -13,13 +13,12 @@ export const TEXTS = {
     wording: '{code} is your Real Estate Lead code. It lasts five minutes. Never share it.',
     validity: 5 * MINUTE,
   },
-  coded_visit: {
+  visit: {
     label: "A buyer's visit, with its code",
-    wording:
-      'Your Real Estate Lead visit code is {code_and_time} at {project}. Give it to your agent at the site. Details: {chat}',
+    wording: 'Your Real Estate Lead visit code is {code_and_time} at {project}. Give it at the site: {chat}',
     validity: DAY,
   },
-  visit: {
+  further_visit: {
     label: "A buyer's further visit",
     wording: 'Your visit to {project} is on {when}. Chat with your Real Estate Lead agent: {chat}',
     validity: DAY,
@@ -31,8 +30,7 @@ export const TEXTS = {
   },
   finding_agent: {
     label: "A buyer's visit that waits for an agent",
-    wording:
-      'Your visit to {project} is on {when}. Real Estate Lead is finding your agent and will text you: {chat}',
+    wording: 'Your visit to {project} is on {when}. Real Estate Lead is finding your agent : {chat}',
     validity: DAY,
   },
   needs_time: {
@@ -42,14 +40,12 @@ export const TEXTS = {
   },
   cancelled: {
     label: "A buyer's visit is cancelled",
-    wording:
-      'Your visit to {project} on {when} is cancelled. To plan another, contact Real Estate Lead: {chat}',
+    wording: 'Your visit to {project} on {when} is cancelled. Details from Real Estate Lead: {chat}',
     validity: DAY,
   },
   reminder: {
     label: "A buyer's visit is coming up",
-    wording:
-      'Reminder from Real Estate Lead: your visit to {project} is on {when}. Directions and details: {chat}',
+    wording: 'Reminder from Real Estate Lead: your visit to {project} is on {when}. Directions: {chat}',
     // One that waited any longer could arrive at night.
     validity: 30 * MINUTE,
   },

@@ -11,7 +11,7 @@ const FATES: Record<LeadFate, string> = {
   booked: 'You accepted it, and the buyer booked.',
   lost: 'You accepted it, and later marked it lost.',
   closed: 'You accepted it. Operations has since closed it.',
-  released: 'You accepted it. Operations has since released it.',
+  released: 'You accepted it. It has since gone back to the queue.',
 };
 
 export const SKIPPED: Status = { label: 'Skipped', tone: 'neutral' };

@@ -7,7 +7,7 @@ export interface SlipFacts {
   /** An own client's full name. */
   registered_name: string | null;
   agent_name: string | null;
-  platform: { legal_name: string | null; regulator_agent_id: string | null };
+  platform: { legal_name: string | null; regulator_agent_id: string | null; operations_phone: string | null };
 }
 
 const dateAndTime = (at: Instant): string => `${formatIstDate(at)}, ${formatIstTime(at)}`;
@@ -38,6 +38,7 @@ export function slipLines({
     ['Agent', agent_name],
     ['Channel partner', platform.legal_name ?? 'Real Estate Lead'],
     ["Channel partner's RERA number", platform.regulator_agent_id ?? 'Not on record'],
+    ["Channel partner's phone", platform.operations_phone],
   ];
   return lines.filter((line): line is [string, string] => line[1] !== null);
 }

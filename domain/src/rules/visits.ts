@@ -69,8 +69,9 @@ export function clashes(a: BusyTime, b: BusyTime): boolean {
   return a.project_id !== b.project_id && a.starts_ms < b.ends_ms && b.starts_ms < a.ends_ms;
 }
 
-export function isNight(at: Instant): boolean {
-  return istClock(at) < MORNING || istClock(at) >= NIGHT;
+/** For a time of day such as "21:30". */
+export function isNightClock(clock: string): boolean {
+  return clock < MORNING || clock >= NIGHT;
 }
 
 /**
@@ -78,7 +79,7 @@ export function isNight(at: Instant): boolean {
  * takes the visits whose reminder would fall in the night.
  */
 export function remindUpTo(now: Instant): string | null {
-  if (isNight(now)) return null;
+  if (isNightClock(istClock(now))) return null;
   const lastChance = istClock(now) >= LAST_REMINDERS;
   return later(lastChance ? istInstant(addDays(istDay(now), 1), MORNING) : now, REMIND_BEFORE);
 }

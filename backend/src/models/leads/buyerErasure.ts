@@ -29,5 +29,6 @@ export async function eraseBuyerFromLeads(trx: Trx, leadIds: string[], rewrite: 
   await trx.deleteFrom('notes').where(hasId('lead_id', leadIds)).execute();
   await trx.deleteFrom('messages').where(hasId('lead_id', leadIds)).execute();
   await rewriteText(trx, ['leads', 'lost_reason'], hasId('id', leadIds), rewrite);
+  await rewriteText(trx, ['stage_changes', 'reason'], hasId('lead_id', leadIds), rewrite);
   await sql`update leads set phone_digest = id::text where ${hasId('id', leadIds)}`.execute(trx);
 }

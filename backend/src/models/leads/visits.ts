@@ -83,7 +83,17 @@ export async function findVisitFacts(
     .executeTakeFirst();
   if (!row) return undefined;
   const { visit_code, regulator_id, agent_name, registered_name, ...lead } = row;
-  const settings = db.selectFrom('platform_settings').select(['legal_name', 'regulator_agent_id']);
-  const platform = (await settings.executeTakeFirst()) ?? { legal_name: null, regulator_agent_id: null };
+  const settings = db
+    .selectFrom('platform_settings')
+    .select([
+      'legal_name',
+      'regulator_agent_id',
+      sql<string | null>`nullif(operations_phone, '')`.as('operations_phone'),
+    ]);
+  const platform = (await settings.executeTakeFirst()) ?? {
+    legal_name: null,
+    regulator_agent_id: null,
+    operations_phone: null,
+  };
   return { lead, visit_code, regulator_id, agent_name, registered_name, platform };
 }

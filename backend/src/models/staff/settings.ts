@@ -6,6 +6,7 @@ const SETTINGS = [
   'address',
   'gstin',
   'regulator_agent_id',
+  'operations_phone',
   'tax_pct',
   'tax_threshold',
   'bank_columns',

@@ -32,6 +32,7 @@ export interface StaffTables {
     address: string;
     gstin: string;
     regulator_agent_id: string;
+    operations_phone: Generated<string>;
     tax_pct: Generated<number>;
     tax_threshold: Generated<number>;
     bank_columns: JSONColumnType<PlatformSettings['bank_columns'], string | undefined>;

@@ -40,8 +40,10 @@ export async function renderSlip({ db }: Context, leadId: string): Promise<strin
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Site visit slip</title>
 <style>${SLIP_STYLE}</style>
+<main>
 <h1>Site visit slip</h1>
 <table>${rows.join('')}</table>
+</main>
 <footer>Signature and stamp of the developer's desk</footer>
 </html>`;
 }

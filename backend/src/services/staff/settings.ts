@@ -11,8 +11,12 @@ export async function showPlatformSettings(ctx: Context): Promise<Reply<'GET /op
 }
 
 export async function showPlatformToAgent(ctx: Context): Promise<Reply<'GET /platform'>> {
-  const { legal_name = null, regulator_agent_id = null } = (await findPlatformSettings(ctx.db)) ?? {};
-  return { legal_name, regulator_agent_id };
+  const {
+    legal_name = null,
+    regulator_agent_id = null,
+    operations_phone,
+  } = (await findPlatformSettings(ctx.db)) ?? {};
+  return { legal_name, regulator_agent_id, operations_phone: operations_phone || null };
 }
 
 export function savePlatformSettings(

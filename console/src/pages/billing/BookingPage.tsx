@@ -32,6 +32,7 @@ function Details({ booking }: { booking: OpsBooking }): ReactElement {
                 {buyer.masked_ref}
               </Link>
             ),
+            Unit: booking.unit_number,
             'Unit value': rupees(booking.unit_value),
             Commission: `${rupees(booking.commission)} (${booking.commission_pct}% × the agent's ${AGENT_SHARE_PCT}%)`,
             ...Object.fromEntries(steps),

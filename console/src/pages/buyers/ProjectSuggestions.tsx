@@ -2,14 +2,13 @@ import { rupeesRange } from '@rel/domain/rules/money';
 import { MAX_AGENTS_COUNTED } from '@rel/domain/rules/buyers';
 import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
-import { FormDialogButton } from '../../components/FormDialogButton';
 import { PagedTable } from '../../components/DataTable';
 import { Section } from '../../components/Page';
 import { PageLink } from '../../components/PageLink';
 import { SearchBox } from '../../components/SearchBox';
-import { SLOT_DEFAULTS, SlotFields, slotForm } from '../../components/SlotFields';
-import { useApiMutation, useApiList } from '../../hooks/useApi';
+import { useApiList } from '../../hooks/useApi';
 import { useSearch } from '../../hooks/useListParams';
+import { BookButton } from '../leads/BookButton';
 
 interface ProjectRef {
   id: string;
@@ -18,22 +17,6 @@ interface ProjectRef {
 
 function projectLink({ id, name }: ProjectRef): ReactElement {
   return <PageLink to={`/projects/${id}`}>{name}</PageLink>;
-}
-
-function BookButton({ buyer, project }: { buyer: PlatformBuyer; project: ProjectRef }): ReactElement {
-  const book = useApiMutation('POST /ops/leads');
-  return (
-    <FormDialogButton
-      label="Book visit"
-      title={`Book a visit at ${project.name}`}
-      successMessage="Visit booked. It now goes to the queue"
-      schema={slotForm}
-      defaults={SLOT_DEFAULTS}
-      send={(slot) => book.mutateAsync({ body: { ...slot, buyer_id: buyer.id, project_id: project.id } })}
-    >
-      {(control) => <SlotFields control={control} />}
-    </FormDialogButton>
-  );
 }
 
 function MatchingProjects({ buyer }: { buyer: PlatformBuyer }): ReactElement {

@@ -1,9 +1,10 @@
 import { Box, Typography } from '@mui/material';
 import { refreshRoutes } from '@rel/domain/client/queries';
 import { formatIstDateTime, formatSlot } from '@rel/domain/rules/ist';
-import { entryTitle } from '@rel/domain/rules/leadWork';
+import { entryActor, entryDetail, entryTitle } from '@rel/domain/rules/leadWork';
 import { rupees, rupeesShort } from '@rel/domain/rules/money';
 import { LEAD_STATUS } from '@rel/domain/rules/stages';
+import { distanceLabel } from '@rel/domain/rules/visits';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
@@ -16,6 +17,8 @@ import { Page, Section } from '../../components/Page';
 import { PageLink } from '../../components/PageLink';
 import { useSocketEvent, useNow, useApiList, useApiQuery } from '../../hooks/useApi';
 import { QueueTrail } from '../queue/QueueTrail';
+import { VisitActions } from './VisitActions';
+import { VisitPill } from './VisitPill';
 
 export function LeadPage(): ReactElement {
   const { id = '' } = useParams();
@@ -33,7 +36,16 @@ export function LeadPage(): ReactElement {
       <QueryState query={query}>
         {({ buyer, project, ...lead }) => (
           <>
-            <Section title="Lead" actions={<Pill {...LEAD_STATUS[lead.stage]} />}>
+            <Section
+              title="Lead"
+              actions={
+                <>
+                  <Pill {...LEAD_STATUS[lead.stage]} />
+                  <VisitPill lead={{ ...lead, buyer, project }} now={now} />
+                  <VisitActions lead={{ ...lead, buyer, project }} now={now} />
+                </>
+              }
+            >
               <DescriptionList
                 items={{
                   Buyer:
@@ -46,6 +58,12 @@ export function LeadPage(): ReactElement {
                   'Looking for': buyer.config_wanted,
                   Project: <PageLink to={`/projects/${project.id}`}>{project.name}</PageLink>,
                   Visit: formatSlot(lead, now),
+                  'Marked done':
+                    lead.visited_at &&
+                    [
+                      formatIstDateTime(lead.visited_at, now),
+                      ...(lead.visit_distance_m === null ? [] : [distanceLabel(lead.visit_distance_m)]),
+                    ].join(', '),
                   Agent: lead.agent_name,
                   'Estimated earning': rupees(lead.est_earning),
                   'Lost because': lead.lost_reason,
@@ -66,17 +84,18 @@ export function LeadPage(): ReactElement {
                     What: (entry) => (
                       <>
                         {entryTitle(entry)}
-                        {entry.event.type === 'note' && (
+                        {entryDetail(entry, now) && (
                           <Typography
                             variant="body2"
                             color="textSecondary"
                             sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}
                           >
-                            {entry.event.text}
+                            {entryDetail(entry, now)}
                           </Typography>
                         )}
                       </>
                     ),
+                    Who: (entry) => entryActor(entry),
                   }}
                 />
               </Section>
@@ -84,7 +103,7 @@ export function LeadPage(): ReactElement {
                 <Typography variant="body2" color="textSecondary">
                   The agent and the buyer are both told that operations can read this.
                 </Typography>
-                <ChatLog thread={thread} side="agent" names={{ buyer: 'Buyer', agent: 'Agent' }} now={now} />
+                <ChatLog thread={thread} side="agent" buyerName="Buyer" now={now} />
               </Section>
             </Box>
           </>

@@ -45,12 +45,12 @@ export function LeadActions({ id, dispatch, releasable }: LeadActionsProps): Rea
       {(state === 'withdrawn' || state === 'unverified') && <LeadActionButton id={id} action="offer-again" />}
       {wasOffered && <LeadActionButton id={id} action="new-round" />}
       {(state === 'offering' || state === 'waiting') && <LeadActionButton id={id} action="withdraw" />}
-      {state && <SlotButton id={id} action="new-slot" />}
+      <SlotButton id={id} action="new-slot" />
       {releasable && <SlotButton id={id} action="release" />}
       <ReasonDialogButton
         label="Close lead"
         title="Close the lead as lost"
-        consequence="Nobody is offered it again, and an agent who holds it is told. This can't be undone."
+        consequence="Nobody is offered it again, and an agent who holds it is told. A buyer who expects a visit is texted that it is cancelled, without the reason."
         shownToAgent
         successMessage="Closed as lost"
         send={(body) => close.mutateAsync({ params: { id }, body })}

@@ -17,14 +17,14 @@ const SLOT_ACTIONS = {
     label: 'New slot',
     title: 'Give the visit a new slot',
     consequence:
-      'Agree the time with the buyer first. Agents who declined or missed it can be asked again, but not one from whom it was released.',
+      'Agree the time with the buyer first, who then gets a text. An agent who holds the lead keeps it. Otherwise those who declined or missed it can be asked again, but not one who has held it.',
     done: 'The visit has its new slot',
   },
   release: {
     label: 'Release',
     title: 'Release the lead to the queue',
     consequence:
-      'Its notes and chat go to the next agent. The present agent loses it, keeps their points, and is not offered it again.',
+      'Its notes and chat go to the next agent. The present agent loses it, with the points for a visit that nobody confirmed, and is not offered it again.',
     done: 'Released to the queue',
   },
 };

@@ -70,7 +70,7 @@ export function trailSteps({ offers, skips }: LeadTrail): TrailStep[] {
 export function dispatchOutcome({ offers, dispatch, agent_name }: LeadTrail): string {
   const holder = offers.find(({ state }) => state === 'pending')?.agent_name;
   if (holder) return `It is being offered to ${holder}`;
-  if (!dispatch) return agent_name ? `${agent_name} has accepted it` : 'It has been closed';
+  if (!dispatch) return agent_name ? `${agent_name} has it` : 'It has been closed';
   if (dispatch.state === 'withdrawn') return 'It stays paused until you offer it again';
   return `Nobody can get it yet. ${dispatch.cause}`;
 }

@@ -14,6 +14,8 @@ const REFETCH_INTERVAL = 30 * SECOND;
 const AREAS: { count: keyof Waiting; label: string; to: string }[] = [
   { count: 'new_buyers', label: 'New enquiries', to: '/buyers' },
   { count: 'unassigned_leads', label: 'Visits with no offer out', to: '/board' },
+  { count: 'buyer_requests', label: "Buyers' requests", to: '/leads?view=requests' },
+  { count: 'overdue_visits', label: 'Visits with no outcome', to: '/leads?view=overdue' },
   { count: 'pending_registrations', label: 'Own clients to decide', to: '/registrations' },
   { count: 'unverified_projects', label: 'Unverified projects', to: '/projects?view=unverified' },
   { count: 'unsigned_agreements', label: 'Agreements to record', to: '/bookings?view=agreement' },

@@ -21,6 +21,7 @@ const EMPTY_SETTINGS = {
   address: '',
   gstin: '',
   regulator_agent_id: '',
+  operations_phone: '',
   ...DEFAULT_TAX_RULE,
   bank_columns: DEFAULT_BANK_COLUMNS,
   privacy_email: null,
@@ -48,26 +49,17 @@ function SettingsForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
   const { form, submission, conflicts, resetTo } = useEditForm({
     schema: settingsForm,
     record: settings ?? EMPTY_SETTINGS,
-    toInput: ({
-      legal_name,
-      address,
-      gstin,
-      regulator_agent_id,
-      tax_pct,
-      tax_threshold,
-      bank_columns,
-      privacy_email,
-      retention_months,
-    }) => ({
-      legal_name,
-      address,
-      gstin,
-      regulator_agent_id,
-      tax_pct: String(tax_pct),
-      tax_threshold: groupDigits(tax_threshold),
-      bank_columns,
-      privacy_email: privacy_email ?? '',
-      retention_months: String(retention_months),
+    toInput: (saved) => ({
+      legal_name: saved.legal_name,
+      address: saved.address,
+      gstin: saved.gstin,
+      regulator_agent_id: saved.regulator_agent_id,
+      operations_phone: saved.operations_phone,
+      tax_pct: String(saved.tax_pct),
+      tax_threshold: groupDigits(saved.tax_threshold),
+      bank_columns: saved.bank_columns,
+      privacy_email: saved.privacy_email ?? '',
+      retention_months: String(saved.retention_months),
     }),
     async send(body): Promise<void> {
       resetTo(await save.mutateAsync({ body }));
@@ -90,6 +82,13 @@ function SettingsForm({ settings }: Reply<'GET /ops/settings'>): ReactElement {
         name="regulator_agent_id"
         label="RERA agent number"
         helperText="Agents work under it, and see it in their profile and on accepted registrations"
+      />
+      <Field
+        control={control}
+        name="operations_phone"
+        label="Operations' phone"
+        type="tel"
+        helperText="Buyers see it on their page, and agents under Help"
       />
       <Typography component="h3" variant="subtitle2">
         Privacy notice
