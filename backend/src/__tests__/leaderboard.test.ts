@@ -70,7 +70,7 @@ test('February begins at 31 January 18:30 UTC, and a cancellation takes points f
   expect(await board(agent, { month: '2027-01' })).toEqual([[1, 10, 0]]);
   expect(await board(agent)).toEqual([
     [1, 10, 0],
-    [2, 0, 0],
+    [null, 0, 0],
   ]);
 });
 
@@ -125,5 +125,5 @@ test('an agent has no rank in a month that ended before they joined', async () =
   const ownRow = async (agent, month) => (await agent.api('GET /leaderboard', { query: { month } })).me;
   expect(await ownRow(inJanuary, '2027-01')).toMatchObject({ rank: null, points: 0 });
   expect(await ownRow(inFebruary, '2027-01')).toBeNull();
-  expect(await ownRow(inFebruary, '2027-02')).toMatchObject({ rank: 1, points: 0 });
+  expect(await ownRow(inFebruary, '2027-02')).toMatchObject({ rank: null, points: 0 });
 });

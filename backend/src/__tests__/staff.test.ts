@@ -33,6 +33,7 @@ test('settings are checked and stored clean, and agents read the regulator numbe
   expect(await admin.api('GET /ops/settings')).toEqual({
     settings: {
       ...PLATFORM,
+      operations_phone: '+918045670000',
       ...DEFAULT_TAX_RULE,
       bank_columns: DEFAULT_BANK_COLUMNS,
       privacy_email: null,
