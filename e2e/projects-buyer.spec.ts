@@ -1,3 +1,4 @@
+import { addPaidInvoice, addSignedBooking, fillInSettings } from '../backend/src/testing/bookings';
 import { addLockedLead } from '../backend/src/testing/fixtures';
 import { buyerOf } from '../backend/src/testing/leads';
 import { PHONE } from './browser';
@@ -100,11 +101,21 @@ const everyWord = (page) =>
     ].join('\n'),
   );
 
-test('Show to buyer leaves no earning on a project screen, also after a restart', async ({
-  service,
-  openApp,
-}) => {
-  const { agent } = await addCatalogue(service);
+function goWithoutLoading(path) {
+  history.pushState(null, '', path);
+  dispatchEvent(new PopStateEvent('popstate'));
+}
+
+test('Show to buyer leaves no earning on any screen, also after a restart', async ({ service, openApp }) => {
+  const { agent, alder } = await addCatalogue(service);
+  await fillInSettings(service);
+  const lead = await addLockedLead(service, agent, { project: alder });
+  const invoice = await addPaidInvoice(
+    service,
+    agent,
+    await addSignedBooking(service, agent, { project: alder }),
+  );
+  const signed = await addSignedBooking(service, agent, { project: alder });
   const page = await openApp(agent, { path: '/projects', viewport: SMALL_PHONE });
   async function expectNothingPrivate(sign) {
     await expect(page.getByText(sign).filter({ visible: true }).first()).toBeVisible();
@@ -136,6 +147,27 @@ test('Show to buyer leaves no earning on a project screen, also after a restart'
   await button(page, 'Compare 2').first().click();
   await expectNothingPrivate('At a glance');
   expect(await everyWord(page)).not.toMatch(/commission/i);
+
+  const screens = {
+    '/': 'Taking leads',
+    '/inbox': 'Invoice paid',
+    '/your-turns': 'Your turns',
+    '/leads': 'Alder Heights',
+    [`/leads/lead-detail?id=${lead.id}`]: 'Budget',
+    '/bookings': 'Hidden for now',
+    [`/bookings/invoice-form?booking_id=${signed.id}`]: 'Hidden for now',
+    [`/bookings/invoice-pdf?id=${invoice.id}`]: 'Hidden for now',
+    '/more/leaderboard': 'points',
+    '/more/agency': 'Hidden for now',
+    '/more/profile': 'Profile',
+  };
+  await page.reload();
+  await expectNothingPrivate('At a glance');
+  for (const [path, sign] of Object.entries(screens)) {
+    await page.evaluate(goWithoutLoading, path);
+    await test.step(path, () => expectNothingPrivate(sign));
+    await expect(page.locator('iframe')).toHaveCount(0);
+  }
 
   await page.goto('/projects');
   await buyerSwitch(page).click();
