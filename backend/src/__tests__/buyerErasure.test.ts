@@ -73,7 +73,7 @@ test('an erased buyer is in no table or file, and the figures and the invoice st
   await staff('POST /ops/leads/{id}/close', lead, { reason: 'ZENOBIA went elsewhere' });
   const cancelled = await addBooking(service, agent, { buyer });
   await staff('POST /ops/bookings/{id}/cancel', cancelled, { reason: 'Xanthe had no loan' });
-  await service.db.updateTable('leads').set({ stage: 'lost' }).where('id', '=', cancelled.lead_id).execute();
+  await staff('POST /ops/leads/{id}/close', { id: cancelled.lead_id }, { reason: 'No loan' });
   const booking = await addBooking(service, agent, { buyer });
   await staff('POST /ops/bookings/{id}/agreement', booking);
   await service.admin.api('PUT /ops/bookings/{id}/document', {
@@ -147,6 +147,7 @@ test('withdrawing consent closes their leads and offers, and ends calls, texts a
     [held, offered, booked].map(async (lead) => (await rowOf('leads', lead)).stage),
   );
   expect(stages).toEqual(['lost', 'lost', 'booked']);
+  expect((await agent.api('GET /me/notices')).items[0].title).toBe('A buyer withdrew their consent');
   expect((await queued.api('GET /offers')).items).toEqual([]);
   expect((await rowOf('registrations', pending)).state).toBe('expired');
   expect((await refusal(page.say('Hello'))).status).toBe(401);

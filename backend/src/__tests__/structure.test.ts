@@ -99,7 +99,7 @@ test("each of a lead's transitions is open to one actor, from its own stages", (
     'unbook_and_close by staff from booked',
     'release by staff from locked visit_done follow_up',
     'close by staff from offered locked visit_done follow_up',
-    'withdraw_consent by system from offered locked visit_done follow_up',
+    'withdraw_consent by buyer from offered locked visit_done follow_up',
     'expire by system from locked visit_done follow_up',
   ]);
 });

@@ -120,6 +120,7 @@ export const leadSubscribers: Subscribers<LeadEvents> = {
     logged('Released'),
   ],
   'lead.closed': [...changed, notify('lead_closed', toFormerOwner), logged('Closed')],
+  'lead.consent_withdrawn': [...changed, notify('consent_withdrawn', toFormerOwner)],
   'lead.expired': changed,
   'lead.phone_corrected': [],
   'lead.client_edited': [touches(['leads', 'bookings'], ({ lead }) => [lead.agent_id])],

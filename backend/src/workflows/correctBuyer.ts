@@ -31,7 +31,7 @@ async function movePhoneOfLeads(trx: Trx, buyerId: string, phone_digest: string)
     throw refusePhone('LEAD_EXISTS', "This phone has an open lead for one of the buyer's projects");
   });
   await revokeBuyerLinks(trx, ids);
-  for (const lead of locked) if (lead.stage === 'locked') await emit(trx, 'lead.phone_corrected', { lead });
+  for (const lead of locked) if (lead.visit_pending) await emit(trx, 'lead.phone_corrected', { lead });
 }
 
 export function correctBuyer(ctx: Context, id: string, edit: IfVersion<BuyerEdit>): Promise<PlatformBuyer> {

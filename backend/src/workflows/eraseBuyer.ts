@@ -3,6 +3,7 @@ import { FINAL_STAGES } from '@rel/domain/rules/bookingStages';
 import { NO_NAME } from '@rel/domain/rules/buyers';
 import { HIDDEN_PHONE } from '@rel/domain/rules/hiddenPhones';
 import { isOpen } from '@rel/domain/rules/stages';
+import { firstNameOf } from '@rel/domain/rules/registrations';
 import type { Context } from '../context';
 import { lockRows, type Rewrite, transact, type Trx } from '../database';
 import { emit } from '../events';
@@ -72,7 +73,7 @@ async function redactorsFor(
 ): Promise<Record<'anywhere' | 'tagged', Rewrite>> {
   const names = [
     ...buyers.map(({ first_name }) => first_name),
-    ...registrations.map(({ buyer_name }) => buyer_name),
+    ...registrations.flatMap(({ buyer_name }) => [buyer_name, firstNameOf(buyer_name)]),
     ...(await listEnquiredNames(trx, idsOf(buyers))),
     ...(await listFormerNames(trx, idsOf(buyers))),
   ].filter((name) => name !== NO_NAME && name !== REMOVED);
@@ -116,7 +117,7 @@ async function erasePhone(trx: Trx, phoneDigest: string, records: BuyerRecords):
   await revokeBuyerLinks(trx, leadIds);
   await eraseTexts(trx, phoneDigest, leadIds);
   await eraseBuyerFromBookings(trx, idsOf(bookings), redact.anywhere);
-  await eraseBuyerFromNotices(trx, { agentIds, leadIds, projectIds }, redact.anywhere);
+  await eraseBuyerFromNotices(trx, { agentIds, leadIds, projectIds }, redact.anywhere, REMOVED);
   await eraseBuyerFromLog(
     trx,
     { ids: idsOf([...buyers, ...registrations, ...leads, ...bookings, ...invoices]), tags },

@@ -22,7 +22,6 @@ export async function withdrawConsent(ctx: Context, leadId: string): Promise<voi
   await transact(ctx, async (trx) => {
     const { phone_digest } = orNotFound(await findBuyerRow(trx, buyer_id), 'Buyer');
     const { buyers, registrations, leadIds } = await lockBuyerRecords(trx, phone_digest);
-    // First, so that closing their leads sends them no text.
     await markConsentWithdrawn(
       trx,
       buyers.map(({ id }) => id),
@@ -32,7 +31,7 @@ export async function withdrawConsent(ctx: Context, leadId: string): Promise<voi
     for (const lead of await lockRows(trx, 'leads', leadIds)) {
       await failWaitingCall(trx, 'lead_id', lead.id);
       if (!isOpen(lead.stage)) continue;
-      await transitionLead(trx, lead, 'withdraw_consent', { by: 'system' }, { lost_reason: REASON });
+      await transitionLead(trx, lead, 'withdraw_consent', { by: 'buyer' }, { lost_reason: REASON });
       await markTakenAway(trx, lead.id, 'closed');
     }
     await revokeBuyerLinks(trx, leadIds);

@@ -28,6 +28,7 @@ function noticeSections(retention: string): Record<string, string[]> {
       'We use it to call you, suggest projects, arrange visits, text you about them, and pay the agent.',
       'Our staff can see all of it, and each look at your number is logged.',
       'The agent who takes your visit sees your first name, your needs, our note for them and your chat. We never show them your number. Their agency sees your first name and the visit.',
+      'The developer’s desk can be shown a slip with your name, your reference and the time of your visit.',
       'Telephone operators get your number, to carry our texts and calls.',
     ],
     'For how long': [
@@ -42,7 +43,7 @@ function noticeSections(retention: string): Record<string, string[]> {
     ],
     'If you are an agent': [
       'We keep your name, mobile number, agency and areas to run your account, and your PAN and bank details to pay you.',
-      'While you take leads, we keep your latest location to offer you visits nearby.',
+      'While you take leads, we keep your latest location to offer you visits nearby. When you mark a visit done, we keep how far you were from the site.',
       'We keep your offers, visits, notes, chat, bookings, invoices and training. Other agents see your name and points on the leaderboard.',
       'All of it stays until you delete your account, in Profile. Figures and invoices then stay without your details.',
     ],

@@ -87,6 +87,11 @@ export const NOTICES = {
     (details: Parameters<typeof visit>[0] & { reason: string | null }) =>
       `${visit(details)} Reason: ${details.reason}`,
   ),
+  consent_withdrawn: template(
+    'lead',
+    'A buyer withdrew their consent',
+    (details: Parameters<typeof visit>[0]) => `${visit(details)} The lead is closed. Do not contact them.`,
+  ),
   ...VISIT_NOTICES,
   follow_up_due: template('follow_up', 'Follow-up due', buyerAt),
   new_message: template('chat', 'New message from a buyer', buyerAt),

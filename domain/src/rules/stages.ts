@@ -49,7 +49,7 @@ export const LEAD_TRANSITIONS = {
   unbook_and_close: { by: 'staff', from: ['booked'], to: 'lost', event: 'lead.unbooked' },
   release: { by: 'staff', from: HELD_STAGES, to: 'offered', event: 'lead.released' },
   close: { by: 'staff', from: OPEN_STAGES, to: 'lost', event: 'lead.closed' },
-  withdraw_consent: { by: 'system', from: OPEN_STAGES, to: 'lost', event: 'lead.closed' },
+  withdraw_consent: { by: 'buyer', from: OPEN_STAGES, to: 'lost', event: 'lead.consent_withdrawn' },
   expire: { by: 'system', from: HELD_STAGES, to: 'lost', event: 'lead.expired' },
 } as const satisfies Record<string, Transition>;
 export type LeadAction = keyof typeof LEAD_TRANSITIONS;

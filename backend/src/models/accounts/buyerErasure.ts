@@ -21,6 +21,7 @@ export async function eraseBuyerFromNotices(
   trx: Trx,
   { agentIds, leadIds, projectIds }: Record<'agentIds' | 'leadIds' | 'projectIds', string[]>,
   rewrite: Rewrite,
+  name: string,
 ): Promise<void> {
   const { rows } = await sql<{ id: string }>`
     select id from notices where ${hasId('agent_id', agentIds)} and (${hasId('lead_id', leadIds)}
@@ -31,6 +32,11 @@ export async function eraseBuyerFromNotices(
   const ids = rows.map(({ id }) => id);
   for (const column of ['body', 'details'])
     await rewriteText(trx, ['notices', column], hasId('id', ids), rewrite);
+  // An agent may have called their client by a name that is kept nowhere else.
+  await sql`update notices set details = details || jsonb_build_object('buyer', ${name}::text)
+    where ${hasId('id', ids)} and ${hasId('lead_id', leadIds)} and details ->> 'buyer' is not null`.execute(
+    trx,
+  );
   await deleteFramesAbout(trx, [...ids, ...leadIds]);
 }
 

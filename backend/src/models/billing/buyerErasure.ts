@@ -13,5 +13,9 @@ export async function eraseBuyerFromBookings(
 ): Promise<void> {
   await rewriteText(trx, ['bookings', 'cancel_reason'], hasId('id', bookingIds), rewrite);
   await rewriteText(trx, ['invoices', 'reject_reason'], hasId('booking_id', bookingIds), rewrite);
-  await trx.updateTable('bookings').set({ document_key: null }).where(hasId('id', bookingIds)).execute();
+  await trx
+    .updateTable('bookings')
+    .set({ document_key: null, unit_number: null })
+    .where(hasId('id', bookingIds))
+    .execute();
 }

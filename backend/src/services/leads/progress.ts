@@ -1,5 +1,5 @@
 import type { OwnClientNeeds } from '@rel/domain/api/leads';
-import { invalid } from '@rel/domain/failure';
+import { conflict, invalid } from '@rel/domain/failure';
 import { rangeOfType } from '@rel/domain/rules/configurations';
 import { hidePhones } from '@rel/domain/rules/hiddenPhones';
 import type { Slot } from '@rel/domain/rules/queue';
@@ -52,7 +52,8 @@ export function fillInNeeds(ctx: Context, own: OwnLead, needs: OwnClientNeeds): 
 
 export function renameClient(ctx: Context, own: OwnLead, name: string): Promise<AgentLead> {
   return transact(ctx, async (trx) => {
-    await lockRow(trx, 'buyers', (await describeOwnLead(trx, own)).buyer_id);
+    const client = await lockRow(trx, 'buyers', (await describeOwnLead(trx, own)).buyer_id);
+    if (client?.erased_at) throw conflict('BUYER_ERASED', "This client's details have been erased");
     const lead = await lockOwnLead(trx, own);
     requireOwnClient(lead, "Only an own client's name can be changed");
     await updateBuyer(trx, lead.buyer_id, {
