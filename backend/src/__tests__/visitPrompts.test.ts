@@ -1,8 +1,8 @@
 import { addDays, HOUR, istDay, istInstant, later, MINUTE } from '@rel/domain/rules/ist';
-import { alertBuyers, promptVisits } from '../services/leads/prompts';
+import { alertBuyers, endFurtherVisits, promptVisits } from '../services/leads/prompts';
 import { addAgent, addLockedLead, addProject } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
-import { buyerOf, message, on, textOf } from '../testing/leads';
+import { buyerOf, doneWithCode, message, on, textOf } from '../testing/leads';
 
 let service, agent, today;
 beforeAll(async () => (service = await startTestService()));
@@ -92,6 +92,23 @@ test("a buyer's request reaches the agent and staff once, and stands until the v
   expect(await listed('requests', row)).toEqual([]);
   for (const request of ['cancel', 'running_late', 'cancel', 'running_late', 'cancel']) await ask(request);
   expect((await refusal(ask('running_late'))).status).toBe(429);
+});
+
+test("a further visit ends with its slot, and takes the buyer's request with it", async () => {
+  const row = await visitAt(0, '10:00');
+  const buyer = await buyerOf(service, row);
+  await on(agent, row)('POST /stage', await doneWithCode(service, row));
+  await on(agent, row)('PUT /slot', {
+    visit_slot_start: istInstant(today, '17:00'),
+    visit_slot_end: istInstant(today, '18:00'),
+  });
+  expect(await buyer.api('POST /buyer/requests', { body: { request: 'running_late' } })).toMatchObject({
+    state: 'planned',
+    visit_code: null,
+  });
+  expect(await noticesAt(0, '18:00')).toEqual(['A buyer is running late']);
+  await endFurtherVisits(service.ctx);
+  expect(await buyer.api('GET /buyer/visit')).toMatchObject({ state: 'done', buyer_request: null });
 });
 
 test('an unread message is texted within minutes, three times a day at most', async () => {

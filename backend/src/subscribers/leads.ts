@@ -127,6 +127,7 @@ export const leadSubscribers: Subscribers<LeadEvents> = {
   'visit.code_refused': [touches(['leads'], itsAgent)],
   'visit.soon': [tellOwner('visit_soon')],
   'visit.overdue': [tellOwner('visit_overdue'), owners],
+  'visit.further_ended': [owners],
   'messages.unread_by_buyer': [],
   'note.added': [touches(['timeline'], itsAgent)],
   'call.updated': [touches(['timeline'], itsAgent)],

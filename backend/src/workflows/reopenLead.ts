@@ -8,6 +8,7 @@ import {
   checkAgentSlot,
   describeOwnLead,
   findLeadRow,
+  isBuyerGone,
   limitTextsToBuyer,
   lockOwnLead,
   type OwnLead,
@@ -26,6 +27,8 @@ export function reopenLead(ctx: Context, own: OwnLead, slot: Slot | undefined): 
     const { holder, now } = await lockClaim(trx, claim, own.agent_id);
     const lead = await lockOwnLead(trx, own);
     if (lead.stage !== 'lost') throw conflict('WRONG_STAGE', 'Only a lost lead can be reopened');
+    if (await isBuyerGone(trx, lead.buyer_id))
+      throw conflict('CONSENT_WITHDRAWN', 'This client asked not to be contacted');
     if (holder?.lead_id !== lead.id)
       throw conflict('REGISTRATION_ENDED', 'The registration has ended. Register this client again');
     await requireRoomForLead(trx, lead);

@@ -8,6 +8,7 @@ export const reminderDue = (upTo: string): RawBuilder<boolean> => sql`
   visit_pending and not reminded and visit_slot_start > ${NOW} and visit_slot_start <= ${upTo}
   and coalesce(buyer_request, 'running_late') = 'running_late'`;
 export const OUTCOME_DUE = sql<boolean>`${IS_OVERDUE} and not outcome_asked`;
+export const FURTHER_VISIT_OVER = sql<boolean>`visit_pending and stage <> 'locked' and visit_slot_end <= ${NOW}`;
 export const BUYER_ALERT_DUE = sql<boolean>`buyer_alert_at <= ${NOW}`;
 
 export async function listLeadsDue(db: Db, due: RawBuilder<boolean>, limit: number): Promise<string[]> {

@@ -55,6 +55,14 @@ export async function listHoldersOfBuyer(
   return rows;
 }
 
+/** They withdrew their consent, or were erased. */
+export function isBuyerGone(db: Db, buyerId: string): Promise<boolean> {
+  return exists(
+    db,
+    sql`buyers where id = ${buyerId} and (consent_withdrawn_at is not null or erased_at is not null)`,
+  );
+}
+
 /** Whether the buyer has moved on at this project: to another lead or registration, or past their own registration's end. */
 export function isClaimGone(db: Db, { id, source, phone_digest, project_id }: LeadRow): Promise<boolean> {
   const claim = sql`phone_digest = ${phone_digest} and project_id = ${project_id}`;

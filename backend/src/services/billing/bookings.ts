@@ -18,7 +18,14 @@ import { type InvoiceRow, listInvoices, updateInvoice } from '../../models/billi
 import { isInOpenRun } from '../../models/billing/runs';
 import { lockAgent } from '../accounts';
 import { lockClaim } from '../buyers';
-import { findLeadRow, isClaimGone, type LeadRow, reasonForAgent, transitionLead } from '../leads';
+import {
+  findLeadRow,
+  isBuyerGone,
+  isClaimGone,
+  type LeadRow,
+  reasonForAgent,
+  transitionLead,
+} from '../leads';
 import { requireProjectRow } from '../projects';
 import { describeOpsBooking } from './bookingViews';
 
@@ -149,7 +156,7 @@ export async function cancelLockedBooking(
   await emit(trx, 'booking.cancelled', { booking });
 }
 
-/** Its lead goes back to follow-up, unless the buyer has since moved on at that project. */
+/** Its lead goes back to follow-up, unless the buyer has since moved on or withdrawn. */
 export async function cancelBooking(ctx: Context, id: string, typed: string): Promise<OpsBooking> {
   await transact(ctx, async (trx) => {
     const { agent_id, lead_id } = orNotFound(await findBooking(trx, id, {}), 'Booking');
@@ -157,7 +164,7 @@ export async function cancelBooking(ctx: Context, id: string, typed: string): Pr
     const lead = orNotFound(await lockRow(trx, 'leads', lead_id), 'Lead');
     const reason = await reasonForAgent(trx, lead_id, typed);
     await cancelLockedBooking(trx, await lockBooking(trx, id), reason);
-    if (await isClaimGone(trx, lead))
+    if ((await isClaimGone(trx, lead)) || (await isBuyerGone(trx, lead.buyer_id)))
       await transitionLead(trx, lead, 'unbook_and_close', { by: 'staff' }, { lost_reason: reason });
     else await transitionLead(trx, lead, 'unbook', { by: 'staff' }, { reason });
   });

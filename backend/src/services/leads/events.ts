@@ -20,6 +20,7 @@ export interface LeadEvents extends Record<
   'visit.soon': { lead: LeadRow };
   /** Its slot is over, and it has no outcome. */
   'visit.overdue': { lead: LeadRow };
+  'visit.further_ended': { lead: LeadRow };
   /** The buyer has not read the agent's message. */
   'messages.unread_by_buyer': { lead: LeadRow };
   'note.added': { agent_id: string };

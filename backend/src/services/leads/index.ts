@@ -16,7 +16,7 @@ export {
   listLeadsOfBuyer,
   updateOfferedBudget,
 } from '../../models/leads/leads';
-export { countLeadsSince, isClaimGone, listHoldersOfBuyer } from '../../models/leads/visits';
+export { countLeadsSince, isBuyerGone, isClaimGone, listHoldersOfBuyer } from '../../models/leads/visits';
 export {
   identifyBuyer,
   issueBuyerLink,
@@ -32,7 +32,7 @@ export { changeFollowUp, scheduleFollowUp } from './followUps';
 export { lockOpenLead, lockOwnLead, type OwnLead, requireOwnClient } from './guards';
 export { addNote } from './notes';
 export { changeOwnLead, fillInNeeds, moveVisit, renameClient } from './progress';
-export { alertBuyers, promptVisits, trackUnreadByBuyer } from './prompts';
+export { alertBuyers, endFurtherVisits, promptVisits, trackUnreadByBuyer } from './prompts';
 export { confirmVisit, markVisitDone } from './proof';
 export {
   describeLead,

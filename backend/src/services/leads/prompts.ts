@@ -9,6 +9,7 @@ import {
   BUYER_ALERT_DUE,
   claimLeadDue,
   clearBuyerAlert,
+  FURTHER_VISIT_OVER,
   listLeadsDue,
   OUTCOME_DUE,
   reminderDue,
@@ -48,6 +49,13 @@ export async function promptVisits(ctx: Context): Promise<boolean> {
     emit(trx, 'visit.overdue', { lead }),
   );
   return more || moreOverdue;
+}
+
+/** A further visit has no stage of its own to end it, so its slot does. */
+export function endFurtherVisits(ctx: Context): Promise<boolean> {
+  return forEachDue(ctx, FURTHER_VISIT_OVER, { visit_again: false, buyer_request: null }, (trx, lead) =>
+    emit(trx, 'visit.further_ended', { lead }),
+  );
 }
 
 /** The first unread message sets the time, and an answer shows that the buyer has read it. */
