@@ -60,6 +60,9 @@ test("a buyer's page has the visit and its code, and their request reaches opera
   await on(agent, lead)('POST /stage', { stage: 'lost', reason: 'Sample' });
   await expect(web.getByText('This visit is cancelled')).toBeVisible();
   await expectAccessible(web, 'visits-cancelled');
+  await button(web, 'Stop contacting me').click();
+  await button(web, 'Withdraw consent').click();
+  await expect(web.getByRole('heading', { name: 'We will not contact you again' })).toBeVisible();
 });
 
 test("operations confirm a visit with no outcome, open its slip, and add another to its agent's day", async ({

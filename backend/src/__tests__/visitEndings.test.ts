@@ -193,6 +193,12 @@ test("an own client's name can be corrected, and the agent's own number is no cl
   });
 });
 
+test('a client who withdrew their consent is not reopened', async () => {
+  const client = await addOwnClient(service, agent, row.project);
+  await (await buyerOf(service, client)).api('POST /buyer/withdraw-consent');
+  expect(await codeFrom(on(agent, client)('POST /reopen', {}))).toBe('CONSENT_WITHDRAWN');
+});
+
 test('a lost own client is reopened where they were, while the registration is valid', async () => {
   const client = await addOwnClient(service, agent, await addProject(service));
   const own = on(agent, client);

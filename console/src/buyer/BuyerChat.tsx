@@ -3,13 +3,18 @@ import type { BuyerVisit } from '@rel/domain/api/visits';
 import type { Draft } from '@rel/domain/client/drafts';
 import { CHAT_DISCLOSURE } from '@rel/domain/rules/leadWork';
 import type { ReactElement } from 'react';
+import { z } from 'zod';
 import { ChatLog } from '../components/ChatLog';
+import { FormDialogButton } from '../components/FormDialogButton';
 import { HiddenPhonesWarning } from '../components/HiddenPhonesWarning';
 import { QueryState } from '../components/QueryState';
 import { StandalonePage } from '../components/Page';
+import { PrivacyLink } from './Privacy';
 import { useBuyerChat } from './useBuyerChat';
 import { VisitDetails } from './VisitDetails';
 import { VisitRequests } from './VisitRequests';
+
+const NO_FIELDS = z.object({});
 
 function Composer({ draft }: { draft: Draft }): ReactElement {
   return (
@@ -61,7 +66,13 @@ function Operator({
 }
 
 function VisitPage(): ReactElement {
-  const { visit, thread, draft, expired, ask } = useBuyerChat();
+  const { visit, thread, draft, expired, ask, withdraw, withdrawn } = useBuyerChat();
+  if (withdrawn)
+    return (
+      <StandalonePage title="We will not contact you again">
+        <Typography>Your visits are cancelled, and our calls and texts have stopped.</Typography>
+      </StandalonePage>
+    );
   if (expired)
     return (
       <StandalonePage title="This link no longer works">
@@ -89,6 +100,29 @@ function VisitPage(): ReactElement {
             {loaded.agent_first_name && <Composer draft={draft} />}
             <Divider />
             <Operator {...loaded.platform} />
+            <Stack
+              direction="row"
+              sx={{ gap: 2, justifyContent: 'space-between', alignItems: 'center', flexWrap: 'wrap' }}
+            >
+              <PrivacyLink />
+              <FormDialogButton
+                label="Stop contacting me"
+                title="Withdraw your consent?"
+                submitLabel="Withdraw consent"
+                successMessage="Consent withdrawn"
+                button={{ variant: 'text' }}
+                schema={NO_FIELDS}
+                defaults={{}}
+                send={withdraw}
+              >
+                {() => (
+                  <Typography>
+                    This cancels all your visits with us, and ends our calls and texts. This page then stops
+                    working.
+                  </Typography>
+                )}
+              </FormDialogButton>
+            </Stack>
           </>
         )}
       </QueryState>

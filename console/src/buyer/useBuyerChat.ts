@@ -31,6 +31,8 @@ interface BuyerChatState {
   draft: Draft;
   expired: boolean;
   ask(request: BuyerRequest): Promise<unknown>;
+  withdraw(): Promise<unknown>;
+  withdrawn: boolean;
 }
 
 export function useBuyerChat(): BuyerChatState {
@@ -38,6 +40,7 @@ export function useBuyerChat(): BuyerChatState {
   const thread = useApiList('GET /buyer/messages');
   const send = useApiMutation('POST /buyer/messages');
   const ask = useApiMutation('POST /buyer/requests');
+  const withdrawal = useApiMutation('POST /buyer/withdraw-consent');
   const draft = useDraft(
     (body) => send.mutateAsync({ body }),
     () => randomId(crypto),
@@ -66,6 +69,8 @@ export function useBuyerChat(): BuyerChatState {
     thread,
     draft,
     expired,
+    withdraw: () => withdrawal.mutateAsync({}),
+    withdrawn: withdrawal.isSuccess,
     ask: (wanted) => ask.mutateAsync({ body: { request: wanted } }).then(() => visit.refetch()),
   };
 }
