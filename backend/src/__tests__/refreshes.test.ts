@@ -45,6 +45,8 @@ const READS = Object.entries(VIEWERS).flatMap(([viewer, access]) =>
     .filter((route) => route.startsWith('GET') && access.includes(ROUTES[route].access))
     // A download is not on a screen.
     .filter((route) => ROUTES[route].reply !== 'raw')
+    // A report is read again on a timer.
+    .filter((route) => !route.includes('/ops/reports/'))
     // The world's leads, bookings and offers are the owner's.
     .filter((route) => viewer !== 'other' || !/(leads|bookings|invoices|offers)\/\{id\}/.test(route))
     .map((route) => ({ viewer, route })),

@@ -25,3 +25,21 @@ export function committedSince(snapshot: string | null): RawBuilder<boolean> {
   return sql`txid >= pg_snapshot_xmin(${earlier}) and txid < pg_snapshot_xmax(pg_current_snapshot())
     and not pg_visible_in_snapshot(txid, ${earlier})`;
 }
+
+/** Each word of a search is found somewhere. */
+export function everyWord(
+  typed: string,
+  isFound: (word: string) => RawBuilder<unknown>,
+): RawBuilder<boolean> {
+  const words = typed.split(/\s+/).filter(Boolean);
+  return sql`${sql.join([sql`true`, ...words.map((word) => sql`(${isFound(word)})`)], sql` and `)}`;
+}
+
+/** The row that `column` points to has `word` in its name. */
+export function pointsToName(
+  column: string,
+  table: 'agents' | 'projects',
+  word: string,
+): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} in (select id from ${sql.table(table)} where ${contains(sql`name`, word)})`;
+}

@@ -1,6 +1,6 @@
 export { forEachYielding, inBatches } from './batches';
 export { clockAt, NOW, readClock } from './clock';
-export { committedSince, contains, hasId, idList } from './expressions';
+export { committedSince, contains, everyWord, hasId, idList, pointsToName } from './expressions';
 export { type Rewrite, rewriteText } from './freeText';
 export { advisoryLock, lockRow, lockRows } from './locks';
 export {

@@ -9,13 +9,18 @@ const LINES = { record_delimiter: 'windows', quoted_match: /[\r\n]/ } as const;
 
 /**
  * For a person to open: Excel reads it as UTF-8, and no text is run as a formula or turned into a number.
- * `columns` are the headings, each with what its cell holds.
+ * `columns` are the headings, each with what its cell holds. `continued` gives further rows of the same file.
  */
-export function spreadsheetCsv<Row>(columns: Record<string, (row: Row) => Cell>, rows: Row[]): string {
+export function spreadsheetCsv<Row>(
+  columns: Record<string, (row: Row) => Cell>,
+  rows: Row[],
+  { continued = false } = {},
+): string {
   const cells = Object.values(columns);
-  return stringify([Object.keys(columns), ...rows.map((row) => cells.map((cell) => cell(row)))], {
+  const lines = rows.map((row) => cells.map((cell) => cell(row)));
+  return stringify(continued ? lines : [Object.keys(columns), ...lines], {
     ...LINES,
-    bom: true,
+    bom: !continued,
     escape_formulas: true,
     // A formula that is only a quoted string is the one way to mark a CSV cell as text.
     cast: {

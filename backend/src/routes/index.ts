@@ -3,6 +3,7 @@ import { accountHandlers } from './accounts';
 import { billingHandlers } from './billing';
 import { buyerHandlers } from './buyers';
 import { catalogueHandlers } from './catalogue';
+import { downloadHandlers } from './downloads';
 import type { Handlers } from './handlers';
 import { leaderboardHandlers } from './leaderboard';
 import { leadHandlers } from './leads';
@@ -10,6 +11,7 @@ import { payoutHandlers } from './payouts';
 import { privacyHandlers } from './privacy';
 import { projectHandlers } from './projects';
 import { queueHandlers } from './queue';
+import { reportHandlers } from './reports';
 import { staffHandlers } from './staff';
 import { textHandlers } from './texts';
 import { trainingHandlers } from './training';
@@ -30,4 +32,6 @@ export const HANDLERS: Handlers<typeof ROUTES> = {
   ...leaderboardHandlers,
   ...textHandlers,
   ...privacyHandlers,
+  ...reportHandlers,
+  ...downloadHandlers,
 };

@@ -36,6 +36,7 @@ export const staffSubscribers: Subscribers<StaffEvents> = {
     touches(['staff']),
   ],
   'staff.removed': [log(({ member }) => `Removed ${member.name} from the staff`), touches(['staff'])],
+  'list.downloaded': [log(({ list }) => `Downloaded the list of ${list}`)],
   'settings.saved': [
     log(({ settings, before }) => saved("platform's settings", settingsChanges, settings, before)),
     touches(['settings'], everyAgent),

@@ -1,5 +1,6 @@
 import { Button, type ButtonProps } from '@mui/material';
 import { type ChangeEvent, type ReactElement, useRef, useState } from 'react';
+import { describeFailure } from '../hooks/useFieldLabel';
 import { ignoreClicksBriefly } from '../services/clickGuard';
 import { showSnackbar } from '../services/snackbar';
 
@@ -20,7 +21,7 @@ function useAction<Input>(
     void run(input)
       .then(
         () => successMessage && showSnackbar(successMessage),
-        (error: Error) => showSnackbar(error.message),
+        (error: Error) => showSnackbar(describeFailure(error)),
       )
       .finally(() => setBusy(false));
   }

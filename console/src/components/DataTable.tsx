@@ -1,4 +1,5 @@
 import {
+  Box,
   Button,
   Card,
   Table,
@@ -12,6 +13,14 @@ import {
 import type { Pages } from '@rel/domain/client/queries';
 import type { ReactElement, ReactNode } from 'react';
 import { QueryState } from './QueryState';
+
+/** Text asks its column for at most this width and then fills what it gets, so no long word can widen the table. */
+const CELL_CONTENT = {
+  maxWidth: 200,
+  minWidth: '100%',
+  overflowWrap: 'break-word',
+  '&:has(button)': { maxWidth: 'none' },
+};
 
 export interface DataTableProps<Row> {
   /** Names the table for screen readers. */
@@ -42,7 +51,9 @@ export function DataTable<Row extends object>({
           {rows.map((row, index) => (
             <TableRow key={'id' in row ? String(row.id) : index} hover>
               {Object.entries(columns).map(([heading, cell]) => (
-                <TableCell key={heading}>{cell(row)}</TableCell>
+                <TableCell key={heading}>
+                  <Box sx={CELL_CONTENT}>{cell(row)}</Box>
+                </TableCell>
               ))}
             </TableRow>
           ))}

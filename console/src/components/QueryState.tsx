@@ -1,6 +1,7 @@
 import { Alert, Button, LinearProgress } from '@mui/material';
 import { Failure } from '@rel/domain/failure';
 import type { ReactElement, ReactNode } from 'react';
+import { describeFailure } from '../hooks/useFieldLabel';
 import { BulletList } from './BulletList';
 
 export function ErrorAlert({
@@ -23,7 +24,7 @@ export function ErrorAlert({
   return (
     failure && (
       <Alert severity="error" action={retry}>
-        {failure.message}
+        {describeFailure(failure)}
         {blockers.length > 0 && <BulletList items={blockers} />}
       </Alert>
     )

@@ -26,6 +26,7 @@ export function SearchBox({ label }: { label: string }): ReactElement {
       label={label}
       value={text}
       onChange={({ target }) => setText(target.value)}
+      slotProps={{ htmlInput: { maxLength: 100 } }}
       sx={{ width: 360, maxWidth: '100%' }}
     />
   );

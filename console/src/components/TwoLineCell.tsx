@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 export function TwoLineCell({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
   return (
-    <Box sx={{ overflowWrap: 'break-word', maxWidth: 320 }}>
+    <Box sx={{ maxWidth: 320 }}>
       {first}
       <Typography variant="caption" component="div" color="textSecondary">
         {second}

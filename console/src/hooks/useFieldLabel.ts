@@ -1,4 +1,5 @@
 import type { FieldChange } from '@rel/domain/client/formMerge';
+import { Failure } from '@rel/domain/failure';
 import { useEffect } from 'react';
 
 interface FieldLabel {
@@ -10,12 +11,33 @@ interface FieldLabel {
 /** Each form's fields, by the form's `control`. */
 const labelsByForm = new WeakMap<object, Map<string, FieldLabel>>();
 
-/** Records what a field is called on screen, so that a colleague's change to it is told in the same words. */
+const labelsOnScreen = new Map<string, string>();
+
+const withoutIndexes = (name: string): string => name.replace(/\.\d+/g, '');
+
+/** Records what a field is called on screen, so that errors and a colleague's changes use the same words. */
 export function useFieldLabel(control: object, name: string, label: FieldLabel): void {
   useEffect(() => {
     const labels = labelsByForm.get(control) ?? new Map<string, FieldLabel>();
-    labelsByForm.set(control, labels.set(name.replace(/\.\d+/g, ''), label));
+    labelsByForm.set(control, labels.set(withoutIndexes(name), label));
+    labelsOnScreen.set(withoutIndexes(name), label.label.replace(' (optional)', ''));
+    return () => void labelsOnScreen.delete(withoutIndexes(name));
   });
+}
+
+function labelOf(field: string): string {
+  const name = withoutIndexes(field);
+  const words = name.replace(/^.*\.|_id$/g, '').replaceAll('_', ' ');
+  return labelsOnScreen.get(name) ?? words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+/** An error's message, with the form's labels where the server gave its own names for the fields. */
+export function describeFailure(failure: Error): string {
+  if (!(failure instanceof Failure)) return failure.message;
+  return failure.details.reduce(
+    (text, { field, message }) => text.replace(`${field}: ${message}`, () => `${labelOf(field)}: ${message}`),
+    failure.message,
+  );
 }
 
 function formatValue(value: unknown): string {

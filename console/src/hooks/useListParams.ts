@@ -1,7 +1,7 @@
 import { useSearchParams } from 'react-router';
 
 /** A value kept in the URL, so that Back, a reload and a shared link show the same rows. */
-function useSearchParam(name: string): [string, (value: string) => void] {
+export function useSearchParam(name: string): [string, (value: string) => void] {
   const [params, setParams] = useSearchParams();
   function set(value: string): void {
     const next = new URLSearchParams(location.search);

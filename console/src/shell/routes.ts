@@ -20,6 +20,7 @@ import {
 import type { ComponentType } from 'react';
 import type { StaffRoute } from '../hooks/useAccess';
 import { AgenciesPage } from '../pages/accounts/AgenciesPage';
+import { AgentPage } from '../pages/accounts/AgentPage';
 import { AgentsPage } from '../pages/accounts/AgentsPage';
 import { TextsPage } from '../pages/accounts/TextsPage';
 import { BookingPage } from '../pages/billing/BookingPage';
@@ -61,7 +62,7 @@ export const ROUTES: ConsoleRoute[] = [
     path: '/',
     component: OverviewPage,
     needs: 'GET /ops/waiting',
-    menu: { label: 'Waiting', icon: mdiViewDashboardOutline },
+    menu: { label: 'Overview', icon: mdiViewDashboardOutline },
   },
   {
     path: '/board',
@@ -75,6 +76,7 @@ export const ROUTES: ConsoleRoute[] = [
     needs: 'GET /ops/agents',
     menu: { label: 'Agents', icon: mdiAccountTieOutline },
   },
+  { path: '/agents/:id', component: AgentPage, needs: 'GET /ops/agents/{id}' },
   {
     path: '/buyers',
     component: BuyersPage,

@@ -118,6 +118,9 @@ export function overCommission(commission: number): string {
 }
 
 const opsBookingQuery = pageQuery.extend({
+  q: optionalText(100)
+    .optional()
+    .describe("Words from the buyer's, the agent's or the project's name, or from an invoice number"),
   stage: z.enum(BOOKING_STAGES).optional(),
   invoice: z
     .enum(['submitted', 'approved'])

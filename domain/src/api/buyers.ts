@@ -93,7 +93,12 @@ const registrationSchema = z.object({
 });
 export type ClientRegistration = z.output<typeof registrationSchema>;
 
-const staffRegistrationSchema = registrationSchema.extend({ agent_name: z.string() });
+const staffRegistrationSchema = registrationSchema.extend({
+  agent_name: z.string(),
+  rejected_before_at: instant
+    .nullable()
+    .describe('While pending: when staff last rejected this client for this project'),
+});
 export type StaffRegistration = z.output<typeof staffRegistrationSchema>;
 
 const ownRegistrationQuery = pageQuery.extend({
@@ -101,7 +106,10 @@ const ownRegistrationQuery = pageQuery.extend({
 });
 export type OwnRegistrationQuery = z.output<typeof ownRegistrationQuery>;
 
-const registrationQuery = pageQuery.extend({ state: z.enum(REGISTRATION_STATES).optional() });
+const registrationQuery = pageQuery.extend({
+  state: z.enum(REGISTRATION_STATES).optional(),
+  q: optionalText(100).optional().describe("Words from the client's, the agent's or the project's name"),
+});
 export type RegistrationQuery = z.output<typeof registrationQuery>;
 
 export const buyerRoutes = {

@@ -4,12 +4,14 @@ import { billingRoutes } from './billing';
 import { buyerRoutes } from './buyers';
 import { catalogueRoutes } from './catalogue';
 import type { demoRoutes } from './demo';
+import { downloadRoutes } from './downloads';
 import { leaderboardRoutes } from './leaderboard';
 import { leadEvents, leadRoutes } from './leads';
 import { payoutRoutes } from './payouts';
 import { privacyRoutes } from './privacy';
 import { projectRoutes } from './projects';
 import { queueEvents, queueRoutes } from './queue';
+import { reportRoutes } from './reports';
 import { staffRoutes } from './staff';
 import { textRoutes } from './texts';
 import { trainingRoutes } from './training';
@@ -30,6 +32,8 @@ export const ROUTES = {
   ...leaderboardRoutes,
   ...textRoutes,
   ...privacyRoutes,
+  ...reportRoutes,
+  ...downloadRoutes,
 };
 
 export const EVENTS = { ...accountEvents, ...queueEvents, ...leadEvents };

@@ -4,6 +4,7 @@ import {
   amount,
   code,
   configurationType,
+  day,
   id,
   instant,
   nothing,
@@ -41,6 +42,11 @@ const staffLeadsQuery = pageQuery.extend({
     .enum(LEAD_VIEWS)
     .default('all')
     .describe("Visits past their slot with no outcome, buyers' requests, or visits done with no proof"),
+  stage: z.enum(LEAD_STAGES).optional(),
+  agent_id: id.optional(),
+  project_id: id.optional(),
+  from: day.optional().describe('Visits on this day in IST, or later'),
+  to: day.optional().describe('Visits on this day, or earlier'),
 });
 export type StaffLeadsQuery = z.output<typeof staffLeadsQuery>;
 

@@ -2,10 +2,13 @@ import type { Booking, BookingQuery, OpsBookingQuery, Totals } from '@rel/domain
 import type { Page, PageQuery } from '@rel/domain/schemas/fields';
 import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import {
+  contains,
   type Db,
+  everyWord,
   fetchPage,
   hasId,
   NOW,
+  pointsToName,
   type Rewrite,
   rewriteText,
   rowsOf,
@@ -31,9 +34,18 @@ const DUE_ON = sql<string | null>`case when ${UNSETTLED} then
 
 /** Whose bookings: one agent's, an agency's or, with neither, everyone's. */
 export interface BookingScope
-  extends Pick<OpsBookingQuery, 'stage' | 'invoice' | 'overdue'>, Pick<BookingQuery, 'status'> {
+  extends Pick<OpsBookingQuery, 'stage' | 'invoice' | 'overdue' | 'q'>, Pick<BookingQuery, 'status'> {
   agent_id?: string;
   agency_id?: string;
+}
+
+/** An own client's surname is only in their registration. */
+function mentions(word: string): RawBuilder<boolean> {
+  return sql`${pointsToName('bookings.agent_id', 'agents', word)}
+    or bookings.id in (select booking_id from invoices where ${contains(sql`number`, word)})
+    or ${contains(sql`leads.buyer_name`, word)} or ${pointsToName('leads.project_id', 'projects', word)}
+    or leads.buyer_id in (select buyer_id from registrations join leads on leads.id = lead_id
+      where ${contains(sql`registrations.buyer_name`, word)})`;
 }
 
 function within({ agent_id, agency_id, stage, invoice, status, overdue }: BookingScope): RawBuilder<boolean> {
@@ -68,7 +80,8 @@ function selectBookings(db: Db, scope: BookingScope): SelectQueryBuilder<Tables,
       PROJECT_BRIEF.as('project'),
       DUE_ON.as('due_on'),
     ])
-    .where(within(scope));
+    .where(within(scope))
+    .where(everyWord(scope.q ?? '', mentions));
 }
 
 export function findBooking(

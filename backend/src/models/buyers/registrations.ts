@@ -10,9 +10,11 @@ import {
   contains,
   countRows,
   type Db,
+  everyWord,
   exists,
   fetchPage,
   NOW,
+  pointsToName,
   type Rewrite,
   rewriteText,
   rowsOf,
@@ -33,6 +35,9 @@ function selectRegistrations(db: Db): SelectQueryBuilder<Tables, 'registrations'
   const platformNumber = sql<
     string | null
   >`(select regulator_agent_id from platform_settings where state = 'accepted')`;
+  const rejectedBefore = sql<string | null>`case when state = 'pending' then (
+    select max(staff_rejected_at) from registrations as earlier
+    where earlier.phone_digest = registrations.phone_digest and earlier.project_id = registrations.project_id) end`;
   return db
     .selectFrom('registrations')
     .select([
@@ -48,6 +53,7 @@ function selectRegistrations(db: Db): SelectQueryBuilder<Tables, 'registrations'
       'created_at',
       ofLead.as('lead_stage'),
       platformNumber.as('regulator_agent_id'),
+      rejectedBefore.as('rejected_before_at'),
       sql<string>`(select name from agents where id = agent_id)`.as('agent_name'),
       sql<ClientRegistration['project']>`(select ${PROJECT_BRIEF} from projects where id = project_id)`.as(
         'project',
@@ -72,9 +78,15 @@ export function pageRegistrationsOf(
 
 export function pageRegistrations(
   db: Db,
-  { state, ...page }: RegistrationQuery,
+  { state, q = '', ...page }: RegistrationQuery,
 ): Promise<Page<SealedRegistration>> {
-  const all = selectRegistrations(db);
+  const all = selectRegistrations(db).where(
+    everyWord(
+      q,
+      (word) => sql`${contains(sql`buyer_name`, word)}
+        or ${pointsToName('agent_id', 'agents', word)} or ${pointsToName('project_id', 'projects', word)}`,
+    ),
+  );
   const query = state ? all.where('state', '=', sql.lit(state)) : all;
   return fetchPage(query, { keys: ['seq'], direction: state === 'pending' ? 'asc' : 'desc' }, page);
 }

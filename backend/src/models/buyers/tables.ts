@@ -69,6 +69,7 @@ export interface BuyerTables {
     valid_until: string | null;
     /** Set while it is pending or valid. */
     lapses_at: string | null;
+    staff_rejected_at: string | null;
     lead_id: string | null;
     created_at: Generated<string>;
   };

@@ -3,6 +3,7 @@ export {
   type BookingRow,
   type JoinedBooking,
   listUnsettledBookings,
+  sumBookings,
 } from '../../models/billing/bookings';
 export { eraseBuyerFromBookings, listBookingIdsOfLeads } from '../../models/billing/buyerErasure';
 export {

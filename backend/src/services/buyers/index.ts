@@ -11,6 +11,7 @@ export {
 export {
   type Claim,
   eraseRegistrations,
+  pageRegistrations,
   type RegistrationRow,
   type SealedRegistration,
   updateRegistration,

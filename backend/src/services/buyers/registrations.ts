@@ -42,7 +42,10 @@ function forStaff({ vault }: Context, row: SealedRegistration): StaffRegistratio
   return { ...row, buyer_phone: vault.open(row.buyer_phone) };
 }
 
-function forAgent({ vault }: Context, { agent_name, ...row }: SealedRegistration): ClientRegistration {
+function forAgent(
+  { vault }: Context,
+  { agent_name, rejected_before_at, ...row }: SealedRegistration,
+): ClientRegistration {
   return { ...row, buyer_phone: maskAllBut(vault.open(row.buyer_phone), SHOWN_DIGITS) };
 }
 
@@ -128,12 +131,17 @@ export function decideRegistration(
   });
 }
 
-export function markDuplicate(trx: Trx, id: string): Promise<void> {
-  return changeRegistration(trx, id, 'rejected', { state: 'rejected_duplicate', lapses_at: null });
+/** `staff_rejected_at` tells a decision by staff from a duplicate that the service found. */
+export function markDuplicate(trx: Trx, id: string, staff_rejected_at?: string): Promise<void> {
+  return changeRegistration(trx, id, 'rejected', {
+    state: 'rejected_duplicate',
+    lapses_at: null,
+    staff_rejected_at,
+  });
 }
 
 export function rejectRegistration(ctx: Context, id: string): Promise<StaffRegistration> {
-  return decideRegistration(ctx, id, (trx) => markDuplicate(trx, id));
+  return decideRegistration(ctx, id, (trx, _pending, { now }) => markDuplicate(trx, id, now));
 }
 
 export function acceptedOn(now: string): Pick<RegistrationRow, 'state' | 'valid_until' | 'lapses_at'> {

@@ -60,10 +60,11 @@ export async function listOfflineLeads(
 
 export function searchAllLeads(
   { db, vault }: Context,
-  { q, show, ...page }: StaffLeadsQuery,
+  { q, cursor, limit, ...filters }: StaffLeadsQuery,
 ): Promise<Reply<'GET /ops/leads'>> {
   const phone = q && toE164(q);
-  return pageAllLeads(db, phone ? { show, phone_digest: vault.digest(phone) } : { show, words: q }, page);
+  const search = phone ? { phone_digest: vault.digest(phone) } : { words: q };
+  return pageAllLeads(db, { ...filters, ...search }, { cursor, limit });
 }
 
 export async function describeLead(db: Db, id: string): Promise<Lead> {

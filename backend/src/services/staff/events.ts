@@ -4,5 +4,6 @@ export interface StaffEvents {
   'staff.added': { member: StaffMember };
   'staff.edited': { member: StaffMember; before: StaffMember };
   'staff.removed': { member: StaffMember };
+  'list.downloaded': { list: string };
   'settings.saved': { settings: PlatformSettings; before?: PlatformSettings };
 }

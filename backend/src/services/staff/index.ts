@@ -12,4 +12,5 @@ export { countWaiting } from '../../models/staff/waiting';
 export type { StaffEvents } from './events';
 export { addStaffMember, appointFirstAdmin, editStaffMember, removeStaffMember } from './members';
 export { showPrivacySettings } from './privacy';
+export { readPeriod, reportAgentWork, reportFunnel, reportUntakenVisits } from './reports';
 export { savePlatformSettings, showPlatformSettings, showPlatformToAgent } from './settings';

@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import { Pill } from '../../components/Pill';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
+import { DownloadButton } from '../../components/DownloadButton';
+import { PageLink } from '../../components/PageLink';
 import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useMayCall } from '../../hooks/useAccess';
@@ -33,7 +35,10 @@ export function AgentsPage(): ReactElement {
   const mayCall = useMayCall();
   const now = useNow();
   return (
-    <Page title="Agents">
+    <Page
+      title="Agents"
+      actions={<DownloadButton route="GET /ops/downloads/agents" input={{ query: { q, show } }} />}
+    >
       <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
         <SearchBox label="Search by name or phone" />
         <ViewToggle views={VIEWS} view={show} onChange={setShow} />
@@ -43,7 +48,9 @@ export function AgentsPage(): ReactElement {
         pages={pages}
         empty={q ? 'No agent matches that search.' : VIEWS[show].empty}
         columns={{
-          Agent: ({ name, phone }) => <TwoLineCell first={name} second={phone} />,
+          Agent: ({ id, name, phone }) => (
+            <TwoLineCell first={<PageLink to={`/agents/${id}`}>{name}</PageLink>} second={phone} />
+          ),
           Standing: (agent) => (
             <TwoLineCell first={<Pill {...agentStatus(agent)} />} second={agent.suspended_reason} />
           ),

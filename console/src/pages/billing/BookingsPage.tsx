@@ -1,4 +1,5 @@
-import { Link } from '@mui/material';
+import { Link, Stack } from '@mui/material';
+import type { CallInput } from '@rel/domain/api/contract';
 import type { OpsBooking } from '@rel/domain/api/billing';
 import { bookingAmount, bookingStatus, currentInvoice, waitingFor } from '@rel/domain/rules/bookingStages';
 import { formatIstDate } from '@rel/domain/rules/ist';
@@ -8,10 +9,12 @@ import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Pill';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
+import { DownloadButton } from '../../components/DownloadButton';
+import { SearchBox } from '../../components/SearchBox';
 import { TwoLineCell } from '../../components/TwoLineCell';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useApiList } from '../../hooks/useApi';
-import { useView } from '../../hooks/useListParams';
+import { useSearch, useView } from '../../hooks/useListParams';
 import { shortfall } from './payableWarnings';
 import { ToPay } from './ToPay';
 
@@ -23,7 +26,7 @@ const VIEWS = {
     empty: 'No booking awaits its agreement.',
   },
   approve: { label: 'To approve', query: { invoice: 'submitted' }, empty: 'No invoice awaits approval.' },
-  pay: { label: 'To pay' },
+  pay: { label: 'To pay', query: { invoice: 'approved' } },
   overdue: { label: 'Overdue', query: { overdue: 'true' }, empty: 'No payment is past its expected day.' },
 } as const;
 
@@ -32,12 +35,18 @@ function Amount({ booking }: { booking: OpsBooking }): ReactElement {
   return <TwoLineCell first={rupees(amount)} second={shortfall({ ...booking, amount })} />;
 }
 
-function BookingsTable({ view }: { view: Exclude<keyof typeof VIEWS, 'pay'> }): ReactElement {
+function BookingsTable({
+  query,
+  empty,
+}: {
+  query: CallInput<'GET /ops/bookings'>['query'];
+  empty: string;
+}): ReactElement {
   return (
     <PagedTable
       label="Bookings"
-      pages={useApiList('GET /ops/bookings', { query: VIEWS[view].query })}
-      empty={VIEWS[view].empty}
+      pages={useApiList('GET /ops/bookings', { query })}
+      empty={empty}
       columns={{
         Booking: ({ id, buyer, project }) => (
           <Link component={RouterLink} to={`/bookings/${id}`}>
@@ -64,10 +73,18 @@ function BookingsTable({ view }: { view: Exclude<keyof typeof VIEWS, 'pay'> }): 
 
 export function BookingsPage(): ReactElement {
   const [view, setView] = useView(VIEWS);
+  const [q] = useSearch();
+  const list = q ? { query: { q }, empty: 'No booking matches.' } : VIEWS[view];
   return (
-    <Page title="Bookings">
-      <ViewToggle views={VIEWS} view={view} onChange={setView} />
-      {view === 'pay' ? <ToPay /> : <BookingsTable view={view} />}
+    <Page
+      title="Bookings"
+      actions={<DownloadButton route="GET /ops/downloads/bookings" input={{ query: list.query }} />}
+    >
+      <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
+        <SearchBox label="Search all by buyer, agent, project or invoice" />
+        {!q && <ViewToggle views={VIEWS} view={view} onChange={setView} />}
+      </Stack>
+      {'empty' in list ? <BookingsTable query={list.query} empty={list.empty} /> : <ToPay />}
     </Page>
   );
 }

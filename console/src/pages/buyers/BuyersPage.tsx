@@ -6,6 +6,7 @@ import { newBuyer } from '@rel/domain/schemas/buyer';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useNavigate } from 'react-router';
 import { BuyerNameWarning, NeedsFields, needsForm, toNeedsInput } from '../../components/BuyerFields';
+import { DownloadButton } from '../../components/DownloadButton';
 import { Pill } from '../../components/Pill';
 import { Field } from '../../components/Field';
 import { FormDialogButton } from '../../components/FormDialogButton';
@@ -48,7 +49,8 @@ function AddBuyer(): ReactElement {
 export function BuyersPage(): ReactElement {
   const [state, setState] = useView(BUYER_STATUS);
   const [q] = useSearch();
-  const pages = useApiList('GET /ops/buyers', { query: q ? { q } : { state } });
+  const input = { query: q ? { q } : { state } };
+  const pages = useApiList('GET /ops/buyers', input);
   const now = useNow();
   return (
     <Page
@@ -61,6 +63,7 @@ export function BuyersPage(): ReactElement {
           <Button component={RouterLink} to="/buyers/import" variant="outlined" size="small">
             Import
           </Button>
+          <DownloadButton route="GET /ops/downloads/buyers" input={input} />
           <AddBuyer />
           <NextBuyerButton />
         </>

@@ -10,9 +10,12 @@ import { Pill } from '../../components/Pill';
 import { FormDialogButton } from '../../components/FormDialogButton';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
+import { DownloadButton } from '../../components/DownloadButton';
+import { SearchBox } from '../../components/SearchBox';
+import { TwoLineCell } from '../../components/TwoLineCell';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useApiMutation, useApiList } from '../../hooks/useApi';
-import { useView } from '../../hooks/useListParams';
+import { useSearch, useView } from '../../hooks/useListParams';
 import { showSnackbar } from '../../services/snackbar';
 
 function Decision({ id, buyer_name, project }: StaffRegistration): ReactElement {
@@ -62,16 +65,39 @@ function Outcome({ state, lead_id, valid_until }: StaffRegistration): ReactEleme
 
 export function RegistrationsPage(): ReactElement {
   const [state, setState] = useView(REGISTRATION_STATUS);
-  const pages = useApiList('GET /ops/registrations', { query: { state } });
+  const [q] = useSearch();
+  const input = { query: q ? { q } : { state } };
+  const pages = useApiList('GET /ops/registrations', input);
   return (
-    <Page title="Own clients">
-      <ViewToggle views={REGISTRATION_STATUS} view={state} onChange={setState} />
+    <Page
+      title="Own clients"
+      actions={<DownloadButton route="GET /ops/downloads/registrations" input={input} />}
+    >
+      <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
+        <SearchBox label="Search all by client, agent or project" />
+        {!q && <ViewToggle views={REGISTRATION_STATUS} view={state} onChange={setState} />}
+      </Stack>
       <PagedTable
         label="Registrations"
         pages={pages}
-        empty="No registration is in this list. Agents register their own clients in the app."
+        empty={
+          q
+            ? 'No registration matches.'
+            : 'No registration is in this list. Agents register their own clients in the app.'
+        }
         columns={{
-          Client: ({ buyer_name }) => buyer_name,
+          Client: ({ buyer_name, rejected_before_at: at }) => (
+            <TwoLineCell
+              first={buyer_name}
+              second={
+                at && (
+                  <Typography variant="inherit" component="strong" color="error">
+                    Staff rejected this client for this project on {formatIstDate(at)}
+                  </Typography>
+                )
+              }
+            />
+          ),
           Phone: ({ buyer_phone }) => buyer_phone,
           Project: ({ project }) => `${project.name}, ${project.developer}`,
           Agent: ({ agent_name }) => agent_name,

@@ -4,6 +4,7 @@ import type { LeadView } from '@rel/domain/rules/leadWork';
 import { LEAD_STATUS } from '@rel/domain/rules/stages';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
+import { DownloadButton } from '../../components/DownloadButton';
 import { Pill } from '../../components/Pill';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
@@ -11,6 +12,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useNow, useApiList } from '../../hooks/useApi';
 import { useSearch, useView } from '../../hooks/useListParams';
+import { LeadFilters, useLeadFilters } from './LeadFilters';
 import { VisitPill } from './VisitPill';
 
 const VIEWS: Record<LeadView, { label: string; empty: string }> = {
@@ -27,17 +29,20 @@ export function LeadsPage(): ReactElement {
   const [q] = useSearch();
   const [show, setShow] = useView(VIEWS);
   const now = useNow();
-  const leads = useApiList('GET /ops/leads', { query: { q, show } }, { keepPrevious: true });
+  const filters = useLeadFilters();
+  const input = { query: { q, show, ...filters } };
+  const leads = useApiList('GET /ops/leads', input, { keepPrevious: true });
   return (
-    <Page title="Leads">
+    <Page title="Leads" actions={<DownloadButton route="GET /ops/downloads/leads" input={input} />}>
       <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap', alignItems: 'center' }}>
         <SearchBox label="Buyer, reference, phone or project" />
         <ViewToggle views={VIEWS} view={show} onChange={setShow} />
       </Stack>
+      <LeadFilters />
       <PagedTable
         label="Leads"
         pages={leads}
-        empty={q ? 'No lead matches.' : VIEWS[show].empty}
+        empty={q || Object.values(filters).some(Boolean) ? 'No lead matches.' : VIEWS[show].empty}
         columns={{
           Buyer: ({ id, buyer }) => (
             <Link component={RouterLink} to={`/leads/${id}`}>

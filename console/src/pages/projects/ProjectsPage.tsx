@@ -9,6 +9,7 @@ import { Link as RouterLink } from 'react-router';
 import { Pill } from '../../components/Pill';
 import { PagedTable } from '../../components/DataTable';
 import { Page } from '../../components/Page';
+import { DownloadButton } from '../../components/DownloadButton';
 import { SearchBox } from '../../components/SearchBox';
 import { TwoLineCell } from '../../components/TwoLineCell';
 import { ViewToggle } from '../../components/ViewToggle';
@@ -65,6 +66,7 @@ export function ProjectsPage(): ReactElement {
           <Button component={RouterLink} to="/projects/import" variant="outlined" size="small">
             Import a sheet
           </Button>
+          <DownloadButton route="GET /ops/downloads/projects" input={{ query: { q, state } }} />
           <NewProjectButton />
         </>
       }
