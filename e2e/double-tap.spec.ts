@@ -114,3 +114,16 @@ test('two taps unsave one project, and remove one from the comparison', async ({
   await doubleTap(remove, () => remove.isHidden());
   await button(page, 'Remove Cedar Court').hover();
 });
+
+test('two taps on Done at Home finish one follow-up', async ({ service, openApp }) => {
+  const agent = await addAgent(service);
+  const lead = await addLockedLead(service, agent);
+  for (const hours of [1, 2])
+    await on(agent, lead)('POST /follow-ups', { due_at: later(await service.clock.now(), hours * HOUR) });
+  const page = await openApp(agent, withClock);
+  const writes = recordWrites(page, /follow-ups/);
+  const done = page.getByRole('button', { name: /^Done ./ });
+  await doubleTap(done.first(), async () => (await done.count()) === 1);
+  await button(page, 'Undo').hover();
+  expect(writes).toHaveLength(1);
+});

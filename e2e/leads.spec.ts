@@ -1,6 +1,14 @@
 import { addDays, HOUR, istDay, istInstant, later } from '@rel/domain/rules/ist';
 import { addAgent, addBuyer, addLockedLead, addProject, slotIn } from '../backend/src/testing/fixtures';
-import { buyerOf, CALL_SETTINGS, note, on, switchAt, VIRTUAL_NUMBER } from '../backend/src/testing/leads';
+import {
+  buyerOf,
+  CALL_SETTINGS,
+  codeOf,
+  note,
+  on,
+  switchAt,
+  VIRTUAL_NUMBER,
+} from '../backend/src/testing/leads';
 import { button, expect, expectAccessible, storedText, test } from './fixtures';
 
 test.use({ assembly: { env: CALL_SETTINGS } });
@@ -13,8 +21,9 @@ const tab = (page, name) => page.getByRole('radio', { name, exact: true });
 const goBack = (page) =>
   page
     .getByRole('link', { name: /back$/i })
-    .or(page.getByRole('button', { name: /back$/i }))
+    .or(page.getByRole('button', { name: /(Go|,) back$/i }))
     .click();
+const visitCard = (page) => page.getByRole('heading', { name: 'Site visit' }).locator('../..');
 const notesOf = async (agent, lead) =>
   (await on(agent, lead)('GET /notes')).items.map(({ text }) => text).reverse();
 
@@ -87,10 +96,10 @@ test('check 1: a fresh account sees the empty message, and leads then arrive in 
   await expectAccessible(page, 'leads-own');
   await farah.click();
   await expect(page.getByText(/^Registration90 days left · Valid until/)).toBeVisible();
-  await expect(shown(page, /[ap]m – /)).toBeHidden();
+  await expect(visitCard(page)).not.toContainText(/[ap]m – /);
   await button(page, 'Move visit').click();
   await button(page, 'Save').click();
-  await expect(shown(page, ', 11 am – 12 pm')).toBeVisible();
+  await expect(visitCard(page)).toContainText(', 11 am – 12 pm');
   await button(page, 'Edit needs').click();
   await page.getByLabel('Budget').fill('1.4 Cr');
   await tab(page, '3 BHK').click();
@@ -98,7 +107,7 @@ test('check 1: a fresh account sees the empty message, and leads then arrive in 
   await button(page, 'Save').click();
   await expect(page.getByText('₹1,82,000')).toBeVisible();
   await confirmStage(page, 'Mark lost', 'Reason', 'Bought elsewhere');
-  await expect(page.getByText('Bought elsewhere')).toBeVisible();
+  await expect(page.getByText('Bought elsewhere').first()).toBeVisible();
 });
 
 test('check 10: a lead is called, rescheduled, followed up and booked', async ({ service, openApp }) => {
@@ -118,7 +127,7 @@ test('check 10: a lead is called, rescheduled, followed up and booked', async ({
   await tab(page, ':30').click();
   await expectAccessible(page, 'leads-calendar');
   await button(page, 'Save').click();
-  await expect(shown(page, 'Today, 4:30 pm – 5:30 pm')).toBeVisible();
+  await expect(visitCard(page)).toContainText('Today, 4:30 pm – 5:30 pm');
   await button(page, 'Add follow-up').click();
   await button(page, 'Save').click();
   await button(page, 'Move Tomorrow, 11 am').click();
@@ -128,15 +137,15 @@ test('check 10: a lead is called, rescheduled, followed up and booked', async ({
 
   await page.getByLabel('Home', { exact: true }).click();
   await expect(page.getByRole('button', { name: /Meera.*Today, 4:30 pm/ })).toBeVisible();
-  await page.getByRole('button', { name: /Meera.*Tomorrow, 6 pm/ }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^Meera.*Tomorrow, 6 pm/ }).scrollIntoViewIfNeeded();
   await expectAccessible(page, 'leads-agenda');
-  await page.getByRole('button', { name: /Meera.*Tomorrow, 6 pm/ }).click();
+  await page.getByRole('button', { name: /^Meera.*Tomorrow, 6 pm/ }).click();
   await expect(button(page, 'Done Tomorrow, 6 pm')).toBeVisible();
   await goBack(page);
   await page.getByLabel('Leads', { exact: true }).click();
   await button(page, 'Done Tomorrow, 6 pm').click();
   await expect(shown(page, 'Follow-up done')).toBeVisible();
-  await confirmStage(page, 'Mark visit done');
+  await confirmStage(page, 'Mark visit done', "Buyer's code", await codeOf(service, lead));
   await button(page, 'Mark booked').click();
   await page.getByLabel('Unit value').fill('85');
   await button(page, 'Confirm').click();
@@ -154,6 +163,7 @@ test('check 10: a lead is called, rescheduled, followed up and booked', async ({
   await expect(page.getByText(`Dial ${VIRTUAL_NUMBER}`)).toBeVisible();
   const call = await switchAt(service).dial(agent.phone);
   expect(call).toMatchObject({ connect_to: lead.buyer.phone, caller_id: VIRTUAL_NUMBER });
+  await expect(page.getByText(`Dial ${VIRTUAL_NUMBER}`)).toBeHidden();
   await switchAt(service).end(call, 'answered', 95);
   await expect(shown(page, 'Call answered, 1 min 35 s')).toBeVisible();
   expect(await calls()).toHaveLength(1);
@@ -180,7 +190,7 @@ test('check 11: notes written offline are pending, and are stored once and in or
   await card(page, 'Meera').click();
   await expect(page.getByText('Earlier')).toBeVisible();
   await expect(button(page, 'Call')).toBeDisabled();
-  await expect(page.getByText("You're offline", { exact: true })).toBeVisible();
+  await expect(page.getByText("You're offline", { exact: true }).first()).toBeVisible();
   await page.getByLabel('Note', { exact: true }).fill('x'.repeat(5001));
   await button(page, 'Save note').click();
   await expect(page.getByRole('alert')).toHaveText('Use at most 5,000 characters');

@@ -1,5 +1,6 @@
+import { MINUTE } from '@rel/domain/rules/ist';
 import { fillInSettings, gstinOf } from '../backend/src/testing/bookings';
-import { addVisit, ONBOARDING } from '../backend/src/testing/fixtures';
+import { addVisit, ONBOARDING, slotIn } from '../backend/src/testing/fixtures';
 import { addQueuedAgent } from '../backend/src/testing/queueFixtures';
 import { button, expect, expectAccessible, test } from './fixtures';
 
@@ -14,7 +15,7 @@ test('a lead goes from offer to paid, across the app and the console', async ({
   await fillInSettings(service);
   const agent = await addQueuedAgent(service);
   const [app, desk] = [await openApp(agent), await openConsole('/bookings')];
-  await addVisit(service);
+  await addVisit(service, { slot: await slotIn(service, 20 * MINUTE) });
 
   await app.getByRole('button', { name: /^Accept/ }).click();
   await button(app, 'Mark visit done').click();

@@ -13,7 +13,9 @@ export function RankFigure(): ReactElement {
       icon="trophy-outline"
       label="Rank"
       value={me?.rank ? ordinal(me.rank) : '–'}
-      subtitle={me ? `This month · ${countOf(me.points, 'point')}` : 'This month'}
+      subtitle={
+        me ? `This month · ${me.points ? countOf(me.points, 'point') : 'No points yet'}` : 'This month'
+      }
       onPress={() => navigation.navigate('Leaderboard')}
     />
   );

@@ -1,12 +1,12 @@
 import { type Draft, useDraft } from '@rel/domain/client/drafts';
 import { type NoteKind, randomId } from '@rel/domain/rules/leadWork';
 import type { Lead } from '@rel/domain/schemas/lead';
-import * as Crypto from 'expo-crypto';
 import { queueNote } from '../services/noteOutbox';
 import { useSession } from '../stores/session';
 import { useApiMutation } from './useApi';
+import { random } from '../services/random';
 
-const newId = (): string => randomId(Crypto);
+const newId = (): string => randomId(random);
 
 export function useNoteDraft({ id, buyer, project }: Lead, kind: NoteKind): Draft {
   const agentId = useSession().agentId ?? '';

@@ -1,8 +1,11 @@
 import type { ClientRegistration } from '@rel/domain/api/buyers';
 import type { Pages } from '@rel/domain/client/queries';
 import type { Failure } from '@rel/domain/failure';
+import { millis } from '@rel/domain/rules/ist';
 import type { LeadTab } from '@rel/domain/rules/leadWork';
+import { CODE_TRIES } from '@rel/domain/rules/visits';
 import type { FollowUp, OfflineLead, TimelineEntry, AgentLead } from '@rel/domain/schemas/leadWork';
+import { useMemo } from 'react';
 import { useApiList, useApiQuery } from './useApi';
 
 const PERSISTED = { offline: true };
@@ -27,9 +30,25 @@ export interface OfflineQuery<Data> {
 
 type Fetched = OfflineQuery<unknown> & { dataUpdatedAt: number };
 
+/** A lead that an older build cached lacks what has been added since, until it can be fetched again. */
+function withDefaults(lead: AgentLead): AgentLead {
+  const defaults = {
+    visit_pending: lead.stage === 'locked',
+    next_due_at: lead.next_follow_up_at,
+    code_tries_left: CODE_TRIES,
+    other_leads: [],
+  };
+  return { ...defaults, ...lead };
+}
+
 /** The phone's copy of every open lead, whether or not the agent has looked at it. */
 export function useOpenLeads(): Pages<OfflineLead> {
-  return useApiList('GET /leads/open', { query: LARGEST_PAGE }, PERSISTED);
+  const open = useApiList('GET /leads/open', { query: LARGEST_PAGE }, PERSISTED);
+  const items = useMemo(
+    () => open.items.map((item) => ({ ...item, lead: withDefaults(item.lead) })),
+    [open.items],
+  );
+  return { ...open, items };
 }
 
 function isUnreachable({ isPaused, error }: Fetched): boolean {
@@ -50,6 +69,13 @@ function matches(q: string, ...names: string[]): boolean {
   return names.join(' ').toLowerCase().includes(q.toLowerCase());
 }
 
+/** The order of `GET /leads`: by what is due next, then the newest. */
+function nextDueFirst(a: AgentLead, b: AgentLead): number {
+  const due = ({ next_due_at }: AgentLead): number =>
+    next_due_at ? millis(next_due_at) : Number.MAX_SAFE_INTEGER;
+  return due(a) - due(b) || millis(b.created_at) - millis(a.created_at);
+}
+
 export function useLeadsIn(tab: LeadTab, q: string): Pages<AgentLead, unknown> {
   const copy = useOpenLeads();
   const own = useApiList('GET /leads', { query: { tab, q } }, { offline: !q && tab === 'closed' });
@@ -57,7 +83,8 @@ export function useLeadsIn(tab: LeadTab, q: string): Pages<AgentLead, unknown> {
   const items = copy.items
     .map(({ lead }) => lead)
     .filter(({ buyer }) => buyer.source === (tab === 'own' ? 'agent_own' : 'platform'))
-    .filter(({ buyer, project }) => matches(q, buyer.first_name, buyer.masked_ref, project.name));
+    .filter(({ buyer, project }) => matches(q, buyer.first_name, buyer.masked_ref, project.name))
+    .sort(nextDueFirst);
   return { ...copy, items, refetch: own.refetch };
 }
 
@@ -74,7 +101,7 @@ export function useRegistrations(q: string): Pages<ClientRegistration> {
 
 export function useLead(id: string): OfflineQuery<AgentLead> {
   const own = useApiQuery('GET /leads/{id}', { params: { id } }, PERSISTED);
-  return { ...own, data: useOfflineCopy(id, own)?.lead ?? own.data };
+  return { ...own, data: useOfflineCopy(id, own)?.lead ?? (own.data && withDefaults(own.data)) };
 }
 
 export function useFollowUps(id: string): OfflineQuery<FollowUp[]> {

@@ -14,6 +14,7 @@ export type ScreenParams = {
   LeadsList: { tab?: LeadTab } | undefined;
   LeadDetail: { id: string };
   Chat: { id: string };
+  VisitSlip: { id: string };
   RegisterClient: { project_id?: string } | undefined;
   ProjectsList: undefined;
   ProjectDetail: { id: string };
@@ -29,6 +30,7 @@ export type ScreenParams = {
   Leaderboard: undefined;
   Agency: undefined;
   Profile: undefined;
+  Help: undefined;
   More: undefined;
 };
 

@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
 import { Home } from '../screens/home/Home';
 import { InboxBell } from '../screens/home/InboxBell';
-import { More } from '../screens/more/More';
 import { lazyScreen } from './lazyScreen';
 import type { ScreenParams, ScreenProps } from './params';
 
@@ -22,6 +21,7 @@ export const SCREENS: Screens = {
   LeadsList: { title: 'Leads', component: lazyScreen('LeadsList') },
   LeadDetail: { title: 'Lead', component: lazyScreen('LeadDetail') },
   Chat: { title: 'Chat', component: lazyScreen('Chat') },
+  VisitSlip: { title: 'Visit slip', component: lazyScreen('VisitSlip') },
   RegisterClient: { title: 'Register own client', component: lazyScreen('RegisterClient') },
   ProjectsList: { title: 'Projects', component: lazyScreen('ProjectsList') },
   ProjectDetail: { title: 'Project', component: lazyScreen('ProjectDetail') },
@@ -35,7 +35,8 @@ export const SCREENS: Screens = {
   Leaderboard: { title: 'Leaderboard', component: lazyScreen('Leaderboard') },
   Agency: { title: 'Agency', component: lazyScreen('Agency') },
   Profile: { title: 'Profile', component: lazyScreen('Profile') },
-  More: { title: 'More', component: More },
+  Help: { title: 'Help', component: lazyScreen('Help') },
+  More: { title: 'More', component: lazyScreen('More') },
 };
 
 export const SCREEN_NAMES = Object.keys(SCREENS) as (keyof ScreenParams)[];

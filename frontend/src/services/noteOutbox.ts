@@ -59,13 +59,14 @@ export async function discardNote(agentId: string, id: string): Promise<void> {
 }
 
 /** So that the note is in view between leaving the outbox and the timeline's next fetch. */
-function addToTimeline({ id, lead_id, kind, text, created_at }: Note): void {
+function addToTimeline({ id, lead_id, author_id, kind, text, created_at }: Note): void {
   const queryKey = ['GET /leads/{id}/timeline', { params: { id: lead_id } }];
   queryClient.setQueriesData<InfiniteData<Page<TimelineEntry>>>({ queryKey }, (cached) => {
     const [first, ...rest] = cached?.pages ?? [];
     if (!cached || !first || cached.pages.some(({ items }) => items.some((entry) => entry.id === id)))
       return undefined;
-    const entry: TimelineEntry = { id, created_at, event: { type: 'note', kind, text } };
+    const actor = { role: 'agent', agent_id: author_id, name: null } as const;
+    const entry: TimelineEntry = { id, created_at, actor, event: { type: 'note', kind, text } };
     return { ...cached, pages: [{ ...first, items: [entry, ...first.items] }, ...rest] };
   });
 }

@@ -9,8 +9,8 @@ import { Text } from './Text';
 type ButtonProps = Omit<ComponentProps<typeof PaperButton>, 'children' | 'loading'> & {
   label: string;
   busy?: boolean;
-  /** Disables it while offline, and says so under it. */
-  needsNetwork?: boolean;
+  /** Disables it while offline, and says so under it unless `silently`, for a button among several. */
+  needsNetwork?: boolean | 'silently';
 };
 
 /** A thumb-sized button: filled unless `mode` says otherwise. */
@@ -39,7 +39,7 @@ export function Button({
       >
         {label}
       </PaperButton>
-      {offline && (
+      {offline && needsNetwork === true && (
         <Text variant="bodySmall" tone="error" style={styles.reason}>
           {OFFLINE_MESSAGE}
         </Text>

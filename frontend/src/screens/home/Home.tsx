@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Agenda } from '../../components/Agenda';
 import { lazyComponent } from '../../components/common/lazyComponent';
 import { Page } from '../../components/common/Page';
 import { QueryView } from '../../components/common/QueryView';
@@ -9,7 +10,6 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { EarningsFigure } from '../../components/EarningsFigure';
 import { PracticeOffer } from '../../components/PracticeOffer';
 import { RankFigure } from '../../components/RankFigure';
-import { TodayAgenda } from '../../components/TodayAgenda';
 import { useQueueStatus } from '../../hooks/useQueueStatus';
 import { useServerConfig } from '../../hooks/useServerConfig';
 import { SPACE } from '../../styles/theme';
@@ -35,7 +35,7 @@ export function Home(): ReactElement {
           </>
         )}
       </QueryView>
-      <TodayAgenda />
+      <Agenda />
       <Row wrap style={styles.figures}>
         <RankFigure />
         <EarningsFigure />

@@ -1,4 +1,4 @@
-import { Chat, defaultTheme, type MessageType, type Theme } from '@flyerhq/react-native-chat-ui';
+import { Chat, defaultTheme, type MessageType, type Theme, type User } from '@flyerhq/react-native-chat-ui';
 import { useIsFocused } from '@react-navigation/native';
 import { millis, formatIstDateTime } from '@rel/domain/rules/ist';
 import { CHAT_DISCLOSURE } from '@rel/domain/rules/leadWork';
@@ -17,11 +17,12 @@ import { useForeground } from '../../hooks/useForeground';
 import { useLead } from '../../hooks/useLeads';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/params';
+import { useSession } from '../../stores/session';
 import { RADIUS, SPACE } from '../../styles/theme';
 import type { BuyerCardBubble } from '../projects/buyer/BuyerCardView';
 import type { Composer } from './Composer';
 
-const AGENT = { id: 'agent' };
+const ME = { id: 'me' };
 
 function chatTheme(palette: Palette): Theme {
   const { borders, colors, fonts } = defaultTheme;
@@ -33,19 +34,30 @@ function chatTheme(palette: Palette): Theme {
       background: palette.ground,
       primary: palette.primary,
       secondary: palette.primaryTint,
+      userAvatarNameColors: [palette.primaryText],
     },
     insets: { messageInsetsHorizontal: 14, messageInsetsVertical: 10 },
     fonts: {
       ...fonts,
       dateDividerTextStyle: { fontSize: 12, color: palette.quietText },
+      userNameTextStyle: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
       receivedMessageBodyTextStyle: { ...body, color: palette.text },
       sentMessageBodyTextStyle: { ...body, color: palette.onPrimary },
     },
   };
 }
 
-function toBubble({ id, sender, text, project, created_at }: Message): MessageType.Text | MessageType.Custom {
-  const bubble = { id, author: { id: sender }, createdAt: millis(created_at) };
+function authorOf({ sender, agent_id, agent_name }: Message, myId: string | null, buyerName = 'Buyer'): User {
+  if (sender === 'buyer') return { id: sender, firstName: buyerName };
+  if (!agent_id || agent_id === myId) return ME;
+  return { id: agent_id, firstName: agent_name ? `${agent_name} (earlier agent)` : 'Earlier agent' };
+}
+
+function toBubble(
+  { id, text, project, created_at }: Message,
+  author: User,
+): MessageType.Text | MessageType.Custom {
+  const bubble = { id, author, createdAt: millis(created_at) };
   return project ? { ...bubble, type: 'custom', metadata: project } : { ...bubble, type: 'text', text };
 }
 
@@ -76,6 +88,10 @@ export default function ChatThread({
     if (inView && unread && newest) markRead({ params: { id, message_id: newest } });
   }, [inView, unread, newest, id, markRead]);
 
+  const myId = useSession().agentId;
+  const bubbles = thread.items.map((message) => toBubble(message, authorOf(message, myId, name)));
+  const changedHands = bubbles.some(({ author }) => author !== ME && author.id !== 'buyer');
+
   const earlier = <LoadEarlierButton pages={thread} what="messages" />;
   // The inverted list flips this itself. The library's own placeholder comes out mirrored on Android.
   const emptyThread = (
@@ -95,12 +111,21 @@ export default function ChatThread({
         <QueryView query={thread}>
           {() => (
             <Chat
-              user={AGENT}
-              messages={thread.items.map(toBubble)}
+              user={ME}
+              showUserNames={changedHands}
+              messages={bubbles}
               theme={chatTheme(palette)}
               usePreviewData={false}
-              renderCustomMessage={({ metadata }, width) => (
-                <ProjectCard card={metadata as BuyerCard} width={width} />
+              renderCustomMessage={({ metadata, author }, width) => (
+                <>
+                  {/* The library names the author of text alone. */}
+                  {author.id !== ME.id && (
+                    <Text variant="labelMedium" tone="primary" bold style={styles.author}>
+                      {author.firstName}
+                    </Text>
+                  )}
+                  <ProjectCard card={metadata as BuyerCard} width={width} />
+                </>
               )}
               customDateHeaderText={(at) => formatIstDateTime(at, now)}
               // Not `onEndReached`: the library ignores it for good when a fast scroll lands on the very end.
@@ -120,5 +145,6 @@ export default function ChatThread({
 const styles = StyleSheet.create({
   disclosure: { padding: SPACE.sm },
   thread: { flex: 1 },
+  author: { paddingHorizontal: 14, paddingVertical: SPACE.sm },
   emptyThread: { textAlign: 'center', marginHorizontal: SPACE.lg },
 });

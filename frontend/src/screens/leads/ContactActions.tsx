@@ -1,16 +1,46 @@
+import { MINUTE } from '@rel/domain/rules/ist';
 import { DIAL_WITHIN_MINUTES } from '@rel/domain/rules/leadWork';
 import type { AgentLead } from '@rel/domain/schemas/leadWork';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Callout, ErrorCard } from '../../components/common/Callout';
 import { Row } from '../../components/common/Row';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServerConfig } from '../../hooks/useServerConfig';
 import { showSnackbar } from '../../stores/snackbar';
 import { blockTaps } from '../../stores/tapShield';
 import { SPACE } from '../../styles/theme';
+
+interface DialNoteProps {
+  id: string;
+  number: string;
+  onDone(): void;
+}
+
+/** Says what to dial, until the number is used or has run out. */
+function DialNote({ id, number, onDone }: DialNoteProps): ReactElement {
+  const calls = useApiQuery(
+    'GET /leads/{id}/calls',
+    { params: { id }, query: { limit: 1 } },
+    { staleTime: 0 },
+  );
+  // A reply from before this request is about the last call.
+  const used = calls.isFetchedAfterMount && calls.isSuccess && calls.data.items[0]?.dialled;
+  useEffect(() => {
+    const timer = setTimeout(onDone, used ? 0 : DIAL_WITHIN_MINUTES * MINUTE);
+    return () => clearTimeout(timer);
+  }, [used, onDone]);
+  return (
+    <Callout
+      tone="primary"
+      icon="phone-lock"
+      text={`Dial ${number} from the number that you sign in with, within ${DIAL_WITHIN_MINUTES} minutes. The buyer sees only this number.`}
+      action={{ label: 'Done', onPress: onDone }}
+    />
+  );
+}
 
 export function ContactActions({ lead }: { lead: AgentLead }): ReactElement {
   const { id, stage, unread_messages: unread } = lead;
@@ -48,15 +78,14 @@ export function ContactActions({ lead }: { lead: AgentLead }): ReactElement {
         />
       </Row>
       <ErrorCard failure={call.error} />
-      {call.data && (
+      {call.data && !demo && (
+        <DialNote key={call.submittedAt} id={id} number={call.data.dial_target} onDone={call.reset} />
+      )}
+      {call.data && demo && (
         <Callout
           tone="primary"
           icon="phone-lock"
-          text={
-            demo
-              ? 'Demo: a stand-in for the telephone switch answers this call. No phone rings.'
-              : `Dial ${call.data.dial_target} from the number that you sign in with, within ${DIAL_WITHIN_MINUTES} minutes. The buyer sees only this number.`
-          }
+          text="Demo: a stand-in for the telephone switch answers this call. No phone rings."
           action={{ label: 'Done', onPress: call.reset }}
         />
       )}

@@ -1,6 +1,6 @@
 import type { Failure } from '@rel/domain/failure';
 import { istClock, istDay, istInstant, formatIstDateTime, formatIstTime } from '@rel/domain/rules/ist';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { RadioChips } from '../../components/common/Chip';
 import { DayPicker } from '../../components/common/DayPicker';
@@ -15,6 +15,8 @@ interface DateTimeDialogProps {
   title: string;
   initial: string;
   hint?: string;
+  /** Other fields, above the calendar. */
+  children?: ReactNode;
   save(at: string): Promise<unknown>;
   onClose(): void;
 }
@@ -24,6 +26,7 @@ export function DateTimeDialog({
   title,
   initial,
   hint = '',
+  children,
   save,
   onClose,
 }: DateTimeDialogProps): ReactElement {
@@ -38,6 +41,7 @@ export function DateTimeDialog({
 
   function confirm(): void {
     setBusy(true);
+    setError(undefined);
     save(chosen).then(onClose, ({ message }: Failure) => {
       setBusy(false);
       setError(message);
@@ -52,9 +56,10 @@ export function DateTimeDialog({
       onClose={onClose}
       confirm={{ label: 'Save', onPress: confirm, busy, needsNetwork: true }}
     >
+      <HelperText error={error} />
+      {children}
       <View>
         <HelperText hint={`${formatIstDateTime(chosen, now)}. ${hint}`} />
-        <HelperText error={error} />
         <DayPicker day={day} firstDay={today} onChange={setDay} />
         <RadioChips<string>
           label="Hour"

@@ -9,36 +9,19 @@ import { QueryView } from '../../components/common/QueryView';
 import { Row } from '../../components/common/Row';
 import { Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
+import { FollowUpDoneButton } from '../../components/FollowUpDoneButton';
 import { useApiMutation, useNow } from '../../hooks/useApi';
 import { useFollowUps } from '../../hooks/useLeads';
 import { useRowShiftGuard } from '../../hooks/useRowShiftGuard';
-import { showSnackbar } from '../../stores/snackbar';
-import { blockTaps } from '../../stores/tapShield';
 import { DateTimeDialog } from './DateTimeDialog';
-
-const CHANGE = 'PATCH /leads/{id}/follow-ups/{follow_up_id}';
 
 function FollowUpRow({ followUp, now }: { followUp: FollowUp; now: number }): ReactElement {
   const [moving, setMoving] = useState(false);
-  const [move, finish] = [useApiMutation(CHANGE), useApiMutation(CHANGE)];
+  const [failure, setFailure] = useState<Error | null>(null);
+  const move = useApiMutation('PATCH /leads/{id}/follow-ups/{follow_up_id}');
   const params = { id: followUp.lead_id, follow_up_id: followUp.id };
   const when = formatIstDateTime(followUp.due_at, now);
   const late = millis(followUp.due_at) <= now;
-
-  function undo(): void {
-    move
-      .mutateAsync({ params, body: { done: false } })
-      .catch(({ message }: Error) => showSnackbar(`Not undone. ${message}`));
-  }
-
-  function markDone(): void {
-    blockTaps();
-    // Not `mutate`'s callbacks: they are dropped if the refreshed list has already removed this row.
-    finish.mutateAsync({ params, body: { done: true } }).then(
-      () => showSnackbar('Marked as done', { label: 'Undo', onPress: undo }),
-      () => undefined,
-    );
-  }
 
   return (
     <>
@@ -50,17 +33,12 @@ function FollowUpRow({ followUp, now }: { followUp: FollowUp; now: number }): Re
           mode="text"
           label="Move"
           accessibilityLabel={`Move ${when}`}
+          needsNetwork="silently"
           onPress={() => setMoving(true)}
         />
-        <Button
-          mode="text"
-          label="Done"
-          accessibilityLabel={`Done ${when}`}
-          busy={finish.isPending}
-          onPress={markDone}
-        />
+        <FollowUpDoneButton followUp={followUp} name={when} onFailure={setFailure} />
       </Row>
-      <ErrorCard failure={finish.error} />
+      <ErrorCard failure={failure} />
       {moving && (
         <DateTimeDialog
           title="Move the follow-up"
@@ -90,7 +68,13 @@ export function FollowUpsCard({ leadId }: { leadId: string }): ReactElement {
           )
         }
       </QueryView>
-      <Button mode="outlined" icon="calendar-plus" label="Add follow-up" onPress={() => setAdding(true)} />
+      <Button
+        mode="outlined"
+        icon="calendar-plus"
+        label="Add follow-up"
+        needsNetwork="silently"
+        onPress={() => setAdding(true)}
+      />
       {adding && (
         <DateTimeDialog
           title="Add a follow-up"

@@ -9,10 +9,12 @@ import type { ScreenProps } from '../../navigation/params';
 import { useOutbox } from '../../stores/outbox';
 import { BuyerCard } from './BuyerCard';
 import { FollowUpsCard } from './FollowUpsCard';
+import { LeadHeader } from './LeadHeader';
 import { LeadUnavailable } from './LeadUnavailable';
+import { NextStepCard } from './NextStepCard';
 import { NoteCard } from './NoteCard';
+import { OtherProjectsCard } from './OtherProjectsCard';
 import { RefusedNotes } from './RefusedNotes';
-import { StageCard } from './StageCard';
 import { TimelineCard } from './TimelineCard';
 import { VisitCard } from './VisitCard';
 
@@ -31,10 +33,12 @@ export default function LeadDetail({ route }: ScreenProps<'LeadDetail'>): ReactE
         <QueryView query={query}>
           {(lead) => (
             <>
-              <BuyerCard lead={lead} />
+              <LeadHeader lead={lead} />
+              <NextStepCard lead={lead} />
               <VisitCard lead={lead} />
-              {isHeld(lead.stage) && <StageCard lead={lead} />}
+              <BuyerCard lead={lead} />
               {isHeld(lead.stage) && <FollowUpsCard leadId={id} />}
+              <OtherProjectsCard lead={lead} />
               <NoteCard lead={lead} />
               <TimelineCard leadId={id} pending={unsent.filter(({ refusal }) => !refusal)} />
             </>

@@ -1,6 +1,7 @@
 import { millis, formatIstDateTime, formatSlot } from '@rel/domain/rules/ist';
 import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import { isHeld, LEAD_STATUS } from '@rel/domain/rules/stages';
+import { BUYER_REQUEST_STATUS, hasVisitAhead, isOverdue } from '@rel/domain/rules/visits';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/common/Card';
@@ -31,7 +32,9 @@ export function LeadRow({
           {project.name} · {project.locality}
         </Text>
       </View>
-      {stage === 'locked' && <Text>Visit: {formatSlot(lead, now)}</Text>}
+      {hasVisitAhead(lead, now) && <Text>Visit: {formatSlot(lead, now)}</Text>}
+      {isOverdue(lead, now) && <Text tone="error">How did it go? {formatSlot(lead, now)}</Text>}
+      {lead.buyer_request && <Pill {...BUYER_REQUEST_STATUS[lead.buyer_request]} />}
       <Row spread wrap>
         <Pill {...LEAD_STATUS[stage]} />
         {isHeld(stage) && (

@@ -6,7 +6,7 @@ export function LeadUnavailable(): ReactElement {
     <EmptyView
       icon="account-group-outline"
       title="This lead is no longer yours"
-      hint="Operations returned it to the queue, or the link is wrong."
+      hint="You or operations returned it to the queue, or the link is wrong."
     />
   );
 }

@@ -1,5 +1,5 @@
 import { formatIstDateTime } from '@rel/domain/rules/ist';
-import { entryTitle, NOTE_TITLES } from '@rel/domain/rules/leadWork';
+import { entryActor, entryDetail, entryTitle, NOTE_TITLES } from '@rel/domain/rules/leadWork';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
@@ -11,6 +11,7 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { useNow } from '../../hooks/useApi';
 import { useTimeline } from '../../hooks/useLeads';
+import { useMe } from '../../hooks/useMe';
 import { usePalette } from '../../hooks/usePalette';
 import type { QueuedNote } from '../../stores/outbox';
 import { SPACE } from '../../styles/theme';
@@ -37,6 +38,7 @@ function Entry({
 
 export function TimelineCard({ leadId, pending }: { leadId: string; pending: QueuedNote[] }): ReactElement {
   const now = useNow();
+  const myId = useMe().data?.id;
   const timeline = useTimeline(leadId);
   // After a lost reply, a note is both stored and still waiting.
   const unseen = pending.filter(({ id }) => !timeline.data?.some((entry) => entry.id === id)).reverse();
@@ -59,11 +61,13 @@ export function TimelineCard({ leadId, pending }: { leadId: string; pending: Que
               title={entryTitle(entry)}
               aside={
                 <Text variant="bodySmall" tone="neutral">
-                  {formatIstDateTime(entry.created_at, now)}
+                  {[entryActor(entry, myId), formatIstDateTime(entry.created_at, now)]
+                    .filter(Boolean)
+                    .join(' · ')}
                 </Text>
               }
             >
-              {entry.event.type === 'note' && <Text selectable>{entry.event.text}</Text>}
+              {entryDetail(entry, now) ? <Text selectable>{entryDetail(entry, now)}</Text> : null}
             </Entry>
           ))
         }

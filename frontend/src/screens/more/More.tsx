@@ -15,6 +15,7 @@ const ENTRIES = [
   { screen: 'Leaderboard', icon: 'trophy-outline', hint: "This month's rank, and your milestones" },
   { screen: 'Agency', icon: 'domain', hint: "Your members' leads and payouts" },
   { screen: 'Profile', icon: 'account-circle-outline', hint: 'Your details, bank and notifications' },
+  { screen: 'Help', icon: 'help-circle-outline', hint: 'Reach operations; how turns and pay work' },
 ] as const;
 
 export function More({ navigation }: ScreenProps<'More'>): ReactElement {

@@ -24,7 +24,11 @@ test('Call opens the dialler with the virtual number, and a refusal opens nothin
     () => Promise.reject(conflict('CALLS_NOT_SET_UP', 'Not set up')),
     () => ({ dial_target: '+918045670001' }),
   ];
-  answerWith({ 'GET /config': () => ({ demo: false }), 'POST /leads/lead/call': () => replies.shift()() });
+  answerWith({
+    'GET /config': () => ({ demo: false }),
+    'GET /leads/lead/calls': () => pageOf({ dialled: false }),
+    'POST /leads/lead/call': () => replies.shift()(),
+  });
   renderInApp(<ContactActions lead={LEAD} />);
   fireEvent.press(screen.getByText('Call'));
   await screen.findByText('Not set up', {}, PATIENT);

@@ -1,24 +1,25 @@
 import { useSubmission } from '@rel/domain/client/forms';
 import { groupDigits } from '@rel/domain/rules/money';
 import { configurationType } from '@rel/domain/schemas/fields';
-import { type Lead, typedHomePrice } from '@rel/domain/schemas/lead';
+import { typedHomePrice } from '@rel/domain/schemas/lead';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { ErrorCard } from '../../components/common/Callout';
-import { RadioChips } from '../../components/common/Chip';
-import { ControlledField } from '../../components/common/ControlledField';
-import { Dialog } from '../../components/common/Dialog';
-import { QueryView } from '../../components/common/QueryView';
-import { Skeleton } from '../../components/common/Skeleton';
-import { HelperText } from '../../components/common/TextField';
-import { useApiMutation } from '../../hooks/useApi';
-import { useProject } from '../../hooks/useProject';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { ErrorCard } from '../../../components/common/Callout';
+import { RadioChips } from '../../../components/common/Chip';
+import { ControlledField } from '../../../components/common/ControlledField';
+import { Dialog } from '../../../components/common/Dialog';
+import { QueryView } from '../../../components/common/QueryView';
+import { Skeleton } from '../../../components/common/Skeleton';
+import { HelperText } from '../../../components/common/TextField';
+import { useApiMutation } from '../../../hooks/useApi';
+import { useProject } from '../../../hooks/useProject';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import type { ActionProps } from './ActionButton';
 
 const needsForm = z.object({ budget_max: typedHomePrice, config_wanted: configurationType });
 
-export function NeedsDialog({ lead, onClose }: { lead: Lead; onClose(): void }): ReactElement {
+export function NeedsDialog({ lead, onClose }: ActionProps): ReactElement {
   const { budget_max, config_wanted } = lead.buyer;
   const project = useProject(lead.project_id);
   const save = useApiMutation('PUT /leads/{id}/needs');

@@ -1,0 +1,6 @@
+import type { randomId } from '@rel/domain/rules/leadWork';
+import * as Crypto from 'expo-crypto';
+
+export type RandomSource = Parameters<typeof randomId>[0];
+
+export const random: RandomSource = Crypto;
