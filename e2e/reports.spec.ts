@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { DAY, HOUR, istDay, later } from '@rel/domain/rules/ist';
-import { addBooking } from '../backend/src/testing/bookings';
+import { addApprovedInvoice, fillInSettings } from '../backend/src/testing/bookings';
 import {
   addAgent,
   addBuyer,
@@ -71,7 +71,8 @@ test("the first page shows the funnel, and an agent's page leads to their filter
       .values({ buyer_id: buyers.at(-1).id, source, qualified_at })
       .execute();
   }
-  await addBooking(service, agent, { project, buyer: buyers[0] });
+  await fillInSettings(service);
+  await addApprovedInvoice(service, agent, {}, { project, buyer: buyers[0] });
   const visit = await addLockedLead(service, other, { project, buyer: buyers[1] });
   await on(other, visit)('POST /stage', await doneWithCode(service, visit));
   await addVisit(service, { project, buyer: buyers[2], slot: await slotIn(service, HOUR) });
@@ -124,6 +125,27 @@ test("the first page shows the funnel, and an agent's page leads to their filter
       .trim()
       .split('\r\n'),
   ).toEqual([expect.stringContaining('Reference,Buyer'), expect.stringContaining('Farah Khan,Visit done')]);
+});
+
+test('a search of own clients finds a surname, and warns of an earlier rejection', async ({
+  service,
+  openConsole,
+}) => {
+  const [agent, project] = [await addAgent(service), await addProject(service)];
+  const expected_visit = istDay(later(await service.clock.now(), DAY));
+  const client = {
+    buyer_name: 'Anil Gowda',
+    buyer_phone: freshPhone(),
+    project_id: project.id,
+    expected_visit,
+  };
+  const { id } = await agent.api('POST /registrations', { body: client });
+  await service.admin.api('POST /ops/registrations/{id}/reject', { params: { id } });
+  await agent.api('POST /registrations', { body: client });
+  const page = await openConsole('/registrations');
+  await page.getByRole('searchbox').fill('gowda');
+  await expect(page.getByRole('row')).toContainText([/Client/, /Staff rejected this client/, /Anil Gowda/]);
+  await expectAccessible(page, 'ops-rejected-before');
 });
 
 test("the server's objection names a field as the form does", async ({ openConsole }) => {

@@ -24,6 +24,10 @@ const ADDITIONS = [
   `insert into staff_log (id, staff_id, action, path, created_at) overriding system value
     select 100, staff.id, 'Suspend', '/ops/agents/' || agents.id || '/suspend', '2027-02-03T00:00Z'
     from staff, agents where status = 'suspended'`,
+  `insert into registrations (agent_id, buyer_name, phone_sealed, phone_digest, project_id, expected_visit, state)
+    select agent_id, name, '', name, project_id, current_date, 'rejected_duplicate' from registrations, unnest('{Decided,Found}'::text[]) as name`,
+  `insert into staff_log (id, staff_id, action, path) overriding system value
+    select 101, staff.id, 'Reject', '/ops/registrations/' || registrations.id || '/reject' from staff, registrations where buyer_name = 'Decided'`,
 ];
 
 test("0.1.0's visits, verifications and suspensions are filled in", async () => {
@@ -51,7 +55,7 @@ test("0.1.0's visits, verifications and suspensions are filled in", async () => 
     });
     await migrate(db);
 
-    const { leads, verifications, inactive_periods, staff, projects } = await everyRow(db);
+    const { leads, verifications, inactive_periods, staff, projects, registrations } = await everyRow(db);
     expect(leads.filter(({ all_day }) => all_day)).toMatchObject([{ stage: 'visit_done' }]);
     for (const { visit_code } of leads) expect(visit_code).toMatch(/^\d{4}$/);
     expect(new Set(leads.map(({ visit_code }) => visit_code)).size).toBeGreaterThan(1);
@@ -59,6 +63,7 @@ test("0.1.0's visits, verifications and suspensions are filled in", async () => 
     expect(leads.filter(({ visited_at }) => visited_at)).toMatchObject([
       { stage: 'visit_done', visit_confirmed: false, visit_pending: false },
     ]);
+    expect(registrations.filter((row) => row.staff_rejected_at)).toMatchObject([{ buyer_name: 'Decided' }]);
     expect(verifications).toMatchObject([{ staff_name: staff[0].name }]);
     expect(projects[0]).toMatchObject({ locality: 'Whitefield', rera_valid_until: null, completed: false });
     expect(projects[0].configurations.map(({ label }) => label)).toEqual(['2 BHK', '3 BHK']);

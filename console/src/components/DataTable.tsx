@@ -16,10 +16,10 @@ import { QueryState } from './QueryState';
 
 /** Text asks its column for at most this width and then fills what it gets, so no long word can widen the table. */
 const CELL_CONTENT = {
-  maxWidth: 200,
+  maxWidth: 160,
   minWidth: '100%',
   overflowWrap: 'break-word',
-  '&:has(button)': { maxWidth: 'none' },
+  '&:has(button, .MuiChip-root)': { maxWidth: 'none' },
 };
 
 export interface DataTableProps<Row> {
@@ -39,7 +39,7 @@ export function DataTable<Row extends object>({
   if (!rows.length) return <Typography color="textSecondary">{empty}</Typography>;
   return (
     <TableContainer component={Card}>
-      <Table size="small" aria-label={label}>
+      <Table size="small" aria-label={label} sx={{ '& th, & td': { px: 1.5 } }}>
         <TableHead>
           <TableRow>
             {Object.keys(columns).map((heading) => (

@@ -81,7 +81,7 @@ export function BookingsPage(): ReactElement {
       actions={<DownloadButton route="GET /ops/downloads/bookings" input={{ query: list.query }} />}
     >
       <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
-        <SearchBox label="Search all by buyer, agent, project or invoice" />
+        <SearchBox label="Buyer, agent, project or invoice" />
         {!q && <ViewToggle views={VIEWS} view={view} onChange={setView} />}
       </Stack>
       {'empty' in list ? <BookingsTable query={list.query} empty={list.empty} /> : <ToPay />}

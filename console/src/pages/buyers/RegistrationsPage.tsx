@@ -74,7 +74,7 @@ export function RegistrationsPage(): ReactElement {
       actions={<DownloadButton route="GET /ops/downloads/registrations" input={input} />}
     >
       <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
-        <SearchBox label="Search all by client, agent or project" />
+        <SearchBox label="Client, agent or project" />
         {!q && <ViewToggle views={REGISTRATION_STATUS} view={state} onChange={setState} />}
       </Stack>
       <PagedTable

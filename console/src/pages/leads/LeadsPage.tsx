@@ -12,7 +12,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { ViewToggle } from '../../components/ViewToggle';
 import { useNow, useApiList } from '../../hooks/useApi';
 import { useSearch, useView } from '../../hooks/useListParams';
-import { LeadFilters, useLeadFilters } from './LeadFilters';
+import { LeadFilterFields, useLeadFilters } from './LeadFilterFields';
 import { VisitPill } from './VisitPill';
 
 const VIEWS: Record<LeadView, { label: string; empty: string }> = {
@@ -38,7 +38,7 @@ export function LeadsPage(): ReactElement {
         <SearchBox label="Buyer, reference, phone or project" />
         <ViewToggle views={VIEWS} view={show} onChange={setShow} />
       </Stack>
-      <LeadFilters />
+      <LeadFilterFields />
       <PagedTable
         label="Leads"
         pages={leads}

@@ -12,7 +12,7 @@ import { QueryState } from '../../components/QueryState';
 import { useApiQuery } from '../../hooks/useApi';
 
 // No other page needs the chart library.
-const FunnelChart = lazy(async () => ({ default: (await import('./FunnelChart')).FunnelChart }));
+const FunnelBars = lazy(async () => ({ default: (await import('./FunnelBars')).FunnelBars }));
 
 const READ_OPTIONS = { keepPrevious: true, staleTime: MINUTE, refetchInterval: 5 * MINUTE };
 const FIRST_ROWS = 10;
@@ -48,7 +48,7 @@ function FunnelReport({ total, by_source, by_project }: Funnel): ReactElement {
   return (
     <>
       <Suspense fallback={<LinearProgress aria-label="Loading" />}>
-        <FunnelChart total={total} />
+        <FunnelBars total={total} />
       </Suspense>
       <FoldedTable<Funnel['by_source'][number]>
         label="Funnel by source"
@@ -57,7 +57,7 @@ function FunnelReport({ total, by_source, by_project }: Funnel): ReactElement {
         columns={{
           Source: ({ source }) => source,
           ...stepColumns(FUNNEL_STEPS),
-          'Of enquiries': (row) => formatShare(row.bookings, row.enquiries),
+          Conversion: (row) => formatShare(row.bookings, row.enquiries),
         }}
       />
       <FoldedTable<Funnel['by_project'][number]>
@@ -67,7 +67,7 @@ function FunnelReport({ total, by_source, by_project }: Funnel): ReactElement {
         columns={{
           Project: ({ id, name }) => <PageLink to={`/projects/${id}`}>{name}</PageLink>,
           ...stepColumns(FUNNEL_STEPS.filter((step) => step !== 'enquiries' && step !== 'qualified')),
-          'Of visits booked': (row) => formatShare(row.bookings, row.visits_booked),
+          Conversion: (row) => formatShare(row.bookings, row.visits_booked),
         }}
       />
     </>

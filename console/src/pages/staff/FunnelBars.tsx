@@ -8,7 +8,7 @@ import { usePalette } from '../../hooks/usePalette';
 /** Room beyond the longest bar for its label. */
 const AXIS_SLACK = 1.25;
 
-export function FunnelChart({ total }: Pick<Funnel, 'total'>): ReactElement {
+export function FunnelBars({ total }: Pick<Funnel, 'total'>): ReactElement {
   const { primary, success } = usePalette();
   const labels = FUNNEL_STEPS.map((step) => FUNNEL_LABELS[step]);
   const counts = FUNNEL_STEPS.map((step) => total[step]);

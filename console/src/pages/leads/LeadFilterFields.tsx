@@ -8,7 +8,7 @@ import { TwoLineCell } from '../../components/TwoLineCell';
 import { useApiQuery } from '../../hooks/useApi';
 import { useSearchParam } from '../../hooks/useListParams';
 
-/** What the page's `LeadFilters` hold. */
+/** What the page's `LeadFilterFields` hold. */
 export function useLeadFilters(): Pick<StaffLeadsQuery, 'stage' | 'agent_id' | 'project_id' | 'from' | 'to'> {
   const [[stage], [agent], [project]] = [
     useSearchParam('stage'),
@@ -71,7 +71,7 @@ function RecordFilter({ kind, label }: { kind: 'agent' | 'project'; label: strin
   );
 }
 
-export function LeadFilters(): ReactElement {
+export function LeadFilterFields(): ReactElement {
   const [stage, setStage] = useSearchParam('stage');
   return (
     <Stack direction="row" sx={{ gap: 2, flexWrap: 'wrap' }}>
