@@ -1,7 +1,7 @@
 import { DAY, HOUR, later } from '@rel/domain/rules/ist';
 import { addAgent, addBuyer, addLockedLead, addProject, addVisit, slotIn } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
-import { addOwnClient, doneWithCode, on, textOf } from '../testing/leads';
+import { asStaff, codeFrom, addOwnClient, doneWithCode, on, textOf } from '../testing/leads';
 import { settle, switchOn } from '../testing/queueFixtures';
 
 let service, agent, row, lead;
@@ -13,9 +13,6 @@ beforeEach(async () => {
 });
 afterAll(() => service.stop());
 
-const ops = (action, { id }, body) =>
-  service.admin.api(`POST /ops/leads/{id}/${action}`, { params: { id }, body });
-const codeFrom = async (call) => (await refusal(call)).code;
 const slotOf = ({ visit_slot_start, visit_slot_end }) => ({ visit_slot_start, visit_slot_end });
 const another = async (from, days, project) =>
   from('POST /another-project', {
@@ -30,7 +27,7 @@ describe('being busy', () => {
       status: 409,
       code: 'VISIT_CLASH',
     });
-    expect(await codeFrom(ops('new-slot', row, slotOf(elsewhere)))).toBe('VISIT_CLASH');
+    expect(await codeFrom(asStaff(service, 'new-slot', row, slotOf(elsewhere)))).toBe('VISIT_CLASH');
 
     const { visit_slot_end: end } = elsewhere;
     await lead('PUT /slot', { visit_slot_start: end, visit_slot_end: later(end, HOUR) });
@@ -40,7 +37,10 @@ describe('being busy', () => {
 
   test('of two moves into one slot at once, one is refused', async () => {
     const [slot, second] = [await slotIn(service, 5 * DAY), await addLockedLead(service, agent)];
-    const moves = await Promise.allSettled([lead('PUT /slot', slot), ops('new-slot', second, slot)]);
+    const moves = await Promise.allSettled([
+      lead('PUT /slot', slot),
+      asStaff(service, 'new-slot', second, slot),
+    ]);
     expect(moves.map(({ reason }) => reason?.code).sort()).toEqual(['VISIT_CLASH', undefined]);
   });
 
@@ -62,7 +62,7 @@ describe('being busy', () => {
     await settle(service);
     expect((await agent.api('GET /offers')).items).toMatchObject([{ lead_id: visit.id }]);
     expect(await codeFrom(lead('PUT /slot', slot))).toBe('VISIT_CLASH');
-    await ops('close', visit, { reason: 'Sample' });
+    await asStaff(service, 'close', visit, { reason: 'Sample' });
     await agent.api('PUT /me/taking-leads', { body: { taking_leads: false } });
   });
 

@@ -2,7 +2,18 @@ import { DAY, HOUR, MINUTE } from '@rel/domain/rules/ist';
 import { entryActor, entryTitle } from '@rel/domain/rules/leadWork';
 import { addAgent, addLockedLead, addProject, addVisit, slotIn } from '../testing/fixtures';
 import { eventually, refusal, startTestService } from '../testing/harness';
-import { addOwnClient, buyerOf, codeOf, doneWithCode, message, on, textOf, textsTo } from '../testing/leads';
+import {
+  asStaff,
+  codeFrom,
+  addOwnClient,
+  buyerOf,
+  codeOf,
+  doneWithCode,
+  message,
+  on,
+  textOf,
+  textsTo,
+} from '../testing/leads';
 import { settle, switchOn } from '../testing/queueFixtures';
 
 let service, agent, row, lead;
@@ -14,9 +25,6 @@ beforeEach(async () => {
 });
 afterAll(() => service.stop());
 
-const ops = (action, { id }, body) =>
-  service.admin.api(`POST /ops/leads/{id}/${action}`, { params: { id }, body });
-const codeFrom = async (call) => (await refusal(call)).code;
 const trail = ({ id }) => service.admin.api('GET /ops/leads/{id}', { params: { id } });
 const pointsOf = async (one) => (await one.api('GET /leaderboard')).me.points;
 const begun = async (columns) =>
@@ -52,7 +60,7 @@ describe('handing back', () => {
       state: 'finding_agent',
       agent_first_name: null,
     });
-    await ops('new-round', row);
+    await asStaff(service, 'new-round', row);
     await settle(service);
     expect((await agent.api('GET /offers')).items).toEqual([]);
     await agent.api('PUT /me/taking-leads', { body: { taking_leads: false } });
@@ -105,7 +113,11 @@ test('a no-show, once the slot has begun, gets a new time or goes back to the de
 test("staff's new slot moves an accepted visit, and both sides hear of it", async () => {
   await textOf(service, row, 'visit');
   const slot = await slotIn(service, 4 * DAY);
-  expect(await ops('new-slot', row, slot)).toMatchObject({ ...slot, stage: 'locked', agent_id: agent.id });
+  expect(await asStaff(service, 'new-slot', row, slot)).toMatchObject({
+    ...slot,
+    stage: 'locked',
+    agent_id: agent.id,
+  });
   await textOf(service, row, 'visit', 2);
   expect((await agent.api('GET /me/notices')).items).toMatchObject([
     { title: 'Operations moved a visit of yours', lead_id: row.id },
@@ -116,7 +128,7 @@ test("staff's new slot moves an accepted visit, and both sides hear of it", asyn
 
 test.each([
   ['the agent', () => lead('POST /stage', { stage: 'lost', reason: 'Private reason' })],
-  ['staff', () => ops('close', row, { reason: 'Private reason' })],
+  ['staff', () => asStaff(service, 'close', row, { reason: 'Private reason' })],
 ])('when %s close a lead before its visit, the buyer is told', async (_who, close) => {
   const buyer = await buyerOf(service, row);
   await close();
@@ -162,7 +174,7 @@ describe('a cancelled booking', () => {
     const newer = await addVisit(service, row);
     await cancel(booking);
     expect(await lead('GET')).toMatchObject({ stage: 'lost', lost_reason: 'Loan refused' });
-    await ops('close', newer, { reason: 'Sample' });
+    await asStaff(service, 'close', newer, { reason: 'Sample' });
   });
 });
 
@@ -174,7 +186,7 @@ test('points for a visit that nobody confirmed go with the lead, and a confirmed
     [unproven, 10],
     [row, 10],
   ]) {
-    await ops('release', one, await slotIn(service, 5 * HOUR));
+    await asStaff(service, 'release', one, await slotIn(service, 5 * HOUR));
     const next = await nextAgent(one);
     expect(await on(next, one)('GET')).toMatchObject({ visited_at: null, visit_confirmed: false });
     await on(next, one)('POST /stage', await doneWithCode(service, one));

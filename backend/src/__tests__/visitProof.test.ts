@@ -3,7 +3,7 @@ import { DAY, HOUR, later, MINUTE } from '@rel/domain/rules/ist';
 import { fillInSettings, PLATFORM } from '../testing/bookings';
 import { addAgent, addBuyer, addLockedLead, addProject, slotIn, WHITEFIELD } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
-import { buyerOf, codeOf, doneWithCode, on, textOf } from '../testing/leads';
+import { asStaff, codeFrom, buyerOf, codeOf, doneWithCode, on, textOf } from '../testing/leads';
 import { kmAway } from '../testing/queueFixtures';
 import { send } from '../testing/sampleCalls';
 
@@ -16,9 +16,6 @@ beforeEach(async () => {
 });
 afterAll(() => service.stop());
 
-const ops = (action, { id }, body) =>
-  service.admin.api(`POST /ops/leads/{id}/${action}`, { params: { id }, body });
-const codeFrom = async (call) => (await refusal(call)).code;
 const listed = async (show) =>
   (await service.admin.api('GET /ops/leads', { query: { show, q: row.buyer.masked_ref } })).items;
 
@@ -62,7 +59,7 @@ test('without a code, it counts from 30 minutes before the slot, and staff see i
     status: 409,
     code: 'VISIT_NOT_DUE',
   });
-  expect(await codeFrom(ops('confirm-visit', row))).toBe('VISIT_NOT_DUE');
+  expect(await codeFrom(asStaff(service, 'confirm-visit', row))).toBe('VISIT_NOT_DUE');
   await service.clock.advance(1);
   await lead('POST /stage', { stage: 'visit_done' });
   expect((await agent.api('GET /leaderboard')).me.points).toBe(10);
@@ -78,7 +75,10 @@ test("a visit that the agent added needs the code or staff's word", async () => 
     });
   const [soon, next] = [await added(10 * MINUTE), await added(3 * HOUR)];
   expect(await codeFrom(on(agent, soon)('POST /stage', { stage: 'visit_done' }))).toBe('CODE_REQUIRED');
-  expect(await ops('confirm-visit', soon)).toMatchObject({ stage: 'visit_done', visit_confirmed: true });
+  expect(await asStaff(service, 'confirm-visit', soon)).toMatchObject({
+    stage: 'visit_done',
+    visit_confirmed: true,
+  });
   await on(agent, next)('POST /stage', await doneWithCode(service, next));
   expect((await agent.api('GET /leaderboard')).me.points).toBe(20);
 });

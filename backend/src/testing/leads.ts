@@ -3,7 +3,7 @@ import { request } from '@rel/domain/client/http';
 import { DAY, istDay, later } from '@rel/domain/rules/ist';
 import { findLeadRow } from '../models/leads/leads';
 import { freshPhone } from './fixtures';
-import { eventually } from './harness';
+import { eventually, refusal } from './harness';
 
 export const VIRTUAL_NUMBER = '+918045670001';
 export const CALL_SETTINGS = {
@@ -74,3 +74,9 @@ export async function addOwnClient(
   const { lead_id } = await service.admin.api('POST /ops/registrations/{id}/accept', { params: { id } });
   return { id: lead_id, buyer: { phone } };
 }
+
+export const asStaff = (service, action, { id }, body = undefined) =>
+  service.admin.api(`POST /ops/leads/{id}/${action}`, { params: { id }, body });
+
+/** The code that a call is refused with. */
+export const codeFrom = async (call) => (await refusal(call)).code;

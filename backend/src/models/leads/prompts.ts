@@ -3,15 +3,18 @@ import { type Db, NOW, type Trx } from '../../database';
 import type { LeadColumns, LeadRow } from './leads';
 import { IS_OVERDUE } from './visits';
 
+/** For a query on `leads`. */
+export type DueCondition = RawBuilder<boolean>;
+
 /** A buyer who asked to cancel, or for another day, is not reminded of the old time. */
-export const reminderDue = (upTo: string): RawBuilder<boolean> => sql`
+export const reminderDue = (upTo: string): DueCondition => sql`
   visit_pending and not reminded and visit_slot_start > ${NOW} and visit_slot_start <= ${upTo}
   and coalesce(buyer_request, 'running_late') = 'running_late'`;
 export const OUTCOME_DUE = sql<boolean>`${IS_OVERDUE} and not outcome_asked`;
 export const FURTHER_VISIT_OVER = sql<boolean>`visit_pending and stage <> 'locked' and visit_slot_end <= ${NOW}`;
 export const BUYER_ALERT_DUE = sql<boolean>`buyer_alert_at <= ${NOW}`;
 
-export async function listLeadsDue(db: Db, due: RawBuilder<boolean>, limit: number): Promise<string[]> {
+export async function listLeadsDue(db: Db, due: DueCondition, limit: number): Promise<string[]> {
   return (await db.selectFrom('leads').select('id').where(due).limit(limit).execute()).map(({ id }) => id);
 }
 
@@ -19,7 +22,7 @@ export async function listLeadsDue(db: Db, due: RawBuilder<boolean>, limit: numb
 export function claimLeadDue(
   trx: Trx,
   id: string,
-  due: RawBuilder<boolean>,
+  due: DueCondition,
   change: LeadColumns,
 ): Promise<LeadRow | undefined> {
   return trx

@@ -1,6 +1,5 @@
 import { istDay, later, MINUTE } from '@rel/domain/rules/ist';
 import { remindUpTo } from '@rel/domain/rules/visits';
-import type { RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { lockRow, readClock, transact, type Trx } from '../../database';
 import { emit } from '../../events';
@@ -9,6 +8,7 @@ import {
   BUYER_ALERT_DUE,
   claimLeadDue,
   clearBuyerAlert,
+  type DueCondition,
   FURTHER_VISIT_OVER,
   listLeadsDue,
   OUTCOME_DUE,
@@ -24,7 +24,7 @@ const BUYER_ALERTS_PER_DAY = 3;
 /** Runs `prompt` once for each lead that is due, however many processes look. True when more may be due. */
 async function forEachDue(
   ctx: Context,
-  due: RawBuilder<boolean>,
+  due: DueCondition,
   done: LeadColumns,
   prompt: (trx: Trx, lead: LeadRow) => Promise<void>,
 ): Promise<boolean> {
