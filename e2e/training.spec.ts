@@ -123,7 +123,7 @@ test('an agent’s own row leaves room for the board, and has no rank from befor
   const agent = await addAgent(service, { name: 'Venkatanarasimharaju Subrahmanyam Sample' });
   const page = await openApp(agent, { path: '/more/leaderboard', viewport: { width: 320, height: 568 } });
   const mine = page.getByRole('group', { name: 'Your place' });
-  await expect(mine).toContainText('#1');
+  await expect(mine).toHaveText(/^–You.*0 points$/);
   expect((await mine.boundingBox()).height).toBeLessThan(100);
   await button(page, 'Earlier').click();
   await expect(page.getByText('Nobody had joined yet')).toBeVisible();

@@ -170,6 +170,17 @@ test('a second project needs a free time, and the two leads link to each other',
   await expect(section(page, 'Other projects')).toContainText('Sample Lakeside');
 });
 
+test('an agent cannot register their own number', async ({ service, openApp }) => {
+  const [agent, project] = [await addAgent(service), await addProject(service)];
+  const page = await openApp(agent, { path: `/leads/register-client?project_id=${project.id}` });
+  await page.getByLabel("Client's name").fill('Sample');
+  await page.getByLabel("Client's mobile number").fill(agent.phone);
+  await button(page, 'Later month').click();
+  await page.getByRole('button', { name: /\b10 \w+ \d{4}/ }).click();
+  await button(page, 'Submit').click();
+  await expect(section(page, 'Client').getByRole('alert')).toContainText(/your own/i);
+});
+
 test('an own client is renamed, lost and reopened', async ({ service, openApp }) => {
   const agent = await addAgent(service);
   const lead = await addOwnClient(service, agent, await addProject(service), { name: 'Md Faisal' });
