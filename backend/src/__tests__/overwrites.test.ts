@@ -70,8 +70,9 @@ describe("deleting an agent's account", () => {
     await on(agent, lead)('POST /notes', note('Mr Sharma comes with his wife Priya. Priya Sharma'));
     await on(agent, lead)('POST /messages', message('Mr Sharma, this is Priya'));
     await (await buyerOf(service, lead)).say('My wife Priya will come too');
-    const next = await addQueuedAgent(service);
     await ops('POST /ops/leads/{id}/release', { ...at(lead), body: await slotIn(service, HOUR) });
+    // Only now, or they would be offered a lead that an earlier test left waiting.
+    const next = await addQueuedAgent(service);
     await settle(service);
     await next.api('POST /offers/{id}/accept', at((await next.api('GET /offers')).items[0]));
     await on(next, lead)('POST /messages', message('Hello Priya and Mr Sharma'));
