@@ -5,7 +5,7 @@ import { createQueryHooks, type Pages } from '@rel/domain/client/queries';
 import { ApiSocket } from '@rel/domain/client/socket';
 import type { Failure } from '@rel/domain/failure';
 import { SECOND } from '@rel/domain/rules/ist';
-import { randomId } from '@rel/domain/rules/leadWork';
+import { randomId } from '@rel/domain/rules/randomId';
 import type { BuyerRequest } from '@rel/domain/rules/visits';
 import type { Message } from '@rel/domain/schemas/leadWork';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';

@@ -3,7 +3,7 @@ import type { CallInput, Reply, RouteKey } from '../api/contract';
 import { IDEMPOTENCY_HEADER, takesIdempotencyKey } from '../api/idempotency';
 import { API_PREFIX, PATH_PARAMETER, splitRoute } from '../api/paths';
 import { Failure, type FieldProblem, unauthorized } from '../failure';
-import { randomId } from '../rules/leadWork';
+import { randomId } from '../rules/randomId';
 import { trackActions } from './actions';
 
 const REPLY_TIMEOUT_MS = 10_000;

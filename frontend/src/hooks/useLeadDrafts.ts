@@ -1,5 +1,6 @@
 import { type Draft, useDraft } from '@rel/domain/client/drafts';
-import { type NoteKind, randomId } from '@rel/domain/rules/leadWork';
+import { type NoteKind } from '@rel/domain/rules/leadWork';
+import { randomId } from '@rel/domain/rules/randomId';
 import type { Lead } from '@rel/domain/schemas/lead';
 import { queueNote } from '../services/noteOutbox';
 import { useSession } from '../stores/session';

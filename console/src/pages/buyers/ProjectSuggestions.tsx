@@ -1,3 +1,4 @@
+import { rangeOfType } from '@rel/domain/rules/configurations';
 import { rupeesRange } from '@rel/domain/rules/money';
 import { MAX_AGENTS_COUNTED } from '@rel/domain/rules/buyers';
 import type { PlatformBuyer } from '@rel/domain/schemas/buyer';
@@ -45,7 +46,10 @@ function SearchResults({ buyer, q }: { buyer: PlatformBuyer; q: string }): React
   const pages = useApiList('GET /ops/projects', { query: { q, state: 'verified' } }, { keepPrevious: true });
   const items = pages.items.map((project) => ({
     ...project,
-    unit: project.configurations.find(({ type, sold_out }) => type === buyer.config_wanted && !sold_out),
+    unit: rangeOfType(
+      project.configurations.filter(({ sold_out }) => !sold_out),
+      buyer.config_wanted,
+    ),
   }));
   return (
     <PagedTable

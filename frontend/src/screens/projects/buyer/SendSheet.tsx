@@ -1,5 +1,5 @@
 import { toBuyerCard } from '@rel/domain/rules/buyerCard';
-import { randomId } from '@rel/domain/rules/leadWork';
+import { randomId } from '@rel/domain/rules/randomId';
 import { type CostSheet, costTermsSchema } from '@rel/domain/schemas/costSheet';
 import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import * as Crypto from 'expo-crypto';
