@@ -19,7 +19,7 @@ import { phoneTaken } from './buyers';
 import { tidyNeeds } from './needs';
 
 /** An enquiry from any source, with the buyer that it makes if its phone is new. */
-export interface Arrival {
+interface Arrival {
   buyer: BuyerDraft;
   enquiry: EnquiryDraft;
 }

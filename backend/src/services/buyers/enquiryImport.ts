@@ -11,7 +11,8 @@ import {
 } from '../../models/buyers/enquiries';
 import { readIsolated } from '../../uploads/isolated';
 import { listOpenCities } from '../accounts';
-import { type Arrival, storeArrivals, toArrival } from './enquiries';
+import { storeArrivals, toArrival } from './enquiries';
+import type { EnquiryRow } from './enquiryRows';
 import { requireCity } from './needs';
 
 const MAX_ERRORS_SHOWN = 1000;
@@ -21,15 +22,16 @@ export async function listImportSources(db: Db): Promise<string[]> {
   return (await listColumnMappings(db)).map(({ source }) => source);
 }
 
-/** `arrivals` are keyed by fingerprint. */
-async function notYetImported(db: Db, arrivals: Map<string, Arrival>): Promise<Arrival[]> {
-  const known = new Set(await listKnownFingerprints(db, [...arrivals.keys()]));
-  return [...arrivals].flatMap(([fingerprint, arrival]) => (known.has(fingerprint) ? [] : arrival));
+/** `rows` are keyed by fingerprint. */
+async function notYetImported(db: Db, rows: Map<string, EnquiryRow>): Promise<[string, EnquiryRow][]> {
+  const known = new Set(await listKnownFingerprints(db, [...rows.keys()]));
+  return [...rows].filter(([fingerprint]) => !known.has(fingerprint));
 }
 
-async function countNewPhones(db: Db, arrivals: Arrival[]): Promise<number> {
-  const phones = [...new Set(arrivals.map(({ buyer }) => buyer.phone_digest))];
-  return phones.length - (await countKnownPhones(db, phones));
+async function countNewPhones({ db, vault }: Context, rows: [string, EnquiryRow][]): Promise<number> {
+  const digests = new Set<string>();
+  await forEachYielding(rows, ([, { phone }]) => digests.add(vault.digest(phone)));
+  return digests.size - (await countKnownPhones(db, [...digests]));
 }
 
 export async function importEnquiries(
@@ -47,15 +49,12 @@ export async function importEnquiries(
   const settings = { source: query.source, city, chosen, remembered, cities, now };
   const { rows, source, columns, errors, unread } = await readIsolated('enquiries', [path, settings]);
 
-  const arrivals = new Map<string, Arrival>();
-  await forEachYielding(rows, ({ phone, needs, enquiry, identity }) => {
-    const fingerprint = vault.digest(identity);
-    arrivals.set(fingerprint, toArrival(ctx, phone, needs, { ...enquiry, source, fingerprint }));
-  });
-  const outcome = (created: number, fresh: Arrival[]): EnquiryImport => ({
+  const distinct = new Map<string, EnquiryRow>();
+  await forEachYielding(rows, (row) => distinct.set(vault.digest(row.identity), row));
+  const outcome = (created: number, fresh: unknown[]): EnquiryImport => ({
     created,
     repeats: rows.length - created,
-    already_imported: arrivals.size - fresh.length,
+    already_imported: distinct.size - fresh.length,
     errors: errors.slice(0, MAX_ERRORS_SHOWN),
     error_count: errors.length,
     unread: unread.slice(0, MAX_UNREAD_SHOWN),
@@ -63,15 +62,19 @@ export async function importEnquiries(
     columns,
   });
   if (dry_run) {
-    const fresh = await notYetImported(db, arrivals);
-    return outcome(await countNewPhones(db, fresh), fresh);
+    const fresh = await notYetImported(db, distinct);
+    return outcome(await countNewPhones(ctx, fresh), fresh);
   }
   return transact(ctx, async (trx) => {
     await advisoryLock(trx, 'enquiry import');
-    const fresh = await notYetImported(trx, arrivals);
+    const fresh = await notYetImported(trx, distinct);
     let created = 0;
-    for (const batch of inBatches(fresh))
-      created += (await storeArrivals(trx, batch)).filter((buyer) => buyer.created).length;
+    for (const batch of inBatches(fresh)) {
+      const arrivals = batch.map(([fingerprint, { phone, needs, enquiry }]) =>
+        toArrival(ctx, phone, needs, { ...enquiry, source, fingerprint }),
+      );
+      created += (await storeArrivals(trx, arrivals)).filter((buyer) => buyer.created).length;
+    }
     const earlier = remembered.find((mapping) => mapping.source === source)?.columns;
     const byKey = Object.entries(chosen).map(([heading, field]) => [columnKey(heading), field] as const);
     await saveColumnMapping(trx, source, { ...earlier, ...Object.fromEntries(byKey) });

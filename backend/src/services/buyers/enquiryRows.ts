@@ -36,7 +36,7 @@ interface ImportSettings {
   now: string;
 }
 
-interface EnquiryRow {
+export interface EnquiryRow {
   phone: string;
   needs: ReturnType<typeof tidyNeeds>;
   enquiry: Omit<EnquiryDraft, 'source' | 'fingerprint'>;

@@ -18,9 +18,14 @@ export function requireCity(cities: City[], typed: string): City {
   return city;
 }
 
-function listedName({ localities }: City, area: string): string | undefined {
-  const key = localityKey(area);
-  return localities.find(({ name }) => localityKey(name) === key)?.name;
+/** By key, since an import looks up every area of every row. */
+const listedNames = new WeakMap<City, Map<string, string>>();
+
+function listedName(city: City, area: string): string | undefined {
+  const names =
+    listedNames.get(city) ?? new Map(city.localities.map(({ name }) => [localityKey(name), name]));
+  listedNames.set(city, names);
+  return names.get(localityKey(area));
 }
 
 /** The city that has most of these areas. */
