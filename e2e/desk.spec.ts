@@ -1,6 +1,6 @@
 import { addDays, DAY, istDay } from '@rel/domain/rules/ist';
 import { fillInSettings, PLATFORM } from '../backend/src/testing/bookings';
-import { addAgent, addProject, freshPhone } from '../backend/src/testing/fixtures';
+import { addAgent, addBuyer, addLockedLead, addProject, freshPhone } from '../backend/src/testing/fixtures';
 import { PHONE } from './browser';
 import { button, expect, expectAccessible, storedText, test } from './fixtures';
 import { sheetOf } from './offerSheet';
@@ -62,7 +62,7 @@ test("an enquiry is qualified and becomes an offer on an agent's screen", async 
   await expect(
     desk.getByText('Whitefield, Hebbal, Varthur, JP Nagar, Kadugodi, Kodathi', { exact: true }),
   ).toBeVisible();
-  await expect(desk.getByRole('table', { name: 'Enquiries' })).toContainText(/hoarding.*Diwali.*Given/);
+  await expect(desk.getByRole('table', { name: 'Enquiries' })).toContainText(/hoarding.*Diwali.*Given/s);
   await button(desk, 'Qualify').click();
   await expect(desk.getByRole('row', { name: /Sample Heights Whitefield \(wanted\).* 84 1 / })).toBeVisible();
   await expectAccessible(desk, 'ops-buyer');
@@ -129,6 +129,36 @@ test('a caller imports a file, maps a column, calls down the list, and erases a 
   await submitDialog(desk, 'Erase');
   await expect(desk.getByRole('table', { name: 'Buyers' }).getByRole('link')).toHaveText(['Asha']);
   await expectAccessible(desk, 'ops-buyers-due');
+});
+
+test("an agent reads the desk's handover", async ({ service, openApp }) => {
+  const agent = await addAgent(service);
+  const handover_note = 'Comes with her father, who cannot climb stairs. Show a low floor first.';
+  const buyer = await addBuyer(service, {
+    areas: ['Whitefield', 'Kadugodi'],
+    timing: '3_months',
+    handover_note,
+  });
+  const lead = await addLockedLead(service, agent, { buyer });
+  const app = await openApp(agent, { path: `/leads/lead-detail?id=${lead.id}` });
+  await app.getByText(handover_note).scrollIntoViewIfNeeded();
+  await expect(app.getByText('Whitefield, Kadugodi')).toBeVisible();
+  await expect(app.getByText('Within 3 months')).toBeVisible();
+  await expectAccessible(app, 'lead-handover');
+});
+
+test('the app links to the privacy notice, before and after signing in', async ({ service, openApp }) => {
+  for (const [agent, path] of [
+    [null, '/'],
+    [await addAgent(service), '/more'],
+  ]) {
+    const app = await openApp(agent, { path });
+    await expect(button(app, 'Privacy notice')).toBeVisible();
+    await expectAccessible(app, agent ? 'more-privacy' : 'sign-in-privacy');
+    const opening = app.context().waitForEvent('page');
+    await button(app, 'Privacy notice').click();
+    await expect((await opening).getByText('If you are an agent')).toBeVisible();
+  }
 });
 
 async function registerMeera(page, phone, today) {

@@ -1,5 +1,5 @@
 import { DAY, HOUR, later, MINUTE } from '@rel/domain/rules/ist';
-import { addBuyer, addProject, freshPhone } from '../testing/fixtures';
+import { addAgent, addBuyer, addLockedLead, addProject, freshPhone } from '../testing/fixtures';
 import { refusal, startTestService } from '../testing/harness';
 
 let service, callers;
@@ -96,14 +96,19 @@ test('do not call outlasts a new enquiry, until staff allow calls again', async 
   expect(await next()).toMatchObject({ id: buyer.id, enquiries: [{ source: 'website' }] });
 });
 
-test('qualifying needs the needs, and its note is the handover note with numbers hidden', async () => {
+test('qualifying needs the needs, and the agent gets its note with numbers hidden', async () => {
   const call = { outcome: 'qualified', note: 'Wife decides. Ring 98450 54321' };
   expect(await refusal(record(await addNew({ config_wanted: null }), call))).toMatchObject({
     code: 'NEEDS_MISSING',
     details: [{ field: 'config_wanted' }],
   });
-  expect(await record(await addNew(), call)).toMatchObject({
-    state: 'qualified',
-    handover_note: 'Wife decides. Ring [number hidden]',
+  const [buyer, agent] = [await addNew({ areas: ['Kadugodi'], timing: 'later' }), await addAgent(service)];
+  await record(buyer, { outcome: 'no_answer', note: 'For staff only' });
+  expect((await record(buyer, call)).state).toBe('qualified');
+  const { id } = await addLockedLead(service, agent, { buyer });
+  expect((await agent.api('GET /leads/{id}', { params: { id } })).handover).toEqual({
+    areas: ['Kadugodi'],
+    timing: 'later',
+    note: 'Wife decides. Ring [number hidden]',
   });
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { TIMINGS } from '../rules/buyers';
 import { CALL_OUTCOMES, NOTE_KINDS } from '../rules/leadWork';
 import { ACTOR_ROLES, LEAD_ACTIONS, LEAD_STAGES } from '../rules/stages';
 import { buyerCardSchema } from './buyerCard';
@@ -21,6 +22,10 @@ export const agentLeadSchema = leadSchema.extend({
     .object({ id, unit_value: z.int(), unit_number: z.string().nullable(), commission: z.int() })
     .nullable()
     .describe('The booking that stands'),
+  handover: z
+    .object({ areas: z.array(z.string()), timing: z.enum(TIMINGS).nullable(), note: z.string().nullable() })
+    .nullable()
+    .describe('What the desk knows of a platform buyer'),
   registered_until: day.nullable().describe("The last day of an own client's accepted registration"),
 });
 export type AgentLead = z.output<typeof agentLeadSchema>;

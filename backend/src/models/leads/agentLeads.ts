@@ -43,6 +43,10 @@ const WORK = [
   sql<AgentLead['booking']>`(
     select json_build_object('id', id, 'unit_value', unit_value, 'unit_number', unit_number, 'commission', commission)
     from bookings where lead_id = leads.id and stage <> 'cancelled')`.as('booking'),
+  sql<AgentLead['handover']>`case when leads.source = 'platform'
+    then json_build_object('areas', buyers.areas, 'timing', buyers.timing, 'note', buyers.handover_note) end`.as(
+    'handover',
+  ),
   sql<number>`(select count(*) from messages where lead_id = leads.id and unread)`.as('unread_messages'),
   sql<string | null>`case when leads.source = 'agent_own'
     then (select valid_until from registrations where lead_id = leads.id and state = 'accepted') end`.as(

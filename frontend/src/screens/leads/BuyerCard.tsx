@@ -1,3 +1,4 @@
+import { TIMING_LABELS } from '@rel/domain/rules/buyers';
 import { rupees, rupeesShort } from '@rel/domain/rules/money';
 import { validityLabel } from '@rel/domain/rules/registrations';
 import type { AgentLead } from '@rel/domain/schemas/leadWork';
@@ -15,7 +16,7 @@ import { NeedsDialog } from './actions/NeedsDialog';
 const UNKNOWN = 'Not filled in';
 
 export function BuyerCard({ lead }: { lead: AgentLead }): ReactElement {
-  const { buyer, stage, registered_until } = lead;
+  const { buyer, stage, registered_until, handover } = lead;
   const now = useNow();
   const earningsHidden = useEarningsHidden();
   return (
@@ -24,6 +25,14 @@ export function BuyerCard({ lead }: { lead: AgentLead }): ReactElement {
         {buyer.budget_max ? `Up to ${rupeesShort(buyer.budget_max)}` : UNKNOWN}
       </DetailRow>
       <DetailRow label="Looking for">{buyer.config_wanted ?? UNKNOWN}</DetailRow>
+      {handover?.areas.length ? <DetailRow label="Areas">{handover.areas.join(', ')}</DetailRow> : null}
+      {handover?.timing ? (
+        <DetailRow label="Planning to buy">{TIMING_LABELS[handover.timing]}</DetailRow>
+      ) : null}
+      {/* The desk does not write it for the buyer's eyes. */}
+      {handover?.note && !earningsHidden ? (
+        <DetailRow label="From the desk">{handover.note}</DetailRow>
+      ) : null}
       {!earningsHidden && stage !== 'booked' && (
         <DetailRow label="Estimated earning">{rupees(lead.est_earning)}</DetailRow>
       )}

@@ -5,6 +5,7 @@ import { Icon } from '../../components/common/Icon';
 import { Page } from '../../components/common/Page';
 import { Row } from '../../components/common/Row';
 import { Text } from '../../components/common/Text';
+import { PrivacyButton } from '../../components/PrivacyButton';
 import { useMe } from '../../hooks/useMe';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/params';
@@ -35,6 +36,7 @@ export function More({ navigation }: ScreenProps<'More'>): ReactElement {
           </Row>
         </Card>
       ))}
+      <PrivacyButton />
     </Page>
   );
 }

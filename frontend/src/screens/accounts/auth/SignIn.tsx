@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Callout } from '../../../components/common/Callout';
+import { PrivacyButton } from '../../../components/PrivacyButton';
 import { APP_LINK, openInstalledApp } from '../../../services/appLink';
 import { useSuspension } from '../../../stores/session';
 import { AuthLayout } from './AuthLayout';
@@ -28,6 +29,7 @@ export function SignIn(): ReactElement {
       ) : (
         <PhoneStep initial={step.phone} onSent={(phone) => setStep({ phone, codeSent: true })} />
       )}
+      <PrivacyButton />
     </AuthLayout>
   );
 }
