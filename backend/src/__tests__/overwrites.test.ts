@@ -35,21 +35,27 @@ describe('a form that was opened before a colleague saved', () => {
     'PUT /ops/training/{id}': listed('GET /ops/training', 'training'),
     'PUT /ops/milestones/{id}': listed('GET /ops/milestones', 'milestones'),
     'PATCH /ops/projects/{id}': opened('GET /ops/projects/{id}', () => ({ id: world.ids.projects })),
+    'POST /ops/projects/{id}/confirm-prices': opened('GET /ops/projects/{id}', () => ({
+      id: world.ids.projects,
+    })),
+    'PUT /ops/cost-rates': async () => (await ops('GET /ops/cost-rates')).cities[0],
     'PUT /ops/buyers/{id}': opened('GET /ops/buyers/{id}', () => addBuyer(service)),
     'PATCH /ops/bookings/{id}': opened('GET /ops/bookings/{id}', () => addBooking(service, world.owner)),
     'POST /ops/leads/{id}/new-slot': opened('GET /ops/leads/{id}', () => addVisit(service)),
     'POST /ops/leads/{id}/release': opened('GET /ops/leads/{id}', () => addLockedLead(service, world.owner)),
   };
 
-  test('is tried on every write that takes a version', () => {
-    const versioned = Object.keys(ROUTES).filter((route) => ROUTES[route].body?.shape?.version);
+  test('is tried on every staff write that takes a version', () => {
+    const versioned = Object.keys(ROUTES).filter(
+      (route) => route.includes(' /ops/') && ROUTES[route].body?.shape?.version,
+    );
     expect(Object.keys(FORMS).sort()).toEqual(versioned.sort());
   });
 
   test.each(Object.keys(FORMS))('%s gets 409 STALE', async (route) => {
-    const { id, version } = await FORMS[route]();
+    const { id, version, rates } = await FORMS[route]();
     expect(version).toEqual(expect.any(Number));
-    const body = { ...sampleCall(route, world).body, version };
+    const body = { ...sampleCall(route, world).body, ...rates, version };
     if (route.includes('/projects/')) delete body.regulator_id;
     const save = () => ops(route, { params: { id }, body });
     // A released lead cannot be released again, so there it is its agent who moves it on.
