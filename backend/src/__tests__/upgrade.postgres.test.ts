@@ -65,6 +65,9 @@ test("0.1.0's visits, verifications and suspensions are filled in", async () => 
     ]);
     expect(registrations.filter((row) => row.staff_rejected_at)).toMatchObject([{ buyer_name: 'Decided' }]);
     expect(staff).toMatchObject([{ admin: true, roles: ['pre-sales', 'dispatch', 'projects'] }]);
+    expect(leads.filter(({ source }) => source === 'platform')).toMatchObject([
+      { enquiry_source: expect.stringMatching(/^(desk|website)$/) },
+    ]);
     expect(verifications).toMatchObject([{ staff_name: staff[0].name }]);
     expect(projects[0]).toMatchObject({ locality: 'Whitefield', rera_valid_until: null, completed: false });
     expect(projects[0].configurations.map(({ label }) => label)).toEqual(['2 BHK', '3 BHK']);

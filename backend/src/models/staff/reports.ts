@@ -21,21 +21,14 @@ export async function countEnquiries(db: Db, period: Period): Promise<SourceEnqu
   return rows;
 }
 
-/** A visit belongs to the last enquiry that its buyer made before it was booked. */
 export async function countEnquiryVisits(db: Db, period: Period): Promise<VisitGroup[]> {
   const { rows } = await sql<VisitGroup>`
-    with asked as (
-      select buyer_id, source, enquired_at,
-        lead(enquired_at) over (partition by buyer_id order by enquired_at, id) as next_at
-      from enquiries where enquired_at >= ${istInstant(period.from)}),
-    counted as (
-      select asked.source, project_id, count(*) as visits_booked, count(agent_id) as accepted,
+    with counted as materialized (
+      select enquiry_source as source, project_id, count(*) as visits_booked, count(agent_id) as accepted,
         count(visited_at) as done, count(*) filter (where visit_confirmed) as confirmed,
-        count(*) filter (where case when stage = 'booked' then leads.id in (
-          select lead_id from bookings where stage <> 'cancelled') end) as bookings
-      from asked join leads using (buyer_id)
-      where ${during('enquired_at', period)} and created_at >= enquired_at and (next_at is null or created_at < next_at)
-      group by asked.source, project_id)
+        count(*) filter (where stage = 'booked' and id in (select lead_id from bookings where stage <> 'cancelled')) as bookings
+      from leads where ${during('enquired_at', period)}
+      group by enquiry_source, project_id)
     select source, project_id as id, (select name from projects where id = project_id) as name,
       sum(visits_booked)::int as visits_booked, sum(accepted)::int as accepted, sum(done)::int as done,
       sum(confirmed)::int as confirmed, sum(bookings)::int as bookings
