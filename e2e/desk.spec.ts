@@ -77,7 +77,7 @@ test("an enquiry is qualified and becomes an offer on an agent's screen", async 
 
   await desk.getByLabel('Search all verified projects').fill('crest');
   await button(desk.getByRole('row', { name: /Sample Crest.*₹95 L/ }), 'Book visit').click();
-  await submitDialog(desk, 'Book visit', { Day });
+  await submitDialog(desk, 'Book visit', { Day: addDays(Day, 1) });
   await expect(desk.getByRole('table', { name: 'Visits' })).toContainText('Sample Crest');
 });
 

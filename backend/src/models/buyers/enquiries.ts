@@ -67,7 +67,7 @@ export async function reopenBuyers(trx: Trx, ids: string[]): Promise<void> {
     .updateTable('buyers')
     .set(AS_NEW)
     .where(hasId('id', ids))
-    .where('do_not_call', '=', false)
+    .where(sql<boolean>`not do_not_call and (state <> 'new' or call_due_at is not null)`)
     .execute();
 }
 

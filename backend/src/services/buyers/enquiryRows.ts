@@ -65,6 +65,21 @@ function readAreas(cell: string): string[] | null {
   return areas.length > MAX_AREAS || areas.some(({ length }) => length > LONGEST_AREA) ? null : areas;
 }
 
+/** A form's few answers come again in thousands of rows. */
+function memoize<Value>(reader: (cell: string) => Value): (cell: string) => Value {
+  const values = new Map<string, Value>();
+  return (cell) => {
+    if (!values.has(cell)) values.set(cell, reader(cell));
+    return values.get(cell) as Value;
+  };
+}
+
+const ANSWERS = {
+  budget: memoize(readBudget),
+  configuration: memoize((cell) => toConfigurationType(spaced(cell))),
+  areas: memoize(readAreas),
+};
+
 /** What cannot be read is noted for the caller, and listed in `unread`. */
 function readRow(
   { row, cells }: { row: number; cells: string[] },
@@ -89,9 +104,9 @@ function readRow(
   const full_name = read('name', (cell) => hidePhones(tidyCase(cell), phone));
   const typed = {
     first_name: full_name && cut(firstNameOf(full_name), LONGEST_NAME),
-    budget_max: read('budget', readBudget),
-    config_wanted: read('configuration', (cell) => toConfigurationType(spaced(cell))),
-    areas: read('areas', readAreas),
+    budget_max: read('budget', ANSWERS.budget),
+    config_wanted: read('configuration', ANSWERS.configuration),
+    areas: read('areas', ANSWERS.areas),
     timing: read('timing', readTiming),
   };
   const campaign = read('campaign', (cell) => cut(cell, ORIGIN_LENGTHS.campaign)) ?? null;
