@@ -1,4 +1,4 @@
-import type { randomId } from '@rel/domain/rules/leadWork';
+import type { randomId } from '@rel/domain/rules/randomId';
 import * as Crypto from 'expo-crypto';
 
 export type RandomSource = Parameters<typeof randomId>[0];
