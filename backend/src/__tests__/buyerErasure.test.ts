@@ -76,6 +76,10 @@ test('an erased buyer is in no table or file, and the figures and the invoice st
   await staff('POST /ops/leads/{id}/close', { id: cancelled.lead_id }, { reason: 'No loan' });
   const booking = await addBooking(service, agent, { buyer });
   await staff('POST /ops/bookings/{id}/agreement', booking);
+  await staff('PUT /ops/bookings/{id}/expected', booking, {
+    expected_on: '2099-01-01',
+    reason: "Zenobia's loan is late",
+  });
   await service.admin.api('PUT /ops/bookings/{id}/document', {
     params: { id: booking.id },
     file: new Blob(['%PDF- Sold to Zenobia Quill']),

@@ -11,7 +11,8 @@ export async function eraseBuyerFromBookings(
   bookingIds: string[],
   rewrite: Rewrite,
 ): Promise<void> {
-  await rewriteText(trx, ['bookings', 'cancel_reason'], hasId('id', bookingIds), rewrite);
+  for (const column of ['cancel_reason', 'expected_reason'])
+    await rewriteText(trx, ['bookings', column], hasId('id', bookingIds), rewrite);
   await rewriteText(trx, ['invoices', 'reject_reason'], hasId('booking_id', bookingIds), rewrite);
   await trx
     .updateTable('bookings')
