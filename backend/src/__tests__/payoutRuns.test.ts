@@ -255,3 +255,24 @@ test('a row in any doubt is listed with its cause, and changes nothing', async (
     /UTR column is missing.*Date column is missing/,
   );
 });
+
+test('a reply with a transaction date and a value date is paid on the value date', async () => {
+  await travelTo(service, '2030-03-20T06:00:00Z');
+  const { run } = await runOf(1);
+  const [{ reference, net }] = run.lines;
+  await travelTo(service, '2030-03-21T06:00:00Z');
+  const reply = `Reference,Amount,Status,UTR,Transaction Date,Value Date\n${reference},${net},Paid,N0777,20-Mar-2030,21-Mar-2030`;
+  expect((await sendReply(service, run, reply)).paid).toMatchObject([{ paid_on: '2030-03-21' }]);
+});
+
+test('a run that is still open in April counts towards the year in which it was started', async () => {
+  await travelTo(service, '2030-03-31T18:00:00Z');
+  const agent = await addPayee(service);
+  const inRun = await addApprovedInvoice(service, agent, { amount: 15_000 });
+  const other = await addApprovedInvoice(service, agent, { amount: 10_000 });
+  await startRun(service, [inRun]);
+  await travelTo(service, '2030-03-31T19:00:00Z');
+  const taxOn = async (paid_on) =>
+    (await ops('GET /ops/invoices/{id}/payable', { ...at(other), query: { paid_on } })).suggested_tax;
+  expect([await taxOn('2030-03-31'), await taxOn('2030-04-01')]).toEqual([500, 0]);
+});

@@ -1,3 +1,4 @@
+import { istInstant } from '@rel/domain/rules/ist';
 import type { DayRange, YearToDate } from '@rel/domain/rules/withholding';
 import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import { type Db, hasId, NOW, type Tables, type Trx } from '../../database';
@@ -66,19 +67,20 @@ export function listPayables(db: Db, limit: number): Promise<PayableRow[]> {
     .execute();
 }
 
-/** By PAN digest. Lines of open runs count, since the bank may be paying them now. */
+/** By PAN digest. The bank may be paying an open run's lines now, so they count in the year that fixed their tax. */
 export async function sumYearsToDate(
   db: Db,
   panDigests: string[],
   year: DayRange,
-  withOpenRuns: boolean,
 ): Promise<Map<string, YearToDate>> {
   const { rows } = await sql<YearToDate & { pan_digest: string }>`
     select pan_digest, sum(amount)::bigint as amount,
       sum(coalesce(invoices.tax_withheld, line.tax_withheld))::bigint as tax_withheld
     from invoices left join payout_lines line on line.invoice_id = invoices.id and line.state = 'pending'
+      left join payout_runs run on run.id = line.run_id
     where pan_digest = any(${panDigests}::text[])
-      and (paid_on >= ${year.from} and paid_on < ${year.before} or ${withOpenRuns} and line.invoice_id is not null)
+      and (paid_on >= ${year.from} and paid_on < ${year.before}
+        or run.created_at >= ${istInstant(year.from)} and run.created_at < ${istInstant(year.before)})
     group by pan_digest`.execute(db);
   return new Map(rows.map(({ pan_digest, ...sums }) => [pan_digest, sums]));
 }

@@ -23,13 +23,11 @@ import { checkPayees, openPayee } from './payees';
 export async function withTax<Row extends InvoiceRow>(
   db: Db,
   invoices: Row[],
-  now: string,
-  day = istDay(now),
+  day: string,
 ): Promise<(Row & { tax: number })[]> {
   const rule = (await findPlatformSettings(db)) ?? DEFAULT_TAX_RULE;
   const pans = [...new Set(invoices.flatMap(({ pan_digest }) => pan_digest ?? []))];
-  const year = financialYear(day);
-  const sums = await sumYearsToDate(db, pans, financialPeriod(year), year === financialYear(now));
+  const sums = await sumYearsToDate(db, pans, financialPeriod(financialYear(day)));
   return invoices.map((invoice) => {
     const pan = invoice.pan_digest ?? invoice.agent_id;
     const earlier = sums.get(pan) ?? { amount: 0, tax_withheld: 0 };
@@ -47,7 +45,7 @@ async function presentPayables(
 ): Promise<Payable[]> {
   const now = await readClock(db);
   const checksOf = await checkPayees(ctx, db, rows, now);
-  return (await withTax(db, rows, now, day)).map((row) => {
+  return (await withTax(db, rows, day ?? istDay(now))).map((row) => {
     const { id, booking_id, number, agent_name, commission, amount, total, failed_before } = row;
     const tax = row.run_tax ?? row.tax;
     return {

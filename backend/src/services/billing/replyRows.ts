@@ -44,19 +44,20 @@ export async function readBankReply(
   const headingOf = (wanted: BankField): string[] =>
     sent.flatMap(({ field, heading }) => (field === wanted && /[a-z]/i.test(heading) ? [heading] : []));
   const { reference, amount } = HEADINGS;
-  const { rows, problems } = await readTable(
-    path,
-    {
-      ...HEADINGS,
-      reference: [...reference, ...headingOf('reference')],
-      amount: [...amount, ...headingOf('net')],
-    },
-    MAX_ROWS,
-  );
+  const headings = {
+    ...HEADINGS,
+    reference: [...reference, ...headingOf('reference')],
+    amount: [...amount, ...headingOf('net')],
+  } as const;
+  const table = await readTable(path, headings, MAX_ROWS);
+  // Of several date columns, the value date is the one that counts.
+  const { rows, problems } = table.rows.length
+    ? table
+    : await readTable(path, { ...headings, date: ['Value date'] }, MAX_ROWS);
   if (!rows.length)
     throw invalid(
       'file',
-      problems
+      table.problems
         .slice(0, 5)
         .map(({ row, message }) => `Row ${row}: ${message}`)
         .join('. '),

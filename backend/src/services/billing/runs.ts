@@ -64,7 +64,7 @@ export function startRun(ctx: Context, invoiceIds: string[]): Promise<Reply<'POS
       'IN_PAYOUT_RUN',
       'In another open run',
     );
-    const taxed = await withTax(trx, invoices, await readClock(trx));
+    const taxed = await withTax(trx, invoices, istDay(await readClock(trx)));
     refuseAny(
       taxed.filter(({ total, tax }) => total === tax),
       'NOTHING_TO_PAY',
