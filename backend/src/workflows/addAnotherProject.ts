@@ -1,10 +1,10 @@
 import type { AnotherProject } from '@rel/domain/api/visits';
-import { conflict, notFound } from '@rel/domain/failure';
+import { conflict, notFound, orNotFound } from '@rel/domain/failure';
 import { rangeOfType } from '@rel/domain/rules/configurations';
 import { DAY, later } from '@rel/domain/rules/ist';
 import type { AgentLead } from '@rel/domain/schemas/leadWork';
 import type { Context } from '../context';
-import { transact } from '../database';
+import { lockRow, transact } from '../database';
 import { extendRegistration, hasLeadInWindow, lockClaim } from '../services/buyers';
 import {
   cheapestType,
@@ -31,7 +31,9 @@ export function addAnotherProject(ctx: Context, own: OwnLead, visit: AnotherProj
     if (seen?.agent_id !== agent_id) throw notFound('Lead');
     await checkSlot(trx, visit);
     const project = await lockVerifiedProject(trx, visit.project_id);
-    const claim = { phone_digest: seen.phone_digest, project_id: project.id };
+    // A withdrawal, an erasure or a new phone that is under way would miss the new lead.
+    const buyer = orNotFound(await lockRow(trx, 'buyers', seen.buyer_id, 'share'), 'Buyer');
+    const claim = { phone_digest: buyer.phone_digest, project_id: project.id };
     const { holder, now } = await lockClaim(trx, claim, agent_id);
     const { buyer_id, source, config_wanted } = await lockOpenLead(trx, own);
     if (holder?.agent_id === agent_id)
