@@ -30,7 +30,7 @@ export const TEXTS = {
   },
   finding_agent: {
     label: "A buyer's visit that waits for an agent",
-    wording: 'Your visit to {project} is on {when}. Real Estate Lead is finding your agent : {chat}',
+    wording: 'Your visit to {project} is on {when}. Real Estate Lead is finding your agent: {chat}',
     validity: DAY,
   },
   needs_time: {
