@@ -205,7 +205,7 @@ test("a module's new title keeps a colleague's video and answer", async ({ servi
   await api('PUT /ops/training/{id}', { params: { id }, body: { ...body, ...theirs } });
   await expectConflicts(page.getByRole('dialog'), [
     'Video: replaced',
-    'Begin with, Right option: was “1”, now “2”',
+    'Begin with, Right option: was “The price”, now “Their needs”',
   ]);
   await submitDialog(page, 'Save');
   expect((await api('GET /ops/training')).items).toMatchObject([{ ...theirs, title: 'Sample opening' }]);
