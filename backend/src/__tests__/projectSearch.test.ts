@@ -113,7 +113,8 @@ describe('against a naive filter', () => {
     const property = fc.asyncProperty(query, fc.nat(59), project, async (given, index, columns) => {
       fc.pre(!(given.price_min > given.price_max));
       Object.assign(rows[index], columns);
-      await change(rows[index].id, { ...columns, configurations: JSON.stringify(columns.configurations) });
+      const labelled = columns.configurations.map((unit) => ({ label: unit.type, ...unit }));
+      await change(rows[index].id, { ...columns, configurations: JSON.stringify(labelled) });
       const expected = naive(rows, given);
       const seen = [];
       let cursor;
