@@ -100,6 +100,17 @@ describe('several projects', () => {
     expect(items.map(({ id }) => id)).toEqual([row.id, added.id]);
   });
 
+  test("an own client's five are counted by phone, for each agent", async () => {
+    const first = await addOwnClient(service, agent, row.project);
+    const register = async (by) => addOwnClient(service, by, await addProject(service), first.buyer);
+    const rival = await addAgent(service);
+    await register(rival);
+    for (let held = 1; held < 5; held++) await register(agent);
+    expect(await codeFrom(register(agent))).toBe('TOO_MANY_LEADS');
+    expect(await codeFrom(another(on(agent, first), 3))).toBe('TOO_MANY_LEADS');
+    expect((await on(rival, await register(rival))('GET')).stage).toBe('locked');
+  });
+
   test("another agent's registration holds, and an own client is registered at the new project", async () => {
     const [rival, theirs, free] = [
       await addAgent(service),

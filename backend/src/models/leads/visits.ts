@@ -4,7 +4,7 @@ import type { SlipFacts } from '@rel/domain/rules/visitSlip';
 import { sql } from 'kysely';
 import { countRows, type Db, exists, NOW } from '../../database';
 import { HELD } from './agentLeads';
-import { type LeadRow, selectLeads } from './leads';
+import { type LeadRow, type NewLead, selectLeads } from './leads';
 
 /** For a query on `leads`: a visit that takes up its agent's time. */
 export const IS_FIXED_VISIT = sql<boolean>`(leads.visit_pending and not leads.all_day)`;
@@ -34,8 +34,18 @@ export function listBuyerVisits(db: Db, phoneDigest: string): Promise<OtherVisit
   return listVisits(db, sql`phone_digest = ${phoneDigest} and (stage = 'offered' or ${IS_FIXED_VISIT})`);
 }
 
-export function countOpenLeads(db: Db, buyerId: string): Promise<number> {
-  return countRows(db, sql`leads where buyer_id = ${buyerId} and stage not in ('booked', 'lost')`);
+export type LeadOwner = Pick<NewLead, 'buyer_id' | 'phone_digest' | 'source' | 'agent_id'>;
+
+/** Each registration makes a buyer, so an own client goes by phone. Only their agent's leads count, so nobody can block them. */
+export function countOpenLeads(
+  db: Db,
+  { buyer_id, phone_digest, source, agent_id }: LeadOwner,
+): Promise<number> {
+  const theirs =
+    source === 'agent_own'
+      ? sql`phone_digest = ${phone_digest} and agent_id = ${agent_id}`
+      : sql`buyer_id = ${buyer_id}`;
+  return countRows(db, sql`leads where ${theirs} and stage not in ('booked', 'lost')`);
 }
 
 export function countLeadsSince(db: Db, buyerId: string, since: string): Promise<number> {

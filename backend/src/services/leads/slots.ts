@@ -5,7 +5,7 @@ import { clashes, MAX_OPEN_LEADS, toBusyTime } from '@rel/domain/rules/visits';
 import { advisoryLock, readClock, type Trx } from '../../database';
 import type { LeadRow } from '../../models/leads/leads';
 import { findLineTime } from '../../models/leads/timeline';
-import { countOpenLeads, listAgentVisits, listBuyerVisits } from '../../models/leads/visits';
+import { countOpenLeads, type LeadOwner, listAgentVisits, listBuyerVisits } from '../../models/leads/visits';
 import { enforceRateLimit } from '../accounts';
 import { requireUpcoming } from './guards';
 
@@ -39,12 +39,9 @@ export async function requireFreeSlot(
   throw conflict('VISIT_CLASH', message, [{ field: 'visit_slot_start', message }]);
 }
 
-export async function requireRoomForLead(
-  trx: Trx,
-  { buyer_id, phone_digest }: Pick<LeadRow, 'buyer_id' | 'phone_digest'>,
-): Promise<void> {
-  await advisoryLock(trx, 'buyer visits', phone_digest);
-  if ((await countOpenLeads(trx, buyer_id)) >= MAX_OPEN_LEADS)
+export async function requireRoomForLead(trx: Trx, lead: LeadOwner): Promise<void> {
+  await advisoryLock(trx, 'buyer visits', lead.phone_digest);
+  if ((await countOpenLeads(trx, lead)) >= MAX_OPEN_LEADS)
     throw conflict('TOO_MANY_LEADS', `A buyer can have ${MAX_OPEN_LEADS} open leads. Close one first`);
 }
 
