@@ -30,6 +30,11 @@ const pointsOf = async (one) => (await one.api('GET /leaderboard')).me.points;
 const begun = async (columns) =>
   addLockedLead(service, agent, { ...(await slotIn(service, -10 * MINUTE)), ...columns });
 
+async function kindsOfText({ id }) {
+  const texts = await service.db.selectFrom('texts').select('kind').where('lead_id', '=', id).execute();
+  return texts.map(({ kind }) => kind);
+}
+
 async function lastLine({ id }) {
   const [entry] = (await service.admin.api('GET /ops/leads/{id}/timeline', { params: { id } })).items;
   return [entryTitle(entry), entryActor(entry), entry.event.reason];
@@ -78,6 +83,18 @@ describe('handing back', () => {
       { agent_id: next.id, agent_name: 'Meena' },
       { agent_id: agent.id, agent_name: 'Ravi' },
     ]);
+  });
+
+  test('a buyer who asked to cancel waits for staff, and is promised no agent', async () => {
+    await (await buyerOf(service, row)).api('POST /buyer/requests', { body: { request: 'cancel' } });
+    const next = await addAgent(service);
+    await switchOn(next);
+    await lead('POST /hand-back', { reason: 'They cancelled' });
+    await settle(service);
+    expect((await next.api('GET /offers')).items).toEqual([]);
+    expect((await trail(row)).dispatch.state).toBe('withdrawn');
+    expect(await kindsOfText(row)).toEqual(['visit']);
+    await next.api('PUT /me/taking-leads', { body: { taking_leads: false } });
   });
 
   test('a visit that has begun waits for staff, and an own client or a done visit stays', async () => {

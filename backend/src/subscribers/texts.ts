@@ -39,6 +39,8 @@ function newsOfVisit({ lead, before }: LeadChange, now: string): BuyerText | und
   const state = visitState(lead, now);
   if (state === 'cancelled') return before && expectsVisit(before, now) ? state : undefined;
   if (state === 'done') return undefined;
+  // The lead is paused, so nobody is finding them an agent.
+  if (state === 'finding_agent' && lead.buyer_request === 'cancel') return undefined;
   // A buyer has just agreed their first time with the desk, and hears once an agent accepts.
   if (state !== 'planned') return before && state;
   if (lead.visit_slot_end > now) return lead.stage === 'locked' ? 'visit' : 'further_visit';

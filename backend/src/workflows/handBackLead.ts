@@ -14,7 +14,7 @@ import {
   type OwnLead,
   transitionLead,
 } from '../services/leads';
-import { lockQueue, markTakenAway } from '../services/queue';
+import { lockQueue, markTakenAway, setDispatchState } from '../services/queue';
 
 function requireLocked({ stage }: LeadRow): void {
   if (stage !== 'locked') throw conflict('WRONG_STAGE', 'This visit is marked done already');
@@ -38,6 +38,8 @@ function giveBack(ctx: Context, own: OwnLead, action: LeadAction, reason?: strin
       throw conflict('OWN_CLIENT', 'Your own client stays with you. Set a new time, or mark the lead lost');
     await markTakenAway(trx, lead.id, 'released');
     await transitionLead(trx, lead, action, { by: 'agent', ...own }, { reason });
+    // No other agent should set out for a buyer who asked to cancel.
+    if (lead.buyer_request === 'cancel') await setDispatchState(trx, [lead.id], 'withdrawn');
   });
 }
 
