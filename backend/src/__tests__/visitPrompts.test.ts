@@ -53,6 +53,21 @@ test('both sides are reminded once, and a visit with no outcome is asked about a
   expect(await countTexts(row, 'reminder')).toBe(1);
 });
 
+test("a suspended agent's visit gets no reminder, and is listed for staff until they are restored", async () => {
+  const row = await visitAt(0, '15:00');
+  const params = { id: agent.id };
+  await service.admin.api('POST /ops/agents/{id}/suspend', { params, body: { reason: 'Sample reason' } });
+  expect(await listed('overdue', row)).toMatchObject([{ id: row.id }]);
+  await service.clock.freeze(istInstant(today, '13:00'));
+  await promptVisits(service.ctx);
+  expect(await countTexts(row, 'reminder')).toBe(0);
+
+  await service.admin.api('POST /ops/agents/{id}/restore', { params });
+  await promptVisits(service.ctx);
+  await textOf(service, row, 'reminder');
+  expect(await listed('overdue', row)).toEqual([]);
+});
+
 test("an early visit's reminder goes the evening before, and nothing goes at night", async () => {
   await visitAt(1, '06:00');
   expect(await noticesAt(0, '19:59')).toEqual([]);

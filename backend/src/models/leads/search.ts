@@ -6,13 +6,13 @@ import { type RawBuilder, sql } from 'kysely';
 import { contains, type Db, decodeKeys, fetchPage } from '../../database';
 import { NEWEST_LEADS_FIRST } from './agentLeads';
 import { selectLeads } from './leads';
-import { IS_OVERDUE } from './visits';
+import { IS_OVERDUE, IS_UNATTENDED } from './visits';
 
 const FEW_LEADS = 2000;
 const FEW_PROJECTS = 50;
 
 const IN_VIEW = {
-  overdue: IS_OVERDUE,
+  overdue: sql<boolean>`(${IS_OVERDUE} or ${IS_UNATTENDED})`,
   requests: sql<boolean>`leads.buyer_request is not null`,
   unconfirmed: sql<boolean>`leads.visited_at is not null and not leads.visit_confirmed`,
 };

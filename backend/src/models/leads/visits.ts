@@ -9,6 +9,9 @@ import { type LeadRow, type NewLead, selectLeads } from './leads';
 /** For a query on `leads`: a visit that takes up its agent's time. */
 export const IS_FIXED_VISIT = sql<boolean>`(leads.visit_pending and not leads.all_day)`;
 export const IS_OVERDUE = sql<boolean>`(leads.stage = 'locked' and leads.visit_slot_end <= ${NOW})`;
+/** Its agent is suspended, so nobody will come unless staff act. */
+export const IS_UNATTENDED = sql<boolean>`(leads.visit_pending
+  and exists (select from agents where agents.id = leads.agent_id and agents.status = 'suspended'))`;
 
 type OtherVisit = Slot & { id: string; project_id: string; project_name: string };
 
