@@ -162,6 +162,22 @@ test.each([
     expect((await refusal(call())).status).toBe(409);
 });
 
+test('a booking tells the buyer that a further visit is off, unless it has begun', async () => {
+  const booked = { stage: 'booked', unit_value: 8_000_000 };
+  const atSite = await addLockedLead(service, agent, await slotIn(service, 2 * DAY));
+  for (const [one, wait] of [
+    [row, 3 * DAY],
+    [atSite, MINUTE],
+  ]) {
+    await on(agent, one)('POST /stage', await doneWithCode(service, one));
+    await on(agent, one)('PUT /slot', await slotIn(service, wait));
+  }
+  await service.clock.advance(2 * MINUTE);
+  for (const one of [row, atSite]) await on(agent, one)('POST /stage', booked);
+  await textOf(service, row, 'cancelled');
+  expect(await kindsOfText(atSite)).not.toContain('cancelled');
+});
+
 describe('a cancelled booking', () => {
   const BOOKED = { stage: 'booked', unit_value: 8_000_000 };
   async function book(one) {

@@ -38,6 +38,8 @@ async function textAgent(trx: Trx, agentId: string, kind: 'switched_off' | 'susp
 function newsOfVisit({ lead, before }: LeadChange, now: string): BuyerText | undefined {
   const state = visitState(lead, now);
   if (state === 'cancelled') return before && expectsVisit(before, now) ? state : undefined;
+  // A booking ends a further visit. One that has begun is where the buyer booked.
+  if (lead.stage === 'booked' && before?.visit_pending && before.visit_slot_start > now) return 'cancelled';
   if (state === 'done') return undefined;
   // The lead is paused, so nobody is finding them an agent.
   if (state === 'finding_agent' && lead.buyer_request === 'cancel') return undefined;
@@ -67,6 +69,7 @@ export const textSubscribers: Partial<Subscribers<Events>> = {
   'lead.handed_back': [textVisit],
   'lead.released': [textVisit],
   'lead.reopened': [textVisit],
+  'lead.booked': [textVisit],
   'lead.lost': [textVisit],
   'lead.closed': [textVisit],
   'lead.expired': [textVisit],
