@@ -95,6 +95,7 @@ test("each of a lead's transitions is open to one actor, from its own stages", (
     'new_slot by staff from offered',
     'reschedule by staff from locked visit_done follow_up',
     'confirm_visit by staff from locked',
+    'confirm_done_visit by staff from visit_done follow_up booked lost',
     'unbook by staff from booked',
     'unbook_and_close by staff from booked',
     'release by staff from locked visit_done follow_up',

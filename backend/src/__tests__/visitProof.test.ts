@@ -83,6 +83,25 @@ test("a visit that the agent added needs the code or staff's word", async () => 
   expect((await agent.api('GET /leaderboard')).me.points).toBe(20);
 });
 
+test.each([
+  { stage: 'follow_up' },
+  { stage: 'booked', unit_value: 8_000_000 },
+  { stage: 'lost', reason: 'Went quiet' },
+])('staff confirm a visit that was done without a code, at $stage, for no more points', async (move) => {
+  row = await addLockedLead(service, agent, await slotIn(service, -10 * MINUTE));
+  await on(agent, row)('POST /stage', { stage: 'visit_done' });
+  const { visited_at } = await on(agent, row)('POST /stage', move);
+  const { points } = (await agent.api('GET /leaderboard')).me;
+  expect(await asStaff(service, 'confirm-visit', row)).toMatchObject({
+    stage: move.stage,
+    visited_at,
+    visit_confirmed: true,
+  });
+  expect(await listed('unconfirmed')).toEqual([]);
+  expect((await agent.api('GET /leaderboard')).me.points).toBe(points);
+  expect(await codeFrom(asStaff(service, 'confirm-visit', row))).toBe('WRONG_STAGE');
+});
+
 test("the slip is for the lead's agent and staff, and keeps names as text", async () => {
   await fillInSettings(service);
   const buyer = await addBuyer(service, { first_name: '<b>ಕಾವ್ಯ</b>' });

@@ -101,7 +101,7 @@ export const leadSubscribers: Subscribers<LeadEvents> = {
   'lead.rescheduled': [...changed, tellOwner('visit_rescheduled'), logged('Moved')],
   'lead.visit_confirmed': [
     ...changed,
-    award('visit_done'),
+    async (trx, event) => !event.before.visited_at && award('visit_done')(trx, event),
     tellOwner('visit_confirmed'),
     logged('Confirmed'),
   ],

@@ -39,6 +39,7 @@ const ACTION_TITLES: Partial<Record<LeadAction | 'open', string>> = {
   another_day: 'The buyer asked for another day',
   cancel: 'The buyer asked to cancel',
   confirm_visit: 'Visit confirmed',
+  confirm_done_visit: 'Visit confirmed',
   unbook: 'Booking cancelled',
   unbook_and_close: 'Booking cancelled and lead closed',
   release: 'Released to the queue',

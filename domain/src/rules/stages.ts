@@ -45,6 +45,11 @@ export const LEAD_TRANSITIONS = {
   new_slot: { by: 'staff', from: ['offered'], event: 'lead.slot_changed' },
   reschedule: { by: 'staff', from: HELD_STAGES, event: 'lead.rescheduled' },
   confirm_visit: { by: 'staff', from: ['locked'], to: 'visit_done', event: 'lead.visit_confirmed' },
+  confirm_done_visit: {
+    by: 'staff',
+    from: ['visit_done', 'follow_up', 'booked', 'lost'],
+    event: 'lead.visit_confirmed',
+  },
   unbook: { by: 'staff', from: ['booked'], to: 'follow_up', event: 'lead.unbooked' },
   unbook_and_close: { by: 'staff', from: ['booked'], to: 'lost', event: 'lead.unbooked' },
   release: { by: 'staff', from: HELD_STAGES, to: 'offered', event: 'lead.released' },

@@ -71,7 +71,11 @@ export async function markVisitDone(
 export function confirmVisit(ctx: Context, id: string): Promise<Lead> {
   return transact(ctx, async (trx) => {
     const lead = orNotFound(await lockRow(trx, 'leads', id), 'Lead');
-    if (lead.visited_at) throw conflict('WRONG_STAGE', 'This visit is marked done already');
+    if (lead.visit_confirmed) throw conflict('WRONG_STAGE', 'This visit is confirmed already');
+    if (lead.visited_at) {
+      await transitionLead(trx, lead, 'confirm_done_visit', { by: 'staff' }, { visit_confirmed: true });
+      return describeLead(trx, id);
+    }
     requireTransition(lead, 'confirm_visit', { by: 'staff' });
     const now = await readClock(trx);
     if (!isVisitDue(lead, now)) throw conflict('VISIT_NOT_DUE', 'This visit is still to come');
