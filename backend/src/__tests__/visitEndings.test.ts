@@ -244,6 +244,12 @@ test('a client who withdrew their consent is not reopened', async () => {
   expect(await codeFrom(on(agent, client)('POST /reopen', {}))).toBe('CONSENT_WITHDRAWN');
 });
 
+test('an own client whom staff closed is not reopened', async () => {
+  const client = await addOwnClient(service, agent, row.project);
+  await asStaff(service, 'close', client, { reason: 'Not a real buyer' });
+  expect(await codeFrom(on(agent, client)('POST /reopen', {}))).toBe('CLOSED_BY_STAFF');
+});
+
 test('a lost own client is reopened where they were, while the registration is valid', async () => {
   const client = await addOwnClient(service, agent, await addProject(service));
   const own = on(agent, client);

@@ -1,7 +1,7 @@
 import { DAY } from '@rel/domain/rules/ist';
 import { sql } from 'kysely';
 import { lockRow, transact } from '../database';
-import { lockQueue } from '../services/queue';
+import { lockQueue } from '../models/queue/dispatches';
 import { addAgent, addLockedLead, addProject, slotIn } from '../testing/fixtures';
 import { eventually, startTestService } from '../testing/harness';
 import { buyerOf, on } from '../testing/leads';

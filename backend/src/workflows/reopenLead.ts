@@ -16,6 +16,7 @@ import {
   requireOwnClient,
   requireRoomForLead,
   transitionLead,
+  wasClosedByStaff,
 } from '../services/leads';
 
 /** A lost own client goes on from where they were: the visit, or the follow-up after it. */
@@ -31,6 +32,8 @@ export function reopenLead(ctx: Context, own: OwnLead, slot: Slot | undefined): 
       throw conflict('CONSENT_WITHDRAWN', 'This client asked not to be contacted');
     if (holder?.lead_id !== lead.id)
       throw conflict('REGISTRATION_ENDED', 'The registration has ended. Register this client again');
+    if (await wasClosedByStaff(trx, lead.id))
+      throw conflict('CLOSED_BY_STAFF', 'Operations closed this lead, so it cannot be reopened');
     await requireRoomForLead(trx, lead);
     if (slot) await checkAgentSlot(trx, lead, slot);
     else if (!lead.visited_at && lead.visit_slot_end > now) {

@@ -90,3 +90,15 @@ export async function findLineTime(
     .execute();
   return line?.created_at;
 }
+
+export async function wasClosedByStaff(db: Db, leadId: string): Promise<boolean> {
+  const closing = await db
+    .selectFrom('stage_changes')
+    .select('actor')
+    .where('lead_id', '=', leadId)
+    .where('stage', '=', 'lost')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return closing?.actor === 'staff';
+}

@@ -16,6 +16,7 @@ export {
   listLeadsOfBuyer,
   updateOfferedBudget,
 } from '../../models/leads/leads';
+export { wasClosedByStaff } from '../../models/leads/timeline';
 export { countLeadsSince, isBuyerGone, isClaimGone, listHoldersOfBuyer } from '../../models/leads/visits';
 export {
   identifyBuyer,
