@@ -14,13 +14,7 @@ const HEADINGS = {
   name: ['project_name', 'Project', 'Name'],
   promoter: ['promoter_name', 'Promoter'],
   status: ['status'],
-  rera_valid_until: [
-    ...SHEET_HEADINGS.rera_valid_until,
-    'Valid until',
-    'Valid till',
-    'Completion date',
-    
-  ],
+  rera_valid_until: [...SHEET_HEADINGS.rera_valid_until, 'Valid until', 'Valid till', 'Completion date'],
   completed: SHEET_HEADINGS.completed,
 } as const;
 const validity = z.object(typedProjectFields).pick({ rera_valid_until: true, completed: true }).partial();
