@@ -58,7 +58,7 @@ export const visitRoutes = {
   },
   'POST /leads/{id}/reopen': {
     summary:
-      'Reopen a lost own client, with a new slot if one is sent; 409 with NOT_OWN_CLIENT, REGISTRATION_ENDED or VISIT_CLASH',
+      'Reopen a lost own client, with a new slot if one is sent; 409 with NOT_OWN_CLIENT, CLOSED_BY_STAFF, REGISTRATION_ENDED or VISIT_CLASH',
     access: 'agent',
     body: optionalSlot,
     reply: agentLeadSchema,

@@ -6,7 +6,8 @@ const WAITING_ROWS: Record<keyof Waiting, string> = {
   new_buyers: "buyers where source = 'platform' and state = 'new'",
   unassigned_leads: "dispatches where state <> 'offering'",
   buyer_requests: 'leads where buyer_request is not null',
-  overdue_visits: "leads where stage = 'locked' and visit_slot_end <= (select app_now())",
+  overdue_visits: `(select id from leads where stage = 'locked' and visit_slot_end <= (select app_now())
+    union select leads.id from agents join leads on agent_id = agents.id where status = 'suspended' and visit_pending) visits`,
   pending_registrations: "registrations where state = 'pending'",
   unverified_projects: 'projects where not verified',
   unsigned_agreements: "bookings where stage = 'booked'",

@@ -14,6 +14,7 @@ const NO_FIELDS = z.object({});
 
 export function VisitActions({ lead, now }: { lead: Lead; now: Instant }): ReactElement {
   const params = { id: lead.id };
+  const ahead = lead.stage === 'locked';
   const confirm = useApiMutation('POST /ops/leads/{id}/confirm-visit');
   return (
     <>
@@ -21,7 +22,7 @@ export function VisitActions({ lead, now }: { lead: Lead; now: Instant }): React
         label="Visit slip"
         run={async () => location.assign((await client.api('GET /ops/leads/{id}/slip', { params })).url)}
       />
-      {lead.stage === 'locked' && isVisitDue(lead, now) && (
+      {(ahead ? isVisitDue(lead, now) : lead.visited_at && !lead.visit_confirmed) && (
         <Allowed route="POST /ops/leads/{id}/confirm-visit">
           <FormDialogButton
             label="Confirm visit"
@@ -33,8 +34,8 @@ export function VisitActions({ lead, now }: { lead: Lead; now: Instant }): React
           >
             {() => (
               <Typography variant="body2">
-                Ask the buyer or the developer first. The lead moves to Visit done in your name, and its agent
-                gets the points.
+                Ask the buyer or the developer first.
+                {ahead && ' The lead moves to Visit done in your name, and its agent gets the points.'}
               </Typography>
             )}
           </FormDialogButton>
