@@ -98,6 +98,7 @@ test('check 1: a fresh account sees the empty message, and leads then arrive in 
   await expect(page.getByText(/^Registration90 days left · Valid until/)).toBeVisible();
   await expect(visitCard(page)).not.toContainText(/[ap]m – /);
   await button(page, 'Move visit').click();
+  await expect(button(page, 'Later month')).toBeVisible();
   await button(page, 'Save').click();
   await expect(visitCard(page)).toContainText(', 11 am – 12 pm');
   await button(page, 'Edit needs').click();

@@ -119,6 +119,7 @@ test('an agent hands a visit back, and after a no-show sets a new time or return
   await button(page, "Buyer didn't come").click();
   await expectAccessible(page, 'visit-no-show');
   await button(page, 'Set a new time').click();
+  await expect(button(page, 'Later month')).toBeVisible();
   await button(page, 'Save').click();
   await expect(page.getByText('The buyer did not come: new time set').locator('../..')).toContainText(
     /You · Today.*Tomorrow, 11 am – 12 pm/,
@@ -150,6 +151,7 @@ test('a second project needs a free time, and the two leads link to each other',
   await addProject(service, { name: 'Sample Lakeside' });
   const page = await openApp(agent, { ...detailOf(lead), viewport: { width: 390, height: 844 } });
   await button(page, 'Visit another project').click();
+  await expect(button(page, 'Later month')).toBeVisible();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Choose a project');
   await expectAccessible(page, 'visit-another');
@@ -195,6 +197,7 @@ test('an own client is renamed, lost and reopened', async ({ service, openApp })
   await button(page, 'Reopen lead').hover();
   await expectAccessible(page, 'visit-lost');
   await button(page, 'Reopen lead').click();
+  await expect(button(page, 'Later month')).toBeVisible();
   await button(page, 'Save').click();
   await expect(button(page, 'Mark visit done')).toBeVisible();
   await on(agent, lead)('POST /stage', await doneWithCode(service, lead));
